@@ -1,0 +1,59 @@
+const TOOLING = ['**/server/**', '**/demo/**', '**/cli/**'];
+const DEVICES = ['**/devices/**'];
+const UI = ['**/screens/**', '**/components/**', '**/contexts/**'];
+
+const forbid = (files, group) => ({
+  files,
+  rules: {'no-restricted-imports': ['error', {patterns: [{group}]}]},
+});
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['dist', 'coverage'],
+  rules: {'no-void': ['error', {allowAsStatement: true}]},
+  // A later entry replaces an earlier one, so each layer lists all that it may not import.
+  overrides: [
+    forbid(['src/**'], [...TOOLING, ...DEVICES]),
+    forbid(['src/devices/**'], [...TOOLING, ...UI, '**/tasks/**']),
+    forbid(['src/tasks/**'], [...TOOLING, ...DEVICES, ...UI, 'react-native']),
+    forbid(['src/database/**'], [...TOOLING, ...DEVICES, ...UI, '**/tasks/**']),
+    {
+      files: ['src/core/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'ImportDeclaration[source.value=/^[^.]|(database|tasks|devices|contexts|components|screens|server|demo|cli)\\u002F/]',
+            message: 'core imports nothing outside itself.',
+          },
+        ],
+        'no-restricted-properties': [
+          'error',
+          {
+            object: 'Date',
+            property: 'now',
+            message: 'Take time as an argument.',
+          },
+          {
+            object: 'Math',
+            property: 'random',
+            message: 'Take ids as arguments.',
+          },
+        ],
+      },
+    },
+    {
+      files: ['server/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {patterns: [{group: ['**/src/*', '!**/src/core', '**/demo/**']}]},
+        ],
+      },
+    },
+    {files: ['__tests__/**'], env: {jest: true, node: true}},
+    {files: ['demo/**', 'e2e/**', 'bench/**'], env: {browser: true}},
+  ],
+};

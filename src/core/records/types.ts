@@ -1,0 +1,220 @@
+/** Wall time in milliseconds since 1970. It travels as ISO 8601. */
+export type EpochMs = number;
+
+export const WEIGHT_UNITS = ['lb', 'kg', 'bu'] as const;
+export const AREA_UNITS = ['ac', 'ha'] as const;
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export const EQUIPMENT_TYPES = [
+  'planter',
+  'drill',
+  'tender',
+  'spreader',
+] as const;
+export const PRODUCT_KINDS = ['seed', 'fertilizer'] as const;
+export const LOT_SOURCES = ['yard', 'vendor'] as const;
+export const SAMPLE_MODES = ['idle', 'applying'] as const;
+export const OPEN_STATES = ['loading', 'applying', 'paused'] as const;
+export const SESSION_STATES = [
+  'draft',
+  ...OPEN_STATES,
+  'finished',
+  'discarded',
+] as const;
+export const SESSION_FLAGS = [
+  'scaleLost',
+  'appClosed',
+  'takenOver',
+  'typedWeight',
+  'estimatedEnd',
+  'zeroMoved',
+  'riseDeclined',
+  'overdrawn',
+  'partialArea',
+] as const;
+
+export type WeightUnit = (typeof WEIGHT_UNITS)[number];
+export type AreaUnit = (typeof AREA_UNITS)[number];
+export type ThemeChoice = (typeof THEME_CHOICES)[number];
+export type EquipmentType = (typeof EQUIPMENT_TYPES)[number];
+export type ProductKind = (typeof PRODUCT_KINDS)[number];
+export type LotSource = (typeof LOT_SOURCES)[number];
+export type OpenState = (typeof OPEN_STATES)[number];
+export type SessionState = (typeof SESSION_STATES)[number];
+export type SessionFlag = (typeof SESSION_FLAGS)[number];
+
+export interface User {
+  id: string;
+  email: string;
+  createdAt: string;
+}
+
+/** No record names its user: a phone database holds one account, and the server goes by the token. */
+export interface Synced {
+  id: string;
+  updatedAt: EpochMs;
+  deleted: boolean;
+}
+
+export interface Settings extends Synced {
+  weightUnit: WeightUnit;
+  areaUnit: AreaUnit;
+  theme: ThemeChoice;
+  shareEnabled: boolean;
+  shareCode: string | null;
+}
+
+export interface Equipment extends Synced {
+  name: string;
+  type: EquipmentType;
+  tankCount: number;
+  tankLabels: string[];
+  /** One entry a tank; null where the capacity is not known. */
+  capacitiesKg: (number | null)[];
+  widthM: number | null;
+  scaleId: string | null;
+}
+
+/** Its id is the scale's serial number, which is the same on every phone. */
+export interface Scale extends Synced {
+  name: string;
+  /** A tank weighs (raw − tare) × factor. Both lists always have two entries. */
+  tareOffsetsKg: number[];
+  calibrationFactors: number[];
+  lastSeenAt: EpochMs | null;
+}
+
+export interface Field extends Synced {
+  name: string;
+  areaHa: number;
+  lat: number | null;
+  lon: number | null;
+}
+
+export interface Product extends Synced {
+  name: string;
+  kind: ProductKind;
+  bushelWeightKg: number | null;
+  targetRateKgPerHa: number | null;
+}
+
+export interface InventoryLot extends Synced {
+  productId: string;
+  source: LotSource;
+  sourceName: string;
+  purchasedKg: number;
+  purchasedAt: EpochMs;
+  notes: string;
+}
+
+/** What a session held when it was saved, kept from its first correction on. */
+export interface MeasuredValues {
+  fieldId: string;
+  tanks: Pick<
+    TankAssignment,
+    'tankIndex' | 'productId' | 'lotId' | 'startKg' | 'endKg'
+  >[];
+  loads: Pick<LoadEvent, 'tankIndex' | 'lotId' | 'addedKg'>[];
+}
+
+/** A stretch out of applying mode, in seconds from the session's start. */
+export interface PauseSpan {
+  fromS: number;
+  toS: number | null;
+}
+
+export interface Session extends Synced {
+  equipmentId: string;
+  fieldId: string;
+  state: SessionState;
+  /** The phone that records it. */
+  deviceId: string;
+  /** A tender's session: its product was delivered to the field, not put on it. */
+  delivery: boolean;
+  startedAt: EpochMs;
+  finishedAt: EpochMs | null;
+  lat: number | null;
+  lon: number | null;
+  measuredAreaHa: number | null;
+  /** The operator's figure, which replaces the measured one. */
+  typedAreaHa: number | null;
+  flags: SessionFlag[];
+  pauses: PauseSpan[];
+  /** Not null once the saved session has been corrected. */
+  measured: MeasuredValues | null;
+}
+
+export interface TankAssignment extends Synced {
+  sessionId: string;
+  tankIndex: number;
+  productId: string;
+  lotId: string | null;
+  /** Null until the tank has been weighed or its weight typed. */
+  startKg: number | null;
+  endKg: number | null;
+  /** The part of the applied amount that left while not in applying mode. */
+  unmeteredKg: number;
+  /** The product's target when the session began. */
+  targetRateKgPerHa: number | null;
+}
+
+export interface LoadEvent extends Synced {
+  sessionId: string;
+  tankIndex: number;
+  lotId: string | null;
+  /** Negative for an unload. */
+  addedKg: number;
+  /** Moved from or to a tender: the lot is kept for tracing, and its stock is not changed again. */
+  viaTender: boolean;
+  at: EpochMs;
+}
+
+export interface WeightSample extends Synced {
+  sessionId: string;
+  tankIndex: number;
+  kg: number;
+  at: EpochMs;
+  mode: (typeof SAMPLE_MODES)[number];
+}
+
+export interface Favourite extends Synced {
+  shareCode: string;
+  label: string;
+  addedAt: EpochMs;
+}
+
+export interface HarvestRecord extends Synced {
+  fieldId: string;
+  crop: string;
+  weightKg: number;
+  harvestedAt: EpochMs;
+  /** The file's name. */
+  importedFrom: string;
+  /** Shared by the records of one import. */
+  importId: string;
+}
+
+export interface Records {
+  settings: Settings;
+  scales: Scale;
+  equipment: Equipment;
+  fields: Field;
+  products: Product;
+  lots: InventoryLot;
+  loadEvents: LoadEvent;
+  tankAssignments: TankAssignment;
+  sessions: Session;
+  harvestRecords: HarvestRecord;
+  favourites: Favourite;
+  samples: WeightSample;
+}
+
+export type TableName = keyof Records;
+
+/** A record about to be saved; the database stamps it. */
+export type Draft<T extends Synced> = Omit<T, 'updatedAt' | 'deleted'> & {
+  deleted?: boolean;
+};
+
+export type Change = {
+  [T in TableName]: {table: T; record: Draft<Records[T]>};
+}[TableName];

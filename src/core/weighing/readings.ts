@@ -1,0 +1,42 @@
+import type {MonotonicMs} from '../ports/common';
+
+/** A frame that has been accepted and placed on the phone's clock. */
+export interface TimedFrame {
+  atMs: MonotonicMs;
+  /** One value for each tank that the scale has. */
+  raw: number[];
+  stable: boolean;
+  /** The first frame since the scale was switched off and on. */
+  restarted: boolean;
+}
+
+/** Gross weight is raw × factor: all that rests on the cells, so a tare does not change it. */
+export interface Point {
+  atMs: MonotonicMs;
+  grossKg: number;
+}
+
+/** The mean of a stretch in which the weight held still. It sharpens as the stretch grows. */
+export interface Level {
+  grossKg: number;
+  sinceMs: MonotonicMs;
+  /** The scale, too, has called the weight stable of late. */
+  stable: boolean;
+}
+
+export interface TankReading {
+  /** The points that this frame let through the glitch filter: usually one, else none or a few. */
+  points: Point[];
+  /** The 3 s moving median of those points. Null until the first are through. */
+  medianGrossKg: number | null;
+  /** Null while the weight moves. */
+  level: Level | null;
+  /** The scatter of one reading, as a standard deviation. */
+  noiseKg: number;
+}
+
+export interface Reading {
+  atMs: MonotonicMs;
+  restarted: boolean;
+  tanks: TankReading[];
+}
