@@ -1,0 +1,37 @@
+import {Backup} from './backup/Backup';
+import {Recorder} from './recording/Recorder';
+import {ScaleFeed} from './scale/ScaleFeed';
+import {Sharing} from './sharing/Sharing';
+import {watchStock} from './watchStock';
+import type {Workspace} from './Workspace';
+
+/** A signed-in account's database and running tasks. */
+export interface Farm extends Workspace {
+  scale: ScaleFeed;
+  recorder: Recorder;
+  backup: Backup;
+  sharing: Sharing;
+  close(): Promise<void>;
+}
+
+/** Starts every task. It waits on the phone's database alone, never on a scale or a server. */
+export async function openFarm(workspace: Workspace): Promise<Farm> {
+  const scale = new ScaleFeed(workspace);
+  const recorder = new Recorder(workspace, scale);
+  const backup = new Backup(workspace);
+  const sharing = new Sharing(workspace, scale, recorder);
+  const tasks = [scale, recorder, backup, sharing];
+  for (const task of tasks) {
+    await task.start();
+  }
+  const stopWatchingStock = watchStock(workspace);
+
+  const close = async (): Promise<void> => {
+    stopWatchingStock();
+    for (const task of [...tasks].reverse()) {
+      await task.stop();
+    }
+    await workspace.database.close();
+  };
+  return {...workspace, scale, recorder, backup, sharing, close};
+}
