@@ -70,7 +70,7 @@ export class Database {
   }
 
   put<T extends TableName>(table: T, record: Draft<Records[T]>): Promise<void> {
-    return this.save([{table, record} as Change]);
+    return this.save([{table, record} as unknown as Change]);
   }
 
   /** Saves the records, marks them for backup, and runs `alongside` in the same transaction. */

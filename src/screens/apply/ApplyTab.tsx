@@ -1,0 +1,3 @@
+const ApplyTab = (): null => null;
+
+export default ApplyTab;

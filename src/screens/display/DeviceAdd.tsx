@@ -1,0 +1,3 @@
+const DeviceAdd = (): null => null;
+
+export default DeviceAdd;

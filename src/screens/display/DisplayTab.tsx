@@ -1,0 +1,3 @@
+const DisplayTab = (): null => null;
+
+export default DisplayTab;

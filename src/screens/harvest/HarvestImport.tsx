@@ -1,0 +1,3 @@
+const HarvestImport = (): null => null;
+
+export default HarvestImport;

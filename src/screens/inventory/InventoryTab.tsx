@@ -1,0 +1,3 @@
+const InventoryTab = (): null => null;
+
+export default InventoryTab;

@@ -1,0 +1,3 @@
+const LotDetail = (): null => null;
+
+export default LotDetail;

@@ -1,0 +1,3 @@
+const LotEdit = (): null => null;
+
+export default LotEdit;

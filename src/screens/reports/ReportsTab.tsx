@@ -1,0 +1,3 @@
+const ReportsTab = (): null => null;
+
+export default ReportsTab;

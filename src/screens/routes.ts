@@ -1,0 +1,40 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Apply: undefined;
+  Display: undefined;
+  Inventory: undefined;
+  Reports: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  EquipmentList: undefined;
+  EquipmentEdit: {id?: string};
+  FieldList: undefined;
+  FieldEdit: {id?: string};
+  ProductList: undefined;
+  ProductEdit: {id?: string};
+  PairScale: {equipmentId: string};
+  TareScale: {equipmentId: string};
+  CalibrateScale: {equipmentId: string};
+  /** With `after`, the session carries on from a saved one, and only `change` is asked. */
+  SessionSetup: {after?: {sessionId: string; change: 'field' | 'product'}};
+  FinishSummary: undefined;
+  SessionDetail: {id: string};
+  SessionCorrection: {id: string};
+  LotDetail: {id: string};
+  LotEdit: {id?: string; productId?: string};
+  HarvestImport: undefined;
+  DeviceAdd: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

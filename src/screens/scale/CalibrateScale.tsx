@@ -1,0 +1,3 @@
+const CalibrateScale = (): null => null;
+
+export default CalibrateScale;

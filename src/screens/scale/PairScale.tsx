@@ -1,0 +1,3 @@
+const PairScale = (): null => null;
+
+export default PairScale;

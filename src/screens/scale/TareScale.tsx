@@ -1,0 +1,3 @@
+const TareScale = (): null => null;
+
+export default TareScale;

@@ -1,0 +1,3 @@
+const FinishSummary = (): null => null;
+
+export default FinishSummary;

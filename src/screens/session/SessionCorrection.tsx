@@ -1,0 +1,3 @@
+const SessionCorrection = (): null => null;
+
+export default SessionCorrection;

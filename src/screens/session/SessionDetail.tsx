@@ -1,0 +1,3 @@
+const SessionDetail = (): null => null;
+
+export default SessionDetail;

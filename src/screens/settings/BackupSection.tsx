@@ -1,0 +1,3 @@
+const BackupSection = (): null => null;
+
+export default BackupSection;

@@ -1,0 +1,3 @@
+const SharingSection = (): null => null;
+
+export default SharingSection;

@@ -1,0 +1,3 @@
+const SessionSetup = (): null => null;
+
+export default SessionSetup;
