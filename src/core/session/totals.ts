@@ -1,0 +1,86 @@
+import type {Session, TankAssignment} from '../records/types';
+
+/** Two weighings of an untouched tank differ by this much; a smaller shortfall is no fault. */
+const NEGATIVE_TOLERANCE_KG = 1;
+
+export type TankWeights = Pick<
+  TankAssignment,
+  'tankIndex' | 'productId' | 'startKg' | 'endKg' | 'targetRateKgPerHa'
+> & {
+  /** The sum of the tank's fills, less its unloads. */
+  addedKg: number;
+};
+
+export type SessionArea = Pick<
+  Session,
+  'measuredAreaHa' | 'typedAreaHa' | 'flags'
+>;
+
+export interface TankTotal {
+  appliedKg: number;
+  /** The sum came out below zero, so it counts as 0 and the scale wants checking. */
+  negative: boolean;
+}
+
+export interface AreaUsed {
+  areaHa: number;
+  basis: 'typed' | 'measured' | 'field';
+}
+
+export interface ProductTotal {
+  productId: string;
+  appliedKg: number;
+  rateKgPerHa: number;
+  targetRateKgPerHa: number | null;
+}
+
+export interface SessionTotals {
+  tanks: TankTotal[];
+  products: ProductTotal[];
+  area: AreaUsed;
+  negative: boolean;
+}
+
+/** Applied = start + fills − end. It is always worked out, never stored, so it cannot disagree with its parts. */
+export function tankTotal({
+  startKg,
+  addedKg,
+  endKg,
+}: Pick<TankWeights, 'startKg' | 'addedKg' | 'endKg'>): TankTotal {
+  const kg = startKg === null || endKg === null ? 0 : startKg + addedKg - endKg;
+  return {appliedKg: Math.max(0, kg), negative: kg < -NEGATIVE_TOLERANCE_KG};
+}
+
+/** A partly measured area would overstate the rate, so the field's own area stands in for it. */
+export function areaUsed(
+  {typedAreaHa, measuredAreaHa, flags}: SessionArea,
+  fieldAreaHa: number,
+): AreaUsed {
+  if (typedAreaHa !== null) {
+    return {areaHa: typedAreaHa, basis: 'typed'};
+  }
+  return measuredAreaHa === null || flags.includes('partialArea')
+    ? {areaHa: fieldAreaHa, basis: 'field'}
+    : {areaHa: measuredAreaHa, basis: 'measured'};
+}
+
+/** Tanks of one product are added up; different products never are. */
+export function sessionTotals(
+  session: SessionArea,
+  weights: TankWeights[],
+  fieldAreaHa: number,
+): SessionTotals {
+  const area = areaUsed(session, fieldAreaHa);
+  const tanks = weights.map(tankTotal);
+  const products: ProductTotal[] = [];
+  weights.forEach(({productId, targetRateKgPerHa}, index) => {
+    let product = products.find(other => other.productId === productId);
+    if (!product) {
+      product = {productId, appliedKg: 0, rateKgPerHa: 0, targetRateKgPerHa};
+      products.push(product);
+    }
+    product.appliedKg += tanks[index].appliedKg;
+    product.rateKgPerHa = product.appliedKg / area.areaHa;
+  });
+  return {tanks, products, area, negative: tanks.some(tank => tank.negative)};
+}

@@ -1,0 +1,78 @@
+import {MovingMedian} from './MovingMedian';
+import type {Point} from './readings';
+
+const NOISE_WINDOW_POINTS = 21;
+/** A median of fewer could be made of one glitch, which bends three in a row. */
+const MIN_NOISE_POINTS = 9;
+/** The median size of a second difference of normal noise, in standard deviations. */
+const BEND_PER_SIGMA = 1.652;
+const LIMIT_SIGMAS = 7;
+const MIN_LIMIT_KG = 2;
+const MIN_LIMIT_SHARE = 0.001;
+const MAX_HELD_POINTS = 5;
+
+/**
+ * Holds back a reading that jumps by more than the present noise explains. A real jump is let
+ * through once the next two readings bear it out; a glitch never is.
+ */
+export class GlitchFilter {
+  /** Taken from second differences, so that a steady fill does not count as noise. */
+  noiseKg = 0;
+  private readonly bends = new MovingMedian(NOISE_WINDOW_POINTS);
+  private count = 0;
+  private previousKg = 0;
+  private previousStepKg = 0;
+  private acceptedKg: number | null = null;
+  private held: Point[] = [];
+
+  add(point: Point): Point[] {
+    const limitKg = Math.max(
+      LIMIT_SIGMAS * this.noiseKg,
+      MIN_LIMIT_KG + MIN_LIMIT_SHARE * Math.abs(this.acceptedKg ?? 0),
+    );
+    this.measureNoise(point.grossKg);
+    const near =
+      this.acceptedKg !== null &&
+      Math.abs(point.grossKg - this.acceptedKg) <= limitKg;
+    const passed = near ? [point] : this.hold(point, limitKg);
+    if (passed.length) {
+      this.acceptedKg = passed[passed.length - 1].grossKg;
+      this.held = [];
+    }
+    return passed;
+  }
+
+  private hold(point: Point, limitKg: number): Point[] {
+    const {held} = this;
+    held.push(point);
+    if (held.length < 3) {
+      return [];
+    }
+    const run = held.slice(-3);
+    const [first, second, third] = run.map(({grossKg}) => grossKg);
+    if (
+      Math.abs(first - 2 * second + third) <=
+      limitKg + Math.abs(third - first) / 10
+    ) {
+      return run;
+    }
+    if (held.length < MAX_HELD_POINTS) {
+      return [];
+    }
+    // The machine has started to shake, and the noise figure has not caught up.
+    const byWeight = held.map(({grossKg}) => grossKg).sort((a, b) => a - b);
+    return [{atMs: point.atMs, grossKg: byWeight[(MAX_HELD_POINTS - 1) / 2]}];
+  }
+
+  private measureNoise(grossKg: number): void {
+    const stepKg = grossKg - this.previousKg;
+    if (++this.count > 2) {
+      this.bends.add(this.count, Math.abs(stepKg - this.previousStepKg));
+    }
+    if (this.count > MIN_NOISE_POINTS) {
+      this.noiseKg = (this.bends.median ?? 0) / BEND_PER_SIGMA;
+    }
+    this.previousKg = grossKg;
+    this.previousStepKg = stepKg;
+  }
+}

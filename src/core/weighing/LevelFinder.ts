@@ -1,0 +1,92 @@
+import type {MonotonicMs} from '../ports/common';
+import {PointWindow} from './PointWindow';
+import type {Level, Point} from './readings';
+
+/** How long the weight must hold still. Without the scale's word for it, the proof takes longer. */
+const FLAGGED = {spanMs: 2000, minPoints: 4};
+const UNFLAGGED = {spanMs: 6000, minPoints: 10};
+/** A glitch clears the scale's flag for a moment. */
+const FLAG_MEMORY_MS = 3000;
+const AVERAGED_MS = 30_000;
+const TAIL_POINTS = 3;
+const MIN_DRIFT_KG = 0.5;
+const MIN_STEP_KG = 1.5;
+
+/** The most that readings scatter on a machine that stands with its engine running. */
+export const standingNoiseKg = (grossKg: number): number =>
+  1.5 + 0.0015 * Math.abs(grossKg);
+
+/** Finds the stretches in which a tank's weight holds still, and averages each. */
+export class LevelFinder {
+  private readonly window = new PointWindow();
+  private sinceMs: MonotonicMs | null = null;
+  private flaggedAtMs = -Infinity;
+
+  add(point: Point, stable: boolean): void {
+    const {window} = this;
+    if (stable) {
+      this.flaggedAtMs = point.atMs;
+    }
+    if (this.sinceMs !== null && this.leavesLevel(point)) {
+      window.clear();
+      this.sinceMs = null;
+    }
+    window.add(point);
+    if (this.sinceMs !== null) {
+      window.trim(AVERAGED_MS, UNFLAGGED.minPoints);
+      return;
+    }
+    const {spanMs, minPoints} = this.flagged ? FLAGGED : UNFLAGGED;
+    window.trim(spanMs, minPoints);
+    if (window.covers(spanMs, minPoints) && this.holdsStill()) {
+      this.sinceMs = window.points[0].atMs;
+    }
+  }
+
+  get level(): Level | null {
+    if (this.sinceMs === null) {
+      return null;
+    }
+    // The two ends may belong to the change that came before, or to the one that is beginning.
+    const {window} = this;
+    const {length} = window.points;
+    const edge = Math.min(TAIL_POINTS, Math.floor(length / 5));
+    const edgesKg =
+      window.sumOfKg(0, edge) + window.sumOfKg(length - edge, length);
+    const grossKg = (window.meanKg * length - edgesKg) / (length - 2 * edge);
+    return {grossKg, sinceMs: this.sinceMs, stable: this.flagged};
+  }
+
+  private get flagged(): boolean {
+    return this.window.newestMs - this.flaggedAtMs <= FLAG_MEMORY_MS;
+  }
+
+  private holdsStill(): boolean {
+    const {window} = this;
+    if (window.scatterKg > standingNoiseKg(window.meanKg)) {
+      return false;
+    }
+    const {length} = window.points;
+    const half = Math.floor(length / 2);
+    const driftKg =
+      Math.abs(
+        window.sumOfKg(0, half) - window.sumOfKg(length - half, length),
+      ) / half;
+    // On a steady ramp the halves differ by over 1.5 times the scatter.
+    return driftKg <= Math.max(MIN_DRIFT_KG, window.scatterKg);
+  }
+
+  private leavesLevel({grossKg}: Point): boolean {
+    const {window} = this;
+    const {length} = window.points;
+    const {meanKg, scatterKg} = window;
+    const tailKg =
+      (window.sumOfKg(length - TAIL_POINTS, length) + grossKg) /
+      (TAIL_POINTS + 1);
+    return (
+      Math.abs(grossKg - meanKg) > MIN_STEP_KG + 4 * scatterKg ||
+      Math.abs(tailKg - meanKg) > MIN_DRIFT_KG + 1.7 * scatterKg ||
+      scatterKg > 1.5 * standingNoiseKg(meanKg)
+    );
+  }
+}
