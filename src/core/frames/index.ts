@@ -1,0 +1,2 @@
+export {decodeFrame, encodeFrame, type Frame} from './codec';
+export {FrameSequencer, type DropReason} from './FrameSequencer';
