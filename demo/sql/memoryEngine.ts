@@ -1,0 +1,37 @@
+import initSqlJs, {type SqlJsConfig} from 'sql.js';
+import type {Engine} from './Engine';
+
+export interface MemoryEngine extends Engine {
+  /** The database as a file. Every prepared statement is spent afterwards. */
+  toBytes(): Uint8Array;
+}
+
+/** SQLite compiled to WebAssembly, for Jest and the browser. It starts from `bytes`, or empty. */
+export async function memoryEngine(
+  bytes?: Uint8Array,
+  config?: SqlJsConfig,
+): Promise<MemoryEngine> {
+  const database = new (await initSqlJs(config)).Database(bytes);
+  return {
+    prepare(sql) {
+      const statement = database.prepare(sql);
+      return {
+        run(params) {
+          const rows = [];
+          try {
+            statement.bind(params);
+            while (statement.step()) {
+              rows.push(statement.getAsObject());
+            }
+          } finally {
+            statement.reset();
+          }
+          return rows;
+        },
+        free: () => statement.free(),
+      };
+    },
+    toBytes: () => database.export(),
+    close: () => database.close(),
+  };
+}
