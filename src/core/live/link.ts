@@ -1,0 +1,46 @@
+import type {BluetoothStatus} from '../ports/bluetooth';
+
+export type LinkState =
+  | 'unpaired'
+  | 'searching'
+  | 'connected'
+  | 'stale'
+  | 'lost'
+  | 'off'
+  | 'denied'
+  | 'unsupported';
+
+export const STALE_AFTER_MS = 2000;
+export const LOST_AFTER_MS = 10_000;
+
+/** `ageMs` runs from when the newest frame was measured, not from when it arrived; null before any. */
+export function judgeLink(
+  status: BluetoothStatus,
+  linkUp: boolean,
+  ageMs: number | null,
+): LinkState {
+  if (status !== 'ready' && status !== 'unknown') {
+    return status;
+  }
+  if (ageMs === null) {
+    return 'searching';
+  }
+  if (ageMs > LOST_AFTER_MS) {
+    return 'lost';
+  }
+  return linkUp && ageMs <= STALE_AFTER_MS ? 'connected' : 'stale';
+}
+
+export function ageWords(ageS: number): string {
+  if (ageS < 60) {
+    return `${Math.max(1, ageS)} s ago`;
+  }
+  const minutes = Math.floor(ageS / 60);
+  return minutes < 120
+    ? `${minutes} min ago`
+    : `${Math.floor(minutes / 60)} h ago`;
+}
+
+/** Four bars for a scale on this machine, one for a scale across the yard. */
+export const signalBars = (rssiDbm: number): number =>
+  1 + [-85, -75, -62].filter(floorDbm => rssiDbm >= floorDbm).length;

@@ -1,0 +1,70 @@
+import {shallow} from 'zustand/vanilla/shallow';
+import type {LinkState} from '../../core/live/link';
+import type {Equipment, Scale} from '../../core/records/types';
+import type {ScaleLink} from './ScaleLink';
+
+export interface LiveState {
+  /** The equipment that this phone is on; kept across launches and kept fresh from the database. */
+  equipment: Equipment | null;
+  scale: Scale | null;
+  link: LinkState;
+  /** Bluetooth holds a connection, whether or not frames come over it. */
+  linkUp: boolean;
+  /** Whole seconds since the weights were measured; null while they are live, and before any. */
+  ageS: number | null;
+  /**
+   * One entry a tank of the equipment: the net weight as displayed, or null with no reading.
+   * It is the last known weight, and is live only while `link` is 'connected'.
+   */
+  tanksKg: (number | null)[];
+  resolutionsKg: number[];
+  settled: boolean[];
+  /** How many tanks the scale weighs; null before its first frame. */
+  scaleTankCount: number | null;
+  droppedFrames: number;
+}
+
+export function liveState(
+  equipment: Equipment | null,
+  scale: Scale | null,
+  link: ScaleLink | null,
+): LiveState {
+  const state = link?.state ?? 'unpaired';
+  const ageMs = state === 'connected' ? null : (link?.ageMs ?? null);
+  const shown = Array.from(
+    {length: equipment?.tankCount ?? 0},
+    (_, tank) => link?.shown[tank],
+  );
+  return {
+    equipment,
+    scale,
+    link: state,
+    linkUp: link?.up ?? false,
+    ageS: ageMs === null ? null : Math.floor(ageMs / 1000),
+    tanksKg: shown.map((weight, tank) =>
+      weight && scale
+        ? weight.grossKg -
+          scale.tareOffsetsKg[tank] * scale.calibrationFactors[tank]
+        : null,
+    ),
+    resolutionsKg: shown.map(weight => weight?.resolutionKg ?? 0),
+    settled: shown.map(weight => state === 'connected' && !!weight?.settled),
+    scaleTankCount: link?.latest?.tanks.length ?? null,
+    droppedFrames: Object.values(link?.sequencer.dropped ?? {}).reduce(
+      (sum, count) => sum + count,
+      0,
+    ),
+  };
+}
+
+const keep = <Value>(old: Value, next: Value): Value =>
+  shallow(old, next) ? old : next;
+
+/** `next`, reusing each list of `old` that is equal, and `old` itself if nothing differs. */
+export const reuseUnchanged = (old: LiveState, next: LiveState): LiveState =>
+  keep(old, {
+    ...next,
+    tanksKg: keep(old.tanksKg, next.tanksKg),
+    resolutionsKg: keep(old.resolutionsKg, next.resolutionsKg),
+    settled: keep(old.settled, next.settled),
+  });
