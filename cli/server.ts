@@ -1,0 +1,15 @@
+import {parseArgs} from 'node:util';
+import {serverOptions} from '../server/environment';
+import {startServer} from '../server/start';
+
+export async function run(args: string[]): Promise<void> {
+  parseArgs({args});
+  const server = await startServer({
+    ...serverOptions(process.env),
+    log: console.error,
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, server.close);
+  }
+  console.log(`Planter Tracker server listening on ${server.url}`);
+}

@@ -1,0 +1,68 @@
+import Sqlite from 'better-sqlite3';
+import {Kysely, PostgresDialect, SqliteDialect, type Dialect} from 'kysely';
+import {mkdirSync} from 'node:fs';
+import {join} from 'node:path';
+import pg from 'pg';
+import {migrate} from './migrations';
+import type {Schema, Store} from './schema';
+
+/** PostgreSQL when `databaseUrl` is set, else a SQLite file in `dataDir`, else memory. */
+export interface StoreLocation {
+  databaseUrl?: string;
+  dataDir?: string;
+}
+
+function postgres(connectionString: string): Dialect {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+  });
+  // A dropped connection fails the query that is on it. Unheard, it would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return new PostgresDialect({pool});
+}
+
+function sqlite(dataDir?: string): Dialect {
+  if (dataDir) {
+    mkdirSync(dataDir, {recursive: true, mode: 0o700});
+  }
+  const database = new Sqlite(
+    dataDir ? join(dataDir, 'planter-tracker.sqlite') : ':memory:',
+  );
+  database.pragma('journal_mode = WAL');
+  // A commit must reach the disk before a phone is told that its records are safe.
+  database.pragma('synchronous = FULL');
+  return new SqliteDialect({database});
+}
+
+export async function openStore({
+  databaseUrl,
+  dataDir,
+}: StoreLocation): Promise<Store> {
+  const store = new Kysely<Schema>({
+    dialect: databaseUrl ? postgres(databaseUrl) : sqlite(dataDir),
+  });
+  try {
+    await migrate(store);
+  } catch (error) {
+    await store.destroy();
+    throw error;
+  }
+  return store;
+}
+
+/** Holds back the account's other writers, in any process, until the transaction ends. */
+export async function lockAccount(
+  transaction: Store,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set(row => ({createdAt: row.ref('createdAt')}))
+    .where('id', '=', userId)
+    .execute();
+}
