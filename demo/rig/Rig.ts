@@ -1,0 +1,32 @@
+import type {EpochMs} from '../../src/core/records/types';
+import type {Machine} from './Machine';
+import {STEP_MS} from './presets';
+import {SimulatedPhone, type PhoneParts} from './SimulatedPhone';
+
+/** Machines in a yard and the phones near them, all on one clock. Time passes only by `step`. */
+export class Rig {
+  readonly phones: SimulatedPhone[] = [];
+  /** The machine that the phones ride on. */
+  machine: Machine;
+
+  constructor(
+    readonly machines: Machine[],
+    public wallMs: EpochMs,
+  ) {
+    [this.machine] = machines;
+  }
+
+  addPhone(parts: PhoneParts): SimulatedPhone {
+    const phone = new SimulatedPhone(parts, () => this.wallMs);
+    this.phones.push(phone);
+    return phone;
+  }
+
+  step(): void {
+    this.wallMs += STEP_MS;
+    const ticks = new Map(
+      this.machines.map(machine => [machine, machine.step()]),
+    );
+    this.phones.forEach(phone => phone.launch.step(ticks, this.machine));
+  }
+}
