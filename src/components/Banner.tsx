@@ -1,0 +1,105 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from './AppText';
+import type {IconName} from './glyphs';
+import Icon from './Icon';
+import IconButton from './IconButton';
+import {CAB_TARGET, RADIUS, useColors} from './theme';
+import Touchable from './Touchable';
+import type {Action} from './useAction';
+
+const TONES = {
+  info: {fill: 'trough', ink: 'text', icon: 'information'},
+  good: {fill: 'greenBand', ink: 'onGreenBand', icon: 'check-circle'},
+  warning: {fill: 'amberBand', ink: 'onAmberBand', icon: 'alert'},
+  error: {fill: 'errorContainer', ink: 'error', icon: 'alert-circle'},
+} as const;
+
+interface Props {
+  tone?: keyof typeof TONES;
+  title?: string;
+  message?: string;
+  icon?: IconName;
+  actions?: {label: string; onPress: Action}[];
+  onDismiss?: Action;
+  testID?: string;
+}
+
+const Banner = ({
+  tone = 'info',
+  title,
+  message,
+  icon,
+  actions = [],
+  onDismiss,
+  testID,
+}: Props): ReactElement => {
+  const colors = useColors();
+  const {fill, ink} = TONES[tone];
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      testID={testID}
+      style={[styles.banner, {backgroundColor: colors[fill]}]}>
+      <View style={styles.line}>
+        <Icon name={icon ?? TONES[tone].icon} color={colors[ink]} />
+        <View style={styles.words}>
+          {!!title && (
+            <AppText variant="strong" color={ink}>
+              {title}
+            </AppText>
+          )}
+          {!!message && (
+            <AppText color={ink} style={styles.message}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton
+              icon="close"
+              label="Dismiss"
+              color={ink}
+              onPress={onDismiss}
+            />
+          </View>
+        )}
+      </View>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map(({label, onPress}) => (
+            <Touchable
+              key={label}
+              onPress={onPress}
+              style={[styles.action, {borderColor: colors[ink]}]}>
+              <AppText variant="strong" color={ink} centered>
+                {label}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {borderRadius: RADIUS, padding: 12, gap: 10},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  words: {flex: 1, gap: 2},
+  message: {fontSize: 15},
+  dismiss: {margin: -10, marginLeft: -4},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  action: {
+    flexGrow: 1,
+    minHeight: CAB_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    borderRadius: 8,
+    borderWidth: 2,
+  },
+});
+
+export default Banner;

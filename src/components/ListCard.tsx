@@ -1,0 +1,60 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from './AppText';
+import Card from './Card';
+import type {IconName} from './glyphs';
+import Icon from './Icon';
+import {CAB_TARGET, GAP, useColors} from './theme';
+import Touchable from './Touchable';
+import type {Action} from './useAction';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** A figure or a control. A card that can be pressed shows a chevron without it. */
+  right?: ReactNode;
+  onPress?: Action;
+  /** Shown under the two lines. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+const ListCard = ({
+  title,
+  detail,
+  icon,
+  right,
+  onPress,
+  children,
+  testID,
+}: Props): ReactElement => {
+  const colors = useColors();
+  const card = (
+    <Card testID={testID} style={styles.card}>
+      <View style={styles.line}>
+        {icon && <Icon name={icon} color={colors.primary} />}
+        <View style={styles.words}>
+          <AppText variant="strong" numberOfLines={2}>
+            {title}
+          </AppText>
+          {!!detail && <AppText variant="caption">{detail}</AppText>}
+        </View>
+        {right ??
+          (onPress && (
+            <Icon name="chevron-right" color={colors.secondaryText} />
+          ))}
+      </View>
+      {children}
+    </Card>
+  );
+  return onPress ? <Touchable onPress={onPress}>{card}</Touchable> : card;
+};
+
+const styles = StyleSheet.create({
+  card: {minHeight: CAB_TARGET, justifyContent: 'center', paddingVertical: 14},
+  line: {flexDirection: 'row', alignItems: 'center', gap: GAP},
+  words: {flex: 1, gap: 2},
+});
+
+export default ListCard;

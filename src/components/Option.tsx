@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import AppText from './AppText';
+import {TARGET, useColors} from './theme';
+import Touchable from './Touchable';
+import type {Action} from './useAction';
+
+/** What a segmented control and a set of chips both take. */
+export interface OptionsProps<Value> {
+  /** Names the group. */
+  label: string;
+  options: readonly {value: Value; label: string}[];
+  value: Value | null;
+  onChange: (value: Value) => unknown;
+}
+
+interface Props {
+  label: string;
+  selected: boolean;
+  onPress: Action;
+  style: StyleProp<ViewStyle>;
+}
+
+/** One segment or chip. */
+const Option = ({label, selected, onPress, style}: Props): ReactElement => {
+  const {primary} = useColors();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      onPress={onPress}
+      style={[
+        styles.option,
+        style,
+        selected && {backgroundColor: primary, borderColor: primary},
+      ]}>
+      <AppText
+        variant="strong"
+        color={selected ? 'onPrimary' : 'text'}
+        centered
+        numberOfLines={2}
+        style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  option: {minHeight: TARGET, justifyContent: 'center', paddingVertical: 4},
+  label: {fontSize: 15},
+});
+
+export default Option;

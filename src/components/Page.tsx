@@ -1,0 +1,116 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext, type ReactElement, type ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Failures from './Failures';
+import PageHeader, {type HeaderProps} from './PageHeader';
+import {GAP, MAX_PAGE_WIDTH, PAGE_MARGIN, useColors} from './theme';
+
+export interface PageProps extends HeaderProps {
+  /** False for a page that lays out its own height, or holds a list. */
+  scroll?: boolean;
+  /** Stays in place under the content. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const GRADIENT_STYLE =
+  Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage';
+
+/** Every screen's frame. It spaces its children, and keeps them clear of the bars and the keyboard. */
+const Page = ({
+  scroll = true,
+  footer,
+  contentStyle,
+  children,
+  ...header
+}: PageProps): ReactElement => {
+  const {pageFrom, pageTo} = useColors();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const hasHeader = Object.values(header).some(part => part !== undefined);
+  const content = [
+    styles.content,
+    hasHeader && styles.underHeader,
+    contentStyle,
+  ];
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: pageFrom,
+          [GRADIENT_STYLE]: `linear-gradient(to bottom right, ${pageFrom}, ${pageTo})`,
+        },
+      ]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Failures>
+          {failure => (
+            <View
+              style={[
+                styles.column,
+                {
+                  paddingTop: insets.top,
+                  paddingLeft: insets.left,
+                  paddingRight: insets.right,
+                  paddingBottom: tabBarHeight ?? insets.bottom,
+                },
+              ]}>
+              {hasHeader && <PageHeader {...header} />}
+              {scroll ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={[styles.grow, content]}>
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={[styles.fill, content]}>{children}</View>
+              )}
+              {!!(failure || footer) && (
+                <View style={styles.footer}>
+                  {failure}
+                  {footer}
+                </View>
+              )}
+            </View>
+          )}
+        </Failures>
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  grow: {flexGrow: 1},
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_PAGE_WIDTH,
+    alignSelf: 'center',
+  },
+  content: {
+    gap: GAP,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: GAP,
+    paddingBottom: GAP,
+  },
+  underHeader: {paddingTop: 4},
+  footer: {
+    gap: 8,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: 8,
+    paddingBottom: 10,
+  },
+});
+
+export default Page;
