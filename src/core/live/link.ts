@@ -10,7 +10,8 @@ export type LinkState =
   | 'denied'
   | 'unsupported';
 
-export const STALE_AFTER_MS = 2000;
+/** Longer than the gap that one lost frame leaves at 1 Hz. */
+export const STALE_AFTER_MS = 2500;
 export const LOST_AFTER_MS = 10_000;
 
 /** `ageMs` runs from when the newest frame was measured, not from when it arrived; null before any. */

@@ -1,5 +1,6 @@
 import type {MonotonicMs} from '../ports/common';
-import type {TankReading} from '../weighing/readings';
+import type {Reading, TankReading} from '../weighing/readings';
+import {STALE_AFTER_MS} from './link';
 
 /** A tank's weight as it is shown: it follows the 3 s median, but not the median's wobble. */
 export interface SteadyWeight {
@@ -7,61 +8,125 @@ export interface SteadyWeight {
   /** Digits finer than this would only show noise. */
   resolutionKg: number;
   settled: boolean;
+  /** The level, once it is known well enough to tare or calibrate on. */
+  referenceKg: number | null;
+  /** The noise of the last several seconds, which wanders less than that of one reading. */
+  usualNoiseKg: number;
 }
 
-const FRAME_INTERVAL_MS = 100;
-/** The standard error of the median of 30 readings, over that of one. */
-const MEDIAN_ERROR = 1.25 / Math.sqrt(30);
+const MEDIAN_SPAN_MS = 3000;
+/** A median scatters this much more than a mean of the same readings. */
+const MEDIAN_PENALTY = 1.25;
 const SLACK_ERRORS = 2.5;
 const LEAST_SLACK_KG = 0.1;
+const NOISE_MEMORY_MS = 8000;
 /** The noise must change by this factor before the digits change their step. */
-const RESOLUTION_HYSTERESIS = 1.8;
+const RESOLUTION_HYSTERESIS = 2;
+/** A running engine can keep a scale from ever calling the weight stable. */
+const UNFLAGGED_REST_MS = 15_000;
+/** Small enough that a zero taken from it holds to ±1 kg. */
+const MAX_REFERENCE_ERROR_KG = 0.25;
 
-/** The tank's level and its standard error, if the tank is at rest. */
-export function restingLevel(
-  {level, medianGrossKg, noiseKg}: TankReading,
+interface Estimate {
+  grossKg: number;
+  /** As a standard deviation. */
+  errorKg: number;
+  settled: boolean;
+}
+
+/** The mean of the level while the tank is at rest, else the median. */
+function estimate(
+  {level}: TankReading,
+  medianKg: number,
+  noiseKg: number,
   atMs: MonotonicMs,
-): {grossKg: number; errorKg: number} | null {
-  if (!level?.stable || medianGrossKg === null) {
-    return null;
-  }
-  // A slow trickle leaves the mean of a long stretch behind the median.
-  const agreementKg = LEAST_SLACK_KG + 5 * MEDIAN_ERROR * noiseKg;
-  if (Math.abs(level.grossKg - medianGrossKg) > agreementKg) {
-    return null;
-  }
-  const frames = 1 + (atMs - level.sinceMs) / FRAME_INTERVAL_MS;
-  return {grossKg: level.grossKg, errorKg: noiseKg / Math.sqrt(frames)};
+  intervalMs: number,
+): Estimate {
+  const errorOver = (spanMs: number): number =>
+    noiseKg / Math.sqrt(1 + spanMs / intervalMs);
+  const medianErrorKg = MEDIAN_PENALTY * errorOver(MEDIAN_SPAN_MS);
+  const settled =
+    level !== null &&
+    (level.stable || atMs - level.sinceMs >= UNFLAGGED_REST_MS) &&
+    // A slow trickle leaves the mean of a long stretch behind the median.
+    Math.abs(level.grossKg - medianKg) <=
+      2 * (LEAST_SLACK_KG + SLACK_ERRORS * medianErrorKg);
+  return settled
+    ? {
+        grossKg: level.grossKg,
+        errorKg: errorOver(atMs - level.sinceMs),
+        settled,
+      }
+    : {grossKg: medianKg, errorKg: medianErrorKg, settled};
 }
 
 /**
  * The shown weight is towed on a slack rope, so it turns back only when the weight really does.
  * At rest the slack shrinks with the error of the level, and the weight becomes exact.
  */
-export function steadyWeight(
+function follow(
   shown: SteadyWeight | null,
   tank: TankReading,
   atMs: MonotonicMs,
+  intervalMs: number,
 ): SteadyWeight | null {
   // Until a point is through, the median is still the one from before a gap.
   if (tank.medianGrossKg === null || (!shown && !tank.points.length)) {
     return null;
   }
-  const resting = restingLevel(tank, atMs);
-  const {grossKg, errorKg} = resting ?? {
-    grossKg: tank.medianGrossKg,
-    errorKg: MEDIAN_ERROR * tank.noiseKg,
-  };
+  const formerNoiseKg = shown?.usualNoiseKg || tank.noiseKg;
+  const usualNoiseKg = tank.level?.stable
+    ? tank.noiseKg
+    : formerNoiseKg +
+      ((tank.noiseKg - formerNoiseKg) * intervalMs) / NOISE_MEMORY_MS;
+  const {grossKg, errorKg, settled} = estimate(
+    tank,
+    tank.medianGrossKg,
+    Math.max(usualNoiseKg, tank.noiseKg),
+    atMs,
+    intervalMs,
+  );
   const slackKg = Math.max(LEAST_SLACK_KG, SLACK_ERRORS * errorKg);
   const heldKg = shown?.grossKg ?? grossKg;
-  const wantedKg = resting ? 0 : errorKg;
+  const wantedKg = settled ? 0 : errorKg;
   const heldResolutionKg = shown?.resolutionKg ?? wantedKg;
   const outgrown =
     wantedKg > heldResolutionKg * RESOLUTION_HYSTERESIS ||
     wantedKg < heldResolutionKg / RESOLUTION_HYSTERESIS;
+  // A reading that the filter holds back may be the first of a real change.
+  const certain =
+    settled && errorKg <= MAX_REFERENCE_ERROR_KG && tank.points.length > 0;
   return {
     grossKg: Math.min(Math.max(heldKg, grossKg - slackKg), grossKg + slackKg),
     resolutionKg: outgrown ? wantedKg : heldResolutionKg,
-    settled: resting !== null,
+    settled,
+    referenceKg: certain ? grossKg : null,
+    usualNoiseKg,
   };
+}
+
+/** Steadies each tank of one scale. Nothing from before a gap or a restart is carried over it. */
+export class SteadyWeights {
+  tanks: (SteadyWeight | null)[] = [];
+  private lastAtMs = -Infinity;
+  /** Scales send from one to ten frames a second. */
+  private intervalMs = 0;
+
+  add({atMs, restarted, tanks}: Reading): void {
+    const gapMs = Math.max(1, atMs - this.lastAtMs);
+    this.lastAtMs = atMs;
+    if (restarted || gapMs > STALE_AFTER_MS) {
+      this.tanks = [];
+    } else {
+      this.intervalMs = 0.9 * (this.intervalMs || gapMs) + 0.1 * gapMs;
+    }
+    this.tanks = tanks.map((tank, index) =>
+      follow(
+        this.tanks[index] ?? null,
+        tank,
+        atMs,
+        this.intervalMs || STALE_AFTER_MS,
+      ),
+    );
+  }
 }

@@ -1,12 +1,16 @@
 import {createStore} from 'zustand/vanilla';
 import type {Stop} from '../../core/ports/common';
 import type {Equipment, Scale} from '../../core/records/types';
-import type {Reading, TankReading} from '../../core/weighing/readings';
+import type {Reading} from '../../core/weighing/readings';
 import {localStateStatement} from '../../database/statements';
 import type {Workspace} from '../Workspace';
 import {liveState, reuseUnchanged, type LiveState} from './liveState';
 import {ScaleLink} from './ScaleLink';
-import {equipmentInUse, loadSelection, SELECTED_EQUIPMENT} from './selection';
+import {
+  loadSelection,
+  refuseOtherThanInUse,
+  SELECTED_EQUIPMENT,
+} from './selection';
 
 export type {LinkState} from '../../core/live/link';
 export type {LiveState};
@@ -53,12 +57,7 @@ export class ScaleFeed {
    * Refused while this phone has an open session on other equipment.
    */
   async select(equipmentId: string | null): Promise<void> {
-    const inUse = await equipmentInUse(this.workspace);
-    if (inUse && inUse.id !== equipmentId) {
-      throw new Error(
-        `This phone is recording a field with ${inUse.name}. Finish that field first.`,
-      );
-    }
+    await refuseOtherThanInUse(this.workspace, equipmentId);
     await this.workspace.database.save(
       [],
       [localStateStatement(SELECTED_EQUIPMENT, equipmentId)],
@@ -83,11 +82,11 @@ export class ScaleFeed {
     return () => this.listeners.delete(listener);
   }
 
-  /** A tank's newest reading, if it is live and was made under the present factors. */
-  liveReading(tankIndex: number): {tank: TankReading; atMs: number} | null {
+  /** The tank's gross weight if it is live and still enough to tare or calibrate on. */
+  referenceGrossKg(tankIndex: number): number | null {
     const {link} = this;
-    return link?.state === 'connected' && link.latest && link.shown[tankIndex]
-      ? {tank: link.latest.tanks[tankIndex], atMs: link.latest.atMs}
+    return link?.state === 'connected'
+      ? (link.steady.tanks[tankIndex]?.referenceKg ?? null)
       : null;
   }
 

@@ -1,6 +1,6 @@
 import {FrameSequencer} from '../../core/frames';
-import {judgeLink, STALE_AFTER_MS, type LinkState} from '../../core/live/link';
-import {steadyWeight, type SteadyWeight} from '../../core/live/steady';
+import {judgeLink, type LinkState} from '../../core/live/link';
+import {SteadyWeights} from '../../core/live/steady';
 import type {BluetoothStatus} from '../../core/ports/bluetooth';
 import type {Stop} from '../../core/ports/common';
 import type {Devices} from '../../core/ports/devices';
@@ -19,7 +19,7 @@ export interface LinkEvents {
 export class ScaleLink {
   up = false;
   latest: Reading | null = null;
-  shown: (SteadyWeight | null)[] = [];
+  steady = new SteadyWeights();
   /** One for the whole link, so that a scale that restarts between two connections is noticed. */
   readonly sequencer = new FrameSequencer();
   private status: BluetoothStatus = 'unknown';
@@ -66,7 +66,7 @@ export class ScaleLink {
     if (factors.some((factor, tank) => factor !== this.factors[tank])) {
       this.factors = factors;
       this.reader = new ScaleReader(factors);
-      this.shown = [];
+      this.steady = new SteadyWeights();
     }
   }
 
@@ -86,13 +86,9 @@ export class ScaleLink {
     if (!frame) {
       return;
     }
-    const gapMs = frame.atMs - (this.latest?.atMs ?? -Infinity);
-    const before = frame.restarted || gapMs > STALE_AFTER_MS ? [] : this.shown;
     const reading = this.reader.add(frame);
     this.latest = reading;
-    this.shown = reading.tanks.map((tank, index) =>
-      steadyWeight(before[index] ?? null, tank, reading.atMs),
-    );
+    this.steady.add(reading);
     this.events.onReading(reading);
   }
 }

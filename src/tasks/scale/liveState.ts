@@ -1,4 +1,5 @@
 import {shallow} from 'zustand/vanilla/shallow';
+import {netKgOf} from '../../core/live/calibration';
 import type {LinkState} from '../../core/live/link';
 import type {Equipment, Scale} from '../../core/records/types';
 import type {ScaleLink} from './ScaleLink';
@@ -33,7 +34,7 @@ export function liveState(
   const ageMs = state === 'connected' ? null : (link?.ageMs ?? null);
   const shown = Array.from(
     {length: equipment?.tankCount ?? 0},
-    (_, tank) => link?.shown[tank],
+    (_, tank) => link?.steady.tanks[tank],
   );
   return {
     equipment,
@@ -42,10 +43,7 @@ export function liveState(
     linkUp: link?.up ?? false,
     ageS: ageMs === null ? null : Math.floor(ageMs / 1000),
     tanksKg: shown.map((weight, tank) =>
-      weight && scale
-        ? weight.grossKg -
-          scale.tareOffsetsKg[tank] * scale.calibrationFactors[tank]
-        : null,
+      weight && scale ? netKgOf(scale, tank, weight.grossKg) : null,
     ),
     resolutionsKg: shown.map(weight => weight?.resolutionKg ?? 0),
     settled: shown.map(weight => state === 'connected' && !!weight?.settled),

@@ -17,7 +17,7 @@ export const openSessions = (database: Database): Promise<Session[]> =>
   );
 
 /** The equipment of this phone's open session. The phone stays on it until the session ends. */
-export async function equipmentInUse({
+async function equipmentInUse({
   database,
   deviceId,
 }: Workspace): Promise<Equipment | null> {
@@ -25,6 +25,18 @@ export async function equipmentInUse({
     open => open.deviceId === deviceId,
   );
   return session ? database.get('equipment', session.equipmentId) : null;
+}
+
+export async function refuseOtherThanInUse(
+  workspace: Workspace,
+  equipmentId: string | null,
+): Promise<void> {
+  const inUse = await equipmentInUse(workspace);
+  if (inUse && inUse.id !== equipmentId) {
+    throw new Error(
+      `This phone is recording a field with ${inUse.name}. Finish that field first.`,
+    );
+  }
 }
 
 /** The equipment in use, else the selected one, else the one edited last. */
