@@ -1,6 +1,14 @@
 const UI_FOLDERS = '(screens|components|contexts|devices|acceptance)';
-const UNCOMPILED_PACKAGES =
-  '(jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@dr.pogodin';
+/** These ship as ES modules or Flow, so Babel has to compile them too. */
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@dr.pogodin',
+  'standard-navigation',
+  'cookie',
+  'content-disposition',
+].join('|');
 
 const shared = {
   roots: ['<rootDir>/__tests__'],
@@ -12,6 +20,7 @@ const shared = {
       {plugins: ['@babel/plugin-transform-dynamic-import']},
     ],
   },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES})/)`],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/afterEachTest.js'],
 };
 
@@ -30,7 +39,6 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: [`**/__tests__/${UI_FOLDERS}/**/*.test.js`],
-      transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES})/)`],
       moduleNameMapper: {
         '^@react-native-vector-icons/material-design-icons$':
           '<rootDir>/src/components/Icon.tsx',
