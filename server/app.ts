@@ -7,6 +7,8 @@ import Fastify, {
 import {accountRoutes} from './accounts/routes';
 import type {Backend} from './Backend';
 import {Refusal} from './Refusal';
+import {sharingRoutes} from './sharing/routes';
+import {syncRoutes} from './sync/routes';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 
@@ -49,6 +51,9 @@ export function buildApp(
   });
   app.decorateRequest('caller');
   app.setErrorHandler(answerError);
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
   app.addHook('onClose', () => backend.store.destroy());
 
   app.get('/health', async () => {
@@ -56,5 +61,7 @@ export function buildApp(
     return {ok: true};
   });
   accountRoutes(app, backend);
+  syncRoutes(app, backend);
+  sharingRoutes(app, backend);
   return app;
 }

@@ -1,0 +1,47 @@
+import {randomInt} from 'node:crypto';
+import {SHARE_CODE_LENGTH} from '../../src/core/records/tables';
+import {SHARE_CODE_ALPHABET} from '../../src/core/sync/live';
+import type {Store} from '../store/schema';
+
+const randomCode = (): string =>
+  Array.from(
+    {length: SHARE_CODE_LENGTH},
+    () => SHARE_CODE_ALPHABET[randomInt(SHARE_CODE_ALPHABET.length)],
+  ).join('');
+
+export async function shareCodeOf(
+  store: Store,
+  userId: string,
+): Promise<string | null> {
+  const row = await store
+    .selectFrom('shareCodes')
+    .select('code')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row?.code ?? null;
+}
+
+/** Keeps the account's code if it has one. */
+export async function issueShareCode(
+  store: Store,
+  userId: string,
+): Promise<string> {
+  await store
+    .insertInto('shareCodes')
+    .values({code: randomCode(), userId})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  return (await shareCodeOf(store, userId)) ?? issueShareCode(store, userId);
+}
+
+export async function revokeShareCode(
+  store: Store,
+  code: string,
+): Promise<void> {
+  await store
+    .updateTable('shareCodes')
+    .set({userId: null})
+    .where('code', '=', code)
+    .execute();
+  await store.deleteFrom('liveWeights').where('code', '=', code).execute();
+}

@@ -1,0 +1,88 @@
+import type {SelectQueryBuilder} from 'kysely';
+import type {PullReply, WireEntry} from '../../src/core/sync/wire';
+import type {Backend} from '../Backend';
+import type {Schema, Store} from '../store/schema';
+import {findHead, LANES, writeCursor, type Cursor} from './cursor';
+
+export interface PullRequest {
+  cursor: Cursor;
+  limit: number;
+  countRemaining: boolean;
+}
+
+function unread(
+  store: Store,
+  userId: string,
+  {read, own}: Cursor,
+  lane: number,
+): SelectQueryBuilder<Schema, 'records', {}> {
+  return store
+    .selectFrom('records')
+    .where('lane', '=', lane)
+    .where('userId', '=', userId)
+    .where('seq', '>', read[lane])
+    .where(row =>
+      row.and(
+        own.map(({after, upTo}) =>
+          row.not(row.between('seq', after + 1, upTo)),
+        ),
+      ),
+    );
+}
+
+async function countUnread(
+  store: Store,
+  userId: string,
+  cursor: Cursor,
+): Promise<number> {
+  let total = 0;
+  for (const lane of LANES) {
+    const {count} = await unread(store, userId, cursor, lane)
+      .select(({fn}) => fn.countAll<number>().as('count'))
+      .executeTakeFirstOrThrow();
+    total += count;
+  }
+  return total;
+}
+
+export function pull(
+  backend: Backend,
+  userId: string,
+  {cursor, limit, countRemaining}: PullRequest,
+): Promise<PullReply> {
+  const snapshot = backend.store
+    .transaction()
+    .setIsolationLevel('repeatable read');
+  return snapshot.execute(async store => {
+    const head = await findHead(store, userId, cursor);
+    const next = {...cursor, head, read: [...cursor.read]};
+    const records: WireEntry[] = [];
+    let more = false;
+
+    for (const lane of LANES.filter(each => cursor.read[each] < head.seq)) {
+      const room = limit - records.length;
+      const rows = await unread(store, userId, cursor, lane)
+        .select(['tableName', 'seq', 'json'])
+        .orderBy('seq')
+        .limit(room + 1)
+        .execute();
+      for (const {tableName, json} of rows.slice(0, room)) {
+        records.push({table: tableName, record: JSON.parse(json)});
+      }
+      more = rows.length > room;
+      next.read[lane] = more ? rows[room].seq - 1 : head.seq;
+      if (more) {
+        break;
+      }
+    }
+
+    return {
+      records,
+      cursor: writeCursor(next),
+      more,
+      ...(countRemaining && {
+        remaining: more ? await countUnread(store, userId, next) : 0,
+      }),
+    };
+  });
+}

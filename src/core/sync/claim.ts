@@ -1,0 +1,28 @@
+import type {Session} from '../records/types';
+
+/** One phone's hold on a session. */
+export interface Claim {
+  deviceId: string;
+  finished: boolean;
+  takenOver: boolean;
+}
+
+export const claimOf = ({
+  deviceId,
+  state,
+  flags,
+}: Pick<Session, 'deviceId' | 'state' | 'flags'>): Claim => ({
+  deviceId,
+  finished: state === 'finished',
+  takenOver: flags.includes('takenOver'),
+});
+
+const strength = ({finished, takenOver}: Claim): number =>
+  (finished ? 2 : 0) + (takenOver ? 1 : 0);
+
+/**
+ * Above 0 when `a` is the stronger, below when `b` is, and 0 when time must decide. A phone that was taken
+ * over out of range goes on stamping its copy, so between two phones the later stamp proves nothing.
+ */
+export const compareClaims = (a: Claim, b: Claim): number =>
+  a.deviceId === b.deviceId ? 0 : strength(a) - strength(b);

@@ -1,0 +1,65 @@
+import {columnsOf, TABLE_NAMES} from '../records/tables';
+import type {Records, Synced, TableName} from '../records/types';
+import type {Claim} from './claim';
+
+export const MAX_PAGE_RECORDS = 1000;
+
+/** A record as it travels: the same columns, with times in ISO 8601. */
+export type WireRecord = {id: string} & Record<string, unknown>;
+
+export interface WireEntry {
+  table: TableName;
+  record: WireRecord;
+  /** On a pushed tank assignment: its session as the sender has it. */
+  claim?: Claim;
+}
+
+export interface PushReply {
+  cursor: string;
+  /** `index` counts from 0 in the pushed list. */
+  refused: {index: number; message: string}[];
+  /** What the server holds, wherever that is not what was pushed. */
+  winners: WireEntry[];
+}
+
+export interface PullReply {
+  records: WireEntry[];
+  cursor: string;
+  more: boolean;
+  /** How many records follow this page, when asked for. */
+  remaining?: number;
+}
+
+const TIME_COLUMNS = Object.fromEntries(
+  TABLE_NAMES.map(table => [
+    table,
+    columnsOf(table)
+      .filter(([, {kind}]) => kind === 'time')
+      .map(([name]) => name),
+  ]),
+);
+
+function convertTimes<From>(
+  table: TableName,
+  record: object,
+  convert: (time: From) => unknown,
+): unknown {
+  const converted: Record<string, unknown> = {...record};
+  for (const name of TIME_COLUMNS[table]) {
+    if (converted[name] !== null) {
+      converted[name] = convert(converted[name] as From);
+    }
+  }
+  return converted;
+}
+
+/** An impossible time becomes null, so that the server refuses that one record. */
+export const toWire = (table: TableName, record: Synced): WireRecord =>
+  convertTimes(table, record, (ms: number) =>
+    new Date(ms).toJSON(),
+  ) as WireRecord;
+
+export const fromWire = <T extends TableName>(
+  table: T,
+  record: WireRecord,
+): Records[T] => convertTimes(table, record, Date.parse) as Records[T];
