@@ -1,3 +1,4 @@
 export * from './entries';
 export * from './inputs';
 export * from './messageOf';
+export * from './credentials';

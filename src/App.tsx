@@ -1,0 +1,54 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import ErrorBoundary from './components/ErrorBoundary';
+import NoticeLayer from './components/NoticeLayer';
+import {AccountContext} from './contexts/AccountContext';
+import {MapViewContext, type MapView} from './contexts/MapViewContext';
+import ThemeProvider from './contexts/ThemeProvider';
+import type {Devices} from './core/ports/devices';
+import AccountGate from './screens/account/AccountGate';
+import FarmNavigator from './screens/FarmNavigator';
+import {Account} from './tasks/account/Account';
+
+interface Props {
+  devices: Devices;
+  /** Offered on the sign-in screen until another address has been used. */
+  defaultServerUrl: string;
+  /** Without it, a field's pin is shown as coordinates. */
+  mapView?: MapView;
+}
+
+const App = ({devices, defaultServerUrl, mapView}: Props): ReactElement => {
+  const [account] = useState(() => new Account(devices, defaultServerUrl));
+  useEffect(() => {
+    void account.start();
+    return () => void account.stop();
+  }, [account]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <AccountContext.Provider value={account}>
+          <MapViewContext.Provider value={mapView}>
+            <ThemeProvider>
+              <ErrorBoundary>
+                <AccountGate>
+                  <FarmNavigator />
+                </AccountGate>
+              </ErrorBoundary>
+              <NoticeLayer notices={account.notices} />
+            </ThemeProvider>
+          </MapViewContext.Provider>
+        </AccountContext.Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({
+  root: {flex: 1},
+});
+
+export default App;

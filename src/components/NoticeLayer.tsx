@@ -1,0 +1,48 @@
+import {useEffect, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import type {Notices} from '../tasks/notices/Notices';
+import Banner from './Banner';
+import {MAX_PAGE_WIDTH, RADIUS, useColors} from './theme';
+
+const SHOWN_MS = 12_000;
+
+/** Shows one notice at a time at the top edge, far from the cab controls at the bottom. */
+const NoticeLayer = ({notices}: {notices: Notices}): ReactElement | null => {
+  const notice = useStore(notices.store, state => state.notices[0]);
+  const {top} = useSafeAreaInsets();
+  const {onAmberBand} = useColors();
+  useEffect(() => {
+    const timer =
+      notice && setTimeout(() => notices.dismiss(notice.id), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice, notices]);
+
+  return notice ? (
+    <View style={[styles.notice, {top: top + 6, borderColor: onAmberBand}]}>
+      <Banner
+        testID="notice"
+        tone="warning"
+        icon="bell"
+        title={notice.title}
+        message={notice.body}
+        onDismiss={() => notices.dismiss(notice.id)}
+      />
+    </View>
+  ) : null;
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '95%',
+    maxWidth: MAX_PAGE_WIDTH,
+    borderWidth: 1,
+    borderRadius: RADIUS + 1,
+    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.35)',
+  },
+});
+
+export default NoticeLayer;

@@ -1,0 +1,3 @@
+export {useAccount, useAccountState, useSettings} from './AccountContext';
+export {useFarm} from './FarmProvider';
+export {useStored} from './useStored';

@@ -1,0 +1,71 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useTheme} from 'react-native-paper';
+import DeviceAdd from './display/DeviceAdd';
+import EquipmentEdit from './equipment/EquipmentEdit';
+import EquipmentList from './equipment/EquipmentList';
+import FieldEdit from './fields/FieldEdit';
+import FieldList from './fields/FieldList';
+import HarvestImport from './harvest/HarvestImport';
+import LotDetail from './inventory/LotDetail';
+import LotEdit from './inventory/LotEdit';
+import ProductEdit from './products/ProductEdit';
+import ProductList from './products/ProductList';
+import CalibrateScale from './scale/CalibrateScale';
+import PairScale from './scale/PairScale';
+import TareScale from './scale/TareScale';
+import FinishSummary from './session/FinishSummary';
+import SessionCorrection from './session/SessionCorrection';
+import SessionDetail from './session/SessionDetail';
+import SessionSetup from './setup/SessionSetup';
+import type {StackParams} from './routes';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** Every screen behind the sign-in. */
+const FarmNavigator = (): ReactElement => (
+  <NavigationContainer
+    theme={useTheme().dark ? DarkTheme : DefaultTheme}
+    documentTitle={{enabled: false}}>
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="EquipmentList" component={EquipmentList} />
+      <Stack.Screen
+        name="EquipmentEdit"
+        component={EquipmentEdit}
+        initialParams={{}}
+      />
+      <Stack.Screen name="FieldList" component={FieldList} />
+      <Stack.Screen name="FieldEdit" component={FieldEdit} initialParams={{}} />
+      <Stack.Screen name="ProductList" component={ProductList} />
+      <Stack.Screen
+        name="ProductEdit"
+        component={ProductEdit}
+        initialParams={{}}
+      />
+      <Stack.Screen name="PairScale" component={PairScale} />
+      <Stack.Screen name="TareScale" component={TareScale} />
+      <Stack.Screen name="CalibrateScale" component={CalibrateScale} />
+      <Stack.Screen
+        name="SessionSetup"
+        component={SessionSetup}
+        initialParams={{}}
+      />
+      <Stack.Screen name="FinishSummary" component={FinishSummary} />
+      <Stack.Screen name="SessionDetail" component={SessionDetail} />
+      <Stack.Screen name="SessionCorrection" component={SessionCorrection} />
+      <Stack.Screen name="LotDetail" component={LotDetail} />
+      <Stack.Screen name="LotEdit" component={LotEdit} initialParams={{}} />
+      <Stack.Screen name="HarvestImport" component={HarvestImport} />
+      <Stack.Screen name="DeviceAdd" component={DeviceAdd} />
+    </Stack.Navigator>
+  </NavigationContainer>
+);
+
+export default FarmNavigator;

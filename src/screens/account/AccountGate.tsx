@@ -1,0 +1,46 @@
+import type {ReactElement, ReactNode} from 'react';
+import EmptyState from '../../components/EmptyState';
+import Page from '../../components/Page';
+import Pending from '../../components/Pending';
+import {useAccount, useAccountState} from '../../contexts';
+import FarmProvider from '../../contexts/FarmProvider';
+import SignInScreen from './SignInScreen';
+
+/** Shows its children once an account's records are open. */
+const AccountGate = ({children}: {children: ReactNode}): ReactElement => {
+  const account = useAccount();
+  const {phase, farm, problem} = useAccountState(state => state);
+  if (farm) {
+    return (
+      <FarmProvider key={farm.userId} farm={farm}>
+        {children}
+      </FarmProvider>
+    );
+  }
+  if (phase === 'signedOut') {
+    return <SignInScreen />;
+  }
+  return (
+    <Page>
+      {phase === 'starting' ? (
+        <Pending />
+      ) : (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Your records could not be opened"
+          message={`${problem}\n\nNothing has been deleted.`}
+          actions={[
+            {label: 'Try again', onPress: () => account.start()},
+            {
+              label: 'Sign out',
+              kind: 'outline',
+              onPress: () => account.signOut(),
+            },
+          ]}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default AccountGate;

@@ -1,0 +1,3 @@
+const EquipmentEdit = (): null => null;
+
+export default EquipmentEdit;

@@ -1,0 +1,3 @@
+const EquipmentList = (): null => null;
+
+export default EquipmentList;

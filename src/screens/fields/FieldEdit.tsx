@@ -1,0 +1,3 @@
+const FieldEdit = (): null => null;
+
+export default FieldEdit;

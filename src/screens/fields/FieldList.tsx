@@ -1,0 +1,3 @@
+const FieldList = (): null => null;
+
+export default FieldList;

@@ -1,0 +1,3 @@
+const ProductEdit = (): null => null;
+
+export default ProductEdit;

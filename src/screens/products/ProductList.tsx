@@ -1,0 +1,3 @@
+const ProductList = (): null => null;
+
+export default ProductList;

@@ -1,0 +1,3 @@
+const SettingsTab = (): null => null;
+
+export default SettingsTab;

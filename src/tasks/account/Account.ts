@@ -1,0 +1,204 @@
+import {createStore} from 'zustand/vanilla';
+import {messageOf} from '../../core/forms';
+import type {Devices} from '../../core/ports/devices';
+import {DEFAULT_SETTINGS} from '../../core/records/settings';
+import type {Settings, User} from '../../core/records/types';
+import {Database} from '../../database/Database';
+import {Notices} from '../notices/Notices';
+import {openFarm, type Farm} from '../openFarm';
+import {
+  requestSignIn,
+  revoke,
+  SignedInClient,
+  type AuthRoute,
+  type Credentials,
+} from './auth';
+import {deviceIdOf, recall, remember, type SignIn} from './remembered';
+import {followSettings, saveSettings, type Preferences} from './settings';
+
+export interface AccountState {
+  phase: 'starting' | 'signedOut' | 'open' | 'failed';
+  /** Why the records did not open. */
+  problem: string | null;
+  farm: Farm | null;
+  user: User | null;
+  serverUrl: string;
+  /** The server refuses the token. Only backup and sharing wait on a new one. */
+  expired: boolean;
+  settings: Settings;
+}
+
+export const databaseFileName = (userId: string): string => `farm-${userId}.db`;
+
+/** Who is signed in on this phone, and their open farm. */
+export class Account {
+  readonly store;
+  readonly notices: Notices;
+  /** The open farm's client reads its token from here, so a new token needs no reopening. */
+  private held: {signIn: SignIn} | null = null;
+  private turn: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly devices: Devices,
+    defaultServerUrl: string,
+  ) {
+    this.notices = new Notices(devices.phone);
+    this.store = createStore<AccountState>(() => ({
+      phase: 'starting',
+      problem: null,
+      farm: null,
+      user: null,
+      serverUrl: defaultServerUrl,
+      expired: false,
+      settings: DEFAULT_SETTINGS,
+    }));
+  }
+
+  /** Opens the cached sign-in, if any, without asking the server. */
+  start(): Promise<void> {
+    return this.inTurn(() => this.open());
+  }
+
+  stop(): Promise<void> {
+    return this.inTurn(() => this.close('starting'));
+  }
+
+  async signIn(route: AuthRoute, credentials: Credentials): Promise<void> {
+    const {network, keyValue} = this.devices;
+    const signIn = await requestSignIn(network, route, credentials);
+    await this.inTurn(async () => {
+      await this.close('signedOut');
+      await remember(keyValue, 'serverUrl', signIn.serverUrl);
+      await remember(keyValue, 'signIn', signIn);
+      await this.open();
+    });
+  }
+
+  /** Gets a new token for the open farm, which goes on weighing meanwhile. */
+  async signInAgain(password: string): Promise<void> {
+    const {held, devices} = this;
+    if (!held) {
+      return;
+    }
+    const {serverUrl, user} = held.signIn;
+    const signIn = await requestSignIn(devices.network, 'login', {
+      serverUrl,
+      email: user.email,
+      password,
+    });
+    if (signIn.user.id !== user.id) {
+      revoke(devices.network, signIn);
+      throw new Error(
+        'The server now has a different account under this email. Export your reports, then sign out and sign in.',
+      );
+    }
+    await this.inTurn(async () => {
+      if (this.held === held) {
+        await remember(devices.keyValue, 'signIn', signIn);
+        held.signIn = signIn;
+        this.store.setState({expired: false});
+      }
+    });
+  }
+
+  /** Forgets the token. The account's records stay on the phone for its next sign-in. */
+  signOut(): Promise<void> {
+    return this.inTurn(async () => {
+      const {keyValue, network} = this.devices;
+      const signIn = this.held?.signIn;
+      await remember(keyValue, 'signIn', null);
+      await this.close('signedOut');
+      if (signIn) {
+        revoke(network, signIn);
+      }
+    });
+  }
+
+  changeSettings(change: Partial<Preferences>): Promise<void> {
+    return this.inTurn(async () => {
+      const {farm} = this.store.getState();
+      if (farm) {
+        await saveSettings(farm.database, change);
+      }
+    });
+  }
+
+  private inTurn(work: () => Promise<void>): Promise<void> {
+    const done = this.turn.then(work);
+    this.turn = done.catch(() => {});
+    return done;
+  }
+
+  private async open(): Promise<void> {
+    const {devices, store} = this;
+    if (store.getState().farm) {
+      return;
+    }
+    try {
+      const [signIn, serverUrl, settings] = await Promise.all([
+        recall(devices.keyValue, 'signIn'),
+        recall(devices.keyValue, 'serverUrl'),
+        recall(devices.keyValue, 'settings'),
+      ]);
+      store.setState(state => ({
+        user: signIn?.user ?? null,
+        serverUrl: signIn?.serverUrl ?? serverUrl ?? state.serverUrl,
+        settings: settings ?? DEFAULT_SETTINGS,
+      }));
+      this.held = signIn && {signIn};
+      const farm = this.held && (await this.openFarmOf(this.held));
+      store.setState({phase: farm ? 'open' : 'signedOut', farm, problem: null});
+    } catch (error) {
+      store.setState({phase: 'failed', problem: messageOf(error)});
+    }
+  }
+
+  private async openFarmOf(held: {signIn: SignIn}): Promise<Farm> {
+    const {devices} = this;
+    const userId = held.signIn.user.id;
+    const deviceId = await deviceIdOf(devices);
+    const server = new SignedInClient(
+      devices.network,
+      () => ({url: held.signIn.serverUrl, token: held.signIn.token}),
+      () => this.held === held && this.expire(),
+    );
+    const driver = await devices.openSql(databaseFileName(userId));
+    try {
+      const database = await Database.open(driver, () =>
+        devices.clock.wallMs(),
+      );
+      await followSettings(database, devices.keyValue, settings =>
+        this.store.setState({settings}),
+      );
+      return await openFarm({
+        database,
+        devices,
+        notifier: this.notices,
+        server,
+        userId,
+        deviceId,
+      });
+    } catch (error) {
+      await driver.close();
+      throw error;
+    }
+  }
+
+  private expire(): void {
+    if (!this.store.getState().expired) {
+      this.store.setState({expired: true});
+      this.notices.notify(
+        'Your sign-in has expired',
+        'Weighing carries on. Sign in again in Settings to resume backup.',
+      );
+    }
+  }
+
+  private async close(phase: AccountState['phase']): Promise<void> {
+    const {farm} = this.store.getState();
+    this.held = null;
+    this.store.setState({phase, farm: null, user: null, expired: false});
+    await farm?.close();
+    this.notices.clear();
+  }
+}

@@ -1,0 +1,45 @@
+import type {KeyValueStore} from '../../core/ports/storage';
+import {DEFAULT_SETTINGS} from '../../core/records/settings';
+import type {Settings} from '../../core/records/types';
+import type {Database} from '../../database/Database';
+import {remember} from './remembered';
+
+export type Preferences = Pick<Settings, 'weightUnit' | 'areaUnit' | 'theme'>;
+
+/** The defaults are never saved unasked: on a new phone they would win over the backed-up settings. */
+async function readSettings(database: Database): Promise<Settings> {
+  return (
+    (await database.get('settings', DEFAULT_SETTINGS.id)) ?? DEFAULT_SETTINGS
+  );
+}
+
+export async function saveSettings(
+  database: Database,
+  change: Partial<Preferences>,
+): Promise<void> {
+  await database.put('settings', {
+    ...(await readSettings(database)),
+    ...change,
+  });
+}
+
+/** Reports the settings now, and at each change on this phone or another, while the database is open. */
+export async function followSettings(
+  database: Database,
+  keyValue: KeyValueStore,
+  listener: (settings: Settings) => void,
+): Promise<void> {
+  const report = async (): Promise<void> => {
+    const settings = await readSettings(database);
+    listener(settings);
+    // The copy only spares the next launch a flash of the wrong theme.
+    remember(keyValue, 'settings', settings).catch(() => {});
+  };
+  database.subscribe(({tables}) => {
+    if (tables.includes('settings')) {
+      // The read can lose a race with signing out.
+      report().catch(() => {});
+    }
+  });
+  await report();
+}
