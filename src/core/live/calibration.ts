@@ -1,11 +1,10 @@
 import type {Scale} from '../records/types';
+import {formatIn, type Unit} from '../units';
 
 /** On less, a kilogram of error in the zero is 2% of every weight after. */
-export const MIN_KNOWN_KG = 50;
+const MIN_KNOWN_KG = 50;
 /** A scale sends nominal kilograms. Pounds taken for kilograms, or the reverse, fall outside this. */
 const FACTOR_RANGE = {min: 0.5, max: 2};
-
-export type CalibrationFault = 'tooLight' | 'tankEmpty' | 'implausible';
 
 export const netKgOf = (
   {tareOffsetsKg, calibrationFactors}: Scale,
@@ -30,23 +29,27 @@ export const tared = (
   ),
 });
 
-/** The scale with the factor that makes this gross weight read as `knownKg`, or why there is none. */
+/** The scale with the factor that makes this gross weight read as `knownKg`. Throws why there is none, in `unit`. */
 export function calibrated(
   scale: Scale,
   tankIndex: number,
   grossKg: number,
   knownKg: number,
-): Scale | CalibrationFault {
+  unit: Unit,
+): Scale {
+  const words = (kg: number): string => formatIn(kg, unit).text;
   if (!(knownKg >= MIN_KNOWN_KG)) {
-    return 'tooLight';
+    throw new Error(
+      `${words(knownKg)} is too light to calibrate on. Use more than ${words(MIN_KNOWN_KG)}; a full tank is best.`,
+    );
   }
   const netKg = netKgOf(scale, tankIndex, grossKg);
   const factors = scale.calibrationFactors;
-  if (netKg / factors[tankIndex] < MIN_KNOWN_KG / FACTOR_RANGE.max) {
-    return 'tankEmpty';
-  }
   const factor = (factors[tankIndex] * knownKg) / netKg;
-  return factor < FACTOR_RANGE.min || factor > FACTOR_RANGE.max
-    ? 'implausible'
-    : {...scale, calibrationFactors: replaced(factors, tankIndex, factor)};
+  if (!(factor >= FACTOR_RANGE.min && factor <= FACTOR_RANGE.max)) {
+    throw new Error(
+      `The tank reads ${words(netKg)}, too far from ${words(knownKg)} for a working scale. Check the unit, that the weight is in this tank, and that it was tared empty.`,
+    );
+  }
+  return {...scale, calibrationFactors: replaced(factors, tankIndex, factor)};
 }

@@ -1,14 +1,14 @@
 import type {BluetoothStatus} from '../ports/bluetooth';
 
+export type BluetoothProblem = Exclude<BluetoothStatus, 'ready' | 'unknown'>;
+
 export type LinkState =
-  | 'unpaired'
-  | 'searching'
-  | 'connected'
-  | 'stale'
-  | 'lost'
-  | 'off'
-  | 'denied'
-  | 'unsupported';
+  'unpaired' | 'searching' | 'connected' | 'stale' | 'lost' | BluetoothProblem;
+
+export const isBluetoothProblem = (
+  state: BluetoothStatus | LinkState,
+): state is BluetoothProblem =>
+  state === 'off' || state === 'denied' || state === 'unsupported';
 
 /** Longer than the gap that one lost frame leaves at 1 Hz. */
 export const STALE_AFTER_MS = 2500;
@@ -20,7 +20,7 @@ export function judgeLink(
   linkUp: boolean,
   ageMs: number | null,
 ): LinkState {
-  if (status !== 'ready' && status !== 'unknown') {
+  if (isBluetoothProblem(status)) {
     return status;
   }
   if (ageMs === null) {
@@ -41,7 +41,3 @@ export function ageWords(ageS: number): string {
     ? `${minutes} min ago`
     : `${Math.floor(minutes / 60)} h ago`;
 }
-
-/** Four bars for a scale on this machine, one for a scale across the yard. */
-export const signalBars = (rssiDbm: number): number =>
-  1 + [-85, -75, -62].filter(floorDbm => rssiDbm >= floorDbm).length;

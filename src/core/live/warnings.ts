@@ -16,3 +16,22 @@ export function tankWarning(
     ? 'overCapacity'
     : null;
 }
+
+/** The first tank that has something wrong with it. */
+export function scaleWarning(
+  tanksKg: (number | null)[],
+  capacitiesKg: (number | null)[],
+  scaleTankCount: number | null,
+): {kind: TankWarning | 'unweighed'; tankIndex: number} | null {
+  if (scaleTankCount !== null && scaleTankCount < tanksKg.length) {
+    return {kind: 'unweighed', tankIndex: scaleTankCount};
+  }
+  for (const [tankIndex, kg] of tanksKg.entries()) {
+    const kind =
+      kg !== null && tankWarning(kg, capacitiesKg[tankIndex] ?? null);
+    if (kind) {
+      return {kind, tankIndex};
+    }
+  }
+  return null;
+}

@@ -1,3 +1,17 @@
-const CalibrateScale = (): null => null;
+import type {ReactElement} from 'react';
+import type {ScreenProps} from '../routes';
+import CalibrateFlow from './CalibrateFlow';
+import SetupGate from './SetupGate';
+
+const CalibrateScale = ({
+  navigation,
+  route,
+}: ScreenProps<'CalibrateScale'>): ReactElement => (
+  <SetupGate linked title="Calibrate" equipmentId={route.params.equipmentId}>
+    {equipment => (
+      <CalibrateFlow equipment={equipment} onClose={navigation.goBack} />
+    )}
+  </SetupGate>
+);
 
 export default CalibrateScale;

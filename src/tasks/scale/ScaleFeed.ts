@@ -8,7 +8,8 @@ import {liveState, reuseUnchanged, type LiveState} from './liveState';
 import {ScaleLink} from './ScaleLink';
 import {
   loadSelection,
-  refuseOtherThanInUse,
+  refuseFor,
+  whyNotSelectable,
   SELECTED_EQUIPMENT,
 } from './selection';
 
@@ -57,7 +58,7 @@ export class ScaleFeed {
    * Refused while this phone has an open session on other equipment.
    */
   async select(equipmentId: string | null): Promise<void> {
-    await refuseOtherThanInUse(this.workspace, equipmentId);
+    refuseFor(await whyNotSelectable(this.workspace, equipmentId));
     await this.workspace.database.save(
       [],
       [localStateStatement(SELECTED_EQUIPMENT, equipmentId)],

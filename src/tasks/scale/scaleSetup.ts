@@ -1,15 +1,12 @@
-import {
-  calibrated,
-  tared,
-  type CalibrationFault,
-} from '../../core/live/calibration';
+import {calibrated, tared, netKgOf} from '../../core/live/calibration';
 import type {NearbyScale} from '../../core/ports/bluetooth';
 import {TABLES} from '../../core/records/tables';
-import type {Equipment, Scale} from '../../core/records/types';
+import type {Scale} from '../../core/records/types';
+import type {Unit} from '../../core/units';
 import {saveStatements} from '../../database/statements';
 import type {Workspace} from '../Workspace';
 import type {ScaleFeed} from './ScaleFeed';
-import {openSessions, refuseOtherThanInUse} from './selection';
+import {openSessions, refuseFor, whyNotSelectable} from './selection';
 
 type Site = Workspace & {scale: ScaleFeed};
 
@@ -18,32 +15,32 @@ type Site = Workspace & {scale: ScaleFeed};
  * other, so a tare made on another phone wins even if this one has yet to hear of it.
  */
 const UNTARED_STAMP = 1;
+/** Any longer, and the tank might have been filled since it was called empty. */
+const SETTLE_TIMEOUT_MS = 60_000;
+const LOOK_EVERY_MS = 200;
 
-async function findEquipment({database}: Site, id: string): Promise<Equipment> {
-  const equipment = await database.get('equipment', id);
-  if (!equipment || equipment.deleted) {
-    throw new Error('This equipment has been deleted.');
-  }
-  return equipment;
-}
-
-/** Throws the reason, if changing this equipment's scale or its zero would spoil a field's total. */
-export async function checkScaleIsFree(
+/** Why changing this equipment's scale or its zero would spoil a field's total; null if it would not. */
+export async function whyScaleIsBusy(
   site: Site,
   equipmentId: string,
-): Promise<void> {
-  const {scaleId} = await findEquipment(site, equipmentId);
-  for (const session of await openSessions(site.database)) {
-    const busy = await site.database.get('equipment', session.equipmentId);
-    if (busy?.id === equipmentId || (scaleId && busy?.scaleId === scaleId)) {
-      const where =
-        session.deviceId === site.deviceId ? '' : ' on another phone';
-      throw new Error(
-        `${busy.name} has a field open${where}. Changing its scale now would spoil the total, so finish that field first.`,
-      );
+): Promise<string | null> {
+  const {database, deviceId} = site;
+  const equipment = await database.get('equipment', equipmentId);
+  if (!equipment || equipment.deleted) {
+    return 'This equipment has been deleted.';
+  }
+  const {scaleId} = equipment;
+  for (const session of await openSessions(database)) {
+    const busy = await database.get('equipment', session.equipmentId);
+    if (
+      busy &&
+      (busy.id === equipmentId || (scaleId && busy.scaleId === scaleId))
+    ) {
+      const where = session.deviceId === deviceId ? '' : ' on another phone';
+      return `${busy.name} has a field open${where}. Changing its scale now would spoil the total, so finish that field first.`;
     }
   }
-  await refuseOtherThanInUse(site, equipmentId);
+  return whyNotSelectable(site, equipmentId);
 }
 
 /** Gives the equipment this scale and links to it. A scale that is already known keeps its zero. */
@@ -53,9 +50,9 @@ export async function pairScale(
   {serial, name}: Pick<NearbyScale, 'serial' | 'name'>,
 ): Promise<void> {
   const {database, devices} = site;
-  await checkScaleIsFree(site, equipmentId);
+  refuseFor(await whyScaleIsBusy(site, equipmentId));
   const known = await database.get('scales', serial);
-  const equipment = await findEquipment(site, equipmentId);
+  const equipment = (await database.get('equipment', equipmentId))!;
   const scale = {
     id: serial,
     name: name.trim().slice(0, TABLES.scales.name.maxLength) || serial,
@@ -78,44 +75,71 @@ export async function pairScale(
   await site.scale.select(equipmentId);
 }
 
-/** Saves what `change` makes of the scale at the tank's settled weight, or returns why not. */
-async function adjust<Fault extends string>(
-  site: Site,
-  equipmentId: string,
-  tankIndex: number,
-  change: (scale: Scale, grossKg: number) => Scale | Fault,
-): Promise<Fault | 'unsettled' | 'saved'> {
-  await checkScaleIsFree(site, equipmentId);
-  await site.scale.select(equipmentId);
-  const {scale} = site.scale.store.getState();
-  const grossKg = site.scale.referenceGrossKg(tankIndex);
-  if (!scale || grossKg === null) {
-    return 'unsettled';
-  }
-  const changed = change(scale, grossKg);
-  if (typeof changed === 'string') {
-    return changed;
-  }
-  await site.database.put('scales', changed);
-  await site.scale.refresh();
-  return 'saved';
+interface TankJob {
+  equipmentId: string;
+  tankIndex: number;
+  /** Aborting it while the weight has yet to settle changes nothing. */
+  signal: AbortSignal;
 }
 
-export const tareTank = (
-  site: Site,
-  equipmentId: string,
-  tankIndex: number,
-): Promise<'unsettled' | 'saved'> =>
-  adjust<never>(site, equipmentId, tankIndex, (scale, grossKg) =>
-    tared(scale, tankIndex, grossKg),
-  );
+/** The scale and the tank's gross weight, as soon as that is still enough. Null if aborted. */
+function whenSettled(
+  {scale: feed, devices: {clock}}: Site,
+  {equipmentId, tankIndex, signal}: TankJob,
+): Promise<{scale: Scale; grossKg: number} | null> {
+  const giveUpAtMs = clock.monotonicMs() + SETTLE_TIMEOUT_MS;
+  return new Promise((resolve, reject) => {
+    const look = (): void => {
+      const {equipment, scale} = feed.store.getState();
+      const grossKg = feed.referenceGrossKg(tankIndex);
+      if (signal.aborted) {
+        resolve(null);
+      } else if (clock.monotonicMs() > giveUpAtMs) {
+        reject(
+          new Error(
+            'No settled weight came, so nothing was changed. Stop the machine, keep off the frame, and try again.',
+          ),
+        );
+      } else if (equipment?.id === equipmentId && scale && grossKg !== null) {
+        resolve({scale, grossKg});
+      } else {
+        return;
+      }
+      stopLooking();
+    };
+    const stopLooking = clock.every(LOOK_EVERY_MS, look);
+    look();
+  });
+}
 
+/** Saves what `change` makes of the scale at the tank's settled weight, and returns what the tank read before. */
+async function adjust(
+  site: Site,
+  job: TankJob,
+  change: (scale: Scale, grossKg: number) => Scale,
+): Promise<{formerKg: number} | null> {
+  await site.scale.select(job.equipmentId);
+  const settled = await whenSettled(site, job);
+  if (!settled) {
+    return null;
+  }
+  const {scale, grossKg} = settled;
+  refuseFor(await whyScaleIsBusy(site, job.equipmentId));
+  await site.database.put('scales', change(scale, grossKg));
+  await site.scale.refresh();
+  return {formerKg: netKgOf(scale, job.tankIndex, grossKg)};
+}
+
+export const tareTank = (site: Site, job: TankJob): ReturnType<typeof adjust> =>
+  adjust(site, job, (scale, grossKg) => tared(scale, job.tankIndex, grossKg));
+
+/** `unit` is for the wording of a refusal. */
 export const calibrateTank = (
   site: Site,
-  equipmentId: string,
-  tankIndex: number,
+  job: TankJob,
   knownKg: number,
-): Promise<CalibrationFault | 'unsettled' | 'saved'> =>
-  adjust(site, equipmentId, tankIndex, (scale, grossKg) =>
-    calibrated(scale, tankIndex, grossKg, knownKg),
+  unit: Unit,
+): ReturnType<typeof adjust> =>
+  adjust(site, job, (scale, grossKg) =>
+    calibrated(scale, job.tankIndex, grossKg, knownKg, unit),
   );

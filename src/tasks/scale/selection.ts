@@ -27,15 +27,19 @@ async function equipmentInUse({
   return session ? database.get('equipment', session.equipmentId) : null;
 }
 
-export async function refuseOtherThanInUse(
+export async function whyNotSelectable(
   workspace: Workspace,
   equipmentId: string | null,
-): Promise<void> {
+): Promise<string | null> {
   const inUse = await equipmentInUse(workspace);
-  if (inUse && inUse.id !== equipmentId) {
-    throw new Error(
-      `This phone is recording a field with ${inUse.name}. Finish that field first.`,
-    );
+  return inUse && inUse.id !== equipmentId
+    ? `This phone is recording a field with ${inUse.name}. Finish that field first.`
+    : null;
+}
+
+export function refuseFor(reason: string | null): void {
+  if (reason !== null) {
+    throw new Error(reason);
   }
 }
 

@@ -1,0 +1,60 @@
+import {useState, type ReactElement} from 'react';
+import {useShallow} from 'zustand/react/shallow';
+import {scaleWarning} from '../../core/live/warnings';
+import type {Equipment} from '../../core/records/types';
+import Banner from '../Banner';
+import type {Action} from '../useAction';
+import {useLive} from './useLive';
+
+type Ways = {label: string; onPress: Action}[];
+
+interface Props {
+  equipment: Equipment;
+  typing: Ways;
+  taring: Ways;
+}
+
+/** Explains a reading that cannot be right. Once this is dismissed, the card's own mark still says so. */
+const ReadingBanner = ({
+  equipment,
+  typing,
+  taring,
+}: Props): ReactElement | null => {
+  const warning = useLive(
+    useShallow(({tanksKg, scaleTankCount}) =>
+      scaleWarning(tanksKg, equipment.capacitiesKg, scaleTankCount),
+    ),
+  );
+  const [dismissed, setDismissed] = useState<string[]>([]);
+  if (!warning) {
+    return null;
+  }
+  const label = equipment.tankLabels[warning.tankIndex];
+  const words = {
+    unweighed: {
+      title: 'This scale weighs only one tank',
+      message: `Type the weight of ${label}, or set the equipment to one tank.`,
+      actions: typing,
+    },
+    belowZero: {
+      title: `${label} reads far below zero`,
+      message: 'Check that nothing props it up. Tare it when it is empty.',
+      actions: taring,
+    },
+    overCapacity: {
+      title: `${label} reads over its capacity`,
+      message: 'Check that nothing rests on it, and that it was tared empty.',
+      actions: taring,
+    },
+  }[warning.kind];
+  return dismissed.includes(words.title) ? null : (
+    <Banner
+      testID="link-banner"
+      tone="warning"
+      {...words}
+      onDismiss={() => setDismissed([...dismissed, words.title])}
+    />
+  );
+};
+
+export default ReadingBanner;

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {digitsOf, NO_FIGURE} from '../../core/live/figures';
+import AppText from '../AppText';
+import {figureOf, type TankSlot} from './tankSlot';
+import {useLive} from './useLive';
+
+interface Props {
+  slot: TankSlot;
+  /** Already as large as the card allows, so the phone's text size is not applied on top. */
+  fontSize: number;
+}
+
+const TankDigits = ({slot, fontSize}: Props): ReactElement => {
+  const digits = useLive(state => digitsOf(figureOf(state, slot), slot.unit));
+  const dimmed = useLive(
+    state => (figureOf(state, slot)?.source ?? 'old') === 'old',
+  );
+  const spoken =
+    digits === NO_FIGURE ? 'no weight' : `${digits} ${slot.unit.symbol}`;
+  return (
+    <AppText
+      testID={`tank-weight-${slot.index}`}
+      aria-label={`${slot.label}: ${spoken}`}
+      variant="hero"
+      color={dimmed ? 'secondaryText' : 'figure'}
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[
+        {fontSize, lineHeight: Math.round(fontSize * 1.12)},
+        dimmed && styles.dimmed,
+      ]}>
+      {digits}
+    </AppText>
+  );
+};
+
+const styles = StyleSheet.create({
+  dimmed: {fontWeight: 'normal'},
+});
+
+export default TankDigits;

@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {fullPercent, NO_FIGURE} from '../../core/live/figures';
+import AppText from '../AppText';
+import {useColors} from '../theme';
+import Ring from './Ring';
+import {figureOf, type TankSlot} from './tankSlot';
+import {useLive} from './useLive';
+
+interface Props {
+  slot: TankSlot;
+  /** The ring's diameter. Without one the gauge is a thin bar. */
+  size?: number;
+  /** False where the weight itself is in the ring. */
+  labelled?: boolean;
+}
+
+/** How full the tank is. */
+const TankGauge = ({slot, size, labelled = true}: Props): ReactElement => {
+  const colors = useColors();
+  const percent = useLive(state => {
+    const figure = figureOf(state, slot);
+    return figure && slot.capacityKg && fullPercent(figure.kg, slot.capacityKg);
+  });
+  const old = useLive(state => figureOf(state, slot)?.source === 'old');
+  const color = old ? colors.outline : colors.primary;
+  const share = Math.min(1, (percent ?? 0) / 100);
+  const meaning = {
+    role: 'img',
+    'aria-label': `${percent}% full`,
+    'aria-hidden': percent === null,
+  } as const;
+  return size ? (
+    <View {...meaning} style={[styles.ring, {width: size, height: size}]}>
+      <Ring size={size} share={share} color={color} />
+      {labelled && (
+        <AppText
+          variant="strong"
+          color={old ? 'secondaryText' : 'text'}
+          maxFontSizeMultiplier={1.15}>
+          {percent === null
+            ? NO_FIGURE
+            : percent > 999
+              ? 'Over'
+              : `${percent}%`}
+        </AppText>
+      )}
+    </View>
+  ) : (
+    <View
+      {...meaning}
+      style={[styles.bar, {backgroundColor: colors.ringTrack}]}>
+      <View style={{width: `${100 * share}%`, backgroundColor: color}} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  ring: {alignItems: 'center', justifyContent: 'center'},
+  bar: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    height: 6,
+    borderRadius: 3,
+    overflow: 'hidden',
+  },
+});
+
+export default TankGauge;

@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import EmptyState from '../../components/EmptyState';
+import Page from '../../components/Page';
+import Pending from '../../components/Pending';
+import {useFarm, useStored} from '../../contexts';
+import type {Equipment} from '../../core/records/types';
+import {whyScaleIsBusy} from '../../tasks/scale/scaleSetup';
+
+interface Props {
+  title: string;
+  equipmentId: string;
+  /** Puts the phone on this equipment first, so that the live cards are its own. */
+  linked?: boolean;
+  children: (equipment: Equipment) => ReactElement;
+}
+
+/** Shows its flow only while the equipment's scale may be changed, and otherwise says why not. */
+const SetupGate = ({
+  title,
+  equipmentId,
+  linked,
+  children,
+}: Props): ReactElement => {
+  const farm = useFarm();
+  const {goBack} = useNavigation();
+  const query = useStored(
+    ['scaleSetup', equipmentId, linked],
+    ['equipment', 'sessions'],
+    async database => {
+      const refusal = await whyScaleIsBusy(farm, equipmentId);
+      if (linked && !refusal) {
+        await farm.scale.select(equipmentId);
+      }
+      return {refusal, equipment: await database.get('equipment', equipmentId)};
+    },
+  );
+  const {refusal, equipment} = query.data ?? {};
+  if (equipment && !refusal) {
+    return children(equipment);
+  }
+  return (
+    <Page title={title} onClose={goBack}>
+      {refusal ? (
+        <EmptyState
+          icon="lock"
+          title="Not now"
+          message={refusal}
+          actions={[{label: 'Go back', onPress: goBack}]}
+        />
+      ) : (
+        <Pending query={query} />
+      )}
+    </Page>
+  );
+};
+
+export default SetupGate;
