@@ -24,7 +24,9 @@ const App = ({devices, defaultServerUrl, mapView}: Props): ReactElement => {
   const [account] = useState(() => new Account(devices, defaultServerUrl));
   useEffect(() => {
     void account.start();
-    return () => void account.stop();
+    return () => {
+      void account.stop();
+    };
   }, [account]);
 
   return (

@@ -8,6 +8,7 @@ import {StyleSheet} from 'react-native';
 import ConfirmDialog from './ConfirmDialog';
 import DeleteButton, {type DeleteProps} from './DeleteButton';
 import Page from './Page';
+import Pending, {type PendingQuery} from './Pending';
 import type {Action} from './useAction';
 
 interface Props {
@@ -18,14 +19,19 @@ interface Props {
   onSave: Action;
   /** Adds a delete button at the end. The page goes back after deleting. */
   deletion?: DeleteProps;
+  /** A query that has not brought the record yet. It is shown in place of the form. */
+  pending?: PendingQuery;
   children: ReactNode;
 }
+
+export const NOT_SAVED = 'Not saved yet. Check the entries marked in red.';
 
 const FormPage = ({
   title,
   dirty,
   onSave,
   deletion,
+  pending,
   children,
 }: Props): ReactElement => {
   const navigation = useNavigation();
@@ -42,7 +48,7 @@ const FormPage = ({
       return;
     }
     if ((await action()) === false) {
-      throw new Error('Not saved yet. Check the entries marked in red.');
+      throw new Error(NOT_SAVED);
     }
     done.current = true;
     if (navigation.isFocused()) {
@@ -54,9 +60,14 @@ const FormPage = ({
     <Page
       title={title}
       onClose={navigation.goBack}
-      action={{icon: 'check', label: 'Save', onPress: leaveAfter(onSave)}}
+      action={{
+        icon: 'check',
+        label: 'Save',
+        onPress: leaveAfter(onSave),
+        disabled: !!pending,
+      }}
       contentStyle={styles.form}>
-      {children}
+      {pending ? <Pending query={pending} /> : children}
       {deletion && (
         <DeleteButton {...deletion} onDelete={leaveAfter(deletion.onDelete)} />
       )}

@@ -1,3 +1,4 @@
+export * from './bushels';
 export * from './convert';
 export * from './dates';
 export * from './format';

@@ -1,3 +1,72 @@
-const SettingsTab = (): null => null;
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import ListCard from '../../components/ListCard';
+import Page from '../../components/Page';
+import Segmented from '../../components/Segmented';
+import {useAccount, useAccountState, useSettings} from '../../contexts';
+import {THEME_CHOICES, WEIGHT_UNITS} from '../../core/records/types';
+import SignOutButton from '../account/SignOutButton';
+import {optionsOf} from '../catalog/options';
+import BackupSection from './BackupSection';
+import SharingSection from './SharingSection';
+
+const WEIGHT_OPTIONS = WEIGHT_UNITS.map(value => ({value, label: value}));
+const AREA_OPTIONS = [
+  {value: 'ac', label: 'Acres'},
+  {value: 'ha', label: 'Hectares'},
+] as const;
+
+const SettingsTab = (): ReactElement => {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const email = useAccountState(state => state.user?.email);
+  const settings = useSettings();
+  return (
+    <Page title="Settings" subtitle={email}>
+      <ListCard
+        icon="tractor-variant"
+        title="Equipment"
+        onPress={() => navigation.navigate('EquipmentList')}
+      />
+      <ListCard
+        icon="land-fields"
+        title="Fields"
+        onPress={() => navigation.navigate('FieldList')}
+      />
+      <ListCard
+        icon="sprout"
+        title="Products"
+        onPress={() => navigation.navigate('ProductList')}
+      />
+      <ListCard icon="weight" title="Weight unit">
+        <Segmented
+          label="Weight unit"
+          options={WEIGHT_OPTIONS}
+          value={settings.weightUnit}
+          onChange={weightUnit => account.changeSettings({weightUnit})}
+        />
+      </ListCard>
+      <ListCard icon="ruler" title="Area unit">
+        <Segmented
+          label="Area unit"
+          options={AREA_OPTIONS}
+          value={settings.areaUnit}
+          onChange={areaUnit => account.changeSettings({areaUnit})}
+        />
+      </ListCard>
+      <ListCard icon="theme-light-dark" title="Theme">
+        <Segmented
+          label="Theme"
+          options={optionsOf(THEME_CHOICES)}
+          value={settings.theme}
+          onChange={theme => account.changeSettings({theme})}
+        />
+      </ListCard>
+      <SharingSection />
+      <BackupSection />
+      <SignOutButton />
+    </Page>
+  );
+};
 
 export default SettingsTab;

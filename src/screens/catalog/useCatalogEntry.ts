@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import type {DeleteProps} from '../../components/DeleteButton';
+import type {PendingQuery} from '../../components/Pending';
+import {useFarm, useStored} from '../../contexts';
+import {textInput, withCheck, type Input} from '../../core/forms';
+import {TABLES} from '../../core/records/tables';
+import type {Records} from '../../core/records/types';
+import {
+  checkDeletable,
+  deleteFromCatalog,
+  type CatalogTable,
+} from '../../database/catalog';
+
+export const NOUNS: Record<CatalogTable, string> = {
+  equipment: 'equipment',
+  fields: 'field',
+  products: 'product',
+};
+
+export interface CatalogEntry<Saved> {
+  /** Made when the editor opens, so that saving twice makes one record. */
+  id: string;
+  /** Null until it has been saved. */
+  saved: Saved | null;
+  nameInput: Input<string>;
+  reread(): Promise<unknown>;
+  /** For the FormPage. */
+  page: {title: string; pending?: PendingQuery; deletion?: DeleteProps};
+}
+
+const simplify = (name: string): string =>
+  name.toLowerCase().replace(/\s+/g, ' ');
+
+/** What the equipment, field and product editors share. */
+export function useCatalogEntry<T extends CatalogTable>(
+  table: T,
+  routeId: string | undefined,
+): CatalogEntry<Records[T]> {
+  const {database, devices} = useFarm();
+  const [id] = useState(() => routeId ?? devices.newId());
+  const query = useStored([table, 'entry', id], [table], async () => ({
+    saved: await database.get(table, id),
+    others: await database.list(table, 'id <> ?', [id]),
+  }));
+  const {saved = null, others = []} = query.data ?? {};
+  const noun = NOUNS[table];
+
+  return {
+    id,
+    saved,
+    reread: query.refetch,
+    // Two of one name could not be told apart in the cab, in a report or by a harvest file.
+    nameInput: withCheck(textInput(TABLES[table].name, saved?.name), name => {
+      const twin = others.find(
+        other => simplify(other.name) === simplify(name),
+      );
+      return twin
+        ? `You already have "${twin.name}". Choose another name.`
+        : null;
+    }),
+    page: {
+      title: `${routeId ? 'Edit' : 'New'} ${noun}`,
+      pending: routeId && !query.data ? query : undefined,
+      deletion: saved
+        ? {
+            label: `Delete ${noun}`,
+            question: `Delete ${saved.name}?`,
+            message: 'It is removed from every phone on this account.',
+            check: () => checkDeletable(database, table, saved),
+            onDelete: () => deleteFromCatalog(database, table, saved),
+          }
+        : undefined,
+    },
+  };
+}
