@@ -1,0 +1,17 @@
+import {readFile, stat} from 'node:fs/promises';
+import {replayTrace} from '../src/core/trace/replayTrace';
+
+const MAX_TRACE_MB = 400;
+
+export async function run(args: string[]): Promise<void> {
+  if (args.length !== 1) {
+    throw new Error('Usage: replay TRACE');
+  }
+  const [path] = args;
+  if ((await stat(path)).size > MAX_TRACE_MB * 1e6) {
+    throw new Error(
+      `${path} is over ${MAX_TRACE_MB} MB. Split it into one trace for each field.`,
+    );
+  }
+  console.log(JSON.stringify(replayTrace(await readFile(path, 'utf8'))));
+}

@@ -1,0 +1,151 @@
+import type {Draft, LoadEvent} from '../records/types';
+import {weighEnd} from './endWeight';
+import type {LiveSession} from './LiveSession';
+import type {Offer} from './state';
+import type {Verdict} from './TankLedger';
+import {explainFall} from './unmetered';
+
+/** One lot's share of a fill or an unload. Its id is made with the form, so a second tap adds nothing. */
+export type LoadPart = Pick<
+  LoadEvent,
+  'id' | 'lotId' | 'addedKg' | 'viaTender'
+>;
+
+export interface LoadEntry {
+  tankIndex: number;
+  /** Negative amounts are unloads. */
+  parts: LoadPart[];
+  /** The offer that this answers; null for a typed amount. */
+  offerId: number | null;
+  /** A typed fill that went in before the start weight was taken. */
+  inStartWeight?: boolean;
+  overdraws?: boolean;
+}
+
+const findOffer = (
+  live: LiveSession,
+  tankIndex: number,
+  id: number | null,
+): Offer | undefined =>
+  live.ledgers[tankIndex].offers.find(offer => offer.id === id);
+
+export function recordLoad(live: LiveSession, entry: LoadEntry): void {
+  const {checkpoint} = live;
+  const {session} = checkpoint;
+  const {tankIndex, parts, offerId} = entry;
+  const ledger = live.ledgers[tankIndex];
+  const kg = parts.reduce((sum, part) => sum + part.addedKg, 0);
+  // A fill typed while the scale is offering one is that same fill.
+  const offer =
+    offerId === null && kg > 0 && !entry.inStartWeight
+      ? ledger.offers.find(({id}) => id === ledger.state.nextOfferId)
+      : findOffer(live, tankIndex, offerId);
+  if (
+    (offerId !== null && !offer) ||
+    checkpoint.loads.some(load => load.id === parts[0].id)
+  ) {
+    return;
+  }
+  if (offer) {
+    ledger.acceptOffer(offer, kg);
+  } else if (kg > 0) {
+    ledger.noteTypedFill(kg, entry.inStartWeight ?? false);
+    live.flag('typedWeight');
+  } else {
+    explainFall(ledger, -kg);
+  }
+  const at = session.startedAt + Math.round(checkpoint.elapsedS * 1000);
+  checkpoint.loads = [
+    ...checkpoint.loads,
+    ...parts.map((part): Draft<LoadEvent> => ({
+      ...part,
+      sessionId: session.id,
+      tankIndex,
+      at,
+    })),
+  ];
+  if (kg > 0) {
+    ledger.state.assignment.lotId = parts[parts.length - 1].lotId;
+  }
+  if (entry.overdraws) {
+    live.flag('overdrawn');
+  }
+  // An unload after Finish, or a fill that the scale missed, changes what is left in the tank.
+  if (!offer && ledger.state.end && ledger.state.end.source !== 'typed') {
+    ledger.state.end = weighEnd(ledger, live.scaleLive);
+  }
+}
+
+/** Returns the offer that it settled, if it was still waiting. */
+export function declineOffer(
+  live: LiveSession,
+  tankIndex: number,
+  offerId: number,
+  verdict: Verdict,
+): Offer | null {
+  const offer = findOffer(live, tankIndex, offerId);
+  if (offer) {
+    live.ledgers[tankIndex].declineOffer(offer, verdict);
+  }
+  return offer ?? null;
+}
+
+/** Takes back a fill or an unload that was recorded by mistake. */
+export function removeLoad(live: LiveSession, id: string): void {
+  const {checkpoint} = live;
+  const load = checkpoint.loads.find(
+    other => other.id === id && !other.deleted,
+  );
+  if (!load) {
+    return;
+  }
+  checkpoint.loads = checkpoint.loads.map(other =>
+    other === load ? {...load, deleted: true} : other,
+  );
+  const ledger = live.ledgers[load.tankIndex];
+  if (load.addedKg > 0) {
+    ledger.withdrawFill(load.addedKg);
+  } else {
+    explainFall(ledger, load.addedKg);
+  }
+}
+
+/** A typed weight is the start weight until there is one, the end weight in the summary, else the present one. */
+export function typeWeight(
+  live: LiveSession,
+  tankIndex: number,
+  netKg: number,
+): void {
+  const {checkpoint} = live;
+  const ledger = live.ledgers[tankIndex];
+  if (checkpoint.finishing && ledger.netKg !== null) {
+    ledger.state.end = {source: 'typed', kg: netKg};
+  } else {
+    ledger.assumeWeight(netKg);
+    ledger.state.weighedAtS = checkpoint.elapsedS;
+    ledger.state.end = checkpoint.finishing ? weighEnd(ledger, false) : null;
+  }
+  live.flag('typedWeight');
+}
+
+export function typeStartWeight(
+  live: LiveSession,
+  tankIndex: number,
+  netKg: number,
+): void {
+  const ledger = live.ledgers[tankIndex];
+  if (ledger.netKg === null) {
+    typeWeight(live, tankIndex, netKg);
+  } else {
+    ledger.setStart(netKg);
+    live.flag('typedWeight');
+  }
+}
+
+export function acceptEstimate(live: LiveSession, tankIndex: number): void {
+  const ledger = live.ledgers[tankIndex];
+  const {end} = ledger.state;
+  if (end?.source === 'estimate') {
+    ledger.state.end = {...end, source: 'accepted'};
+  }
+}

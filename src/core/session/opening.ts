@@ -1,0 +1,182 @@
+import type {MonotonicMs} from '../ports/common';
+import type {
+  Draft,
+  EpochMs,
+  Equipment,
+  LoadEvent,
+  Scale,
+  Session,
+  TankAssignment,
+} from '../records/types';
+import {TankBalance} from '../weighing/TankBalance';
+import {LiveSession} from './LiveSession';
+import type {SessionCheckpoint, TankState} from './state';
+
+export type Calibration = Pick<Scale, 'tareOffsetsKg' | 'calibrationFactors'>;
+
+export interface TankPlan extends Pick<
+  TankAssignment,
+  'productId' | 'lotId' | 'targetRateKgPerHa'
+> {
+  previous: TankState['previous'];
+  toCoverHa: number;
+}
+
+export interface SessionPlan {
+  id: string;
+  deviceId: string;
+  fieldId: string;
+  startedAt: EpochMs;
+  equipment: Pick<Equipment, 'id' | 'type' | 'widthM'>;
+  scale: Calibration | null;
+  tanks: TankPlan[];
+}
+
+export interface SessionRecords {
+  session: Draft<Session>;
+  tanks: Draft<TankAssignment>[];
+  loads: Draft<LoadEvent>[];
+}
+
+export const zeroKgOf = (
+  scale: Calibration | null,
+  tankIndex: number,
+): number =>
+  scale
+    ? scale.tareOffsetsKg[tankIndex] * scale.calibrationFactors[tankIndex]
+    : 0;
+
+const freshTank = (
+  assignment: Draft<TankAssignment>,
+  scale: Calibration | null,
+  toCoverHa: number,
+): TankState => ({
+  assignment,
+  zeroKg: zeroKgOf(scale, assignment.tankIndex),
+  previous: null,
+  balance: null,
+  offers: [],
+  nextOfferId: 1,
+  riseUnseen: false,
+  expectedKg: 0,
+  drainedAtPauseKg: 0,
+  toCoverHa,
+  typed: false,
+  weighedAtS: 0,
+  end: null,
+});
+
+const UNSTARTED = {elapsedS: 0, applyingS: 0, finishing: false, pausedBy: null};
+
+/** Picking the field and the equipment takes a session from draft to loading. */
+export function beginSession(
+  plan: SessionPlan,
+  nowMs: MonotonicMs,
+): LiveSession {
+  const {id, deviceId, fieldId, startedAt, equipment, scale} = plan;
+  const session: SessionCheckpoint['session'] = {
+    id,
+    equipmentId: equipment.id,
+    fieldId,
+    state: 'loading',
+    deviceId,
+    delivery: equipment.type === 'tender',
+    startedAt,
+    finishedAt: null,
+    lat: null,
+    lon: null,
+    measuredAreaHa: null,
+    typedAreaHa: null,
+    flags: [],
+    pauses: [],
+    measured: null,
+  };
+  const tanks = plan.tanks.map(
+    ({previous, toCoverHa, ...chosen}, tankIndex) => {
+      const weights = {startKg: null, endKg: null, unmeteredKg: 0};
+      const assignment = {
+        id: `${id}.${tankIndex}`,
+        sessionId: id,
+        tankIndex,
+        ...chosen,
+        ...weights,
+      };
+      return {...freshTank(assignment, scale, toCoverHa), previous};
+    },
+  );
+  return new LiveSession(
+    {...UNSTARTED, session, widthM: equipment.widthM, tanks, loads: []},
+    nowMs,
+  );
+}
+
+/** Carries on a session that was not being recorded for a while. It never comes back applying. */
+export function resumeSession(
+  checkpoint: SessionCheckpoint,
+  cause: 'appClosed' | 'takenOver',
+  now: {wallMs: EpochMs; monotonicMs: MonotonicMs},
+): LiveSession {
+  // Only the length of the break comes from the wall clock, and no amount depends on it.
+  const breakMs = Math.max(
+    0,
+    now.wallMs - checkpoint.session.startedAt - checkpoint.elapsedS * 1000,
+  );
+  const brokeOffAtMs = now.monotonicMs - breakMs;
+  const live = new LiveSession(checkpoint, brokeOffAtMs);
+  live.interrupt(cause, brokeOffAtMs);
+  live.advance(now.monotonicMs);
+  return live;
+}
+
+/**
+ * Rebuilds a session from its synced records, for a phone that takes it over. `lowestKg` is each tank's
+ * lowest sample since its last fill, so that a refill which the other phone never confirmed is offered.
+ */
+export function checkpointFromRecords(
+  {session, tanks, loads}: SessionRecords,
+  context: {
+    widthM: number | null;
+    scale: Calibration | null;
+    toCoverHa: number;
+    lastSampleAt: EpochMs | null;
+  },
+  lowestKg: (number | null)[],
+): SessionCheckpoint {
+  const elapsedS =
+    Math.max(0, (context.lastSampleAt ?? 0) - session.startedAt) / 1000;
+  return {
+    ...UNSTARTED,
+    elapsedS,
+    session: {
+      ...session,
+      state:
+        session.state === 'loading' || session.state === 'applying'
+          ? session.state
+          : 'paused',
+    },
+    widthM: context.widthM,
+    loads,
+    tanks: tanks.map((assignment, index) => {
+      const tank = {
+        ...freshTank(
+          {...assignment, endKg: null},
+          context.scale,
+          context.toCoverHa,
+        ),
+        weighedAtS: elapsedS,
+      };
+      if (assignment.startKg === null) {
+        return tank;
+      }
+      const fullKg = loads.reduce(
+        (kg, load) => kg + (load.tankIndex === index ? load.addedKg : 0),
+        assignment.startKg,
+      );
+      return {
+        ...tank,
+        balance: TankBalance.at((lowestKg[index] ?? fullKg) + tank.zeroKg)
+          .state,
+      };
+    }),
+  };
+}

@@ -1,0 +1,65 @@
+import type {
+  LoadEvent,
+  OpenState,
+  Session,
+  TankAssignment,
+  Draft,
+} from '../records/types';
+import type {Jump} from '../weighing/restartJump';
+import type {BalanceState} from '../weighing/TankBalance';
+
+/** A change of weight that waits for the operator's word. */
+export interface Offer {
+  id: number;
+  tankIndex: number;
+  kg: number;
+  /** 'yard': since this equipment's last Finish. 'jump': across a restart of the scale. */
+  kind: 'rise' | 'yard' | 'jump';
+  likely: 'fill' | Jump['likely'];
+  /** The scale was out of touch meanwhile, so the amount wants checking and its zero may have moved. */
+  unseen: boolean;
+}
+
+export interface EndWeight {
+  source: 'settled' | 'estimate' | 'accepted' | 'typed';
+  /** Typed: the net weight. Else its distance from the undrained weight, which later falls leave alone. */
+  kg: number;
+}
+
+export interface TankState {
+  assignment: Draft<TankAssignment>;
+  /** Tare × factor: a gross weight less this is the net weight. */
+  zeroKg: number;
+  /** This tank's weight at the equipment's last Finish, and whether the session follows straight on. */
+  previous: {endKg: number; carried: boolean; productId: string} | null;
+  balance: BalanceState | null;
+  offers: Offer[];
+  /** The id of the open rise's offer. */
+  nextOfferId: number;
+  riseUnseen: boolean;
+  /** Typed fills that the scale has yet to see. */
+  expectedKg: number;
+  /** What had drained when applying last ended, plus unloads since; null while applying. */
+  drainedAtPauseKg: number | null;
+  /** The part of the field that had none of this product when the session began. */
+  toCoverHa: number;
+  /** The weight now shown was typed, and the scale has not been heard since. */
+  typed: boolean;
+  /** Session time of the latest weight. */
+  weighedAtS: number;
+  end: EndWeight | null;
+}
+
+/** All that an open session needs to carry on after the app is closed. It is stored as JSON. */
+export interface SessionCheckpoint {
+  session: Omit<Draft<Session>, 'state'> & {state: OpenState};
+  widthM: number | null;
+  tanks: TankState[];
+  loads: Draft<LoadEvent>[];
+  elapsedS: number;
+  applyingS: number;
+  /** Finish field has been tapped, and the summary is open. */
+  finishing: boolean;
+  /** Why the session paused by itself; null once the operator has applied again. */
+  pausedBy: 'scaleLost' | 'appClosed' | 'takenOver' | null;
+}
