@@ -1,6 +1,81 @@
+import {
+  describeBalance,
+  isLow,
+  lotTitle,
+  type LotBalance,
+} from '../core/inventory/lots';
 import type {Stop} from '../core/ports/common';
+import {DEFAULT_SETTINGS} from '../core/records/settings';
+import {nameOf} from '../core/reports/report';
+import {formatWeight} from '../core/units';
+import type {Database} from '../database/Database';
+import {lotBalances, lotsChangedSince} from '../database/lots';
+import {localStateStatement} from '../database/statements';
 import type {Workspace} from './Workspace';
 
-export function watchStock(_workspace: Workspace): Stop {
-  return () => {};
+const KNOWN_LOW = 'lowLots';
+
+/** A lot that ran low longer ago than this is no news. A restore brings years of them. */
+const NEWS_MS = 12 * 3_600_000;
+
+async function noticeOf(
+  database: Database,
+  balances: LotBalance[],
+): Promise<[title: string, body: string]> {
+  if (balances.length > 1) {
+    return [
+      `${balances.length} lots are running low`,
+      'Each has less than 10% left. See Inventory.',
+    ];
+  }
+  const [balance] = balances;
+  const product = await database.get('products', balance.lot.productId);
+  const units =
+    (await database.get('settings', DEFAULT_SETTINGS.id)) ?? DEFAULT_SETTINGS;
+  const left = describeBalance(
+    balance,
+    kg => formatWeight(kg, units, product).text,
+  );
+  return [
+    `${nameOf(product)} is running low`,
+    `${lotTitle(balance.lot)}: ${left}.`,
+  ];
+}
+
+/** Warns once each time that a lot falls below 10%. */
+export function watchStock({database, devices, notifier}: Workspace): Stop {
+  let queue = Promise.resolve();
+  let waiting = false;
+
+  const check = async (): Promise<void> => {
+    waiting = false;
+    const known = new Set(await database.localState<string[]>(KNOWN_LOW));
+    const low = (await lotBalances(database)).filter(isLow);
+    const crossed = low.filter(({lot}) => !known.has(lot.id));
+    if (crossed.length === 0 && low.length === known.size) {
+      return;
+    }
+    const recent = await lotsChangedSince(
+      database,
+      devices.clock.wallMs() - NEWS_MS,
+    );
+    const news = crossed.filter(({lot}) => recent.has(lot.id));
+    const notice = news.length > 0 && (await noticeOf(database, news));
+    const ids = low.map(({lot}) => lot.id);
+    await database.save([], [localStateStatement(KNOWN_LOW, ids)]);
+    if (notice) {
+      notifier.notify(...notice);
+    }
+  };
+
+  return database.subscribe(({tables}) => {
+    if (
+      !waiting &&
+      (tables.includes('lots') || tables.includes('loadEvents'))
+    ) {
+      waiting = true;
+      // A check that fails has marked nothing as known, so the next one makes up for it.
+      queue = queue.then(check).catch(() => {});
+    }
+  });
 }

@@ -1,0 +1,65 @@
+import type {
+  EpochMs,
+  Equipment,
+  Field,
+  InventoryLot,
+  Product,
+  Session,
+} from '../records/types';
+import type {ShownFlag} from '../session/flags';
+import type {SessionTotals, TankWeights} from '../session/totals';
+
+/** Null lets everything through. */
+export interface ReportFilter {
+  season: number | null;
+  fieldId: string | null;
+  productId: string | null;
+  equipmentId: string | null;
+}
+
+export const NO_FILTER: ReportFilter = {
+  season: null,
+  fieldId: null,
+  productId: null,
+  equipmentId: null,
+};
+
+export interface Seasons {
+  /** Newest first. */
+  all: number[];
+  lastWorked: number | null;
+  lastHarvested: number | null;
+}
+
+/** What sessions refer to, by id, deleted or not. A restore may bring a session before its field. */
+export interface Catalog {
+  fields: Map<string, Field>;
+  products: Map<string, Product>;
+  equipment: Map<string, Equipment>;
+  lots: Map<string, InventoryLot>;
+}
+
+export interface ReportTank extends TankWeights {
+  lotIds: string[];
+}
+
+export interface ReportRow {
+  session: Pick<
+    Session,
+    'id' | 'fieldId' | 'equipmentId' | 'delivery' | 'startedAt' | 'finishedAt'
+  >;
+  tanks: ReportTank[];
+  totals: SessionTotals;
+  flags: ShownFlag[];
+}
+
+export const NOT_RESTORED = 'Not restored yet';
+
+export const nameOf = (record: {name: string} | null | undefined): string =>
+  record?.name ?? NOT_RESTORED;
+
+/** A season is a calendar year in the phone's time zone. A session belongs to the one it began in. */
+export const seasonOf = (at: EpochMs): number => new Date(at).getFullYear();
+
+export const seasonStart = (season: number): EpochMs =>
+  new Date(season, 0, 1).getTime();

@@ -1,0 +1,149 @@
+import {writeCsv, type CsvValue} from '../csv/writeCsv';
+import {lotTitle} from '../inventory/lots';
+import type {EpochMs} from '../records/types';
+import {FLAG_WORDS} from '../session/flags';
+import type {AreaUsed} from '../session/totals';
+import {AC, LB, perArea, toUnit} from '../units';
+import {nameOf, seasonOf, type Catalog, type ReportRow} from './report';
+
+const LB_PER_AC = perArea(LB, AC);
+
+const PRODUCT_HEADINGS = [
+  'name',
+  'kg',
+  'lb',
+  'rate kg/ha',
+  'target kg/ha',
+  'rate lb/ac',
+  'target lb/ac',
+];
+const TANK_HEADINGS = [
+  'product',
+  'lots',
+  'start kg',
+  'fills kg',
+  'end kg',
+  'used kg',
+];
+
+const forBoth = (noun: string, headings: string[]): string[] =>
+  [1, 2].flatMap(nth => headings.map(heading => `${noun} ${nth} ${heading}`));
+
+const HEADINGS = [
+  'Field',
+  'Products',
+  'Applied kg',
+  'Delivered kg',
+  'Started',
+  'Finished',
+  'Equipment',
+  'Area ha',
+  'Area ac',
+  'Area from',
+  'Flags',
+  ...forBoth('Product', PRODUCT_HEADINGS),
+  ...forBoth('Tank', TANK_HEADINGS),
+];
+
+const AREA_BASES: Record<AreaUsed['basis'], string> = {
+  measured: 'Measured',
+  typed: 'Typed',
+  field: 'Field',
+};
+
+const rounded = (value: number | null, scale = 100): number | null =>
+  value === null || isNaN(value) ? null : Math.round(value * scale) / scale;
+
+const twoDigits = (value: number): string => (value < 10 ? '0' : '') + value;
+
+/** "2027-04-28 07:15" in the phone's time zone, which a spreadsheet reads as a date in any country. */
+export function localDateTime(at: EpochMs): string {
+  const date = new Date(at);
+  const day = `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+  return `${day} ${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+}
+
+const blanks = (headings: string[]): null[] => headings.map(() => null);
+
+function productCells(
+  {session, totals}: ReportRow,
+  index: number,
+  catalog: Catalog,
+): CsvValue[] {
+  const product = totals.products[index];
+  if (!product) {
+    return blanks(PRODUCT_HEADINGS);
+  }
+  const rates = session.delivery
+    ? [null, null]
+    : [product.rateKgPerHa, product.targetRateKgPerHa];
+  return [
+    nameOf(catalog.products.get(product.productId)),
+    rounded(product.appliedKg),
+    rounded(toUnit(product.appliedKg, LB)),
+    ...rates.map(rate => rounded(rate, 1000)),
+    ...rates.map(rate => rounded(rate && toUnit(rate, LB_PER_AC), 1000)),
+  ];
+}
+
+function tankCells(
+  {tanks, totals}: ReportRow,
+  tankIndex: number,
+  catalog: Catalog,
+): CsvValue[] {
+  const index = tanks.findIndex(tank => tank.tankIndex === tankIndex);
+  if (index < 0) {
+    return blanks(TANK_HEADINGS);
+  }
+  const {productId, lotIds, startKg, addedKg, endKg} = tanks[index];
+  const lots = lotIds.flatMap(id => {
+    const lot = catalog.lots.get(id);
+    return lot ? [`${lotTitle(lot)} ${seasonOf(lot.purchasedAt)}`] : [];
+  });
+  return [
+    nameOf(catalog.products.get(productId)),
+    lots.join(' + '),
+    rounded(startKg),
+    rounded(addedKg),
+    rounded(endKg),
+    rounded(totals.tanks[index].appliedKg),
+  ];
+}
+
+function sessionCells(row: ReportRow, catalog: Catalog): CsvValue[] {
+  const {session, totals, flags} = row;
+  const {areaHa, basis} = totals.area;
+  const kg = rounded(
+    totals.tanks.reduce((sum, tank) => sum + tank.appliedKg, 0),
+  );
+  return [
+    nameOf(catalog.fields.get(session.fieldId)),
+    totals.products
+      .map(({productId}) => nameOf(catalog.products.get(productId)))
+      .join(' + '),
+    // Apart, so that adding up a column counts no kilogram twice.
+    ...(session.delivery ? [null, kg] : [kg, null]),
+    localDateTime(session.startedAt),
+    session.finishedAt && localDateTime(session.finishedAt),
+    nameOf(catalog.equipment.get(session.equipmentId)),
+    ...(session.delivery
+      ? [null, null, null]
+      : [
+          rounded(areaHa, 1000),
+          rounded(toUnit(areaHa, AC), 1000),
+          AREA_BASES[basis],
+        ]),
+    flags.map(flag => FLAG_WORDS[flag].label).join(', '),
+    ...productCells(row, 0, catalog),
+    ...productCells(row, 1, catalog),
+    ...tankCells(row, 0, catalog),
+    ...tankCells(row, 1, catalog),
+  ];
+}
+
+/** One row for each session. */
+export const reportCsv = (rows: ReportRow[], catalog: Catalog): string =>
+  writeCsv([HEADINGS, ...rows.map(row => sessionCells(row, catalog))]);
+
+export const reportFileName = (now: EpochMs): string =>
+  `planter-tracker-${localDateTime(now).slice(0, 10)}.csv`;

@@ -1,0 +1,106 @@
+import {
+  planImport,
+  type FieldMatches,
+  type ImportPlan,
+  type NewLoad,
+  type SavedLoad,
+} from '../core/harvest/plan';
+import type {DatedLoad} from '../core/harvest/steps';
+import type {SqlValue, Statement} from '../core/ports/storage';
+import {TABLES} from '../core/records/tables';
+import type {EpochMs} from '../core/records/types';
+import type {Database} from './Database';
+
+export interface HarvestImport {
+  importId: string;
+  fileName: string;
+  importedAt: EpochMs;
+  loadCount: number;
+  weightKg: number;
+}
+
+/** Android binds at most 999 values in a statement. */
+const LOADS_PER_STATEMENT = 190;
+
+const markDirty = (importId: string): Statement => [
+  `INSERT OR REPLACE INTO syncMeta (tableName, recordId, dirty, lastSyncedAt)
+   SELECT 'harvestRecords', id, 1,
+     (SELECT lastSyncedAt FROM syncMeta WHERE tableName = 'harvestRecords' AND recordId = id)
+   FROM harvestRecords WHERE importId = ? AND deleted = 0`,
+  [importId],
+];
+
+const commit = (database: Database, statements: Statement[]): Promise<void> =>
+  database.commit(statements, {
+    tables: ['harvestRecords', 'syncMeta'],
+    origin: 'edit',
+  });
+
+/** What importing the loads would add, given what is here already. */
+export async function previewImport(
+  database: Database,
+  loads: DatedLoad[],
+  matches: FieldMatches,
+): Promise<ImportPlan> {
+  const days = [...new Set(loads.map(load => load.day))];
+  // An id begins with its load's day.
+  const saved = await database.select<SavedLoad>(
+    'SELECT id, fieldId FROM harvestRecords WHERE id > ? AND id < ? AND +deleted = 0',
+    [String(Math.min(...days)), String(Math.max(...days) + 1)],
+  );
+  return planImport(loads, matches, saved);
+}
+
+/** Stamps and marks as `Database.save` does, but many loads to a statement: a file may hold 100,000. */
+export function saveImport(
+  database: Database,
+  loads: NewLoad[],
+  {
+    importId,
+    fileName,
+    importedAt,
+  }: Pick<HarvestImport, 'importId' | 'fileName' | 'importedAt'>,
+): Promise<void> {
+  const name = fileName.slice(-TABLES.harvestRecords.importedFrom.maxLength);
+  const statements: Statement[] = [];
+  for (let from = 0; from < loads.length; from += LOADS_PER_STATEMENT) {
+    const batch = loads.slice(from, from + LOADS_PER_STATEMENT);
+    const params: SqlValue[] = [name, importId, Math.round(importedAt)];
+    for (const {id, fieldId, crop, weightKg, harvestedAt} of batch) {
+      params.push(id, fieldId, crop, weightKg, harvestedAt);
+    }
+    statements.push([
+      `INSERT OR REPLACE INTO harvestRecords
+         (importedFrom, importId, updatedAt, deleted, id, fieldId, crop, weightKg, harvestedAt)
+       SELECT ?, ?, MAX(?, IFNULL((SELECT updatedAt + 1 FROM harvestRecords WHERE id = loadId), 0)), 0, *
+       FROM (SELECT NULL AS loadId, NULL, NULL, NULL, NULL WHERE 0
+         UNION ALL VALUES ${Array(batch.length).fill('(?, ?, ?, ?, ?)').join(', ')})`,
+      params,
+    ]);
+  }
+  return commit(database, [...statements, markDirty(importId)]);
+}
+
+export function removeImport(
+  database: Database,
+  importId: string,
+  now: EpochMs,
+): Promise<void> {
+  return commit(database, [
+    markDirty(importId),
+    [
+      `UPDATE harvestRecords SET deleted = 1, updatedAt = MAX(?, updatedAt + 1)
+       WHERE importId = ? AND deleted = 0`,
+      [Math.round(now), importId],
+    ],
+  ]);
+}
+
+/** Newest first. */
+export function listImports(database: Database): Promise<HarvestImport[]> {
+  return database.select(
+    `SELECT importId, importedFrom AS fileName, MIN(updatedAt) AS importedAt,
+       COUNT(*) AS loadCount, TOTAL(weightKg) AS weightKg
+     FROM harvestRecords WHERE deleted = 0 GROUP BY importId ORDER BY importedAt DESC`,
+  );
+}

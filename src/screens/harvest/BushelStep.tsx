@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import NumberField from '../../components/NumberField';
+import StepPage from '../../components/StepPage';
+import {useForm} from '../../components/useForm';
+import {useSettings} from '../../contexts';
+import {numberInput} from '../../core/forms';
+import {TABLES} from '../../core/records/tables';
+import {plainWeightUnit} from '../../core/units';
+import type {StepFrame} from './stepFrame';
+
+interface Props {
+  frame: StepFrame;
+  text: string;
+  onAnswer: (bushelWeightKg: number) => void;
+}
+
+const {min, max} = TABLES.products.bushelWeightKg;
+
+const BushelStep = ({frame, text, onAnswer}: Props): ReactElement => {
+  const unit = plainWeightUnit(useSettings());
+  const form = useForm({kg: numberInput({min, max}, unit)});
+  return (
+    <StepPage
+      {...frame}
+      question={text}
+      onNext={form.submit(({kg}) => onAnswer(kg))}>
+      <NumberField
+        label="Bushel weight"
+        hint="Corn is 56 lb (25.4 kg). Wheat and soybeans are 60 lb (27.2 kg)."
+        {...form.field('kg')}
+      />
+    </StepPage>
+  );
+};
+
+export default BushelStep;

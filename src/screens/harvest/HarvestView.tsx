@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import ActionButton from '../../components/ActionButton';
+import ListPage from '../../components/ListPage';
+import {useStored} from '../../contexts';
+import type {FieldSeason} from '../../core/reports/fieldTotals';
+import {formatCount} from '../../core/units';
+import {listImports, type HarvestImport} from '../../database/harvest';
+import {harvestComparison} from '../../database/reports';
+import {SESSION_TABLES, type ViewProps} from '../reports/reportView';
+import ComparisonCard from './ComparisonCard';
+import ImportCard from './ImportCard';
+
+const HarvestView = ({filter, catalog, header}: ViewProps): ReactElement => {
+  const navigation = useNavigation();
+  const [wantsImports, setWantsImports] = useState(false);
+  const query = useStored(
+    ['harvestComparison', filter],
+    [...SESSION_TABLES, 'harvestRecords'],
+    database => harvestComparison(database, filter),
+  );
+  const imports =
+    useStored('imports', ['harvestRecords'], listImports).data ?? [];
+  const showsImports = wantsImports && imports.length > 0;
+
+  return (
+    <ListPage<FieldSeason | HarvestImport>
+      title="Reports"
+      query={query}
+      items={showsImports ? imports : query.data}
+      keyOf={item =>
+        'importId' in item ? item.importId : item.season + item.fieldId
+      }
+      renderItem={item =>
+        'importId' in item ? (
+          <ImportCard {...item} />
+        ) : (
+          <ComparisonCard totals={item} catalog={catalog} />
+        )
+      }
+      empty={{
+        icon: 'barley',
+        title: 'Nothing to compare',
+        message:
+          "Import your grain cart's CSV to see each field's harvest beside its inputs, or widen the filters.",
+      }}
+      header={
+        <>
+          {header}
+          <ActionButton
+            icon="file-import"
+            label="Import harvest"
+            onPress={() => {
+              setWantsImports(false);
+              navigation.navigate('HarvestImport');
+            }}
+          />
+          {imports.length > 0 && (
+            <ActionButton
+              kind="link"
+              label={
+                showsImports
+                  ? 'Show the comparison'
+                  : `Show ${formatCount(imports.length, 'import')}`
+              }
+              onPress={() => setWantsImports(!showsImports)}
+            />
+          )}
+        </>
+      }
+    />
+  );
+};
+
+export default HarvestView;

@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import AppText from '../../components/AppText';
+import {useSettings} from '../../contexts';
+import {
+  describeBalance,
+  isLow,
+  type LotBalance,
+} from '../../core/inventory/lots';
+import type {Product} from '../../core/records/types';
+import {formatWeight} from '../../core/units';
+import Tags from '../reports/Tags';
+
+interface Props {
+  balance: LotBalance;
+  product: Product | null;
+}
+
+const LotFigures = ({balance, product}: Props): ReactElement => {
+  const units = useSettings();
+  const {lot, loadedKg, remainingKg, overdrawnKg} = balance;
+  const show = (kg: number): string => formatWeight(kg, units, product).text;
+  const {note} = formatWeight(0, units, product);
+  return (
+    <>
+      <AppText variant="heading" color="figure">
+        {describeBalance(balance, show)}
+      </AppText>
+      <AppText variant="caption">
+        {[
+          `Purchased ${show(lot.purchasedKg)}`,
+          `Loaded ${show(loadedKg)}`,
+          note,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+      <Tags
+        tags={[
+          overdrawnKg > 0 && {label: 'Overdrawn', icon: 'alert', warning: true},
+          remainingKg > 0 &&
+            isLow(balance) && {
+              label: 'Less than 10% left',
+              icon: 'alert',
+              warning: true,
+            },
+        ]}
+      />
+    </>
+  );
+};
+
+export default LotFigures;

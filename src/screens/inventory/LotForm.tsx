@@ -1,0 +1,142 @@
+import {useState, type ReactElement} from 'react';
+import DateField from '../../components/DateField';
+import FormPage from '../../components/FormPage';
+import Labelled from '../../components/Labelled';
+import NumberField from '../../components/NumberField';
+import Segmented from '../../components/Segmented';
+import TextField from '../../components/TextField';
+import {useForm} from '../../components/useForm';
+import {useFarm, useSettings} from '../../contexts';
+import {dateInput, numberInput, textInput, withCheck} from '../../core/forms';
+import {
+  lotTitle,
+  purchaseObjection,
+  SOURCE_NAMES,
+} from '../../core/inventory/lots';
+import {TABLES} from '../../core/records/tables';
+import {LOT_SOURCES, type Product} from '../../core/records/types';
+import {formatIn, productWeightUnit} from '../../core/units';
+import type {LotHistory} from '../../database/lots';
+import Picker from '../reports/Picker';
+
+interface Props {
+  title: string;
+  products: Product[];
+  /** Null for a new lot. */
+  history: LotHistory | null;
+  presetProductId?: string;
+}
+
+const RULES = TABLES.lots;
+const SOURCES = LOT_SOURCES.map(value => ({value, label: SOURCE_NAMES[value]}));
+
+const LotForm = ({
+  title,
+  products,
+  history,
+  presetProductId,
+}: Props): ReactElement => {
+  const {database, devices} = useFarm();
+  const lot = history?.balance.lot;
+  const [first] = useState(() => ({
+    id: lot?.id ?? devices.newId(),
+    now: devices.clock.wallMs(),
+    source: lot?.source ?? 'vendor',
+    productId:
+      lot?.productId ??
+      presetProductId ??
+      (products.length === 1 ? products[0].id : undefined),
+  }));
+  const [source, setSource] = useState(first.source);
+  const [productId, setProductId] = useState(first.productId);
+  const [triedSaving, setTriedSaving] = useState(false);
+
+  const product =
+    products.find(each => each.id === productId) ?? history?.product;
+  const unit = productWeightUnit(useSettings(), product);
+  const form = useForm({
+    sourceName: textInput(RULES.sourceName, lot?.sourceName),
+    purchasedKg: withCheck(
+      numberInput(RULES.purchasedKg, unit, lot?.purchasedKg),
+      kg =>
+        history &&
+        purchaseObjection(
+          history.balance,
+          kg,
+          each => formatIn(each, unit).text,
+        ),
+    ),
+    purchasedAt: dateInput(
+      first.now,
+      lot?.purchasedAt ?? Math.round(first.now),
+    ),
+    notes: textInput(RULES.notes, lot?.notes),
+  });
+  const used =
+    !!history && history.fills.length + history.fieldNames.length > 0;
+
+  const save = async (): Promise<boolean> => {
+    setTriedSaving(true);
+    const values = form.check();
+    if (!values || !productId) {
+      return false;
+    }
+    await database.put('lots', {id: first.id, productId, source, ...values});
+    return true;
+  };
+
+  return (
+    <FormPage
+      title={title}
+      dirty={
+        form.dirty || source !== first.source || productId !== first.productId
+      }
+      onSave={save}
+      deletion={
+        lot && {
+          label: 'Delete lot',
+          question: `Delete ${lotTitle(lot)}?`,
+          message: 'It leaves the inventory. Its fills stay in your reports.',
+          onDelete: () => database.put('lots', {...lot, deleted: true}),
+        }
+      }>
+      <Labelled
+        label="Product"
+        hint={
+          used ? 'This lot has been used, so its product stays.' : undefined
+        }
+        error={triedSaving && !productId ? 'Choose a product.' : undefined}>
+        <Picker
+          label="Product"
+          prompt={product?.name ?? 'Choose a product'}
+          options={products.map(({id, name}) => ({value: id, label: name}))}
+          value={productId}
+          onChange={setProductId}
+          disabled={used}
+        />
+      </Labelled>
+      <NumberField
+        label="Amount purchased"
+        hint={product ? unit.note : undefined}
+        {...form.field('purchasedKg')}
+      />
+      <Labelled label="Source">
+        <Segmented
+          label="Source"
+          options={SOURCES}
+          value={source}
+          onChange={setSource}
+        />
+      </Labelled>
+      <TextField
+        label={source === 'vendor' ? 'Vendor name' : 'Place in the yard'}
+        autoCapitalize="words"
+        {...form.field('sourceName')}
+      />
+      <DateField label="Date purchased" {...form.field('purchasedAt')} />
+      <TextField label="Notes" multiline {...form.field('notes')} />
+    </FormPage>
+  );
+};
+
+export default LotForm;

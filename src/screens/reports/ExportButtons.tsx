@@ -1,0 +1,49 @@
+import {useState, type ReactElement} from 'react';
+import ActionButton from '../../components/ActionButton';
+import Banner from '../../components/Banner';
+import Row from '../../components/Row';
+import {useFarm} from '../../contexts';
+import type {ReportFilter} from '../../core/reports/report';
+import {reportFileName} from '../../core/reports/reportCsv';
+import {exportReport} from '../../database/reports';
+
+const ExportButtons = ({filter}: {filter: ReportFilter}): ReactElement => {
+  const {database, devices} = useFarm();
+  const [saved, setSaved] = useState(false);
+
+  const send = async (how: 'saveCsv' | 'shareCsv'): Promise<void> => {
+    setSaved(false);
+    const sent = await devices.files[how](
+      reportFileName(devices.clock.wallMs()),
+      await exportReport(database, filter),
+    );
+    setSaved(sent && how === 'saveCsv');
+  };
+
+  return (
+    <>
+      <Row>
+        <ActionButton
+          icon="download"
+          label="Export CSV"
+          onPress={() => send('saveCsv')}
+        />
+        <ActionButton
+          kind="outline"
+          icon="share-variant"
+          label="Share"
+          onPress={() => send('shareCsv')}
+        />
+      </Row>
+      {saved && (
+        <Banner
+          tone="good"
+          message="The report was saved."
+          onDismiss={() => setSaved(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ExportButtons;

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import ListPage from '../../components/ListPage';
+import {useStored} from '../../contexts';
+import {fieldTotals} from '../../database/reports';
+import ExportButtons from './ExportButtons';
+import FieldCard from './FieldCard';
+import {NO_SESSIONS, SESSION_TABLES, type ViewProps} from './reportView';
+
+const FieldsView = ({filter, catalog, header}: ViewProps): ReactElement => {
+  const query = useStored(['fieldTotals', filter], SESSION_TABLES, database =>
+    fieldTotals(database, filter),
+  );
+  return (
+    <ListPage
+      title="Reports"
+      query={query}
+      items={query.data}
+      keyOf={({season, fieldId}) => season + fieldId}
+      renderItem={totals => <FieldCard totals={totals} catalog={catalog} />}
+      empty={NO_SESSIONS}
+      header={
+        <>
+          {header}
+          {!!query.data?.length && <ExportButtons filter={filter} />}
+        </>
+      }
+    />
+  );
+};
+
+export default FieldsView;

@@ -1,0 +1,96 @@
+import {useState, type ReactElement} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import ChoiceCard from '../../components/ChoiceCard';
+import Dialog from '../../components/Dialog';
+import Icon from '../../components/Icon';
+import {RADIUS, TARGET, useColors} from '../../components/theme';
+import Touchable from '../../components/Touchable';
+
+interface Props<Value> {
+  label: string;
+  options: {value: Value; label: string}[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** Shown until something is chosen. */
+  prompt?: string;
+  disabled?: boolean;
+}
+
+/** Shows a choice, and opens a list of any length to change it. */
+const Picker = <Value,>({
+  label,
+  options,
+  value,
+  onChange,
+  prompt,
+  disabled,
+}: Props<Value>): ReactElement => {
+  const colors = useColors();
+  const [open, setOpen] = useState(false);
+  const shown = options.find(option => option.value === value)?.label ?? prompt;
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}: ${shown}`}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+        style={[
+          styles.box,
+          {backgroundColor: colors.surface, borderColor: colors.outline},
+        ]}>
+        <AppText numberOfLines={2} style={styles.shown}>
+          {shown}
+        </AppText>
+        <Icon name="menu-down" color={colors.primary} />
+      </Touchable>
+      {open && (
+        <Dialog
+          title={label}
+          onClose={close}
+          footer={
+            <>
+              <FlatList
+                data={options}
+                keyExtractor={option => String(option.value)}
+                renderItem={({item}) => (
+                  <ChoiceCard
+                    title={item.label}
+                    selected={item.value === value}
+                    onPress={() => {
+                      close();
+                      onChange(item.value);
+                    }}
+                  />
+                )}
+                style={styles.list}
+                contentContainerStyle={styles.choices}
+              />
+              <ActionButton kind="outline" label="Cancel" onPress={close} />
+            </>
+          }
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TARGET,
+    paddingLeft: 12,
+    paddingRight: 4,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+  shown: {flex: 1},
+  list: {maxHeight: 340},
+  choices: {gap: 8, padding: 4},
+});
+
+export default Picker;

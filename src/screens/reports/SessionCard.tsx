@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import ListCard from '../../components/ListCard';
+import {useSettings} from '../../contexts';
+import {nameOf, type Catalog, type ReportRow} from '../../core/reports/report';
+import {FLAG_WORDS} from '../../core/session/flags';
+import type {AreaUsed} from '../../core/session/totals';
+import {formatArea, formatDate} from '../../core/units';
+import InputLine from './InputLine';
+import Tags, {type Tag} from './Tags';
+
+interface Props {
+  row: ReportRow;
+  catalog: Catalog;
+  discarded: boolean;
+  unsynced: boolean;
+}
+
+const AREA_WORDS: Record<AreaUsed['basis'], string> = {
+  measured: 'covered',
+  typed: 'typed',
+  field: 'field',
+};
+
+const SessionCard = ({
+  row: {session, totals, flags},
+  catalog,
+  discarded,
+  unsynced,
+}: Props): ReactElement => {
+  const navigation = useNavigation();
+  const units = useSettings();
+  const {areaHa, basis} = totals.area;
+  const hasRate = !session.delivery && !discarded && !isNaN(areaHa);
+  return (
+    <ListCard
+      testID={`session-${session.id}`}
+      title={nameOf(catalog.fields.get(session.fieldId))}
+      detail={[
+        formatDate(session.startedAt),
+        nameOf(catalog.equipment.get(session.equipmentId)),
+        ...(hasRate
+          ? [`${formatArea(areaHa, units).text} ${AREA_WORDS[basis]}`]
+          : []),
+      ].join(' · ')}
+      onPress={() => navigation.navigate('SessionDetail', {id: session.id})}>
+      {!discarded &&
+        totals.products.map(total => (
+          <InputLine
+            key={total.productId}
+            product={catalog.products.get(total.productId)}
+            kg={total.appliedKg}
+            rateKgPerHa={hasRate ? total.rateKgPerHa : NaN}
+            targetRateKgPerHa={total.targetRateKgPerHa}
+          />
+        ))}
+      <Tags
+        tags={[
+          discarded && {label: 'Discarded', icon: 'delete-outline'},
+          session.delivery && {label: 'Delivered', icon: 'truck-delivery'},
+          ...flags.map((flag): Tag => ({
+            label: FLAG_WORDS[flag].label,
+            icon: flag === 'corrected' ? 'pencil' : 'alert',
+            warning: flag !== 'corrected',
+          })),
+          unsynced && {label: 'Not backed up', icon: 'cloud-off-outline'},
+        ]}
+      />
+    </ListCard>
+  );
+};
+
+export default SessionCard;

@@ -1,0 +1,24 @@
+import type {ReactNode} from 'react';
+import type {EmptyStateProps} from '../../components/EmptyState';
+import type {Catalog, ReportFilter} from '../../core/reports/report';
+
+/** What the Reports tab hands to each of its views. */
+export interface ViewProps {
+  filter: ReportFilter;
+  catalog: Catalog;
+  /** The view switch and the filters. */
+  header: ReactNode;
+}
+
+export const SESSION_TABLES = [
+  'sessions',
+  'tankAssignments',
+  'loadEvents',
+  'fields',
+] as const;
+
+export const NO_SESSIONS: EmptyStateProps = {
+  icon: 'chart-bar',
+  title: 'No finished sessions',
+  message: 'Finish a field on the Apply tab, or widen the filters.',
+};
