@@ -1,5 +1,11 @@
 import type {MonotonicMs} from '../ports/common';
 import type {Fix} from '../ports/location';
+import {FixFilter, GAP_MS} from './FixFilter';
+import type {Motion} from './MotionJudge';
+import {Track} from './Track';
+import {TurnFinder} from './TurnFinder';
+
+export type {Motion};
 
 export interface CoverageTotals {
   areaHa: number;
@@ -7,77 +13,170 @@ export interface CoverageTotals {
   partial: boolean;
 }
 
-export type Motion = 'moving' | 'standing' | 'unknown';
+/** What the machine did in a short span of time. */
+export interface Passage {
+  kind: 'work' | 'turn' | 'stop' | 'gap';
+  /** The area worked, applying or not, from the first fix to the middle of the span. */
+  workedHa: number;
+}
 
-const GAP_MS = 10_000;
-const MAX_MARKS = 4000;
+interface Spell {
+  fromMs: MonotonicMs;
+  /** Infinity while it lasts. */
+  toMs: MonotonicMs;
+}
 
+const M2_PER_HA = 10_000;
+/** The slowest receivers report every 5 s. */
+const MOTION_HOLDS_MS = 6000;
+/** A spell of applying stays open to a backdated end for this long. */
+const BACKDATING_MS = 120_000;
+/** Spells wait for late fixes, but none waits for half an hour. */
+const MAX_WAIT_MS = 30 * 60_000;
+/** Less than these is rounding. */
+const SLACK = {ms: 1, metres: 0.01};
+
+/** The area worked in one session, from location fixes. */
 export class Coverage {
-  private marks: {fix: Fix; drivenM: number; moving: boolean}[] = [];
-  private applyingSinceMs: MonotonicMs | null = null;
-  private sums: CoverageTotals;
+  private readonly filter = new FixFilter();
+  private readonly turns: TurnFinder;
+  private track: Track | null = null;
+  /** The totals of the applying that is no longer in `spells`. */
+  private booked: CoverageTotals;
+  private readonly spells: Spell[] = [];
 
   constructor(
     private readonly widthM: number | null,
     saved: CoverageTotals = {areaHa: 0, partial: false},
   ) {
-    this.sums = {...saved};
+    this.turns = new TurnFinder(widthM ?? 0);
+    this.booked = {areaHa: saved.areaHa, partial: saved.partial};
   }
 
+  /** Every fix of the session, applying or not. */
   addFix(fix: Fix): void {
-    const last = this.marks[this.marks.length - 1];
-    const spanMs = last ? fix.atMs - last.fix.atMs : Infinity;
-    let metres = 0;
-    if (spanMs > 0 && spanMs <= GAP_MS) {
-      const east =
-        (fix.lon - last.fix.lon) * Math.cos((fix.lat * Math.PI) / 180);
-      const stepM = 111_195 * Math.hypot(fix.lat - last.fix.lat, east);
-      const speedMps = fix.speedMps ?? (stepM * 1000) / spanMs;
-      const least = fix.speedMps === null ? 1.5 : 0.3;
-      metres = speedMps > least ? (speedMps * spanMs) / 1000 : 0;
+    const position = this.filter.add(fix);
+    if (!position) {
+      return;
     }
-    this.sums.partial = this.totals(fix.atMs).partial;
-    if (this.applyingSinceMs !== null) {
-      this.sums.areaHa += (metres * (this.widthM ?? 0)) / 10_000;
+    const stride = this.track?.add(position);
+    this.track ??= new Track(position);
+    if (stride) {
+      this.turns.add(stride, position.wanderM);
     }
-    this.marks.push({
-      fix,
-      drivenM: (last?.drivenM ?? 0) + metres,
-      moving: metres > 0,
-    });
-    if (this.marks.length > MAX_MARKS) {
-      this.marks.splice(0, MAX_MARKS / 2);
-    }
+    this.book(fix.atMs - MAX_WAIT_MS);
   }
 
+  /** May be dated up to two minutes back. */
   setApplying(atMs: MonotonicMs, applying: boolean): void {
-    this.sums = this.totals(atMs);
-    this.applyingSinceMs = applying ? atMs : null;
+    const last = this.spells[this.spells.length - 1];
+    if (last?.toMs !== Infinity) {
+      if (applying) {
+        const fromMs = Math.max(atMs, last?.toMs ?? atMs);
+        this.spells.push({fromMs, toMs: Infinity});
+      }
+    } else if (!applying) {
+      last.toMs = Math.max(atMs, last.fromMs);
+    }
+    this.book(atMs - MAX_WAIT_MS);
   }
 
+  /** The best figure so far: the first metres of a turn count until it shows itself. */
   totals(nowMs: MonotonicMs): CoverageTotals {
-    const lastMs = this.marks[this.marks.length - 1]?.fix.atMs ?? -Infinity;
-    const blind =
-      nowMs - Math.max(lastMs, this.applyingSinceMs ?? nowMs) > GAP_MS;
-    return {areaHa: this.sums.areaHa, partial: this.sums.partial || blind};
+    return this.spells.reduce(
+      (sum, {fromMs, toMs}) => this.plus(sum, fromMs, Math.min(toMs, nowMs)),
+      this.booked,
+    );
   }
 
   motionAt(atMs: MonotonicMs): Motion {
-    const mark = this.markAt(atMs);
-    return !mark ? 'unknown' : mark.moving ? 'moving' : 'standing';
+    const mark = this.track?.markAt(atMs);
+    return mark && atMs - mark.atMs <= MOTION_HOLDS_MS
+      ? mark.motion
+      : 'unknown';
   }
 
+  /** The distance driven, applying or not. Null if location does not cover the span. */
   travelledM(fromMs: MonotonicMs, toMs: MonotonicMs): number | null {
-    const [from, to] = [this.markAt(fromMs), this.markAt(toMs)];
-    return from && to ? to.drivenM - from.drivenM : null;
+    return this.track && this.covers(fromMs, toMs)
+      ? this.track.sumOver('drivenM', fromMs, toMs)
+      : null;
   }
 
-  private markAt(atMs: MonotonicMs): Coverage['marks'][number] | null {
-    let index = this.marks.length - 1;
-    while (index >= 0 && this.marks[index].fix.atMs > atMs) {
-      index--;
+  /** When the last usable fix was measured. */
+  get locatedMs(): MonotonicMs {
+    return this.track?.newest.atMs ?? -Infinity;
+  }
+
+  /** Up to this time, later fixes change nothing. */
+  get settledMs(): MonotonicMs {
+    return this.track?.timeAt(this.turns.settledM) ?? -Infinity;
+  }
+
+  /** For a span that ends by `settledMs`. */
+  passage(fromMs: MonotonicMs, toMs: MonotonicMs): Passage {
+    const {track, turns} = this;
+    if (!track || fromMs < track.oldest.atMs) {
+      return {kind: 'gap', workedHa: 0};
     }
-    const mark = this.marks[index];
-    return mark && atMs - mark.fix.atMs <= GAP_MS ? mark : null;
+    const fromM = track.sumAt('drivenM', fromMs);
+    const toM = track.sumAt('drivenM', toMs);
+    const turnedM = turns.turnedM(toM);
+    const workedHa = this.hectares((fromM + toM) / 2 - turnedM);
+    if (track.sumOver('rollingMs', fromMs, toMs) < toMs - fromMs - SLACK.ms) {
+      const inGap = track.sumOver('gapMs', fromMs, toMs) > SLACK.ms;
+      return {kind: inGap ? 'gap' : 'stop', workedHa};
+    }
+    const turning = turnedM - turns.turnedM(fromM) > SLACK.metres;
+    return {kind: turning ? 'turn' : 'work', workedHa};
+  }
+
+  private hectares(metres: number): number {
+    return (metres * (this.widthM ?? 0)) / M2_PER_HA;
+  }
+
+  private workedHa(atMs: MonotonicMs): number {
+    const drivenM = this.track?.sumAt('drivenM', atMs) ?? 0;
+    return this.hectares(drivenM - this.turns.turnedM(drivenM));
+  }
+
+  /** Allows for the wait for the first fix and for the next one. */
+  private covers(fromMs: MonotonicMs, toMs: MonotonicMs): boolean {
+    const {track} = this;
+    if (!track) {
+      return toMs - fromMs <= GAP_MS;
+    }
+    return (
+      track.oldest.atMs - fromMs <= GAP_MS &&
+      toMs - track.newest.atMs <= GAP_MS &&
+      track.sumOver('lostMs', fromMs, toMs) < SLACK.ms
+    );
+  }
+
+  private plus(
+    sum: CoverageTotals,
+    fromMs: MonotonicMs,
+    toMs: MonotonicMs,
+  ): CoverageTotals {
+    return toMs <= fromMs
+      ? sum
+      : {
+          areaHa: sum.areaHa + this.workedHa(toMs) - this.workedHa(fromMs),
+          partial: sum.partial || !this.covers(fromMs, toMs),
+        };
+  }
+
+  /** Moves the applying that can no longer change, or is older than `overdueMs`, into `booked`. */
+  private book(overdueMs: MonotonicMs): void {
+    const untilMs = Math.max(overdueMs, this.settledMs - BACKDATING_MS);
+    while (this.spells[0]?.toMs <= untilMs) {
+      const {fromMs, toMs} = this.spells.shift()!;
+      this.booked = this.plus(this.booked, fromMs, toMs);
+    }
+    const [spell] = this.spells;
+    if (spell && untilMs - spell.fromMs > BACKDATING_MS) {
+      this.booked = this.plus(this.booked, spell.fromMs, untilMs);
+      spell.fromMs = untilMs;
+    }
   }
 }

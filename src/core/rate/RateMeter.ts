@@ -1,51 +1,136 @@
 import type {Coverage} from '../coverage/Coverage';
 import type {MonotonicMs} from '../ports/common';
 import type {Point} from '../weighing/readings';
+import {Drawdown} from './Drawdown';
+import {Joiner} from './Joiner';
+import {
+  findChange,
+  judgeBand,
+  ratesByWindow,
+  steadyRate,
+  type Band,
+  type Verdict,
+} from './judgeRate';
+import {bestMinute, type MinuteRate} from './minute';
+import {Slicer, type Slice} from './Slicer';
+import {findUneven, type Uneven} from './uneven';
 
-export type Verdict = 'under' | 'on' | 'over';
+export type {Verdict};
 
 export interface RateEstimate {
-  minute: {kgPerHa: number; plusMinusKgPerHa: number} | null;
-  band: {verdict: Verdict; kgPerHa: number; windowS: number} | null;
+  /** The last 60 s of work. It holds through stops and turns. */
+  minute: MinuteRate | null;
+  /** Null while measuring, or with no target. */
+  band: Band | null;
+  /** The best long-run figure. Null until it is good enough to plan a refill by. */
   steadyKgPerHa: number | null;
-  uneven: {fasterTank: number; share: number} | null;
+  /** Set when two tanks drain unevenly beyond doubt. */
+  uneven: Uneven | null;
 }
 
+const NOTHING: RateEstimate = {
+  minute: null,
+  band: null,
+  steadyKgPerHa: null,
+  uneven: null,
+};
+/** Keeps the noise's yardstick above zero on a scale that reads nothing for an empty tank. */
+const LEAST_LOAD_KG = 300;
+const STEADY_ERROR_SHARE = 0.1;
+/** With no location for this long, a colour would vouch for work that was not measured. */
+const STALE_MS = 60_000;
+
+/** The application rate of one product, from its tanks' weights and the area worked. */
 export class RateMeter {
-  private readonly latestKg: number[];
-  private marks: {kg: number; areaHa: number}[] = [];
+  private readonly slicer: Slicer;
+  private readonly total = new Drawdown();
+  /** The first tank's weight less the second's. */
+  private readonly lead: Drawdown | null;
+  private readonly joiner = new Joiner(this.total);
+  private latest = NOTHING;
+  private outdated = false;
+  private changeFound = false;
 
   constructor(
     private readonly coverage: Coverage,
     private readonly targetKgPerHa: number | null,
     tankCount: number,
   ) {
-    this.latestKg = new Array(tankCount).fill(NaN);
+    this.slicer = new Slicer(tankCount);
+    this.lead = tankCount === 2 ? new Drawdown() : null;
   }
 
+  /** A glitch-filtered gross weight, given only while applying. */
   addPoint(tank: number, point: Point): void {
-    this.latestKg[tank] = point.grossKg;
+    this.slicer.add(tank, point);
   }
 
-  exclude(_fromMs: MonotonicMs, _toMs: MonotonicMs): void {
-    this.marks = [];
+  /** The weight rose or jumped in this span, which may lie in the past. */
+  exclude(fromMs: MonotonicMs, toMs: MonotonicMs): void {
+    const {length} = this.total;
+    this.total.remove(fromMs, toMs);
+    this.lead?.remove(fromMs, toMs);
+    this.joiner.exclude(fromMs, toMs);
+    this.outdated ||= this.total.length !== length;
   }
 
   estimate(nowMs: MonotonicMs): RateEstimate {
-    const kg = this.latestKg.reduce((sum, each) => sum + each);
-    const {areaHa} = this.coverage.totals(nowMs);
-    this.marks = [...this.marks.slice(-59), {kg, areaHa}];
-    const kgPerHa = (this.marks[0].kg - kg) / (areaHa - this.marks[0].areaHa);
-    if (!Number.isFinite(kgPerHa)) {
-      return {minute: null, band: null, steadyKgPerHa: null, uneven: null};
+    const {coverage, slicer} = this;
+    slicer
+      .take(Math.min(nowMs, coverage.settledMs))
+      .forEach(slice => this.add(slice));
+    if (this.outdated) {
+      this.latest = this.judge();
+      this.outdated = false;
     }
-    const share = kgPerHa / (this.targetKgPerHa ?? NaN);
-    const verdict = share > 1.1 ? 'over' : share < 0.9 ? 'under' : 'on';
+    return slicer.newestMs - coverage.locatedMs > STALE_MS
+      ? {...this.latest, band: null}
+      : this.latest;
+  }
+
+  private add(slice: Slice): void {
+    const passage = this.coverage.passage(slice.fromMs, slice.toMs);
+    const usualKgPerHa = this.latest.steadyKgPerHa ?? this.targetKgPerHa ?? 0;
+    const work = this.joiner.judge(slice, passage, usualKgPerHa);
+    if (!work) {
+      return;
+    }
+    const {toMs, totalKg, tanksKg} = slice;
+    const sample = {
+      toMs,
+      ha: passage.workedHa,
+      kg: totalKg,
+      loadKg: Math.abs(totalKg) + LEAST_LOAD_KG,
+      joined: work.joined,
+    };
+    this.total.add(sample);
+    this.lead?.add({...sample, kg: tanksKg[0] - tanksKg[1]});
+    this.outdated = true;
+  }
+
+  private judge(): RateEstimate {
+    const {total, lead, latest, targetKgPerHa} = this;
+    const rates = ratesByWindow(total);
+    if (!rates.length) {
+      return {...NOTHING, minute: latest.minute};
+    }
+    const longRun = steadyRate(rates);
+    const change = findChange(
+      total,
+      rates,
+      targetKgPerHa ?? longRun.kgPerHa,
+      this.changeFound,
+    );
+    this.changeFound = change !== null;
+    const steady = change ?? longRun;
+    const plannable = steady.errorKgPerHa < STEADY_ERROR_SHARE * steady.kgPerHa;
     return {
-      minute: {kgPerHa, plusMinusKgPerHa: Math.abs(kgPerHa)},
-      band: Number.isNaN(share) ? null : {verdict, kgPerHa, windowS: 60},
-      steadyKgPerHa: kgPerHa,
-      uneven: null,
+      minute: bestMinute(rates[0], steady),
+      band: targetKgPerHa
+        ? judgeBand(rates, change, targetKgPerHa, latest.band?.verdict)
+        : null,
+      steadyKgPerHa: plannable ? steady.kgPerHa : null,
+      uneven: lead && findUneven(rates, lead, latest.uneven !== null),
     };
   }
 }

@@ -1,0 +1,124 @@
+import type {MonotonicMs} from '../ports/common';
+import type {Fix} from '../ports/location';
+
+/** Metres east and north of an arbitrary origin. */
+export interface Place {
+  x: number;
+  y: number;
+}
+
+export interface Position extends Place {
+  atMs: MonotonicMs;
+  /** How far the receiver wanders: about two standard deviations. */
+  wanderM: number;
+  speedMps: number | null;
+}
+
+/** Two missed fixes from a receiver that reports every 5 s are not yet a gap. */
+export const GAP_MS = 16_000;
+
+const METRES_PER_DEGREE = 111_195;
+/** Closer fixes share their error, so they add work and no knowledge. */
+const MIN_INTERVAL_MS = 750;
+/** Worse than this comes from masts or Wi-Fi, not from satellites. */
+const WORST_ACCURACY_M = 50;
+/** A phone in a swaying cab is never placed better, whatever it claims. */
+const BEST_ACCURACY_M = 2;
+/** A fix that claims this many times the usual error is a stray. */
+const STRAY_RATIO = 3;
+/** Accuracy and jitter are averaged over about this many fixes. */
+const MEMORY_FIXES = 20;
+/** Jitter is the mean miss of a straight-line forecast; wander is at least this multiple of it. */
+const WANDER_PER_JITTER = 2.2;
+const JUMP_WANDERS = 2.5;
+/** With these a machine can brake, turn back or set off between two fixes. */
+const MAX_SWERVE_MPS2 = 1.5;
+const SET_OFF_MPS = 3;
+
+export const metresBetween = (a: Place, b: Place): number =>
+  Math.hypot(a.x - b.x, a.y - b.y);
+
+/** Adds up the steps between fixes, so neither latitude nor the date line distorts it. */
+function stepBetween(from: Fix, to: Fix): Place {
+  const eastDeg = ((to.lon - from.lon + 540) % 360) - 180;
+  return {
+    x: eastDeg * METRES_PER_DEGREE * Math.cos((to.lat * Math.PI) / 180),
+    y: (to.lat - from.lat) * METRES_PER_DEGREE,
+  };
+}
+
+/** Turns fixes into a path in metres, with the receiver's jumps taken out. */
+export class FixFilter {
+  private last: Fix | null = null;
+  private place: Place = {x: 0, y: 0};
+  private velocity: Place = {x: 0, y: 0};
+  private reportedVelocity: Place = {x: 0, y: 0};
+  private accuracyM = 0;
+  private jitterM = 0;
+
+  /** Null for a fix that is left out. */
+  add(fix: Fix): Position | null {
+    const tooSoon = this.last && fix.atMs - this.last.atMs < MIN_INTERVAL_MS;
+    const usable =
+      Number.isFinite(fix.atMs + fix.lat + fix.lon) &&
+      fix.accuracyM <= WORST_ACCURACY_M;
+    if (tooSoon || !usable || this.isStray(fix)) {
+      return null;
+    }
+    if (this.last) {
+      this.advance(stepBetween(this.last, fix), fix.atMs - this.last.atMs);
+    }
+    this.last = fix;
+    const {speedMps} = fix;
+    return {
+      atMs: fix.atMs,
+      x: this.place.x,
+      y: this.place.y,
+      wanderM: this.wanderM(),
+      speedMps: speedMps !== null && speedMps >= 0 ? speedMps : null,
+    };
+  }
+
+  private wanderM(): number {
+    return Math.max(this.accuracyM, WANDER_PER_JITTER * this.jitterM);
+  }
+
+  /** Strays raise the usual error too, so a lasting loss of accuracy is soon accepted. */
+  private isStray(fix: Fix): boolean {
+    const claimedM = Math.max(BEST_ACCURACY_M, fix.accuracyM);
+    const usualM = this.accuracyM || claimedM;
+    const limitM = STRAY_RATIO * usualM;
+    this.accuracyM =
+      usualM + (Math.min(claimedM, limitM) - usualM) / (MEMORY_FIXES / 4);
+    return claimedM > limitM;
+  }
+
+  /** A jump is a step that fits neither the course so far nor the step before it. The course is held instead. */
+  private advance(step: Place, spanMs: number): void {
+    const seconds = spanMs / 1000;
+    const reported = {x: step.x / seconds, y: step.y / seconds};
+    const missM =
+      seconds *
+      Math.min(
+        metresBetween(reported, this.velocity),
+        metresBetween(reported, this.reportedVelocity),
+      );
+    const swerveMps = Math.min(
+      MAX_SWERVE_MPS2 * seconds,
+      SET_OFF_MPS + 2 * Math.hypot(this.velocity.x, this.velocity.y),
+    );
+    if (spanMs > GAP_MS) {
+      this.velocity = reported;
+    } else if (missM <= JUMP_WANDERS * this.wanderM() + swerveMps * seconds) {
+      this.velocity = reported;
+      this.jitterM +=
+        (Math.min(missM / seconds, this.wanderM()) - this.jitterM) /
+        MEMORY_FIXES;
+    }
+    this.reportedVelocity = reported;
+    this.place = {
+      x: this.place.x + this.velocity.x * seconds,
+      y: this.place.y + this.velocity.y * seconds,
+    };
+  }
+}
