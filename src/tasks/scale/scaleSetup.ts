@@ -51,8 +51,8 @@ export async function pairScale(
 ): Promise<void> {
   const {database, devices} = site;
   refuseFor(await whyScaleIsBusy(site, equipmentId));
-  const known = await database.get('scales', serial);
   const equipment = (await database.get('equipment', equipmentId))!;
+  const known = await database.get('scales', serial);
   const scale = {
     id: serial,
     name: name.trim().slice(0, TABLES.scales.name.maxLength) || serial,
