@@ -19,7 +19,7 @@ export interface Quantity {
 }
 
 const MAX_DECIMALS = 10;
-const TYPED_DIGITS = 10;
+const TYPED_DIGITS = 6;
 
 /** "1,234.5": at most `decimals` places, with no trailing zeros and never "-0". */
 export function formatNumber(value: number, decimals = 0): string {
@@ -60,8 +60,11 @@ export function formatIn(base: number, unit: Unit): Quantity {
 /** An amount that someone typed: all its digits in the unit it was typed in, and a few in any other. */
 export function formatTyped(base: number, unit: Unit): Quantity {
   const amount = toUnit(base, unit);
-  const exact = formatNumber(amount, placesFor(amount, TYPED_DIGITS));
-  const isRound = exact === formatNumber(amount, placesFor(amount, 14));
+  const exact = formatNumber(
+    amount,
+    Math.max(placesFor(amount, TYPED_DIGITS), 2),
+  );
+  const isRound = exact === formatNumber(amount, placesFor(amount, 13));
   return quantity(
     isRound ? exact : formatNumber(amount, placesFor(amount, 4)),
     unit,
