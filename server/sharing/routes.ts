@@ -24,11 +24,7 @@ const NO_DEVICE_YET = {
   updatedAt: null,
 };
 
-const sharingBody = z.object({
-  enabled: z.boolean(),
-  /** Turning off revokes only this code, so a late request spares one that was issued since. */
-  shareCode: z.string().optional(),
-});
+const sharingBody = z.object({enabled: z.boolean()});
 
 const liveBody = objectRule({
   deviceName: TABLES.equipment.name,
@@ -58,16 +54,12 @@ export function sharingRoutes(app: FastifyInstance, backend: Backend): void {
     '/sharing',
     signedIn(backend),
     async ({caller: {userId}, body}): Promise<SharingReply> => {
-      const {enabled, shareCode} = parseRequest(sharingBody, body);
+      const {enabled} = parseRequest(sharingBody, body);
       if (enabled) {
         return {shareCode: await issueShareCode(store, userId)};
       }
-      const current = await shareCodeOf(store, userId);
-      if (current && current === (shareCode ?? current)) {
-        await revokeShareCode(store, current);
-        return {shareCode: null};
-      }
-      return {shareCode: current};
+      await revokeShareCode(store, userId);
+      return {shareCode: null};
     },
   );
 

@@ -34,14 +34,19 @@ export async function issueShareCode(
   return (await shareCodeOf(store, userId)) ?? issueShareCode(store, userId);
 }
 
-export async function revokeShareCode(
-  store: Store,
-  code: string,
-): Promise<void> {
-  await store
-    .updateTable('shareCodes')
-    .set({userId: null})
-    .where('code', '=', code)
-    .execute();
-  await store.deleteFrom('liveWeights').where('code', '=', code).execute();
+export function revokeShareCode(store: Store, userId: string): Promise<void> {
+  return store.transaction().execute(async transaction => {
+    const revoked = await transaction
+      .updateTable('shareCodes')
+      .set({userId: null})
+      .where('userId', '=', userId)
+      .returning('code')
+      .executeTakeFirst();
+    if (revoked) {
+      await transaction
+        .deleteFrom('liveWeights')
+        .where('code', '=', revoked.code)
+        .execute();
+    }
+  });
 }

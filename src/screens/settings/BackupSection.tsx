@@ -1,3 +1,141 @@
-const BackupSection = (): null => null;
+import {format} from 'date-fns';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ProgressBar} from 'react-native-paper';
+import {useStore} from 'zustand';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import type {IconName} from '../../components/glyphs';
+import ListCard from '../../components/ListCard';
+import {useAccountState, useFarm, useStored} from '../../contexts';
+import type {TableName} from '../../core/records/types';
+import {formatCount, formatDate, formatNumber} from '../../core/units';
+import {refusedRecords} from '../../database/syncReads';
+import type {BackupState} from '../../tasks/backup/Backup';
+import SignInAgain from '../account/SignInAgain';
+
+const MAX_REFUSALS_SHOWN = 3;
+const NOUNS: Record<TableName, string> = {
+  settings: 'the settings',
+  scales: 'a scale',
+  equipment: 'a machine',
+  fields: 'a field',
+  products: 'a product',
+  lots: 'a lot',
+  loadEvents: 'a fill',
+  tankAssignments: "a tank's weights",
+  sessions: 'a session',
+  harvestRecords: 'a harvest record',
+  favourites: 'a favourite device',
+  samples: 'a weight sample',
+};
+
+function headline(backup: BackupState): [title: string, icon: IconName] {
+  const {waiting, waitingSamples, restoring, lastSuccessAt} = backup;
+  if (restoring) {
+    return ['Restoring your records', 'backup-restore'];
+  }
+  if (waiting > 0) {
+    const amount =
+      waiting > waitingSamples
+        ? formatCount(waiting, 'record')
+        : formatCount(waitingSamples, 'weight sample');
+    return [`${amount} waiting`, 'cloud-upload'];
+  }
+  return lastSuccessAt === null
+    ? ['Nothing waiting', 'cloud-sync']
+    : ['Everything is backed up', 'cloud-check'];
+}
+
+const BackupSection = (): ReactElement => {
+  const {backup} = useFarm();
+  const state = useStore(backup.store);
+  const expired = useAccountState(account => account.expired);
+  const [signingIn, setSigningIn] = useState(false);
+  const {data: refused = []} = useStored('refused', ['syncMeta'], database =>
+    refusedRecords(database, MAX_REFUSALS_SHOWN),
+  );
+  const {lastSuccessAt, online, problem, restoring} = state;
+  const [title, icon] = headline(state);
+
+  return (
+    <ListCard
+      testID="backup-status"
+      icon={icon}
+      title={title}
+      detail={
+        lastSuccessAt === null
+          ? 'No backup yet'
+          : `Last backup ${formatDate(lastSuccessAt)}, ${format(lastSuccessAt, 'p')}`
+      }>
+      {restoring && (
+        <>
+          <View style={styles.progress}>
+            <ProgressBar
+              progress={restoring.received / restoring.total}
+              style={styles.progress}
+            />
+          </View>
+          <AppText variant="caption">
+            {formatNumber(restoring.received)} of{' '}
+            {formatNumber(restoring.total)}. Sessions come first, so you can
+            carry on working.
+          </AppText>
+        </>
+      )}
+      {expired ? (
+        <Banner
+          tone="warning"
+          title="Your sign-in has expired"
+          message="Your records are safe on this phone. Backup and sharing resume when you sign in again."
+        />
+      ) : online ? (
+        problem !== null && (
+          <Banner
+            tone="warning"
+            title="The last backup failed"
+            message={problem}
+          />
+        )
+      ) : (
+        <Banner
+          icon="cloud-off-outline"
+          message="You are offline. Records are saved on this phone, and back up by themselves when the signal returns."
+        />
+      )}
+      {refused.map(({table, id, name, message}) => (
+        <Banner
+          key={table + id}
+          tone="error"
+          title={`The server refused ${NOUNS[table]}${name ? `, ${name}` : ''}`}
+          message={`${message}. It is still on this phone, and is sent again when you change it.`}
+        />
+      ))}
+      {expired ? (
+        <ActionButton
+          label="Sign in again"
+          onPress={() => setSigningIn(true)}
+        />
+      ) : (
+        <ActionButton
+          kind="outline"
+          label="Back up now"
+          onPress={() => backup.backUpNow()}
+        />
+      )}
+      {signingIn && (
+        <SignInAgain
+          onClose={() => setSigningIn(false)}
+          onSignedIn={() => backup.resume()}
+        />
+      )}
+    </ListCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  progress: {height: 8, borderRadius: 4},
+});
 
 export default BackupSection;

@@ -1,3 +1,99 @@
-const SharingSection = (): null => null;
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, Switch} from 'react-native-paper';
+import {useStore} from 'zustand';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import Icon from '../../components/Icon';
+import {TARGET, useColors} from '../../components/theme';
+import Touchable from '../../components/Touchable';
+import {useFarm} from '../../contexts';
+import {spacedShareCode} from '../../core/sync/live';
+
+const SharingSection = (): ReactElement => {
+  const colors = useColors();
+  const {sharing} = useFarm();
+  const {shareCode, revoking} = useStore(sharing.store);
+  const [asking, setAsking] = useState(false);
+  const on = shareCode !== null;
+
+  return (
+    <Card>
+      <Touchable
+        role="switch"
+        aria-label="Share live weights"
+        aria-checked={on}
+        onPress={() => (on ? setAsking(true) : sharing.turnOn())}
+        style={styles.line}>
+        {busy => (
+          <>
+            <Icon
+              name={on ? 'broadcast' : 'broadcast-off'}
+              color={colors.primary}
+            />
+            <AppText variant="strong" style={styles.label}>
+              Share live weights
+            </AppText>
+            {/* The whole row is the switch, as this one is too small for a glove. */}
+            <View aria-hidden style={styles.picture}>
+              {busy ? <ActivityIndicator /> : <Switch value={on} />}
+            </View>
+          </>
+        )}
+      </Touchable>
+      {on && (
+        <AppText
+          variant="figure"
+          color="figure"
+          centered
+          selectable
+          testID="share-code"
+          accessibilityLabel={`Share code ${[...shareCode].join(' ')}`}
+          style={styles.code}>
+          {spacedShareCode(shareCode)}
+        </AppText>
+      )}
+      <AppText variant="caption">
+        {on
+          ? 'Anyone with this code can watch your tank weights in their Display tab. They see no records and can change nothing.'
+          : 'Get a code that lets a tender driver watch your tank weights.'}
+      </AppText>
+      {revoking && (
+        <Banner
+          tone="warning"
+          message="This phone has stopped sharing. The old code is cancelled as soon as the server can be reached."
+        />
+      )}
+      {asking && (
+        <ConfirmDialog
+          danger
+          title="Stop sharing?"
+          message="This code will never work again, for any phone on this account. Sharing again makes a new one."
+          confirmLabel="Stop sharing"
+          onCancel={() => setAsking(false)}
+          onConfirm={async () => {
+            await sharing.turnOff();
+            setAsking(false);
+          }}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: TARGET,
+    marginVertical: -8,
+  },
+  label: {flex: 1},
+  picture: {pointerEvents: 'none'},
+  code: {fontSize: 32, letterSpacing: 3},
+});
 
 export default SharingSection;

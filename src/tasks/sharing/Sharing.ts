@@ -1,13 +1,162 @@
+import {createStore} from 'zustand/vanilla';
+import type {Stop} from '../../core/ports/common';
+import {DEFAULT_SETTINGS} from '../../core/records/settings';
+import type {SharingReply} from '../../core/sync/live';
+import {localStateStatement} from '../../database/statements';
+import {oneAtATime} from '../backup/oneAtATime';
 import type {Recorder} from '../recording/Recorder';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import type {Workspace} from '../Workspace';
+import {publishWeights} from './publishWeights';
 
+export interface SharingState {
+  /** Null while sharing is off. */
+  shareCode: string | null;
+  /** Sharing was turned off here, and the server has yet to hear of it. */
+  revoking: boolean;
+  /** The code last turned off here, in case a restored server brings it back. */
+  revokedCode: string | null;
+}
+
+const SAVED_STATE = 'sharing';
+const RETRY_MS = 10_000;
+
+/** The server decides what the code is. The settings record only tells other phones when to ask it. */
 export class Sharing {
+  readonly store = createStore<SharingState>(() => ({
+    shareCode: null,
+    revoking: false,
+    revokedCode: null,
+  }));
+  private readonly talks = oneAtATime(() => this.agreeWithServer());
+  private stops: Stop[] = [];
+  private stopPublishing: Stop | null = null;
+  private stopped = false;
+  private online = true;
+  private turningOn = false;
+  private unanswered = false;
+
   constructor(
     private readonly workspace: Workspace,
     private readonly scale: ScaleFeed,
     private readonly recorder: Recorder,
   ) {}
-  async start(): Promise<void> {}
-  async stop(): Promise<void> {}
+
+  async start(): Promise<void> {
+    const {database, devices} = this.workspace;
+    this.show((await database.localState<SharingState>(SAVED_STATE)) ?? {});
+    this.stops = [
+      devices.network.watchOnline(online => {
+        this.online = online;
+        this.show({});
+        this.ask();
+      }),
+      devices.phone.watchForeground(front => front && this.ask()),
+      database.subscribe(
+        ({tables, origin}) =>
+          origin === 'sync' && tables.includes('settings') && this.ask(),
+      ),
+      devices.clock.every(RETRY_MS, () => this.unanswered && this.ask()),
+    ];
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    this.stops.forEach(stop => stop());
+    this.show({});
+  }
+
+  /** Needs the server, which makes the code. */
+  async turnOn(): Promise<void> {
+    this.turningOn = true;
+    try {
+      await this.talks.request();
+    } finally {
+      this.turningOn = false;
+    }
+    await this.saveChoice();
+  }
+
+  /** Stops publishing at once. The code is revoked as soon as the server can be reached. */
+  async turnOff(): Promise<void> {
+    const {shareCode, revokedCode} = this.store.getState();
+    this.turningOn = false;
+    this.show({
+      shareCode: null,
+      revoking: true,
+      revokedCode: shareCode ?? revokedCode,
+    });
+    this.ask();
+    await this.saveChoice();
+  }
+
+  private ask(): void {
+    if (this.online) {
+      this.unanswered = false;
+      this.talks.request().catch(() => (this.unanswered = true));
+    }
+  }
+
+  private async agreeWithServer(): Promise<void> {
+    const {server} = this.workspace;
+    if (this.stopped) {
+      return;
+    }
+    if (this.store.getState().revoking) {
+      await server.call('PUT', '/sharing', {enabled: false});
+      await this.keep({revoking: false});
+    }
+    const {shareCode} = await (this.turningOn
+      ? server.call<SharingReply>('PUT', '/sharing', {enabled: true})
+      : server.call<SharingReply>('GET', '/sharing'));
+    const {revoking, revokedCode} = this.store.getState();
+    if (revoking || (shareCode && shareCode === revokedCode)) {
+      await this.keep({shareCode: null, revoking: true});
+      return this.agreeWithServer();
+    }
+    if (shareCode !== this.store.getState().shareCode) {
+      await this.keep({shareCode});
+    }
+  }
+
+  private async keep(change: Partial<SharingState>): Promise<void> {
+    if (!this.stopped) {
+      this.show(change);
+      await this.workspace.database.commit(
+        [localStateStatement(SAVED_STATE, this.store.getState())],
+        {tables: [], origin: 'sync'},
+      );
+    }
+  }
+
+  private async saveChoice(): Promise<void> {
+    const {database} = this.workspace;
+    const settings = await database.get('settings', DEFAULT_SETTINGS.id);
+    const state = this.store.getState();
+    const record = {
+      ...(settings ?? DEFAULT_SETTINGS),
+      shareEnabled: state.shareCode !== null,
+      shareCode: state.shareCode,
+    };
+    await database.save(
+      [{table: 'settings', record}],
+      [localStateStatement(SAVED_STATE, state)],
+    );
+  }
+
+  /** Changes the state, and starts or stops publishing to match. */
+  private show(change: Partial<SharingState>): void {
+    this.store.setState(change);
+    if (this.store.getState().shareCode && this.online && !this.stopped) {
+      this.stopPublishing ??= publishWeights(
+        this.workspace,
+        this.scale,
+        this.recorder,
+        code => code !== this.store.getState().shareCode && this.ask(),
+      );
+    } else {
+      this.stopPublishing?.();
+      this.stopPublishing = null;
+    }
+  }
 }

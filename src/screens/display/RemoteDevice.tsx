@@ -1,0 +1,110 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import Row from '../../components/Row';
+import {RADIUS, useColors} from '../../components/theme';
+import {useSettings} from '../../contexts';
+import {lastSeen, type LiveDevice} from '../../core/sync/live';
+import {formatWeight} from '../../core/units';
+
+const STATE_WORDS = new Map([
+  ['idle', 'No field open'],
+  ['loading', 'Loading'],
+  ['applying', 'Applying'],
+  ['paused', 'Paused'],
+]);
+
+interface Props {
+  device: LiveDevice;
+  named: boolean;
+}
+
+const RemoteDevice = ({device, named}: Props): ReactElement => {
+  const colors = useColors();
+  const units = useSettings();
+  const {deviceName, tanksKg, tankLabels, bushelWeightsKg, state} = device;
+  const age = lastSeen(device.ageMs);
+  const [ink, fill] = age
+    ? (['onAmberBand', 'amberBand'] as const)
+    : (['onGreenBand', 'greenBand'] as const);
+  const weights = tanksKg.map((kg, tank) =>
+    formatWeight(kg, units, {bushelWeightKg: bushelWeightsKg?.[tank] ?? null}),
+  );
+  const note = weights.find(weight => weight.note)?.note;
+  const narrow =
+    weights.length > 1 && weights.some(({number}) => number.length > 5);
+  return (
+    <View style={styles.device}>
+      {named && <AppText variant="strong">{deviceName}</AppText>}
+      <View style={styles.status}>
+        <AppText>{STATE_WORDS.get(state) ?? state}</AppText>
+        <View style={[styles.badge, {backgroundColor: colors[fill]}]}>
+          <Icon
+            name={age ? 'clock-outline' : 'broadcast'}
+            size={18}
+            color={colors[ink]}
+          />
+          <AppText variant="strong" color={ink}>
+            {age ?? 'Live'}
+          </AppText>
+        </View>
+      </View>
+      <Row>
+        {weights.map((weight, tank) => {
+          const label = tankLabels?.[tank] ?? `Tank ${tank + 1}`;
+          return (
+            <View
+              key={tank}
+              accessible
+              role="group"
+              aria-label={`${label}: ${weight.text}`}
+              style={[styles.tank, {backgroundColor: colors.surface}]}>
+              <AppText variant="caption" numberOfLines={1}>
+                {label}
+              </AppText>
+              <AppText
+                variant="hero"
+                color={age ? 'secondaryText' : 'figure'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={narrow && styles.narrow}>
+                {weight.number}
+              </AppText>
+              <AppText color="secondaryText">{weight.unit}</AppText>
+            </View>
+          );
+        })}
+      </Row>
+      {!!note && <AppText variant="caption">{note}</AppText>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  device: {gap: 8},
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: RADIUS,
+  },
+  tank: {
+    alignItems: 'center',
+    paddingVertical: 8,
+    paddingHorizontal: 2,
+    borderRadius: RADIUS,
+  },
+  narrow: {fontSize: 36},
+});
+
+export default RemoteDevice;

@@ -1,0 +1,57 @@
+import type {Favourite} from '../../core/records/types';
+import type {LiveDevice} from '../../core/sync/live';
+import {ServerError} from '../ServerClient';
+import type {Workspace} from '../Workspace';
+
+const TIMEOUT_MS = 5000;
+
+/** The devices that publish under a code, newest first. Null if the code is unknown or revoked. */
+export async function fetchLive(
+  {server}: Workspace,
+  shareCode: string,
+): Promise<LiveDevice[] | null> {
+  try {
+    const {devices} = await server.call<{devices: LiveDevice[]}>(
+      'GET',
+      `/live/${encodeURIComponent(shareCode)}`,
+      undefined,
+      TIMEOUT_MS,
+    );
+    return devices;
+  } catch (error) {
+    if (error instanceof ServerError && error.status === 404) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** False if nothing is shared under the code. Out of range it is saved unchecked. */
+export async function addFavourite(
+  workspace: Workspace,
+  shareCode: string,
+  label: string,
+): Promise<boolean> {
+  const devices = await fetchLive(workspace, shareCode).catch(error => {
+    if (error instanceof ServerError && error.status === null) {
+      return [];
+    }
+    throw error;
+  });
+  if (devices) {
+    // The code is the id, so adding it twice, or on two phones, makes one card.
+    await workspace.database.put('favourites', {
+      id: shareCode,
+      shareCode,
+      label: label || (devices[0]?.deviceName ?? ''),
+      addedAt: Math.round(workspace.devices.clock.wallMs()),
+    });
+  }
+  return devices !== null;
+}
+
+export const setRemoved = (
+  {database}: Workspace,
+  favourite: Favourite,
+  deleted: boolean,
+): Promise<void> => database.put('favourites', {...favourite, deleted});

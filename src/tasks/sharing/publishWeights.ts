@@ -1,0 +1,97 @@
+import {STALE_AFTER_MS} from '../../core/live/link';
+import type {Stop} from '../../core/ports/common';
+import {LIVE_INTERVAL_MS, type SharingReply} from '../../core/sync/live';
+import {bushelWeightsOn} from '../../database/syncLive';
+import type {Recorder} from '../recording/Recorder';
+import type {ScaleFeed} from '../scale/ScaleFeed';
+import {ServerError} from '../ServerClient';
+import type {Workspace} from '../Workspace';
+
+const CHECK_EVERY_MS = 500;
+/** A weight that takes longer than this to arrive is no longer live. */
+const TIMEOUT_MS = 5000;
+const REST_AFTER_REFUSAL_MS = 20_000;
+const SHARING_IS_OFF = 403;
+
+/**
+ * Publishes the scale's weights while they are live, until stopped. Nothing is queued or sent again.
+ * `onCode` hears which code the server holds for the account.
+ */
+export function publishWeights(
+  {database, devices: {clock}, server, deviceId}: Workspace,
+  scale: ScaleFeed,
+  recorder: Recorder,
+  onCode: (shareCode: string | null) => void,
+): Stop {
+  let measuredAtMs = -Infinity;
+  let nextAtMs = -Infinity;
+  let busy = false;
+  let stopped = false;
+
+  const isLive = (): boolean =>
+    !stopped &&
+    scale.store.getState().link === 'connected' &&
+    clock.monotonicMs() - measuredAtMs <= STALE_AFTER_MS;
+
+  async function send(equipmentId: string): Promise<void> {
+    const products = await bushelWeightsOn(database, equipmentId);
+    const {equipment, tanksKg: shownKg} = scale.store.getState();
+    const tanksKg = shownKg.slice(0, [...shownKg, null].indexOf(null));
+    if (!isLive() || equipment?.id !== equipmentId || !tanksKg.length) {
+      return;
+    }
+    nextAtMs = clock.monotonicMs() + LIVE_INTERVAL_MS;
+    const weights = {
+      deviceId,
+      deviceName: equipment.name,
+      tanksKg,
+      state: recorder.store.getState().state ?? 'idle',
+      tankLabels: equipment.tankLabels,
+      bushelWeightsKg: tanksKg.map(
+        (_, tank) =>
+          products.find(({tankIndex}) => tankIndex === tank)?.bushelWeightKg ??
+          null,
+      ),
+    };
+    const reply = await server.call<SharingReply>(
+      'PUT',
+      '/live',
+      weights,
+      TIMEOUT_MS,
+    );
+    onCode(reply.shareCode);
+  }
+
+  async function sendIfDue(): Promise<void> {
+    const {equipment} = scale.store.getState();
+    if (busy || !equipment || !isLive() || clock.monotonicMs() < nextAtMs) {
+      return;
+    }
+    busy = true;
+    try {
+      await send(equipment.id);
+    } catch (error) {
+      // With no answer there is nothing to do: a newer weight follows in two seconds.
+      const status = error instanceof ServerError ? error.status : null;
+      if (status === SHARING_IS_OFF) {
+        onCode(null);
+      } else if (status !== null && status < 500) {
+        nextAtMs = clock.monotonicMs() + REST_AFTER_REFUSAL_MS;
+      }
+    }
+    busy = false;
+  }
+
+  const stops = [
+    // Readings drive it behind a locked screen, and the timer keeps the pace with a slow scale.
+    scale.onReading(reading => {
+      measuredAtMs = reading.atMs;
+      void sendIfDue();
+    }),
+    clock.every(CHECK_EVERY_MS, sendIfDue),
+  ];
+  return () => {
+    stopped = true;
+    stops.forEach(stop => stop());
+  };
+}
