@@ -20,21 +20,24 @@ export class Timeline {
   private last: {uptimeMs: number; atMs: MonotonicMs} | null = null;
   private steady = {sinceMs: -Infinity, firstLagMs: Infinity, leastLagMs: 0};
 
-  /** Takes frames in order. After a restart the scale's clock says nothing of the time between. */
+  /** Takes readings in order. A clock that was restarted or set back says nothing of the time between. */
   place(
     uptimeMs: number,
     arrivedAtMs: MonotonicMs,
-    restarted: boolean,
+    restarted = false,
   ): MonotonicMs {
     const {last} = this;
-    let atMs = arrivedAtMs;
-    if (last && !restarted) {
-      const stepMs = stepBetween(last.uptimeMs, uptimeMs, UPTIME_RANGE_MS);
-      atMs = Math.min(arrivedAtMs, last.atMs + stepMs * (1 + MAX_DRIFT));
-    }
-    atMs = Math.min(
+    const stepMs = last
+      ? stepBetween(last.uptimeMs, uptimeMs, UPTIME_RANGE_MS)
+      : 0;
+    const byOwnClockMs =
+      last && !restarted && stepMs >= 0
+        ? last.atMs + stepMs * (1 + MAX_DRIFT)
+        : Infinity;
+    const lagMs = Math.max(0, arrivedAtMs - byOwnClockMs);
+    const atMs = Math.min(
       arrivedAtMs,
-      atMs + this.partedMs(arrivedAtMs - atMs, arrivedAtMs),
+      byOwnClockMs + this.partedMs(lagMs, arrivedAtMs),
     );
     this.last = {uptimeMs, atMs};
     return atMs;

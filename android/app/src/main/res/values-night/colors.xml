@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#1C1C1E</color>
+</resources>

@@ -1,0 +1,98 @@
+import {
+  CachesDirectoryPath,
+  readFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
+import Share from 'react-native-share';
+import type {Files} from '../core/ports/storage';
+
+const CSV_TYPE = 'text/csv';
+
+async function unlessCancelled<Result>(
+  choice: Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await choice;
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** The share sheet may read from the caches folder only. Gives the file's URI. */
+async function writeToCache(fileName: string, text: string): Promise<string> {
+  const safeName = fileName.replace(/[^\w.-]+/g, '-');
+  const path = `${CachesDirectoryPath}/${safeName}`;
+  await writeFile(path, text, 'utf8');
+  return `file://${encodeURI(path)}`;
+}
+
+/** A picked file may be in another app's storage or in the cloud, so it is read from a copy. */
+async function readPicked(uri: string, name: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: 'picked'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`Could not read ${name}: ${copy.copyError}`);
+  }
+  const path = decodeURIComponent(copy.localUri);
+  try {
+    return await readFile(path, 'utf8');
+  } finally {
+    await unlink(path);
+  }
+}
+
+export const files: Files = {
+  async pick() {
+    // Any type: a CSV file goes by half a dozen, depending on where it came from.
+    const [file] = (await unlessCancelled(pick())) ?? [];
+    if (!file) {
+      return null;
+    }
+    const name = file.name ?? 'Unnamed file';
+    let text: Promise<string> | undefined;
+    return {
+      name,
+      sizeBytes: file.size ?? 0,
+      // On iOS making the copy moves the picked file, so it can be done only once.
+      readText: () => (text ??= readPicked(file.uri, name)),
+    };
+  },
+
+  async saveCsv(fileName, text) {
+    const sourceUris = [await writeToCache(fileName, text)];
+    const [saved] =
+      (await unlessCancelled(
+        saveDocuments({sourceUris, fileName, mimeType: CSV_TYPE, copy: true}),
+      )) ?? [];
+    if (saved?.error) {
+      throw new Error(`Could not save ${fileName}: ${saved.error}`);
+    }
+    return saved !== undefined;
+  },
+
+  async shareCsv(fileName, text) {
+    const url = await writeToCache(fileName, text);
+    const {success} = await Share.open({
+      url,
+      type: CSV_TYPE,
+      failOnCancel: false,
+    });
+    return success;
+  },
+};

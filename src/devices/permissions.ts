@@ -1,0 +1,67 @@
+import {PermissionsAndroid, Platform, type Permission} from 'react-native';
+import type {Stop} from '../core/ports/common';
+import {onReturn} from './phone';
+
+type Need = 'bluetooth' | 'location';
+
+const ANDROID_12 = 31;
+
+/** Android 12 ignores a request for the precise location that lacks the approximate one. */
+const LOCATION: Permission[] = [
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.ACCESS_COARSE_LOCATION',
+];
+const NEARBY_DEVICES: Permission[] = [
+  'android.permission.BLUETOOTH_SCAN',
+  'android.permission.BLUETOOTH_CONNECT',
+];
+
+/** Android shows one permission dialog at a time, and refuses a request made under another. */
+let queue: Promise<unknown> = Promise.resolve();
+
+function isGranted(need: Need, ask: boolean): Promise<boolean> {
+  if (Platform.OS !== 'android') {
+    return Promise.resolve(true);
+  }
+  const permissions =
+    need === 'bluetooth' && Platform.Version >= ANDROID_12
+      ? NEARBY_DEVICES
+      : LOCATION;
+  const granted = queue
+    .then(async () => {
+      if (ask) {
+        await PermissionsAndroid.requestMultiple(permissions);
+      }
+      const answers = await Promise.all(
+        permissions.map(permission => PermissionsAndroid.check(permission)),
+      );
+      return answers.every(Boolean);
+    })
+    // Asking fails when the app has no screen; it is looked at again on the user's return.
+    .catch(() => false);
+  queue = granted;
+  return granted;
+}
+
+/**
+ * Asks once, and looks again whenever the user comes back to the app.
+ * On iOS the answer is always yes: there each library asks, and reports a refusal, by itself.
+ */
+export function watchPermission(
+  need: Need,
+  listener: (granted: boolean) => void,
+): Stop {
+  let stopped = false;
+  const look = async (ask: boolean): Promise<void> => {
+    const granted = await isGranted(need, ask);
+    if (!stopped) {
+      listener(granted);
+    }
+  };
+  void look(true);
+  const stopLooking = onReturn(() => look(false));
+  return () => {
+    stopped = true;
+    stopLooking();
+  };
+}
