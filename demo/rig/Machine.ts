@@ -17,7 +17,7 @@ import {Tractor} from './Tractor';
 
 const FIX_INTERVAL_MS = 1000;
 const M2_PER_HA = 10_000;
-const BAG = {kg: 18, kgPerS: 9, waitS: 5};
+export const BAG = {kg: 18, kgPerS: 9, waitS: 5};
 
 export interface MachineOptions extends Partial<MachineSpec> {
   preset?: EquipmentType;
@@ -91,6 +91,22 @@ export class Machine {
       unloadedKg: tanks.map(tank => tank.unloadedKg),
       areaHa,
     };
+  }
+
+  get calm(): boolean {
+    return this.spec.bouncePerMps === 0;
+  }
+
+  set calm(calm: boolean) {
+    Object.assign(this.spec, calm ? CALM_CONDITIONS : FIELD_CONDITIONS);
+  }
+
+  /** Counts from nothing again, as for a new field. */
+  resetTruth(): void {
+    this.areaHa = 0;
+    for (const tank of this.tanks) {
+      tank.appliedKg = tank.filledKg = tank.unloadedKg = 0;
+    }
   }
 
   /** Puts these exact contents in the tanks at once; null or a missing entry leaves a tank alone. */

@@ -29,6 +29,16 @@ export class StrictDriver implements SqlDriver {
   }
 
   async batch(statements: Statement[]): Promise<void> {
+    this.transact(statements);
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    this.freeStatements();
+    this.engine.close();
+  }
+
+  protected transact(statements: Statement[]): void {
     const write = ++this.writeCount;
     this.run('BEGIN', []);
     try {
@@ -41,12 +51,6 @@ export class StrictDriver implements SqlDriver {
       this.run('ROLLBACK', []);
       throw error;
     }
-  }
-
-  async close(): Promise<void> {
-    this.closed = true;
-    this.freeStatements();
-    this.engine.close();
   }
 
   protected freeStatements(): void {

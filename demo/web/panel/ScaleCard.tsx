@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import type {Machine} from '../../rig/Machine';
+import type {SimulatedPhone} from '../../rig/SimulatedPhone';
+import Toggle from './Toggle';
+
+const ZERO_JUMP_KG = 40;
+
+interface Props {
+  machine: Machine;
+  phone: SimulatedPhone;
+}
+
+const ScaleCard = ({machine, phone}: Props): ReactElement => {
+  const {scale, spec} = machine;
+  return (
+    <section>
+      <div className="row spread">
+        <h2>Scale</h2>
+        <small>
+          {spec.scaleName}, {spec.serial}
+        </small>
+      </div>
+      <div className="switches">
+        <Toggle
+          label="Scale on"
+          on={scale.on}
+          onChange={on =>
+            on ? machine.switchScaleOn() : machine.switchScaleOff()
+          }
+        />
+        <Toggle
+          label="Step on the frame"
+          on={machine.rider !== null}
+          onChange={on => (on ? machine.stepOn() : machine.stepOff())}
+        />
+        <Toggle
+          label="Linked but silent"
+          on={phone.switches.getState().silent}
+          onChange={silent => phone.set({silent})}
+        />
+        <Toggle
+          label="Smooth ground"
+          on={machine.calm}
+          onChange={calm => (machine.calm = calm)}
+        />
+      </div>
+      <div className="row">
+        <button
+          onClick={() =>
+            machine.switchScaleOn(-scale.zeroShiftKg || ZERO_JUMP_KG)
+          }>
+          {scale.zeroShiftKg
+            ? 'Reboot with its old zero'
+            : `Reboot with its zero ${ZERO_JUMP_KG} kg out`}
+        </button>
+      </div>
+    </section>
+  );
+};
+
+export default ScaleCard;
