@@ -22,9 +22,9 @@ const Chips = <Value,>({
   return (
     <Labelled label={label} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {options.map(option => (
+        {options.map((option, index) => (
           <Option
-            key={String(option.value)}
+            key={index}
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}

@@ -16,9 +16,9 @@ const Segmented = <Value,>({
       role="radiogroup"
       aria-label={label}
       style={[styles.trough, {backgroundColor: trough}]}>
-      {options.map(option => (
+      {options.map((option, index) => (
         <Option
-          key={String(option.value)}
+          key={index}
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}

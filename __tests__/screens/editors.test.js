@@ -1,0 +1,181 @@
+import {fireEvent} from '@testing-library/react-native';
+import {openApp} from '../support/app';
+
+async function openSettings(options, ...presses) {
+  const app = await openApp(options);
+  await app.openTab('Settings');
+  await pressEach(app, ...presses);
+  return app;
+}
+
+async function pressEach(app, ...names) {
+  for (const name of names) {
+    await app.press(name);
+  }
+}
+
+async function typeEach(app, entries) {
+  for (const [label, text] of Object.entries(entries)) {
+    await app.type(label, text);
+  }
+}
+
+const expectText = (app, text) =>
+  expect(app.screen.getByText(text)).toBeOnTheScreen();
+const expectValue = (app, label, text) =>
+  expect(app.screen.getByLabelText(label)).toHaveDisplayValue(text);
+
+describe('fields', () => {
+  test('a double tap saves one field, which reads back as typed and follows the area unit', async () => {
+    const app = await openSettings({}, 'Fields', 'Add field');
+    await typeEach(app, {Name: 'River flat', Area: '158,25'});
+    const save = app.control('Save');
+    await app.act(() => [1, 2].forEach(() => fireEvent.press(save)));
+    expect(await app.database.list('fields')).toHaveLength(1);
+    expectText(app, '158.25 ac');
+    await pressEach(app, 'Back', 'Hectares', 'Fields');
+    expectText(app, '64.04 ha');
+  });
+
+  test('bad entries are named beside their fields, and an ambiguous number is asked about', async () => {
+    const app = await openSettings({seed: true}, 'Fields', 'Add field');
+    await typeEach(app, {Name: 'north  160', Area: '1,250'});
+    await app.press('Save');
+    expectText(app, 'You already have "North 160". Choose another name.');
+    expectText(app, /can be read two ways/);
+
+    await app.type('Name', 'Big one');
+    await pressEach(app, '1250 ha', 'Save');
+    expectText(app, '1,250 ha');
+  });
+
+  test('renaming in another unit leaves the area as it was', async () => {
+    const app = await openSettings(
+      {seed: {settings: {areaUnit: 'ac'}}},
+      'Fields',
+      'North 160',
+    );
+    expectValue(app, 'Area', '158.1');
+    await app.type('Name', 'North quarter');
+    await app.press('Save');
+    expect(await app.database.get('fields', 'field')).toMatchObject({
+      name: 'North quarter',
+      areaHa: 64,
+    });
+  });
+
+  test('typed text outlives a failed save, and is not dropped without a question', async () => {
+    const app = await openSettings({}, 'Fields', 'Add field');
+    await typeEach(app, {Name: 'River flat', Area: '80'});
+    jest
+      .spyOn(app.database, 'put')
+      .mockRejectedValueOnce({message: 'The disk is full'});
+    await app.press('Save');
+    expectText(app, 'The disk is full');
+    await pressEach(app, 'Close', 'Keep editing');
+    expectValue(app, 'Name', 'River flat');
+    await pressEach(app, 'Close', 'Discard');
+    expectText(app, 'No fields yet');
+  });
+
+  test("the pin comes from the phone's location, once that is allowed", async () => {
+    const app = await openSettings(
+      {seed: true, switches: {location: 'denied'}},
+      'Fields',
+      'North 160',
+      'Use my location',
+    );
+    await app.advance(2);
+    await app.press('Open settings');
+    expect(app.phone.requests).toContain('appSettings');
+
+    await app.set({location: 'allowed'});
+    await app.press('Use my location');
+    await app.advance(3);
+    expectText(app, /° N, .*° W$/);
+    await app.press('Save');
+    expect((await app.database.get('fields', 'field')).lat).toBeGreaterThan(0);
+  });
+
+  test('a field with no sessions is deleted after a question', async () => {
+    const app = await openSettings(
+      {seed: true},
+      'Fields',
+      'North 160',
+      'Delete field',
+    );
+    expectText(app, 'Delete North 160?');
+    await app.press('Delete');
+    expectText(app, 'No fields yet');
+  });
+});
+
+describe('products', () => {
+  test('a standard bushel makes the target rate bushels an acre', async () => {
+    const app = await openSettings({}, 'bu', 'Products', 'Add product');
+    expectText(app, 'No bushel weight, so shown in kg');
+    await app.press('Soybeans');
+    await typeEach(app, {Name: 'Beans', 'Target rate': '1.5'});
+    await app.press('Save');
+    expectText(app, 'Seed · Target 1.5 bu/ac · 60 lb/bu');
+    await pressEach(app, 'Back', 'lb', 'Products');
+    expectText(app, /Target 90 lb\/ac/);
+  });
+
+  test('a product with a lot says why it stays', async () => {
+    const app = await openSettings(
+      {seed: true},
+      'Products',
+      'Corn 111',
+      'Delete product',
+    );
+    expectText(app, 'Corn 111 cannot be deleted: it has 1 inventory lot.');
+  });
+});
+
+describe('equipment', () => {
+  test('one tank is saved with one label and capacity, whatever the second held', async () => {
+    const app = await openSettings(
+      {},
+      'Equipment',
+      'Add equipment',
+      'Spreader',
+    );
+    await typeEach(app, {
+      Name: 'Buggy',
+      'Working width': '60 ft',
+      'Tank 2 capacity': 'lots',
+    });
+    await app.press('1 tank');
+    await app.type('Tank capacity', '500 kg');
+    await app.press('Save');
+    expectText(app, 'Spreader · 1 tank · 60 ft · No scale');
+    expect(await app.database.list('equipment')).toMatchObject([
+      {tankLabels: ['Tank'], capacitiesKg: [500]},
+    ]);
+  });
+
+  test('Pair scale saves first, and a later save keeps the scale', async () => {
+    const app = await openSettings(
+      {},
+      'Equipment',
+      'Add equipment',
+      'Pair scale',
+    );
+    expectText(app, 'Fill this in.');
+    await app.type('Name', 'Planter');
+    await app.press('Pair scale');
+    const [equipment] = await app.database.list('equipment');
+    await app.act(() =>
+      app.database.put('equipment', {...equipment, scaleId: 'A1'}),
+    );
+    await app.press('Back');
+
+    expectValue(app, 'Name', 'Planter');
+    await app.type('Name', '24-row planter');
+    await app.press('Save');
+    expect(await app.database.list('equipment')).toMatchObject([
+      {name: '24-row planter', scaleId: 'A1'},
+    ]);
+  });
+});
