@@ -18,7 +18,7 @@ export const MIGRATIONS: string[][] = [
     `CREATE TABLE lots (${SYNCED}, productId TEXT NOT NULL, source TEXT NOT NULL, sourceName TEXT NOT NULL,
       purchasedKg REAL NOT NULL, purchasedAt INTEGER NOT NULL, notes TEXT NOT NULL)`,
     `CREATE TABLE sessions (${SYNCED}, equipmentId TEXT NOT NULL, fieldId TEXT NOT NULL, state TEXT NOT NULL,
-      deviceId TEXT NOT NULL, delivery INTEGER NOT NULL, startedAt INTEGER NOT NULL, finishedAt INTEGER,
+      deviceId TEXT NOT NULL, previousId TEXT, delivery INTEGER NOT NULL, startedAt INTEGER NOT NULL, finishedAt INTEGER,
       lat REAL, lon REAL, measuredAreaHa REAL, typedAreaHa REAL, flags TEXT NOT NULL, pauses TEXT NOT NULL,
       measured TEXT)`,
     `CREATE TABLE tankAssignments (${SYNCED}, sessionId TEXT NOT NULL, tankIndex INTEGER NOT NULL,
@@ -44,6 +44,7 @@ export const MIGRATIONS: string[][] = [
     'CREATE INDEX loadsByLot ON loadEvents (lotId)',
     'CREATE INDEX samplesBySession ON samples (sessionId, at)',
     'CREATE INDEX harvestByImport ON harvestRecords (importId)',
+    'CREATE INDEX harvestByDay ON harvestRecords (harvestedAt, fieldId, crop, weightKg, deleted)',
   ],
 ];
 

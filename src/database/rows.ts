@@ -12,7 +12,7 @@ export function toSqlValue(column: Column, value: unknown): SqlValue {
   if (column.kind === 'flag') {
     return value ? 1 : 0;
   }
-  if (value === null) {
+  if (value === null || value === undefined) {
     return null;
   }
   return isJson(column) ? JSON.stringify(value) : (value as SqlValue);

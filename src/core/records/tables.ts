@@ -110,6 +110,7 @@ export const TABLES = {
     fieldId: id,
     state: choice(SESSION_STATES),
     deviceId: id,
+    previousId: nullable(id),
     delivery: flag,
     startedAt: time,
     finishedAt: nullable(time),

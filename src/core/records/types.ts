@@ -128,6 +128,8 @@ export interface Session extends Synced {
   state: SessionState;
   /** The phone that records it. */
   deviceId: string;
+  /** The equipment's session before this one, whose end weights it was held against. */
+  previousId: string | null;
   /** A tender's session: its product was delivered to the field, not put on it. */
   delivery: boolean;
   startedAt: EpochMs;

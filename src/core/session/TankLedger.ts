@@ -12,6 +12,8 @@ import {TankBalance} from '../weighing/TankBalance';
 import {TankTracker} from '../weighing/TankTracker';
 import type {Offer, TankState} from './state';
 
+const SAME_ZERO_KG = 0.001;
+
 export type Verdict = 'notAFill' | 'zeroMoved' | 'applied';
 
 /** One tank's account in an open session: its start weight, and the changes that wait for an answer. */
@@ -124,6 +126,17 @@ export class TankLedger {
     tracker.latest = null;
     Object.assign(state, {typed: true, expectedKg: 0});
     this.bridge({durationS: 0, restarted: false, travelledM: null});
+  }
+
+  /** The scale was tared, calibrated or changed elsewhere. What that does to the weight is questioned. */
+  changeZero(zeroKg: number): void {
+    const {state, tracker} = this;
+    if (Math.abs(zeroKg - state.zeroKg) > SAME_ZERO_KG) {
+      tracker.balance?.shift(zeroKg - state.zeroKg);
+      tracker.latest = null;
+      state.zeroKg = zeroKg;
+      this.bridge({durationS: 0, restarted: true, travelledM: null});
+    }
   }
 
   setStart(startKg: number): void {

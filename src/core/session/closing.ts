@@ -32,11 +32,11 @@ export function closedRecords(
   const {checkpoint, ledgers} = live;
   const {session, elapsedS} = checkpoint;
   const lateFlags = ledgers.flatMap(
-    ({offers, state: {end, balance}}): SessionFlag[] => [
+    ({state: {end, balance}}): SessionFlag[] => [
       ...(end?.source === 'accepted' || end?.source === 'estimate'
         ? (['estimatedEnd'] as const)
         : []),
-      ...(offers.length || (balance?.declinedKg ?? 0) > MIN_FILL_KG
+      ...((balance?.declinedKg ?? 0) > MIN_FILL_KG
         ? (['riseDeclined'] as const)
         : []),
     ],
@@ -52,10 +52,15 @@ export function closedRecords(
         span => span.toS !== null || checkpoint.pausedBy,
       ),
     },
-    tanks: ledgers.map(ledger => ({
-      ...ledger.state.assignment,
-      endKg: endKgOf(ledger),
-    })),
+    tanks: ledgers.map(ledger => {
+      const endKg = endKgOf(ledger);
+      // Only a discarded session has offers left. Kept out of its end weight, they come up again in the next.
+      const offeredKg = ledger.offers.reduce((sum, offer) => sum + offer.kg, 0);
+      return {
+        ...ledger.state.assignment,
+        endKg: endKg === null ? null : endKg - offeredKg,
+      };
+    }),
     loads: checkpoint.loads,
   };
 }

@@ -25,6 +25,7 @@ export interface TankPlan extends Pick<
 export interface SessionPlan {
   id: string;
   deviceId: string;
+  previousId: string | null;
   fieldId: string;
   startedAt: EpochMs;
   equipment: Pick<Equipment, 'id' | 'type' | 'widthM'>;
@@ -46,7 +47,7 @@ export const zeroKgOf = (
     ? scale.tareOffsetsKg[tankIndex] * scale.calibrationFactors[tankIndex]
     : 0;
 
-const freshTank = (
+export const freshTank = (
   assignment: Draft<TankAssignment>,
   scale: Calibration | null,
   toCoverHa: number,
@@ -66,20 +67,26 @@ const freshTank = (
   end: null,
 });
 
-const UNSTARTED = {elapsedS: 0, applyingS: 0, finishing: false, pausedBy: null};
+export const UNSTARTED = {
+  elapsedS: 0,
+  applyingS: 0,
+  finishing: false,
+  pausedBy: null,
+};
 
 /** Picking the field and the equipment takes a session from draft to loading. */
 export function beginSession(
   plan: SessionPlan,
   nowMs: MonotonicMs,
 ): LiveSession {
-  const {id, deviceId, fieldId, startedAt, equipment, scale} = plan;
+  const {id, deviceId, previousId, fieldId, startedAt, equipment, scale} = plan;
   const session: SessionCheckpoint['session'] = {
     id,
     equipmentId: equipment.id,
     fieldId,
     state: 'loading',
     deviceId,
+    previousId,
     delivery: equipment.type === 'tender',
     startedAt,
     finishedAt: null,
@@ -126,57 +133,4 @@ export function resumeSession(
   live.interrupt(cause, brokeOffAtMs);
   live.advance(now.monotonicMs);
   return live;
-}
-
-/**
- * Rebuilds a session from its synced records, for a phone that takes it over. `lowestKg` is each tank's
- * lowest sample since its last fill, so that a refill which the other phone never confirmed is offered.
- */
-export function checkpointFromRecords(
-  {session, tanks, loads}: SessionRecords,
-  context: {
-    widthM: number | null;
-    scale: Calibration | null;
-    toCoverHa: number;
-    lastSampleAt: EpochMs | null;
-  },
-  lowestKg: (number | null)[],
-): SessionCheckpoint {
-  const elapsedS =
-    Math.max(0, (context.lastSampleAt ?? 0) - session.startedAt) / 1000;
-  return {
-    ...UNSTARTED,
-    elapsedS,
-    session: {
-      ...session,
-      state:
-        session.state === 'loading' || session.state === 'applying'
-          ? session.state
-          : 'paused',
-    },
-    widthM: context.widthM,
-    loads,
-    tanks: tanks.map((assignment, index) => {
-      const tank = {
-        ...freshTank(
-          {...assignment, endKg: null},
-          context.scale,
-          context.toCoverHa,
-        ),
-        weighedAtS: elapsedS,
-      };
-      if (assignment.startKg === null) {
-        return tank;
-      }
-      const fullKg = loads.reduce(
-        (kg, load) => kg + (load.tankIndex === index ? load.addedKg : 0),
-        assignment.startKg,
-      );
-      return {
-        ...tank,
-        balance: TankBalance.at((lowestKg[index] ?? fullKg) + tank.zeroKg)
-          .state,
-      };
-    }),
-  };
 }

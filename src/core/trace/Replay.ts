@@ -175,6 +175,7 @@ export class Replay {
       {
         id: 'replay',
         deviceId: 'replay',
+        previousId: null,
         fieldId: 'replay',
         startedAt: 0,
         equipment: {id: 'replay', type: 'planter', widthM},

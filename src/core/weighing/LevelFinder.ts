@@ -4,7 +4,7 @@ import type {Level, Point} from './readings';
 
 /** How long the weight must hold still. Without the scale's word for it, the proof takes longer. */
 const FLAGGED = {spanMs: 2000, minPoints: 4};
-const UNFLAGGED = {spanMs: 6000, minPoints: 10};
+const UNFLAGGED = {spanMs: 3000, minPoints: 8};
 /** A glitch clears the scale's flag for a moment. */
 const FLAG_MEMORY_MS = 3000;
 const AVERAGED_MS = 30_000;

@@ -51,6 +51,11 @@ export class TankTracker {
     return this.travel !== null;
   }
 
+  /** The weight is not known to be on the move. */
+  get steady(): boolean {
+    return !this.latest || this.gauge.level !== null;
+  }
+
   /** The next weighing follows a stretch of which the scale saw nothing. */
   bridge(silence: Silence): void {
     const earlier = this.silence;
@@ -87,6 +92,7 @@ export class TankTracker {
       bestKg - balance.state.floorKg > this.stop.minRiseKg
     ) {
       balance.moveTop(bestKg);
+      gauge.forget();
     }
   }
 

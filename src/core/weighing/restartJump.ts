@@ -43,7 +43,8 @@ export function restartJump(
   const {durationS, travelledM} = silence;
   const changeKg = after.grossKg - before.grossKg;
   const roomKg = allowanceKg(after, stood ? 0 : before.slopeShare);
-  const seenStanding = stood && travelledM !== null;
+  const seenStanding =
+    stood && (travelledM !== null || durationS < MIN_HANDLING_S);
   const workedKg =
     ((flowKgPerS ?? 0) * (durationS * 1000 + ROLLING_SPAN_MS)) / 1000;
   const kg = changeKg + (stood ? 0 : workedKg);
@@ -56,9 +57,6 @@ export function restartJump(
   if (-changeKg <= roomKg + (seenStanding ? 0 : FLOW_MARGIN * workedKg)) {
     return null;
   }
-  const mayHaveWorked =
-    flowKgPerS === null &&
-    !seenStanding &&
-    (!stood || durationS >= MIN_HANDLING_S);
+  const mayHaveWorked = flowKgPerS === null && !seenStanding;
   return {kg, likely: mayHaveWorked ? 'applied' : 'zeroMoved'};
 }

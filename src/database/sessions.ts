@@ -1,0 +1,95 @@
+import {changesOf} from '../core/session/closing';
+import {corrected} from '../core/session/correction';
+import type {SessionRecords} from '../core/session/opening';
+import type {EpochMs, WeightSample} from '../core/records/types';
+import type {Database} from './Database';
+
+export async function readSession(
+  database: Database,
+  id: string,
+): Promise<SessionRecords> {
+  const session = await database.get('sessions', id);
+  if (!session) {
+    throw new Error('This session is not on this phone yet.');
+  }
+  return {
+    session,
+    tanks: await database.list(
+      'tankAssignments',
+      'sessionId = ? ORDER BY tankIndex',
+      [id],
+    ),
+    loads: await database.list('loadEvents', 'sessionId = ? ORDER BY at, id', [
+      id,
+    ]),
+  };
+}
+
+/**
+ * The equipment's latest closed session. A discarded one counts, or its fills would be
+ * offered again.
+ */
+export async function lastSessionOf(
+  database: Database,
+  equipmentId: string,
+): Promise<SessionRecords | null> {
+  // The one that no other follows. Dates alone would not do, since the phone's clock can be set back.
+  const [last] = await database.list(
+    'sessions',
+    `equipmentId = ? AND state IN ('finished', 'discarded') AND id NOT IN (
+       SELECT previousId FROM sessions WHERE equipmentId = ? AND previousId IS NOT NULL AND deleted = 0)
+     ORDER BY finishedAt DESC LIMIT 1`,
+    [equipmentId, equipmentId],
+  );
+  return last ? readSession(database, last.id) : null;
+}
+
+/** The area of a field that has had this product since the given time. */
+export async function coveredHa(
+  database: Database,
+  fieldId: string,
+  productId: string,
+  since: EpochMs,
+): Promise<number> {
+  const [{areaHa}] = await database.select<{areaHa: number}>(
+    `SELECT TOTAL(IFNULL(typedAreaHa, measuredAreaHa)) AS areaHa FROM sessions
+     WHERE fieldId = ? AND deleted = 0 AND state = 'finished' AND delivery = 0 AND startedAt >= ?
+       AND EXISTS (SELECT 1 FROM tankAssignments WHERE sessionId = sessions.id AND productId = ?)`,
+    [fieldId, Math.round(since), productId],
+  );
+  return areaHa;
+}
+
+export type PlotSample = Pick<WeightSample, 'tankIndex' | 'kg' | 'at'>;
+
+export const readSamples = (
+  database: Database,
+  sessionId: string,
+): Promise<PlotSample[]> =>
+  database.select(
+    'SELECT tankIndex, kg, at FROM samples WHERE sessionId = ? AND deleted = 0 ORDER BY at',
+    [sessionId],
+  );
+
+export async function saveCorrection(
+  database: Database,
+  edited: SessionRecords,
+): Promise<void> {
+  const records = corrected(
+    await readSession(database, edited.session.id),
+    edited,
+  );
+  if (records) {
+    await database.save(changesOf(records));
+  }
+}
+
+/** Discards a saved session, or brings a discarded one back. */
+export async function setSavedState(
+  database: Database,
+  id: string,
+  state: 'finished' | 'discarded',
+): Promise<void> {
+  const {session} = await readSession(database, id);
+  await database.put('sessions', {...session, state});
+}

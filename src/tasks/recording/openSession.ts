@@ -1,0 +1,152 @@
+import {subDays} from 'date-fns/subDays';
+import type {Equipment, Scale} from '../../core/records/types';
+import type {LiveSession} from '../../core/session/LiveSession';
+import {
+  beginSession,
+  resumeSession,
+  type TankPlan,
+} from '../../core/session/opening';
+import type {SessionCheckpoint} from '../../core/session/state';
+import {checkpointFromRecords} from '../../core/session/takeOver';
+import {
+  coveredHa,
+  lastSessionOf,
+  readSamples,
+  readSession,
+} from '../../database/sessions';
+import {openSessions} from '../scale/selection';
+import type {Workspace} from '../Workspace';
+import {CHECKPOINT} from './Journal';
+
+/** Work on a field within this long is one application; after it, a second pass covers the field anew. */
+const SAME_APPLICATION_DAYS = 14;
+
+export interface SessionChoice {
+  equipmentId: string;
+  fieldId: string;
+  /** One for each tank. */
+  productIds: string[];
+  /** It follows straight on from the last session, whose end weights are its start weights. */
+  carryOver?: boolean;
+}
+
+async function readRig(
+  {database}: Workspace,
+  equipmentId: string,
+): Promise<{equipment: Equipment; scale: Scale | null}> {
+  const equipment = await database.get('equipment', equipmentId);
+  if (!equipment) {
+    throw new Error('This equipment is not on this phone yet.');
+  }
+  return {
+    equipment,
+    scale: equipment.scaleId
+      ? await database.get('scales', equipment.scaleId)
+      : null,
+  };
+}
+
+const nowOf = ({
+  devices: {clock},
+}: Workspace): {wallMs: number; monotonicMs: number} => ({
+  wallMs: Math.round(clock.wallMs()),
+  monotonicMs: clock.monotonicMs(),
+});
+
+export async function openNewSession(
+  workspace: Workspace,
+  choice: SessionChoice,
+): Promise<LiveSession> {
+  const {database, devices, deviceId} = workspace;
+  const {equipmentId, fieldId, productIds, carryOver = false} = choice;
+  const {equipment, scale} = await readRig(workspace, equipmentId);
+  if (
+    (await openSessions(database)).some(
+      open => open.equipmentId === equipmentId,
+    )
+  ) {
+    throw new Error(
+      `${equipment.name} has a field open on another phone. Take it over on the Apply tab.`,
+    );
+  }
+  const field = await database.get('fields', fieldId);
+  const last = await lastSessionOf(database, equipmentId);
+  const since = subDays(
+    devices.clock.wallMs(),
+    SAME_APPLICATION_DAYS,
+  ).getTime();
+  const planTank = async (
+    productId: string,
+    tankIndex: number,
+  ): Promise<TankPlan> => {
+    const before = last?.tanks[tankIndex];
+    return {
+      productId,
+      lotId: before?.productId === productId ? before.lotId : null,
+      targetRateKgPerHa:
+        (await database.get('products', productId))?.targetRateKgPerHa ?? null,
+      previous:
+        before && before.endKg !== null
+          ? {
+              endKg: before.endKg,
+              productId: before.productId,
+              carried: carryOver,
+            }
+          : null,
+      toCoverHa:
+        (field?.areaHa ?? 0) -
+        (await coveredHa(database, fieldId, productId, since)),
+    };
+  };
+  const tanks = await Promise.all(productIds.map(planTank));
+  const {wallMs, monotonicMs} = nowOf(workspace);
+  const previousId = last?.session.id ?? null;
+  return beginSession(
+    {
+      id: devices.newId(),
+      deviceId,
+      previousId,
+      fieldId,
+      startedAt: wallMs,
+      equipment,
+      scale,
+      tanks,
+    },
+    monotonicMs,
+  );
+}
+
+/** The session that this phone was recording when the app last closed. */
+export async function reopenSession(
+  workspace: Workspace,
+): Promise<LiveSession | null> {
+  const checkpoint =
+    await workspace.database.localState<SessionCheckpoint>(CHECKPOINT);
+  return checkpoint && resumeSession(checkpoint, 'appClosed', nowOf(workspace));
+}
+
+export async function takeOverSession(
+  workspace: Workspace,
+  sessionId: string,
+): Promise<LiveSession> {
+  const {database, deviceId} = workspace;
+  const records = await readSession(database, sessionId);
+  const {session, tanks} = records;
+  if (
+    !(await openSessions(database)).some(open => open.id === sessionId) ||
+    !tanks.length
+  ) {
+    throw new Error('That session is no longer open.');
+  }
+  const {equipment, scale} = await readRig(workspace, session.equipmentId);
+  const checkpoint = checkpointFromRecords(
+    {...records, session: {...session, deviceId}},
+    await readSamples(database, sessionId),
+    {
+      widthM: equipment.widthM,
+      scale,
+      toCoverHa: (await database.get('fields', session.fieldId))?.areaHa ?? 0,
+    },
+  );
+  return resumeSession(checkpoint, 'takenOver', nowOf(workspace));
+}
