@@ -1,4 +1,5 @@
 import type {Scale} from '../records/types';
+import {zeroKgOf} from '../session/opening';
 import {formatIn, type Unit} from '../units';
 
 /** On less, a kilogram of error in the zero is 2% of every weight after. */
@@ -7,10 +8,10 @@ const MIN_KNOWN_KG = 50;
 const FACTOR_RANGE = {min: 0.5, max: 2};
 
 export const netKgOf = (
-  {tareOffsetsKg, calibrationFactors}: Scale,
+  scale: Scale,
   tankIndex: number,
   grossKg: number,
-): number => grossKg - tareOffsetsKg[tankIndex] * calibrationFactors[tankIndex];
+): number => grossKg - zeroKgOf(scale, tankIndex);
 
 const replaced = (values: number[], index: number, value: number): number[] =>
   values.map((old, at) => (at === index ? value : old));
