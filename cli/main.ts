@@ -2,6 +2,7 @@
 interface Command {
   usage: string;
   summary: string;
+  takesFile?: boolean;
   /** Loaded when chosen, so that a quick command does not wait for the server's libraries. */
   load(): Promise<{run(args: string[]): Promise<void>}>;
 }
@@ -25,11 +26,13 @@ const COMMANDS: Record<string, Command> = {
   replay: {
     usage: 'replay TRACE',
     summary: 'Run a recorded day through the session rules',
+    takesFile: true,
     load: () => import('./replay'),
   },
   harvest: {
     usage: 'harvest FILE',
     summary: "Total a grain cart's CSV as the harvest import would",
+    takesFile: true,
     load: () => import('./harvest'),
   },
 };
@@ -42,6 +45,7 @@ const HELP = [
   ),
   '',
   'demo and server read PORT, HOST (loopback unless set) and DATA_DIR.',
+  'harvest with no file lists its options.',
 ].join('\n');
 
 async function main([name = 'help', ...args]: string[]): Promise<void> {
@@ -55,14 +59,20 @@ async function main([name = 'help', ...args]: string[]): Promise<void> {
   if (!Object.hasOwn(COMMANDS, name)) {
     throw new Error(`There is no command "${name}".\n\n${HELP}`);
   }
-  // `npm run` moves to the package's root. A path means what it meant where it was typed.
-  if (process.env.npm_lifecycle_event === name && process.env.INIT_CWD) {
-    process.chdir(process.env.INIT_CWD);
+  const {takesFile, load} = COMMANDS[name];
+  const {npm_lifecycle_event: script, INIT_CWD, DATA_DIR} = process.env;
+  // `npm run` moves to the package's root. That suits the default data folder, but not a path that was typed.
+  if (script === name && INIT_CWD && (takesFile || DATA_DIR)) {
+    process.chdir(INIT_CWD);
   }
-  await (await COMMANDS[name].load()).run(args);
+  await (await load()).run(args);
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
+main(process.argv.slice(2)).catch(error => {
+  console.error(
+    error.code === 'EADDRINUSE'
+      ? `Port ${error.port} is taken. Stop the program that has it, or set PORT to another (0 for any free one).`
+      : error.message,
+  );
   process.exitCode = 1;
 });

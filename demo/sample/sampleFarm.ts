@@ -50,6 +50,23 @@ function harvest(nowMs: EpochMs): Change[] {
   );
 }
 
+function sessions(machines: Machine[], nowMs: EpochMs): Change[] {
+  const lastIds = new Map<string, string>();
+  return JOBS.flatMap((job, day) => {
+    const session = {
+      id: `sample-session-${day}`,
+      startedAt: seasonDay(nowMs, job.lots[0].seasonsAgo, day),
+      previousId: lastIds.get(job.machine) ?? null,
+    };
+    lastIds.set(job.machine, session.id);
+    return workJob(
+      job,
+      machines[EQUIPMENT_TYPES.indexOf(job.machine)],
+      session,
+    );
+  });
+}
+
 /** Two seasons of a small farm whose equipment is the rig's. Every machine ends with empty tanks, as the rig's begin. */
 export function sampleFarm(nowMs: EpochMs): Change[] {
   const machines = EQUIPMENT_TYPES.map(
@@ -80,14 +97,7 @@ export function sampleFarm(nowMs: EpochMs): Change[] {
         notes: '',
       },
     })),
-    ...JOBS.flatMap((job, day) =>
-      workJob(
-        job,
-        machines[EQUIPMENT_TYPES.indexOf(job.machine)],
-        `sample-session-${day}`,
-        seasonDay(nowMs, job.lots[0].seasonsAgo, day),
-      ),
-    ),
+    ...sessions(machines, nowMs),
     ...harvest(nowMs),
   ];
 }

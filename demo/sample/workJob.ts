@@ -1,4 +1,10 @@
-import type {Change, EpochMs} from '../../src/core/records/types';
+import type {
+  Change,
+  Draft,
+  EpochMs,
+  LoadEvent,
+  Session,
+} from '../../src/core/records/types';
 import {changesOf} from '../../src/core/session/closing';
 import {SAMPLE_INTERVAL_S} from '../../src/core/session/Sampler';
 import type {Machine} from '../rig/Machine';
@@ -11,20 +17,21 @@ const COAST_S = 10;
 export const sampleEquipmentId = ({spec}: Machine): string =>
   `sample-${spec.type}`;
 
+type JobSession = Pick<Session, 'id' | 'startedAt' | 'previousId'>;
+
 const tenths = (kg: number): number => Math.round(10 * kg) / 10;
 
 /** Loads the machine, works the whole field with it, and gives the records that the app would have saved. */
 export function workJob(
   {field, lots, meter, carryOver}: Job,
   machine: Machine,
-  sessionId: string,
-  startedAt: EpochMs,
+  {id: sessionId, startedAt, previousId}: JobSession,
 ): Change[] {
   const {spec, tanks} = machine;
   const beganMs = machine.nowMs;
   const now = (): EpochMs => startedAt + machine.nowMs - beganMs;
   const weigh = (): number[] => tanks.map(tank => tenths(tank.contentKg));
-  const loads: Parameters<typeof changesOf>[0]['loads'] = [];
+  const loads: Draft<LoadEvent>[] = [];
   const load = (tankIndex: number, addedKg: number): void => {
     machine.run(machine.fill(tankIndex, addedKg) + COAST_S);
     loads.push({
@@ -82,6 +89,7 @@ export function workJob(
       fieldId: field.id,
       state: 'finished',
       deviceId: 'sample-phone',
+      previousId,
       delivery: false,
       startedAt,
       finishedAt: now(),

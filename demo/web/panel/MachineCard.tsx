@@ -8,10 +8,16 @@ const MachineCard = ({demo}: {demo: Demo}): ReactElement => {
   const {machine, linkedMachine} = demo;
   return (
     <section>
-      <h2>Machine</h2>
+      <div className="row spread">
+        <h2>Machine</h2>
+        <small>{machine.spec.name}</small>
+      </div>
       <Choices<Machine>
         label="Machine"
-        options={demo.rig.machines.map(each => [each.spec.name, each])}
+        options={demo.rig.machines.map(each => [
+          each.spec.type[0].toUpperCase() + each.spec.type.slice(1),
+          each,
+        ])}
         value={machine}
         onChange={chosen => demo.ride(chosen)}
       />

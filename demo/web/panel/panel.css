@@ -24,7 +24,10 @@ body {
   background: var(--ground);
   color: var(--text);
   font:
-    14px/1.35 system-ui,
+    14px/1.35 -apple-system,
+    'Segoe UI',
+    Roboto,
+    Arial,
     sans-serif;
 }
 #phone {

@@ -1,0 +1,4 @@
+module.exports = {
+  env: {node: true},
+  parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
+};
