@@ -1,0 +1,262 @@
+import {refusedRecords} from '../../../src/database/syncReads';
+import {Backup} from '../../../src/tasks/backup/Backup';
+import {
+  DAY_MS,
+  field,
+  fill,
+  many,
+  sample,
+  session,
+  tank,
+} from '../../server/harness';
+import {openWorkspace} from '../../support/farm';
+import {openRig} from '../../support/rig';
+import {changes, watchCalls} from './phones';
+
+let rig;
+let calls;
+
+beforeEach(async () => {
+  rig = await openRig();
+  calls = watchCalls(rig);
+});
+
+async function launch(phone = rig.addPhone()) {
+  const workspace = await openWorkspace(rig, {phone});
+  const backup = new Backup(workspace);
+  const states = [];
+  backup.store.subscribe(state => states.push(state));
+  await backup.start();
+  await rig.settle();
+  const {database} = workspace;
+  return {
+    phone,
+    backup,
+    database,
+    states,
+    state: backup.store.getState,
+    save: (...entries) => database.save(changes(...entries)),
+    nameOf: async id => (await database.get('fields', id))?.name,
+  };
+}
+
+const tablesPushed = () =>
+  calls
+    .to('/sync/push')
+    .map(({body}) => [...new Set(body.records.map(each => each.table))].join());
+
+test('an edit is backed up at once, and reaches a phone that comes to the front', async () => {
+  const [cab, office] = [await launch(), await launch()];
+  office.phone.lock();
+  await cab.save(field('f'));
+  await rig.settle();
+  expect(cab.state()).toMatchObject({waiting: 0, lastSuccessAt: rig.wallMs});
+  office.phone.unlock();
+  await rig.settle();
+  expect(await office.nameOf('f')).toBe('North 160');
+  expect(tablesPushed()).toEqual(['fields']);
+});
+
+test('work done offline is counted, outlives the app and its stored queue, and goes on reconnecting', async () => {
+  const first = await launch();
+  first.phone.set({online: false});
+  await first.save(field('f'), many(3, sample));
+  await rig.advance(1);
+  expect(first.state()).toMatchObject({waiting: 4, waitingSamples: 3});
+
+  first.phone.kill();
+  await first.phone.parts.keyValue.set(`outbox.${rig.server.user.id}`, '{"fi');
+  const second = await launch(first.phone);
+  expect(second.state()).toMatchObject({waiting: 4, online: false});
+  second.phone.set({online: true});
+  await rig.settle();
+  expect(second.state().waiting).toBe(0);
+});
+
+test('a failing server is shown, and is tried again within 30 s of coming back', async () => {
+  const cab = await launch();
+  rig.server.failure = 'error';
+  await cab.save(field('f'));
+  await rig.advance(90);
+  expect(cab.state()).toMatchObject({
+    waiting: 1,
+    problem: 'The server is set to fail.',
+  });
+  expect(calls.to('/sync/push').length).toBeLessThan(10);
+  rig.server.failure = null;
+  await rig.advance(30);
+  expect(cab.state()).toMatchObject({waiting: 0, problem: null});
+});
+
+test('samples go together every two minutes, behind a locked screen too', async () => {
+  const cab = await launch();
+  cab.phone.set({locked: true});
+  for (let n = 0; n < 50; n++) {
+    await cab.save(sample(`s${n}`));
+    await rig.advance(5);
+  }
+  expect(tablesPushed()).toEqual(['samples', 'samples']);
+  expect(cab.state().waitingSamples).toBe(1);
+});
+
+test('a session finished during a backlog goes next, with its fills, and samples are not downloaded again', async () => {
+  const cab = await launch();
+  await cab.save(many(2500, sample));
+  calls.after('/sync/push', () =>
+    cab.save(session('session', {state: 'finished'}), tank('t'), fill('l')),
+  );
+  await cab.backup.backUpNow();
+  expect(tablesPushed()).toEqual([
+    'samples',
+    'loadEvents,tankAssignments,sessions',
+    'samples',
+    'samples',
+  ]);
+  expect(calls.to('/sync/pull').flatMap(call => call.reply.records)).toEqual(
+    [],
+  );
+});
+
+test('a new phone restores everything, sessions first, with progress', async () => {
+  const cab = await launch();
+  await cab.save(many(2500, sample));
+  await cab.backup.backUpNow();
+  await cab.save(session('session'), tank('t'));
+  await rig.settle();
+  calls.after('/sync/pull', () =>
+    calls.before('/sync/pull', () => Promise.reject(new Error('no signal'))),
+  );
+
+  const fresh = await launch();
+  expect(fresh.states.find(state => state.restoring).restoring).toEqual({
+    received: 1000,
+    total: 2502,
+  });
+  expect(await fresh.database.list('sessions')).toHaveLength(1);
+  await rig.advance(3);
+  for (const table of ['sessions', 'tankAssignments', 'samples']) {
+    expect(await fresh.database.list(table)).toEqual(
+      await cab.database.list(table),
+    );
+  }
+  expect(fresh.state()).toMatchObject({waiting: 0, restoring: null});
+});
+
+test('a record edited during its push stays dirty, and is sent again', async () => {
+  const cab = await launch();
+  calls.after('/sync/push', () => cab.save(field('f', {name: 'Edited'})));
+  await cab.save(field('f'));
+  await rig.settle();
+  expect(await (await launch()).nameOf('f')).toBe('Edited');
+});
+
+test('a pulled record spares an edit made during the pull', async () => {
+  const [cab, office] = [await launch(), await launch()];
+  await office.save(field('f', {name: 'Office'}));
+  await rig.advance(1);
+  calls.after('/sync/pull', () => cab.save(field('f', {name: 'Cab'})));
+  await cab.backup.backUpNow();
+  await rig.settle();
+  await office.backup.backUpNow();
+  expect([await cab.nameOf('f'), await office.nameOf('f')]).toEqual([
+    'Cab',
+    'Cab',
+  ]);
+});
+
+test('a phone with its date years ahead is backed up, and a later offline edit beats it', async () => {
+  const [ahead, honest] = [await launch(), await launch()];
+  ahead.phone.set({wallOffsetMs: 3000 * DAY_MS});
+  honest.phone.set({online: false});
+  await ahead.save(field('f', {name: 'Ahead'}));
+  await rig.advance(1);
+  await honest.save(field('f', {name: 'Honest'}));
+  honest.phone.set({online: true});
+  await rig.settle();
+  await ahead.backup.backUpNow();
+  expect(await ahead.nameOf('f')).toBe('Honest');
+});
+
+test('a refused record is listed, blocks no other, and goes once it is mended', async () => {
+  const cab = await launch();
+  await cab.save(field('bad', {name: 'Slough', areaHa: -1}), field('good'));
+  await rig.advance(130);
+  expect(tablesPushed()).toHaveLength(1);
+  expect(cab.state().waiting).toBe(1);
+  expect(await refusedRecords(cab.database, 3)).toMatchObject([
+    {table: 'fields', name: 'Slough', message: expect.stringMatching(/areaHa/)},
+  ]);
+  await cab.backup.backUpNow();
+  expect(tablesPushed()).toHaveLength(2);
+
+  await cab.save(field('bad'));
+  await rig.settle();
+  expect(await (await launch()).database.list('fields')).toHaveLength(2);
+});
+
+test('a phone taken over out of range cannot reopen the finished session or blank its weights', async () => {
+  const [old, relief] = [await launch(), await launch()];
+  await old.save(session('session'), tank('t'));
+  await rig.settle();
+  old.phone.set({online: false});
+  await relief.backup.backUpNow();
+  const finished = {state: 'finished', flags: ['takenOver']};
+  await relief.save(
+    session('session', {...finished, deviceId: 'relief'}),
+    tank('t', {endKg: 300}),
+  );
+  await rig.advance(10);
+  await old.save(
+    session('session', {state: 'paused'}),
+    tank('t', {unmeteredKg: 4}),
+  );
+  old.phone.set({online: true});
+  await rig.settle();
+  await relief.backup.backUpNow();
+
+  for (const {database} of [old, relief]) {
+    expect(await database.list('sessions')).toMatchObject([finished]);
+    expect(await database.list('tankAssignments')).toMatchObject([
+      {endKg: 300},
+    ]);
+  }
+});
+
+test('pages shrink until they get through a weak signal', async () => {
+  const cab = await launch();
+  const {fetch} = rig.server;
+  rig.server.fetch = (url, init) =>
+    init.body?.length > 20_000
+      ? Promise.reject(new Error('timed out'))
+      : fetch(url, init);
+  await cab.save(many(300, field));
+  await rig.advance(30);
+  expect(cab.state().waiting).toBe(0);
+});
+
+test('a failed write on the phone loses nothing', async () => {
+  for (let nth = 1; nth <= 3; nth++) {
+    const cab = await launch();
+    cab.phone.parts.driver.failWrite(1 + nth);
+    await cab.save(field(`f${nth}`));
+    await rig.advance(3);
+    expect(cab.state()).toMatchObject({waiting: 0, problem: null});
+  }
+  expect(await (await launch()).database.list('fields')).toHaveLength(3);
+});
+
+test('stopping does not wait for the server', async () => {
+  const cab = await launch();
+  let answer;
+  await new Promise(sent => {
+    calls.after('/sync/push', () => {
+      sent();
+      return new Promise(resolve => (answer = resolve));
+    });
+    void cab.save(field('f'));
+  });
+  await cab.backup.stop();
+  answer();
+  await rig.settle();
+  expect(cab.state().waiting).toBe(1);
+});
