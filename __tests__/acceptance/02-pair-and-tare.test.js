@@ -20,6 +20,7 @@ test('Check 2: after pairing and taring, both tanks read 0 ±1 kg', async () => 
     expect(app.screen.getByText(`Is ${label} empty?`)).toBeTruthy();
     await app.press('Yes, tare it');
     await app.advance(8);
+    await app.press('Next');
   }
   expect(app.screen.getByText('The scale is ready')).toBeTruthy();
 

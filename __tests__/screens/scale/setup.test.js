@@ -88,6 +88,8 @@ test('a tare that cannot be saved says so, and can be tried again', async () => 
   await app.press('Yes, tare it');
   sees(app, 'The disk is full.');
   await app.press('Yes, tare it');
+  sees(app, 'Left is tared');
+  expect(app.screen.queryByText('Yes, tare it')).toBeNull();
   expect(weightsShown(app)).toEqual(['0', '207']);
 });
 

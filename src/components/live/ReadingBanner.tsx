@@ -44,7 +44,6 @@ const ReadingBanner = ({
     overCapacity: {
       title: `${label} reads over its capacity`,
       message: 'Check that nothing rests on it, and that it was tared empty.',
-      actions: taring,
     },
   }[warning.kind];
   return dismissed.includes(words.title) ? null : (

@@ -34,7 +34,6 @@ const CalibrateFlow = ({equipment, onClose}: Props): ReactElement => {
             onPress={() => setChosen(index)}
           />
         ))}
-        <LiveReadings />
       </StepPage>
     );
   }

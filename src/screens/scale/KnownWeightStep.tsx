@@ -50,7 +50,7 @@ const KnownWeightStep = ({
       title="Calibrate"
       question={`How much is in ${equipment.tankLabels[tankIndex]}?`}
       hint="Go by a scale ticket or bag count. The fuller, the better."
-      onBack={waiting ? cancel : onBack}
+      onBack={onBack}
       onNext={calibrate}
       nextLabel="Calibrate"
       nextIcon="check"
@@ -60,7 +60,7 @@ const KnownWeightStep = ({
         editable={!waiting}
         {...form.field('knownKg')}
       />
-      <LiveReadings waiting={waiting} />
+      <LiveReadings onStopWaiting={waiting ? cancel : undefined} />
     </StepPage>
   );
 };

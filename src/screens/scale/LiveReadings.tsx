@@ -5,24 +5,24 @@ import TankCards from '../../components/live/TankCards';
 import {useLive} from '../../components/live/useLive';
 
 interface Props {
-  /** A tare or calibration is waiting for the weight to settle. */
-  waiting?: boolean;
+  /** Given while a tare or calibration waits for the weight to settle. */
+  onStopWaiting?: () => void;
 }
 
 /** The tanks as the scale reads them now, with whatever keeps it from reading. */
-const LiveReadings = ({waiting}: Props): ReactElement => {
+const LiveReadings = ({onStopWaiting}: Props): ReactElement => {
   const connected = useLive(state => state.link === 'connected');
   return (
     <>
-      {waiting && connected ? (
+      {onStopWaiting && (
         <Banner
           icon="timer-sand"
           title="Waiting for the weight to settle"
           message="Keep the machine still, and stay off it."
+          actions={[{label: 'Stop waiting', onPress: onStopWaiting}]}
         />
-      ) : (
-        <LinkBanner inSetup />
       )}
+      {!(onStopWaiting && connected) && <LinkBanner inSetup />}
       <TankCards compact plainUnit />
     </>
   );

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import {useLive} from '../../components/live/useLive';
 import StepPage from '../../components/StepPage';
@@ -28,44 +28,29 @@ const TareStep = ({
   const farm = useFarm();
   const {waiting, run, cancel} = useSettling();
   const hasZero = useLive(({scale}) => !!scale?.tareOffsetsKg[tankIndex]);
+  // The step stays after its tare, or a double tap would go on to tare the next tank.
+  const [tared, setTared] = useState(false);
   const tare = async (): Promise<void> => {
-    if (
-      await run(signal =>
-        tareTank(farm, {equipmentId: equipment.id, tankIndex, signal}),
-      )
-    ) {
-      onDone();
-    }
+    const job = {equipmentId: equipment.id, tankIndex};
+    setTared(!!(await run(signal => tareTank(farm, {...job, signal}))));
   };
+  const label = equipment.tankLabels[tankIndex];
+  const askingHint = hasZero
+    ? 'It already has a zero. Skip to keep it.'
+    : 'Taring makes what it weighs now its zero.';
   return (
     <StepPage
       title="Tare"
       step={{at: tankIndex + 1, of: tankCount}}
-      question={
-        equipment.tankCount === 1
-          ? 'Is the tank empty?'
-          : `Is ${equipment.tankLabels[tankIndex]} empty?`
-      }
-      hint={
-        hasZero
-          ? 'It already has a zero. Skip to keep it.'
-          : 'Taring makes what it weighs now its zero.'
-      }
+      question={tared ? `${label} is tared` : `Is ${label} empty?`}
+      hint={tared ? 'Its new zero is saved.' : askingHint}
       onClose={onClose}
       onBack={onBack}
       onNext={onDone}
-      nextLabel="Skip">
-      <LiveReadings waiting={waiting} />
-      {waiting ? (
+      nextLabel={tared ? 'Next' : 'Skip'}>
+      <LiveReadings onStopWaiting={waiting ? cancel : undefined} />
+      {!waiting && !tared && (
         <ActionButton
-          key="cancel"
-          kind="outline"
-          label="Stop waiting"
-          onPress={cancel}
-        />
-      ) : (
-        <ActionButton
-          key="tare"
           icon="numeric-0-circle"
           label="Yes, tare it"
           onPress={tare}
