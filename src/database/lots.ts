@@ -6,6 +6,7 @@ import {
 } from '../core/inventory/lots';
 import type {SqlValue} from '../core/ports/storage';
 import type {EpochMs, Product, SessionState} from '../core/records/types';
+import {listByName} from './catalog';
 import type {Database} from './Database';
 import {fromRows, type Row} from './rows';
 
@@ -60,9 +61,14 @@ export const lotBalances = (
 
 /** A lot stays listed even if another phone has deleted its product. */
 export async function readStock(database: Database): Promise<ProductStock[]> {
-  const products = await database.select<Row>('SELECT * FROM products');
+  const deleted = await database.select<Row>(
+    'SELECT * FROM products WHERE deleted = 1',
+  );
   return stockByProduct(
-    fromRows('products', products),
+    [
+      ...(await listByName(database, 'products')),
+      ...fromRows('products', deleted),
+    ],
     await lotBalances(database),
   );
 }

@@ -10,6 +10,7 @@ import {
   seasonOf,
   seasonStart,
   type Catalog,
+  type FilterChoices,
   type ReportFilter,
   type ReportRow,
   type ReportTank,
@@ -18,12 +19,15 @@ import {
 import {reportCsv} from '../core/reports/reportCsv';
 import {shownFlags} from '../core/session/flags';
 import {sessionTotals, type TankWeights} from '../core/session/totals';
+import {listByName} from './catalog';
 import type {Database} from './Database';
 import {fromRows, type Row} from './rows';
 
 export type SavedState = 'finished' | 'discarded';
 
 type Condition = [sql: string, value: SqlValue];
+
+const NO_LIMIT = -1;
 
 const TANK_FILLS = `FROM loadEvents
   WHERE sessionId = tank.sessionId AND tankIndex = tank.tankIndex AND deleted = 0`;
@@ -82,7 +86,7 @@ async function seasonsIn(
   }
 }
 
-export async function listSeasons(database: Database): Promise<Seasons> {
+async function listSeasons(database: Database): Promise<Seasons> {
   const ofSessions = (state: SavedState): Promise<number[]> =>
     seasonsIn(database, 'sessions', 'startedAt', `state = '${state}'`);
   const worked = [
@@ -96,6 +100,15 @@ export async function listSeasons(database: Database): Promise<Seasons> {
     lastHarvested: harvested[0] ?? null,
   };
 }
+
+export const filterChoices = async (
+  database: Database,
+): Promise<FilterChoices> => ({
+  seasons: await listSeasons(database),
+  fields: await listByName(database, 'fields'),
+  products: await listByName(database, 'products'),
+  equipment: await listByName(database, 'equipment'),
+});
 
 type SessionRow = ReportRow['session'] &
   Pick<Session, 'measuredAreaHa' | 'typedAreaHa'> & {
@@ -111,10 +124,11 @@ type TankRow = TankWeights & {
 };
 
 /** Saved sessions with their totals, newest first. */
-export async function reportRows(
+async function reportRows(
   database: Database,
   filter: ReportFilter,
   state: SavedState,
+  limit = NO_LIMIT,
 ): Promise<ReportRow[]> {
   const [clause, params] = where([
     ['state = ?', state],
@@ -127,10 +141,11 @@ export async function reportRows(
       filter.productId,
     ],
   ]);
-  const chosen = `FROM sessions WHERE deleted = 0 ${clause}`;
+  const chosen = `FROM sessions WHERE deleted = 0 ${clause}
+    ORDER BY startedAt DESC LIMIT ${limit}`;
   const sessions = await database.select<SessionRow>(
     `SELECT id, fieldId, equipmentId, delivery, startedAt, finishedAt, measuredAreaHa, typedAreaHa, flags,
-       measured, (SELECT areaHa FROM fields WHERE id = fieldId) AS fieldAreaHa ${chosen} ORDER BY startedAt DESC`,
+       measured, (SELECT areaHa FROM fields WHERE id = fieldId) AS fieldAreaHa ${chosen}`,
     params,
   );
   const tankRows = await database.select<TankRow>(
@@ -164,6 +179,19 @@ export async function reportRows(
       flags: shownFlags(session, totals.negative),
     };
   });
+}
+
+/** Over all seasons, the table stops at this many. A season shows all of its own, and the export has every one. */
+export const MAX_LISTED_SESSIONS = 1000;
+
+export async function sessionTable(
+  database: Database,
+  filter: ReportFilter,
+): Promise<Record<SavedState, ReportRow[]> & {cut: boolean}> {
+  const limit = filter.season ? NO_LIMIT : MAX_LISTED_SESSIONS;
+  const finished = await reportRows(database, filter, 'finished', limit);
+  const discarded = await reportRows(database, filter, 'discarded');
+  return {finished, discarded, cut: finished.length === limit};
 }
 
 export async function exportReport(
@@ -208,12 +236,8 @@ function tankUses(
   );
 }
 
-async function fieldIdsByName(database: Database): Promise<string[]> {
-  const rows = await database.select<{id: string}>(
-    'SELECT id FROM fields ORDER BY name COLLATE NOCASE',
-  );
-  return rows.map(row => row.id);
-}
+const fieldIdsByName = async (database: Database): Promise<string[]> =>
+  (await listByName(database, 'fields')).map(field => field.id);
 
 export async function fieldTotals(
   database: Database,

@@ -80,7 +80,7 @@ export interface ProductStock {
   lots: LotBalance[];
 }
 
-/** The products that have lots, by name. `balances` come oldest first. */
+/** The products that have lots, in the order given. `balances` come oldest first. */
 export function stockByProduct(
   products: Product[],
   balances: LotBalance[],
@@ -98,6 +98,5 @@ export function stockByProduct(
         ],
       };
     })
-    .filter(stock => stock.lots.length > 0)
-    .sort((a, b) => a.product.name.localeCompare(b.product.name));
+    .filter(stock => stock.lots.length > 0);
 }

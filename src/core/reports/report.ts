@@ -31,6 +31,13 @@ export interface Seasons {
   lastHarvested: number | null;
 }
 
+export interface FilterChoices {
+  seasons: Seasons;
+  fields: Field[];
+  products: Product[];
+  equipment: Equipment[];
+}
+
 /** What sessions refer to, by id, deleted or not. A restore may bring a session before its field. */
 export interface Catalog {
   fields: Map<string, Field>;

@@ -13,6 +13,7 @@ import {
 } from '../../core/harvest/plan';
 import type {DatedHarvest} from '../../core/harvest/steps';
 import {formatCount} from '../../core/units';
+import {listByName} from '../../database/catalog';
 import Picker from '../reports/Picker';
 import PreviewStep from './PreviewStep';
 import type {StepFrame} from './stepFrame';
@@ -30,7 +31,7 @@ const MatchStep = ({frame, fileName, harvest}: Props): ReactElement => {
   const [chosen, setChosen] = useState<FieldMatches>(new Map());
   const [previewing, setPreviewing] = useState(false);
   const query = useStored('fieldsToMatch', ['fields'], database =>
-    database.list('fields', '1 ORDER BY name COLLATE NOCASE'),
+    listByName(database, 'fields'),
   );
   const fields = query.data ?? [];
   const names = useMemo(() => totalsByName(harvest.loads), [harvest]);

@@ -3,6 +3,7 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import {useStored} from '../../contexts';
+import {listByName} from '../../database/catalog';
 import {lotHistory} from '../../database/lots';
 import type {ScreenProps} from '../routes';
 import LotForm from './LotForm';
@@ -13,10 +14,7 @@ const LotEdit = ({navigation, route}: ScreenProps<'LotEdit'>): ReactElement => {
     ['lotEdit', id],
     ['products', 'lots', 'loadEvents'],
     async database => ({
-      products: await database.list(
-        'products',
-        '1 ORDER BY name COLLATE NOCASE',
-      ),
+      products: await listByName(database, 'products'),
       history: id ? await lotHistory(database, id) : null,
     }),
   );

@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
 import Row from '../../components/Row';
-import type {Catalog, ReportFilter} from '../../core/reports/report';
+import type {FilterChoices, ReportFilter} from '../../core/reports/report';
 import Picker from './Picker';
 
 interface Props {
   filter: ReportFilter;
   onChange: (change: Partial<ReportFilter>) => void;
-  seasons: number[];
-  catalog: Catalog;
+  choices: FilterChoices;
   /** Offers the season and the field alone. */
   short: boolean;
 }
@@ -18,31 +17,19 @@ const NAMED = {
   equipmentId: {label: 'Equipment', all: 'All equipment', table: 'equipment'},
 } as const;
 
-const Filters = ({
-  filter,
-  onChange,
-  seasons,
-  catalog,
-  short,
-}: Props): ReactElement => {
+const Filters = ({filter, onChange, choices, short}: Props): ReactElement => {
   const byName = (key: keyof typeof NAMED): ReactElement => {
     const {label, all, table} = NAMED[key];
-    // Equipment that was sold and deleted still has its seasons.
-    const named = [...catalog[table].values()]
-      .filter(
-        each =>
-          !each.deleted || table === 'equipment' || each.id === filter[key],
-      )
-      .map(({id, name, deleted}) => ({
-        value: id,
-        label: deleted ? `${name} (deleted)` : name,
-      }))
-      .sort((a, b) => a.label.localeCompare(b.label));
+    const named = choices[table].map(({id, name}) => ({
+      value: id,
+      label: name,
+    }));
     return (
       <Picker
         label={label}
         options={[{value: null, label: all}, ...named]}
         value={filter[key]}
+        prompt="Deleted"
         onChange={id => onChange({[key]: id})}
       />
     );
@@ -54,7 +41,10 @@ const Filters = ({
           label="Season"
           options={[
             {value: null, label: 'All seasons'},
-            ...seasons.map(season => ({value: season, label: String(season)})),
+            ...choices.seasons.all.map(season => ({
+              value: season,
+              label: String(season),
+            })),
           ]}
           value={filter.season}
           prompt={String(filter.season)}

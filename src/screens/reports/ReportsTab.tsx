@@ -4,7 +4,7 @@ import Pending from '../../components/Pending';
 import Segmented from '../../components/Segmented';
 import {useStored} from '../../contexts';
 import {NO_FILTER, type ReportFilter} from '../../core/reports/report';
-import {listSeasons, readCatalog} from '../../database/reports';
+import {filterChoices, readCatalog} from '../../database/reports';
 import HarvestView from '../harvest/HarvestView';
 import FieldsView from './FieldsView';
 import Filters from './Filters';
@@ -30,7 +30,7 @@ const ReportsTab = (): ReactElement => {
     ['fields', 'products', 'equipment', 'lots', 'sessions', 'harvestRecords'],
     async database => ({
       catalog: await readCatalog(database),
-      seasons: await listSeasons(database),
+      choices: await filterChoices(database),
     }),
   );
   if (!query.data) {
@@ -41,7 +41,8 @@ const ReportsTab = (): ReactElement => {
     );
   }
 
-  const {catalog, seasons} = query.data;
+  const {catalog, choices} = query.data;
+  const {seasons} = choices;
   const comparing = viewName === 'Harvest';
   const season = (comparing && seasons.lastHarvested) || seasons.lastWorked;
   const filter = {...NO_FILTER, season, ...chosen};
@@ -61,8 +62,7 @@ const ReportsTab = (): ReactElement => {
           <Filters
             filter={filter}
             onChange={change => setChosen({...chosen, ...change})}
-            seasons={seasons.all}
-            catalog={catalog}
+            choices={choices}
             short={comparing}
           />
         </>

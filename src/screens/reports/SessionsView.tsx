@@ -4,23 +4,22 @@ import Banner from '../../components/Banner';
 import ListPage from '../../components/ListPage';
 import {useStored} from '../../contexts';
 import {formatCount} from '../../core/units';
-import {reportRows, unsyncedSessionIds} from '../../database/reports';
+import {
+  MAX_LISTED_SESSIONS,
+  sessionTable,
+  unsyncedSessionIds,
+} from '../../database/reports';
 import ExportButtons from './ExportButtons';
 import {NO_SESSIONS, SESSION_TABLES, type ViewProps} from './reportView';
 import SessionCard from './SessionCard';
 
 const SessionsView = ({filter, catalog, header}: ViewProps): ReactElement => {
   const [wantsDiscarded, setWantsDiscarded] = useState(false);
-  const query = useStored(
-    ['reportRows', filter],
-    SESSION_TABLES,
-    async database => ({
-      finished: await reportRows(database, filter, 'finished'),
-      discarded: await reportRows(database, filter, 'discarded'),
-    }),
+  const query = useStored(['reportRows', filter], SESSION_TABLES, database =>
+    sessionTable(database, filter),
   );
   const unsynced = useStored('unsynced', ['syncMeta'], unsyncedSessionIds).data;
-  const {finished, discarded = []} = query.data ?? {};
+  const {finished, discarded = [], cut} = query.data ?? {};
   const showsDiscarded = wantsDiscarded && discarded.length > 0;
   const toggle = (): void => setWantsDiscarded(!showsDiscarded);
 
@@ -50,6 +49,11 @@ const SessionsView = ({filter, catalog, header}: ViewProps): ReactElement => {
           ) : (
             <>
               {!!finished?.length && <ExportButtons filter={filter} />}
+              {cut && (
+                <Banner
+                  message={`These are the latest ${formatCount(MAX_LISTED_SESSIONS, 'session')}. Choose a season for older ones. The export has them all.`}
+                />
+              )}
               {discarded.length > 0 && (
                 <ActionButton
                   kind="link"

@@ -1,0 +1,212 @@
+// Every file here is invented: no grain cart maker's export was available.
+import {totalsByName} from '../../../src/core/harvest/plan';
+import {describeLeftOut} from '../../../src/core/harvest/questions';
+import {readHarvest} from '../../../src/core/harvest/readHarvest';
+import {openSheet, readSheet} from '../../../src/core/harvest/sheet';
+
+const read = (text, answers = {}) => readHarvest(readSheet(text), answers);
+
+function totals(text, answers) {
+  const harvest = read(text, answers);
+  expect(harvest.text).toBeUndefined();
+  return Object.fromEntries(
+    totalsByName(harvest.loads).map(({name, weightKg}) => [
+      name,
+      Number(weightKg.toFixed(1)),
+    ]),
+  );
+}
+
+describe('the same loads, however they are saved', () => {
+  test.each(
+    Object.entries({
+      plain: 'Field,Net kg\nNorth,12000.5\nNorth,13500\nSouth,900',
+      'a BOM and CRLF':
+        '\uFEFFField,Net kg\r\nNorth,12000.5\r\nNorth,13500\r\nSouth,900\r\n',
+      'old Mac line ends':
+        'Field,Net kg\rNorth,12000.5\rNorth,13500\rSouth,900',
+      'semicolons and decimal commas':
+        'Field;Net, kg\nNorth;12.000,5\nNorth;13.500\nSouth;900',
+      'tabs and spaced thousands':
+        'Field\tNet kg\nNorth\t12\u202F000,5\nNorth\t13 500\nSouth\t900',
+      'quoted thousands':
+        'Field,Net kg\nNorth,"12,000.5"\nNorth,"13,500"\nSouth,900',
+      'a sep line':
+        'sep=;\nField;Net kg\nNorth;12000,5\nNorth;13500\nSouth;900',
+      'titles and empty rows':
+        'Field weight report, autumn\nFarm:,Hill\nCart:,2\n\nField,Net kg\n,\nNorth,12000.5\n\nNorth,13500\n---,---\nSouth,900',
+      'a unit in a title':
+        'All weights in kg\nField,Weight\nNorth,12000.5\nNorth,13500\nSouth,900',
+      'a row of units':
+        'Field,Net\n,(kg)\nNorth,12000.5\nNorth,13500\nSouth,900',
+      'headings on two rows':
+        'Field,Weight,,\n,Gross kg,Tare kg,Net kg\nNorth,12001.5,1,12000.5\nNorth,13501,1,13500\nSouth,901,1,900',
+      'units in cells':
+        'Field,Weight\nNorth,12000.5 kg\nNorth,13.5t\nSouth,1984.16 lbs',
+      'a column of units':
+        'Field,Weight,Unit\nNorth,12000.5,KG\nNorth,13.5,tonnes\nSouth,1984.16,lb',
+      'gross, tare and net':
+        'Gross_kg,Tare_kg,NetWeight_kg,Field ID,Field Name\n13000.5,1000,12000.5,7,North\n14500,1000,13500,7,North\n1900,1000,900,8,South',
+      'gross and tare alone':
+        'Field,Gross (kg),Tare (kg)\nNorth,13000.5,1000\nNorth,14500,1000\nSouth,1900,1000',
+      'other weights beside the load':
+        'Field,Test weight,Yield (kg/ha),Bushels,Weight (kg)\nNorth,56,9,472,12000.5\nNorth,56,9,531,13500\nSouth,56,9,35,900',
+      'names in any case or spacing':
+        'FIELD,NET KG\nNorth,12000.5\n nOr th ,13500\nSouth,9.0E+02',
+      German: 'Schlag;Netto (t)\nNorth;12,0005\nNorth;13,500\nSouth;0,9',
+    }),
+  )('%s', (_, text) => {
+    expect(totals(text)).toEqual({North: 25500.5, South: 900});
+  });
+});
+
+describe('rows that are not loads', () => {
+  test.each([
+    ['Total,300,', 'is a totals row'],
+    ['Grand total:,999,', 'is a totals row'],
+    ['North total,300,', 'is a totals row'],
+    ['Total (2 loads),300,', 'is a totals row'],
+    [',300,', 'is a totals row'],
+    ['North,300,', 'is a totals row'],
+    [',300,Total', 'is a totals row'],
+    ['Field,Net kg,Date', 'repeats the headings'],
+    ['Printed by the cart', 'is a note with no weight'],
+  ])('%j is left out, and listed', (row, reason) => {
+    const text = `Field,Net kg,Date\nNorth,100,2026-10-03\nNorth,200,2026-10-03\n${row}`;
+    expect(totals(text)).toEqual({North: 300});
+    expect(read(text).leftOut.map(describeLeftOut)).toEqual([
+      `Line 4 ${reason}.`,
+    ]);
+  });
+
+  test('a field whose name has "total" in it is a field', () => {
+    expect(totals('Field,Net kg\nNorth,100\nTotal Acres,250')).toEqual({
+      North: 100,
+      'Total Acres': 250,
+    });
+  });
+
+  test.each([
+    ['South,N/A,', 'has "N/A" where a weight should be'],
+    ['South,,2026-10-03', 'has no weight'],
+    ['South,-40,', 'has a weight below zero (-40)'],
+    [',75,2026-10-03', 'has no field name'],
+    ['South,12,340,2026-10-03', 'has more cells than there are headings'],
+    ['South,12 sacks,', 'is in "sacks", which is not lb, kg, t or bu'],
+    ['South,5,31/02/2026', 'has "31/02/2026" where a date should be'],
+    ['South,99999999999,', 'is too heavy to be a load'],
+  ])('%j is left out only if the user agrees', (row, reason) => {
+    const text = `Field,Net kg,Date\nNorth,100,2026-10-03\n${row}`;
+    expect(read(text).rows.map(describeLeftOut)).toEqual([`Line 3 ${reason}.`]);
+    expect(totals(text, {skipUnreadable: true})).toEqual({North: 100});
+  });
+
+  test('unquoted thousands on every row are not read as small loads', () => {
+    expect(read('Field,Net kg\nNorth,12,340\nSouth,11,020').rows).toHaveLength(
+      2,
+    );
+  });
+});
+
+describe('questions', () => {
+  test.each([
+    ['unit', 'Field,Net\nNorth,2204.62', 'lb', 1000],
+    ['ton', 'Field,Tons\nNorth,10', 'short-ton', 9071.9],
+    ['decimalMark', 'Field;Net kg\nNorth;12,340', 'point', 12340],
+    ['decimalMark', 'Field,Net kg\nNorth,12.340', 'comma', 12340],
+    ['decimalMark', 'Field,Net t\nNorth,"12,340"', 'comma', 12340],
+    ['weightColumn', 'Field,Wet kg,Dry kg\nNorth,100,90', 2, 90],
+    ['weightColumn', 'Field,Gross kg\nNorth,100', 1, 100],
+    ['fieldColumn', 'Where,Net kg\nNorth,100', 0, 100],
+    ['bushelWeightsKg', 'Field,Bushels\nNorth,10', new Map([['', 25.4]]), 254],
+    ['dateOrder', 'Field,kg,Date\nNorth,100,03/10/2026', 'day-first', 100],
+  ])('asks for %s in %j', (kind, text, answer, kg) => {
+    expect(read(text).kind).toBe(kind);
+    expect(totals(text, {[kind]: answer})).toEqual({North: kg});
+  });
+
+  test.each([
+    ['Field,Net lb\nNorth,"22,046"', 9999.9],
+    ['Field,Net t\nNorth,12.340', 12340],
+    ['Field;Net kg;Moisture\nNorth;12.340;15,5', 12340],
+    ['Field,Net bu,Bushel weight (lb)\nNorth,100,56', 2540.1],
+    ['Field,Net lb,Net kg\nNorth,2204.62,1000', 1000],
+  ])('does not ask what %j settles', (text, kg) => {
+    expect(totals(text)).toEqual({North: kg});
+  });
+
+  test('asks for the bushel weight of each crop', () => {
+    const text = 'Field,Crop,bu\nNorth,Corn,10\nSouth,Beans,10';
+    const bushelWeightsKg = new Map([['corn', 25.4]]);
+    expect(read(text, {bushelWeightsKg}).text).toBe(
+      'What does a bushel of Beans weigh?',
+    );
+    bushelWeightsKg.set('beans', 27.2);
+    expect(totals(text, {bushelWeightsKg})).toEqual({North: 254, South: 272});
+  });
+
+  test('a file with no headings loses no load', () => {
+    const answers = {fieldColumn: 0, weightColumn: 1, unit: 'kg'};
+    expect(totals('North,100\nSouth,50', answers)).toEqual({
+      North: 100,
+      South: 50,
+    });
+  });
+});
+
+describe('dates', () => {
+  const days = (...dates) =>
+    read(
+      `Field;kg;Date\n${dates.map(date => `North;1;${date}`).join('\n')}`,
+    ).loads.map(load => load.day);
+
+  test.each([
+    '2026-10-03',
+    '2026/10/3 9:05',
+    '2026-10-03T14:22:10+02:00',
+    '03.10.26',
+    '3 Oct 2026',
+    '03-OCT-26',
+    'Saturday, October 3rd, 2026 2:22 PM',
+    '20261003',
+    '46298',
+  ])('%s', date => {
+    expect(days(date)).toEqual([20261003]);
+  });
+
+  test('one date that can be read only one way settles the others', () => {
+    expect(days('10/03/2026', '10/14/2026')).toEqual([20261003, 20261014]);
+    expect(days('10/03/2026', '14/10/2026')).toEqual([20260310, 20261014]);
+  });
+});
+
+describe('files that cannot be read', () => {
+  test.each([
+    ['PK\x03\x04\x14\0', 'spreadsheet'],
+    ['\uFFFD\uFFFD\x11\uFFFD\x1A\uFFFD\0', 'spreadsheet'],
+    ['<html><table>', 'spreadsheet'],
+    ['Field,kg\nC\uFFFDte,1', 'not UTF-8'],
+    ['F\0i\0e\0l\0d\0', 'not UTF-8'],
+    ['', 'no table of loads'],
+    ['Field,Net kg\n', 'no loads under them'],
+  ])('%j', (text, cause) => {
+    expect(() => readSheet(text)).toThrow(cause);
+  });
+
+  test('too many lines, or too long a one', () => {
+    expect(() => readSheet('a,1\n'.repeat(100_001))).toThrow(
+      'over 100,000 lines',
+    );
+    expect(() => readSheet(`a,1\n${'"'.repeat(5001)}`)).toThrow(
+      'Line 2 has over',
+    );
+  });
+
+  test('a file over 10 MB is refused unread', async () => {
+    const readText = jest.fn();
+    await expect(openSheet({sizeBytes: 10_000_001, readText})).rejects.toThrow(
+      'over 10 MB',
+    );
+    expect(readText).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,218 @@
+import {NO_FILTER} from '../../src/core/reports/report';
+import {
+  exportReport,
+  fieldTotals,
+  filterChoices,
+  sessionTable,
+  unsyncedSessionIds,
+} from '../../src/database/reports';
+import {openDatabase} from '../support/database';
+import {
+  APRIL_20,
+  exportedRows,
+  saveBasics,
+  saveRecord,
+  saveSession,
+} from './savedRecords';
+
+let database;
+beforeEach(async () => {
+  database = await openDatabase();
+  await saveBasics(database);
+  await saveRecord(database, 'fields', {
+    id: 'south',
+    name: '=Côte, "sud"',
+    areaHa: 10,
+  });
+  await saveRecord(database, 'products', {id: 'urea', name: 'Urea'});
+  await saveRecord(database, 'equipment', {id: 'tender', name: 'Tender'});
+});
+
+const save = (id, tanks, session) =>
+  saveSession(database, {id, tanks, ...session});
+const totals = filter => fieldTotals(database, {...NO_FILTER, ...filter});
+const listed = async filter =>
+  (await sessionTable(database, {...NO_FILTER, ...filter})).finished.map(
+    row => row.session.id,
+  );
+const exported = async filter =>
+  exportedRows(await exportReport(database, {...NO_FILTER, ...filter}));
+const BY_TENDER = {equipmentId: 'tender', delivery: true};
+
+test("a field's sessions and tanks add up product by product", async () => {
+  await save('a', [{startKg: 1000, fills: [500], endKg: 300}, {startKg: 100}]);
+  await save('b', [
+    {startKg: 300, fills: [-100]},
+    {productId: 'urea', startKg: 80},
+  ]);
+  expect(await totals()).toMatchObject([
+    {
+      fieldId: 'field',
+      season: 2026,
+      inputs: [
+        {productId: 'product', totalKg: 1500},
+        {productId: 'urea', totalKg: 80},
+      ],
+    },
+  ]);
+});
+
+test('a tank that comes out below zero counts as 0 and is flagged', async () => {
+  await save('a', [{startKg: 100, endKg: 400}, {startKg: 50}]);
+  expect((await totals())[0].inputs[0].totalKg).toBe(50);
+  expect((await exported())[0].Flags).toBe('Check the scale');
+});
+
+test('discarded and open sessions, and deleted fills, are never counted or exported', async () => {
+  await save('kept', [{startKg: 100, fills: [{addedKg: 900, deleted: true}]}]);
+  await save('discarded', [{startKg: 500}], {state: 'discarded'});
+  await save('open', [{startKg: 500}], {state: 'applying'});
+  expect((await totals())[0].inputs[0].totalKg).toBe(100);
+  expect(await exported()).toHaveLength(1);
+  expect((await sessionTable(database, NO_FILTER)).discarded).toMatchObject([
+    {session: {id: 'discarded'}},
+  ]);
+});
+
+test("a tender's session counts only where nothing else put its product on that field in that season", async () => {
+  await save('planted', [{startKg: 900}]);
+  await save(
+    'brought',
+    [{startKg: 1000}, {productId: 'urea', startKg: 700}],
+    BY_TENDER,
+  );
+  await save('last year', [{startKg: 400}], {
+    ...BY_TENDER,
+    startedAt: APRIL_20 - 365 * 86_400_000,
+  });
+  expect((await totals()).map(field => field.inputs)).toMatchObject([
+    [
+      {
+        productId: 'product',
+        totalKg: 900,
+        deliveredKg: 1000,
+        byDelivery: false,
+      },
+      {productId: 'urea', totalKg: 700, byDelivery: true},
+    ],
+    [{productId: 'product', totalKg: 400, byDelivery: true}],
+  ]);
+  const [tenderOnly] = await totals({equipmentId: 'tender'});
+  expect(tenderOnly.inputs[0]).toMatchObject({totalKg: 0, deliveredKg: 1000});
+});
+
+test("a season is a calendar year in the phone's time zone", async () => {
+  const newYear = new Date(2026, 0, 1).getTime();
+  await save('eve', [{startKg: 1}], {startedAt: newYear - 1});
+  await save('day', [{startKg: 2}], {startedAt: newYear});
+  expect(await listed({season: 2025})).toEqual(['eve']);
+  expect(await listed({season: 2026})).toEqual(['day']);
+  expect((await totals()).map(field => field.season)).toEqual([2026, 2025]);
+  expect((await filterChoices(database)).seasons).toEqual({
+    all: [2026, 2025],
+    lastWorked: 2026,
+    lastHarvested: null,
+  });
+});
+
+test('each filter narrows the table, the totals and the export alike', async () => {
+  await save('a', [{startKg: 1}]);
+  await save('b', [{productId: 'urea', startKg: 2}], {
+    fieldId: 'south',
+    equipmentId: 'tender',
+  });
+  for (const filter of [
+    {fieldId: 'south'},
+    {productId: 'urea'},
+    {equipmentId: 'tender'},
+  ]) {
+    expect(await listed(filter)).toEqual(['b']);
+    expect(await totals(filter)).toMatchObject([{inputs: [{totalKg: 2}]}]);
+    expect(await exported(filter)).toMatchObject([{'Applied kg': '2'}]);
+  }
+});
+
+test('the export has one row a session, with columns for each product and each tank', async () => {
+  await saveRecord(database, 'lots', {
+    id: 'shed',
+    source: 'yard',
+    sourceName: '',
+    deleted: true,
+  });
+  await save(
+    'a',
+    [
+      {startKg: 100, fills: [500, {addedKg: 50, lotId: 'shed'}], endKg: 250},
+      {startKg: 100, lotId: 'lot'},
+    ],
+    {
+      fieldId: 'south',
+      measuredAreaHa: 20,
+      flags: ['scaleLost'],
+      measured: {fieldId: 'field', tanks: [], loads: []},
+    },
+  );
+  const [row, ...others] = await exported();
+  expect(others).toEqual([]);
+  expect(row).toMatchObject({
+    Field: '\'=Côte, "sud"',
+    Products: 'Corn 111',
+    'Applied kg': '500',
+    'Delivered kg': '',
+    Started: '2026-04-20 07:15',
+    Finished: '2026-04-20 09:15',
+    Equipment: 'Planter',
+    'Area ha': '20',
+    'Area from': 'Measured',
+    Flags: 'Scale lost, Corrected',
+    'Product 1 lb': '1102.31',
+    'Product 1 rate kg/ha': '25',
+    'Product 1 target kg/ha': '20',
+    'Product 1 rate lb/ac': '22.304',
+    'Product 2 name': '',
+    'Tank 1 fills kg': '550',
+    'Tank 1 used kg': '400',
+    'Tank 2 lots': 'Co-op, 12 March 2026',
+    'Tank 2 used kg': '100',
+  });
+  expect(row['Tank 1 lots'].split(' + ').sort()).toEqual([
+    'Co-op, 12 March 2026',
+    'Yard, 12 March 2026',
+  ]);
+});
+
+test('the export gives two products a rate each, and a delivery none', async () => {
+  await save('a', [{startKg: 640}, {productId: 'urea', startKg: 6400}], {
+    startedAt: APRIL_20 + 1,
+  });
+  await save('b', [{startKg: 1000}], BY_TENDER);
+  expect(await exported()).toMatchObject([
+    {
+      Products: 'Corn 111 + Urea',
+      'Product 1 rate kg/ha': '10',
+      'Product 2 rate kg/ha': '100',
+    },
+    {
+      'Applied kg': '',
+      'Delivered kg': '1000',
+      'Product 1 rate kg/ha': '',
+      'Tank 2 product': '',
+    },
+  ]);
+});
+
+test('a session is unsynced while it, a tank or a fill of it is', async () => {
+  for (const id of ['a', 'b', 'c', 'd']) {
+    await save(id, [{fills: [1]}]);
+  }
+  await database.save(
+    [],
+    [
+      [
+        "UPDATE syncMeta SET dirty = recordId IN ('a', 'b-tank-0', 'c-fill-0-0')",
+        [],
+      ],
+    ],
+  );
+  expect(await unsyncedSessionIds(database)).toEqual(new Set(['a', 'b', 'c']));
+});

@@ -1,0 +1,81 @@
+import {saveRecord, saveSession} from '../../database/savedRecords';
+import {openApp} from '../../support/app';
+
+const shows = (app, text) =>
+  expect(app.screen.getByText(text)).toBeOnTheScreen();
+
+async function openLotLoadedWith(fillKg) {
+  const app = await openApp({
+    seed: true,
+    prepare: database =>
+      saveSession(database, {id: 'a', tanks: [{fills: [fillKg]}]}),
+  });
+  await app.openTab('Inventory');
+  await app.press(app.screen.getByTestId('lot-lot'));
+  return app;
+}
+
+test('a lot is added in the unit of its product, and listed under it', async () => {
+  const app = await openApp({
+    seed: {settings: {weightUnit: 'bu'}, lot: {deleted: true}},
+    prepare: database =>
+      saveRecord(database, 'products', {id: 'urea', name: 'Urea'}),
+  });
+  await app.openTab('Inventory');
+  await app.press('Add a lot');
+  await app.press('Save');
+  shows(app, 'Choose a product.');
+  shows(app, 'Enter a number.');
+
+  await app.press('Product: Choose a product');
+  await app.press('Corn 111');
+  await app.type('Amount purchased', '12,5');
+  await app.type('Vendor name', 'Prairie Seed');
+  await app.type('Date purchased', '2 Mar 2026');
+  await app.press('Save');
+
+  for (const text of [
+    'Prairie Seed',
+    'Vendor · 2 Mar 2026',
+    '12.5 bu left',
+    '12.5 bu in stock',
+  ]) {
+    shows(app, text);
+  }
+  const [lot] = await app.database.list('lots');
+  expect(lot.purchasedKg).toBeCloseTo(317.5);
+});
+
+test('a lot shows its fills and fields, and cannot be edited to less than was loaded', async () => {
+  const app = await openLotLoadedWith(4600);
+  shows(app, 'Less than 10% left');
+  shows(app, '4,600 kg');
+  expect(app.screen.getAllByText('North 160')).toHaveLength(2);
+
+  await app.press('Edit lot');
+  await app.type('Amount purchased', '4000');
+  await app.press('Save');
+  shows(
+    app,
+    '4,600 kg has been loaded from this lot, so it cannot be less than that.',
+  );
+  await app.type('Amount purchased', '6000');
+  await app.press('Save');
+  shows(app, '1,400 kg left');
+});
+
+test('an overdrawn lot says so, still takes a note, and stays readable once deleted', async () => {
+  const app = await openLotLoadedWith(5140);
+  shows(app, '0 left, 140 kg overdrawn');
+  await app.press('Edit lot');
+  await app.type('Notes', 'Short delivery?');
+  await app.press('Save');
+  shows(app, 'Short delivery?');
+
+  await app.press('Edit lot');
+  await app.press('Delete lot');
+  await app.press('Delete');
+  shows(app, /This lot has been deleted/);
+  await app.press('Back');
+  shows(app, 'No lots yet');
+});

@@ -1,0 +1,97 @@
+import {waitFor} from '@testing-library/react-native';
+import {
+  APRIL_20,
+  exportedRows,
+  saveRecord,
+  saveSession,
+} from '../../database/savedRecords';
+import {openApp} from '../../support/app';
+
+async function openReports(options) {
+  const app = await openApp({
+    seed: true,
+    ...options,
+    prepare: async database => {
+      await saveRecord(database, 'products', {
+        id: 'urea',
+        name: 'Urea',
+        bushelWeightKg: null,
+      });
+      await saveSession(database, {
+        id: 'morning',
+        tanks: [{startKg: 320}, {startKg: 320}],
+        measuredAreaHa: 30,
+        flags: ['scaleLost'],
+        measured: {fieldId: 'field', tanks: [], loads: []},
+      });
+      await saveSession(database, {
+        id: 'evening',
+        tanks: [
+          {startKg: 630},
+          {productId: 'urea', startKg: 6400, targetRateKgPerHa: null},
+        ],
+      });
+      await saveSession(database, {
+        id: 'mistake',
+        state: 'discarded',
+        tanks: [{startKg: 999}],
+      });
+      await saveSession(database, {
+        id: 'old',
+        startedAt: APRIL_20 - 365 * 86_400_000,
+        tanks: [{startKg: 64}],
+      });
+    },
+  });
+  await app.openTab('Reports');
+  return app;
+}
+
+const listed = app =>
+  app.screen
+    .queryAllByTestId(/^session-/)
+    .map(card => card.props.testID.slice(8))
+    .sort();
+
+test('the table opens on the latest season, with rates and marks', async () => {
+  const app = await openReports({switches: {online: false}});
+  expect(listed(app)).toEqual(['evening', 'morning']);
+  expect(app.screen.getByTestId('session-morning')).toHaveTextContent(
+    /30 ha covered.*Corn 111640 kg21.3 kg\/ha · target 20.*Scale lost.*Corrected.*Not backed up/,
+  );
+  await app.set({online: true});
+  await app.advance(30);
+  await waitFor(
+    () => expect(app.screen.queryAllByText('Not backed up')).toEqual([]),
+    {timeout: 20_000},
+  );
+});
+
+test('filters narrow the table and the export', async () => {
+  const app = await openReports();
+  await app.press('Season: 2026');
+  await app.press('All seasons');
+  expect(listed(app)).toEqual(['evening', 'morning', 'old']);
+  await app.press('Product: All products');
+  await app.press(app.screen.getByRole('radio', {name: 'Urea'}));
+  expect(listed(app)).toEqual(['evening']);
+  await app.press('Export CSV');
+  expect(exportedRows(app.files.saved[0].text)).toHaveLength(1);
+});
+
+test("a field's rate is all its sessions over its area, and products are never added together", async () => {
+  const app = await openReports({seed: {settings: {weightUnit: 'bu'}}});
+  await app.press('Fields');
+  expect(app.screen.getByTestId('field-field-2026')).toHaveTextContent(
+    /Corn 11150 bu0.781 bu\/ha · target 0.787Urea6,400 kg100 kg\/ha · No bushel weight/,
+  );
+});
+
+test('a discarded session is reached by a link of its own, and opens', async () => {
+  const app = await openReports();
+  await app.press('Show 1 discarded session');
+  expect(listed(app)).toEqual(['mistake']);
+  expect(app.screen.queryByText('Export CSV')).toBeNull();
+  await app.press(app.screen.getByTestId('session-mistake'));
+  expect(app.screen.queryByText('Show finished sessions')).toBeNull();
+});
