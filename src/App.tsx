@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -20,13 +20,20 @@ interface Props {
   mapView?: MapView;
 }
 
+// Android can destroy the screen and keep the process. Weighing must carry on, so the account outlives App.
+const accounts = new WeakMap<Devices, Account>();
+
+function accountOn(devices: Devices, defaultServerUrl: string): Account {
+  const account =
+    accounts.get(devices) ?? new Account(devices, defaultServerUrl);
+  accounts.set(devices, account);
+  return account;
+}
+
 const App = ({devices, defaultServerUrl, mapView}: Props): ReactElement => {
-  const [account] = useState(() => new Account(devices, defaultServerUrl));
+  const account = accountOn(devices, defaultServerUrl);
   useEffect(() => {
     void account.start();
-    return () => {
-      void account.stop();
-    };
   }, [account]);
 
   return (

@@ -121,3 +121,34 @@ test('the theme changes at once, and lasts', async () => {
   await app.openTab('Settings');
   expect(title()).toHaveStyle({color: '#FFFFFF'});
 });
+
+test('the farm keeps weighing while the system has destroyed the screen', async () => {
+  const app = await openApp({seed: true});
+  const {farm} = app;
+  await app.act(() => app.screen.unmount());
+  await app.weigh(300, 200);
+  expect(farm.scale.store.getState().tanksKg[0]).toBeCloseTo(300, -1);
+  await app.launch();
+  expect(app.farm).toBe(farm);
+  expect(isHome(app)).toBe(true);
+});
+
+test('signing out warns of an open field, which is still open at the next sign-in', async () => {
+  const app = await openApp({seed: true, weights: [500, 500]});
+  await app.act(() =>
+    app.farm.recorder.begin({
+      equipmentId: 'equipment',
+      fieldId: 'field',
+      productIds: ['product', 'product'],
+    }),
+  );
+  await app.advance(10);
+  await app.openTab('Settings');
+  await app.press('Sign out');
+  expect(app.screen.getByText('A field is still open')).toBeOnTheScreen();
+  await app.press('Sign out');
+
+  await fillIn(app, app.server.user.email, app.server.password);
+  await app.press('Sign in');
+  expect(app.farm.recorder.store.getState().state).toBe('loading');
+});

@@ -92,7 +92,7 @@ describe('fields', () => {
     await app.set({location: 'allowed'});
     await app.press('Use my location');
     await app.advance(3);
-    expectText(app, /° N, .*° W$/);
+    expectText(app, /°\sN, .*°\sW$/);
     await app.press('Save');
     expect((await app.database.get('fields', 'field')).lat).toBeGreaterThan(0);
   });

@@ -44,13 +44,12 @@ const styles = StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   chip: {
     flexGrow: 1,
-    maxWidth: '100%',
     borderRadius: RADIUS,
     borderWidth: 1,
     paddingHorizontal: 8,
   },
-  half: {minWidth: '45%'},
-  third: {minWidth: '30%'},
+  half: {flexBasis: '45%'},
+  third: {flexBasis: '30%'},
 });
 
 export default Chips;

@@ -29,7 +29,7 @@ const Labelled = ({label, hint, error, children}: Props): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  group: {gap: 6},
+  group: {gap: 8},
   error: {fontWeight: 'bold'},
 });
 

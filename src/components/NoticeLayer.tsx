@@ -6,18 +6,15 @@ import type {Notices} from '../tasks/notices/Notices';
 import Banner from './Banner';
 import {MAX_PAGE_WIDTH, RADIUS, useColors} from './theme';
 
-const SHOWN_MS = 12_000;
-
 /** Shows one notice at a time at the top edge, far from the cab controls at the bottom. */
 const NoticeLayer = ({notices}: {notices: Notices}): ReactElement | null => {
   const notice = useStore(notices.store, state => state.notices[0]);
   const {top} = useSafeAreaInsets();
   const {onAmberBand} = useColors();
-  useEffect(() => {
-    const timer =
-      notice && setTimeout(() => notices.dismiss(notice.id), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [notice, notices]);
+  useEffect(
+    () => notice && notices.dismissOnceSeen(notice.id),
+    [notice, notices],
+  );
 
   return notice ? (
     <View style={[styles.notice, {top: top + 6, borderColor: onAmberBand}]}>

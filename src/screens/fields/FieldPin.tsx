@@ -19,7 +19,7 @@ interface Props {
 }
 
 const degrees = (value: number, [positive, negative]: string): string =>
-  `${Math.abs(value).toFixed(5)}° ${value < 0 ? negative : positive}`;
+  `${Math.abs(value).toFixed(5)}°\u00a0${value < 0 ? negative : positive}`;
 
 const FieldPin = ({place: {lat, lon}, onChange}: Props): ReactElement => {
   const {devices} = useFarm();

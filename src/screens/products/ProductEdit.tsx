@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import Chips from '../../components/Chips';
 import FormPage from '../../components/FormPage';
+import Labelled from '../../components/Labelled';
 import NumberField from '../../components/NumberField';
 import Segmented from '../../components/Segmented';
 import TextField from '../../components/TextField';
@@ -69,12 +70,14 @@ const ProductEdit = ({route}: ScreenProps<'ProductEdit'>): ReactElement => {
         autoCapitalize="words"
         {...details.field('name')}
       />
-      <Segmented
-        label="Kind"
-        options={optionsOf(PRODUCT_KINDS)}
-        value={kind}
-        onChange={setKind}
-      />
+      <Labelled label="Kind">
+        <Segmented
+          label="Kind"
+          options={optionsOf(PRODUCT_KINDS)}
+          value={kind}
+          onChange={setKind}
+        />
+      </Labelled>
       <NumberField
         label="Bushel weight"
         hint="Optional. Needed to show this product in bushels."

@@ -54,20 +54,16 @@ export class Account {
     }));
   }
 
-  /** Opens the cached sign-in, if any, without asking the server. */
+  /** Opens the cached sign-in, if any, without asking the server. Does nothing if a farm is open. */
   start(): Promise<void> {
     return this.inTurn(() => this.open());
-  }
-
-  stop(): Promise<void> {
-    return this.inTurn(() => this.close('starting'));
   }
 
   async signIn(route: AuthRoute, credentials: Credentials): Promise<void> {
     const {network, keyValue} = this.devices;
     const signIn = await requestSignIn(network, route, credentials);
     await this.inTurn(async () => {
-      await this.close('signedOut');
+      await this.close();
       await remember(keyValue, 'serverUrl', signIn.serverUrl);
       await remember(keyValue, 'signIn', signIn);
       await this.open();
@@ -107,7 +103,7 @@ export class Account {
       const {keyValue, network} = this.devices;
       const signIn = this.held?.signIn;
       await remember(keyValue, 'signIn', null);
-      await this.close('signedOut');
+      await this.close();
       if (signIn) {
         revoke(network, signIn);
       }
@@ -194,10 +190,15 @@ export class Account {
     }
   }
 
-  private async close(phase: AccountState['phase']): Promise<void> {
+  private async close(): Promise<void> {
     const {farm} = this.store.getState();
     this.held = null;
-    this.store.setState({phase, farm: null, user: null, expired: false});
+    this.store.setState({
+      phase: 'signedOut',
+      farm: null,
+      user: null,
+      expired: false,
+    });
     await farm?.close();
     this.notices.clear();
   }

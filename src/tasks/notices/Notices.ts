@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import type {Stop} from '../../core/ports/common';
 import type {Notifier, Phone} from '../../core/ports/devices';
 
 export interface Notice {
@@ -8,6 +9,7 @@ export interface Notice {
 }
 
 const MAX_WAITING = 10;
+const SHOWN_MS = 12_000;
 
 /** The on-device Notifier: a buzz, and a banner over whichever screen is open. */
 export class Notices implements Notifier {
@@ -34,6 +36,21 @@ export class Notices implements Notifier {
     this.store.setState(({notices}) => ({
       notices: notices.filter(notice => notice.id !== id),
     }));
+  }
+
+  /** Dismisses a notice once it has been in view long enough. Time behind a locked screen does not count. */
+  dismissOnceSeen(id: number): Stop {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stopWatching = this.phone.watchForeground(foreground => {
+      clearTimeout(timer);
+      if (foreground) {
+        timer = setTimeout(() => this.dismiss(id), SHOWN_MS);
+      }
+    });
+    return () => {
+      stopWatching();
+      clearTimeout(timer);
+    };
   }
 
   clear(): void {
