@@ -60,14 +60,14 @@ export async function coveredHa(
   return areaHa;
 }
 
-export type PlotSample = Pick<WeightSample, 'tankIndex' | 'kg' | 'at'>;
+export type PlotSample = Pick<WeightSample, 'tankIndex' | 'kg' | 'at' | 'mode'>;
 
 export const readSamples = (
   database: Database,
   sessionId: string,
 ): Promise<PlotSample[]> =>
   database.select(
-    'SELECT tankIndex, kg, at FROM samples WHERE sessionId = ? AND deleted = 0 ORDER BY at',
+    'SELECT tankIndex, kg, at, mode FROM samples WHERE sessionId = ? AND deleted = 0 ORDER BY at',
     [sessionId],
   );
 
@@ -92,4 +92,19 @@ export async function setSavedState(
 ): Promise<void> {
   const {session} = await readSession(database, id);
   await database.put('sessions', {...session, state});
+}
+
+/** The lots that a tender has taken on since the given time. */
+export async function tenderLotIds(
+  database: Database,
+  since: EpochMs,
+): Promise<string[]> {
+  const rows = await database.select<{lotId: string}>(
+    `SELECT DISTINCT lotId FROM tankAssignments WHERE lotId IS NOT NULL AND sessionId IN (
+       SELECT id FROM sessions WHERE delivery = 1 AND deleted = 0 AND startedAt >= ?)
+     UNION SELECT lotId FROM loadEvents WHERE lotId IS NOT NULL AND deleted = 0 AND sessionId IN (
+       SELECT id FROM sessions WHERE delivery = 1 AND deleted = 0 AND startedAt >= ?)`,
+    [Math.round(since), Math.round(since)],
+  );
+  return rows.map(row => row.lotId);
 }

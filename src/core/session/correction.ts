@@ -1,4 +1,4 @@
-import type {MeasuredValues} from '../records/types';
+import type {MeasuredValues, Product} from '../records/types';
 import type {SessionRecords} from './opening';
 
 function measuredValues({
@@ -42,4 +42,52 @@ export function corrected(
           measured: saved.session.measured ?? measuredValues(saved),
         },
       };
+}
+
+/** Another product brings its own target, and leaves the lots of the old one. */
+export function withProduct(
+  records: SessionRecords,
+  tankIndex: number,
+  {id, targetRateKgPerHa}: Product,
+): SessionRecords {
+  if (records.tanks[tankIndex].productId === id) {
+    return records;
+  }
+  return {
+    ...records,
+    tanks: records.tanks.map(tank =>
+      tank.tankIndex === tankIndex
+        ? {...tank, productId: id, lotId: null, targetRateKgPerHa}
+        : tank,
+    ),
+    loads: records.loads.map(load =>
+      load.tankIndex === tankIndex ? {...load, lotId: null} : load,
+    ),
+  };
+}
+
+/** Adds an empty fill, for one that was missed. */
+export function withLoad(
+  records: SessionRecords,
+  tankIndex: number,
+  id: string,
+): SessionRecords {
+  const {session, tanks, loads} = records;
+  const at = session.finishedAt ?? session.startedAt;
+  const {lotId} = tanks[tankIndex];
+  return {
+    ...records,
+    loads: [
+      ...loads,
+      {
+        id,
+        sessionId: session.id,
+        tankIndex,
+        lotId,
+        addedKg: 0,
+        viaTender: false,
+        at,
+      },
+    ],
+  };
 }

@@ -5,6 +5,11 @@ import type {Offer} from './state';
 import type {Verdict} from './TankLedger';
 import {explainFall} from './unmetered';
 
+/** Well past any tank, and short of a slip of several digits. */
+const MAX_TANK_KG = 100_000;
+export const TYPED_WEIGHT = {min: 0, max: MAX_TANK_KG};
+export const TYPED_LOAD = {min: 0.01, max: MAX_TANK_KG};
+
 /** One lot's share of a fill or an unload. Its id is made with the form, so a second tap adds nothing. */
 export type LoadPart = Pick<
   LoadEvent,

@@ -8,7 +8,6 @@ import type {
   Session,
   TankAssignment,
 } from '../records/types';
-import {TankBalance} from '../weighing/TankBalance';
 import {LiveSession} from './LiveSession';
 import type {SessionCheckpoint, TankState} from './state';
 

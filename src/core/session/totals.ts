@@ -84,3 +84,21 @@ export function sessionTotals(
   });
   return {tanks, products, area, negative: tanks.some(tank => tank.negative)};
 }
+
+/** A session's tanks, each with the sum of its own fills and unloads. */
+export const withAddedKg = <Tank extends {tankIndex: number}>(
+  tanks: Tank[],
+  loads: {tankIndex: number; addedKg: number}[],
+): (Tank & {addedKg: number})[] =>
+  tanks.map(tank => ({
+    ...tank,
+    addedKg: loads.reduce(
+      (sum, load) =>
+        sum + (load.tankIndex === tank.tankIndex ? load.addedKg : 0),
+      0,
+    ),
+  }));
+
+/** How far a rate is from its target, in whole percent. */
+export const percentOff = (kgPerHa: number, targetKgPerHa: number): number =>
+  Math.round(100 * (kgPerHa / targetKgPerHa - 1));

@@ -1,3 +1,16 @@
-const ApplyTab = (): null => null;
+import type {ReactElement} from 'react';
+import IdleApply from './IdleApply';
+import OpenSession from './OpenSession';
+import {useRecording} from './useRecording';
+
+const ApplyTab = (): ReactElement => {
+  const open = useRecording(({view: {session, tanks}}) => ({
+    id: session.id,
+    fieldId: session.fieldId,
+    equipmentId: session.equipmentId,
+    productIds: tanks.map(tank => tank.assignment.productId),
+  }));
+  return open ? <OpenSession key={open.id} session={open} /> : <IdleApply />;
+};
 
 export default ApplyTab;

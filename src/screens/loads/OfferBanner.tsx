@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import Banner from '../../components/Banner';
+import {useRecording} from '../apply/useRecording';
+import type {TankNames} from '../session/useSessionNames';
+import {offerAmount} from './offerWords';
+
+/** The offers that wait for an answer, for as long as they do. */
+const OfferBanner = ({
+  tanks,
+  onPress,
+}: {
+  tanks: TankNames[];
+  onPress: () => void;
+}): ReactElement | null => {
+  const lines = useRecording(({view}) =>
+    view.offers.map(
+      ({tankIndex, kg}) =>
+        `${tanks[tankIndex].label} ${offerAmount(kg, tanks[tankIndex].unit)}`,
+    ),
+  );
+  return lines?.length ? (
+    <Banner
+      testID="offer-banner"
+      icon="tray-arrow-down"
+      title={lines.join(' · ')}
+      actions={[{label: 'Answer', onPress}]}
+    />
+  ) : null;
+};
+
+export default OfferBanner;

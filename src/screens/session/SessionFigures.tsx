@@ -1,0 +1,96 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import {useSettings} from '../../contexts';
+import {FLAG_WORDS, shownFlags} from '../../core/session/flags';
+import type {SessionRecords} from '../../core/session/opening';
+import {sessionTotals, withAddedKg} from '../../core/session/totals';
+import {formatArea} from '../../core/units';
+import ProductTiles from './ProductTiles';
+import SumLine from './SumLine';
+import TankSum, {type SumEdit} from './TankSum';
+import type {SessionNames} from './useSessionNames';
+
+const AREA_WORDS = {
+  measured: 'The rate is over the area measured',
+  typed: 'The rate is over the area you typed',
+  field: "The rate is over the field's whole area",
+};
+
+interface Props {
+  records: SessionRecords;
+  names: SessionNames;
+  onEdit?: (edit: SumEdit | {kind: 'area'}) => void;
+  /** Shown under a tank's sum. */
+  underTank?: (tankIndex: number) => ReactNode;
+}
+
+/** A session's amounts, sums, area and flags, as the summary and the saved session both show them. */
+const SessionFigures = ({
+  records: {session, tanks, loads},
+  names,
+  onEdit,
+  underTank,
+}: Props): ReactElement => {
+  const units = useSettings();
+  const {delivery} = session;
+  const {products, area, negative} = sessionTotals(
+    session,
+    withAddedKg(tanks, loads),
+    names.field?.areaHa ?? Infinity,
+  );
+  const flags = shownFlags(session, false);
+  return (
+    <>
+      {negative && (
+        <Banner
+          tone="error"
+          title={FLAG_WORDS.negative.label}
+          message={FLAG_WORDS.negative.meaning}
+        />
+      )}
+      <ProductTiles products={products} names={names} delivery={delivery} />
+      {tanks.map(tank => (
+        <TankSum
+          key={tank.id}
+          tank={tank}
+          loads={loads}
+          names={names}
+          delivery={delivery}
+          onEdit={onEdit}>
+          {underTank?.(tank.tankIndex)}
+        </TankSum>
+      ))}
+      {!delivery && Number.isFinite(area.areaHa) && (
+        <Card style={styles.area}>
+          <SumLine
+            label="Area"
+            detail={AREA_WORDS[area.basis]}
+            amount={formatArea(area.areaHa, units).text}
+            action={
+              onEdit && {
+                icon: 'pencil',
+                label: 'Change area',
+                onPress: () => onEdit({kind: 'area'}),
+              }
+            }
+          />
+        </Card>
+      )}
+      {flags.map(flag => (
+        <Banner
+          key={flag}
+          tone="warning"
+          icon="flag"
+          title={FLAG_WORDS[flag].label}
+          message={FLAG_WORDS[flag].meaning}
+        />
+      ))}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({area: {paddingVertical: 8}});
+
+export default SessionFigures;

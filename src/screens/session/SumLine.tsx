@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import type {IconName} from '../../components/glyphs';
+import Icon from '../../components/Icon';
+import {TARGET, useColors} from '../../components/theme';
+import Touchable from '../../components/Touchable';
+
+interface Props {
+  label: string;
+  detail?: string;
+  amount: string;
+  strong?: boolean;
+  /** What a tap on the line does; `label` is read out. */
+  action?: {icon: IconName; label: string; onPress: () => void};
+}
+
+const SumLine = ({
+  label,
+  detail,
+  amount,
+  strong,
+  action,
+}: Props): ReactElement => {
+  const {primary} = useColors();
+  const variant = strong ? 'strong' : 'body';
+  const line = (
+    <View style={[styles.line, action && styles.target]}>
+      <View style={styles.words}>
+        <AppText variant={variant}>{label}</AppText>
+        {!!detail && <AppText variant="caption">{detail}</AppText>}
+      </View>
+      {action && <Icon name={action.icon} size={18} color={primary} />}
+      <AppText variant={variant} style={styles.amount}>
+        {amount}
+      </AppText>
+    </View>
+  );
+  return action ? (
+    <Touchable
+      aria-label={`${action.label}, ${amount}`}
+      onPress={action.onPress}>
+      {line}
+    </Touchable>
+  ) : (
+    line
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 3,
+  },
+  target: {minHeight: TARGET},
+  words: {flex: 1},
+  amount: {minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums']},
+});
+
+export default SumLine;

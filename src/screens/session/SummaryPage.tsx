@@ -1,0 +1,131 @@
+import {useState, type ReactElement} from 'react';
+import ActionButton from '../../components/ActionButton';
+import Page from '../../components/Page';
+import Pending from '../../components/Pending';
+import Row from '../../components/Row';
+import type {SessionView} from '../../core/session/view';
+import WriteFailureBanner from '../apply/WriteFailureBanner';
+import LoadDialogs, {type LoadRequest} from '../loads/LoadDialogs';
+import OfferBanner from '../loads/OfferBanner';
+import DiscardDialog from './DiscardDialog';
+import SessionFigures from './SessionFigures';
+import SummaryEditDialog, {type SummaryEdit} from './SummaryEditDialog';
+import TankDoubts from './TankDoubts';
+import {useSessionNames} from './useSessionNames';
+
+interface Props {
+  view: SessionView;
+  onBack: () => void;
+  /** With `change`, it goes on to open the next session. */
+  onSave: (change?: 'field' | 'product') => Promise<void>;
+  onDiscard: () => Promise<void>;
+}
+
+const SummaryPage = ({
+  view,
+  onBack,
+  onSave,
+  onDiscard,
+}: Props): ReactElement => {
+  const {session, loads, saveBlock} = view;
+  const tanks = view.tanks.map(({assignment, end}) => ({
+    ...assignment,
+    endKg: end?.kg ?? null,
+  }));
+  const names = useSessionNames(
+    session,
+    tanks.map(tank => tank.productId),
+  );
+  const [edit, setEdit] = useState<SummaryEdit | null>(null);
+  const [request, setRequest] = useState<LoadRequest | null>(null);
+  const [discarding, setDiscarding] = useState(false);
+  if (!names) {
+    return (
+      <Page onBack={onBack}>
+        <Pending />
+      </Page>
+    );
+  }
+  const blocked = saveBlock !== null;
+  return (
+    <Page
+      title={names.fieldName}
+      subtitle={names.equipmentName}
+      onBack={onBack}
+      footer={
+        <Row>
+          <ActionButton
+            kind="outline"
+            label="Next field"
+            disabled={blocked}
+            onPress={() => onSave('field')}
+          />
+          <ActionButton
+            label="Save"
+            disabled={blocked}
+            onPress={() => onSave()}
+          />
+        </Row>
+      }>
+      <WriteFailureBanner />
+      <OfferBanner
+        tanks={names.tanks}
+        onPress={() => setRequest({kind: 'fill'})}
+      />
+      {view.tanks.map((tank, tankIndex) => (
+        <TankDoubts
+          key={tank.assignment.id}
+          tank={tank}
+          names={names.tanks[tankIndex]}
+          scaleLive={view.scaleLive}
+          onTypeEnd={() => setEdit({kind: 'end', tankIndex})}
+        />
+      ))}
+      <SessionFigures
+        records={{session, tanks, loads}}
+        names={names}
+        onEdit={setEdit}
+      />
+      <Row>
+        <ActionButton
+          kind="outline"
+          label="Fill or unload"
+          onPress={() => setRequest({kind: 'fill'})}
+        />
+        <ActionButton
+          kind="outline"
+          label="Change product"
+          disabled={blocked}
+          onPress={() => onSave('product')}
+        />
+      </Row>
+      <ActionButton
+        kind="dangerOutline"
+        label="Discard"
+        onPress={() => setDiscarding(true)}
+      />
+      <LoadDialogs
+        tanks={names.tanks}
+        request={request}
+        onDone={() => setRequest(null)}
+        unasked={!edit && !discarding}
+      />
+      {edit && (
+        <SummaryEditDialog
+          edit={edit}
+          names={names}
+          onClose={() => setEdit(null)}
+        />
+      )}
+      {discarding && (
+        <DiscardDialog
+          fieldName={names.fieldName}
+          onConfirm={onDiscard}
+          onCancel={() => setDiscarding(false)}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default SummaryPage;

@@ -1,0 +1,113 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import type {IconName} from '../../components/glyphs';
+import {useColors} from '../../components/theme';
+import type {Draft, LoadEvent, TankAssignment} from '../../core/records/types';
+import {roundTerms} from '../../core/session/roundedSum';
+import {tankTotal, withAddedKg} from '../../core/session/totals';
+import {formatIn, fromUnit} from '../../core/units';
+import SumLine from './SumLine';
+import type {SessionNames} from './useSessionNames';
+
+export type SumEdit =
+  | {kind: 'start' | 'end'; tankIndex: number}
+  | {kind: 'load'; load: Draft<LoadEvent>};
+
+interface Props {
+  tank: Draft<TankAssignment>;
+  loads: Draft<LoadEvent>[];
+  names: SessionNames;
+  delivery: boolean;
+  onEdit?: (edit: SumEdit) => void;
+  children?: ReactNode;
+}
+
+/** One tank's amount as a sum whose figures add up as they are shown. */
+const TankSum = ({
+  tank,
+  loads,
+  names,
+  delivery,
+  onEdit,
+  children,
+}: Props): ReactElement => {
+  const {outline} = useColors();
+  const {tankIndex, startKg, endKg, unmeteredKg} = tank;
+  const {label, product, unit} = names.tanks[tankIndex];
+  const own = loads.filter(load => load.tankIndex === tankIndex);
+  const {appliedKg} = tankTotal(withAddedKg([tank], own)[0]);
+  const stepKg = fromUnit(unit.symbol === 'bu' ? 0.1 : 1, unit);
+  const [shownStartKg, shownEndKg, ...shownLoadsKg] = roundTerms(
+    [startKg ?? 0, -(endKg ?? 0), ...own.map(load => load.addedKg)],
+    stepKg,
+  );
+  const show = (kg: number): string => formatIn(kg, unit).text;
+  const action = (
+    icon: IconName,
+    words: string,
+    edit: SumEdit,
+  ): {icon: IconName; label: string; onPress: () => void} | undefined =>
+    onEdit && {icon, label: words, onPress: () => onEdit(edit)};
+  return (
+    <Card testID={`tank-sum-${tankIndex}`} style={styles.card}>
+      <AppText variant="heading">
+        {label} · {product?.name}
+      </AppText>
+      <SumLine
+        label="Start"
+        amount={startKg === null ? 'None' : show(shownStartKg)}
+        action={action('pencil', `Change ${label} start weight`, {
+          kind: 'start',
+          tankIndex,
+        })}
+      />
+      {own.length === 0 && <SumLine label="+ Fills" amount={show(0)} />}
+      {own.map((load, index) => (
+        <SumLine
+          key={load.id}
+          label={load.addedKg < 0 ? '− Unload' : '+ Fill'}
+          detail={
+            names.lotNameOf(load.lotId) + (load.viaTender ? ' · tender' : '')
+          }
+          amount={show(Math.abs(shownLoadsKg[index]))}
+          action={action(
+            'undo',
+            `Take back ${label} ${load.addedKg < 0 ? 'unload' : 'fill'}`,
+            {kind: 'load', load},
+          )}
+        />
+      ))}
+      <SumLine
+        label="− End"
+        amount={endKg === null ? 'None' : show(-shownEndKg)}
+        action={action('pencil', `Change ${label} end weight`, {
+          kind: 'end',
+          tankIndex,
+        })}
+      />
+      <View style={[styles.rule, {backgroundColor: outline}]} />
+      <SumLine
+        strong
+        label={delivery ? 'Delivered' : 'Applied'}
+        amount={show(appliedKg)}
+      />
+      {unmeteredKg > 0 && appliedKg > 0 && (
+        <AppText variant="caption">
+          {show(Math.min(unmeteredKg, appliedKg))} of this left the tank while
+          not in applying mode.
+        </AppText>
+      )}
+      {!!unit.note && <AppText variant="caption">{unit.note}</AppText>}
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: 0},
+  rule: {height: 1, marginVertical: 4},
+});
+
+export default TankSum;

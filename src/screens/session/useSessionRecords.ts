@@ -1,0 +1,27 @@
+import type {PendingQuery} from '../../components/Pending';
+import {useStored} from '../../contexts';
+import type {SessionRecords} from '../../core/session/opening';
+import {readSession} from '../../database/sessions';
+import {useSessionNames, type SessionNames} from './useSessionNames';
+
+export interface LoadedSession {
+  records: SessionRecords;
+  names: SessionNames;
+}
+
+export function useSessionRecords(id: string): {
+  query: PendingQuery;
+  loaded: LoadedSession | null;
+} {
+  const query = useStored(
+    ['session', id],
+    ['sessions', 'tankAssignments', 'loadEvents'],
+    database => readSession(database, id),
+  );
+  const records = query.data;
+  const names = useSessionNames(
+    records?.session ?? {fieldId: '', equipmentId: ''},
+    records?.tanks.map(tank => tank.productId) ?? [],
+  );
+  return {query, loaded: records && names ? {records, names} : null};
+}
