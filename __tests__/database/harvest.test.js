@@ -26,9 +26,9 @@ async function openPhone(options) {
 async function importText(
   database,
   text,
-  {importId = 'import', chosen = []} = {},
+  {importId = 'import', chosen = [], answers = {}} = {},
 ) {
-  const {loads} = readHarvest(readSheet(text), {});
+  const {loads} = readHarvest(readSheet(text), answers);
   const found = matchFields(totalsByName(loads), await database.list('fields'));
   const plan = await previewImport(
     database,
@@ -75,6 +75,18 @@ test('the file re-saved and re-sorted by a spreadsheet adds nothing', async () =
     'Net (kg);FIELD;Date\r\n21.000,0;NORTH160;10/19/26 2:50 PM\r\n20.000,0;north 160;10/19/26 2:05 PM',
   );
   expect(await harvestedKg(database)).toBe(41000);
+});
+
+test('the file with its questions answered the other way adds nothing', async () => {
+  const database = await openPhone();
+  const text = 'Field;Date;kg\nNorth 160;10/03/2026;12,340';
+  await importText(database, text, {
+    answers: {dateOrder: 'month-first', decimalMark: 'point'},
+  });
+  await importText(database, text, {
+    answers: {dateOrder: 'day-first', decimalMark: 'comma'},
+  });
+  expect(await harvestedKg(database)).toBe(12340);
 });
 
 test('a later export adds only its new loads, even if the cart has renamed the field', async () => {

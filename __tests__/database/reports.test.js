@@ -1,8 +1,8 @@
 import {NO_FILTER} from '../../src/core/reports/report';
+import {filterChoices} from '../../src/database/reportChoices';
 import {
   exportReport,
   fieldTotals,
-  filterChoices,
   sessionTable,
   unsyncedSessionIds,
 } from '../../src/database/reports';

@@ -90,6 +90,7 @@ export function saveSession(
         fieldId: 'field',
         state: 'finished',
         deviceId: 'another phone',
+        previousId: null,
         delivery: false,
         startedAt,
         finishedAt: startedAt + 2 * 3_600_000,

@@ -1,3 +1,4 @@
+import {yearOf} from '../core/harvest/dates';
 import {
   planImport,
   type FieldMatches,
@@ -42,11 +43,11 @@ export async function previewImport(
   loads: DatedLoad[],
   matches: FieldMatches,
 ): Promise<ImportPlan> {
-  const days = [...new Set(loads.map(load => load.day))];
-  // An id begins with its load's day.
+  const years = [...new Set(loads.map(load => load.day))].map(yearOf);
+  // An id begins with its load's year. The + keeps the search on the ids.
   const saved = await database.select<SavedLoad>(
     'SELECT id, fieldId FROM harvestRecords WHERE id > ? AND id < ? AND +deleted = 0',
-    [String(Math.min(...days)), String(Math.max(...days) + 1)],
+    [String(Math.min(...years)), String(Math.max(...years) + 1)],
   );
   return planImport(loads, matches, saved);
 }
@@ -65,17 +66,18 @@ export function saveImport(
   const statements: Statement[] = [];
   for (let from = 0; from < loads.length; from += LOADS_PER_STATEMENT) {
     const batch = loads.slice(from, from + LOADS_PER_STATEMENT);
-    const params: SqlValue[] = [name, importId, Math.round(importedAt)];
+    const params: SqlValue[] = [];
     for (const {id, fieldId, crop, weightKg, harvestedAt} of batch) {
       params.push(id, fieldId, crop, weightKg, harvestedAt);
     }
     statements.push([
       `INSERT OR REPLACE INTO harvestRecords
          (importedFrom, importId, updatedAt, deleted, id, fieldId, crop, weightKg, harvestedAt)
+       WITH loads (loadId, fieldId, crop, weightKg, harvestedAt)
+         AS (VALUES ${Array(batch.length).fill('(?, ?, ?, ?, ?)').join(', ')})
        SELECT ?, ?, MAX(?, IFNULL((SELECT updatedAt + 1 FROM harvestRecords WHERE id = loadId), 0)), 0, *
-       FROM (SELECT NULL AS loadId, NULL, NULL, NULL, NULL WHERE 0
-         UNION ALL VALUES ${Array(batch.length).fill('(?, ?, ?, ?, ?)').join(', ')})`,
-      params,
+       FROM loads`,
+      [...params, name, importId, Math.round(importedAt)],
     ]);
   }
   return commit(database, [...statements, markDirty(importId)]);

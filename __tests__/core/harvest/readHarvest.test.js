@@ -66,6 +66,7 @@ describe('rows that are not loads', () => {
     ['Grand total:,999,', 'is a totals row'],
     ['North total,300,', 'is a totals row'],
     ['Total (2 loads),300,', 'is a totals row'],
+    ['All fields,300,', 'is a totals row'],
     [',300,', 'is a totals row'],
     ['North,300,', 'is a totals row'],
     [',300,Total', 'is a totals row'],
@@ -101,7 +102,25 @@ describe('rows that are not loads', () => {
     expect(totals(text, {skipUnreadable: true})).toEqual({North: 100});
   });
 
+  test("a second table is not read under the first one's headings", () => {
+    const text =
+      'Field,Net kg\nNorth,100\nTruck,Net lb\nRed,220\nField,Net kg\nNorth,5';
+    expect(read(text).rows.map(({row}) => row.line)).toEqual([3, 4]);
+    expect(totals(text, {skipUnreadable: true})).toEqual({North: 105});
+  });
+
+  test("two farms' fields of one name stay apart", () => {
+    expect(
+      totals('Farm,Field,kg\nHill,North,1\nRiver,North,2\nRiver,South,3'),
+    ).toEqual({
+      'North (Hill)': 1,
+      'North (River)': 2,
+      South: 3,
+    });
+  });
+
   test('unquoted thousands on every row are not read as small loads', () => {
+    expect(read('Field,Net kg,Notes\nNorth,12,340,').rows).toHaveLength(1);
     expect(read('Field,Net kg\nNorth,12,340\nSouth,11,020').rows).toHaveLength(
       2,
     );
@@ -111,6 +130,7 @@ describe('rows that are not loads', () => {
 describe('questions', () => {
   test.each([
     ['unit', 'Field,Net\nNorth,2204.62', 'lb', 1000],
+    ['unit', 'Field,Weight (1000 kg)\nNorth,2', 't', 2000],
     ['ton', 'Field,Tons\nNorth,10', 'short-ton', 9071.9],
     ['decimalMark', 'Field;Net kg\nNorth;12,340', 'point', 12340],
     ['decimalMark', 'Field,Net kg\nNorth,12.340', 'comma', 12340],
@@ -130,6 +150,12 @@ describe('questions', () => {
     ['Field,Net t\nNorth,12.340', 12340],
     ['Field;Net kg;Moisture\nNorth;12.340;15,5', 12340],
     ['Field,Net bu,Bushel weight (lb)\nNorth,100,56', 2540.1],
+    ['Field,bu,Bushel weight\nNorth,100,56', 2540.1],
+    ['Field,Weight (bu @ 56 lb)\nNorth,100', 2540.1],
+    ['Field,Net bu (56 lb/bu)\nNorth,100', 2540.1],
+    ['Bushel weight: 25.4 kg\nField,Bushels\nNorth,100', 2540],
+    ['Field,Gross (t),Tare (t),Net\nNorth,3,1,2', 2000],
+    ['Field:,All,Weight:,Net\nPrinted,2026\nField,Net kg\nNorth,100', 100],
     ['Field,Net lb,Net kg\nNorth,2204.62,1000', 1000],
   ])('does not ask what %j settles', (text, kg) => {
     expect(totals(text)).toEqual({North: kg});

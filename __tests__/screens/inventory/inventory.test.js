@@ -49,7 +49,7 @@ test('a lot is added in the unit of its product, and listed under it', async () 
 test('a lot shows its fills and fields, and cannot be edited to less than was loaded', async () => {
   const app = await openLotLoadedWith(4600);
   shows(app, 'Less than 10% left');
-  shows(app, '4,600 kg');
+  expect(app.screen.getAllByText('4,600 kg')).toHaveLength(2);
   expect(app.screen.getAllByText('North 160')).toHaveLength(2);
 
   await app.press('Edit lot');

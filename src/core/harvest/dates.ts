@@ -25,6 +25,13 @@ export const middleOf = (year: number): Day => year * 10000 + 701;
 
 export const yearOf = (day: Day): number => Math.floor(day / 10000);
 
+/** The same for 3 April and 4 March, so that a file read in the other order is still the same file. */
+export function dayInEitherOrder(day: Day): Day {
+  const swapped =
+    yearOf(day) * 10000 + (day % 100) * 100 + (Math.floor(day / 100) % 100);
+  return Math.min(day, swapped);
+}
+
 /** Noon, so that the day is the same on a phone in the next time zone. */
 export const noonOf = (day: Day): EpochMs =>
   new Date(

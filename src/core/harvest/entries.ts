@@ -8,7 +8,7 @@ import {
 } from './cells';
 import {readDay, readMinute, splitDateTime, type WrittenDay} from './dates';
 import {unitNamed, type WrittenUnit} from './fileUnits';
-import type {SideColumns} from './headings';
+import {namesWeight, type SideColumns} from './headings';
 import type {Sheet} from './sheet';
 
 export interface ChosenColumns extends SideColumns {
@@ -38,8 +38,10 @@ export interface LeftOutRow {
 export const TOTALS_ROW = 'is a totals row';
 
 const SUMMARY_LABEL =
-  /^\s*(?:(?:grand|sub|field)[ -]?)?(?:totals?|sum|summe|gesamt|average|avg|count)[\s:.]*$/i;
+  /^\s*(?:(?:grand|sub|field)[ -]?)?(?:total[es]?|totaal|sum|summe|gesamt|all fields|average|avg|mean|count|number of loads)[\s:.]*$/i;
 export const TOTAL_WORD = /\b(?:grand |sub-?)?totals?\b(?: for\b)?:?/i;
+const SPLIT_NUMBER = /^\d+,\d+(\.\d+)?$/;
+const SPLIT_THOUSANDS = /^\d{1,3},\d{3}(\.\d+)?$/;
 const HAS_CONTENT = /[^\s\-=_*+]/;
 
 function usualWidth(rows: CsvRow[]): number {
@@ -69,8 +71,9 @@ export function readEntries(
   const isShifted = (cells: string[]): boolean =>
     cells.length > width ||
     (cells.length > headings.length &&
-      /^\d+(\.\d+)?$/.test(cells[columns.weight + 1]) &&
-      cells[cells.length - 1] !== '');
+      (cells[cells.length - 1] === '' ? SPLIT_THOUSANDS : SPLIT_NUMBER).test(
+        `${cells[columns.weight]},${cells[columns.weight + 1]}`,
+      ));
 
   /** The entry, or what is wrong with the row. */
   const read = (row: CsvRow): Entry | string => {
@@ -115,28 +118,66 @@ export function readEntries(
     if (isSummary(cells)) {
       return TOTALS_ROW;
     }
-    const weightKey = nameKey(cells[columns.weight] ?? '');
-    if (weightKey && nameKey(headings[columns.weight]).startsWith(weightKey)) {
-      return 'repeats the headings';
-    }
+    const hasWeight = !!cells[columns.weight]?.trim();
     const alone = cells.filter(each => each.trim()).length === 1;
     const isNote =
       /^\s*(#|\/\/) /.test(cells[0]) ||
-      (alone && !weightKey && (cells.length === 1 || headings.length > 2));
+      (alone && !hasWeight && (cells.length === 1 || headings.length > 2));
     return isNote ? 'is a note with no weight' : null;
   };
 
+  const repeatsHeadings = ({cells}: CsvRow): boolean =>
+    [columns.field, columns.weight].every(column => {
+      const key = nameKey(cells[column] ?? '');
+      return key !== '' && nameKey(headings[column]).startsWith(key);
+    });
+
+  // A summary under the loads, or a second export, may have other columns or units.
+  let inOtherTable = false;
   for (const row of rows) {
     const entry = read(row);
-    if (typeof entry !== 'string') {
+    if (typeof entry !== 'string' && !inOtherTable) {
       entries.push(entry);
+    } else if (repeatsHeadings(row)) {
+      inOtherTable = false;
+      leftOut.push({row, reason: 'repeats the headings', unreadable: false});
     } else if (HAS_CONTENT.test(row.cells.join(''))) {
+      inOtherTable ||= startsTable(row);
       const reason = harmless(row);
-      leftOut.push({row, reason: reason ?? entry, unreadable: !reason});
+      const fault = inOtherTable
+        ? 'belongs to a table with other headings'
+        : String(entry);
+      leftOut.push({row, reason: reason ?? fault, unreadable: !reason});
     }
   }
   return {entries, leftOut};
 }
+
+/** Where two farms each have a "North", the names become "North (Hill)" and "North (River)". */
+export function tellFarmsApart(entries: Entry[], column: number | null): void {
+  if (column === null) {
+    return;
+  }
+  const keyOf = remembering(nameKey);
+  const farmOf = ({row}: Entry): string => row.cells[column] ?? '';
+  const farms = new Map<string, Set<string>>();
+  for (const entry of entries) {
+    const seen = farms.get(entry.field.key) ?? new Set();
+    farms.set(entry.field.key, seen.add(keyOf(farmOf(entry))));
+  }
+  farms.forEach(seen => seen.delete(''));
+  for (const entry of entries) {
+    if (farms.get(entry.field.key)!.size > 1) {
+      const name = `${entry.field.name} (${farmOf(entry).trim() || 'no farm'})`;
+      entry.field = {name, key: keyOf(name)};
+    }
+  }
+}
+
+const startsTable = ({cells}: CsvRow): boolean =>
+  !/\d/.test(cells.join()) &&
+  cells.filter(cell => cell.trim()).length > 1 &&
+  cells.some(cell => !unitNamed(cell) && namesWeight(cell));
 
 const isSummary = (cells: string[]): boolean =>
   cells.some(cell => SUMMARY_LABEL.test(cell));

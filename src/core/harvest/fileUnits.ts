@@ -40,8 +40,11 @@ function unitFinder(
   return text => patterns.find(([, each]) => each.test(text))?.[0] ?? null;
 }
 
-/** The unit named among the words of a heading. */
-export const unitIn = unitFinder(spelling => `(?:^| )(?:${spelling})(?: |$)`);
+const unitAmong = unitFinder(spelling => `(?:^| )(?:${spelling})(?: |$)`);
+
+/** The unit named among the words of a heading. The "56 lb" of "bu at 56 lb" is not it. */
+export const unitIn = (words: string): WrittenUnit | null =>
+  unitAmong(words.replace(/\d\d ?(lbs?|kg)\b(\/bu\w*)?/, ''));
 
 /** The unit that is the whole of a cell: "lbs." or "(kg)". */
 export const unitNamed = unitFinder(

@@ -13,6 +13,7 @@ export interface SideColumns {
   tare: number | null;
   unit: number | null;
   bushelWeight: number | null;
+  farm: number | null;
   crop: number | null;
   time: number | null;
   ticket: number | null;
@@ -47,9 +48,8 @@ const fieldRank = (words: string): number => {
 
 /** Net before any other weight, and a weighed amount before the bushels worked out from it. */
 function weightRank(words: string): number {
-  if (
-    [NOT_A_LOAD, BUSHEL_WEIGHT, UNIT, TARE].some(other => other.test(words))
-  ) {
+  const bare = words.replace(/\d ?(lbs?|kg)\/bu\w*/, '');
+  if ([NOT_A_LOAD, BUSHEL_WEIGHT, UNIT, TARE].some(other => other.test(bare))) {
     return 0;
   }
   const unit = unitIn(words);
@@ -77,6 +77,9 @@ export const namesField = (heading: string): boolean =>
 
 export const namesWeight = (heading: string): boolean =>
   weightRank(wordsOf(heading)) > 0;
+
+export const namesGross = (heading: string): boolean =>
+  GROSS.test(wordsOf(heading));
 
 /** Every column that shares the highest rank above zero. */
 function bestColumns(
@@ -129,6 +132,7 @@ export function sideColumns(headings: string[], weight: number): SideColumns {
     tare: GROSS.test(words[weight]) ? find(TARE) : null,
     unit: find(/^(net )?(weight |wt )?(units?( of measure)?|uom|einheit)$/),
     bushelWeight: find(BUSHEL_WEIGHT),
+    farm: find(/^farm( name)?$/),
     crop: find(/^(crop|commodity|grain|product|frucht|kultur)( name| type)?$/),
     time: find(/\b(time|uhrzeit|zeit|heure|hora)\b/),
     ticket: find(/^(scale )?(ticket|load)( ?#| no| nr| id| number)?$/),

@@ -1,6 +1,6 @@
 import type {Field, HarvestRecord} from '../records/types';
 import {nameKey, remembering} from './cells';
-import {noonOf, yearOf, type Day} from './dates';
+import {dayInEitherOrder, noonOf, yearOf, type Day} from './dates';
 import type {Load} from './readHarvest';
 import type {DatedLoad} from './steps';
 
@@ -110,7 +110,7 @@ export function planImport(
     const name = names.get(field.key)!;
     const {fieldId} = name;
     const hash = hashOfName(field.key);
-    const load = `${day}-${mark}-`;
+    const load = `${dayInEitherOrder(day)}-${mark}-`;
     const nth = (timesSeen.get(load + hash) ?? 0) + 1;
     timesSeen.set(load + hash, nth);
     const id = `${load}${nth}-${hash}`;

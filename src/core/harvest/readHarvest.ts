@@ -1,27 +1,16 @@
 import {TABLES} from '../records/tables';
-import {
-  nameKey,
-  readNumber,
-  remembering,
-  tidyName,
-  type DecimalMark,
-} from './cells';
+import {nameKey, remembering, tidyName, type DecimalMark} from './cells';
 import {likelyMark, pickReading, provenWay} from './conventions';
 import type {Day} from './dates';
 import {
   readEntries,
+  tellFarmsApart,
   type ChosenColumns,
   type Entry,
   type LeftOutRow,
 } from './entries';
-import {
-  KG_PER_UNIT,
-  unitIn,
-  unitNamed,
-  type FileUnit,
-  type WrittenUnit,
-} from './fileUnits';
-import {guessColumns, sideColumns, wordsOf} from './headings';
+import {KG_PER_UNIT, type FileUnit} from './fileUnits';
+import {guessColumns, sideColumns} from './headings';
 import {
   askBushelWeight,
   askColumn,
@@ -34,6 +23,11 @@ import {
   type Question,
 } from './questions';
 import {exampleCells, type Sheet} from './sheet';
+import {
+  bushelWeightKgIn,
+  statedBushelWeightKg,
+  statedUnit,
+} from './statedUnits';
 import {withoutTotals} from './totalsRows';
 
 export interface Load {
@@ -53,24 +47,6 @@ export interface Harvest {
 }
 
 const {crop: CROP, weightKg: WEIGHT} = TABLES.harvestRecords;
-const BUSHEL_WEIGHT = TABLES.products.bushelWeightKg;
-
-/** The unit in the weight column's heading, or else in the titles. */
-export const statedUnit = (sheet: Sheet, column: number): WrittenUnit | null =>
-  unitIn(wordsOf(sheet.headings[column])) ?? sheet.titleUnit;
-
-/** From a row's "Bushel weight (lb)" or "56 lb". */
-function bushelWeightKgIn(heading: string, cell: string): number | undefined {
-  const number = readNumber(cell);
-  const unit =
-    unitNamed(number?.suffix ?? '') ??
-    unitIn(wordsOf(heading.replace('/', ' ')));
-  if (!number || (unit !== 'lb' && unit !== 'kg')) {
-    return undefined;
-  }
-  const kg = (number.point ?? number.comma!) * KG_PER_UNIT[unit];
-  return kg >= BUSHEL_WEIGHT.min && kg <= BUSHEL_WEIGHT.max ? kg : undefined;
-}
 
 /** A spreadsheet drops a ticket's leading zeros on saving. */
 const ticketMark = (cell: string): string =>
@@ -79,6 +55,10 @@ const ticketMark = (cell: string): string =>
     .replace(/^0+/, '')
     .slice(-20);
 
+/** The same for 12.34 and 12,340, so that a file read with the other decimal mark is still the same file. */
+const weightMark = (amount: number): number =>
+  Math.round(amount < 1000 ? amount * 1e6 : amount * 1e3) / 1e3;
+
 function toLoads(
   sheet: Sheet,
   columns: ChosenColumns,
@@ -86,13 +66,17 @@ function toLoads(
 ): Harvest | Question {
   const {entries: all, leftOut} = readEntries(sheet, columns);
   const entries = withoutTotals(all, leftOut);
+  tellFarmsApart(entries, columns.farm);
   const usualUnit = answers.unit ?? statedUnit(sheet, columns.weight);
   const cropOf = remembering(cell => ({
     name: tidyName(cell).slice(0, CROP.maxLength),
     key: nameKey(cell),
   }));
+  const usualBushelKg = statedBushelWeightKg(sheet, columns.weight);
   const bushelKgOf = remembering(cell =>
-    bushelWeightKgIn(sheet.headings[columns.bushelWeight!], cell),
+    cell
+      ? bushelWeightKgIn(cell, sheet.headings[columns.bushelWeight!])
+      : usualBushelKg,
   );
   const weights = entries.map(entry => entry.weight);
   const days = entries.map(entry => entry.day);
@@ -141,9 +125,7 @@ function toLoads(
       unit === 'bu'
         ? (answers.bushelWeightsKg?.get(crop.key) ??
           answers.bushelWeightsKg?.get('') ??
-          (columns.bushelWeight === null
-            ? undefined
-            : bushelKgOf(cellOf(entry, columns.bushelWeight))))
+          bushelKgOf(cellOf(entry, columns.bushelWeight)))
         : KG_PER_UNIT[unit];
     if (typeof kgPerUnit !== 'number') {
       return askBushelWeight(crop.name, crop.key);
@@ -168,7 +150,7 @@ function toLoads(
       (columns.ticket === null
         ? ''
         : ticketMark(cellOf(entry, columns.ticket)));
-    const mark = `${when}-${Math.round(net * 1000) / 1000}`;
+    const mark = `${when}-${weightMark(net)}`;
     loads.push({field, crop: crop.name, weightKg, day, mark});
   }
   leftOut.sort((a, b) => a.row.line - b.row.line);

@@ -1,8 +1,8 @@
 import {readCsv, splitLines, type CsvRow} from '../csv/readCsv';
 import type {PickedFile} from '../ports/storage';
 import {readNumber, tidyName} from './cells';
-import {unitNamed, unitStated, type WrittenUnit} from './fileUnits';
-import {namesField, namesWeight, wordsOf} from './headings';
+import {unitNamed} from './fileUnits';
+import {namesField, namesWeight} from './headings';
 
 export const MAX_FILE_MB = 10;
 export const MAX_LINES = 100_000;
@@ -16,8 +16,8 @@ export interface Sheet {
   separator: string;
   headings: string[];
   rows: CsvRow[];
-  /** The unit that the title rows give, if any. */
-  titleUnit: WrittenUnit | null;
+  /** All the text above the headings. */
+  titles: string;
 }
 
 const filled = ({cells}: CsvRow): string[] =>
@@ -45,13 +45,19 @@ const continuesHeadings = (row: CsvRow, above: CsvRow): boolean =>
       : namesWeight(cell) || /^\s*(lbs?|kg)\b/.test(cell),
   );
 
+const hasWeight = ({cells}: CsvRow, headings: CsvRow): boolean =>
+  cells.some(
+    (cell, index) =>
+      readNumber(cell) && namesWeight(headings.cells[index] ?? ''),
+  );
+
 /** The last row of headings above the first load; the rows above that are titles. */
 function findHeadings(top: CsvRow[]): number {
   let found = -1;
   for (const [index, row] of top.entries()) {
     if (isHeadingRow(row)) {
       found = index;
-    } else if (found >= 0 && hasDigits(row)) {
+    } else if (found >= 0 && hasWeight(row, top[found])) {
       break;
     }
   }
@@ -138,7 +144,7 @@ export function readSheet(text: string): Sheet {
         `Column ${index + 1}`,
     ),
     rows,
-    titleUnit: unitStated(wordsOf(titles.join(' '))),
+    titles: titles.join(' '),
   };
 }
 

@@ -7,8 +7,9 @@ import {
   type Answers,
   type Question,
 } from './questions';
-import {readHarvest, statedUnit, type Harvest, type Load} from './readHarvest';
+import {readHarvest, type Harvest, type Load} from './readHarvest';
 import {exampleCells, type Sheet} from './sheet';
+import {statedUnit} from './statedUnits';
 
 export type DatedLoad = Load & {day: Day};
 

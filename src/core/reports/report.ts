@@ -9,6 +9,8 @@ import type {
 import type {ShownFlag} from '../session/flags';
 import type {SessionTotals, TankWeights} from '../session/totals';
 
+export type SavedState = 'finished' | 'discarded';
+
 /** Null lets everything through. */
 export interface ReportFilter {
   season: number | null;

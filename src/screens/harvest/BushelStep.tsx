@@ -5,7 +5,7 @@ import {useForm} from '../../components/useForm';
 import {useSettings} from '../../contexts';
 import {numberInput} from '../../core/forms';
 import {TABLES} from '../../core/records/tables';
-import {plainWeightUnit} from '../../core/units';
+import {formatTyped, plainWeightUnit, STANDARD_BUSHELS} from '../../core/units';
 import type {StepFrame} from './stepFrame';
 
 interface Props {
@@ -26,7 +26,9 @@ const BushelStep = ({frame, text, onAnswer}: Props): ReactElement => {
       onNext={form.submit(({kg}) => onAnswer(kg))}>
       <NumberField
         label="Bushel weight"
-        hint="Corn is 56 lb (25.4 kg). Wheat and soybeans are 60 lb (27.2 kg)."
+        hint={STANDARD_BUSHELS.map(
+          ({crop, kg}) => `${crop} ${formatTyped(kg, unit).number}`,
+        ).join(' · ')}
         {...form.field('kg')}
       />
     </StepPage>

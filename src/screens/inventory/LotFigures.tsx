@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import {useSettings} from '../../contexts';
 import {
@@ -8,6 +9,7 @@ import {
 } from '../../core/inventory/lots';
 import type {Product} from '../../core/records/types';
 import {formatWeight} from '../../core/units';
+import FigureLine from '../reports/FigureLine';
 import Tags from '../reports/Tags';
 
 interface Props {
@@ -19,21 +21,22 @@ const LotFigures = ({balance, product}: Props): ReactElement => {
   const units = useSettings();
   const {lot, loadedKg, remainingKg, overdrawnKg} = balance;
   const show = (kg: number): string => formatWeight(kg, units, product).text;
-  const {note} = formatWeight(0, units, product);
+  const purchased = formatWeight(lot.purchasedKg, units, product);
   return (
     <>
       <AppText variant="heading" color="figure">
         {describeBalance(balance, show)}
       </AppText>
-      <AppText variant="caption">
-        {[
-          `Purchased ${show(lot.purchasedKg)}`,
-          `Loaded ${show(loadedKg)}`,
-          note,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-      </AppText>
+      <View>
+        <FigureLine
+          label="Purchased"
+          amount={{...purchased, note: undefined}}
+        />
+        <FigureLine
+          label="Loaded"
+          amount={formatWeight(loadedKg, units, product)}
+        />
+      </View>
       <Tags
         tags={[
           overdrawnKg > 0 && {label: 'Overdrawn', icon: 'alert', warning: true},

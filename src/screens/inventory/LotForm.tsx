@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import AppText from '../../components/AppText';
 import DateField from '../../components/DateField';
 import FormPage from '../../components/FormPage';
 import Labelled from '../../components/Labelled';
@@ -106,14 +107,17 @@ const LotForm = ({
           used ? 'This lot has been used, so its product stays.' : undefined
         }
         error={triedSaving && !productId ? 'Choose a product.' : undefined}>
-        <Picker
-          label="Product"
-          prompt={product?.name ?? 'Choose a product'}
-          options={products.map(({id, name}) => ({value: id, label: name}))}
-          value={productId}
-          onChange={setProductId}
-          disabled={used}
-        />
+        {used ? (
+          <AppText>{product?.name}</AppText>
+        ) : (
+          <Picker
+            label="Product"
+            prompt={product?.name ?? 'Choose a product'}
+            options={products.map(({id, name}) => ({value: id, label: name}))}
+            value={productId}
+            onChange={setProductId}
+          />
+        )}
       </Labelled>
       <NumberField
         label="Amount purchased"

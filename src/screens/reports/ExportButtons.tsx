@@ -23,14 +23,9 @@ const ExportButtons = ({filter}: {filter: ReportFilter}): ReactElement => {
   return (
     <>
       <Row>
-        <ActionButton
-          icon="download"
-          label="Export CSV"
-          onPress={() => send('saveCsv')}
-        />
+        <ActionButton label="Export CSV" onPress={() => send('saveCsv')} />
         <ActionButton
           kind="outline"
-          icon="share-variant"
           label="Share"
           onPress={() => send('shareCsv')}
         />

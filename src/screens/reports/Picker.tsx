@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import ChoiceCard from '../../components/ChoiceCard';
@@ -15,7 +15,6 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** Shown until something is chosen. */
   prompt?: string;
-  disabled?: boolean;
 }
 
 /** Shows a choice, and opens a list of any length to change it. */
@@ -25,9 +24,9 @@ const Picker = <Value,>({
   value,
   onChange,
   prompt,
-  disabled,
 }: Props<Value>): ReactElement => {
   const colors = useColors();
+  const {height} = useWindowDimensions();
   const [open, setOpen] = useState(false);
   const shown = options.find(option => option.value === value)?.label ?? prompt;
   const close = (): void => setOpen(false);
@@ -35,7 +34,6 @@ const Picker = <Value,>({
     <>
       <Touchable
         aria-label={`${label}: ${shown}`}
-        disabled={disabled}
         onPress={() => setOpen(true)}
         style={[
           styles.box,
@@ -65,7 +63,7 @@ const Picker = <Value,>({
                     }}
                   />
                 )}
-                style={styles.list}
+                style={{maxHeight: height / 2}}
                 contentContainerStyle={styles.choices}
               />
               <ActionButton kind="outline" label="Cancel" onPress={close} />
@@ -89,8 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   shown: {flex: 1},
-  list: {maxHeight: 340},
-  choices: {gap: 8, padding: 4},
+  choices: {gap: 10, padding: 4},
 });
 
 export default Picker;

@@ -4,7 +4,7 @@ import Pending from '../../components/Pending';
 import Segmented from '../../components/Segmented';
 import {useStored} from '../../contexts';
 import {NO_FILTER, type ReportFilter} from '../../core/reports/report';
-import {filterChoices, readCatalog} from '../../database/reports';
+import {filterChoices, readCatalog} from '../../database/reportChoices';
 import HarvestView from '../harvest/HarvestView';
 import FieldsView from './FieldsView';
 import Filters from './Filters';

@@ -18,8 +18,8 @@ interface Props {
 
 const AREA_WORDS: Record<AreaUsed['basis'], string> = {
   measured: 'covered',
-  typed: 'typed',
-  field: 'field',
+  typed: 'as typed',
+  field: 'in the whole field',
 };
 
 const SessionCard = ({
@@ -32,17 +32,13 @@ const SessionCard = ({
   const units = useSettings();
   const {areaHa, basis} = totals.area;
   const hasRate = !session.delivery && !discarded && !isNaN(areaHa);
+  const equipment = nameOf(catalog.equipment.get(session.equipmentId));
+  const area = `${formatArea(areaHa, units).text} ${AREA_WORDS[basis]}`;
   return (
     <ListCard
       testID={`session-${session.id}`}
       title={nameOf(catalog.fields.get(session.fieldId))}
-      detail={[
-        formatDate(session.startedAt),
-        nameOf(catalog.equipment.get(session.equipmentId)),
-        ...(hasRate
-          ? [`${formatArea(areaHa, units).text} ${AREA_WORDS[basis]}`]
-          : []),
-      ].join(' · ')}
+      detail={`${formatDate(session.startedAt)} · ${equipment}${hasRate ? `\n${area}` : ''}`}
       onPress={() => navigation.navigate('SessionDetail', {id: session.id})}>
       {!discarded &&
         totals.products.map(total => (

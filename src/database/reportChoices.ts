@@ -1,0 +1,74 @@
+import type {Records} from '../core/records/types';
+import {
+  seasonOf,
+  seasonStart,
+  type Catalog,
+  type FilterChoices,
+  type SavedState,
+  type Seasons,
+} from '../core/reports/report';
+import {listByName} from './catalog';
+import type {Database} from './Database';
+import {fromRows, type Row} from './rows';
+
+export async function readCatalog(database: Database): Promise<Catalog> {
+  const byId = async <T extends keyof Catalog>(
+    table: T,
+  ): Promise<Map<string, Records[T]>> => {
+    const rows = await database.select<Row>(`SELECT * FROM ${table}`);
+    return new Map(fromRows(table, rows).map(record => [record.id, record]));
+  };
+  return {
+    fields: await byId('fields'),
+    products: await byId('products'),
+    equipment: await byId('equipment'),
+    lots: await byId('lots'),
+  };
+}
+
+/** Newest first. One index lookup finds each. */
+async function seasonsIn(
+  database: Database,
+  table: string,
+  column: string,
+  clause = '1',
+): Promise<number[]> {
+  const seasons: number[] = [];
+  let before = Number.MAX_SAFE_INTEGER;
+  for (;;) {
+    const [latest] = await database.select<{at: number}>(
+      `SELECT ${column} AS at FROM ${table} WHERE deleted = 0 AND ${clause} AND ${column} < ?
+       ORDER BY ${column} DESC LIMIT 1`,
+      [before],
+    );
+    if (!latest) {
+      return seasons;
+    }
+    seasons.push(seasonOf(latest.at));
+    before = seasonStart(seasonOf(latest.at));
+  }
+}
+
+async function listSeasons(database: Database): Promise<Seasons> {
+  const ofSessions = (state: SavedState): Promise<number[]> =>
+    seasonsIn(database, 'sessions', 'startedAt', `state = '${state}'`);
+  const worked = [
+    ...(await ofSessions('finished')),
+    ...(await ofSessions('discarded')),
+  ];
+  const harvested = await seasonsIn(database, 'harvestRecords', 'harvestedAt');
+  return {
+    all: [...new Set([...worked, ...harvested])].sort((a, b) => b - a),
+    lastWorked: worked.length ? Math.max(...worked) : null,
+    lastHarvested: harvested[0] ?? null,
+  };
+}
+
+export const filterChoices = async (
+  database: Database,
+): Promise<FilterChoices> => ({
+  seasons: await listSeasons(database),
+  fields: await listByName(database, 'fields'),
+  products: await listByName(database, 'products'),
+  equipment: await listByName(database, 'equipment'),
+});
