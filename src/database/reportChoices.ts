@@ -1,30 +1,12 @@
-import type {Records} from '../core/records/types';
 import {
   seasonOf,
   seasonStart,
-  type Catalog,
   type FilterChoices,
   type SavedState,
   type Seasons,
 } from '../core/reports/report';
 import {listByName} from './catalog';
 import type {Database} from './Database';
-import {fromRows, type Row} from './rows';
-
-export async function readCatalog(database: Database): Promise<Catalog> {
-  const byId = async <T extends keyof Catalog>(
-    table: T,
-  ): Promise<Map<string, Records[T]>> => {
-    const rows = await database.select<Row>(`SELECT * FROM ${table}`);
-    return new Map(fromRows(table, rows).map(record => [record.id, record]));
-  };
-  return {
-    fields: await byId('fields'),
-    products: await byId('products'),
-    equipment: await byId('equipment'),
-    lots: await byId('lots'),
-  };
-}
 
 /** Newest first. One index lookup finds each. */
 async function seasonsIn(

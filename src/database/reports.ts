@@ -1,5 +1,5 @@
 import type {SqlValue} from '../core/ports/storage';
-import type {Session} from '../core/records/types';
+import type {Records, Session} from '../core/records/types';
 import {
   fieldSeasons,
   type DayHarvest,
@@ -8,6 +8,7 @@ import {
 } from '../core/reports/fieldTotals';
 import {
   seasonStart,
+  type Catalog,
   type ReportFilter,
   type ReportRow,
   type ReportTank,
@@ -18,7 +19,7 @@ import {shownFlags} from '../core/session/flags';
 import {sessionTotals, type TankWeights} from '../core/session/totals';
 import {listByName} from './catalog';
 import type {Database} from './Database';
-import {readCatalog} from './reportChoices';
+import {fromRows, type Row} from './rows';
 
 type Condition = [sql: string, value: SqlValue];
 
@@ -42,6 +43,21 @@ const inSeason = (column: string, season: number | null): Condition[] => [
   [`${column} >= ?`, season && seasonStart(season)],
   [`${column} < ?`, season && seasonStart(season + 1)],
 ];
+
+export async function readCatalog(database: Database): Promise<Catalog> {
+  const byId = async <T extends keyof Catalog>(
+    table: T,
+  ): Promise<Map<string, Records[T]>> => {
+    const rows = await database.select<Row>(`SELECT * FROM ${table}`);
+    return new Map(fromRows(table, rows).map(record => [record.id, record]));
+  };
+  return {
+    fields: await byId('fields'),
+    products: await byId('products'),
+    equipment: await byId('equipment'),
+    lots: await byId('lots'),
+  };
+}
 
 type SessionRow = ReportRow['session'] &
   Pick<Session, 'measuredAreaHa' | 'typedAreaHa'> & {
