@@ -57,15 +57,15 @@ export const nameKey = (name: string): string =>
     .replace(/\.$/, '');
 
 /** Names, dates and units repeat down a file, so each is read once. */
-export function remembering<Value>(
-  read: (text: string) => Value,
-): (text: string) => Value {
-  const seen = new Map<string, Value>();
-  return text => {
-    let value = seen.get(text);
+export function remembering<Value, Key = string>(
+  read: (key: Key) => Value,
+): (key: Key) => Value {
+  const seen = new Map<Key, Value>();
+  return key => {
+    let value = seen.get(key);
     if (value === undefined) {
-      value = read(text);
-      seen.set(text, value);
+      value = read(key);
+      seen.set(key, value);
     }
     return value;
   };

@@ -102,6 +102,7 @@ export function planImport(
     ]),
   );
   const hashOfName = remembering(hashOf);
+  const idDayOf = remembering(dayInEitherOrder);
   const noons = new Map<Day, number>();
   const timesSeen = new Map<string, number>();
   const newLoads: NewLoad[] = [];
@@ -110,11 +111,16 @@ export function planImport(
     const name = names.get(field.key)!;
     const {fieldId} = name;
     const hash = hashOfName(field.key);
-    const load = `${dayInEitherOrder(day)}-${mark}-`;
-    const nth = (timesSeen.get(load + hash) ?? 0) + 1;
-    timesSeen.set(load + hash, nth);
-    const id = `${load}${nth}-${hash}`;
-    if (savedIds.has(id) || savedIds.has(`${load}${nth}-${fieldId}`)) {
+    const load = `${idDayOf(day)}-${mark}-`;
+    const alike = load + hash;
+    const nth = (timesSeen.get(alike) ?? 0) + 1;
+    timesSeen.set(alike, nth);
+    const stem = `${load}${nth}-`;
+    const id = stem + hash;
+    if (
+      saved.length > 0 &&
+      (savedIds.has(id) || savedIds.has(stem + fieldId))
+    ) {
       name.repeatCount++;
       continue;
     }

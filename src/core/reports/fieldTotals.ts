@@ -1,6 +1,6 @@
 import type {EpochMs} from '../records/types';
 import {tankTotal, type TankWeights} from '../session/totals';
-import {seasonOf} from './report';
+import {seasonOf, seasonStart} from './report';
 
 /** One tank of a finished session. */
 export interface TankUse extends Omit<TankWeights, 'tankIndex'> {
@@ -67,11 +67,16 @@ export function fieldSeasons(
   fieldIds: string[],
 ): FieldSeason[] {
   const groups = new Map<string, [FieldSeason, Map<string, Tally>]>();
+  // Records come in order of time, so the season seldom has to be worked out again.
+  let [season, from, until] = [0, 0, 0];
   const groupOf = (
     fieldId: string,
     at: EpochMs,
   ): [FieldSeason, Map<string, Tally>] => {
-    const season = seasonOf(at);
+    if (at < from || at >= until) {
+      season = seasonOf(at);
+      [from, until] = [seasonStart(season), seasonStart(season + 1)];
+    }
     const key = season + fieldId;
     let group = groups.get(key);
     if (!group) {
