@@ -1,8 +1,16 @@
 import type {Backend} from './Backend';
 import {digest} from './digest';
 import {Refusal} from './Refusal';
+import {lookup} from './store/lookup';
 
 const WINDOW_MS = 10 * 60_000;
+
+const failuresOf = lookup((store, key) =>
+  store
+    .selectFrom('failures')
+    .select(['count', 'expiresAt'])
+    .where('key', '=', key),
+);
 
 /** How many failures `key` may have in a window. Counts are in the database, so processes share them. */
 export interface Limit {
@@ -16,11 +24,7 @@ export async function refuseIfSpent(
   what: string,
 ): Promise<void> {
   for (const {key, failures} of limits) {
-    const spent = await store
-      .selectFrom('failures')
-      .select(['count', 'expiresAt'])
-      .where('key', '=', digest(key))
-      .executeTakeFirst();
+    const [spent] = await failuresOf(store, digest(key));
     if (spent && spent.count >= failures && spent.expiresAt > now()) {
       const waitS = Math.ceil((spent.expiresAt - now()) / 1000);
       throw new Refusal(

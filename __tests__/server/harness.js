@@ -6,6 +6,7 @@ import pg from 'pg';
 import {buildApp} from '../../server/app';
 import {fetchFrom} from '../../server/standIn';
 import {openStore} from '../../server/store/openStore';
+import {columnsOf} from '../../src/core/records/tables';
 import {afterThisTest} from '../support/cleanups';
 
 export const NOW = Date.parse('2026-04-20T12:00:00Z');
@@ -136,14 +137,19 @@ const entry =
   (table, columns) =>
   (id, changes = {}, atMs = NOW) => ({
     table,
-    record: {id, updatedAt: iso(atMs), deleted: false, ...columns, ...changes},
+    record: {
+      ...Object.fromEntries(columnsOf(table).map(([name]) => [name, null])),
+      id,
+      updatedAt: iso(atMs),
+      deleted: false,
+      ...columns,
+      ...changes,
+    },
   });
 
 export const field = entry('fields', {
   name: 'North 160',
   areaHa: 64,
-  lat: null,
-  lon: null,
 });
 
 export const sample = entry('samples', {
@@ -157,7 +163,6 @@ export const sample = entry('samples', {
 export const fill = entry('loadEvents', {
   sessionId: 'session',
   tankIndex: 0,
-  lotId: null,
   addedKg: 500,
   viaTender: false,
   at: iso(NOW),
@@ -167,11 +172,8 @@ export const tank = entry('tankAssignments', {
   sessionId: 'session',
   tankIndex: 0,
   productId: 'product',
-  lotId: null,
   startKg: 1000,
-  endKg: null,
   unmeteredKg: 0,
-  targetRateKgPerHa: null,
 });
 
 export const session = entry('sessions', {
@@ -181,14 +183,8 @@ export const session = entry('sessions', {
   deviceId: 'phone-1',
   delivery: false,
   startedAt: iso(NOW),
-  finishedAt: null,
-  lat: null,
-  lon: null,
-  measuredAreaHa: null,
-  typedAreaHa: null,
   flags: [],
   pauses: [],
-  measured: null,
 });
 
 export const many = (count, make, prefix = 'r') =>

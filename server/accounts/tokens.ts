@@ -3,10 +3,18 @@ import {randomBytes} from 'node:crypto';
 import type {Backend} from '../Backend';
 import {digest} from '../digest';
 import {Refusal} from '../Refusal';
+import {lookup} from '../store/lookup';
 
 const DAY_MS = 86_400_000;
 /** Longer than from one planting to the next. */
 const IDLE_LIMIT_MS = 400 * DAY_MS;
+
+const tokenByHash = lookup((store, hash) =>
+  store
+    .selectFrom('tokens')
+    .select(['userId', 'usedAt'])
+    .where('hash', '=', hash),
+);
 
 export interface Caller {
   userId: string;
@@ -34,11 +42,7 @@ export async function findCaller(
     return null;
   }
   const tokenHash = digest(token);
-  const found = await store
-    .selectFrom('tokens')
-    .select(['userId', 'usedAt'])
-    .where('hash', '=', tokenHash)
-    .executeTakeFirst();
+  const [found] = await tokenByHash(store, tokenHash);
   if (!found || now() - found.usedAt > IDLE_LIMIT_MS) {
     return null;
   }

@@ -1,12 +1,25 @@
-import {setImmediate} from 'node:timers/promises';
+import {sql} from 'kysely';
+import {setTimeout as sleep} from 'node:timers/promises';
 import type {LiveDevice, LiveWeights} from '../../src/core/sync/live';
 import type {Backend} from '../Backend';
+import {lookup} from '../store/lookup';
 import type {Schema} from '../store/schema';
 
 const MAX_DEVICES = 20;
 const MAX_BATCH_ROWS = 1000;
+const REST_BETWEEN_COMMITS_MS = 15;
 /** A device this far behind its account's newest is no longer part of the crew. */
 const RETIRED_AFTER_MS = 86_400_000;
+
+const weightsByCode = lookup((store, code) =>
+  store
+    .selectFrom('shareCodes')
+    .leftJoin('liveWeights', 'liveWeights.code', 'shareCodes.code')
+    .select(['userId', 'json', 'updatedAt'])
+    .where('shareCodes.code', '=', code)
+    .orderBy('updatedAt', 'desc')
+    .limit(sql.lit(MAX_DEVICES)),
+);
 
 interface Batch {
   rows: Map<string, Schema['liveWeights']>;
@@ -40,14 +53,7 @@ export class LiveBoard {
 
   /** Newest first. Tells a revoked code from one that was never issued. */
   async read(code: string): Promise<LiveDevice[] | 'revoked' | 'unknown'> {
-    const rows = await this.backend.store
-      .selectFrom('shareCodes')
-      .leftJoin('liveWeights', 'liveWeights.code', 'shareCodes.code')
-      .select(['userId', 'json', 'updatedAt'])
-      .where('shareCodes.code', '=', code)
-      .orderBy('updatedAt', 'desc')
-      .limit(MAX_DEVICES)
-      .execute();
+    const rows = await weightsByCode(this.backend.store, code);
     const [newest] = rows;
     if (!newest?.userId) {
       return newest ? 'revoked' : 'unknown';
@@ -66,11 +72,11 @@ export class LiveBoard {
 
   private startBatch(): Batch {
     const rows: Batch['rows'] = new Map();
-    const written = this.writing
-      .then(() => setImmediate())
-      .then(() => this.write(rows));
+    const written = this.writing.then(() => this.write(rows));
     // The batch's own publishers hear of a failure.
-    this.writing = written.catch(() => {});
+    this.writing = written
+      .catch(() => {})
+      .then(() => sleep(REST_BETWEEN_COMMITS_MS));
     return {rows, written};
   }
 

@@ -1,6 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {SHARE_CODE_LENGTH} from '../../src/core/records/tables';
 import {SHARE_CODE_ALPHABET} from '../../src/core/sync/live';
+import {lookup} from '../store/lookup';
 import type {Store} from '../store/schema';
 
 const randomCode = (): string =>
@@ -9,15 +10,15 @@ const randomCode = (): string =>
     () => SHARE_CODE_ALPHABET[randomInt(SHARE_CODE_ALPHABET.length)],
   ).join('');
 
+const codeByUser = lookup((store, userId) =>
+  store.selectFrom('shareCodes').select('code').where('userId', '=', userId),
+);
+
 export async function shareCodeOf(
   store: Store,
   userId: string,
 ): Promise<string | null> {
-  const row = await store
-    .selectFrom('shareCodes')
-    .select('code')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const [row] = await codeByUser(store, userId);
   return row?.code ?? null;
 }
 

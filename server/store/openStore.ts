@@ -12,6 +12,8 @@ export interface StoreLocation {
   dataDir?: string;
 }
 
+const MAX_CACHED_STATEMENTS = 100;
+
 function postgres(connectionString: string): Dialect {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -36,7 +38,18 @@ function sqlite(dataDir?: string): Dialect {
   database.pragma('journal_mode = WAL');
   // A commit must reach the disk before a phone is told that its records are safe.
   database.pragma('synchronous = FULL');
-  return new SqliteDialect({database});
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepare = (sql: string): Sqlite.Statement => {
+    if (statements.size >= MAX_CACHED_STATEMENTS) {
+      statements.clear();
+    }
+    const statement = statements.get(sql) ?? database.prepare(sql);
+    statements.set(sql, statement);
+    return statement;
+  };
+  return new SqliteDialect({
+    database: {prepare, close: () => database.close()},
+  });
 }
 
 export async function openStore({

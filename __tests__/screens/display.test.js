@@ -1,0 +1,84 @@
+import {openApp} from '../support/app';
+import {watchCalls} from '../tasks/backup/phones';
+import {addDevice, shareFrom, swipe} from './sharing';
+
+let cab;
+let viewer;
+let code;
+
+const shows = text => viewer.screen.queryAllByText(text).length > 0;
+
+beforeEach(async () => {
+  cab = await openApp({seed: true, weights: [800, 600]});
+  code = await shareFrom(cab);
+  viewer = await openApp({rig: cab.rig, switches: {bluetooth: 'off'}});
+});
+
+test('a wrong code is refused beside its field, and a code added twice makes one card', async () => {
+  await addDevice(viewer, 'ABC');
+  expect(shows('A share code has 8 letters and digits.')).toBe(true);
+  await viewer.type('Share code', '2222 2222');
+  await viewer.press('Save');
+  expect(shows(/Nothing is shared under that code/)).toBe(true);
+  await viewer.type('Share code', code);
+  await viewer.press('Save');
+  await addDevice(viewer, code, 'North crew');
+  expect(await viewer.database.list('favourites')).toMatchObject([
+    {label: 'North crew'},
+  ]);
+  expect(shows('North crew')).toBe(true);
+});
+
+test("old weights say when they were last seen, whatever the phones' dates, and offline too", async () => {
+  await cab.set({wallOffsetMs: -86_400_000});
+  await viewer.set({wallOffsetMs: 86_400_000});
+  await addDevice(viewer, code);
+  await viewer.advance(5);
+  await cab.set({silent: true});
+  await viewer.advance(25);
+  expect(shows('Live')).toBe(true);
+  await viewer.advance(15);
+  expect(shows('Live')).toBe(false);
+  expect(shows('last seen 1 min ago')).toBe(true);
+  await viewer.set({online: false});
+  await viewer.advance(140);
+  expect(shows('last seen 3 min ago')).toBe(true);
+  expect(shows(/No answer from the server/)).toBe(true);
+});
+
+test('a revoked code shows "No longer shared" in place of the weights', async () => {
+  await addDevice(viewer, code);
+  await viewer.advance(5);
+  expect(shows('800')).toBe(true);
+  await cab.act(() => cab.farm.sharing.turnOff());
+  await viewer.advance(3);
+  expect(shows('No longer shared')).toBe(true);
+  expect(shows('800')).toBe(false);
+});
+
+test('polling stops on another tab and behind a locked screen', async () => {
+  const calls = watchCalls(cab.rig);
+  const pollsIn = async seconds => {
+    const polls = () => calls.to(`/live/${code.replace(' ', '')}`).length;
+    const before = polls();
+    await viewer.advance(seconds);
+    return polls() - before;
+  };
+  await addDevice(viewer, code);
+  expect(await pollsIn(10)).toBe(5);
+  await viewer.set({locked: true});
+  expect(await pollsIn(10)).toBe(0);
+  await viewer.set({locked: false});
+  expect(await pollsIn(10)).toBe(5);
+  await viewer.openTab('Settings');
+  expect(await pollsIn(10)).toBe(0);
+});
+
+test('a short swipe removes nothing, the button does, and that can be undone', async () => {
+  await addDevice(viewer, code, 'North crew');
+  await swipe(viewer, code, -60);
+  await viewer.press('Remove North crew');
+  expect(shows('No devices yet')).toBe(true);
+  await viewer.press('Undo');
+  expect(shows('North crew')).toBe(true);
+});
