@@ -16,3 +16,14 @@ export async function pressOnEquipment(app, button) {
   await app.press(app.screen.getByText(app.machine.spec.name));
   await app.press(button);
 }
+
+/** Opens the seeded field with the seeded product in every tank. */
+export async function startSeededField(app) {
+  await app.press('Start a field');
+  await app.press('North 160');
+  const {tankCount} = await app.database.get('equipment', 'equipment');
+  for (let tank = 0; tank < tankCount; tank++) {
+    await app.press(app.screen.getByRole('radio', {name: /Corn 111/}));
+  }
+  await app.advance(5);
+}
