@@ -18,6 +18,7 @@ export interface Passage {
   kind: 'work' | 'turn' | 'stop' | 'gap';
   /** The area worked, applying or not, from the first fix to the middle of the span. */
   workedHa: number;
+  lengthM: number;
 }
 
 interface Spell {
@@ -117,18 +118,19 @@ export class Coverage {
   passage(fromMs: MonotonicMs, toMs: MonotonicMs): Passage {
     const {track, turns} = this;
     if (!track || fromMs < track.oldest.atMs) {
-      return {kind: 'gap', workedHa: 0};
+      return {kind: 'gap', workedHa: 0, lengthM: 0};
     }
     const fromM = track.sumAt('drivenM', fromMs);
     const toM = track.sumAt('drivenM', toMs);
+    const lengthM = toM - fromM;
     const turnedM = turns.turnedM(toM);
     const workedHa = this.hectares((fromM + toM) / 2 - turnedM);
     if (track.sumOver('rollingMs', fromMs, toMs) < toMs - fromMs - SLACK.ms) {
       const inGap = track.sumOver('gapMs', fromMs, toMs) > SLACK.ms;
-      return {kind: inGap ? 'gap' : 'stop', workedHa};
+      return {kind: inGap ? 'gap' : 'stop', workedHa, lengthM};
     }
     const turning = turnedM - turns.turnedM(fromM) > SLACK.metres;
-    return {kind: turning ? 'turn' : 'work', workedHa};
+    return {kind: turning ? 'turn' : 'work', workedHa, lengthM};
   }
 
   private hectares(metres: number): number {

@@ -51,7 +51,7 @@ export class TurnFinder {
     }
   }
 
-  /** Up to here, later driving cannot change what was a turn. */
+  /** Up to here the turns are known, but for the first few metres of one that has yet to show. */
   get settledM(): number {
     const straightM = this.straightUntilM();
     const turn = this.turns[this.turns.length - 1];
@@ -82,7 +82,7 @@ export class TurnFinder {
   }
 
   private straightUntilM(): number {
-    const node = this.bending?.first ?? this.course.headed - this.reachNodes;
+    const node = this.bending?.first ?? this.course.headed;
     return node * NODE_M;
   }
 
@@ -108,7 +108,10 @@ export class TurnFinder {
         this.bending = null;
       }
     }
-    if (this.corner && this.straightUntilM() - this.corner.toM > this.skipM) {
+    if (
+      this.corner &&
+      this.straightUntilM() - this.scale.reachM - this.corner.toM > this.skipM
+    ) {
       this.corner = null;
     }
   }

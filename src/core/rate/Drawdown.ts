@@ -10,7 +10,7 @@ export interface Sample {
   kg: number;
   /** What the noise grows with. */
   loadKg: number;
-  /** Nothing but work changed the weight since the sample before. */
+  /** Nothing but work has changed the weight since the sample before. */
   joined: boolean;
 }
 
@@ -21,32 +21,40 @@ export interface Rate {
   slices: number;
 }
 
-interface Entry {
-  sample: Sample;
-  /** How many samples are unbroken up to this one. The sums run over those, about their first. */
-  run: number;
-  origin: Sample;
-  x: number;
-  y: number;
-  xx: number;
-  xy: number;
-  noise: Noise;
-}
-
-/** A least-squares line, with its sums about the means. */
-interface Line {
-  count: number;
+/** A run of joined samples: their means, and their sums of squares about those. */
+export interface Run {
+  slices: number;
   ha: number;
   kg: number;
   xx: number;
   xy: number;
 }
 
-export const KEPT_SLICES = 3_600_000 / SLICE_MS;
-const NO_SUMS = {x: 0, y: 0, xx: 0, xy: 0};
+/** Of area (x) and weight (y), counted from a run's first sample so that no digits are lost. */
+interface Sums {
+  x: number;
+  y: number;
+  xx: number;
+  xy: number;
+}
+
+interface Entry {
+  sample: Sample;
+  /** The first sample of its run, and how many the run has up to this one. */
+  origin: Sample;
+  place: number;
+  /** The run's sums without this sample, and with it. */
+  before: Sums;
+  sums: Sums;
+  bows: number[];
+  noise: Noise;
+}
+
+const KEPT_SLICES = 3_600_000 / SLICE_MS;
+const NO_SUMS: Sums = {x: 0, y: 0, xx: 0, xy: 0};
 const UNMEASURED = new Noise();
 
-/** Weight against area worked. One slope is fitted, with a level of its own for each unbroken run. */
+/** Weight against area worked, over the last hour of work. One slope is fitted, with a level of its own for each run. */
 export class Drawdown {
   private readonly entries: Entry[] = [];
 
@@ -58,28 +66,39 @@ export class Drawdown {
     return this.entries[this.length - 1]?.sample;
   }
 
-  add(sample: Sample): void {
-    keepNewest(this.entries, KEPT_SLICES);
-    const before = this.entries[this.length - 1];
-    const joined = before && sample.joined;
-    const origin = joined ? before.origin : sample;
-    const sums = joined ? before : NO_SUMS;
-    const [x, y] = [sample.ha - origin.ha, sample.kg - origin.kg];
-    const entry = {
-      sample,
-      run: joined ? before.run + 1 : 1,
-      origin,
-      x: sums.x + x,
-      y: sums.y + y,
-      xx: sums.xx + x * x,
-      xy: sums.xy + x * y,
-      noise: before?.noise ?? UNMEASURED,
-    };
-    this.entries.push(entry);
-    entry.noise = entry.noise.with(this.strays(entry));
+  get noise(): Noise {
+    return this.entries[this.length - 1]?.noise ?? UNMEASURED;
   }
 
-  /** Forgets the samples that touch a span, and all that they taught about noise. */
+  add(sample: Sample): void {
+    const {entries, noise} = this;
+    keepNewest(entries, KEPT_SLICES);
+    const last = sample.joined ? entries[entries.length - 1] : undefined;
+    const origin = last?.origin ?? sample;
+    const before = last?.sums ?? NO_SUMS;
+    const x = sample.ha - origin.ha;
+    const y = sample.kg - origin.kg;
+    const sums = {
+      x: before.x + x,
+      y: before.y + y,
+      xx: before.xx + x * x,
+      xy: before.xy + x * y,
+    };
+    const place = (last?.place ?? 0) + 1;
+    const entry: Entry = {sample, origin, place, before, sums, bows: [], noise};
+    entries.push(entry);
+    entry.bows = BLOCKS.filter(
+      block => 3 * block <= Math.min(place, entries.length),
+    ).map(block => this.bowKg(block) / sample.loadKg);
+    entry.noise = noise.with(
+      entry.bows,
+      entry.bows.map(
+        (_, size) => entries[entries.length - 1 - BLOCKS[size]].bows[size],
+      ),
+    );
+  }
+
+  /** Forgets the samples that touch a span, and what they taught about noise. */
   remove(fromMs: MonotonicMs, toMs: MonotonicMs): void {
     const kept = lastIndexUpTo(this.entries, each => each.sample.toMs, fromMs);
     this.entries
@@ -90,131 +109,79 @@ export class Drawdown {
       );
   }
 
-  /** The standard deviation of one slice's weight. */
-  get sliceNoiseKg(): number {
-    const {noise, sample} = this.entries[this.length - 1];
-    return Math.sqrt(noise.ofLevel) * sample.loadKg;
+  /** The variance of a slice that bears on a slope over this many. */
+  varianceKg2(slices: number): number {
+    return this.noise.over(slices) * this.newest!.loadKg ** 2;
   }
 
   /** The rate over `slices` samples, leaving out the newest `skipped`. Null if they span no area. */
-  rate(slices: number, skipped = 0, scale = 1): Rate | null {
+  rate(slices: number, skipped = 0): Rate | null {
     const end = this.length - skipped;
     const start = Math.max(0, end - slices);
-    let [xx, xy, longestRun] = [0, 0, 0];
+    let xx = 0;
+    let xy = 0;
+    let longest = 0;
     for (let to = end; to > start;) {
-      const line = this.line(start, to);
-      xx += line.xx;
-      xy += line.xy;
-      longestRun = Math.max(longestRun, line.count);
-      to -= line.count;
+      const run = this.runUpTo(to, start);
+      xx += run.xx;
+      xy += run.xy;
+      longest = Math.max(longest, run.slices);
+      to -= run.slices;
     }
-    return longestRun > 1 && xx > 0
+    return longest > 1 && xx > 0
       ? {
           kgPerHa: -xy / xx,
-          errorKgPerHa: Math.sqrt(this.varianceKg2(longestRun * scale) / xx),
+          errorKgPerHa: Math.sqrt(this.varianceKg2(longest) / xx),
           slices: end - start,
         }
       : null;
   }
 
-  /**
-   * The rate of the newest `slices` samples and of the `earlier` ones before
-   * them, if it changed between the two. Both lines pass through one weight
-   * there, which halves the error of the newer. `sigmas` is the size of the change.
-   */
-  change(slices: number, earlier: number): {rate: Rate; sigmas: number} | null {
-    const scale = 2;
-    const [after, before] = [
-      this.rate(slices, 0, scale),
-      this.rate(earlier, slices),
-    ];
-    if (!after || !before) {
+  /** Cuts a run in two, `slices` samples from the newest. Null if a run begins there anyway. */
+  cut(
+    slices: number,
+    earlier: number,
+  ): {older: Run; newer: Run; atHa: number} | null {
+    const {entries} = this;
+    const split = entries.length - slices;
+    if (entries[split].place === 1) {
       return null;
     }
-    const split = this.length - slices;
-    const newVariance = after.errorKgPerHa ** 2;
-    const oldVariance = before.errorKgPerHa ** 2;
-    let {kgPerHa} = after;
-    let variance = newVariance;
-    let step = kgPerHa - before.kgPerHa;
-    let stepVariance = newVariance + oldVariance;
-    const {sample, run} = this.entries[split];
-    if (run > 1) {
-      let runEnd = this.length;
-      while (runEnd - this.entries[runEnd - 1].run > split) {
-        runEnd -= this.entries[runEnd - 1].run;
-      }
-      const newer = this.line(split, runEnd);
-      const older = this.line(Math.max(0, split - earlier), split);
-      const [ahead, behind] = [newer.ha - sample.ha, sample.ha - older.ha];
-      const missKg =
-        newer.kg + kgPerHa * ahead - (older.kg - before.kgPerHa * behind);
-      const missVariance =
-        this.varianceKg2(newer.count * scale) / newer.count +
-        this.varianceKg2(older.count) / older.count +
-        newVariance * ahead ** 2 +
-        oldVariance * behind ** 2;
-      const ratePull = newVariance * ahead;
-      const stepPull = ratePull - oldVariance * behind;
-      kgPerHa -= (ratePull * missKg) / missVariance;
-      variance -= ratePull ** 2 / missVariance;
-      step -= (stepPull * missKg) / missVariance;
-      stepVariance -= stepPull ** 2 / missVariance;
+    let end = entries.length;
+    while (end - entries[end - 1].place > split) {
+      end -= entries[end - 1].place;
     }
     return {
-      rate: {kgPerHa, errorKgPerHa: Math.sqrt(variance), slices},
-      sigmas: step / Math.sqrt(stepVariance),
+      older: this.runUpTo(split, Math.max(0, split - earlier)),
+      newer: this.runUpTo(end, split),
+      atHa: entries[split].sample.ha,
     };
   }
 
-  private varianceKg2(slices: number): number {
-    const {noise, sample} = this.entries[this.length - 1];
-    return noise.over(slices) * sample.loadKg ** 2;
-  }
-
-  /** The line through the unbroken samples that end before `end`, from `start` at the earliest. */
-  private line(start: number, end: number): Line {
-    const last = this.entries[end - 1];
-    // The oldest entry has none before it to subtract, unless its run begins with it.
-    const count = Math.min(last.run, end - Math.max(start, 0));
-    const base = count === last.run ? NO_SUMS : this.sumsBefore(end - count);
-    const [x, y] = [(last.x - base.x) / count, (last.y - base.y) / count];
+  /** The joined samples that end just before `end`, from `start` at the earliest. */
+  private runUpTo(end: number, start: number): Run {
+    const {origin, place, sums} = this.entries[end - 1];
+    const slices = Math.min(place, end - start);
+    const {before} = this.entries[end - slices];
+    const x = (sums.x - before.x) / slices;
+    const y = (sums.y - before.y) / slices;
     return {
-      count,
-      ha: last.origin.ha + x,
-      kg: last.origin.kg + y,
-      xx: last.xx - base.xx - count * x * x,
-      xy: last.xy - base.xy - count * x * y,
+      slices,
+      ha: origin.ha + x,
+      kg: origin.kg + y,
+      xx: sums.xx - before.xx - slices * x * x,
+      xy: sums.xy - before.xy - slices * x * y,
     };
   }
 
-  private sumsBefore(index: number): typeof NO_SUMS {
-    const {sample, origin, x, y, xx, xy} = this.entries[index];
-    const [ownX, ownY] = [sample.ha - origin.ha, sample.kg - origin.kg];
-    return {
-      x: x - ownX,
-      y: y - ownY,
-      xx: xx - ownX * ownX,
-      xy: xy - ownX * ownY,
-    };
-  }
-
-  /** For each block size: how far the middle of the last three blocks lies off the line through the outer two. */
-  private strays({run, sample}: Entry): number[] {
-    const readings: number[] = [];
+  /** How far the middle of the last three blocks lies off the line through the outer two, scaled to one slice. */
+  private bowKg(block: number): number {
     const end = this.length;
-    for (const block of BLOCKS) {
-      if (3 * block > Math.min(run, end)) {
-        break;
-      }
-      const first = this.line(end - 3 * block, end - 2 * block);
-      const middle = this.line(end - 2 * block, end - block);
-      const last = this.line(end - block, end);
-      const share = (middle.ha - first.ha) / (last.ha - first.ha) || 0;
-      const offKg = middle.kg - first.kg - share * (last.kg - first.kg);
-      const spread = 1 + share ** 2 + (1 - share) ** 2;
-      readings.push((block * (offKg / sample.loadKg) ** 2) / spread);
-    }
-    return readings;
+    const first = this.runUpTo(end - 2 * block, end - 3 * block);
+    const middle = this.runUpTo(end - block, end - 2 * block);
+    const last = this.runUpTo(end, end - block);
+    const share = (middle.ha - first.ha) / (last.ha - first.ha) || 0;
+    const offKg = middle.kg - first.kg - share * (last.kg - first.kg);
+    return offKg * Math.sqrt(block / (1 + share ** 2 + (1 - share) ** 2));
   }
 }

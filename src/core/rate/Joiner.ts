@@ -18,7 +18,8 @@ export class Joiner {
   private readonly exclusions: {fromMs: MonotonicMs; toMs: MonotonicMs}[] = [];
   private reachedMs = -Infinity;
   private broken = true;
-  private interrupted = false;
+  /** What has come between, since the last slice of work. */
+  private interruption: Passage['kind'] | null = null;
   /** The most and the least that the tanks surely weighed during this stop. */
   private stop = {highKg: -Infinity, lowKg: Infinity};
 
@@ -50,11 +51,11 @@ export class Joiner {
     this.reachedMs = slice.toMs;
     this.watchStop(kind === 'stop' ? slice : null);
     if (excluded || kind !== 'work') {
-      this.interrupted = true;
+      this.interruption = this.interruption === 'stop' ? 'stop' : kind;
       return null;
     }
     const joined = !this.broken && !this.steps(slice, workedHa, usualKgPerHa);
-    this.broken = this.interrupted = false;
+    [this.broken, this.interruption] = [false, null];
     return {joined};
   }
 
@@ -77,8 +78,10 @@ export class Joiner {
     }
     const dropKg = before.kg - slice.totalKg;
     const usualKg = usualKgPerHa * (workedHa - before.ha);
-    const noiseKg = Math.SQRT2 * this.drawdown.sliceNoiseKg;
-    if (this.interrupted) {
+    const {ofBounce, ofLevel} = this.drawdown.noise;
+    const variance = this.interruption === 'stop' ? ofBounce : ofLevel;
+    const noiseKg = Math.sqrt(2 * variance) * before.loadKg;
+    if (this.interruption) {
       return Math.abs(dropKg - usualKg) > STEP_SIGMAS.acrossBreak * noiseKg;
     }
     const limitKg = STEP_SIGMAS.atWork * noiseKg;

@@ -1,19 +1,14 @@
 import type {Coverage} from '../coverage/Coverage';
 import type {MonotonicMs} from '../ports/common';
 import type {Point} from '../weighing/readings';
+import {judgeBand, type Band, type Verdict} from './band';
+import {ChangeFinder} from './ChangeFinder';
 import {Drawdown} from './Drawdown';
 import {Joiner} from './Joiner';
-import {
-  findChange,
-  judgeBand,
-  ratesByWindow,
-  steadyRate,
-  type Band,
-  type Verdict,
-} from './judgeRate';
 import {bestMinute, type MinuteRate} from './minute';
 import {Slicer, type Slice} from './Slicer';
 import {findUneven, type Uneven} from './uneven';
+import {longRunRate, ratesByWindow} from './windows';
 
 export type {Verdict};
 
@@ -22,7 +17,7 @@ export interface RateEstimate {
   minute: MinuteRate | null;
   /** Null while measuring, or with no target. */
   band: Band | null;
-  /** The best long-run figure. Null until it is good enough to plan a refill by. */
+  /** The best long-run figure, target or not. Null until it is known well. */
   steadyKgPerHa: number | null;
   /** Set when two tanks drain unevenly beyond doubt. */
   uneven: Uneven | null;
@@ -36,7 +31,10 @@ const NOTHING: RateEstimate = {
 };
 /** Keeps the noise's yardstick above zero on a scale that reads nothing for an empty tank. */
 const LEAST_LOAD_KG = 300;
+/** A refill cannot be planned by a rate that is less certain than this. */
 const STEADY_ERROR_SHARE = 0.1;
+/** Over the first few times this distance, there may be hills that the noise figure has not met. */
+const SURVEY_M = 600;
 /** With no location for this long, a colour would vouch for work that was not measured. */
 const STALE_MS = 60_000;
 
@@ -49,7 +47,8 @@ export class RateMeter {
   private readonly joiner = new Joiner(this.total);
   private latest = NOTHING;
   private outdated = false;
-  private changeFound = false;
+  private readonly changes = new ChangeFinder();
+  private surveyedM = 0;
 
   constructor(
     private readonly coverage: Coverage,
@@ -103,6 +102,8 @@ export class RateMeter {
       loadKg: Math.abs(totalKg) + LEAST_LOAD_KG,
       joined: work.joined,
     };
+    this.surveyedM += passage.lengthM;
+    this.changes.countSlice();
     this.total.add(sample);
     this.lead?.add({...sample, kg: tanksKg[0] - tanksKg[1]});
     this.outdated = true;
@@ -114,20 +115,24 @@ export class RateMeter {
     if (!rates.length) {
       return {...NOTHING, minute: latest.minute};
     }
-    const longRun = steadyRate(rates);
-    const change = findChange(
+    const caution = 1 + (SURVEY_M / this.surveyedM) ** 2;
+    const longRun = longRunRate(rates);
+    const change = this.changes.find(
       total,
       rates,
       targetKgPerHa ?? longRun.kgPerHa,
-      this.changeFound,
+      caution,
     );
-    this.changeFound = change !== null;
     const steady = change ?? longRun;
     const plannable = steady.errorKgPerHa < STEADY_ERROR_SHARE * steady.kgPerHa;
     return {
       minute: bestMinute(rates[0], steady),
       band: targetKgPerHa
-        ? judgeBand(rates, change, targetKgPerHa, latest.band?.verdict)
+        ? judgeBand(
+            {rates, change, caution},
+            targetKgPerHa,
+            latest.band?.verdict,
+          )
         : null,
       steadyKgPerHa: plannable ? steady.kgPerHa : null,
       uneven: lead && findUneven(rates, lead, latest.uneven !== null),
