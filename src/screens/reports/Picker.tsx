@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {Portal} from 'react-native-paper';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import ChoiceCard from '../../components/ChoiceCard';
@@ -45,31 +46,34 @@ const Picker = <Value,>({
         <Icon name="menu-down" color={colors.primary} />
       </Touchable>
       {open && (
-        <Dialog
-          title={label}
-          onClose={close}
-          footer={
-            <>
-              <FlatList
-                data={options}
-                keyExtractor={option => String(option.value)}
-                renderItem={({item}) => (
-                  <ChoiceCard
-                    title={item.label}
-                    selected={item.value === value}
-                    onPress={() => {
-                      close();
-                      onChange(item.value);
-                    }}
-                  />
-                )}
-                style={{maxHeight: height / 2}}
-                contentContainerStyle={styles.choices}
-              />
-              <ActionButton kind="outline" label="Cancel" onPress={close} />
-            </>
-          }
-        />
+        // Out of the page's list: in a browser, a list inside another one does not scroll.
+        <Portal>
+          <Dialog
+            title={label}
+            onClose={close}
+            footer={
+              <>
+                <FlatList
+                  data={options}
+                  keyExtractor={option => String(option.value)}
+                  renderItem={({item}) => (
+                    <ChoiceCard
+                      title={item.label}
+                      selected={item.value === value}
+                      onPress={() => {
+                        close();
+                        onChange(item.value);
+                      }}
+                    />
+                  )}
+                  style={{maxHeight: height / 2}}
+                  contentContainerStyle={styles.choices}
+                />
+                <ActionButton kind="outline" label="Cancel" onPress={close} />
+              </>
+            }
+          />
+        </Portal>
       )}
     </>
   );
