@@ -29,7 +29,7 @@ interface Spell {
 
 const M2_PER_HA = 10_000;
 /** The slowest receivers report every 5 s. */
-const MOTION_HOLDS_MS = 6000;
+const FIX_INTERVAL_MS = 6000;
 /** A spell of applying stays open to a backdated end for this long. */
 const BACKDATING_MS = 120_000;
 /** Spells wait for late fixes, but none waits for half an hour. */
@@ -82,7 +82,7 @@ export class Coverage {
     this.book(atMs - MAX_WAIT_MS);
   }
 
-  /** The best figure so far: the first metres of a turn count until it shows itself. */
+  /** The best figure so far. The start of a turn counts until the turn shows, and `partial` clears if missing fixes come late. */
   totals(nowMs: MonotonicMs): CoverageTotals {
     return this.spells.reduce(
       (sum, {fromMs, toMs}) => this.plus(sum, fromMs, Math.min(toMs, nowMs)),
@@ -92,15 +92,18 @@ export class Coverage {
 
   motionAt(atMs: MonotonicMs): Motion {
     const mark = this.track?.markAt(atMs);
-    return mark && atMs - mark.atMs <= MOTION_HOLDS_MS
+    return mark && atMs - mark.atMs <= FIX_INTERVAL_MS
       ? mark.motion
       : 'unknown';
   }
 
   /** The distance driven, applying or not. Null if location does not cover the span. */
   travelledM(fromMs: MonotonicMs, toMs: MonotonicMs): number | null {
-    return this.track && this.covers(fromMs, toMs)
-      ? this.track.sumOver('drivenM', fromMs, toMs)
+    const {track} = this;
+    return track &&
+      this.reaches(fromMs, toMs, FIX_INTERVAL_MS) &&
+      track.sumOver('lostMs', fromMs, toMs) < SLACK.ms
+      ? track.sumOver('drivenM', fromMs, toMs)
       : null;
   }
 
@@ -109,7 +112,7 @@ export class Coverage {
     return this.track?.newest.atMs ?? -Infinity;
   }
 
-  /** Up to this time, later fixes change nothing. */
+  /** Up to this time it is known what was work. */
   get settledMs(): MonotonicMs {
     return this.track?.timeAt(this.turns.settledM) ?? -Infinity;
   }
@@ -142,17 +145,20 @@ export class Coverage {
     return this.hectares(drivenM - this.turns.turnedM(drivenM));
   }
 
-  /** Allows for the wait for the first fix and for the next one. */
-  private covers(fromMs: MonotonicMs, toMs: MonotonicMs): boolean {
-    const {track} = this;
-    if (!track) {
-      return toMs - fromMs <= GAP_MS;
-    }
-    return (
-      track.oldest.atMs - fromMs <= GAP_MS &&
-      toMs - track.newest.atMs <= GAP_MS &&
-      track.sumOver('lostMs', fromMs, toMs) < SLACK.ms
-    );
+  /** Whether fixes reach to within `waitMs` of both ends of a span. */
+  private reaches(
+    fromMs: MonotonicMs,
+    toMs: MonotonicMs,
+    waitMs: number,
+  ): boolean {
+    const firstMs = this.track?.oldest.atMs ?? toMs;
+    const lastMs = this.track?.newest.atMs ?? fromMs;
+    return firstMs - fromMs <= waitMs && toMs - lastMs <= waitMs;
+  }
+
+  private isPartial(fromMs: MonotonicMs, toMs: MonotonicMs): boolean {
+    const lostMs = this.track?.sumOver('lostMs', fromMs, toMs) ?? 0;
+    return lostMs > FIX_INTERVAL_MS || !this.reaches(fromMs, toMs, GAP_MS);
   }
 
   private plus(
@@ -164,7 +170,7 @@ export class Coverage {
       ? sum
       : {
           areaHa: sum.areaHa + this.workedHa(toMs) - this.workedHa(fromMs),
-          partial: sum.partial || !this.covers(fromMs, toMs),
+          partial: sum.partial || this.isPartial(fromMs, toMs),
         };
   }
 

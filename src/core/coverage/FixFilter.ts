@@ -27,10 +27,12 @@ const BEST_ACCURACY_M = 2;
 /** A fix that claims this many times the usual error is a stray. */
 const STRAY_RATIO = 3;
 /** Accuracy and jitter are averaged over about this many fixes. */
-const MEMORY_FIXES = 20;
+const ACCURACY_FIXES = 5;
+const JITTER_FIXES = 20;
 /** Jitter is the mean miss of a straight-line forecast; wander is at least this multiple of it. */
 const WANDER_PER_JITTER = 2.2;
-const JUMP_WANDERS = 2.5;
+/** A miss is a jump if it is this many times the jitter, within these bounds in wanders. */
+const JUMP = {jitters: 7, leastWanders: 1.5, mostWanders: 2.5};
 /** With these a machine can brake, turn back or set off between two fixes. */
 const MAX_SWERVE_MPS2 = 1.5;
 const SET_OFF_MPS = 3;
@@ -89,7 +91,7 @@ export class FixFilter {
     const usualM = this.accuracyM || claimedM;
     const limitM = STRAY_RATIO * usualM;
     this.accuracyM =
-      usualM + (Math.min(claimedM, limitM) - usualM) / (MEMORY_FIXES / 4);
+      usualM + (Math.min(claimedM, limitM) - usualM) / ACCURACY_FIXES;
     return claimedM > limitM;
   }
 
@@ -107,14 +109,19 @@ export class FixFilter {
       MAX_SWERVE_MPS2 * seconds,
       SET_OFF_MPS + 2 * Math.hypot(this.velocity.x, this.velocity.y),
     );
-    if (spanMs > GAP_MS) {
+    const wanderM = this.wanderM();
+    const noiseM = Math.min(
+      JUMP.mostWanders * wanderM,
+      Math.max(
+        JUMP.leastWanders * wanderM,
+        JUMP.jitters * this.jitterM * seconds,
+      ),
+    );
+    if (spanMs > GAP_MS || missM <= noiseM + swerveMps * seconds) {
       this.velocity = reported;
-    } else if (missM <= JUMP_WANDERS * this.wanderM() + swerveMps * seconds) {
-      this.velocity = reported;
-      this.jitterM +=
-        (Math.min(missM / seconds, this.wanderM()) - this.jitterM) /
-        MEMORY_FIXES;
     }
+    this.jitterM +=
+      (Math.min(missM / seconds, wanderM) - this.jitterM) / JITTER_FIXES;
     this.reportedVelocity = reported;
     this.place = {
       x: this.place.x + this.velocity.x * seconds,

@@ -19,6 +19,9 @@ const WITHIN_WANDER = 0.3;
 const WANDER_LEVELS_OFF_S = 45;
 /** In wanders: a shift that no length of standing explains. */
 const CREPT_WANDERS = 3.5;
+/** A machine that crept that far is given half as long again to do it once more, before it counts as standing. */
+const CREEP_PATIENCE = 1.5;
+const SLOWEST_CREEP_MS = 120_000;
 const DRIVING_SPAN_S = {least: 2.5, most: 17};
 /** At a steady pace the later half of a span makes half of its way. */
 const LATER_HALF_SHARE = 0.4;
@@ -45,6 +48,7 @@ export class MotionJudge {
   private recent: Position[];
   private lastMoved: Position;
   private lastDroveMs = -Infinity;
+  private mayCreepUntilMs = -Infinity;
   private droveBySpeed = false;
   /** Some phones report 0 for an unknown speed, so a 0 means nothing until another value has come. */
   private speedWorks = false;
@@ -67,10 +71,14 @@ export class MotionJudge {
     keepNewest(this.recent, KEPT_FIXES);
     if (drives || this.drivesByPosition(now)) {
       this.lastDroveMs = now.atMs;
+      this.mayCreepUntilMs = -Infinity;
     } else if (
-      metresBetween(this.lastMoved, now) <
+      metresBetween(this.lastMoved, now) >
       CREPT_WANDERS * now.wanderM
     ) {
+      const tookMs = Math.min(now.atMs - this.lastMoved.atMs, SLOWEST_CREEP_MS);
+      this.mayCreepUntilMs = now.atMs + CREEP_PATIENCE * tookMs;
+    } else {
       return this.stands(now) ? 'standing' : 'unknown';
     }
     this.lastMoved = now;
@@ -113,6 +121,7 @@ export class MotionJudge {
     }
     const sinceMs = Math.max(this.lastDroveMs, this.recent[0].atMs);
     return (
+      now.atMs > this.mayCreepUntilMs &&
       (hasSpeed || now.atMs - sinceMs >= STANDING_AFTER_S * 1000) &&
       LOOK_BACK.every(fixes => {
         const from = this.back(fixes);

@@ -26,6 +26,8 @@ type Sum = Exclude<keyof Mark, 'atMs' | 'motion'>;
 const KEPT_MARKS = 3600;
 /** A stride slower than this, or than half of the one before, had a stop in it. */
 const ROLLING_MPS = 0.35;
+/** Slowing to this share of the speed from one fix to the next is braking, which counts as part of the stop. */
+const BRAKING_SHARE = 0.7;
 const MAX_BRIDGE_MS = 31_000;
 /** A gap crossed at this share of the earlier pace, or more, had no room for a turn. */
 const STRAIGHT_PACE_SHARE = 0.8;
@@ -126,6 +128,9 @@ export class Track {
     const metres = (meanMps * (now.atMs - last.atMs)) / 1000;
     const missedM = metresBetween(anchor, last);
     this.earlier = null;
+    if (now.speedMps! < BRAKING_SHARE * (last.speedMps ?? 0)) {
+      return strideOf(last, now, metres);
+    }
     // Driving that had no speed is made up from the positions; wander at a stop is not.
     if (missedM >= (meanMps / 2) * ((last.atMs - anchor.atMs) / 1000)) {
       this.spread(missedM + metres, now.atMs);

@@ -3,7 +3,7 @@ import {fitKink, type Kink} from './kink';
 import {isCertain, MINUTE_SLICES} from './windows';
 
 /** In errors: enough to believe a change, to go on believing it, and to forget the work before it. */
-const EVIDENCE = {found: 2.5, kept: 2.25, lasting: 4};
+const EVIDENCE = {found: 2.4, kept: 2.2, lasting: 4};
 /** A steep patch makes the cells read light, never heavy, and so mimics a rise in rate far better than a fall. */
 const RISE_DISCOUNT = 2;
 /** The size of a common fault. A fit too rough to see one is mostly noise, whatever it shows. */

@@ -6,6 +6,8 @@ import type {Slice} from './Slicer';
 
 /** More than a machine settles by at a stop; less than a bag or a person. */
 const STANDING_CHANGE_KG = 4;
+/** However rough the ground, a step of this much across a stop is not taken for noise. */
+const HALF_A_BAG_KG = 10;
 const SCATTER_SIGMAS = 3;
 /** Across a stop or a turn a step is likely; between two slices of work, potholes must not pass for one. */
 const STEP_SIGMAS = {acrossBreak: 3, atWork: 5};
@@ -78,11 +80,11 @@ export class Joiner {
     }
     const dropKg = before.kg - slice.totalKg;
     const usualKg = usualKgPerHa * (workedHa - before.ha);
-    const {ofBounce, ofLevel} = this.drawdown.noise;
-    const variance = this.interruption === 'stop' ? ofBounce : ofLevel;
-    const noiseKg = Math.sqrt(2 * variance) * before.loadKg;
+    const noiseKg = Math.sqrt(2 * this.drawdown.noise.ofLevel) * before.loadKg;
     if (this.interruption) {
-      return Math.abs(dropKg - usualKg) > STEP_SIGMAS.acrossBreak * noiseKg;
+      const mostKg = this.interruption === 'stop' ? HALF_A_BAG_KG : Infinity;
+      const allowedKg = Math.min(mostKg, STEP_SIGMAS.acrossBreak * noiseKg);
+      return Math.abs(dropKg - usualKg) > allowedKg;
     }
     const limitKg = STEP_SIGMAS.atWork * noiseKg;
     return dropKg < -limitKg || dropKg > MAX_RATE_RATIO * usualKg + limitKg;

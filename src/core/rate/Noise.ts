@@ -94,15 +94,10 @@ export class Noise {
     return new Noise(means, counts, lately);
   }
 
-  /** The variance of one slice, against another at the same spot. */
-  get ofBounce(): number {
-    return this.variances[0];
-  }
-
-  /** The variance of one slice, against another on a different slope. */
+  /** The variance of one slice, from bounce and slope together. */
   get ofLevel(): number {
     const hills = this.variances[HILL_SIZE] / BLOCKS[HILL_SIZE];
-    return this.worsening * (this.ofBounce + hills);
+    return this.worsening * (this.variances[0] + hills);
   }
 
   /** The variance that bears on a slope over this many slices. */
