@@ -36,6 +36,11 @@ const JUMP = {jitters: 7, leastWanders: 1.5, mostWanders: 2.5};
 /** With these a machine can brake, turn back or set off between two fixes. */
 const MAX_SWERVE_MPS2 = 1.5;
 const SET_OFF_MPS = 3;
+/** Faster than any machine, on the road too. */
+const MAX_MPS = 45;
+/** Harder than any machine speeds up. */
+const MAX_SURGE_MPS2 = 6;
+const AT_REST: Place = {x: 0, y: 0};
 
 export const metresBetween = (a: Place, b: Place): number =>
   Math.hypot(a.x - b.x, a.y - b.y);
@@ -49,12 +54,26 @@ function stepBetween(from: Fix, to: Fix): Place {
   };
 }
 
+function believableSpeed(
+  {atMs, speedMps}: Fix,
+  last: Fix | null,
+): number | null {
+  if (speedMps === null || !(speedMps >= 0 && speedMps <= MAX_MPS)) {
+    return null;
+  }
+  const surges =
+    last &&
+    speedMps - (last.speedMps ?? speedMps) >
+      (MAX_SURGE_MPS2 * (atMs - last.atMs)) / 1000;
+  return surges ? null : speedMps;
+}
+
 /** Turns fixes into a path in metres, with the receiver's jumps taken out. */
 export class FixFilter {
   private last: Fix | null = null;
   private place: Place = {x: 0, y: 0};
-  private velocity: Place = {x: 0, y: 0};
-  private reportedVelocity: Place = {x: 0, y: 0};
+  private velocity = AT_REST;
+  private reportedVelocity = AT_REST;
   private accuracyM = 0;
   private jitterM = 0;
 
@@ -70,14 +89,14 @@ export class FixFilter {
     if (this.last) {
       this.advance(stepBetween(this.last, fix), fix.atMs - this.last.atMs);
     }
+    const speedMps = believableSpeed(fix, this.last);
     this.last = fix;
-    const {speedMps} = fix;
     return {
       atMs: fix.atMs,
       x: this.place.x,
       y: this.place.y,
       wanderM: this.wanderM(),
-      speedMps: speedMps !== null && speedMps >= 0 ? speedMps : null,
+      speedMps,
     };
   }
 
@@ -97,6 +116,11 @@ export class FixFilter {
 
   /** A jump is a step that fits neither the course so far nor the step before it. The course is held instead. */
   private advance(step: Place, spanMs: number): void {
+    if (spanMs > GAP_MS) {
+      this.place = {x: this.place.x + step.x, y: this.place.y + step.y};
+      this.velocity = this.reportedVelocity = AT_REST;
+      return;
+    }
     const seconds = spanMs / 1000;
     const reported = {x: step.x / seconds, y: step.y / seconds};
     const missM =
@@ -117,7 +141,8 @@ export class FixFilter {
         JUMP.jitters * this.jitterM * seconds,
       ),
     );
-    if (spanMs > GAP_MS || missM <= noiseM + swerveMps * seconds) {
+    const possible = metresBetween(reported, AT_REST) <= MAX_MPS;
+    if (possible && missM <= noiseM + swerveMps * seconds) {
       this.velocity = reported;
     }
     this.jitterM +=

@@ -19,22 +19,24 @@ const WITHIN_WANDER = 0.3;
 const WANDER_LEVELS_OFF_S = 45;
 /** In wanders: a shift that no length of standing explains. */
 const CREPT_WANDERS = 3.5;
-/** A machine that crept that far is given half as long again to do it once more, before it counts as standing. */
-const CREEP_PATIENCE = 1.5;
-const SLOWEST_CREEP_MS = 120_000;
 const DRIVING_SPAN_S = {least: 2.5, most: 17};
 /** At a steady pace the later half of a span makes half of its way. */
 const LATER_HALF_SHARE = 0.4;
 /** Positions alone need this long to tell a stop from slow driving. */
 const STANDING_AFTER_S = 10;
+/** A machine that took longer than that to show as moving is creeping, and is given this long to show it again. */
+const CREEP_PATIENCE_S = 120;
 
 const secondsBetween = (from: Position, to: Position): number =>
   (to.atMs - from.atMs) / 1000;
 
+/** By the worse of the two, as a receiver that has just started closes in on its place. */
+const wandersBetween = (from: Position, to: Position): number =>
+  metresBetween(from, to) / Math.max(from.wanderM, to.wanderM);
+
 /** The shift between two positions, in wanders per root second. */
 const shiftBetween = (from: Position, to: Position): number =>
-  metresBetween(from, to) /
-  to.wanderM /
+  wandersBetween(from, to) /
   Math.sqrt(Math.min(secondsBetween(from, to), WANDER_LEVELS_OFF_S));
 
 /** Whether the receiver's own speed shows driving. One slow reading alone may be noise. */
@@ -47,7 +49,6 @@ export const drivesBySpeed = (before: Position, now: Position): boolean =>
 export class MotionJudge {
   private recent: Position[];
   private lastMoved: Position;
-  private lastDroveMs = -Infinity;
   private mayCreepUntilMs = -Infinity;
   private droveBySpeed = false;
   /** Some phones report 0 for an unknown speed, so a 0 means nothing until another value has come. */
@@ -69,18 +70,16 @@ export class MotionJudge {
     this.droveBySpeed = drives;
     this.recent.push(now);
     keepNewest(this.recent, KEPT_FIXES);
-    if (drives || this.drivesByPosition(now)) {
-      this.lastDroveMs = now.atMs;
-      this.mayCreepUntilMs = -Infinity;
-    } else if (
-      metresBetween(this.lastMoved, now) >
-      CREPT_WANDERS * now.wanderM
-    ) {
-      const tookMs = Math.min(now.atMs - this.lastMoved.atMs, SLOWEST_CREEP_MS);
-      this.mayCreepUntilMs = now.atMs + CREEP_PATIENCE * tookMs;
-    } else {
+    const crept = wandersBetween(this.lastMoved, now) > CREPT_WANDERS;
+    const since = drives
+      ? now
+      : (this.drivenFrom(now) ?? (crept ? this.lastMoved : null));
+    if (!since) {
       return this.stands(now) ? 'standing' : 'unknown';
     }
+    const seconds = secondsBetween(since, now);
+    const patienceS = seconds > STANDING_AFTER_S ? CREEP_PATIENCE_S : 0;
+    this.mayCreepUntilMs = now.atMs + 1000 * patienceS;
     this.lastMoved = now;
     return 'moving';
   }
@@ -89,7 +88,8 @@ export class MotionJudge {
     return this.recent[Math.max(0, this.recent.length - 1 - fixes)];
   }
 
-  private drivesByPosition(now: Position): boolean {
+  /** The latest position from which the machine has surely driven, and is driving still. */
+  private drivenFrom(now: Position): Position | null {
     for (const fixes of LOOK_BACK) {
       const from = this.back(fixes);
       const seconds = secondsBetween(from, now);
@@ -103,10 +103,10 @@ export class MotionJudge {
         const half = this.back(Math.ceil(fixes / 2));
         const [x, y] = [now.x - from.x, now.y - from.y];
         const later = (now.x - half.x) * x + (now.y - half.y) * y;
-        return later >= LATER_HALF_SHARE * (x * x + y * y);
+        return later >= LATER_HALF_SHARE * (x * x + y * y) ? from : null;
       }
     }
-    return false;
+    return null;
   }
 
   private stands(now: Position): boolean {
@@ -119,7 +119,7 @@ export class MotionJudge {
     if (hasSpeed && meanMps > 0) {
       return meanMps < RESTING_MPS;
     }
-    const sinceMs = Math.max(this.lastDroveMs, this.recent[0].atMs);
+    const sinceMs = Math.max(this.lastMoved.atMs, this.recent[0].atMs);
     return (
       now.atMs > this.mayCreepUntilMs &&
       (hasSpeed || now.atMs - sinceMs >= STANDING_AFTER_S * 1000) &&

@@ -1,5 +1,6 @@
 import type {MonotonicMs} from '../ports/common';
 import {GAP_MS, metresBetween, type Place, type Position} from './FixFilter';
+import {judgeGap} from './gaps';
 import {keepNewest, lastIndexUpTo} from './history';
 import {drivesBySpeed, MotionJudge, type Motion} from './MotionJudge';
 
@@ -26,17 +27,9 @@ type Sum = Exclude<keyof Mark, 'atMs' | 'motion'>;
 const KEPT_MARKS = 3600;
 /** A stride slower than this, or than half of the one before, had a stop in it. */
 const ROLLING_MPS = 0.35;
-/** Slowing to this share of the speed from one fix to the next is braking, which counts as part of the stop. */
-const BRAKING_SHARE = 0.7;
-const MAX_BRIDGE_MS = 31_000;
-/** A gap crossed at this share of the earlier pace, or more, had no room for a turn. */
-const STRAIGHT_PACE_SHARE = 0.8;
+/** Braking shifts the load, so it counts as part of the stop. */
+const BRAKING_MS = 3000;
 const PACE_SPAN_MS = 10_000;
-/** Past these, the line across a gap is a trip on the road rather than part of the field. */
-const MAX_FIELD_MPS = 9;
-const MAX_CROSSING_M = 2000;
-/** In wanders: the ends of a gap this close are one place. */
-const SAME_PLACE_WANDERS = 2;
 /** Two strides whose chord is this share of their sum, or more, bend by under 60°. */
 const GENTLE_CHORD_SHARE = 0.87;
 
@@ -56,6 +49,7 @@ export class Track {
   /** Where the distance has been counted up to, and where the stride before that began. */
   private anchor: Position;
   private earlier: Position | null = null;
+  private stopped = true;
 
   constructor(first: Position) {
     const sums = {drivenM: 0, rollingMs: 0, gapMs: 0, lostMs: 0};
@@ -87,6 +81,9 @@ export class Track {
     if (stride) {
       mark.drivenM += stride.metres;
       this.anchor = now;
+      this.stopped = false;
+    } else if (motion === 'standing' && !this.stopped) {
+      this.stopSince(this.anchor.atMs - BRAKING_MS);
     }
     this.last = now;
     return stride;
@@ -128,9 +125,6 @@ export class Track {
     const metres = (meanMps * (now.atMs - last.atMs)) / 1000;
     const missedM = metresBetween(anchor, last);
     this.earlier = null;
-    if (now.speedMps! < BRAKING_SHARE * (last.speedMps ?? 0)) {
-      return strideOf(last, now, metres);
-    }
     // Driving that had no speed is made up from the positions; wander at a stop is not.
     if (missedM >= (meanMps / 2) * ((last.atMs - anchor.atMs) / 1000)) {
       this.spread(missedM + metres, now.atMs);
@@ -152,7 +146,7 @@ export class Track {
       const earlierM = metresBetween(earlier, anchor);
       const chordM = metresBetween(earlier, now);
       if (chordM > GENTLE_CHORD_SHARE * (earlierM + metres)) {
-        metres = chordM - earlierM;
+        metres = Math.max(0, chordM - earlierM);
       }
       const earlierMps = (1000 * earlierM) / (anchor.atMs - earlier.atMs);
       leastMps = Math.max(leastMps, earlierMps / 2);
@@ -175,29 +169,27 @@ export class Track {
     }
   }
 
-  /** The straight line is the least that was driven. It is all of it if the pace was held, or the machine stood. */
+  private stopSince(fromMs: MonotonicMs): void {
+    const first = Math.max(0, lastIndexUpTo(this.marks, timeOf, fromMs));
+    const {rollingMs} = this.marks[first];
+    this.marks.slice(first).forEach(mark => (mark.rollingMs = rollingMs));
+    this.stopped = true;
+  }
+
   private crossGap(now: Position): Stride {
-    const {last, anchor} = this;
-    const spanMs = now.atMs - last.atMs;
-    const lineM = metresBetween(last, now);
-    const expectedM =
-      (this.sumOver('drivenM', anchor.atMs - PACE_SPAN_MS, anchor.atMs) *
-        spanMs) /
-      PACE_SPAN_MS;
-    const stayed = lineM < SAME_PLACE_WANDERS * now.wanderM;
-    const inField =
-      lineM <= Math.min(MAX_CROSSING_M, (MAX_FIELD_MPS * spanMs) / 1000);
-    const explained = stayed
-      ? this.markAt(last.atMs)?.motion !== 'moving'
-      : inField && lineM >= STRAIGHT_PACE_SHARE * expectedM;
-    this.newest.gapMs += spanMs;
-    if (!explained || spanMs > MAX_BRIDGE_MS) {
-      this.newest.lostMs += spanMs;
-    }
+    const {last, anchor, newest} = this;
+    const latelyM = this.sumOver(
+      'drivenM',
+      last.atMs - PACE_SPAN_MS,
+      last.atMs,
+    );
+    const paceMps = this.stopped ? 0 : (1000 * latelyM) / PACE_SPAN_MS;
+    const {crossed, bridged} = judgeGap(last, now, paceMps);
+    newest.gapMs += now.atMs - last.atMs;
+    newest.lostMs += bridged ? 0 : now.atMs - last.atMs;
     this.judge = new MotionJudge(now);
     this.earlier = null;
-    return stayed || !inField
-      ? strideOf(now, now, 0)
-      : strideOf(anchor, now, metresBetween(anchor, now));
+    const from = crossed ? anchor : now;
+    return strideOf(from, now, metresBetween(from, now));
   }
 }

@@ -3,11 +3,13 @@ import {fitKink, type Kink} from './kink';
 import {isCertain, MINUTE_SLICES} from './windows';
 
 /** In errors: enough to believe a change, to go on believing it, and to forget the work before it. */
-const EVIDENCE = {found: 2.4, kept: 2.2, lasting: 4};
+const EVIDENCE = {found: 2.1, kept: 2, lasting: 4};
 /** A steep patch makes the cells read light, never heavy, and so mimics a rise in rate far better than a fall. */
 const RISE_DISCOUNT = 2;
 /** The size of a common fault. A fit too rough to see one is mostly noise, whatever it shows. */
 const FAULT_SHARE = 0.2;
+/** Where a certain window is over four minutes, no warning can be quick, and a false one would last. */
+const SLOW_WINDOW = {slices: 4 * MINUTE_SLICES, evidenceRatio: 1.3};
 /** In certain windows: how far back a change is sought, and how much work the old rate is taken from. */
 const REACH = {change: 1.5, history: 8};
 
@@ -42,7 +44,10 @@ export class ChangeFinder {
       REACH.history * certain,
     );
     const oldest = Math.min(REACH.change * certain, history - MINUTE_SLICES);
-    let best = caution * (this.believing ? EVIDENCE.kept : EVIDENCE.found);
+    const strictness =
+      certain > SLOW_WINDOW.slices ? SLOW_WINDOW.evidenceRatio : 1;
+    let best =
+      caution * strictness * (this.believing ? EVIDENCE.kept : EVIDENCE.found);
     let found: Rate | null = null;
     for (const {slices} of rates.filter(rate => rate.slices <= oldest)) {
       const kink = fitKink(drawdown, slices, history - slices);

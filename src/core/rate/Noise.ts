@@ -100,6 +100,11 @@ export class Noise {
     return this.worsening * (this.variances[0] + hills);
   }
 
+  /** How many times the hills outweigh the bounce, in variance. */
+  get hilliness(): number {
+    return Math.max(...this.variances.slice(HILL_SIZE, -1)) / this.variances[0];
+  }
+
   /** The variance that bears on a slope over this many slices. */
   over(slices: number): number {
     const {variances} = this;

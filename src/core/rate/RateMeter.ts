@@ -2,13 +2,14 @@ import type {Coverage} from '../coverage/Coverage';
 import type {MonotonicMs} from '../ports/common';
 import type {Point} from '../weighing/readings';
 import {judgeBand, type Band, type Verdict} from './band';
+import {cautionFor} from './caution';
 import {ChangeFinder} from './ChangeFinder';
 import {Drawdown} from './Drawdown';
 import {Joiner} from './Joiner';
 import {bestMinute, type MinuteRate} from './minute';
 import {Slicer, type Slice} from './Slicer';
 import {findUneven, type Uneven} from './uneven';
-import {longRunRate, ratesByWindow} from './windows';
+import {disagrees, longRunRate, ratesByWindow} from './windows';
 
 export type {Verdict};
 
@@ -33,8 +34,6 @@ const NOTHING: RateEstimate = {
 const LEAST_LOAD_KG = 300;
 /** A refill cannot be planned by a rate that is less certain than this. */
 const STEADY_ERROR_SHARE = 0.1;
-/** Over the first few times this distance, there may be hills that the noise figure has not met. */
-const SURVEY_M = 600;
 /** With no location for this long, a colour would vouch for work that was not measured. */
 const STALE_MS = 60_000;
 
@@ -45,9 +44,9 @@ export class RateMeter {
   /** The first tank's weight less the second's. */
   private readonly lead: Drawdown | null;
   private readonly joiner = new Joiner(this.total);
+  private readonly changes = new ChangeFinder();
   private latest = NOTHING;
   private outdated = false;
-  private readonly changes = new ChangeFinder();
   private surveyedM = 0;
 
   constructor(
@@ -115,7 +114,7 @@ export class RateMeter {
     if (!rates.length) {
       return {...NOTHING, minute: latest.minute};
     }
-    const caution = 1 + (SURVEY_M / this.surveyedM) ** 2;
+    const caution = cautionFor(this.surveyedM, total.noise);
     const longRun = longRunRate(rates);
     const change = this.changes.find(
       total,
@@ -123,10 +122,10 @@ export class RateMeter {
       targetKgPerHa ?? longRun.kgPerHa,
       caution,
     );
-    const steady = change ?? longRun;
+    const steady = change && disagrees(change, longRun) ? change : longRun;
     const plannable = steady.errorKgPerHa < STEADY_ERROR_SHARE * steady.kgPerHa;
     return {
-      minute: bestMinute(rates[0], steady),
+      minute: bestMinute(rates[0], change ?? longRun),
       band: targetKgPerHa
         ? judgeBand(
             {rates, change, caution},

@@ -29,6 +29,10 @@ export function ratesByWindow(drawdown: Drawdown): Rate[] {
 export const isCertain = (rate: Rate, usualKgPerHa: number): boolean =>
   rate.errorKgPerHa <= CERTAIN_SHARE * usualKgPerHa;
 
+export const disagrees = (shorter: Rate, longer: Rate): boolean =>
+  Math.abs(shorter.kgPerHa - longer.kgPerHa) >
+  AGREE_SIGMAS * shorter.errorKgPerHa;
+
 /** The longest window that every shorter one agrees with. */
 export function longRunRate(rates: Rate[]): Rate {
   let longest = rates[0];

@@ -1,0 +1,92 @@
+import {Machine} from '../../../demo/rig/Machine';
+import {PRESETS} from '../../../demo/rig/presets';
+import {Coverage} from '../../../src/core/coverage/Coverage';
+import {RateMeter} from '../../../src/core/rate/RateMeter';
+
+/** A simulated machine at work, with a meter on its first product. */
+export class Day {
+  /** While one of these is a list, that stream queues in it. */
+  late = {frames: null, fixes: null};
+  heard = {frames: true, fixes: true};
+
+  constructor({preset, hasTarget = true, hasWidth = true, ...options}) {
+    const {tanks, widthM} = PRESETS[preset];
+    const own = preset === 'planter' ? tanks : tanks.slice(0, 1);
+    this.tankCount = own.length;
+    this.kgPerHa = own.reduce((sum, tank) => sum + tank.rateKgPerHa, 0);
+    this.machine = new Machine({
+      preset,
+      glitchChance: 0,
+      // The meters are told apart by changing these.
+      tanks: tanks.map(tank => ({...tank})),
+      ...options,
+    });
+    this.machine.setWeights(tanks.map(tank => 0.7 * tank.capacityKg));
+    this.coverage = new Coverage(hasWidth ? widthM : null);
+    this.meter = new RateMeter(
+      this.coverage,
+      hasTarget ? this.kgPerHa : null,
+      own.length,
+    );
+    this.machine.drive();
+  }
+
+  /** Returns the estimate of each second. */
+  run(seconds) {
+    return Array.from({length: Math.ceil(seconds)}, () => {
+      for (const {atMs, frame, fix} of this.machine.run(1)) {
+        if (frame) {
+          this.deliver('frames', () => this.addFrame(atMs, frame));
+        }
+        if (fix) {
+          this.deliver('fixes', () => this.coverage.addFix(fix));
+        }
+      }
+      return this.meter.estimate(this.machine.nowMs);
+    });
+  }
+
+  after(seconds) {
+    return this.run(seconds).pop();
+  }
+
+  /** Stops, does something that takes the seconds that it returns, and drives on. */
+  stopFor(job) {
+    this.machine.stop();
+    const estimates = [...this.run(8), ...this.run(job() + 5)];
+    this.machine.drive();
+    return estimates;
+  }
+
+  release(stream) {
+    this.late[stream].forEach(send => send());
+    this.late[stream] = null;
+  }
+
+  /** How far the worst of these minute rates is from the machine's. */
+  worstMinute(estimates) {
+    return Math.max(
+      ...estimates.map(({minute}) =>
+        Math.abs(minute.kgPerHa / this.kgPerHa - 1),
+      ),
+    );
+  }
+
+  addFrame(atMs, {raw}) {
+    raw
+      .slice(0, this.tankCount)
+      .forEach((grossKg, tank) => this.meter.addPoint(tank, {atMs, grossKg}));
+  }
+
+  deliver(stream, send) {
+    if (this.late[stream]) {
+      this.late[stream].push(send);
+    } else if (this.heard[stream]) {
+      send();
+    }
+  }
+}
+
+export const verdictsOf = estimates => [
+  ...new Set(estimates.map(({band}) => band?.verdict ?? 'measuring')),
+];

@@ -1,0 +1,132 @@
+import {Day, verdictsOf} from './Day';
+
+/** With no noise, the smallest dent shows. */
+const calmDay = options => {
+  const day = new Day({preset: 'planter', calm: true, ...options});
+  day.run(200);
+  return day;
+};
+
+const expectUndented = (day, estimates) => {
+  expect(day.worstMinute(estimates)).toBeLessThan(0.04);
+  expect(verdictsOf(estimates)).toEqual(['on']);
+};
+
+describe.each([
+  ['with', true],
+  ['without', false],
+])(
+  'Decision 16: %s a speed from the receiver, the rate holds through',
+  (_, gpsGivesSpeed) => {
+    test('turns and a long stop', () => {
+      const day = calmDay({gpsGivesSpeed});
+      expectUndented(day, [
+        ...day.run(600),
+        ...day.stopFor(() => 900),
+        ...day.run(200),
+      ]);
+    });
+
+    test.each([
+      ['a refill', machine => machine.fill(0, 400)],
+      ['one bag', machine => machine.fillBags(1, 1)],
+      ['an unload', machine => machine.unload(0, 150)],
+      ['someone climbing on to ride', machine => machine.stepOn() ?? 5],
+    ])('%s at a standstill', (__, job) => {
+      const day = calmDay({gpsGivesSpeed});
+      expectUndented(day, [
+        ...day.stopFor(() => job(day.machine)),
+        ...day.run(300),
+      ]);
+    });
+  },
+);
+
+test('a bag at every stop does not bend a noisy planter’s long-run rate', () => {
+  const day = new Day({preset: 'planter'});
+  for (let stop = 0; stop < 12; stop++) {
+    day.run(240);
+    day.stopFor(() => day.machine.fillBags(0, 1));
+  }
+  const {steadyKgPerHa, uneven} = day.after(60);
+  expect(Math.abs(steadyKgPerHa / day.kgPerHa - 1)).toBeLessThan(0.08);
+  expect(uneven).toBeNull();
+});
+
+test('stops with no change of weight do not keep a planter measuring', () => {
+  const day = new Day({preset: 'planter'});
+  for (let stop = 0; stop < 20; stop++) {
+    day.run(45);
+    day.stopFor(() => 10);
+  }
+  expect(day.after(30).band.verdict).toBe('on');
+});
+
+describe.each(['frames', 'fixes'])('%s', stream => {
+  test('that are missing while the weight changes leave no dent', () => {
+    const day = calmDay();
+    day.heard[stream] = false;
+    day.machine.fill(0, 15);
+    const during = day.run(40);
+    day.heard[stream] = true;
+    expectUndented(day, [...during, ...day.run(300)]);
+  });
+
+  test('that come minutes late in a burst give the same rate as on time', () => {
+    const [late, prompt] = [calmDay(), calmDay()];
+    late.late[stream] = [];
+    const during = late.run(400);
+    late.release(stream);
+    const after = late.run(60);
+    expect(late.worstMinute([...during, ...after])).toBeLessThan(0.04);
+    expect(after.pop().minute.kgPerHa).toBeCloseTo(
+      prompt.after(460).minute.kgPerHa,
+      1,
+    );
+  });
+});
+
+test('the colour goes after a minute with no location, and comes back with it', () => {
+  const day = calmDay();
+  day.heard.fixes = false;
+  expect(verdictsOf(day.run(90))).toEqual(['on', 'measuring']);
+  day.heard.fixes = true;
+  expect(day.after(20).band.verdict).toBe('on');
+});
+
+test('excluding a slow fill on the go takes its dent back out', () => {
+  const day = calmDay();
+  const fromMs = day.machine.nowMs;
+  const seconds = day.machine.fill(0, 6, 0.15);
+  expect(day.worstMinute([day.after(seconds)])).toBeGreaterThan(0.3);
+  const toMs = day.machine.nowMs;
+  day.run(20);
+  day.meter.exclude(fromMs, toMs);
+  expectUndented(day, day.run(300));
+});
+
+test('an exclusion also holds for points that are still waiting for location', () => {
+  const day = calmDay();
+  const fromMs = day.machine.nowMs;
+  day.late.fixes = [];
+  day.run(day.machine.fill(0, 6, 0.15));
+  day.meter.exclude(fromMs, day.machine.nowMs);
+  day.release('fixes');
+  expectUndented(day, day.run(300));
+});
+
+test('points that do not come in pairs, or are not numbers, change nothing', () => {
+  const day = calmDay();
+  day.addFrame = (atMs, {raw}) => {
+    const tank = (atMs / 200) % 3 ? 0 : 1;
+    day.meter.addPoint(tank, {atMs, grossKg: raw[tank]});
+    day.meter.addPoint(1 - tank, {atMs, grossKg: NaN});
+  };
+  expectUndented(day, day.run(300));
+});
+
+test('the rate is as good after the hour that is kept has rolled over', () => {
+  const day = calmDay();
+  day.run(5400);
+  expectUndented(day, day.run(300));
+});
