@@ -1,12 +1,45 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {startDemo} from './support/demo.mjs';
+import {startSampleField} from './support/sampleField.mjs';
 
 let demo;
 before(async () => {
   demo = await startDemo();
 });
 after(() => demo.close());
+
+test('Check 7: a session finished offline syncs on reconnecting, and a second phone restores it', async () => {
+  const cab = await demo.openPhone({sample: true});
+  await cab.openTab('Settings');
+  await cab.press('kg');
+  await cab.see('Everything is backed up');
+  await cab.set({online: false});
+  await cab.openTab('Apply');
+  await startSampleField(cab, ['Corn', 'Corn'], [1000, 800]);
+  await cab.press('Apply');
+  await cab.weigh(700, 563);
+  await cab.press('Finish field');
+  await cab.advance(10);
+  await cab.press('Save');
+  await cab.see('Not backed up');
+
+  await cab.set({online: true});
+  await cab.see(/^Backed up$/);
+  await cab.press('Back');
+  await cab.openTab('Settings');
+  await cab.see('Everything is backed up');
+
+  const office = await demo.openPhone();
+  await office.type('Email', 'demo@example.com');
+  await office.type('Password', 'sample-farm-demo');
+  await office.press('Sign in');
+  await office.openTab('Reports');
+  await office.press('Sessions');
+  await office.see(/^537 kg/);
+  await cab.close();
+  await office.close();
+});
 
 test("Check 9: a second account watches a cab's weights, and swipes the card away", async () => {
   const cab = await demo.openPhone({sample: true});

@@ -30,6 +30,8 @@ export interface PullReply {
   remaining?: number;
 }
 
+const MAX_DATE_MS = 8.64e15;
+
 const TIME_COLUMNS = Object.fromEntries(
   TABLE_NAMES.map(table => [
     table,
@@ -56,7 +58,7 @@ function convertTimes<From>(
 /** An impossible time becomes null, so that the server refuses that one record. */
 export const toWire = (table: TableName, record: Synced): WireRecord =>
   convertTimes(table, record, (ms: number) =>
-    new Date(ms).toJSON(),
+    Math.abs(ms) <= MAX_DATE_MS ? new Date(ms).toISOString() : null,
   ) as WireRecord;
 
 export const fromWire = <T extends TableName>(

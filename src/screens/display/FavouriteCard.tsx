@@ -6,7 +6,7 @@ import ListCard from '../../components/ListCard';
 import {useAction, type Action} from '../../components/useAction';
 import {messageOf} from '../../core/forms';
 import type {Favourite} from '../../core/records/types';
-import {spacedShareCode} from '../../core/sync/live';
+import {nameOf, spacedShareCode} from '../../core/sync/live';
 import RemoteDevice from './RemoteDevice';
 import SwipeAway from './SwipeAway';
 import {useLiveDevices} from './useLiveDevices';
@@ -19,7 +19,7 @@ interface Props {
 const FavouriteCard = ({favourite, onRemove}: Props): ReactElement => {
   const {devices, error} = useLiveDevices(favourite.shareCode);
   const removal = useAction(onRemove);
-  const title = favourite.label || devices?.[0]?.deviceName || 'Shared device';
+  const title = favourite.label || nameOf(devices) || 'Shared weights';
   // The server lists the newest first, which would swap two working cabs at every poll.
   const byName = [...(devices ?? [])].sort((a, b) =>
     a.deviceName.localeCompare(b.deviceName),

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
-import Row from '../../components/Row';
 import {RADIUS, useColors} from '../../components/theme';
 import {useSettings} from '../../contexts';
 import {lastSeen, type LiveDevice} from '../../core/sync/live';
@@ -32,8 +31,6 @@ const RemoteDevice = ({device, named}: Props): ReactElement => {
     formatWeight(kg, units, {bushelWeightKg: bushelWeightsKg?.[tank] ?? null}),
   );
   const note = weights.find(weight => weight.note)?.note;
-  const narrow =
-    weights.length > 1 && weights.some(({number}) => number.length > 5);
   return (
     <View style={styles.device}>
       {named && <AppText variant="strong">{deviceName}</AppText>}
@@ -50,7 +47,7 @@ const RemoteDevice = ({device, named}: Props): ReactElement => {
           </AppText>
         </View>
       </View>
-      <Row>
+      <View style={styles.tanks}>
         {weights.map((weight, tank) => {
           const label = tankLabels?.[tank] ?? `Tank ${tank + 1}`;
           return (
@@ -60,22 +57,17 @@ const RemoteDevice = ({device, named}: Props): ReactElement => {
               role="group"
               aria-label={`${label}: ${weight.text}`}
               style={[styles.tank, {backgroundColor: colors.surface}]}>
-              <AppText variant="caption" numberOfLines={1}>
+              <AppText variant="caption" centered>
                 {label}
               </AppText>
-              <AppText
-                variant="hero"
-                color={age ? 'secondaryText' : 'figure'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={narrow && styles.narrow}>
+              <AppText variant="hero" color={age ? 'secondaryText' : 'figure'}>
                 {weight.number}
               </AppText>
               <AppText color="secondaryText">{weight.unit}</AppText>
             </View>
           );
         })}
-      </Row>
+      </View>
       {!!note && <AppText variant="caption">{note}</AppText>}
     </View>
   );
@@ -98,13 +90,17 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADIUS,
   },
+  // A weight too wide for half the card moves to a line of its own, and is never cut.
+  tanks: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   tank: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '48%',
     alignItems: 'center',
     paddingVertical: 8,
     paddingHorizontal: 2,
     borderRadius: RADIUS,
   },
-  narrow: {fontSize: 36},
 });
 
 export default RemoteDevice;

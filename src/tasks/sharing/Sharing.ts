@@ -19,7 +19,7 @@ export interface SharingState {
 }
 
 const SAVED_STATE = 'sharing';
-const RETRY_MS = 10_000;
+const RETRY_MS = 20_000;
 
 /** The server decides what the code is. The settings record only tells other phones when to ask it. */
 export class Sharing {
