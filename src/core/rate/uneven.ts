@@ -9,7 +9,7 @@ export interface Uneven {
 /** 60 to 40. Tanks that feed a row more or less than each other stay under it. */
 const UNEVEN_LEAD = 0.2;
 /** The warning is raised at the first margin, and stays down to the second. */
-const SURE_SIGMAS = {raised: 4, kept: 2};
+const SURE_SIGMAS = {raised: 5, kept: 2};
 const EVEN_SIGMAS = 2;
 
 /** `lead` is the first tank's weight less the second's. The shortest window that settles the matter decides. */
