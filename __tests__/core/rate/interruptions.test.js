@@ -125,6 +125,17 @@ test('points that do not come in pairs, or are not numbers, change nothing', () 
   expectUndented(day, day.run(300));
 });
 
+test('a wild reading that gets past the glitch filter changes nothing', () => {
+  const day = new Day({preset: 'planter'});
+  const before = day.after(900);
+  const {nowMs, truth, spec} = day.machine;
+  const grossKg = truth.contentKg[0] + spec.tanks[0].emptyKg - 250;
+  day.meter.addPoint(0, {atMs: nowMs + 1, grossKg});
+  const after = day.run(60);
+  expect(after.filter(({uneven}) => uneven)).toEqual([]);
+  expect(verdictsOf([before, ...after])).toEqual(['on']);
+});
+
 test('the rate is as good after the hour that is kept has rolled over', () => {
   const day = calmDay();
   day.run(5400);

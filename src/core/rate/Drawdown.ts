@@ -70,6 +70,11 @@ export class Drawdown {
     return this.entries[this.length - 1]?.noise ?? UNMEASURED;
   }
 
+  /** The standard deviation of the step from one slice to the next. */
+  get stepNoiseKg(): number {
+    return Math.sqrt(2 * this.noise.ofLevel) * this.newest!.loadKg;
+  }
+
   add(sample: Sample): void {
     const {entries, noise} = this;
     keepNewest(entries, KEPT_SLICES);

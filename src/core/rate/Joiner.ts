@@ -80,7 +80,7 @@ export class Joiner {
     }
     const dropKg = before.kg - slice.totalKg;
     const usualKg = usualKgPerHa * (workedHa - before.ha);
-    const noiseKg = Math.sqrt(2 * this.drawdown.noise.ofLevel) * before.loadKg;
+    const noiseKg = this.drawdown.stepNoiseKg;
     if (this.interruption) {
       const mostKg = this.interruption === 'stop' ? HALF_A_BAG_KG : Infinity;
       const allowedKg = Math.min(mostKg, STEP_SIGMAS.acrossBreak * noiseKg);

@@ -8,7 +8,7 @@ import {Drawdown} from './Drawdown';
 import {Joiner} from './Joiner';
 import {bestMinute, type MinuteRate} from './minute';
 import {Slicer, type Slice} from './Slicer';
-import {findUneven, type Uneven} from './uneven';
+import {addLead, findUneven, type Uneven} from './uneven';
 import {disagrees, longRunRate, ratesByWindow} from './windows';
 
 export type {Verdict};
@@ -104,7 +104,9 @@ export class RateMeter {
     this.surveyedM += passage.lengthM;
     this.changes.countSlice();
     this.total.add(sample);
-    this.lead?.add({...sample, kg: tanksKg[0] - tanksKg[1]});
+    if (this.lead) {
+      addLead(this.lead, sample, tanksKg[0] - tanksKg[1], usualKgPerHa);
+    }
     this.outdated = true;
   }
 

@@ -1,4 +1,4 @@
-import type {Drawdown, Rate} from './Drawdown';
+import type {Drawdown, Rate, Sample} from './Drawdown';
 
 export interface Uneven {
   fasterTank: number;
@@ -9,8 +9,28 @@ export interface Uneven {
 /** 60 to 40. Tanks that feed a row more or less than each other stay under it. */
 const UNEVEN_LEAD = 0.2;
 /** The warning is raised at the first margin, and stays down to the second. */
-const SURE_SIGMAS = {raised: 5, kept: 2};
+const SURE_SIGMAS = {raised: 4.5, kept: 2};
 const EVEN_SIGMAS = 2;
+const STEP_SIGMAS = 5;
+
+/**
+ * Adds the difference between the tanks. A jolt that the glitch filter took out
+ * of one tank only is small beside their total and large here, so it starts a new run.
+ */
+export function addLead(
+  lead: Drawdown,
+  total: Sample,
+  leadKg: number,
+  usualKgPerHa: number,
+): void {
+  const before = lead.newest;
+  const steps =
+    before &&
+    Math.abs(leadKg - before.kg) >
+      usualKgPerHa * Math.abs(total.ha - before.ha) +
+        STEP_SIGMAS * lead.stepNoiseKg;
+  lead.add({...total, kg: leadKg, joined: total.joined && !steps});
+}
 
 /** `lead` is the first tank's weight less the second's. The shortest window that settles the matter decides. */
 export function findUneven(
