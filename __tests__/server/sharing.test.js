@@ -83,11 +83,13 @@ describe.each(ENGINES)('sharing on %s', engine => {
     await share(false);
     const code = await share(true);
     await publish();
+    await watch(code);
     for (let guess = 0; guess < 20; guess++) {
       expect((await watch(revoked)).status).toBe(404);
       expect((await watch(`WRONG\0${guess}`)).status).toBe(404);
     }
     expect((await watch(code, twin.client(viewer.token))).status).toBe(429);
+    expect((await watch(code)).status).toBe(200);
 
     const {token} = await viewer.signIn('driver@example.com');
     expect(await watch(code, twin.client(token))).toMatchObject(PLANTER);

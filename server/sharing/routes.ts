@@ -2,21 +2,15 @@ import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 import {list, text} from '../../src/core/records/columns';
 import {MAX_TANKS, TABLES} from '../../src/core/records/tables';
-import {
-  cleanShareCode,
-  shareCodeProblem,
-  type LiveWeights,
-  type SharingReply,
-} from '../../src/core/sync/live';
-import {findCaller, signedIn} from '../accounts/tokens';
+import type {LiveWeights, SharingReply} from '../../src/core/sync/live';
+import {signedIn} from '../accounts/tokens';
 import type {Backend} from '../Backend';
 import {columnRule, idRule, objectRule} from '../columnRules';
-import {countFailure, refuseIfSpent} from '../limits';
 import {parseRequest, Refusal} from '../Refusal';
 import {LiveBoard} from './LiveBoard';
 import {issueShareCode, revokeShareCode, shareCodeOf} from './shareCodes';
+import {watcherOf} from './watcher';
 
-const WRONG_CODES_ALLOWED = 20;
 const NO_DEVICE_YET = {
   deviceName: null,
   tanksKg: [],
@@ -77,25 +71,9 @@ export function sharingRoutes(app: FastifyInstance, backend: Backend): void {
     },
   );
 
+  const watch = watcherOf(backend, board);
   app.get<{Params: {shareCode: string}}>('/live/:shareCode', async request => {
-    // Each signed-in phone has its own allowance, as a crew can share both a login and an address.
-    const viewer =
-      (await findCaller(backend, request))?.tokenHash ?? request.ip;
-    const limits = [{key: `codes ${viewer}`, failures: WRONG_CODES_ALLOWED}];
-    await refuseIfSpent(backend, limits, 'wrong share codes');
-
-    const code = cleanShareCode(request.params.shareCode);
-    const devices = shareCodeProblem(code) ? 'unknown' : await board.read(code);
-    if (Array.isArray(devices)) {
-      return {...(devices[0] ?? NO_DEVICE_YET), devices};
-    }
-    // A favourite whose code was revoked is no guess.
-    if (devices === 'unknown') {
-      await countFailure(backend, limits);
-    }
-    throw new Refusal(
-      404,
-      'Nothing is shared under that code. Check it on the other phone, in Settings.',
-    );
+    const devices = await watch(request, request.params.shareCode);
+    return {...(devices[0] ?? NO_DEVICE_YET), devices};
   });
 }
