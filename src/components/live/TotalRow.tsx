@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   NO_FIGURE,
   splitPercent,
@@ -17,7 +17,8 @@ interface Props {
   unit: Unit;
 }
 
-const MAX_LABEL_LENGTH = 10;
+/** Both labels together, at the usual text size. */
+const MAX_LABELS_LENGTH = 15;
 
 /** There is no total while either tank's weight is unknown. */
 function allFigures(state: LiveState, slots: TankSlot[]): Figure[] | null {
@@ -39,7 +40,9 @@ const TotalRow = ({slots, unit}: Props): ReactElement => {
     slots.some(slot => figureOf(state, slot)?.source === 'old'),
   );
   // The cards are in the same order, so names too long for the line can be left out.
-  const named = slots.every(({label}) => label.length <= MAX_LABEL_LENGTH);
+  const labelsLength = slots.map(({label}) => label).join('').length;
+  const named =
+    labelsLength * useWindowDimensions().fontScale <= MAX_LABELS_LENGTH;
   const split =
     percent !== null &&
     [percent, 100 - percent]

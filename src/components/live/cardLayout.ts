@@ -13,7 +13,7 @@ export interface CardLayout {
 export const CARD_PADDING = 8;
 const LEAST_FONT_SIZE = 48;
 const UNIT_WIDTH = 44;
-const DIAL_SIZE = 236;
+const DIAL_SIZE = 260;
 const DIAL_INSET = 20;
 const SMALL_RING_SIZE = 76;
 
