@@ -26,9 +26,8 @@ interface Shape {
 /** A seedling inside the ring of a weight card. */
 const SHAPES: Shape[] = [
   {
-    path: 'M36.3,73.2 C26.6,63.4 26.6,47.6 36.3,37.8 C46.1,28.1 61.9,28.1 71.7,37.8 C81.4,47.6 81.4,63.4 71.7,73.2',
+    path: 'M34.55,74.95 A27.5,27.5 0 1 1 73.45,74.95 A2.5,2.5 0 0 1 69.91,71.41 A22.5,22.5 0 1 0 38.09,71.41 A2.5,2.5 0 0 1 34.55,74.95 Z',
     colour: SKY,
-    stroke: 5,
   },
   {path: 'M54,74 L54,57', colour: WHITE, stroke: 3.6},
   {path: 'M54,62 C45,63 39,57.5 39,49 C48,48.5 54,53 54,62 Z', colour: WHITE},

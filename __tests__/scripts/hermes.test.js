@@ -1,0 +1,23 @@
+import {findMissingBuiltIns} from '../../scripts/native/hermes';
+
+test.each([
+  ['crypto.randomUUID()', 'crypto'],
+  ['globalThis.structuredClone(a)', 'structuredClone'],
+  ['new TextDecoder()', 'TextDecoder'],
+  ['list().toSorted()', 'toSorted'],
+  ['Object.groupBy(a, b)', 'Object.groupBy'],
+])('%s is found', (code, name) => {
+  expect(findMissingBuiltIns(code)).toMatchObject([{name, probe: false}]);
+});
+
+test('a test for a built-in is told from a use of it', () => {
+  expect(findMissingBuiltIns('typeof crypto')).toMatchObject([{probe: true}]);
+});
+
+test('local names, keys and text are not uses', () => {
+  expect(
+    findMissingBuiltIns(
+      'var Buffer = a; Buffer.from({crypto: "TextDecoder"}.crypto)',
+    ),
+  ).toEqual([]);
+});

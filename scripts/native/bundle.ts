@@ -1,0 +1,77 @@
+import {SourceMap, type SourceMapping} from 'node:module';
+import {join, relative} from 'node:path';
+import {findMissingBuiltIns} from './hermes';
+import {reactNative, read, run} from './support';
+
+const HERMESC: Record<string, string> = {
+  linux: 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+/** Metro's own start-up code has names and no paths. */
+const SHIPPED =
+  /^(src\/|node_modules\/|index\.js$|app\.json$|__prelude__$|require-)/;
+const TOOLING =
+  /^node_modules\/(@fastify|better-sqlite3|fast-check|fastify|kysely|pg|react-dom|react-native-web|sql\.js|zod)\//;
+
+/** It comes along with the rest of date-fns. A call to it is itself a fault. */
+const NEVER_CALLED = 'node_modules/date-fns/intlFormatDistance.js';
+
+const inProject = (source: string): string =>
+  relative('.', source).replaceAll('\\', '/');
+
+function checkBuiltIns(code: string, map: SourceMap): string[] {
+  const uses = findMissingBuiltIns(code).map(({name, line, column, probe}) => {
+    const {originalSource} = map.findEntry(line - 1, column) as SourceMapping;
+    return {
+      fault: `${inProject(originalSource)} uses ${name}, which Hermes lacks`,
+      probe,
+    };
+  });
+  const guarded = uses.filter(use => use.probe).map(use => use.fault);
+  return [...new Set(uses.map(use => use.fault))].filter(
+    fault => !guarded.includes(fault) && !fault.startsWith(NEVER_CALLED),
+  );
+}
+
+/** Builds the release bundle as Gradle and Xcode do: Metro, not minified, and then hermesc. */
+export function checkBundle(
+  platform: 'android' | 'ios',
+  scratch: string,
+): string[] {
+  const bundle = join(scratch, `${platform}.js`);
+  reactNative(
+    ...[
+      'bundle',
+      '--platform',
+      platform,
+      '--dev',
+      'false',
+      '--minify',
+      'false',
+      '--entry-file',
+      'index.js',
+    ],
+    ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
+  );
+  run(`node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`, [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-out',
+    `${bundle}.hbc`,
+    bundle,
+  ]);
+
+  const map = new SourceMap(JSON.parse(read(`${bundle}.map`)));
+  const strays = map.payload.sources
+    .map(inProject)
+    .filter(source => !SHIPPED.test(source) || TOOLING.test(source));
+  return [
+    ...strays.map(
+      source => `${source} is in the bundle, and is no part of the phone app`,
+    ),
+    ...checkBuiltIns(read(bundle), map),
+  ];
+}
