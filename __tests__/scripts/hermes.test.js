@@ -14,6 +14,10 @@ test('a test for a built-in is told from a use of it', () => {
   expect(findMissingBuiltIns('typeof crypto')).toMatchObject([{probe: true}]);
 });
 
+test('defining a name is not a use of it', () => {
+  expect(findMissingBuiltIns('exports.toSorted = toSorted')).toEqual([]);
+});
+
 test('local names, keys and text are not uses', () => {
   expect(
     findMissingBuiltIns(

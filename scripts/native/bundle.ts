@@ -23,7 +23,11 @@ const inProject = (source: string): string =>
 
 function checkBuiltIns(code: string, map: SourceMap): string[] {
   const uses = findMissingBuiltIns(code).map(({name, line, column, probe}) => {
-    const {originalSource} = map.findEntry(line - 1, column) as SourceMapping;
+    // Lines that Metro adds have no source.
+    const {originalSource = `bundle line ${line}`} = map.findEntry(
+      line - 1,
+      column,
+    ) as SourceMapping;
     return {
       fault: `${inProject(originalSource)} uses ${name}, which Hermes lacks`,
       probe,

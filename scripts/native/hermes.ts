@@ -54,6 +54,9 @@ export function findMissingBuiltIns(code: string): Use[] {
         }
       },
       MemberExpression(path) {
+        if (path.key === 'left' && path.parentPath.isAssignmentExpression()) {
+          return;
+        }
         const {object, property, computed} = path.node;
         const owner = object.type === 'Identifier' ? object.name : '';
         const name =
