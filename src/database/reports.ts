@@ -27,7 +27,7 @@ const NO_LIMIT = -1;
 
 const TANK_FILLS = `FROM loadEvents
   WHERE sessionId = tank.sessionId AND tankIndex = tank.tankIndex AND deleted = 0`;
-const TANK_WEIGHTS = `tank.productId, tank.startKg, tank.endKg, tank.targetRateKgPerHa,
+const TANK_WEIGHTS = `tank.productId, tank.startKg, tank.endKg, tank.unmeteredKg, tank.targetRateKgPerHa,
   (SELECT TOTAL(addedKg) ${TANK_FILLS}) AS addedKg`;
 
 /** Joins the conditions that have a value. */

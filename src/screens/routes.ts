@@ -31,7 +31,8 @@ export type StackParams = {
   DeviceAdd: undefined;
 };
 
-export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
 
 declare global {
   namespace ReactNavigation {

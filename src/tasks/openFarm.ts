@@ -21,16 +21,24 @@ export async function openFarm(workspace: Workspace): Promise<Farm> {
   const backup = new Backup(workspace);
   const sharing = new Sharing(workspace, scale, recorder);
   const tasks = [scale, recorder, backup, sharing];
-  for (const task of tasks) {
-    await task.start();
+  const stopTasks = async (): Promise<void> => {
+    for (const task of [...tasks].reverse()) {
+      await task.stop();
+    }
+  };
+  try {
+    for (const task of tasks) {
+      await task.start();
+    }
+  } catch (error) {
+    await stopTasks();
+    throw error;
   }
   const stopWatchingStock = watchStock(workspace);
 
   const close = async (): Promise<void> => {
     stopWatchingStock();
-    for (const task of [...tasks].reverse()) {
-      await task.stop();
-    }
+    await stopTasks();
     await workspace.database.close();
   };
   return {...workspace, scale, recorder, backup, sharing, close};

@@ -1,5 +1,5 @@
 import type {InventoryLot, LotSource, Product} from '../records/types';
-import {formatDate} from '../units';
+import {formatDate, MONTHS} from '../units';
 
 export interface LotBalance {
   lot: InventoryLot;
@@ -11,10 +11,6 @@ export interface LotBalance {
 }
 
 const LOW_STOCK_SHARE = 0.1;
-const MONTHS =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
 
 /** Sums of converted pounds leave dust that would show an emptied lot as overdrawn. */
 const toWholeGrams = (kg: number): number => Math.round(kg * 1000) / 1000;

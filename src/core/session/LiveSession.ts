@@ -128,8 +128,11 @@ export class LiveSession {
     const {areaHa, partial} = this.coverage.totals(this.nowMs);
     const measured = areaHa >= TABLES.sessions.measuredAreaHa.min;
     session.measuredAreaHa = measured ? areaHa : null;
+    // Fixes that arrive late close the gap again.
     if (measured && partial) {
       this.flag('partialArea');
+    } else if (session.flags.includes('partialArea')) {
+      session.flags = session.flags.filter(flag => flag !== 'partialArea');
     }
   }
 

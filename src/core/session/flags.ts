@@ -21,7 +21,8 @@ export const FLAG_WORDS: Record<ShownFlag, {label: string; meaning: string}> = {
   },
   takenOver: {
     label: 'Taken over',
-    meaning: 'Another phone began this session.',
+    meaning:
+      'Another phone began this session. Check that no fill is listed twice.',
   },
   typedWeight: {
     label: 'Typed weight',

@@ -5,7 +5,12 @@ const NEGATIVE_TOLERANCE_KG = 1;
 
 export type TankWeights = Pick<
   TankAssignment,
-  'tankIndex' | 'productId' | 'startKg' | 'endKg' | 'targetRateKgPerHa'
+  | 'tankIndex'
+  | 'productId'
+  | 'startKg'
+  | 'endKg'
+  | 'unmeteredKg'
+  | 'targetRateKgPerHa'
 > & {
   /** The sum of the tank's fills, less its unloads. */
   addedKg: number;
@@ -73,14 +78,17 @@ export function sessionTotals(
   const area = areaUsed(session, fieldAreaHa);
   const tanks = weights.map(tankTotal);
   const products: ProductTotal[] = [];
-  weights.forEach(({productId, targetRateKgPerHa}, index) => {
+  weights.forEach(({productId, unmeteredKg, targetRateKgPerHa}, index) => {
     let product = products.find(other => other.productId === productId);
     if (!product) {
       product = {productId, appliedKg: 0, rateKgPerHa: 0, targetRateKgPerHa};
       products.push(product);
     }
-    product.appliedKg += tanks[index].appliedKg;
-    product.rateKgPerHa = product.appliedKg / area.areaHa;
+    const {appliedKg} = tanks[index];
+    // Area is measured only while applying, so what left at other times has no part in that rate.
+    const offAreaKg = area.basis === 'measured' ? unmeteredKg : 0;
+    product.appliedKg += appliedKg;
+    product.rateKgPerHa += Math.max(0, appliedKg - offAreaKg) / area.areaHa;
   });
   return {tanks, products, area, negative: tanks.some(tank => tank.negative)};
 }

@@ -1,6 +1,6 @@
 import type {EpochMs} from '../records/types';
 
-const MONTHS = [
+export const MONTHS = [
   'January',
   'February',
   'March',

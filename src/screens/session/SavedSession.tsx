@@ -63,7 +63,7 @@ const SavedSession = ({records, names}: LoadedSession): ReactElement => {
       <SessionFigures
         records={records}
         names={names}
-        underTank={tankIndex =>
+        renderUnderTank={tankIndex =>
           samples && (
             <WeightPlot
               records={records}

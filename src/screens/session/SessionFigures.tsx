@@ -23,7 +23,7 @@ interface Props {
   names: SessionNames;
   onEdit?: (edit: SumEdit | {kind: 'area'}) => void;
   /** Shown under a tank's sum. */
-  underTank?: (tankIndex: number) => ReactNode;
+  renderUnderTank?: (tankIndex: number) => ReactNode;
 }
 
 /** A session's amounts, sums, area and flags, as the summary and the saved session both show them. */
@@ -31,7 +31,7 @@ const SessionFigures = ({
   records: {session, tanks, loads},
   names,
   onEdit,
-  underTank,
+  renderUnderTank,
 }: Props): ReactElement => {
   const units = useSettings();
   const {delivery} = session;
@@ -59,7 +59,7 @@ const SessionFigures = ({
           names={names}
           delivery={delivery}
           onEdit={onEdit}>
-          {underTank?.(tank.tankIndex)}
+          {renderUnderTank?.(tank.tankIndex)}
         </TankSum>
       ))}
       {!delivery && Number.isFinite(area.areaHa) && (

@@ -1,14 +1,18 @@
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
-import {useStore} from 'zustand';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import type {IconName} from '../../components/glyphs';
 import ListCard from '../../components/ListCard';
-import {useAccountState, useFarm, useStored} from '../../contexts';
+import {
+  useAccountState,
+  useFarm,
+  useFocusedStore,
+  useStored,
+} from '../../contexts';
 import type {TableName} from '../../core/records/types';
 import {formatCount, formatDate, formatNumber} from '../../core/units';
 import {refusedRecords} from '../../database/syncReads';
@@ -50,7 +54,7 @@ function headline(backup: BackupState): [title: string, icon: IconName] {
 
 const BackupSection = (): ReactElement => {
   const {backup} = useFarm();
-  const state = useStore(backup.store);
+  const state = useFocusedStore(backup.store, state => state);
   const expired = useAccountState(account => account.expired);
   const [signingIn, setSigningIn] = useState(false);
   const {data: refused = []} = useStored('refused', ['syncMeta'], database =>
