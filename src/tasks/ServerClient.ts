@@ -48,8 +48,11 @@ export class ServerClient {
       status = response.status;
       reply = (await response.json()) as typeof reply;
     } catch {
+      const unencrypted = url.startsWith('http:')
+        ? ' A release build of the app needs one that begins with https://.'
+        : '';
       throw new ServerError(
-        `No answer from the server at ${url}. Check your signal and the server's address.`,
+        `No answer from the server at ${url}. Check your signal and the server's address.${unencrypted}`,
         null,
       );
     } finally {
