@@ -10,6 +10,8 @@ const LIMIT_SIGMAS = 7;
 const MIN_LIMIT_KG = 2;
 const MIN_LIMIT_SHARE = 0.001;
 const MAX_HELD_POINTS = 5;
+/** Faster than any auger. Three glitches that happen to lie on a line are steeper still. */
+const MAX_FLOW_KG_PER_S = 150;
 
 /**
  * Holds back a reading that jumps by more than the present noise explains. A real jump is let
@@ -50,9 +52,12 @@ export class GlitchFilter {
     }
     const run = held.slice(-3);
     const [first, second, third] = run.map(({grossKg}) => grossKg);
+    const climbKg = Math.abs(third - first);
+    const maxClimbKg =
+      limitKg + (MAX_FLOW_KG_PER_S * (point.atMs - run[0].atMs)) / 1000;
     if (
-      Math.abs(first - 2 * second + third) <=
-      limitKg + Math.abs(third - first) / 10
+      climbKg <= maxClimbKg &&
+      Math.abs(first - 2 * second + third) <= limitKg + climbKg / 10
     ) {
       return run;
     }
