@@ -1,0 +1,116 @@
+import {copyFileSync, mkdtempSync, rmSync} from 'fs';
+import {tmpdir} from 'os';
+import {join} from 'path';
+import {fileEngine} from '../../demo/sql/fileEngine';
+import {StrictDriver} from '../../demo/sql/StrictDriver';
+import {TABLE_NAMES} from '../../src/core/records/tables';
+import {withAddedKg} from '../../src/core/session/totals';
+import {toWire} from '../../src/core/sync/wire';
+import {readSession} from '../../src/database/sessions';
+import {openFarm} from '../../src/tasks/openFarm';
+import RECORDS from '../fixtures/format-1/records.json';
+import {openServer} from '../server/harness';
+import {afterThisTest} from '../support/cleanups';
+import {openDatabase} from '../support/database';
+import {openWorkspace} from '../support/farm';
+import {openRig} from '../support/rig';
+
+// These files stand for what users already have. Never remake them to get a test to pass.
+const FIXTURES = join(__dirname, '../fixtures/format-1');
+
+function copyToTempDir(fixture, name = fixture) {
+  const dir = mkdtempSync(join(tmpdir(), 'planter-format-'));
+  afterThisTest(() => rmSync(dir, {recursive: true}));
+  copyFileSync(join(FIXTURES, fixture), join(dir, name));
+  return dir;
+}
+
+async function openFrozenPhone(now) {
+  const path = join(copyToTempDir('phone.sqlite'), 'phone.sqlite');
+  return openDatabase({driver: new StrictDriver(fileEngine(path)), now});
+}
+
+function openFrozenServer() {
+  const dataDir = copyToTempDir('server.sqlite', 'planter-tracker.sqlite');
+  return openServer('SQLite', {location: {dataDir}});
+}
+
+/** Later formats may add columns, but must keep every record and value. */
+function expectEveryRecord(entries) {
+  const byKey = list =>
+    Object.fromEntries(
+      list.map(({table, record}) => [`${table} ${record.id}`, record]),
+    );
+  expect(entries).toHaveLength(43);
+  expect(byKey(entries)).toMatchObject(byKey(RECORDS));
+}
+
+describe('a format 1 phone database', () => {
+  test('opens with every record and its backup state', async () => {
+    const database = await openFrozenPhone();
+    afterThisTest(() => database.close());
+    const entries = [];
+    for (const table of TABLE_NAMES) {
+      for (const {id} of await database.select(`SELECT id FROM ${table}`)) {
+        const record = toWire(table, await database.get(table, id));
+        entries.push({table, record});
+      }
+    }
+    expectEveryRecord(entries);
+    expect(await database.select('SELECT * FROM syncMeta')).toHaveLength(43);
+    expect(await database.localState('selectedEquipment')).toBe('equipment');
+  });
+
+  test('resumes its open session, which saves the right amounts', async () => {
+    const rig = await openRig();
+    rig.machine.setWeights([700, 250]);
+    rig.server.failure = 'unreachable';
+    const database = await openFrozenPhone(() => rig.wallMs);
+    const farm = await openFarm({
+      ...(await openWorkspace(rig)),
+      database,
+      deviceId: 'phone-2',
+    });
+    afterThisTest(() => farm.close());
+    const {recorder} = farm;
+    expect(recorder.store.getState().status.view).toMatchObject({
+      session: {state: 'paused', fieldId: 'field'},
+      pausedBy: 'appClosed',
+      loads: [{id: 'second-fill', addedKg: 200}],
+    });
+
+    await rig.advance(10);
+    await recorder.apply();
+    rig.machine.setWeights([650, 200]);
+    await rig.advance(25);
+    await recorder.finish();
+    await rig.advance(10);
+    const {tanks, loads} = await readSession(database, await recorder.save());
+    expect(
+      withAddedKg(tanks, loads).map(({startKg, addedKg, endKg}) =>
+        [startKg, addedKg, endKg].map(Math.round),
+      ),
+    ).toEqual([
+      [600, 200, 650],
+      [300, 0, 200],
+    ]);
+  });
+});
+
+describe('a format 1 server database', () => {
+  test('signs its user in and gives back every record', async () => {
+    const server = await openFrozenServer();
+    const {status, token} = await server.client().signIn('grower@example.com');
+    expect(status).toBe(200);
+    expectEveryRecord((await server.client(token).pullAll()).records);
+  });
+
+  test('still answers its share code', async () => {
+    const server = await openFrozenServer();
+    expect(await server.client().call('GET', '/live/M5K6MSAZ')).toMatchObject({
+      status: 200,
+      deviceName: 'Planter',
+      tanksKg: [700, 250],
+    });
+  });
+});
