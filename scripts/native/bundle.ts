@@ -15,9 +15,6 @@ const SHIPPED =
 const TOOLING =
   /^node_modules\/(@fastify|better-sqlite3|fast-check|fastify|kysely|pg|react-dom|react-native-web|sql\.js|zod)\//;
 
-/** It comes along with the rest of date-fns. A call to it is itself a fault. */
-const NEVER_CALLED = 'node_modules/date-fns/intlFormatDistance.js';
-
 const inProject = (source: string): string =>
   relative('.', source).replaceAll('\\', '/');
 
@@ -35,7 +32,7 @@ function checkBuiltIns(code: string, map: SourceMap): string[] {
   });
   const guarded = uses.filter(use => use.probe).map(use => use.fault);
   return [...new Set(uses.map(use => use.fault))].filter(
-    fault => !guarded.includes(fault) && !fault.startsWith(NEVER_CALLED),
+    fault => !guarded.includes(fault),
   );
 }
 

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import Labelled from '../../components/Labelled';
 import {useFarm, useStored} from '../../contexts';
 import {listByName} from '../../database/catalog';
-import Picker from '../reports/Picker';
+import Picker from '../../components/Picker';
 
 /** Moves this phone to another machine's scale. */
 const EquipmentSwitch = ({selectedId}: {selectedId: string}): ReactElement => {

@@ -6,7 +6,7 @@ import type {FieldSeason} from '../../core/reports/fieldTotals';
 import type {Catalog} from '../../core/reports/report';
 import {formatRate, formatWeight} from '../../core/units';
 import FieldCard from '../reports/FieldCard';
-import FigureLine from '../reports/FigureLine';
+import FigureLine from '../../components/FigureLine';
 
 interface Props {
   totals: FieldSeason;

@@ -14,10 +14,10 @@ import {
 import type {DatedHarvest} from '../../core/harvest/steps';
 import {formatCount} from '../../core/units';
 import {listByName} from '../../database/catalog';
-import Picker from '../reports/Picker';
+import Picker from '../../components/Picker';
 import PreviewStep from './PreviewStep';
 import type {StepFrame} from './stepFrame';
-import StepList from './StepList';
+import StepList from '../../components/StepList';
 
 interface Props {
   frame: StepFrame;

@@ -12,7 +12,7 @@ import {formatCount, formatWeight} from '../../core/units';
 import {previewImport, saveImport} from '../../database/harvest';
 import LeftOutCard from './LeftOutCard';
 import type {StepFrame} from './stepFrame';
-import StepList from './StepList';
+import StepList from '../../components/StepList';
 
 interface Props {
   frame: StepFrame;

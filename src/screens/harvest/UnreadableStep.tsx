@@ -4,7 +4,7 @@ import type {LeftOutRow} from '../../core/harvest/entries';
 import type {Answers} from '../../core/harvest/questions';
 import LeftOutCard from './LeftOutCard';
 import type {StepFrame} from './stepFrame';
-import StepList from './StepList';
+import StepList from '../../components/StepList';
 
 interface Props {
   frame: StepFrame;

@@ -7,7 +7,7 @@ import type {Product} from '../../core/records/types';
 import {NOT_RESTORED} from '../../core/reports/report';
 import {formatDate, formatWeight} from '../../core/units';
 import type {LotFill} from '../../database/lots';
-import Tags from '../reports/Tags';
+import Tags from '../../components/Tags';
 
 interface Props {
   fill: LotFill;

@@ -9,8 +9,8 @@ import {
 } from '../../core/inventory/lots';
 import type {Product} from '../../core/records/types';
 import {formatWeight} from '../../core/units';
-import FigureLine from '../reports/FigureLine';
-import Tags from '../reports/Tags';
+import FigureLine from '../../components/FigureLine';
+import Tags from '../../components/Tags';
 
 interface Props {
   balance: LotBalance;

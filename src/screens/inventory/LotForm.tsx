@@ -18,7 +18,7 @@ import {TABLES} from '../../core/records/tables';
 import {LOT_SOURCES, type Product} from '../../core/records/types';
 import {formatIn, productWeightUnit} from '../../core/units';
 import type {LotHistory} from '../../database/lots';
-import Picker from '../reports/Picker';
+import Picker from '../../components/Picker';
 
 interface Props {
   title: string;

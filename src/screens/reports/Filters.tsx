@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import Row from '../../components/Row';
 import type {FilterChoices, ReportFilter} from '../../core/reports/report';
-import Picker from './Picker';
+import Picker from '../../components/Picker';
 
 interface Props {
   filter: ReportFilter;

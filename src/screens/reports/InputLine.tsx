@@ -3,7 +3,7 @@ import {useSettings} from '../../contexts';
 import type {Product} from '../../core/records/types';
 import {nameOf} from '../../core/reports/report';
 import {formatRate, formatWeight} from '../../core/units';
-import FigureLine from './FigureLine';
+import FigureLine from '../../components/FigureLine';
 
 interface Props {
   product: Product | undefined;

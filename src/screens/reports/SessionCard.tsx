@@ -7,7 +7,7 @@ import {FLAG_WORDS} from '../../core/session/flags';
 import type {AreaUsed} from '../../core/session/totals';
 import {formatArea, formatDate} from '../../core/units';
 import InputLine from './InputLine';
-import Tags, {type Tag} from './Tags';
+import Tags, {type Tag} from '../../components/Tags';
 
 interface Props {
   row: ReportRow;

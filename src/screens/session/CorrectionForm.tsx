@@ -8,7 +8,7 @@ import NumberField from '../../components/NumberField';
 import Row from '../../components/Row';
 import {lotTitle} from '../../core/inventory/lots';
 import type {Field, InventoryLot, Product} from '../../core/records/types';
-import Picker from '../reports/Picker';
+import Picker from '../../components/Picker';
 import {useCorrection} from './useCorrection';
 import type {LoadedSession} from './useSessionRecords';
 

@@ -8,7 +8,7 @@ import Row from '../../components/Row';
 import {useFarm, useStored} from '../../contexts';
 import {unsyncedSessionIds} from '../../database/reports';
 import {readSamples, setSavedState} from '../../database/sessions';
-import Tags from '../reports/Tags';
+import Tags from '../../components/Tags';
 import DiscardDialog from './DiscardDialog';
 import MeasuredCard from './MeasuredCard';
 import SessionFigures from './SessionFigures';

@@ -3,7 +3,7 @@ import ActionButton, {type ButtonProps} from '../../components/ActionButton';
 import ChoiceCard from '../../components/ChoiceCard';
 import StepPage from '../../components/StepPage';
 import TextField from '../../components/TextField';
-import StepList from '../harvest/StepList';
+import StepList from '../../components/StepList';
 
 /** A longer list than this gets a search box. */
 const SCROLLABLE_CHOICES = 12;

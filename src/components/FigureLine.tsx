@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import {GAP} from '../../components/theme';
-import type {Quantity} from '../../core/units';
+import AppText from './AppText';
+import {GAP} from './theme';
+import type {Quantity} from '../core/units';
 
 interface Props {
   label: string;

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {GAP, PAGE_MARGIN} from '../../components/theme';
+import {GAP, PAGE_MARGIN} from './theme';
 
 interface Props<Item> {
   items: Item[];

@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import {Portal} from 'react-native-paper';
-import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
-import ChoiceCard from '../../components/ChoiceCard';
-import Dialog from '../../components/Dialog';
-import Icon from '../../components/Icon';
-import {RADIUS, TARGET, useColors} from '../../components/theme';
-import Touchable from '../../components/Touchable';
+import ActionButton from './ActionButton';
+import AppText from './AppText';
+import ChoiceCard from './ChoiceCard';
+import Dialog from './Dialog';
+import Icon from './Icon';
+import {RADIUS, TARGET, useColors} from './theme';
+import Touchable from './Touchable';
 
 interface Props<Value> {
   label: string;

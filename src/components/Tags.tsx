@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import type {IconName} from '../../components/glyphs';
-import Icon from '../../components/Icon';
-import {useColors} from '../../components/theme';
+import AppText from './AppText';
+import type {IconName} from './glyphs';
+import Icon from './Icon';
+import {useColors} from './theme';
 
 export interface Tag {
   label: string;
