@@ -2,7 +2,7 @@ import {Random} from '../../../demo/rig/Random';
 import {sessionTotals, withAddedKg} from '../../../src/core/session/totals';
 import {lotBalances} from '../../../src/database/lots';
 import {readSamples, readSession} from '../../../src/database/sessions';
-import {openTestFarm} from '../../support/farm';
+import {openTestFarm, openWorkspace} from '../../support/farm';
 import {openRig} from '../../support/rig';
 
 const SEEDS = Array.from({length: 9}, (_, index) => index + 1);
@@ -123,16 +123,16 @@ class Day {
   async kill() {
     await this.drive();
     await this.written();
-    const killedAt = this.rig.wallMs;
+    this.rig.phone.kill();
+    // Read before the relaunch, which may write its own sample over the last.
+    const {database} = await openWorkspace(this.rig);
+    const samples = await readSamples(database, this.view.session.id);
+    this.machine.tanks.forEach((_, tank) => {
+      const last = samples.findLast(({tankIndex}) => tankIndex === tank);
+      expect(this.rig.wallMs - last.at).toBeLessThanOrEqual(5000);
+    });
     this.machine.stop();
     await this.relaunch();
-    const samples = await readSamples(this.farm.database, this.view.session.id);
-    this.machine.tanks.forEach((_, tank) => {
-      const kept = samples.filter(
-        ({tankIndex, at}) => tankIndex === tank && at <= killedAt,
-      );
-      expect(killedAt - kept.at(-1).at).toBeLessThanOrEqual(5000);
-    });
   }
 
   async failWrite() {
