@@ -54,7 +54,7 @@ function headline(backup: BackupState): [title: string, icon: IconName] {
 
 const BackupSection = (): ReactElement => {
   const {backup} = useFarm();
-  const state = useFocusedStore(backup.store, state => state);
+  const state = useFocusedStore(backup.store, whole => whole);
   const expired = useAccountState(account => account.expired);
   const [signingIn, setSigningIn] = useState(false);
   const {data: refused = []} = useStored('refused', ['syncMeta'], database =>
