@@ -160,6 +160,12 @@ export class LiveSession {
   apply(): boolean {
     const {checkpoint, ledgers, nowMs} = this;
     this.catchUp();
+    for (const ledger of ledgers) {
+      const {previous} = ledger.state;
+      if (ledger.netKg === null && previous?.carried) {
+        ledger.assumeWeight(previous.endKg);
+      }
+    }
     if (this.applying || ledgers.some(ledger => ledger.netKg === null)) {
       return this.applying;
     }
