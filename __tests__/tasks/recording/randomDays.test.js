@@ -5,7 +5,7 @@ import {readSamples, readSession} from '../../../src/database/sessions';
 import {openTestFarm, openWorkspace} from '../../support/farm';
 import {openRig} from '../../support/rig';
 
-const SEEDS = Array.from({length: 9}, (_, index) => index + 1);
+const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 100];
 const PRESETS = ['planter', 'drill', 'spreader'];
 const EVENTS_A_DAY = 10;
 const SETTLE_S = 15;

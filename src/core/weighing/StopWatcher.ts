@@ -7,6 +7,8 @@ export const MIN_FILL_KG = 20;
 export const MAX_VISITOR_KG = 200;
 /** The least change between two levels that is an event rather than drift. */
 export const MIN_CHANGE_KG = 5;
+/** A floor taken from a shaking tank can lie this far under its first settled level. A bag weighs more. */
+const MAX_ROLLING_ERROR_KG = 10;
 const MAX_STEP_MS = 6000;
 /** An auger or a bag; meters feed more slowly. */
 const MIN_UNLOAD_KG_PER_S = 2.5;
@@ -78,7 +80,7 @@ export class StopWatcher {
       this.adopt(weighing);
     } else if (
       changeKg < -doubtKg ||
-      (weighing.level && !this.settled && changeKg < MIN_CHANGE_KG)
+      (weighing.level && !this.settled && changeKg < MAX_ROLLING_ERROR_KG)
     ) {
       if (changeKg < -MIN_CHANGE_KG) {
         const dipped =
