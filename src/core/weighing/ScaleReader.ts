@@ -43,6 +43,7 @@ export class ScaleReader {
     return {
       atMs: frame.atMs,
       restarted: frame.restarted,
+      upSinceMs: frame.upSinceMs,
       tanks: frame.raw.map((raw, tank) =>
         (this.tanks[tank] ??= new TankReader()).add(
           frame,

@@ -8,6 +8,8 @@ export interface TimedFrame {
   stable: boolean;
   /** The first frame since the scale was switched off and on. */
   restarted: boolean;
+  /** When the scale was switched on. A recorded day does not say. */
+  upSinceMs?: MonotonicMs;
 }
 
 /** Gross weight is raw × factor: all that rests on the cells, so a tare does not change it. */
@@ -35,8 +37,9 @@ export interface TankReading {
   noiseKg: number;
 }
 
-export interface Reading {
-  atMs: MonotonicMs;
-  restarted: boolean;
+export interface Reading extends Pick<
+  TimedFrame,
+  'atMs' | 'restarted' | 'upSinceMs'
+> {
   tanks: TankReading[];
 }
