@@ -24,8 +24,11 @@ export const integer = (min: number, max: number) =>
 export const choice = (values: readonly string[]) =>
   ({kind: 'choice', values}) as const;
 
-export const list = (item: Column, minLength: number, maxLength: number) =>
-  ({kind: 'list', item, minLength, maxLength}) as const;
+export const list = <Item extends Column>(
+  item: Item,
+  minLength: number,
+  maxLength: number,
+) => ({kind: 'list', item, minLength, maxLength}) as const;
 
 export const object = (columns: Record<string, Column>) =>
   ({kind: 'object', columns}) as const;
