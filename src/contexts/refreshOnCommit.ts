@@ -4,48 +4,30 @@ import type {Commit, Database} from '../database/Database';
 
 export type Tables = readonly Commit['tables'][number][];
 
-/** A restore commits page after page. Screens follow it no faster than this. */
-const SYNC_REFRESH_MS = 1000;
-
 /** Marks a stored query stale when one of its tables commits. Only those on screen read again. */
 export function refreshOnCommit(
   database: Database,
   queries: QueryClient,
 ): Stop {
-  const synced = new Set<Tables[number]>();
-  let resting: ReturnType<typeof setTimeout> | undefined;
-
-  const refresh = async (changed: Tables): Promise<void> => {
-    const predicate = ({meta}: Query): boolean =>
-      changed.some(table =>
-        (meta?.tables as Tables | undefined)?.includes(table),
-      );
-    // A first read that began before the commit would otherwise be taken as fresh.
-    await queries.cancelQueries({predicate});
-    await queries.invalidateQueries({predicate});
+  const refresh = async ({promise, queryKey}: Query): Promise<void> => {
+    // A read under way may have missed the commit, and its end would clear the mark. It is not
+    // cancelled, or commits that come faster than it reads would keep a screen on its spinner.
+    await promise?.catch(() => {});
+    await queries.invalidateQueries(
+      {queryKey, exact: true},
+      {cancelRefetch: false},
+    );
   };
 
-  const refreshSynced = (): void => {
-    resting = undefined;
-    if (synced.size) {
-      void refresh([...synced]);
-      synced.clear();
-      resting = setTimeout(refreshSynced, SYNC_REFRESH_MS);
-    }
-  };
-
-  const unsubscribe = database.subscribe(({tables, origin}) => {
-    if (origin === 'edit') {
-      void refresh(tables);
-      return;
-    }
-    tables.forEach(table => synced.add(table));
-    if (resting === undefined) {
-      refreshSynced();
-    }
-  });
-  return () => {
-    unsubscribe();
-    clearTimeout(resting);
-  };
+  return database.subscribe(({tables}) =>
+    queries
+      .getQueryCache()
+      .getAll()
+      .filter(({meta}) =>
+        (meta?.tables as Tables | undefined)?.some(table =>
+          tables.includes(table),
+        ),
+      )
+      .forEach(refresh),
+  );
 }
