@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Labelled from './Labelled';
-import Option, {type OptionsProps} from './Option';
+import Option from './Option';
+import type {OptionsProps} from './options';
 import {RADIUS, useColors} from './theme';
 
 interface Props<Value> extends OptionsProps<Value> {

@@ -19,6 +19,8 @@ interface Props {
   onClose: () => void;
   /** Buttons that stay in view while the rest scrolls. */
   footer?: ReactNode;
+  /** False when the children hold a list of their own. */
+  scroll?: boolean;
   children?: ReactNode;
 }
 
@@ -27,6 +29,7 @@ const Dialog = ({
   title,
   onClose,
   footer,
+  scroll = true,
   children,
 }: Props): ReactElement | null => {
   const {backdrop, surface} = useColors();
@@ -34,6 +37,14 @@ const Dialog = ({
   if (!visible) {
     return null;
   }
+  const body = (
+    <>
+      <AppText variant="title" role="heading" centered>
+        {title}
+      </AppText>
+      {children}
+    </>
+  );
   return (
     <Modal
       transparent
@@ -55,14 +66,15 @@ const Dialog = ({
                   marginBottom: insets.bottom + GAP,
                 },
               ]}>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.body}>
-                <AppText variant="title" role="heading" centered>
-                  {title}
-                </AppText>
-                {children}
-              </ScrollView>
+              {scroll ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.body}>
+                  {body}
+                </ScrollView>
+              ) : (
+                <View style={[styles.body, styles.shrink]}>{body}</View>
+              )}
               <View style={styles.footer}>
                 {failure}
                 {footer}
@@ -79,6 +91,7 @@ const styles = StyleSheet.create({
   backdrop: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   dialog: {width: '88%', maxWidth: 440, flexShrink: 1, borderRadius: RADIUS},
   body: {gap: GAP, padding: 16, paddingTop: 20, paddingBottom: 8},
+  shrink: {flexShrink: 1},
   footer: {gap: 8, padding: 16, paddingTop: 8},
 });
 

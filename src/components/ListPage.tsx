@@ -13,7 +13,8 @@ interface Props<Item> extends HeaderProps {
   query?: PendingQuery;
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
-  empty: EmptyStateProps;
+  /** Null when the header already says why there are none. */
+  empty: EmptyStateProps | null;
   /** Scrolls with the list, above it. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -39,7 +40,7 @@ const ListPage = <Item,>({
       }
       ListEmptyComponent={
         items && !query?.error ? (
-          <EmptyState {...empty} />
+          empty && <EmptyState {...empty} />
         ) : (
           <Pending query={query} />
         )

@@ -5,15 +5,6 @@ import {TARGET, useColors} from './theme';
 import Touchable from './Touchable';
 import type {Action} from './useAction';
 
-/** What a segmented control and a set of chips both take. */
-export interface OptionsProps<Value> {
-  /** Names the group. */
-  label: string;
-  options: readonly {value: Value; label: string}[];
-  value: Value | null;
-  onChange: (value: Value) => unknown;
-}
-
 interface Props {
   label: string;
   selected: boolean;

@@ -17,6 +17,8 @@ import {GAP, MAX_PAGE_WIDTH, PAGE_MARGIN, useColors} from './theme';
 export interface PageProps extends HeaderProps {
   /** False for a page that lays out its own height, or holds a list. */
   scroll?: boolean;
+  /** For a page that has two columns on a tablet. */
+  wide?: boolean;
   /** Stays in place under the content. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
@@ -29,6 +31,7 @@ const GRADIENT_STYLE =
 /** Every screen's frame. It spaces its children, and keeps them clear of the bars and the keyboard. */
 const Page = ({
   scroll = true,
+  wide,
   footer,
   contentStyle,
   children,
@@ -58,6 +61,7 @@ const Page = ({
             <View
               style={[
                 styles.column,
+                wide && styles.wide,
                 {
                   paddingTop: insets.top,
                   paddingLeft: insets.left,
@@ -98,6 +102,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_PAGE_WIDTH,
     alignSelf: 'center',
   },
+  wide: {maxWidth: 1100},
   content: {
     gap: GAP,
     paddingHorizontal: PAGE_MARGIN,

@@ -1,36 +1,24 @@
 import {useState, type ReactElement} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Portal} from 'react-native-paper';
-import ActionButton from './ActionButton';
 import AppText from './AppText';
-import ChoiceCard from './ChoiceCard';
-import Dialog from './Dialog';
 import Icon from './Icon';
+import type {OptionsProps} from './options';
+import PickerDialog from './PickerDialog';
 import {RADIUS, TARGET, useColors} from './theme';
 import Touchable from './Touchable';
 
-interface Props<Value> {
-  label: string;
-  options: {value: Value; label: string}[];
-  value: Value | undefined;
-  onChange: (value: Value) => void;
+interface Props<Value> extends OptionsProps<Value> {
   /** Shown until something is chosen. */
   prompt?: string;
 }
 
 /** Shows a choice, and opens a list of any length to change it. */
-const Picker = <Value,>({
-  label,
-  options,
-  value,
-  onChange,
-  prompt,
-}: Props<Value>): ReactElement => {
+const Picker = <Value,>({prompt, ...choice}: Props<Value>): ReactElement => {
+  const {label, options, value} = choice;
   const colors = useColors();
-  const {height} = useWindowDimensions();
   const [open, setOpen] = useState(false);
   const shown = options.find(option => option.value === value)?.label ?? prompt;
-  const close = (): void => setOpen(false);
   return (
     <>
       <Touchable
@@ -48,31 +36,7 @@ const Picker = <Value,>({
       {open && (
         // Out of the page's list: in a browser, a list inside another one does not scroll.
         <Portal>
-          <Dialog
-            title={label}
-            onClose={close}
-            footer={
-              <>
-                <FlatList
-                  data={options}
-                  keyExtractor={option => String(option.value)}
-                  renderItem={({item}) => (
-                    <ChoiceCard
-                      title={item.label}
-                      selected={item.value === value}
-                      onPress={() => {
-                        close();
-                        onChange(item.value);
-                      }}
-                    />
-                  )}
-                  style={{maxHeight: height / 2}}
-                  contentContainerStyle={styles.choices}
-                />
-                <ActionButton kind="outline" label="Cancel" onPress={close} />
-              </>
-            }
-          />
+          <PickerDialog {...choice} onClose={() => setOpen(false)} />
         </Portal>
       )}
     </>
@@ -91,7 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   shown: {flex: 1},
-  choices: {gap: 10, padding: 4},
 });
 
 export default Picker;

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Option, {type OptionsProps} from './Option';
+import Option from './Option';
+import type {OptionsProps} from './options';
 import {useColors} from './theme';
 
 /** Two to four choices in a trough. Its label is read out, not shown. */

@@ -21,6 +21,7 @@ const StepList = <Item,>({
     ListHeaderComponent={
       header ? <View style={styles.header}>{header}</View> : undefined
     }
+    keyboardShouldPersistTaps="handled"
     style={styles.list}
     contentContainerStyle={styles.items}
   />

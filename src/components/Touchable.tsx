@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {isBounce} from './isBounce';
 import {useAction, type Action} from './useAction';
 
 interface Props extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
@@ -15,7 +16,7 @@ interface Props extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   children: ReactNode | ((busy: boolean) => ReactNode);
 }
 
-/** The base of every control: it shows the press, ignores a second one while busy, and reports a failure. */
+/** The base of every control: it shows the press, ignores a bounce or a second press while busy, and reports a failure. */
 const Touchable = ({
   onPress,
   style,
@@ -30,7 +31,7 @@ const Touchable = ({
       aria-busy={busy}
       {...rest}
       disabled={disabled}
-      onPress={run}
+      onPress={event => isBounce(event) || run()}
       style={({pressed}) => [
         style,
         pressed && styles.pressed,

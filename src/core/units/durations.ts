@@ -7,7 +7,7 @@ export function formatStopwatch(seconds: number): string {
 }
 
 /** "45 s", "8 min", "2 h 5 min". */
-export function formatDuration(seconds: number): string {
+export function durationWords(seconds: number): string {
   const minutes = Math.round(seconds / 60);
   if (seconds < 120) {
     return `${Math.round(seconds)} s`;
@@ -16,3 +16,5 @@ export function formatDuration(seconds: number): string {
     ? `${minutes} min`
     : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
+
+export const formatDuration = durationWords;

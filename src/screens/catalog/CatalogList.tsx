@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import type {IconName} from '../../components/glyphs';
 import ListCard from '../../components/ListCard';
 import ListPage from '../../components/ListPage';
+import {useSearch} from '../../components/useSearch';
 import {useStored} from '../../contexts';
 import type {Records} from '../../core/records/types';
 import {listByName, type CatalogTable} from '../../database/catalog';
@@ -30,14 +31,20 @@ const CatalogList = <T extends CatalogTable>({
   const query = useStored([table, 'byName'], [table], database =>
     listByName(database, table),
   );
-  const add = {label: `Add ${NOUNS[table]}`, onPress: () => onEdit()};
+  const {found, box} = useSearch(query.data ?? [], record => record.name);
+  const add = {
+    icon: 'plus',
+    label: `Add ${NOUNS[table]}`,
+    onPress: () => onEdit(),
+  } as const;
   return (
     <ListPage
       title={title}
       onBack={navigation.goBack}
-      action={query.data?.length ? {...add, icon: 'plus'} : undefined}
+      action={query.data?.length ? add : undefined}
       query={query}
-      items={query.data}
+      items={query.data && found}
+      header={box}
       keyOf={record => record.id}
       renderItem={record => (
         <ListCard
@@ -47,12 +54,16 @@ const CatalogList = <T extends CatalogTable>({
           onPress={() => onEdit(record.id)}
         />
       )}
-      empty={{
-        icon,
-        title: `No ${title.toLowerCase()} yet`,
-        message: emptyMessage,
-        actions: [{...add, icon: 'plus'}],
-      }}
+      empty={
+        box
+          ? null
+          : {
+              icon,
+              title: `No ${title.toLowerCase()} yet`,
+              message: emptyMessage,
+              actions: [add],
+            }
+      }
     />
   );
 };

@@ -7,7 +7,7 @@ import Row from '../../components/Row';
 import Segmented from '../../components/Segmented';
 import TextField from '../../components/TextField';
 import {EQUIPMENT_TYPES} from '../../core/records/types';
-import {optionsOf} from '../catalog/options';
+import {optionsOf} from '../../components/options';
 import {useCatalogEntry} from '../catalog/useCatalogEntry';
 import type {ScreenProps} from '../routes';
 import EquipmentScale from './EquipmentScale';

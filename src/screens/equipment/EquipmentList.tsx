@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useSettings} from '../../contexts';
 import {formatCount, formatTyped, lengthUnitOf} from '../../core/units';
 import CatalogList from '../catalog/CatalogList';
-import {capitalised} from '../catalog/options';
+import {capitalised} from '../../components/options';
 import type {ScreenProps} from '../routes';
 
 const EquipmentList = ({

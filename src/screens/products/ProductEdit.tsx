@@ -11,7 +11,7 @@ import {numberInput} from '../../core/forms';
 import {TABLES} from '../../core/records/tables';
 import {PRODUCT_KINDS, type ProductKind} from '../../core/records/types';
 import {plainWeightUnit, rateUnitOf, STANDARD_BUSHELS} from '../../core/units';
-import {optionsOf} from '../catalog/options';
+import {optionsOf} from '../../components/options';
 import {useCatalogEntry} from '../catalog/useCatalogEntry';
 import type {ScreenProps} from '../routes';
 

@@ -6,7 +6,7 @@ import Segmented from '../../components/Segmented';
 import {useAccount, useAccountState, useSettings} from '../../contexts';
 import {THEME_CHOICES, WEIGHT_UNITS} from '../../core/records/types';
 import SignOutButton from '../account/SignOutButton';
-import {optionsOf} from '../catalog/options';
+import {optionsOf} from '../../components/options';
 import BackupSection from './BackupSection';
 import SharingSection from './SharingSection';
 

@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import ActionButton from './ActionButton';
+import ChoiceCard from './ChoiceCard';
+import Dialog from './Dialog';
+import type {OptionsProps} from './options';
+import {useSearch} from './useSearch';
+
+interface Props<Value> extends OptionsProps<Value> {
+  onClose: () => void;
+}
+
+const PickerDialog = <Value,>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: Props<Value>): ReactElement => {
+  const {height} = useWindowDimensions();
+  const {found, box} = useSearch(options, option => option.label);
+  return (
+    <Dialog
+      title={label}
+      scroll={false}
+      onClose={onClose}
+      footer={<ActionButton kind="outline" label="Cancel" onPress={onClose} />}>
+      {box}
+      <FlatList
+        data={found}
+        keyExtractor={option => String(option.value)}
+        renderItem={({item}) => (
+          <ChoiceCard
+            title={item.label}
+            selected={item.value === value}
+            onPress={async () => {
+              await onChange(item.value);
+              onClose();
+            }}
+          />
+        )}
+        keyboardShouldPersistTaps="handled"
+        // A set height keeps the search box still while the list narrows.
+        style={box && {height}}
+        contentContainerStyle={styles.choices}
+      />
+    </Dialog>
+  );
+};
+
+const styles = StyleSheet.create({
+  choices: {gap: 10, padding: 4},
+});
+
+export default PickerDialog;

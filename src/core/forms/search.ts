@@ -1,0 +1,17 @@
+const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’.-]/g, '');
+
+/** The items whose names hold every typed word, whatever its case, accents, spacing or order. */
+export function searchByName<Item>(
+  items: readonly Item[],
+  nameOf: (item: Item) => string,
+  typed: string,
+): Item[] {
+  const words = fold(typed).match(/\S+/g) ?? [];
+  return items.filter(item =>
+    words.every(word => fold(nameOf(item)).replace(/\s/g, '').includes(word)),
+  );
+}
