@@ -13,6 +13,30 @@ function listen({phone, machine}) {
   return heard;
 }
 
+// First in the file, as only the first database waits for SQLite to be compiled.
+test('settling waits for a database to open', async () => {
+  const rig = await openRig();
+  const opened = jest.fn();
+  void rig.phone.devices.openSql('farm.db').then(opened);
+  await rig.settle();
+  expect(opened).toHaveBeenCalled();
+});
+
+test('rig time goes on while a test holds a call back, and then waits for its answer', async () => {
+  const rig = await openRig();
+  const {fetch, url} = rig.server;
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  rig.server.fetch = (...request) => held.then(() => fetch(...request));
+  const answered = jest.fn();
+  void rig.phone.devices.network.fetch(`${url}/health`).then(answered);
+  await rig.advance(1);
+  expect(answered).not.toHaveBeenCalled();
+  release();
+  await rig.settle();
+  expect(answered).toHaveBeenCalled();
+});
+
 test('a seeded farm shows the weights that were set', async () => {
   const rig = await openRig();
   rig.machine.setWeights([1000, 254]);

@@ -1,4 +1,4 @@
-import {setImmediate as nextTurn, setTimeout as sleep} from 'timers/promises';
+import {setImmediate as nextTurn} from 'timers/promises';
 import {Machine} from '../../demo/rig/Machine';
 import {STEP_S} from '../../demo/rig/presets';
 import {Rig} from '../../demo/rig/Rig';
@@ -8,12 +8,10 @@ import {memoryParts} from './memoryParts';
 
 export const START_MS = Date.parse('2026-04-20T12:00:00Z');
 
-/** A call that a test holds back on purpose stops rig time for no longer than this. */
-const PATIENCE_MS = 3000;
-
 class TestRig extends Rig {
   server = null;
-  calls = new Set();
+  /** What takes real time: the server's work, and the opening of a database. */
+  pending = new Set();
 
   get phone() {
     return this.phones[0];
@@ -21,10 +19,12 @@ class TestRig extends Rig {
 
   /** Another phone beside the same machine, on the same server. */
   addPhone() {
+    const parts = memoryParts();
     return super.addPhone(
-      Object.assign(memoryParts(), {
+      Object.assign(parts, {
         seed: this.phones.length,
-        fetch: (...request) => this.track(this.server.fetch(...request)),
+        openSql: this.tracked(parts.openSql),
+        fetch: (...request) => this.server.fetch(...request),
       }),
     );
   }
@@ -38,28 +38,23 @@ class TestRig extends Rig {
     }
   }
 
-  /** Waits for saves and server calls, while rig time stands still. */
+  /** Waits for saves and server calls, however long they take, while rig time stands still. */
   async settle() {
     await nextTurn();
-    while (this.calls.size) {
-      await Promise.all(this.calls);
+    while (this.pending.size) {
+      await Promise.all(this.pending);
       await nextTurn();
     }
   }
 
-  track(call) {
-    const patience = new AbortController();
-    const ended = Promise.race([
-      call,
-      sleep(PATIENCE_MS, null, {signal: patience.signal}),
-    ])
-      .catch(() => {})
-      .then(() => {
-        patience.abort();
-        this.calls.delete(ended);
-      });
-    this.calls.add(ended);
-    return call;
+  tracked(work) {
+    return (...args) => {
+      const result = work(...args);
+      const forget = () => this.pending.delete(ended);
+      const ended = result.then(forget, forget);
+      this.pending.add(ended);
+      return result;
+    };
   }
 }
 
@@ -68,6 +63,8 @@ export async function openRig(machineOptions = {}) {
   const machine = new Machine({calm: true, ...machineOptions});
   const rig = new TestRig([machine], START_MS);
   rig.server = await openStandIn(() => rig.wallMs);
+  // A test that wraps this to hold a call back is outside it, so rig time goes on meanwhile.
+  rig.server.fetch = rig.tracked(rig.server.fetch);
   afterThisTest(async () => {
     rig.phones.forEach(phone => phone.kill());
     await rig.settle();
