@@ -12,9 +12,16 @@ test('Check 8: with the scale off for 15 s the session pauses by itself and show
   await app.advance(5);
   expect(stateBar()).toHaveTextContent(/^APPLYING/);
   await app.advance(10);
-  expect(stateBar()).toHaveTextContent(/^PAUSED/);
-  expect(app.screen.getByText('Paused: the scale was lost')).toBeOnTheScreen();
+  expect(stateBar()).toHaveTextContent(/^PAUSED: scale lost/);
+  expect(app.screen.getByText('The scale is not answering')).toBeOnTheScreen();
   expect(await app.database.list('sessions')).toMatchObject([
     {state: 'paused', flags: expect.arrayContaining(['scaleLost'])},
   ]);
+
+  await app.act(() => app.machine.switchScaleOn());
+  await app.advance(15);
+  expect(stateBar()).toHaveTextContent(/^PAUSED/);
+  expect(
+    app.screen.getByText('The scale is back. Tap Apply'),
+  ).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {LinkState} from '../../core/live/link';
-import AppText from '../AppText';
 import type {IconName} from '../glyphs';
 import Icon from '../Icon';
 import {useColors} from '../theme';
+import CabText from './CabText';
 import {useLive} from './useLive';
 
 const MARKS: Record<LinkState, {words: string; icon: IconName; calm?: true}> = {
@@ -31,9 +31,9 @@ const LinkStatus = (): ReactElement => {
       testID="link-status"
       style={[styles.mark, !calm && {backgroundColor: colors.amberBand}]}>
       <Icon name={icon} size={18} color={colors[ink]} />
-      <AppText variant="caption" color={ink} maxFontSizeMultiplier={1.3}>
+      <CabText variant="caption" color={ink}>
         {words}
-      </AppText>
+      </CabText>
     </View>
   );
 };

@@ -17,7 +17,7 @@ const Ring = ({size, share, color}: Props): ReactElement => {
   const circle = {
     ...whole,
     borderRadius: size / 2,
-    borderWidth: size > 100 ? 10 : 7,
+    borderWidth: Math.min(10, Math.round(size / 10)),
   };
   const arc = (side: 'right' | 'left', turnDeg: number): ReactElement => (
     <View style={[styles.window, half, styles[side]]}>

@@ -7,9 +7,9 @@ import {
   productWeightUnit,
   totalWeightUnit,
 } from '../../core/units';
-import AppText from '../AppText';
-import {GAP, MAX_PAGE_WIDTH, PAGE_MARGIN} from '../theme';
-import {cardLayout} from './cardLayout';
+import {MAX_PAGE_WIDTH, PAGE_MARGIN} from '../theme';
+import CabText from './CabText';
+import {CARD_GAP, cardLayout} from './cardLayout';
 import TankCard from './TankCard';
 import type {TankSlot} from './tankSlot';
 import TotalRow from './TotalRow';
@@ -17,35 +17,31 @@ import {useDigitsEm} from './useDigitsEm';
 import {useLive} from './useLive';
 
 interface Props {
-  /** One entry a tank. */
+  /** One entry a tank. Where no product is in question, a user of bushels gets pounds or kilograms. */
   products?: (Product | null)[];
   /** Shown, and marked as typed, for a tank that has no live reading. */
   typedKg?: (number | null)[];
-  onPressTank?: (tankIndex: number) => unknown;
-  /** For a short screen: a bar in place of the ring. */
+  /** Smaller digits, and no growing into the page's spare height. */
   compact?: boolean;
-  /** Pounds or kilograms even for a user of bushels, where no product is in question. */
-  plainUnit?: boolean;
 }
 
 /** The weights of the selected equipment's tanks. */
 const TankCards = ({
-  products = [],
+  products,
   typedKg = [],
-  onPressTank,
   compact = false,
-  plainUnit = false,
 }: Props): ReactElement => {
   const units = useSettings();
   const equipment = useLive(state => state.equipment);
-  const windowWidth = useWindowDimensions().width;
+  const screen = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
 
   const tankCount = equipment?.tankCount ?? 0;
   const tankProducts = Array.from(
     {length: tankCount},
-    (_, index) => products[index] ?? null,
+    (_, index) => products?.[index] ?? null,
   );
+  const plainUnit = products ? null : plainWeightUnit(units);
   const slots = tankProducts.map((product, index): TankSlot => ({
     index,
     label:
@@ -55,56 +51,54 @@ const TankCards = ({
     productName: product?.name ?? null,
     capacityKg: equipment?.capacitiesKg[index] ?? null,
     typedKg: typedKg[index] ?? null,
-    unit: plainUnit
-      ? plainWeightUnit(units)
-      : productWeightUnit(units, product),
+    unit: plainUnit ?? productWeightUnit(units, product),
   }));
+  const digitsEm = useDigitsEm(slots);
   const layout = cardLayout({
     width:
-      measuredWidth || Math.min(windowWidth, MAX_PAGE_WIDTH) - 2 * PAGE_MARGIN,
-    digitsEm: useDigitsEm(slots),
+      measuredWidth || Math.min(screen.width, MAX_PAGE_WIDTH) - 2 * PAGE_MARGIN,
+    screenHeight: screen.height,
+    digitsEm,
     tankCount,
     compact,
-    hasCapacity: slots.some(slot => slot.capacityKg),
   });
+  const grows =
+    !compact && layout.shape !== 'row' && slots.some(slot => slot.capacityKg);
   const note = slots.find(slot => slot.unit.note)?.unit.note;
   return (
     <View
-      testID="tank-cards"
-      style={styles.stack}
+      style={[styles.block, grows && styles.growing]}
       onLayout={({nativeEvent}) => setMeasuredWidth(nativeEvent.layout.width)}>
       <View style={layout.shape === 'half' ? styles.pair : styles.stack}>
         {slots.map(slot => (
           <TankCard
             key={slot.index}
             slot={slot}
-            layout={layout}
-            onPress={onPressTank && (() => onPressTank(slot.index))}
+            digitsEm={digitsEm}
+            {...layout}
           />
         ))}
       </View>
       {tankCount > 1 && (
         <TotalRow
           slots={slots}
-          unit={
-            plainUnit
-              ? plainWeightUnit(units)
-              : totalWeightUnit(units, tankProducts)
-          }
+          unit={plainUnit ?? totalWeightUnit(units, tankProducts)}
         />
       )}
       {!!note && (
-        <AppText variant="caption" centered>
+        <CabText variant="caption" centered>
           {note}
-        </AppText>
+        </CabText>
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  stack: {gap: 8},
-  pair: {flexDirection: 'row', gap: GAP},
+  block: {gap: 4},
+  growing: {flexGrow: 1, maxHeight: 300},
+  stack: {flexGrow: 1, gap: 4},
+  pair: {flexGrow: 1, flexDirection: 'row', gap: CARD_GAP},
 });
 
 export default TankCards;

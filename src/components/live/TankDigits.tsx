@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {digitsOf, NO_FIGURE} from '../../core/live/figures';
 import AppText from '../AppText';
+import {digitsHeight} from './cardLayout';
 import {figureOf, type TankSlot} from './tankSlot';
 import {useLive} from './useLive';
 
@@ -23,11 +24,12 @@ const TankDigits = ({slot, fontSize}: Props): ReactElement => {
       testID={`tank-weight-${slot.index}`}
       aria-label={`${slot.label}: ${spoken}`}
       variant="hero"
+      centered
       color={dimmed ? 'secondaryText' : 'figure'}
       allowFontScaling={false}
       numberOfLines={1}
       style={[
-        {fontSize, lineHeight: Math.round(fontSize * 1.12)},
+        {fontSize, lineHeight: digitsHeight(fontSize)},
         dimmed && styles.dimmed,
       ]}>
       {digits}

@@ -7,22 +7,27 @@ import Ring from './Ring';
 import {figureOf, type TankSlot} from './tankSlot';
 import {useLive} from './useLive';
 
+export const BAR_HEIGHT = 6;
+
 interface Props {
   slot: TankSlot;
   /** The ring's diameter. Without one the gauge is a thin bar. */
   size?: number;
-  /** False where the weight itself is in the ring. */
+  /** Puts the percentage inside the ring. */
   labelled?: boolean;
 }
 
-/** How full the tank is. */
-const TankGauge = ({slot, size, labelled = true}: Props): ReactElement => {
+/** How full the tank is. A tank of unknown capacity has no gauge. */
+const TankGauge = ({slot, size, labelled}: Props): ReactElement | null => {
   const colors = useColors();
   const percent = useLive(state => {
     const figure = figureOf(state, slot);
     return figure && slot.capacityKg && fullPercent(figure.kg, slot.capacityKg);
   });
   const old = useLive(state => figureOf(state, slot)?.source === 'old');
+  if (!slot.capacityKg) {
+    return null;
+  }
   const color = old ? colors.outline : colors.primary;
   const share = Math.min(1, (percent ?? 0) / 100);
   const meaning = {
@@ -36,8 +41,9 @@ const TankGauge = ({slot, size, labelled = true}: Props): ReactElement => {
       {labelled && (
         <AppText
           variant="strong"
-          color={old ? 'secondaryText' : 'text'}
-          maxFontSizeMultiplier={1.15}>
+          allowFontScaling={false}
+          style={{fontSize: 9 + size / 10}}
+          color={old ? 'secondaryText' : 'text'}>
           {percent === null
             ? NO_FIGURE
             : percent > 999
@@ -60,8 +66,9 @@ const styles = StyleSheet.create({
   bar: {
     alignSelf: 'stretch',
     flexDirection: 'row',
-    height: 6,
-    borderRadius: 3,
+    height: BAR_HEIGHT,
+    marginHorizontal: 4,
+    borderRadius: BAR_HEIGHT / 2,
     overflow: 'hidden',
   },
 });

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ageWords} from '../../core/live/link';
 import {tankWarning} from '../../core/live/warnings';
-import type {LiveState} from '../../tasks/scale/ScaleFeed';
-import AppText from '../AppText';
+import type {LiveState} from '../../tasks/scale/liveState';
 import Icon from '../Icon';
 import {useColors} from '../theme';
+import CabText from './CabText';
 import {figureOf, type TankSlot} from './tankSlot';
 import {useLive} from './useLive';
 
@@ -51,14 +51,14 @@ const TankMark = ({slot}: {slot: TankSlot}): ReactElement => {
         ink === 'onAmberBand' && {backgroundColor: colors.amberBand},
       ]}>
       <Icon name={icon} size={16} color={colors[ink]} />
-      <AppText
+      <CabText
         testID={`tank-mark-${slot.index}`}
         variant="caption"
         color={ink}
-        maxFontSizeMultiplier={1.3}
+        numberOfLines={1}
         style={styles.words}>
         {age ?? words}
-      </AppText>
+      </CabText>
     </View>
   );
 };
@@ -69,10 +69,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 3,
     paddingHorizontal: 4,
-    paddingVertical: 1,
+    maxWidth: '100%',
     borderRadius: 6,
   },
-  words: {fontWeight: 'bold'},
+  words: {flexShrink: 1, fontWeight: 'bold'},
 });
 
 export default TankMark;

@@ -1,67 +1,67 @@
-import {GAP} from '../theme';
-
-/** 'half' cards stand side by side, 'wide' ones take a line each, and 'dial' has its weight inside the ring. */
-export type CardShape = 'half' | 'wide' | 'dial';
-
 export interface CardLayout {
-  shape: CardShape;
+  /** 'half' cards stand side by side. A 'whole' card takes the page's width, and so does a 'row', in less height. */
+  shape: 'half' | 'row' | 'whole';
   fontSize: number;
-  /** The ring's diameter; none where there is room only for a bar. */
-  ringSize?: number;
 }
 
-export const CARD_PADDING = 8;
+export const CARD_GAP = 8;
+export const CARD_PADDING = 6;
 const LEAST_FONT_SIZE = 48;
-const UNIT_WIDTH = 44;
-const DIAL_SIZE = 260;
+const STACKED_FONT_SIZE = 60;
+/** A screen this tall holds two whole cards over two products' rates. */
+const STACKING_HEIGHT = 800;
+const UNIT_WIDTH = 40;
+const LEAST_RING_SIZE = 48;
+const MAX_RING_SIZE = 120;
 const DIAL_INSET = 20;
-const SMALL_RING_SIZE = 76;
 
 interface Room {
   width: number;
+  screenHeight: number;
   /** The width of the longest weight, in font sizes. */
   digitsEm: number;
   tankCount: number;
   compact: boolean;
-  hasCapacity: boolean;
 }
 
-/** The weights come first: a card gives up its shape before its digits go under 48. */
+/** The weights come first: two cards give up standing side by side before their digits go under 48. */
 export function cardLayout({
   width,
+  screenHeight,
   digitsEm,
   tankCount,
   compact,
-  hasCapacity,
 }: Room): CardLayout {
-  const fit = (room: number, largest: number): number =>
-    Math.min(largest, Math.floor(room / digitsEm));
-  const ringed = hasCapacity && !compact;
-  const preferred: CardLayout =
-    tankCount > 1
-      ? {
-          shape: 'half',
-          fontSize: fit(
-            (width - GAP) / 2 - 2 * CARD_PADDING,
-            compact ? 56 : 80,
-          ),
-          ringSize: ringed ? SMALL_RING_SIZE : undefined,
-        }
-      : {
-          shape: 'dial',
-          fontSize: ringed ? fit(DIAL_SIZE - 2 * DIAL_INSET, 68) : 0,
-          ringSize: DIAL_SIZE,
-        };
-  if (preferred.fontSize >= LEAST_FONT_SIZE) {
-    return preferred;
+  const fit = (room: number): number =>
+    Math.min(
+      compact ? 56 : 88,
+      Math.floor((room - 2 * CARD_PADDING) / digitsEm),
+    );
+  const wholeSize = fit(width - UNIT_WIDTH);
+  if (tankCount === 1) {
+    return {shape: 'whole', fontSize: wholeSize};
   }
-  const [shortSize, tallSize] =
-    tankCount > 1 ? [LEAST_FONT_SIZE, 60] : [64, 88];
-  return {
-    shape: 'wide',
-    fontSize: fit(
-      width - 4 * CARD_PADDING - UNIT_WIDTH,
-      compact ? shortSize : tallSize,
-    ),
-  };
+  const fontSize = fit((width - CARD_GAP) / 2);
+  if (fontSize >= LEAST_FONT_SIZE) {
+    return {shape: 'half', fontSize};
+  }
+  return screenHeight >= STACKING_HEIGHT
+    ? {shape: 'whole', fontSize: Math.min(wholeSize, STACKED_FONT_SIZE)}
+    : {shape: 'row', fontSize: LEAST_FONT_SIZE};
+}
+
+export const digitsHeight = (fontSize: number): number =>
+  Math.round(fontSize * 1.08);
+
+/** The ring over a half card's weight; none where the spare height holds only a bar. */
+export const ringSizeIn = (height: number): number | undefined =>
+  height >= LEAST_RING_SIZE ? Math.min(height, MAX_RING_SIZE) : undefined;
+
+/** The size of a weight inside a ring of this diameter; none where it would be too small. */
+export function dialFontSize(
+  diameter: number,
+  digitsEm: number,
+): number | undefined {
+  const fontSize = Math.floor((diameter - 2 * DIAL_INSET) / digitsEm);
+  return fontSize >= LEAST_FONT_SIZE ? fontSize : undefined;
 }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {widthEm} from '../../core/live/figures';
 import {KG} from '../../core/units';
-import type {LiveState} from '../../tasks/scale/ScaleFeed';
+import type {LiveState} from '../../tasks/scale/liveState';
 import {figureOf, type TankSlot} from './tankSlot';
 import {useLive} from './useLive';
 

@@ -10,6 +10,10 @@ export const isBluetoothProblem = (
 ): state is BluetoothProblem =>
   state === 'off' || state === 'denied' || state === 'unsupported';
 
+/** Frames are coming, or have stopped too briefly to call the scale lost. */
+export const isInTouch = (state: LinkState): boolean =>
+  state === 'connected' || state === 'stale';
+
 /** Longer than the gap that one lost frame leaves at 1 Hz. */
 export const STALE_AFTER_MS = 2500;
 export const LOST_AFTER_MS = 10_000;

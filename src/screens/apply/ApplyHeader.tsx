@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
+import CabText from '../../components/live/CabText';
 import LinkStatus from '../../components/live/LinkStatus';
 
 const ApplyHeader = ({
@@ -12,12 +12,16 @@ const ApplyHeader = ({
 }): ReactElement => (
   <View style={styles.header}>
     <View style={styles.words}>
-      <AppText variant="title" role="heading" numberOfLines={1}>
+      <CabText
+        variant="title"
+        role="heading"
+        maxFontSizeMultiplier={1}
+        numberOfLines={1}>
         {title}
-      </AppText>
-      <AppText variant="caption" numberOfLines={1}>
+      </CabText>
+      <CabText variant="caption" numberOfLines={1}>
         {subtitle}
-      </AppText>
+      </CabText>
     </View>
     <LinkStatus />
   </View>

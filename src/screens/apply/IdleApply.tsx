@@ -10,41 +10,33 @@ import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import {useStored} from '../../contexts';
 import {lastSessionOf} from '../../database/sessions';
+import {useCatalog} from '../session/useSessionNames';
 import ApplyHeader from './ApplyHeader';
 import EquipmentSwitch from './EquipmentSwitch';
 import OtherPhoneBanner from './OtherPhoneBanner';
-import {useCompact} from './useCompact';
 import {useFirstSteps} from './useFirstSteps';
 
 /** The Apply tab with no field open: the live weights, and the way to start one. */
 const IdleApply = (): ReactElement => {
   const navigation = useNavigation();
-  const compact = useCompact();
-  const {query, title, actions, equipmentCount} = useFirstSteps();
+  const query = useCatalog();
+  const catalog = query.data;
+  const steps = useFirstSteps(catalog);
   const equipment = useLive(state => state.equipment);
-  // The tanks are taken to hold what they held last, which gives them their bushel weights.
-  const products = useStored(
-    ['lastProducts', equipment?.id],
-    ['sessions', 'products'],
-    async database => {
-      const last = equipment && (await lastSessionOf(database, equipment.id));
-      return Promise.all(
-        (last?.tanks ?? []).map(tank =>
-          database.get('products', tank.productId),
-        ),
-      );
-    },
+  const last = useStored(
+    ['lastSession', equipment?.id],
+    ['sessions'],
+    async database => equipment && lastSessionOf(database, equipment.id),
   ).data;
 
-  if (!query.data || !equipment) {
+  if (!catalog || !equipment) {
     return (
       <Page>
-        {actions.length ? (
+        {steps ? (
           <EmptyState
             icon="sprout"
-            title={title}
             message="The app weighs what leaves your tanks and records it for each field."
-            actions={actions}
+            {...steps}
           />
         ) : (
           <Pending query={query} />
@@ -52,22 +44,24 @@ const IdleApply = (): ReactElement => {
       </Page>
     );
   }
+  // The tanks are taken to hold what they held last, which gives them their bushel weights.
+  const products = (last?.tanks ?? []).map(
+    tank => catalog.products.get(tank.productId) ?? null,
+  );
   const start = (): void => navigation.navigate('SessionSetup', {});
   return (
     <Page
       footer={
-        !actions.length && (
+        !steps && (
           <ActionButton icon="play" label="Start a field" onPress={start} />
         )
       }>
       <ApplyHeader title={equipment.name} subtitle="No field open" />
-      {actions.length > 0 && (
-        <Banner icon="sprout" title={title} actions={actions} />
-      )}
+      {steps && <Banner icon="sprout" {...steps} />}
       <OtherPhoneBanner equipment={equipment} />
-      <LinkBanner onTypeWeights={actions.length ? undefined : start} />
-      <TankCards products={products} compact={compact} />
-      {equipmentCount > 1 && <EquipmentSwitch selectedId={equipment.id} />}
+      <TankCards products={products} />
+      <LinkBanner onTypeWeights={steps ? undefined : start} />
+      <EquipmentSwitch selectedId={equipment.id} />
     </Page>
   );
 };

@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import LinkBanner from '../../components/live/LinkBanner';
 import TankCards from '../../components/live/TankCards';
@@ -7,16 +7,18 @@ import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import {useFarm} from '../../contexts';
 import LoadDialogs, {type LoadRequest} from '../loads/LoadDialogs';
-import {useSessionNames} from '../session/useSessionNames';
+import OfferBanner from '../loads/OfferBanner';
+import {useCatalog, useSessionNames} from '../session/useSessionNames';
 import ApplyHeader from './ApplyHeader';
-import RateBand from './RateBand';
-import SessionBanners from './SessionBanners';
+import Panes from './Panes';
+import ProductFigures from './ProductFigures';
+import ResumeBanner from './ResumeBanner';
 import SessionControls from './SessionControls';
 import StateBar from './StateBar';
-import Usage from './Usage';
-import {useCompact} from './useCompact';
+import {useCabScreen} from './useCabScreen';
 import {useRecording} from './useRecording';
 import WeightsDialog from './WeightsDialog';
+import WriteFailureBanner from './WriteFailureBanner';
 
 interface Props {
   session: {fieldId: string; equipmentId: string; productIds: string[]};
@@ -26,15 +28,16 @@ interface Props {
 const OpenSession = ({session}: Props): ReactElement => {
   const navigation = useNavigation();
   const {recorder} = useFarm();
+  const {wide, gap} = useCabScreen();
+  const catalog = useCatalog();
   const names = useSessionNames(session, session.productIds);
-  const productIds = [...new Set(session.productIds)];
-  const compact = useCompact(productIds.length);
   const typedKg =
     useRecording(({view}) => view.tanks.map(tank => tank.typedKg)) ?? [];
   const finishing = useRecording(({view}) => view.finishing);
   const [request, setRequest] = useState<LoadRequest | null>(null);
   const [typing, setTyping] = useState<'weights' | 'thenApply' | null>(null);
 
+  useFocusEffect(useCallback(() => recorder.onScreen(), [recorder]));
   // This also brings the summary back if the app was closed on it.
   useEffect(() => {
     if (finishing) {
@@ -45,10 +48,11 @@ const OpenSession = ({session}: Props): ReactElement => {
   if (!names) {
     return (
       <Page>
-        <Pending />
+        <Pending query={catalog} />
       </Page>
     );
   }
+  const {tanks} = names;
   const apply = async (): Promise<void> =>
     setTyping((await recorder.apply()) ? null : 'thenApply');
   const load = (): Promise<void> => {
@@ -57,37 +61,48 @@ const OpenSession = ({session}: Props): ReactElement => {
   };
   return (
     <Page
-      contentStyle={styles.page}
-      footer={
-        <SessionControls compact={compact} onLoad={load} onApply={apply} />
-      }>
-      <ApplyHeader title={names.fieldName} subtitle={names.equipmentName} />
-      <StateBar />
-      <SessionBanners tanks={names.tanks} onRequest={setRequest} />
-      <LinkBanner onTypeWeights={() => setTyping('weights')} />
-      <TankCards
-        products={names.tanks.map(tank => tank.product)}
-        typedKg={typedKg}
-        compact={compact}
+      wide={wide}
+      contentStyle={[styles.page, {gap, paddingTop: gap - 2}]}
+      footer={<SessionControls onLoad={load} onApply={apply} />}>
+      <Panes
+        first={
+          <ApplyHeader title={names.fieldName} subtitle={names.equipmentName} />
+        }
+        second={<StateBar />}
       />
-      {productIds.map((productId, index) => (
-        <RateBand
-          key={productId}
-          index={index}
-          product={names.productOf(productId)}
-          named={productIds.length > 1}
-        />
-      ))}
-      <Usage names={names} />
+      <Panes
+        grows
+        first={
+          <TankCards
+            products={tanks.map(tank => tank.product)}
+            typedKg={typedKg}
+          />
+        }
+        second={
+          <>
+            <WriteFailureBanner />
+            <LinkBanner onTypeWeights={() => setTyping('weights')} />
+            <OfferBanner
+              tanks={tanks}
+              onPress={() => setRequest({kind: 'fill'})}
+            />
+            <ResumeBanner
+              tanks={tanks}
+              onUnloaded={() => setRequest({kind: 'unload'})}
+            />
+            <ProductFigures names={names} />
+          </>
+        }
+      />
       <LoadDialogs
-        tanks={names.tanks}
+        tanks={tanks}
         request={request}
         onDone={() => setRequest(null)}
         unasked={!typing}
       />
       {typing && (
         <WeightsDialog
-          tanks={names.tanks}
+          tanks={tanks}
           starting={typing === 'thenApply'}
           onClose={() => setTyping(null)}
           onSaved={typing === 'thenApply' ? apply : () => setTyping(null)}
@@ -97,6 +112,8 @@ const OpenSession = ({session}: Props): ReactElement => {
   );
 };
 
-const styles = StyleSheet.create({page: {gap: 8, paddingTop: 8}});
+const styles = StyleSheet.create({
+  page: {paddingBottom: 4},
+});
 
 export default OpenSession;

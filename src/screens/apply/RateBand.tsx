@@ -1,14 +1,15 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
+import CabText from '../../components/live/CabText';
 import {useColors} from '../../components/theme';
+import Touchable from '../../components/Touchable';
 import {useFarm, useSettings} from '../../contexts';
 import type {Product} from '../../core/records/types';
 import {rateUnitOf} from '../../core/units';
 import {bandWords} from './bandWords';
+import {useCabScreen} from './useCabScreen';
 import {useRecording} from './useRecording';
 
 const TONES = {
@@ -17,85 +18,85 @@ const TONES = {
   plain: {fill: 'surface', ink: 'text'},
 } as const;
 
-interface Props {
+export interface ColumnProps {
   /** Among the session's products. */
   index: number;
   product: Product | null;
-  named: boolean;
+  /** It shares the page's width with another product. */
+  half: boolean;
 }
 
-/** One product's rate against its target, in colour, words and an icon. A tender has none. */
-const RateBand = ({index, product, named}: Props): ReactElement | null => {
+/** One product's rate against its target, in colour, words and an icon. It is as tall in every state. */
+const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
   const colors = useColors();
   const {phone} = useFarm().devices;
+  const {short, wide, gap} = useCabScreen();
   const unit = rateUnitOf(useSettings(), product);
-  const words = useRecording(status =>
-    status.view.session.delivery ? null : bandWords(status, index, unit),
-  );
-  const denied = useRecording(
-    ({location, view}) => location === 'denied' && view.widthM !== null,
-  );
+  const words = useRecording(status => bandWords(status, index, unit));
   if (!words) {
     return null;
   }
   const {fill, ink} = TONES[words.tone];
-  return (
-    <Card testID="rate-band" color={fill} style={styles.band}>
-      {named && (
-        <AppText
-          variant="caption"
-          color={ink}
-          numberOfLines={1}
-          style={styles.name}>
+  const line = half ? undefined : styles.line;
+  const cramped = short || (half && !wide);
+  const fontSize = short ? 30 : cramped ? 36 : wide ? 64 : 44;
+  const text = {
+    color: ink,
+    variant: cramped ? 'caption' : 'body',
+    // Half a phone has no room for these lines to grow.
+    ...(half && cramped && {maxFontSizeMultiplier: 1}),
+  } as const;
+  const band = (
+    <Card
+      testID="rate-band"
+      color={fill}
+      style={[styles.band, {paddingVertical: gap}]}>
+      {half && (
+        <CabText {...text} numberOfLines={1}>
           {product?.name}
-        </AppText>
+        </CabText>
       )}
-      <View style={styles.line}>
-        {words.rate !== null && (
-          <AppText color={ink} maxFontSizeMultiplier={1.15}>
-            <AppText
-              variant="figure"
-              color={ink}
-              maxFontSizeMultiplier={1.15}
-              style={styles.rate}>
-              {words.rate}
-            </AppText>{' '}
-            {unit.symbol}
-          </AppText>
-        )}
-        <View style={styles.verdict}>
-          <Icon name={words.icon} size={22} color={colors[ink]} />
-          <AppText
-            variant="heading"
+      <View style={line}>
+        <View style={styles.rate}>
+          <CabText
             color={ink}
-            maxFontSizeMultiplier={1.15}
+            variant="figure"
+            allowFontScaling={false}
+            style={{fontSize, lineHeight: fontSize + 2}}>
+            {words.rate}
+          </CabText>
+          <CabText {...text}>{unit.symbol}</CabText>
+        </View>
+        <View style={styles.verdict}>
+          <Icon name={words.icon} size={20} color={colors[ink]} />
+          <CabText
+            {...text}
+            variant={cramped ? 'heading' : 'title'}
             aria-live="polite">
             {words.verdict}
-          </AppText>
+          </CabText>
         </View>
       </View>
-      <View style={styles.line}>
-        <AppText variant="caption" color={ink} style={styles.basis}>
-          {words.basis}
-        </AppText>
-        <AppText variant="caption" color={ink}>
-          {words.minute}
-        </AppText>
+      <View style={line}>
+        <CabText {...text}>
+          {words.target}
+          {words.stretch && ` · ${half ? '' : 'last '}${words.stretch}`}
+        </CabText>
+        <CabText {...text} style={words.opensSettings && styles.link}>
+          {words.aside}
+        </CabText>
       </View>
-      {denied && index === 0 && (
-        <ActionButton
-          kind="link"
-          label="Allow location"
-          onPress={() => phone.openAppSettings()}
-        />
-      )}
     </Card>
+  );
+  return words.opensSettings ? (
+    <Touchable onPress={() => phone.openAppSettings()}>{band}</Touchable>
+  ) : (
+    band
   );
 };
 
 const styles = StyleSheet.create({
-  band: {gap: 0, paddingHorizontal: 12, paddingVertical: 8},
-  name: {fontWeight: 'bold'},
+  band: {gap: 0, paddingHorizontal: 10},
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -103,9 +104,14 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  rate: {fontSize: 32},
-  verdict: {flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 32},
-  basis: {flexShrink: 1},
+  rate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 4,
+  },
+  verdict: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  link: {fontWeight: 'bold', textDecorationLine: 'underline'},
 });
 
 export default RateBand;

@@ -1,33 +1,22 @@
-import {useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import RoundControl from '../../components/RoundControl';
 import {CAB_TARGET} from '../../components/theme';
 import type {Action} from '../../components/useAction';
 import {useFarm} from '../../contexts';
+import {useCabScreen} from './useCabScreen';
 import {useRecording} from './useRecording';
 
-/** Apply and Pause share a button, and a bump can land one tap twice. */
-const BOUNCE_MS = 600;
-
 interface Props {
-  compact: boolean;
   onLoad: Action;
   onApply: Action;
 }
 
-const SessionControls = ({compact, onLoad, onApply}: Props): ReactElement => {
-  const {recorder, devices} = useFarm();
+const SessionControls = ({onLoad, onApply}: Props): ReactElement => {
+  const {recorder} = useFarm();
+  const {short} = useCabScreen();
   const applying = useRecording(({view}) => view.session.state === 'applying');
-  const toggledAtMs = useRef(-Infinity);
-  const toggle = (): unknown => {
-    const nowMs = devices.clock.monotonicMs();
-    if (nowMs - toggledAtMs.current < BOUNCE_MS) {
-      return;
-    }
-    toggledAtMs.current = nowMs;
-    return applying ? recorder.pause() : onApply();
-  };
-  const sideSize = compact ? CAB_TARGET : undefined;
+  const sideSize = short ? CAB_TARGET : undefined;
   return (
     <View style={styles.controls}>
       <View style={styles.place}>
@@ -43,8 +32,8 @@ const SessionControls = ({compact, onLoad, onApply}: Props): ReactElement => {
           primary
           icon={applying ? 'pause' : 'play'}
           label={applying ? 'Pause' : 'Apply'}
-          size={compact ? 64 : undefined}
-          onPress={toggle}
+          size={short ? 64 : undefined}
+          onPress={applying ? () => recorder.pause() : onApply}
         />
       </View>
       <View style={styles.place}>

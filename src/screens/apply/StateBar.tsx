@@ -1,38 +1,42 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
+import CabText from '../../components/live/CabText';
 import {RADIUS, useColors} from '../../components/theme';
-import {formatStopwatch} from '../../core/units/durations';
+import Stopwatch from './Stopwatch';
 import {useRecording} from './useRecording';
 
-/** Solid only while applying, so the mode can be told from the corner of an eye. */
-const StateBar = (): ReactElement | null => {
+const LOOKS = {
+  applying: {fill: 'primary', edge: 'primary', ink: 'onPrimary'},
+  waiting: {fill: 'surface', edge: 'primary', ink: 'primary'},
+  interrupted: {fill: 'amberBand', edge: 'onAmberBand', ink: 'onAmberBand'},
+} as const;
+
+const PAUSE_WORDS = {
+  scaleLost: 'PAUSED: scale lost',
+  appClosed: 'PAUSED: app closed',
+  takenOver: 'PAUSED: taken over',
+};
+
+/** Solid only while applying, and amber after a pause that nobody tapped, so the corner of an eye can tell. */
+const StateBar = (): ReactElement => {
   const colors = useColors();
-  const shown = useRecording(({view}) => ({
-    state: view.session.state,
-    applyingS: view.applyingS,
-  }));
-  if (!shown) {
-    return null;
-  }
-  const applying = shown.state === 'applying';
-  const ink = applying ? 'onPrimary' : 'primary';
+  const state = useRecording(({view}) => view.session.state);
+  const pausedBy = useRecording(({view}) => view.pausedBy);
+  const {fill, edge, ink} =
+    LOOKS[
+      state === 'applying' ? 'applying' : pausedBy ? 'interrupted' : 'waiting'
+    ];
   return (
     <View
       testID="state-bar"
       style={[
         styles.bar,
-        {
-          borderColor: colors.primary,
-          backgroundColor: applying ? colors.primary : colors.surface,
-        },
+        {borderColor: colors[edge], backgroundColor: colors[fill]},
       ]}>
-      <AppText variant="heading" color={ink} aria-live="polite">
-        {shown.state.toUpperCase()}
-      </AppText>
-      <AppText variant="heading" color={ink} style={styles.time}>
-        {formatStopwatch(shown.applyingS)}
-      </AppText>
+      <CabText variant="heading" color={ink} aria-live="polite">
+        {pausedBy ? PAUSE_WORDS[pausedBy] : state?.toUpperCase()}
+      </CabText>
+      <Stopwatch color={ink} />
     </View>
   );
 };
@@ -41,12 +45,11 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingHorizontal: 12,
-    paddingVertical: 5,
+    paddingHorizontal: 10,
+    paddingVertical: 2,
     borderWidth: 2,
     borderRadius: RADIUS,
   },
-  time: {fontVariant: ['tabular-nums']},
 });
 
 export default StateBar;

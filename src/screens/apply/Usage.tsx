@@ -1,96 +1,79 @@
-import {Fragment, type ReactElement} from 'react';
-import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Card from '../../components/Card';
+import CabText from '../../components/live/CabText';
 import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import {useSettings} from '../../contexts';
-import type {ProductView} from '../../core/session/view';
-import {formatArea, formatWeight, type Units} from '../../core/units';
-import type {SessionNames} from '../session/useSessionNames';
+import {formatArea, formatWeight} from '../../core/units';
+import type {ColumnProps} from './RateBand';
 import {useRecording} from './useRecording';
 
-interface UsageWords {
-  name: string;
-  used: string;
-  range: string | null;
-  toLoad: string | null;
-  uneven: string | null;
+interface Props extends ColumnProps {
+  /** No band stands over it to name the product. */
+  named: boolean;
 }
 
-function usageWords(
-  view: ProductView,
-  names: SessionNames,
-  units: Units,
-): UsageWords {
-  const {productId, tankIndexes, usedKg, rangeHa, toLoadKg, estimate} = view;
-  const product = names.productOf(productId);
-  const uneven = estimate?.uneven;
-  const toLoad =
-    toLoadKg &&
-    `Load ${formatWeight(toLoadKg, units, product).text} more to finish the field`;
-  return {
-    name: product?.name ?? '',
-    used: formatWeight(usedKg, units, product).text,
-    range: rangeHa === null ? null : formatArea(rangeHa, units).text,
-    toLoad: toLoad === 0 ? 'Enough on board to finish the field' : toLoad,
-    uneven: uneven
-      ? `${names.tanks[tankIndexes[uneven.fasterTank]].label} is giving ${Math.round(100 * uneven.share)}% of the flow. Check the other for a blockage.`
-      : null,
-  };
-}
-
-/** For each product: what has been used, how far the rest will go, and what the field still needs. */
-const Usage = ({names}: {names: SessionNames}): ReactElement => {
+/** What has been used of one product, how far the rest will go, and what the field still needs. */
+const Usage = ({index, product, half, named}: Props): ReactElement | null => {
   const units = useSettings();
-  const products =
-    useRecording(({view}) =>
-      view.products.map(product => usageWords(product, names, units)),
-    ) ?? [];
-  const delivery = useRecording(({view}) => view.session.delivery);
-  const several = products.length > 1;
-  const verb = delivery ? 'Delivered' : 'Used';
-  return (
+  const words = useRecording(({view}) => {
+    const {usedKg, rangeHa, toLoadKg, tankIndexes} = view.products[index];
+    const weight = (kg: number): string =>
+      formatWeight(kg, units, product).text;
+    return {
+      verb: view.session.delivery ? 'Delivered' : 'Used',
+      used: weight(usedKg),
+      range: rangeHa !== null && formatArea(rangeHa, units).text,
+      where: tankIndexes.length > 1 ? 'the tanks' : 'the tank',
+      toLoad:
+        toLoadKg !== null &&
+        (toLoadKg ? `Load ${weight(toLoadKg)} more` : 'Enough on board'),
+    };
+  });
+  if (!words) {
+    return null;
+  }
+  const {verb, used, range, where, toLoad} = words;
+  return half ? (
+    <Card accessible color="surface" style={styles.card}>
+      {named && (
+        <CabText variant="caption" numberOfLines={1}>
+          {product?.name}
+        </CabText>
+      )}
+      <View testID="used" style={styles.used}>
+        <CabText variant="title" maxFontSizeMultiplier={1}>
+          {used}
+        </CabText>
+        <CabText variant="caption">{verb.toLowerCase()}</CabText>
+      </View>
+      {range && <CabText variant="caption">{`${range} in ${where}`}</CabText>}
+      {toLoad && <CabText variant="caption">{toLoad}</CabText>}
+    </Card>
+  ) : (
     <>
-      {products.map(({name, used, range, toLoad, uneven}, index) => (
-        <Fragment key={index}>
-          {!!uneven && (
-            <Banner
-              tone="warning"
-              icon="scale-balance"
-              title="Tanks are draining unevenly"
-              message={uneven}
-            />
-          )}
-          <Row>
-            <StatTile
-              testID="used"
-              value={used}
-              label={
-                several
-                  ? `${name} ${verb.toLowerCase()}`
-                  : `${verb} this session`
-              }
-            />
-            {range !== null && (
-              <StatTile
-                value={range}
-                label={
-                  names.tanks.length > products.length
-                    ? 'Left in the tanks'
-                    : 'Left in the tank'
-                }
-              />
-            )}
-          </Row>
-          {!!toLoad && (
-            <AppText color="secondaryText" centered>
-              {toLoad}
-            </AppText>
-          )}
-        </Fragment>
-      ))}
+      <Row>
+        <StatTile testID="used" value={used} label={`${verb} this session`} />
+        {range && <StatTile value={range} label={`Left in ${where}`} />}
+      </Row>
+      {toLoad && (
+        <CabText variant="caption" centered>
+          {`${toLoad} to finish the field`}
+        </CabText>
+      )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1, gap: 0, paddingHorizontal: 10, paddingVertical: 4},
+  used: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 4,
+  },
+});
 
 export default Usage;

@@ -1,24 +1,41 @@
 import type {IconName} from '../../components/glyphs';
+import {NO_FIGURE} from '../../core/live/figures';
 import {percentOff} from '../../core/session/totals';
-import {formatIn, formatNumber, toUnit, type Unit} from '../../core/units';
-import {formatDuration} from '../../core/units/durations';
+import {
+  formatIn,
+  formatNumber,
+  formatTyped,
+  toUnit,
+  type Unit,
+} from '../../core/units';
+import {durationWords} from '../../core/units/durations';
 import type {RecordingStatus} from '../../tasks/recording/Recording';
 
-export interface BandWords {
+interface BandWords {
   tone: 'green' | 'amber' | 'plain';
-  /** Null when only the amount can be given. */
-  rate: string | null;
+  rate: string;
   verdict: string;
   icon: IconName;
-  basis: string;
-  minute: string;
+  target: string;
+  /** The stretch that is held against the target. */
+  stretch?: string;
+  /** The last minute's rate, or why there is none. */
+  aside: string;
+  opensSettings?: boolean;
 }
 
-const NO_LOCATION = {
-  denied: 'Location is not allowed, so there is no rate.',
-  unavailable: 'Location is off, so there is no rate.',
-  waiting: 'Waiting for location to measure the rate.',
+const NO_RATE = {
+  noWidth: 'No width is set',
+  denied: 'Allow location',
+  unavailable: 'Location is off',
+  waiting: 'Waiting for location',
 };
+
+const VERDICT_ICONS = {
+  on: 'check-circle',
+  over: 'arrow-up-bold',
+  under: 'arrow-down-bold',
+} as const;
 
 /** What one product's rate band says. */
 export function bandWords(
@@ -27,26 +44,24 @@ export function bandWords(
   unit: Unit,
 ): BandWords {
   const {targetKgPerHa, estimate} = view.products[index];
-  const show = (kgPerHa: number): string => formatIn(kgPerHa, unit).number;
+  const show = (kgPerHa: number | undefined): string =>
+    kgPerHa === undefined ? NO_FIGURE : formatIn(kgPerHa, unit).number;
   const roughly = (kgPerHa: number): string =>
     formatNumber(Number(toUnit(kgPerHa, unit).toPrecision(2)), 4);
   const target =
-    targetKgPerHa === null ? 'no target' : `target ${show(targetKgPerHa)}`;
-  const targetAlone =
     targetKgPerHa === null
-      ? 'No target set'
-      : `Target ${formatIn(targetKgPerHa, unit).text}`;
-  const plain = {tone: 'plain', rate: null, minute: ''} as const;
-  if (view.widthM === null || location !== 'ok') {
-    const reason =
-      location === 'ok' || view.widthM === null
-        ? 'The equipment has no width, so there is no rate.'
-        : NO_LOCATION[location];
+      ? 'No target'
+      : `Target ${formatTyped(targetKgPerHa, unit).number}`;
+  const plain = {tone: 'plain', rate: NO_FIGURE, target} as const;
+
+  const lack = view.widthM === null ? 'noWidth' : location;
+  if (lack !== 'ok') {
     return {
       ...plain,
       verdict: 'Amount only',
       icon: 'weight',
-      basis: `${reason} ${targetAlone}.`,
+      aside: NO_RATE[lack],
+      opensSettings: lack === 'denied',
     };
   }
   if (view.session.state !== 'applying') {
@@ -54,27 +69,18 @@ export function bandWords(
       ...plain,
       verdict: 'Not applying',
       icon: 'pause-circle',
-      basis: targetAlone,
+      aside: `60 s: ${NO_FIGURE}`,
     };
   }
-  const minute = estimate?.minute;
-  const band = estimate?.band;
-  const minuteWords = minute
-    ? `60 s: ${show(minute.kgPerHa)} ± ${roughly(minute.plusMinusKgPerHa)}`
-    : '';
+  const {minute, band, steadyKgPerHa} = estimate ?? {};
+  const aside = `60 s: ${show(minute?.kgPerHa)}${minute ? ` ± ${roughly(minute.plusMinusKgPerHa)}` : ''}`;
+  if (targetKgPerHa === null && steadyKgPerHa) {
+    const rate = show(steadyKgPerHa);
+    return {...plain, rate, verdict: 'Average', icon: 'target', aside};
+  }
   if (!band || targetKgPerHa === null) {
-    const kgPerHa =
-      targetKgPerHa === null
-        ? (estimate?.steadyKgPerHa ?? minute?.kgPerHa)
-        : minute?.kgPerHa;
-    return {
-      tone: 'plain',
-      rate: kgPerHa === undefined ? null : show(kgPerHa),
-      verdict: targetKgPerHa === null && minute ? 'No target' : 'Measuring',
-      icon: targetKgPerHa === null && minute ? 'target' : 'timer-sand',
-      basis: targetAlone,
-      minute: minuteWords,
-    };
+    const rate = show(minute?.kgPerHa);
+    return {...plain, rate, verdict: 'Measuring', icon: 'timer-sand', aside};
   }
   const on = band.verdict === 'on';
   return {
@@ -83,12 +89,9 @@ export function bandWords(
     verdict: on
       ? 'ON TARGET'
       : `${Math.abs(percentOff(band.kgPerHa, targetKgPerHa))}% ${band.verdict.toUpperCase()}`,
-    icon: on
-      ? 'check-circle'
-      : band.verdict === 'over'
-        ? 'arrow-up-bold'
-        : 'arrow-down-bold',
-    basis: `Last ${formatDuration(band.windowS)} · ${target}`,
-    minute: minuteWords,
+    icon: VERDICT_ICONS[band.verdict],
+    target,
+    stretch: durationWords(band.windowS),
+    aside,
   };
 }

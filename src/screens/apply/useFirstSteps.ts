@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import type {UseQueryResult} from '@tanstack/react-query';
 import type {ButtonProps} from '../../components/ActionButton';
-import {useStored} from '../../contexts';
-import {listByName} from '../../database/catalog';
+import type {Catalog} from '../../core/reports/report';
 
 const STEPS = [
   {
@@ -25,38 +23,31 @@ const STEPS = [
   },
 ] as const;
 
-export interface FirstSteps {
-  query: UseQueryResult<number[]>;
+interface FirstSteps {
   title: string;
-  /** What is still missing before a field can be started. */
   actions: ButtonProps[];
-  equipmentCount: number;
 }
 
-export function useFirstSteps(): FirstSteps {
+/** What is still missing before a field can be started, or null if nothing is. */
+export function useFirstSteps(catalog?: Catalog): FirstSteps | null {
   const navigation = useNavigation();
-  const tables = STEPS.map(step => step.table);
-  const query = useStored('catalogCounts', tables, database =>
-    Promise.all(
-      tables.map(async table => (await listByName(database, table)).length),
-    ),
+  const lacks = (table: (typeof STEPS)[number]['table']): boolean =>
+    !!catalog && [...catalog[table].values()].every(record => record.deleted);
+  const actions = STEPS.filter(({table}) => lacks(table)).map(
+    ({label, icon, screen}, index): ButtonProps => ({
+      label,
+      icon,
+      kind: index === 0 ? 'primary' : 'outline',
+      onPress: () => navigation.navigate(screen, {}),
+    }),
   );
-  const counts = query.data ?? [];
-  const [fieldCount, productCount, equipmentCount = 0] = counts;
-  const wanted = [!fieldCount && 'a field', !productCount && 'a product']
+  const wanted = [
+    lacks('fields') && 'a field',
+    lacks('products') && 'a product',
+  ]
     .filter(Boolean)
     .join(' and ');
-  return {
-    query,
-    equipmentCount,
-    title: `Add ${wanted || 'your equipment'} to begin`,
-    actions: STEPS.filter((_, index) => counts[index] === 0).map(
-      ({label, icon, screen}, index) => ({
-        label,
-        icon,
-        kind: index === 0 ? 'primary' : 'outline',
-        onPress: () => navigation.navigate(screen, {}),
-      }),
-    ),
-  };
+  return actions.length
+    ? {title: `Add ${wanted || 'your equipment'} to begin`, actions}
+    : null;
 }

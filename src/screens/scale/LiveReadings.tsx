@@ -23,7 +23,7 @@ const LiveReadings = ({onStopWaiting}: Props): ReactElement => {
         />
       )}
       {!(onStopWaiting && connected) && <LinkBanner inSetup />}
-      <TankCards compact plainUnit />
+      <TankCards compact />
     </>
   );
 };

@@ -27,10 +27,10 @@ const ScaleChoice = ({equipment, onBack, onPaired}: Props): ReactElement => {
   const farm = useFarm();
   const {status, scales, failure, retry} = useScan();
   const connected = useLive(state => (state.linkUp ? state.scale : null));
-  const {data: others = []} = useStored(
-    ['otherEquipment', equipment.id],
+  const {data: all = []} = useStored(
+    'equipmentScales',
     ['equipment'],
-    database => database.list('equipment', 'id != ?', [equipment.id]),
+    database => database.list('equipment'),
   );
   const [chosenSerial, setChosenSerial] = useState<string | null>(null);
 
@@ -49,8 +49,8 @@ const ScaleChoice = ({equipment, onBack, onPaired}: Props): ReactElement => {
   }
   const chosen = offers.find(({serial}) => serial === chosenSerial);
   const usedBy = (serial: string): string => {
-    const names = others
-      .filter(other => other.scaleId === serial)
+    const names = all
+      .filter(other => other.scaleId === serial && other.id !== equipment.id)
       .map(other => other.name);
     return names.length ? `\nAlready used by ${names.join(', ')}` : '';
   };

@@ -13,13 +13,11 @@ import {
   SELECTED_EQUIPMENT,
 } from './selection';
 
-export type {LinkState} from '../../core/live/link';
-export type {LiveState};
-
 const FOLLOWED_TABLES = ['equipment', 'scales', 'sessions'];
 /** Frames that come later than this are a backlog, and reach the store no more often than this. */
 const BACKLOG_MS = 100;
 const LAST_SEEN_EVERY_MS = 60_000;
+const REREAD_EVERY_MS = 1000;
 
 const keepIfSame = <Value>(old: Value, next: Value): Value =>
   JSON.stringify(old) === JSON.stringify(next) ? old : next;
@@ -31,7 +29,8 @@ export class ScaleFeed {
   private equipment: Equipment | null = null;
   private scale: Scale | null = null;
   private link: ScaleLink | null = null;
-  private stopFollowing: Stop | null = null;
+  private stops: Stop[] = [];
+  private readFailed = false;
   private loading: Promise<void> = Promise.resolve();
   private publishedAtMs = -Infinity;
   private seenAtMs = -Infinity;
@@ -39,16 +38,24 @@ export class ScaleFeed {
   constructor(private readonly workspace: Workspace) {}
 
   async start(): Promise<void> {
-    this.stopFollowing = this.workspace.database.subscribe(({tables}) => {
-      if (tables.some(table => FOLLOWED_TABLES.includes(table))) {
-        void this.refresh();
-      }
-    });
+    const {database, devices} = this.workspace;
+    this.stops = [
+      database.subscribe(({tables}) => {
+        if (tables.some(table => FOLLOWED_TABLES.includes(table))) {
+          void this.refresh();
+        }
+      }),
+      devices.clock.every(REREAD_EVERY_MS, () => {
+        if (this.readFailed) {
+          void this.refresh();
+        }
+      }),
+    ];
     await this.refresh();
   }
 
   async stop(): Promise<void> {
-    this.stopFollowing?.();
+    this.stops.forEach(stop => stop());
     await this.loading;
     this.follow(null, null);
   }
@@ -69,11 +76,14 @@ export class ScaleFeed {
   /** Resolves once the store holds what the database holds now. Reads run in turn, so the newest lands last. */
   refresh(): Promise<void> {
     const loaded = this.loading.then(async () => {
+      this.readFailed = false;
       const {equipment, scale} = await loadSelection(this.workspace);
       this.follow(equipment, scale);
     });
-    // A failed read leaves the link as it is, and the next commit reads again.
-    this.loading = loaded.catch(() => {});
+    // A failed read leaves the link as it is until the clock has it read again.
+    this.loading = loaded.catch(() => {
+      this.readFailed = true;
+    });
     return loaded;
   }
 
