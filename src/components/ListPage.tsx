@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import EmptyState, {type EmptyStateProps} from './EmptyState';
+import List from './List';
 import Page from './Page';
 import type {HeaderProps} from './PageHeader';
 import Pending, {type PendingQuery} from './Pending';
-import {GAP, PAGE_MARGIN} from './theme';
 
 interface Props<Item> extends HeaderProps {
   /** Undefined until they have been read. */
@@ -31,36 +31,24 @@ const ListPage = <Item,>({
   ...page
 }: Props<Item>): ReactElement => (
   <Page {...page} scroll={false} contentStyle={styles.page}>
-    <FlatList
-      data={query?.error ? [] : items}
-      keyExtractor={keyOf}
-      renderItem={({item}) => renderItem(item)}
-      ListHeaderComponent={
-        header ? <View style={styles.header}>{header}</View> : undefined
-      }
-      ListEmptyComponent={
+    <List
+      items={query?.error ? [] : (items ?? [])}
+      keyOf={keyOf}
+      renderItem={renderItem}
+      header={header}
+      whenEmpty={
         items && !query?.error ? (
           empty && <EmptyState {...empty} />
         ) : (
           <Pending query={query} />
         )
       }
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
     />
   </Page>
 );
 
 const styles = StyleSheet.create({
-  page: {paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0},
-  list: {
-    flexGrow: 1,
-    gap: GAP,
-    paddingHorizontal: PAGE_MARGIN,
-    paddingTop: 4,
-    paddingBottom: GAP,
-  },
-  header: {gap: GAP},
+  page: {paddingTop: 0, paddingBottom: 0},
 });
 
 export default ListPage;

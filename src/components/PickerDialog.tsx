@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import ActionButton from './ActionButton';
 import ChoiceCard from './ChoiceCard';
 import Dialog from './Dialog';
+import List from './List';
 import type {OptionsProps} from './options';
 import {useSearch} from './useSearch';
 
@@ -26,10 +27,10 @@ const PickerDialog = <Value,>({
       onClose={onClose}
       footer={<ActionButton kind="outline" label="Cancel" onPress={onClose} />}>
       {box}
-      <FlatList
-        data={found}
-        keyExtractor={option => String(option.value)}
-        renderItem={({item}) => (
+      <List
+        items={found}
+        keyOf={option => String(option.value)}
+        renderItem={item => (
           <ChoiceCard
             title={item.label}
             selected={item.value === value}
@@ -39,17 +40,11 @@ const PickerDialog = <Value,>({
             }}
           />
         )}
-        keyboardShouldPersistTaps="handled"
         // A set height keeps the search box still while the list narrows.
         style={box && {height}}
-        contentContainerStyle={styles.choices}
       />
     </Dialog>
   );
 };
-
-const styles = StyleSheet.create({
-  choices: {gap: 10, padding: 4},
-});
 
 export default PickerDialog;
