@@ -58,7 +58,7 @@ function saveSession(state) {
 }
 
 test('names are listed as people count', async () => {
-  for (const name of ['field 10', 'Field 2', 'east']) {
+  for (const name of ['field 10', 'Field 2', 'Étang', 'east']) {
     await database.put('fields', {
       id: name,
       name,
@@ -69,7 +69,7 @@ test('names are listed as people count', async () => {
   }
   expect(
     (await listByName(database, 'fields')).map(field => field.name),
-  ).toEqual(['east', 'Field 2', 'field 10', 'North 160']);
+  ).toEqual(['east', 'Étang', 'Field 2', 'field 10', 'North 160']);
 });
 
 test('a delete is soft, so the record stays readable and is backed up', async () => {

@@ -39,7 +39,7 @@ describe('fields', () => {
 
   test('bad entries are named beside their fields, and an ambiguous number is asked about', async () => {
     const app = await openSettings({seed: true}, 'Fields', 'Add field');
-    await typeEach(app, {Name: 'north  160', Area: '1,250'});
+    await typeEach(app, {Name: 'north160', Area: '1,250'});
     await app.press('Save');
     expectText(app, 'You already have "North 160". Choose another name.');
     expectText(app, /can be read two ways/);
@@ -97,6 +97,35 @@ describe('fields', () => {
     expect((await app.database.get('fields', 'field')).lat).toBeGreaterThan(0);
   });
 
+  test('one of 300 is found by any of its words, in the list and in a picker', async () => {
+    const names = Array.from({length: 300}, (_, index) => `Section ${index}`);
+    const app = await openSettings(
+      {
+        prepare: database =>
+          database.save(
+            [...names, 'West of Côté’s'].map(name => ({
+              table: 'fields',
+              record: {id: name, name, areaHa: 1, lat: null, lon: null},
+            })),
+          ),
+      },
+      'Fields',
+    );
+    await app.type('Search', 'cotes WEST');
+    expectText(app, 'West of Côté’s');
+    expect(app.screen.queryByText(/^Section/)).toBeNull();
+    await app.type('Search', 'east');
+    expectText(app, 'No name matches. Try fewer letters.');
+    expect(app.screen.queryByText('No fields yet')).toBeNull();
+
+    await app.press('Back');
+    await app.openTab('Reports');
+    await app.press('Field: All fields');
+    await app.type('Search', 'section299');
+    await app.press('Section 299');
+    expect(app.screen.getByLabelText('Field: Section 299')).toBeOnTheScreen();
+  });
+
   test('a field with no sessions is deleted after a question', async () => {
     const app = await openSettings(
       {seed: true},
@@ -120,6 +149,16 @@ describe('products', () => {
     expectText(app, 'Seed · Target 1.5 bu/ac · 60 lb/bu');
     await pressEach(app, 'Back', 'lb', 'Products');
     expectText(app, /Target 90 lb\/ac/);
+  });
+
+  test('a seed count is not taken for a weight, but lime may go on by the ton', async () => {
+    const app = await openSettings({}, 'Products', 'Add product');
+    await typeEach(app, {Name: 'Lime', 'Target rate': '140000'});
+    await app.press('Save');
+    expectText(app, /^That looks like a seed count. Enter a weight in lb\/ac/);
+    await app.type('Target rate', '8000');
+    await pressEach(app, 'Fertilizer', 'Save');
+    expectText(app, 'Fertilizer · Target 8,000 lb/ac');
   });
 
   test('a product with a lot says why it stays', async () => {
@@ -153,6 +192,14 @@ describe('equipment', () => {
     expect(await app.database.list('equipment')).toMatchObject([
       {tankLabels: ['Tank'], capacitiesKg: [500]},
     ]);
+  });
+
+  test('two tanks cannot share a label', async () => {
+    const app = await openSettings({}, 'Equipment', 'Add equipment');
+    await typeEach(app, {Name: 'Planter', 'Tank 1 label': 'right'});
+    await app.press('Save');
+    expectText(app, 'Give the two tanks different labels.');
+    expect(await app.database.list('equipment')).toEqual([]);
   });
 
   test('Pair scale saves first, and a later save keeps the scale', async () => {

@@ -32,10 +32,7 @@ const ChoiceCard = ({
       disabled={disabled}>
       <Card color={selected ? 'primary' : 'listCard'} style={styles.card}>
         <View style={styles.words}>
-          <AppText
-            variant="strong"
-            color={selected ? 'onPrimary' : 'text'}
-            numberOfLines={2}>
+          <AppText variant="strong" color={selected ? 'onPrimary' : 'text'}>
             {title}
           </AppText>
           {!!detail && (

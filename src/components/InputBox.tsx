@@ -29,6 +29,8 @@ const InputBox = ({
         (focused || invalid) && styles.marked,
       ]}>
       <TextInput
+        // Names, codes and addresses are in no dictionary. Only notes are prose.
+        autoCorrect={!!input.multiline}
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={dark ? 'dark' : 'light'}
         {...input}

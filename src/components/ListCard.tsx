@@ -35,9 +35,7 @@ const ListCard = ({
       <View style={styles.line}>
         {icon && <Icon name={icon} color={colors.primary} />}
         <View style={styles.words}>
-          <AppText variant="strong" numberOfLines={2}>
-            {title}
-          </AppText>
+          <AppText variant="strong">{title}</AppText>
           {!!detail && <AppText variant="caption">{detail}</AppText>}
         </View>
         {right ??

@@ -5,6 +5,7 @@ import type {IconName} from './glyphs';
 import Page from './Page';
 import RoundControl from './RoundControl';
 import type {Action} from './useAction';
+import {useKeyboardShown} from './useKeyboardShown';
 
 interface Props {
   /** The flow's name, shown in the header. */
@@ -39,40 +40,48 @@ const StepPage = ({
   nextDisabled,
   scroll,
   children,
-}: Props): ReactElement => (
-  <Page
-    title={title}
-    subtitle={step && `Step ${step.at} of ${step.of}`}
-    onClose={onClose}
-    scroll={scroll}
-    footer={
-      <View style={styles.controls}>
-        <RoundControl icon="arrow-left" label="Back" onPress={onBack} />
-        {onNext && (
-          <RoundControl
-            primary
-            size={62}
-            icon={nextIcon}
-            label={nextLabel}
-            disabled={nextDisabled}
-            onPress={onNext}
-          />
-        )}
-      </View>
-    }>
-    <View style={styles.question}>
-      <AppText variant="figure" role="heading" centered>
-        {question}
-      </AppText>
-      {!!hint && (
-        <AppText color="secondaryText" centered>
-          {hint}
-        </AppText>
+}: Props): ReactElement => {
+  // On a small phone the keyboard leaves room for a search's results or for these, not both.
+  const searching = useKeyboardShown() && scroll === false;
+  return (
+    <Page
+      title={title}
+      subtitle={step && `Step ${step.at} of ${step.of}`}
+      onClose={onClose}
+      scroll={scroll}
+      footer={
+        !searching && (
+          <View style={styles.controls}>
+            <RoundControl icon="arrow-left" label="Back" onPress={onBack} />
+            {onNext && (
+              <RoundControl
+                primary
+                size={62}
+                icon={nextIcon}
+                label={nextLabel}
+                disabled={nextDisabled}
+                onPress={onNext}
+              />
+            )}
+          </View>
+        )
+      }>
+      {!searching && (
+        <View style={styles.question}>
+          <AppText variant="figure" role="heading" centered>
+            {question}
+          </AppText>
+          {!!hint && (
+            <AppText color="secondaryText" centered>
+              {hint}
+            </AppText>
+          )}
+        </View>
       )}
-    </View>
-    {children}
-  </Page>
-);
+      {children}
+    </Page>
+  );
+};
 
 const styles = StyleSheet.create({
   question: {gap: 8, paddingTop: 16, paddingBottom: 8},

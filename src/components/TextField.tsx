@@ -1,11 +1,15 @@
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View, type TextInputProps} from 'react-native';
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
 import type {Meaning} from '../core/forms';
 import ActionButton from './ActionButton';
 import AppText from './AppText';
 import InputBox from './InputBox';
 import Labelled from './Labelled';
-import Row from './Row';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -17,6 +21,7 @@ export interface FieldProps extends TextInputProps {
   meanings?: Meaning[];
   /** A control inside the box. */
   right?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 const TextField = ({
@@ -44,22 +49,25 @@ const TextField = ({
       </InputBox>
     </Labelled>
     {meanings && (
-      <Row>
+      <View style={styles.meanings}>
         {meanings.map(meaning => (
           <ActionButton
             key={meaning.text}
             kind="outline"
+            style={styles.meaning}
             label={meaning.label}
             onPress={() => input.onChangeText(meaning.text)}
           />
         ))}
-      </Row>
+      </View>
     )}
   </View>
 );
 
 const styles = StyleSheet.create({
   field: {gap: 8},
+  meanings: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  meaning: {flexGrow: 1, flexBasis: 120},
   unit: {paddingRight: 14},
 });
 

@@ -21,7 +21,6 @@ export function useSearch<Item>(
         placeholder="Search"
         returnKeyType="search"
         autoCapitalize="none"
-        autoCorrect={false}
         value={typed}
         onChangeText={setTyped}>
         {typed !== '' && (

@@ -1,3 +1,4 @@
+import {fold} from '../core/forms/search';
 import {
   OPEN_STATES,
   type Draft,
@@ -32,9 +33,7 @@ export async function listByName<T extends CatalogTable>(
 ): Promise<Records[T][]> {
   const keyed = (await database.list(table)).map(record => ({
     record,
-    key: record.name
-      .toLowerCase()
-      .replace(/\d+/g, digits => digits.padStart(12, '0')),
+    key: fold(record.name.replace(/\d+/g, digits => digits.padStart(12, '0'))),
   }));
   keyed.sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key));
   return keyed.map(({record}) => record);
@@ -108,6 +107,9 @@ export async function saveEquipment(
   database: Database,
   details: Omit<Draft<Equipment>, 'scaleId'>,
 ): Promise<void> {
+  if (new Set(details.tankLabels.map(fold)).size < details.tankLabels.length) {
+    throw new Error('Give the two tanks different labels.');
+  }
   const saved = await database.get('equipment', details.id);
   if (
     saved &&

@@ -1,4 +1,5 @@
-const fold = (text: string): string =>
+/** A name as it is searched and sorted: without case, accents or punctuation. */
+export const fold = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()

@@ -9,7 +9,6 @@ const PasswordField = (props: Omit<FieldProps, 'label'>): ReactElement => {
       label="Password"
       secureTextEntry={!shown}
       autoCapitalize="none"
-      autoCorrect={false}
       autoComplete="current-password"
       right={
         <IconButton

@@ -1,5 +1,5 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import TextField from '../../components/TextField';
@@ -22,6 +22,7 @@ const SignInForm = ({refusal}: {refusal: ReactNode}): ReactElement => {
   const lastServerUrl = useAccountState(state => state.serverUrl);
   const [isNew, setIsNew] = useState(false);
   const [changingServer, setChangingServer] = useState(false);
+  const passwordBox = useRef<TextInput>(null);
   const form = useForm({
     email: emailInput,
     password: isNew ? newPasswordInput : passwordInput,
@@ -40,11 +41,14 @@ const SignInForm = ({refusal}: {refusal: ReactNode}): ReactElement => {
         label="Email"
         inputMode="email"
         autoCapitalize="none"
-        autoCorrect={false}
         autoComplete="email"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordBox.current?.focus()}
         {...form.field('email')}
       />
       <PasswordField
+        ref={passwordBox}
         autoComplete={isNew ? 'new-password' : 'current-password'}
         hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
         returnKeyType="go"
@@ -56,7 +60,6 @@ const SignInForm = ({refusal}: {refusal: ReactNode}): ReactElement => {
           label="Server address"
           inputMode="url"
           autoCapitalize="none"
-          autoCorrect={false}
           hint={
             serverUrl?.startsWith('http:')
               ? `${serverUrl} is not encrypted. Use it only on your own network.`

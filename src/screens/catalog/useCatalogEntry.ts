@@ -3,6 +3,7 @@ import type {DeleteProps} from '../../components/DeleteButton';
 import type {PendingQuery} from '../../components/Pending';
 import {useFarm, useStored} from '../../contexts';
 import {textInput, withCheck, type Input} from '../../core/forms';
+import {nameKey} from '../../core/harvest/cells';
 import {TABLES} from '../../core/records/tables';
 import type {Records} from '../../core/records/types';
 import {
@@ -28,9 +29,6 @@ export interface CatalogEntry<Saved> {
   page: {title: string; pending?: PendingQuery; deletion?: DeleteProps};
 }
 
-const simplify = (name: string): string =>
-  name.toLowerCase().replace(/\s+/g, ' ');
-
 /** What the equipment, field and product editors share. */
 export function useCatalogEntry<T extends CatalogTable>(
   table: T,
@@ -51,9 +49,8 @@ export function useCatalogEntry<T extends CatalogTable>(
     reread: query.refetch,
     // Two of one name could not be told apart in the cab, in a report or by a harvest file.
     nameInput: withCheck(textInput(TABLES[table].name, saved?.name), name => {
-      const twin = others.find(
-        other => simplify(other.name) === simplify(name),
-      );
+      const key = nameKey(name);
+      const twin = others.find(other => nameKey(other.name) === key);
       return twin
         ? `You already have "${twin.name}". Choose another name.`
         : null;

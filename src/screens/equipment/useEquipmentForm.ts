@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useForm, type Form} from '../../components/useForm';
 import {useFarm, useSettings} from '../../contexts';
 import {numberInput, textInput, type Input} from '../../core/forms';
-import type {Column} from '../../core/records/columns';
 import {TABLES} from '../../core/records/tables';
 import type {Equipment} from '../../core/records/types';
 import {lengthUnitOf, plainWeightUnit} from '../../core/units';
@@ -22,11 +21,6 @@ interface EquipmentForm {
 }
 
 const RULES = TABLES.equipment;
-const LABEL_RULE = RULES.tankLabels.item as Extract<Column, {kind: 'text'}>;
-const CAPACITY_RULE = RULES.capacitiesKg.item as Extract<
-  Column,
-  {kind: 'number'}
->;
 const NEW_BUILD: Build = {type: 'planter', tankCount: 2};
 const usualLabels = (tankCount: number): string[] =>
   tankCount === 1 ? ['Tank'] : ['Left', 'Right'];
@@ -48,9 +42,9 @@ export function useEquipmentForm({
   const tankInputs = (
     index: number,
   ): {label: Input<string>; capacityKg: Input<number | null>} => ({
-    label: textInput(LABEL_RULE, labels[index]),
+    label: textInput(RULES.tankLabels.item, labels[index]),
     capacityKg: numberInput(
-      CAPACITY_RULE,
+      RULES.capacitiesKg.item,
       plainWeightUnit(units),
       saved?.capacitiesKg[index],
     ),

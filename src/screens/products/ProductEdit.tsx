@@ -8,6 +8,7 @@ import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
 import {useFarm, useSettings} from '../../contexts';
 import {numberInput} from '../../core/forms';
+import {targetRateInput} from '../../core/forms/targetRate';
 import {TABLES} from '../../core/records/tables';
 import {PRODUCT_KINDS, type ProductKind} from '../../core/records/types';
 import {plainWeightUnit, rateUnitOf, STANDARD_BUSHELS} from '../../core/units';
@@ -47,8 +48,8 @@ const ProductEdit = ({route}: ScreenProps<'ProductEdit'>): ReactElement => {
     bushelWeightKg: details.values.bushelWeightKg ?? null,
   });
   const target = useForm({
-    targetRateKgPerHa: numberInput(
-      RULES.targetRateKgPerHa,
+    targetRateKgPerHa: targetRateInput(
+      kind,
       rateUnit,
       saved?.targetRateKgPerHa,
     ),
