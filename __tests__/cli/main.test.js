@@ -25,6 +25,15 @@ test('an unknown command fails and is named', () => {
   expect(stderr).toMatch('There is no command "constructor".');
 });
 
+test.each([
+  [['server', '--port', '9000'], /does not take "--port".*PORT/s],
+  [['replay', 'none.trace'], /none\.trace does not exist/],
+  [['harvest', 'docs'], /That is a folder/],
+])('%j fails and says why', (args, reason) => {
+  const {status, stderr} = cli(...args);
+  expect([status, stderr]).toEqual([1, expect.stringMatching(reason)]);
+});
+
 test('a path given to `npm run` is read from the folder that it was typed in', () => {
   const cwd = mkdtempSync(join(tmpdir(), 'planter-cli-'));
   afterThisTest(() => rmSync(cwd, {recursive: true}));
