@@ -44,16 +44,13 @@ module.exports = {
         ],
       },
     },
-    {
-      files: ['server/**'],
-      rules: {
-        'no-restricted-imports': [
-          'error',
-          {patterns: [{group: ['**/src/*', '!**/src/core', '**/demo/**']}]},
-        ],
-      },
-    },
+    forbid(['server/**'], ['**/src/*', '!**/src/core', '**/demo/**']),
     {files: ['__tests__/**'], env: {jest: true, node: true}},
     {files: ['demo/**', 'e2e/**', 'bench/**'], env: {browser: true}},
+    {
+      files: ['e2e/**'],
+      env: {node: true},
+      parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
+    },
   ],
 };

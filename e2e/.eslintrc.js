@@ -1,4 +1,0 @@
-module.exports = {
-  env: {node: true},
-  parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
-};
