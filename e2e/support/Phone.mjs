@@ -96,15 +96,16 @@ export class Phone {
     await this.advance(5);
   }
 
-  /** Presses the topmost control of that name, given exactly or as a pattern. */
-  async press(name) {
-    const controls = ['button', 'radio', 'switch', 'checkbox'].map(role =>
-      this.screen.getByRole(role, {name, exact: true}),
-    );
-    await controls
+  /** The topmost control of that name, given exactly or as a pattern. */
+  control(name) {
+    return ['button', 'radio', 'switch', 'checkbox']
+      .map(role => this.screen.getByRole(role, {name, exact: true}))
       .reduce((any, control) => any.or(control))
-      .last()
-      .click();
+      .last();
+  }
+
+  press(name) {
+    return this.control(name).click();
   }
 
   openTab(name) {
