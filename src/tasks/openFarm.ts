@@ -1,4 +1,5 @@
 import {Backup} from './backup/Backup';
+import {watchHandovers} from './recording/handovers';
 import {Recorder} from './recording/Recorder';
 import {ScaleFeed} from './scale/ScaleFeed';
 import {Sharing} from './sharing/Sharing';
@@ -34,10 +35,10 @@ export async function openFarm(workspace: Workspace): Promise<Farm> {
     await stopTasks();
     throw error;
   }
-  const stopWatchingStock = watchStock(workspace);
+  const watchers = [watchStock(workspace), watchHandovers(workspace.database)];
 
   const close = async (): Promise<void> => {
-    stopWatchingStock();
+    watchers.forEach(stop => stop());
     await stopTasks();
     await workspace.database.close();
   };

@@ -155,7 +155,7 @@ export interface TankAssignment extends Synced {
   endKg: number | null;
   /** The part of the applied amount that left while not in applying mode. */
   unmeteredKg: number;
-  /** The product's target when the session began. */
+  /** The product's target when the session was saved. */
   targetRateKgPerHa: number | null;
 }
 

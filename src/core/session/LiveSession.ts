@@ -6,7 +6,7 @@ import type {SessionFlag} from '../records/types';
 import {MotionJudge} from '../weighing/MotionJudge';
 import type {Reading} from '../weighing/readings';
 import {SILENCE_MS} from '../weighing/ScaleReader';
-import {weighEnd} from './endWeight';
+import {settleEnd, weighEnd} from './endWeight';
 import {ProductMeters} from './ProductMeters';
 import {Sampler} from './Sampler';
 import type {SessionCheckpoint} from './state';
@@ -20,9 +20,9 @@ const FILL_UNNOTICED_MS = 45_000;
 /** An open session: its states, and the readings and fixes that it is fed. Only `apply` enters applying. */
 export class LiveSession {
   readonly ledgers: TankLedger[];
-  readonly coverage: Coverage;
-  readonly meters: ProductMeters;
+  meters: ProductMeters;
   readonly sampler: Sampler;
+  private coverage: Coverage;
   private readonly motion = new MotionJudge();
   /** Session time runs on the monotonic clock, so a change of the phone's clock moves nothing. */
   private readonly startedAtMs: MonotonicMs;
@@ -37,9 +37,7 @@ export class LiveSession {
   ) {
     const {session, tanks, widthM, elapsedS} = checkpoint;
     this.startedAtMs = nowMs - elapsedS * 1000;
-    this.ledgers = tanks.map(
-      tank => new TankLedger(tank, flag => this.flag(flag)),
-    );
+    this.ledgers = tanks.map(tank => new TankLedger(tank, this));
     this.coverage = new Coverage(widthM, {
       areaHa: session.measuredAreaHa ?? 0,
       partial: session.flags.includes('partialArea'),
@@ -93,14 +91,8 @@ export class LiveSession {
       } else if (circumstances.applying) {
         this.meters.addPoints(index, tank.points);
       }
-      // An estimate gives way to the first settled weight.
-      if (
-        this.checkpoint.finishing &&
-        standing &&
-        tank.level?.stable &&
-        (state.end?.source ?? 'estimate') === 'estimate'
-      ) {
-        state.end = weighEnd(ledger, true);
+      if (this.checkpoint.finishing && standing && tank.level?.stable) {
+        settleEnd(ledger);
       }
       this.sampler.offer(index, atS, tank);
     });
@@ -160,17 +152,16 @@ export class LiveSession {
   apply(): boolean {
     const {checkpoint, ledgers, nowMs} = this;
     this.catchUp();
-    for (const ledger of ledgers) {
-      const {previous} = ledger.state;
-      if (ledger.netKg === null && previous?.carried) {
-        ledger.assumeWeight(previous.endKg);
-      }
-    }
+    ledgers.forEach(ledger => ledger.carryOver());
     if (this.applying || ledgers.some(ledger => ledger.netKg === null)) {
       return this.applying;
     }
     this.reopen();
-    ledgers.forEach(bookUnmetered);
+    for (const ledger of ledgers) {
+      // An unload that the scale has not seen by now came out earlier.
+      delete ledger.state.unloadedAtKg;
+      bookUnmetered(ledger);
+    }
     checkpoint.session.state = 'applying';
     checkpoint.pausedBy = null;
     checkpoint.session.pauses = checkpoint.session.pauses.map(span => ({
@@ -200,6 +191,7 @@ export class LiveSession {
     this.checkpoint.finishing = true;
     for (const ledger of this.ledgers) {
       bookUnmetered(ledger);
+      watchForFall(ledger);
       ledger.state.end = weighEnd(ledger, this.scaleLive);
     }
   }
@@ -208,10 +200,30 @@ export class LiveSession {
   reopen(): void {
     if (this.checkpoint.finishing) {
       this.checkpoint.finishing = false;
-      for (const ledger of this.ledgers) {
-        ledger.state.end = null;
-        watchForFall(ledger);
-      }
+      this.ledgers.forEach(ledger => (ledger.state.end = null));
+    }
+  }
+
+  /** Takes up an edited width or target. The rate is measured anew, and the area so far stands. */
+  replan(widthM: number | null, targetsKgPerHa: (number | null)[]): void {
+    const {checkpoint, nowMs} = this;
+    let changed = widthM !== checkpoint.widthM;
+    if (changed) {
+      const {areaHa, partial} = this.coverage.totals(nowMs);
+      const unmeasured = checkpoint.widthM === null && checkpoint.applyingS > 0;
+      checkpoint.widthM = widthM;
+      this.coverage = new Coverage(widthM, {
+        areaHa,
+        partial: partial || unmeasured || widthM === null,
+      });
+      this.coverage.setApplying(nowMs, this.applying);
+    }
+    checkpoint.tanks.forEach(({assignment}, index) => {
+      changed ||= assignment.targetRateKgPerHa !== targetsKgPerHa[index];
+      assignment.targetRateKgPerHa = targetsKgPerHa[index];
+    });
+    if (changed) {
+      this.meters = new ProductMeters(this.coverage, checkpoint.tanks);
     }
   }
 
@@ -220,6 +232,13 @@ export class LiveSession {
     if (!session.flags.includes(flag)) {
       session.flags = [...session.flags, flag];
     }
+  }
+
+  deleteLoads(ids: string[]): void {
+    const {checkpoint} = this;
+    checkpoint.loads = checkpoint.loads.map(load =>
+      ids.includes(load.id) ? {...load, deleted: true} : load,
+    );
   }
 
   addedKg(tankIndex: number): number {
@@ -248,14 +267,23 @@ export class LiveSession {
     this.ledgers.forEach(watchForFall);
   }
 
-  private bridgeSilence({atMs, restarted}: Reading): void {
+  private bridgeSilence(reading: Reading): void {
+    const {atMs, upSinceMs = -Infinity} = reading;
     const fromMs = this.lastFrameAtMs;
-    if (fromMs !== null && !restarted && atMs - fromMs <= SILENCE_MS) {
+    if (fromMs !== null && !reading.restarted && atMs - fromMs <= SILENCE_MS) {
       return;
     }
     this.ledgers.forEach((ledger, index) => {
       const sinceMs =
         fromMs ?? this.startedAtMs + ledger.state.weighedAtS * 1000;
+      // A restart while the app was closed shows only in how long the scale has been on.
+      const restarted =
+        reading.restarted ||
+        (fromMs === null && !ledger.state.typed && upSinceMs > sinceMs);
+      if (restarted) {
+        ledger.carryOver();
+        this.meters.exclude(index, sinceMs, atMs);
+      }
       if (ledger.netKg !== null) {
         const travelledM = this.coverage.travelledM(sinceMs, atMs);
         ledger.bridge({
@@ -263,9 +291,6 @@ export class LiveSession {
           restarted,
           travelledM,
         });
-      }
-      if (restarted) {
-        this.meters.exclude(index, sinceMs, atMs);
       }
     });
   }

@@ -1,47 +1,45 @@
 import type {MonotonicMs} from '../ports/common';
-import type {SessionFlag} from '../records/types';
 import type {Weighing} from '../weighing/Gauge';
 import type {TankReading} from '../weighing/readings';
 import type {Silence} from '../weighing/restartJump';
-import {
-  MIN_CHANGE_KG,
-  MIN_FILL_KG,
-  type Circumstances,
-} from '../weighing/StopWatcher';
+import {MIN_FILL_KG, type Circumstances} from '../weighing/StopWatcher';
 import {TankBalance} from '../weighing/TankBalance';
 import {TankTracker} from '../weighing/TankTracker';
-import type {Offer, TankState} from './state';
+import {Answers, type AnswerEvents} from './Answers';
+import {OfferList} from './OfferList';
+import {
+  TAKE_OVER_OFFER_ID,
+  type TankCalibration,
+  type TankState,
+} from './state';
 
 const SAME_ZERO_KG = 0.001;
 
-export type Verdict = 'notAFill' | 'zeroMoved' | 'applied';
-
-/** One tank's account in an open session: its start weight, and the changes that wait for an answer. */
+/** One tank's account in an open session: its start weight, and what it holds and has used. */
 export class TankLedger {
   readonly tracker: TankTracker;
+  readonly offers: OfferList;
+  readonly answers: Answers;
+  private applying = false;
   /** The level that gave the start weight, and goes on sharpening it. */
   private startSinceMs: MonotonicMs | null = null;
-  private applying = false;
 
   constructor(
     readonly state: TankState,
-    private readonly flag: (flag: SessionFlag) => void,
+    events: AnswerEvents,
   ) {
     this.tracker = new TankTracker(
       state.balance && new TankBalance(state.balance),
       {
-        onRiseEnded: () => this.closeRise(),
-        onLeftStop: () => this.leaveStop(),
+        onRiseEnded: () => this.offers.closeRise(),
+        onLeftStop: () => this.answers.leaveStop(this.applying),
+        onStepDown: kg => this.answers.takeBackVisitor(kg),
         onJump: ({kg, likely}) =>
-          this.addOffer({kg, kind: 'jump', likely, unseen: true}),
+          this.offers.add({kg, kind: 'jump', likely, unseen: true}),
       },
     );
-  }
-
-  /** Closed offers, then the one for a rise that may still change. */
-  get offers(): Offer[] {
-    const open = this.openOffer;
-    return open ? [...this.state.offers, open] : this.state.offers;
+    this.offers = new OfferList(state, this.tracker);
+    this.answers = new Answers(this, events);
   }
 
   /** The net weight, with typed fills that the scale has not seen. */
@@ -53,6 +51,15 @@ export class TankLedger {
         this.state.zeroKg +
         Math.max(0, this.state.expectedKg - balance.riseKg)
     );
+  }
+
+  get drainedKg(): number {
+    return this.state.balance?.drainedKg ?? 0;
+  }
+
+  /** Recorded unloads that the scale has yet to see. */
+  get toUnloadKg(): number {
+    return Math.max(0, (this.state.unloadedAtKg ?? -Infinity) - this.drainedKg);
   }
 
   /** What has left the tank, taking every rise on offer for a fill. */
@@ -67,7 +74,8 @@ export class TankLedger {
       assignment.startKg +
       addedKg +
       offeredKg -
-      expectedKg -
+      expectedKg +
+      this.toUnloadKg -
       (balance.state.floorKg - zeroKg)
     );
   }
@@ -80,6 +88,9 @@ export class TankLedger {
   ): Weighing | null {
     const {state, tracker} = this;
     this.applying = circumstances.applying;
+    if (this.applying) {
+      this.answers.fixRise(null);
+    }
     const weighing = tracker.observe(atMs, reading, standing, circumstances);
     if (!weighing || !tracker.balance) {
       return null;
@@ -96,12 +107,16 @@ export class TankLedger {
     }
     state.typed = false;
     state.riseUnseen &&= tracker.balance.rising;
+    if (state.nextOfferId === TAKE_OVER_OFFER_ID && !tracker.balance.rising) {
+      state.nextOfferId++;
+    }
     return weighing;
   }
 
   bridge(silence: Silence): void {
     this.tracker.bridge(silence);
     this.state.riseUnseen = true;
+    this.answers.fixRise(null);
   }
 
   /** A tap needs the weight now, settled or not. */
@@ -114,29 +129,53 @@ export class TankLedger {
     tracker.catchUp();
   }
 
+  /** A session that follows straight on starts from the last one's end weight, if the scale has given none. */
+  carryOver(): void {
+    const {previous} = this.state;
+    if (this.netKg === null && previous?.carried) {
+      this.assumeWeight(previous.endKg);
+    }
+  }
+
   /** Typed, or carried over from the last field, where the scale has given no weight. */
   assumeWeight(netKg: number): void {
     const {state, tracker} = this;
     if (tracker.balance) {
-      this.closeRise();
+      this.offers.closeRise();
       tracker.balance.moveFloor(netKg + state.zeroKg);
     } else {
       this.open((tracker.balance = TankBalance.at(netKg + state.zeroKg)));
     }
     tracker.latest = null;
-    Object.assign(state, {typed: true, expectedKg: 0});
+    Object.assign(state, {typed: true, expectedKg: 0, unloadedAtKg: undefined});
     this.bridge({durationS: 0, restarted: false, travelledM: null});
   }
 
-  /** The scale was tared, calibrated or changed elsewhere. What that does to the weight is questioned. */
-  changeZero(zeroKg: number): void {
+  /**
+   * The scale was tared, calibrated or changed elsewhere. A new factor on the same scale re-weighs what is in
+   * the tank and leaves "used" as it is. Any other change that it makes to the weight is questioned.
+   */
+  recalibrate({zeroKg, ...gain}: TankCalibration): void {
     const {state, tracker} = this;
-    if (Math.abs(zeroKg - state.zeroKg) > SAME_ZERO_KG) {
-      tracker.balance?.shift(zeroKg - state.zeroKg);
-      tracker.latest = null;
-      state.zeroKg = zeroKg;
-      this.bridge({durationS: 0, restarted: true, travelledM: null});
+    const {scaleId, factor} = state.gain ?? gain;
+    const sameScale = scaleId === gain.scaleId;
+    state.gain = gain;
+    if (
+      sameScale &&
+      factor === gain.factor &&
+      Math.abs(zeroKg - state.zeroKg) <= SAME_ZERO_KG
+    ) {
+      return;
     }
+    if (tracker.balance) {
+      const netKg = tracker.balance.grossKg - state.zeroKg;
+      const reweighedKg = sameScale ? netKg * (gain.factor / factor - 1) : 0;
+      tracker.balance.shift(zeroKg - state.zeroKg + reweighedKg);
+      this.moveStart(reweighedKg);
+    }
+    tracker.latest = null;
+    state.zeroKg = zeroKg;
+    this.bridge({durationS: 0, restarted: true, travelledM: null});
   }
 
   setStart(startKg: number): void {
@@ -144,69 +183,8 @@ export class TankLedger {
     this.startSinceMs = null;
   }
 
-  /** Settles an offer as fills of `filledKg` in all, which the operator may have edited. */
-  acceptOffer(offer: Offer, filledKg: number): void {
-    const open = this.takeOffer(offer);
-    if (offer.kind === 'yard') {
-      // The scale's weight stands, so a different fill means a different start.
-      this.moveStart(offer.kg - filledKg);
-    } else if (open && filledKg - offer.kg > MIN_FILL_KG) {
-      this.state.expectedKg = filledKg - offer.kg;
-    } else if (open) {
-      this.tracker.expectTopUp();
-    }
-  }
-
-  declineOffer(offer: Offer, verdict: Verdict): void {
-    const open = this.takeOffer(offer);
-    if (verdict === 'zeroMoved') {
-      this.state.zeroKg += offer.kg;
-      this.flag('zeroMoved');
-    } else if (offer.kind === 'yard') {
-      this.moveStart(offer.kg);
-    } else if (open && this.state.balance) {
-      this.state.balance.declinedKg += offer.kg;
-    } else if (verdict === 'notAFill') {
-      this.flag('riseDeclined');
-    }
-  }
-
-  /** A typed fill is either inside the start weight already, or one that the scale is about to see. */
-  noteTypedFill(kg: number, inStartWeight: boolean): void {
-    if (inStartWeight) {
-      this.moveStart(-kg);
-    } else {
-      this.state.expectedKg += kg;
-    }
-  }
-
-  /** What the scale saw of a removed fill is on offer again, so it cannot drop out of the sum unasked. */
-  withdrawFill(kg: number): void {
-    const unseenKg = Math.min(kg, this.state.expectedKg);
-    this.state.expectedKg -= unseenKg;
-    if (kg - unseenKg > MIN_CHANGE_KG) {
-      this.closeRise();
-      this.addOffer({
-        kg: kg - unseenKg,
-        kind: 'rise',
-        likely: 'fill',
-        unseen: false,
-      });
-    }
-  }
-
-  /** Flags a declined rise that never went away. */
-  private leaveStop(): void {
-    const {state} = this;
-    if (state.balance && state.balance.declinedKg > MIN_FILL_KG) {
-      this.flag('riseDeclined');
-    }
-    if (state.balance) {
-      state.balance.declinedKg = 0;
-    }
-    if (this.applying && !this.tracker.balance?.rising) {
-      state.expectedKg = 0;
-    }
+  moveStart(byKg: number): void {
+    this.setStart((this.state.assignment.startKg ?? 0) + byKg);
   }
 
   private open(balance: TankBalance): void {
@@ -220,74 +198,9 @@ export class TankLedger {
         ? previous.endKg
         : netKg;
     if (sinceFinishKg > MIN_FILL_KG) {
-      this.offerRise(sinceFinishKg, 'yard');
+      this.answers.fixRise(this.offers.addRise(sinceFinishKg, 'yard'));
     } else {
       balance.state.drainedKg = state.assignment.startKg - netKg;
     }
-  }
-
-  private get openOffer(): Offer | null {
-    const {nextOfferId, expectedKg, riseUnseen, assignment} = this.state;
-    const kg = (this.tracker.balance?.riseKg ?? 0) - expectedKg;
-    return kg > (expectedKg ? MIN_FILL_KG : MIN_CHANGE_KG)
-      ? {
-          id: nextOfferId,
-          tankIndex: assignment.tankIndex,
-          kg,
-          kind: 'rise',
-          likely: 'fill',
-          unseen: riseUnseen,
-        }
-      : null;
-  }
-
-  private closeRise(): void {
-    const riseKg = this.tracker.balance?.closeRise() ?? 0;
-    if (riseKg > 0) {
-      this.offerRise(riseKg, 'rise');
-    }
-  }
-
-  /** What was typed for it already is not offered again. */
-  private offerRise(riseKg: number, kind: Offer['kind']): void {
-    const {state} = this;
-    const kg = riseKg - state.expectedKg;
-    if (kg > MIN_FILL_KG) {
-      this.addOffer({
-        kg,
-        kind,
-        likely: 'fill',
-        unseen: kind === 'rise' && state.riseUnseen,
-      });
-    }
-    state.expectedKg = 0;
-  }
-
-  private addOffer(offer: Omit<Offer, 'id' | 'tankIndex'>): void {
-    const {state} = this;
-    state.offers = [
-      ...state.offers,
-      {
-        ...offer,
-        id: state.nextOfferId++,
-        tankIndex: state.assignment.tankIndex,
-      },
-    ];
-  }
-
-  /** Removes the offer, and says whether it was the open one. */
-  private takeOffer({id}: Offer): boolean {
-    const {state} = this;
-    state.offers = state.offers.filter(offer => offer.id !== id);
-    if (id !== state.nextOfferId) {
-      return false;
-    }
-    this.tracker.balance?.closeRise();
-    Object.assign(state, {nextOfferId: id + 1, expectedKg: 0});
-    return true;
-  }
-
-  private moveStart(byKg: number): void {
-    this.setStart((this.state.assignment.startKg ?? 0) + byKg);
   }
 }

@@ -8,7 +8,7 @@ export type SaveBlock = 'offer' | 'endWeight';
 
 /** Why the session cannot be saved yet, if it cannot. */
 export function saveBlock({ledgers}: LiveSession): SaveBlock | null {
-  if (ledgers.some(ledger => ledger.offers.length)) {
+  if (ledgers.some(ledger => ledger.offers.all.length)) {
     return 'offer';
   }
   return ledgers.some(
@@ -55,7 +55,10 @@ export function closedRecords(
     tanks: ledgers.map(ledger => {
       const endKg = endKgOf(ledger);
       // Only a discarded session has offers left. Kept out of its end weight, they come up again in the next.
-      const offeredKg = ledger.offers.reduce((sum, offer) => sum + offer.kg, 0);
+      const offeredKg = ledger.offers.all.reduce(
+        (sum, offer) => sum + offer.kg,
+        0,
+      );
       return {
         ...ledger.state.assignment,
         endKg: endKg === null ? null : endKg - offeredKg,

@@ -28,11 +28,30 @@ export function weighEnd(
   const endKg = grossKg === null ? netKg + reboundKg : grossKg - state.zeroKg;
   return {
     source: level?.stable ? 'settled' : 'estimate',
-    kg: endKg - undrainedNetKg(ledger),
+    kg: endKg - ledger.toUnloadKg - undrainedNetKg(ledger),
   };
 }
 
 export function endKgOf(ledger: TankLedger): number | null {
   const {end} = ledger.state;
-  return end && end.kg + (end.source === 'typed' ? 0 : undrainedNetKg(ledger));
+  return end && end.kg + (end.absolute ? 0 : undrainedNetKg(ledger));
+}
+
+export const typedEnd = (
+  ledger: TankLedger,
+  netKg: number,
+  scaleLive: boolean,
+): EndWeight =>
+  scaleLive
+    ? {source: 'typed', kg: netKg - undrainedNetKg(ledger)}
+    : {source: 'typed', kg: netKg, absolute: true};
+
+/** Once the weight has settled, an estimate gives way to it, and a typed end follows later fills. */
+export function settleEnd(ledger: TankLedger): void {
+  const {state} = ledger;
+  if (state.end?.absolute) {
+    state.end = typedEnd(ledger, state.end.kg, true);
+  } else if ((state.end?.source ?? 'estimate') === 'estimate') {
+    state.end = weighEnd(ledger, true);
+  }
 }

@@ -1,9 +1,9 @@
 import type {Draft, LoadEvent} from '../records/types';
-import {weighEnd} from './endWeight';
+import {typedEnd, weighEnd} from './endWeight';
 import type {LiveSession} from './LiveSession';
-import type {Offer} from './state';
-import type {Verdict} from './TankLedger';
-import {explainFall} from './unmetered';
+import {TAKE_OVER_OFFER_ID, type Offer} from './state';
+import type {Verdict} from './Answers';
+import {noteUnload, withdrawUnload} from './unloads';
 
 /** Well past any tank, and short of a slip of several digits. */
 const MAX_TANK_KG = 100_000;
@@ -24,6 +24,8 @@ export interface LoadEntry {
   offerId: number | null;
   /** A typed fill that went in before the start weight was taken. */
   inStartWeight?: boolean;
+  /** Whether an unload that the scale has not just seen came out earlier. Left out, the likelier is taken. */
+  alreadyOut?: boolean;
   overdraws?: boolean;
 }
 
@@ -32,7 +34,7 @@ const findOffer = (
   tankIndex: number,
   id: number | null,
 ): Offer | undefined =>
-  live.ledgers[tankIndex].offers.find(offer => offer.id === id);
+  live.ledgers[tankIndex].offers.all.find(offer => offer.id === id);
 
 export function recordLoad(live: LiveSession, entry: LoadEntry): void {
   const {checkpoint} = live;
@@ -40,10 +42,10 @@ export function recordLoad(live: LiveSession, entry: LoadEntry): void {
   const {tankIndex, parts, offerId} = entry;
   const ledger = live.ledgers[tankIndex];
   const kg = parts.reduce((sum, part) => sum + part.addedKg, 0);
-  // A fill typed while the scale is offering one is that same fill.
+  const ids = parts.map(part => part.id);
   const offer =
     offerId === null && kg > 0 && !entry.inStartWeight
-      ? ledger.offers.find(({id}) => id === ledger.state.nextOfferId)
+      ? ledger.offers.matching(kg)
       : findOffer(live, tankIndex, offerId);
   if (
     (offerId !== null && !offer) ||
@@ -52,12 +54,15 @@ export function recordLoad(live: LiveSession, entry: LoadEntry): void {
     return;
   }
   if (offer) {
-    ledger.acceptOffer(offer, kg);
+    ledger.answers.acceptOffer(offer, kg, ids);
+    if (offer.id === TAKE_OVER_OFFER_ID) {
+      checkpoint.inferredLoadIds?.push(...ids);
+    }
   } else if (kg > 0) {
-    ledger.noteTypedFill(kg, entry.inStartWeight ?? false);
+    ledger.answers.noteTypedFill(kg, ids, entry.inStartWeight ?? false);
     live.flag('typedWeight');
   } else {
-    explainFall(ledger, -kg);
+    noteUnload(ledger, -kg, entry.alreadyOut);
   }
   const at = session.startedAt + Math.round(checkpoint.elapsedS * 1000);
   checkpoint.loads = [
@@ -75,8 +80,13 @@ export function recordLoad(live: LiveSession, entry: LoadEntry): void {
   if (entry.overdraws) {
     live.flag('overdrawn');
   }
-  // An unload after Finish, or a fill that the scale missed, changes what is left in the tank.
-  if (!offer && ledger.state.end && ledger.state.end.source !== 'typed') {
+  // A fill that the scale missed changes what is left in the tank.
+  if (
+    !offer &&
+    kg > 0 &&
+    ledger.state.end &&
+    ledger.state.end.source !== 'typed'
+  ) {
     ledger.state.end = weighEnd(ledger, live.scaleLive);
   }
 }
@@ -90,7 +100,7 @@ export function declineOffer(
 ): Offer | null {
   const offer = findOffer(live, tankIndex, offerId);
   if (offer) {
-    live.ledgers[tankIndex].declineOffer(offer, verdict);
+    live.ledgers[tankIndex].answers.declineOffer(offer, verdict);
   }
   return offer ?? null;
 }
@@ -104,14 +114,12 @@ export function removeLoad(live: LiveSession, id: string): void {
   if (!load) {
     return;
   }
-  checkpoint.loads = checkpoint.loads.map(other =>
-    other === load ? {...load, deleted: true} : other,
-  );
+  live.deleteLoads([id]);
   const ledger = live.ledgers[load.tankIndex];
   if (load.addedKg > 0) {
-    ledger.withdrawFill(load.addedKg);
+    ledger.answers.withdrawFill(load);
   } else {
-    explainFall(ledger, load.addedKg);
+    withdrawUnload(ledger, -load.addedKg);
   }
 }
 
@@ -124,7 +132,7 @@ export function typeWeight(
   const {checkpoint} = live;
   const ledger = live.ledgers[tankIndex];
   if (checkpoint.finishing && ledger.netKg !== null) {
-    ledger.state.end = {source: 'typed', kg: netKg};
+    ledger.state.end = typedEnd(ledger, netKg, live.scaleLive);
   } else {
     ledger.assumeWeight(netKg);
     ledger.state.weighedAtS = checkpoint.elapsedS;

@@ -13,13 +13,11 @@ import type {SessionCheckpoint, TankState} from './state';
 
 export type Calibration = Pick<Scale, 'tareOffsetsKg' | 'calibrationFactors'>;
 
-export interface TankPlan extends Pick<
-  TankAssignment,
-  'productId' | 'lotId' | 'targetRateKgPerHa'
-> {
-  previous: TankState['previous'];
-  toCoverHa: number;
-}
+/** What the equipment's and the field's earlier sessions mean for a tank. */
+export type TankHistory = Pick<TankState, 'previous' | 'toCoverHa'>;
+
+export type TankPlan = TankHistory &
+  Pick<TankAssignment, 'productId' | 'lotId' | 'targetRateKgPerHa'>;
 
 export interface SessionPlan {
   id: string;
@@ -49,11 +47,11 @@ export const zeroKgOf = (
 export const freshTank = (
   assignment: Draft<TankAssignment>,
   scale: Calibration | null,
-  toCoverHa: number,
+  {previous, toCoverHa}: TankHistory,
 ): TankState => ({
   assignment,
   zeroKg: zeroKgOf(scale, assignment.tankIndex),
-  previous: null,
+  previous,
   balance: null,
   offers: [],
   nextOfferId: 1,
@@ -107,7 +105,7 @@ export function beginSession(
         ...chosen,
         ...weights,
       };
-      return {...freshTank(assignment, scale, toCoverHa), previous};
+      return freshTank(assignment, scale, {previous, toCoverHa});
     },
   );
   return new LiveSession(

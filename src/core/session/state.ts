@@ -8,6 +8,9 @@ import type {
 import type {Jump} from '../weighing/restartJump';
 import type {BalanceState} from '../weighing/TankBalance';
 
+/** The id of the offer for what rose between the old phone's last backup and the new phone's first weight. */
+export const TAKE_OVER_OFFER_ID = 0;
+
 /** A change of weight that waits for the operator's word. */
 export interface Offer {
   id: number;
@@ -22,14 +25,24 @@ export interface Offer {
 
 export interface EndWeight {
   source: 'settled' | 'estimate' | 'accepted' | 'typed';
-  /** Typed: the net weight. Else its distance from the undrained weight, which later falls leave alone. */
+  /** Its distance from the undrained weight, which later falls leave alone. */
   kg: number;
+  /** Typed while the scale was out of touch: `kg` is the net weight itself until the scale is heard. */
+  absolute?: true;
+}
+
+export interface TankCalibration {
+  scaleId: string;
+  factor: number;
+  /** Tare × factor: a gross weight less this is the net weight. */
+  zeroKg: number;
 }
 
 export interface TankState {
   assignment: Draft<TankAssignment>;
-  /** Tare × factor: a gross weight less this is the net weight. */
-  zeroKg: number;
+  zeroKg: TankCalibration['zeroKg'];
+  /** What the weights so far were read with; absent until the session has met a scale. */
+  gain?: Omit<TankCalibration, 'zeroKg'>;
   /** This tank's weight at the equipment's last Finish, and whether the session follows straight on. */
   previous: {endKg: number; carried: boolean; productId: string} | null;
   balance: BalanceState | null;
@@ -39,6 +52,12 @@ export interface TankState {
   riseUnseen: boolean;
   /** Typed fills that the scale has yet to see. */
   expectedKg: number;
+  /** Declined rises that stayed on the scale. A fill typed afterwards may be one of them. */
+  uncountedKg?: number;
+  /** The fills that lowered the start weight, by id. */
+  startFills?: Record<string, 'yard' | 'typed'>;
+  /** What will have drained once the recorded unloads are out. */
+  unloadedAtKg?: number;
   /** What had drained when applying last ended, plus unloads since; null while applying. */
   drainedAtPauseKg: number | null;
   /** The part of the field that had none of this product when the session began. */
@@ -56,6 +75,8 @@ export interface SessionCheckpoint {
   widthM: number | null;
   tanks: TankState[];
   loads: Draft<LoadEvent>[];
+  /** After a take-over: the fills that stand for whatever the old phone had not backed up. */
+  inferredLoadIds?: string[];
   elapsedS: number;
   applyingS: number;
   /** Finish field has been tapped, and the summary is open. */

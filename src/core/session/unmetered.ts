@@ -4,7 +4,7 @@ const MIN_FALL_KG = 8;
 /** Ordinary changes of slope stay under this share of the gross weight. */
 const SLOPE_SHARE = 0.005;
 
-function sincePauseKg({state, tracker}: TankLedger): number {
+function sincePauseKg({state, tracker, toUnloadKg}: TankLedger): number {
   const {balance, latest, underWay} = tracker;
   if (!balance || state.drainedAtPauseKg === null) {
     return 0;
@@ -14,7 +14,8 @@ function sincePauseKg({state, tracker}: TankLedger): number {
     underWay && latest && !balance.rising
       ? latest.grossKg - balance.grossKg
       : 0;
-  const kg = balance.state.drainedKg - state.drainedAtPauseKg - reboundKg;
+  const kg =
+    balance.state.drainedKg + toUnloadKg - state.drainedAtPauseKg - reboundKg;
   const roomKg =
     MIN_FALL_KG +
     (latest?.doubtKg ?? 0) +
@@ -29,25 +30,29 @@ export const fallenKg = (ledger: TankLedger): number =>
 /** Adds the fall so far to the amount that left the tank outside applying mode. */
 export function bookUnmetered(ledger: TankLedger): void {
   const {assignment} = ledger.state;
-  assignment.unmeteredKg = Math.max(
-    0,
-    assignment.unmeteredKg + sincePauseKg(ledger),
-  );
+  const kg = sincePauseKg(ledger);
+  const lagKg = fallenKg(ledger) > 0 ? ledger.tracker.gauge.lagKg : 0;
+  assignment.unmeteredKg = Math.max(0, assignment.unmeteredKg + kg + lagKg);
   ledger.state.drainedAtPauseKg = null;
 }
 
-export function watchForFall({state}: TankLedger): void {
-  state.drainedAtPauseKg = state.balance?.drainedKg ?? 0;
+export function watchForFall({
+  state,
+  tracker,
+  drainedKg,
+  toUnloadKg,
+}: TankLedger): void {
+  state.drainedAtPauseKg = drainedKg + toUnloadKg + tracker.gauge.lagKg;
 }
 
-/** An unload explains a fall, whether it is recorded in the same pause or later. */
-export function explainFall({state}: TankLedger, unloadedKg: number): void {
-  if (state.drainedAtPauseKg === null) {
-    state.assignment.unmeteredKg = Math.max(
-      0,
-      state.assignment.unmeteredKg - unloadedKg,
-    );
-  } else {
-    state.drainedAtPauseKg += unloadedKg;
-  }
+/** How far bounce and slope have sunk the floor on a drive that puts nothing out. */
+export function roadSagKg(ledger: TankLedger, delivery: boolean): number {
+  const {state, tracker, drainedKg} = ledger;
+  const idle =
+    delivery || (state.drainedAtPauseKg !== null && !fallenKg(ledger));
+  const fromKg = Math.max(
+    tracker.drainedAtStopKg,
+    state.drainedAtPauseKg ?? -Infinity,
+  );
+  return idle && tracker.underWay ? Math.max(0, drainedKg - fromKg) : 0;
 }

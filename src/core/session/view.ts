@@ -7,7 +7,7 @@ import type {LiveSession} from './LiveSession';
 import type {ProductMeter} from './ProductMeters';
 import type {EndWeight, Offer, SessionCheckpoint} from './state';
 import type {TankLedger} from './TankLedger';
-import {fallenKg} from './unmetered';
+import {fallenKg, roadSagKg} from './unmetered';
 
 export interface OfferView extends Offer {
   /** False while the weight is still going up. */
@@ -21,8 +21,10 @@ export interface TankView {
   addedKg: number;
   /** Typed fills that a working scale has not seen go in. */
   unseenKg: number;
-  /** Gone since applying last ended. */
+  /** Gone since applying last ended; in the summary, since Finish. */
   fallenKg: number;
+  /** Recorded unloads that the scale has yet to see. The end weight allows for them. */
+  toUnloadKg: number;
   previousProductId: string | null;
   end: {kg: number; source: EndWeight['source']; ageS: number} | null;
 }
@@ -72,6 +74,8 @@ function tankView(live: LiveSession, ledger: TankLedger): TankView {
     addedKg: live.addedKg(assignment.tankIndex),
     unseenKg: live.scaleLive && unseenKg > MIN_FILL_KG ? unseenKg : 0,
     fallenKg: Math.round(fallenKg(ledger)),
+    toUnloadKg:
+      ledger.toUnloadKg > MIN_FILL_KG ? Math.round(ledger.toUnloadKg) : 0,
     previousProductId: previous?.productId ?? null,
     end: end && endKg !== null ? {kg: endKg, source: end.source, ageS} : null,
   };
@@ -85,7 +89,11 @@ function productView(
   const ledgers = tankIndexes.map(index => live.ledgers[index]);
   const usedKg = sum(
     tankIndexes.map(index =>
-      Math.max(0, live.ledgers[index].usedKg(live.addedKg(index))),
+      Math.max(
+        0,
+        live.ledgers[index].usedKg(live.addedKg(index)) -
+          roadSagKg(live.ledgers[index], session.delivery),
+      ),
     ),
   );
   const known = {productId, tankIndexes, targetKgPerHa, usedKg, estimate};
@@ -114,7 +122,7 @@ export function sessionView(live: LiveSession): SessionView {
   const {session, widthM, finishing, pausedBy, applyingS, loads} =
     live.checkpoint;
   const offersOf = ({offers, state, tracker}: TankLedger): OfferView[] =>
-    offers.map(offer => ({
+    offers.all.map(offer => ({
       ...offer,
       settled:
         offer.id !== state.nextOfferId || tracker.steady || !live.scaleLive,

@@ -200,7 +200,7 @@ export class Replay {
 
   private answerOffers(live: LiveSession): void {
     for (const {id, tankIndex, kg, likely} of live.ledgers.flatMap(
-      ledger => ledger.offers,
+      ledger => ledger.offers.all,
     )) {
       if (likely === 'fill') {
         const part = {

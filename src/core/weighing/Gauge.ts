@@ -63,6 +63,19 @@ export class Gauge {
     );
   }
 
+  /** What has drained that the rolling mean does not show yet, since it stands for the middle of its span. */
+  get lagKg(): number {
+    const {rolling} = this;
+    const {length} = rolling.points;
+    const half = Math.floor(length / 2);
+    return length < ROLLING_POINTS
+      ? 0
+      : Math.max(
+          0,
+          rolling.sumOfKg(0, half) - rolling.sumOfKg(length - half, length),
+        ) / half;
+  }
+
   get level(): Level | null {
     return this.reading?.level ?? null;
   }

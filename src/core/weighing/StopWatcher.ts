@@ -20,6 +20,13 @@ export interface Circumstances {
   parked: boolean;
 }
 
+export interface StopEvents {
+  /** The open rise can no longer shrink or grow: it is to be closed. */
+  onRiseEnded(): void;
+  /** The floor fell in one step. True if that was taken out of a rise, so that nothing has drained. */
+  onStepDown(kg: number): boolean;
+}
+
 /**
  * Follows one tank through one stop. Slope is the same throughout, so every rise is real, and all
  * are measured from one floor.
@@ -29,7 +36,7 @@ export class StopWatcher {
   minRiseKg = MIN_FILL_KG;
   /** The settled level that gave the present weight, and goes on sharpening it. */
   private sourceSinceMs: MonotonicMs | null;
-  private lastSettled: Weighing | null;
+  private lastSettled: Weighing | null = null;
   private belowSinceMs: MonotonicMs | null = null;
   /** The floor before it last stepped down, in case that was somebody lifting on the frame. */
   private beforeDipKg: number | null = null;
@@ -37,11 +44,10 @@ export class StopWatcher {
   constructor(
     private readonly balance: TankBalance,
     first: Weighing,
-    private readonly closeRise: () => void,
+    private readonly events: StopEvents,
   ) {
     const gaveTheWeight = first.grossKg === balance.grossKg;
     this.sourceSinceMs = gaveTheWeight ? (first.level?.sinceMs ?? null) : null;
-    this.lastSettled = null;
   }
 
   /** The present weight was read from a settled level, not caught on its way up. */
@@ -83,14 +89,21 @@ export class StopWatcher {
       (weighing.level && !this.settled && changeKg < MAX_ROLLING_ERROR_KG)
     ) {
       if (changeKg < -MIN_CHANGE_KG) {
-        const dipped =
-          stepped &&
-          changeKg > -MAX_VISITOR_KG &&
-          balance.state.declinedKg === 0;
-        this.beforeDipKg = dipped ? balance.grossKg : null;
-        balance.releaseDeclined(-changeKg);
+        this.stepDown(-changeKg, stepped);
       }
       this.adopt(weighing);
+    }
+  }
+
+  private stepDown(kg: number, sudden: boolean): void {
+    const {balance} = this;
+    this.beforeDipKg = null;
+    if (!sudden || kg >= MAX_VISITOR_KG || balance.state.declinedKg > 0) {
+      balance.releaseDeclined(kg);
+    } else if (this.events.onStepDown(kg)) {
+      balance.shift(-kg);
+    } else {
+      this.beforeDipKg = balance.grossKg;
     }
   }
 
@@ -109,7 +122,7 @@ export class StopWatcher {
       balance.releaseDeclined(dropKg > MIN_CHANGE_KG ? dropKg : 0);
       this.adopt(weighing);
     } else if (below && (level || this.isDraining(weighing, circumstances))) {
-      this.closeRise();
+      this.events.onRiseEnded();
       this.adopt(weighing);
     }
   }

@@ -7,7 +7,12 @@ import {
   type Jump,
   type Silence,
 } from './restartJump';
-import {MIN_CHANGE_KG, StopWatcher, type Circumstances} from './StopWatcher';
+import {
+  MIN_CHANGE_KG,
+  StopWatcher,
+  type Circumstances,
+  type StopEvents,
+} from './StopWatcher';
 import {TankBalance} from './TankBalance';
 import {
   allowanceKg,
@@ -23,9 +28,7 @@ const ARRIVAL_SLOPE_SHARE = 0.01;
 const SAME_PLACE_M = 15;
 const MIN_FLOW_SAMPLE_S = 30;
 
-export interface TrackerEvents {
-  /** The open rise can no longer shrink or grow: it is to be closed. */
-  onRiseEnded(): void;
+export interface TrackerEvents extends StopEvents {
   onLeftStop(): void;
   onJump(jump: Jump): void;
 }
@@ -34,6 +37,8 @@ export interface TrackerEvents {
 export class TankTracker {
   readonly gauge = new Gauge();
   latest: Weighing | null = null;
+  /** What had drained when the present drive began. */
+  drainedAtStopKg = 0;
   private stop: StopWatcher | null = null;
   private travel: TravelWatcher | null = null;
   private arrival: {atMs: MonotonicMs; lowKg: number} | null = null;
@@ -160,6 +165,9 @@ export class TankTracker {
     const {seen, latest} = this;
     const drainedBeforeKg = balance.state.drainedKg;
     const left = this.stop !== null;
+    if (!this.travel) {
+      this.drainedAtStopKg = drainedBeforeKg;
+    }
     this.travel ??= new TravelWatcher(
       balance,
       this.stop?.settled ?? false,
@@ -229,6 +237,6 @@ export class TankTracker {
   }
 
   private watchStop(balance: TankBalance, first: Weighing): StopWatcher {
-    return new StopWatcher(balance, first, this.events.onRiseEnded);
+    return new StopWatcher(balance, first, this.events);
   }
 }

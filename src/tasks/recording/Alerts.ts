@@ -16,7 +16,10 @@ export class Alerts {
     this.pausedBy = pausedBy;
   }
 
-  review({pausedBy, tanks, session}: SessionView, nowMs: number): void {
+  review(
+    {pausedBy, tanks, session, finishing}: SessionView,
+    nowMs: number,
+  ): void {
     if (pausedBy === 'scaleLost' && this.pausedBy !== pausedBy) {
       this.notifier.notify(
         'Scale lost',
@@ -31,7 +34,8 @@ export class Alerts {
       ? nowMs - reminded.atMs >= REMIND_AGAIN_MS &&
         fallenKg > reminded.fallenKg + FURTHER_FALL_KG
       : fallenKg > 0;
-    if (session.state === 'applying') {
+    // A tender's job is to get lighter.
+    if (session.state === 'applying' || session.delivery || finishing) {
       this.reminded = null;
     } else if (due) {
       this.reminded = {atMs: nowMs, fallenKg};

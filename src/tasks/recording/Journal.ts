@@ -1,9 +1,12 @@
+import type {Statement} from '../../core/ports/storage';
 import type {Change} from '../../core/records/types';
 import {changesOf, openRecords} from '../../core/session/closing';
 import type {LiveSession} from '../../core/session/LiveSession';
 import type {SessionRecords} from '../../core/session/opening';
+import {handoverOf} from '../../core/session/takeOver';
 import type {Database} from '../../database/Database';
 import {localStateStatement} from '../../database/statements';
+import {keepHandover} from './handovers';
 
 export const CHECKPOINT = 'openSession';
 
@@ -45,7 +48,9 @@ export class Journal {
   write(): Promise<void> {
     this.queued ??= this.inTurn(() => {
       this.queued = null;
-      return this.commit(openRecords(this.live), this.live.checkpoint);
+      return this.commit(openRecords(this.live), [
+        localStateStatement(CHECKPOINT, this.live.checkpoint),
+      ]);
     });
     return this.queued;
   }
@@ -53,7 +58,10 @@ export class Journal {
   /** The last write. The checkpoint goes in the same transaction. */
   close(records: SessionRecords): Promise<void> {
     return this.inTurn(async () => {
-      await this.commit(records, null);
+      await this.commit(records, [
+        localStateStatement(CHECKPOINT, null),
+        ...keepHandover(handoverOf(this.live.checkpoint)),
+      ]);
       this.ended = true;
     });
   }
@@ -73,7 +81,7 @@ export class Journal {
 
   private async commit(
     records: SessionRecords,
-    checkpoint: object | null,
+    alongside: Statement[],
   ): Promise<void> {
     const samples = this.live.sampler
       .take()
@@ -84,7 +92,7 @@ export class Journal {
     try {
       await this.database.save(
         [...changed.map(({change}) => change), ...others],
-        [localStateStatement(CHECKPOINT, checkpoint)],
+        alongside,
       );
     } catch (error) {
       this.waiting = [...others, ...this.waiting].slice(-MAX_WAITING);

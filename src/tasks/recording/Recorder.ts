@@ -1,6 +1,7 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {createStore} from 'zustand/vanilla';
 import type {Stop} from '../../core/ports/common';
+import type {Notifier} from '../../core/ports/devices';
 import type {OpenState} from '../../core/records/types';
 import {closedRecords, saveBlock} from '../../core/session/closing';
 import {
@@ -12,13 +13,15 @@ import {
   type LoadEntry,
 } from '../../core/session/entries';
 import type {LiveSession} from '../../core/session/LiveSession';
-import type {Verdict} from '../../core/session/TankLedger';
+import type {Verdict} from '../../core/session/Answers';
+import type {Commit} from '../../database/Database';
 import {localStateStatement} from '../../database/statements';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import type {Workspace} from '../Workspace';
 import {CHECKPOINT} from './Journal';
 import {
   openNewSession,
+  readPlan,
   reopenSession,
   takeOverSession,
   type SessionChoice,
@@ -44,7 +47,8 @@ export class Recorder {
   readonly store = createStore<RecorderState>(() => IDLE);
   private recording: Recording | null = null;
   private opening = false;
-  private stopWatchingOwner: Stop | null = null;
+  private shown = false;
+  private stopFollowing: Stop | null = null;
 
   constructor(
     private readonly workspace: Workspace,
@@ -56,25 +60,25 @@ export class Recorder {
     if (live && (await this.stillOwns(live))) {
       this.run(this.recordingOf(live));
     }
-    this.stopWatchingOwner = this.workspace.database.subscribe(
-      ({origin, tables}) => {
-        if (
-          origin === 'sync' &&
-          tables.includes('sessions') &&
-          this.recording
-        ) {
-          // A failed check is made again at the next backup.
-          this.stillOwns(this.recording.live).catch(() => {});
-        }
-      },
-    );
+    this.stopFollowing = this.workspace.database.subscribe(commit => {
+      // What fails here is tried again at the next such change.
+      this.follow(commit).catch(() => {});
+    });
   }
 
   async stop(): Promise<void> {
-    this.stopWatchingOwner?.();
+    this.stopFollowing?.();
     const {recording} = this;
     this.end();
     await recording?.act(() => {});
+  }
+
+  /** While the session's own banners are in view, its alerts only buzz. */
+  onScreen(): Stop {
+    this.shown = true;
+    return () => {
+      this.shown = false;
+    };
   }
 
   begin(choice: SessionChoice): Promise<void> {
@@ -192,12 +196,19 @@ export class Recorder {
   }
 
   private recordingOf(live: LiveSession): Recording {
-    return new Recording(this.workspace, this.scale, live, status =>
-      this.store.setState(
-        old =>
-          replaceEqualDeep(old, {state: status.view.session.state, status}),
-        true,
-      ),
+    const {notifier, devices} = this.workspace;
+    const notify: Notifier['notify'] = (title, body) =>
+      this.shown ? devices.phone.buzz() : notifier.notify(title, body);
+    return new Recording(
+      {...this.workspace, notifier: {notify}},
+      this.scale,
+      live,
+      status =>
+        this.store.setState(
+          old =>
+            replaceEqualDeep(old, {state: status.view.session.state, status}),
+          true,
+        ),
     );
   }
 
@@ -210,6 +221,23 @@ export class Recorder {
     this.recording?.stop();
     this.recording = null;
     this.store.setState(IDLE, true);
+  }
+
+  private async follow({origin, tables}: Commit): Promise<void> {
+    const {recording, workspace} = this;
+    if (recording && origin === 'sync' && tables.includes('sessions')) {
+      await this.stillOwns(recording.live);
+    }
+    if (
+      recording &&
+      (tables.includes('equipment') || tables.includes('products'))
+    ) {
+      const {widthM, targetsKgPerHa} = await readPlan(
+        workspace,
+        recording.live.checkpoint,
+      );
+      await recording.act(live => live.replan(widthM, targetsKgPerHa));
+    }
   }
 
   /** Lets go of a session that another phone has taken over. */

@@ -1,25 +1,24 @@
 import {messageOf} from '../../core/forms';
 import type {MonotonicMs, Stop} from '../../core/ports/common';
-import type {LocationProblem} from '../../core/ports/location';
 import type {Scale} from '../../core/records/types';
 import {declineOffer} from '../../core/session/entries';
 import type {LiveSession} from '../../core/session/LiveSession';
 import {zeroKgOf} from '../../core/session/opening';
-import type {Verdict} from '../../core/session/TankLedger';
+import type {Verdict} from '../../core/session/Answers';
 import {sessionView, type SessionView} from '../../core/session/view';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import type {Workspace} from '../Workspace';
 import {Alerts} from './Alerts';
 import {Journal} from './Journal';
+import {Lookout, type LocationStatus} from './Lookout';
 
 const PULSE_MS = 1000;
 /** Frames that queued while the app was held up arrive within this of its running again. */
 const BACKLOG_GRACE_MS = 2000;
-const FIX_STALE_MS = 15_000;
 
 export interface RecordingStatus {
   view: SessionView;
-  location: 'ok' | 'waiting' | LocationProblem;
+  location: LocationStatus;
   /** Why the last write failed. It is tried again each second. */
   writeFailure: string | null;
 }
@@ -28,12 +27,11 @@ export interface RecordingStatus {
 export class Recording {
   readonly journal: Journal;
   private readonly alerts: Alerts;
+  private readonly lookout: Lookout;
   private stops: Stop[] = [];
   private foreground = true;
   private pulsedAtMs: MonotonicMs;
   private patientUntilMs: MonotonicMs = 0;
-  private fixAtMs = -Infinity;
-  private locationProblem: LocationProblem | null = null;
   private writeFailure: string | null = null;
 
   constructor(
@@ -44,21 +42,26 @@ export class Recording {
   ) {
     this.journal = new Journal(workspace.database, live);
     this.alerts = new Alerts(workspace.notifier, live.checkpoint.pausedBy);
+    this.lookout = new Lookout(workspace.devices, fix => {
+      live.addFix(fix);
+      this.pulseIfDue();
+    });
     this.pulsedAtMs = this.nowMs;
   }
 
   start(): void {
-    const {clock, location, phone} = this.workspace.devices;
+    const {clock, phone} = this.workspace.devices;
     this.followCalibration(this.scale.store.getState().scale);
     // Timers stall behind a locked screen, so frames and fixes drive the pulse too.
     this.stops = [
-      phone.stayAwake(),
+      () => this.lookout.rest(),
       clock.every(PULSE_MS, () => this.pulse()),
       phone.watchForeground(foreground => {
         this.foreground = foreground;
         this.awaitBacklog();
       }),
       this.scale.onReading(reading => {
+        this.lookout.wake();
         this.live.addReading(reading);
         this.awaitBacklog();
         this.pulseIfDue();
@@ -71,15 +74,8 @@ export class Recording {
           this.followCalibration(state.scale);
         }
       }),
-      location.watch(
-        fix => {
-          [this.fixAtMs, this.locationProblem] = [fix.atMs, null];
-          this.live.addFix(fix);
-          this.pulseIfDue();
-        },
-        problem => (this.locationProblem = problem),
-      ),
     ];
+    this.lookout.wake();
     this.publish();
   }
 
@@ -90,6 +86,9 @@ export class Recording {
 
   /** Carries out a tap at once, and resolves when it is on disk or its failure is on screen. */
   async act<Result>(change: (live: LiveSession) => Result): Promise<Result> {
+    if (this.stops.length) {
+      this.lookout.wake();
+    }
     this.live.advance(this.nowMs);
     const result = change(this.live);
     this.publish();
@@ -123,7 +122,11 @@ export class Recording {
   private followCalibration(scale: Scale | null): void {
     if (scale) {
       this.live.ledgers.forEach((ledger, index) =>
-        ledger.changeZero(zeroKgOf(scale, index)),
+        ledger.recalibrate({
+          scaleId: scale.id,
+          factor: scale.calibrationFactors[index],
+          zeroKg: zeroKgOf(scale, index),
+        }),
       );
     }
   }
@@ -152,6 +155,10 @@ export class Recording {
       live.pauseIfScaleLost(nowMs);
     }
     live.advance(nowMs);
+    if (live.applying) {
+      this.lookout.wake();
+    }
+    this.lookout.restIfIdle();
     this.publish();
     if (this.writeFailure !== null || this.journal.behind) {
       void this.write();
@@ -171,11 +178,10 @@ export class Recording {
       const {nowMs, writeFailure} = this;
       const view = sessionView(this.live);
       this.alerts.review(view, nowMs);
-      const fresh = nowMs - this.fixAtMs < FIX_STALE_MS;
       this.onStatus({
         view,
         writeFailure,
-        location: fresh ? 'ok' : (this.locationProblem ?? 'waiting'),
+        location: this.lookout.location,
       });
     }
   }

@@ -4,6 +4,7 @@ import type {LiveSession} from '../../core/session/LiveSession';
 import {
   beginSession,
   resumeSession,
+  type SessionRecords,
   type TankPlan,
 } from '../../core/session/opening';
 import type {SessionCheckpoint} from '../../core/session/state';
@@ -53,12 +54,46 @@ const nowOf = ({
   monotonicMs: clock.monotonicMs(),
 });
 
+async function planTanks(
+  {database, devices}: Workspace,
+  {fieldId, productIds, carryOver = false}: SessionChoice,
+  last: SessionRecords | null,
+): Promise<TankPlan[]> {
+  const field = await database.get('fields', fieldId);
+  const since = subDays(
+    devices.clock.wallMs(),
+    SAME_APPLICATION_DAYS,
+  ).getTime();
+  return Promise.all(
+    productIds.map(async (productId, tankIndex) => {
+      const before = last?.tanks[tankIndex];
+      const product = await database.get('products', productId);
+      return {
+        productId,
+        lotId: before?.productId === productId ? before.lotId : null,
+        targetRateKgPerHa: product?.targetRateKgPerHa ?? null,
+        previous:
+          before && before.endKg !== null
+            ? {
+                endKg: before.endKg,
+                productId: before.productId,
+                carried: carryOver,
+              }
+            : null,
+        toCoverHa:
+          (field?.areaHa ?? 0) -
+          (await coveredHa(database, fieldId, productId, since)),
+      };
+    }),
+  );
+}
+
 export async function openNewSession(
   workspace: Workspace,
   choice: SessionChoice,
 ): Promise<LiveSession> {
   const {database, devices, deviceId} = workspace;
-  const {equipmentId, fieldId, productIds, carryOver = false} = choice;
+  const {equipmentId, fieldId} = choice;
   const {equipment, scale} = await readRig(workspace, equipmentId);
   if (
     (await openSessions(database)).some(
@@ -69,36 +104,8 @@ export async function openNewSession(
       `${equipment.name} has a field open on another phone. Take it over on the Apply tab.`,
     );
   }
-  const field = await database.get('fields', fieldId);
   const last = await lastSessionOf(database, equipmentId);
-  const since = subDays(
-    devices.clock.wallMs(),
-    SAME_APPLICATION_DAYS,
-  ).getTime();
-  const planTank = async (
-    productId: string,
-    tankIndex: number,
-  ): Promise<TankPlan> => {
-    const before = last?.tanks[tankIndex];
-    return {
-      productId,
-      lotId: before?.productId === productId ? before.lotId : null,
-      targetRateKgPerHa:
-        (await database.get('products', productId))?.targetRateKgPerHa ?? null,
-      previous:
-        before && before.endKg !== null
-          ? {
-              endKg: before.endKg,
-              productId: before.productId,
-              carried: carryOver,
-            }
-          : null,
-      toCoverHa:
-        (field?.areaHa ?? 0) -
-        (await coveredHa(database, fieldId, productId, since)),
-    };
-  };
-  const tanks = await Promise.all(productIds.map(planTank));
+  const tanks = await planTanks(workspace, choice, last);
   const {wallMs, monotonicMs} = nowOf(workspace);
   const previousId = last?.session.id ?? null;
   return beginSession(
@@ -114,6 +121,23 @@ export async function openNewSession(
     },
     monotonicMs,
   );
+}
+
+/** The width and targets that an open session's equipment and products have now. */
+export async function readPlan(
+  workspace: Workspace,
+  {session, tanks}: SessionCheckpoint,
+): Promise<{widthM: number | null; targetsKgPerHa: (number | null)[]}> {
+  const {equipment} = await readRig(workspace, session.equipmentId);
+  const products = await Promise.all(
+    tanks.map(({assignment}) =>
+      workspace.database.get('products', assignment.productId),
+    ),
+  );
+  return {
+    widthM: equipment.widthM,
+    targetsKgPerHa: products.map(product => product?.targetRateKgPerHa ?? null),
+  };
 }
 
 /** The session that this phone was recording when the app last closed. */
@@ -145,7 +169,11 @@ export async function takeOverSession(
     {
       widthM: equipment.widthM,
       scale,
-      toCoverHa: (await database.get('fields', session.fieldId))?.areaHa ?? 0,
+      histories: await planTanks(
+        workspace,
+        {...session, productIds: tanks.map(tank => tank.productId)},
+        await lastSessionOf(database, session.equipmentId),
+      ),
     },
   );
   return resumeSession(checkpoint, 'takenOver', nowOf(workspace));
