@@ -1,35 +1,32 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
+import ActionButton, {type ButtonProps} from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
-import {useFarm} from '../../contexts';
 import type {Verdict} from '../../core/session/TankLedger';
 import OfferAmount from './OfferAmount';
 import OfferDialog, {type OfferProps} from './OfferDialog';
 
 /** Asks what a jump across the scale's restart was. Until it is answered, the jump is in no total. */
-const JumpDialog = (props: OfferProps): ReactElement => {
-  const {offer, tank, onAnswered, onLater} = props;
-  const {recorder} = useFarm();
+const JumpDialog = (props: OfferProps): ReactElement | null => {
+  const {offer, tank, onDecline, onLater} = props;
+  const focused = useIsFocused();
   const [filled, setFilled] = useState(false);
   if (filled) {
-    return <OfferDialog {...props} />;
+    const back = {label: 'Go back', onPress: () => setFilled(false)};
+    return <OfferDialog {...props} refusal={back} />;
   }
-  const answer = (verdict: Verdict) => ({
-    kind:
-      verdict === offer.likely ? ('primary' as const) : ('outline' as const),
-    onPress: (): Promise<void> => {
-      onAnswered();
-      return recorder.declineOffer(offer.tankIndex, offer.id, verdict);
-    },
+  const answer = (label: string, verdict: Verdict): ButtonProps => ({
+    label,
+    kind: verdict === offer.likely ? 'primary' : 'outline',
+    onPress: () => onDecline(verdict),
   });
-  return (
+  return focused ? (
     <Dialog
       title={`${tank.label} jumped`}
       onClose={onLater}
       footer={
         <>
-          <ActionButton label="The zero moved" {...answer('zeroMoved')} />
+          <ActionButton {...answer('The zero moved', 'zeroMoved')} />
           {offer.kg > 0 ? (
             <ActionButton
               kind="outline"
@@ -37,18 +34,18 @@ const JumpDialog = (props: OfferProps): ReactElement => {
               onPress={() => setFilled(true)}
             />
           ) : (
-            <ActionButton label="It was applied" {...answer('applied')} />
+            <ActionButton {...answer('It was applied', 'applied')} />
           )}
           <ActionButton kind="link" label="Later" onPress={onLater} />
         </>
       }>
-      <OfferAmount kg={offer.kg} unit={tank.unit} />
-      <AppText centered>
-        The scale restarted and came back with another weight. If the tank did
-        not change by this much, its zero moved.
-      </AppText>
+      <OfferAmount
+        kg={offer.kg}
+        unit={tank.unit}
+        caption={`The scale restarted with another weight. If this much did not ${offer.kg > 0 ? 'go in' : 'come out'}, its zero moved.`}
+      />
     </Dialog>
-  );
+  ) : null;
 };
 
 export default JumpDialog;

@@ -1,14 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import {useFarm} from '../../contexts';
 import {useRecording} from '../apply/useRecording';
 import type {TankNames} from '../session/useSessionNames';
 import JumpDialog from './JumpDialog';
-import LoadDialog from './LoadDialog';
+import LoadDialog, {type LoadMode} from './LoadDialog';
 import OfferDialog from './OfferDialog';
 import {offerKey} from './offerWords';
 
-export type LoadRequest =
-  {kind: 'fill'} | {kind: 'unload'; tankIndex: number; kg: number};
+export interface LoadRequest {
+  kind: 'fill' | 'unload';
+}
 
 interface Props {
   tanks: TankNames[];
@@ -26,61 +28,69 @@ const LoadDialogs = ({
   onDone,
   unasked,
 }: Props): ReactElement | null => {
+  const {recorder} = useFarm();
   const focused = useIsFocused();
-  const offers = useRecording(({view}) => view.offers) ?? [];
+  const {offers = [], scaleLive} =
+    useRecording(({view}) => ({
+      offers: view.offers,
+      scaleLive: view.scaleLive,
+    })) ?? {};
   const [postponed, setPostponed] = useState<string[]>([]);
   const [shownKey, setShownKey] = useState<string | null>(null);
-  const [typing, setTyping] = useState(false);
+  const [mode, setMode] = useState<LoadMode | null>(null);
 
   // Once up, an offer stays up while more bags go in, and a half-typed form is not pushed aside.
+  const waiting = request?.kind === 'fill' && (mode ?? 'weigh') === 'weigh';
   const offer =
     offers.find(each => offerKey(each) === shownKey) ??
     offers.find(each =>
       request
-        ? request.kind === 'fill' && !typing
-        : unasked && each.settled && !postponed.includes(offerKey(each)),
+        ? waiting
+        : focused &&
+          unasked &&
+          each.settled &&
+          !postponed.includes(offerKey(each)),
     );
   const key = offer ? offerKey(offer) : null;
   if (key !== shownKey) {
     setShownKey(key);
   }
-  const done = (): void => {
-    setTyping(false);
+  if (request && !offer && !mode) {
+    setMode(
+      request.kind === 'unload' ? 'unload' : scaleLive ? 'weigh' : 'type',
+    );
+  }
+  const close = (later: string[] = []): void => {
+    setPostponed(later);
+    setShownKey(null);
+    setMode(null);
     onDone();
   };
-  const answered = (): void => {
-    setPostponed([]);
-    done();
-  };
-  const postpone = (): void => {
-    setPostponed(offers.map(offerKey));
-    setShownKey(null);
-    done();
-  };
 
-  if (!focused) {
-    return null;
-  }
   if (offer) {
-    const props = {
-      offer,
-      tank: tanks[offer.tankIndex],
-      onAnswered: answered,
-      onLater: postpone,
-    };
-    return offer.kind === 'jump' ? (
-      <JumpDialog key={key} {...props} />
-    ) : (
-      <OfferDialog key={key} {...props} />
+    const Question = offer.kind === 'jump' ? JumpDialog : OfferDialog;
+    return (
+      <Question
+        key={key}
+        offer={offer}
+        tank={tanks[offer.tankIndex]}
+        onRecorded={() => close()}
+        onDecline={verdict => {
+          close();
+          return recorder.declineOffer(offer.tankIndex, offer.id, verdict);
+        }}
+        onLater={() => close(offers.map(offerKey))}
+      />
     );
   }
   return (
-    request && (
+    request &&
+    mode && (
       <LoadDialog
         tanks={tanks}
-        request={request}
-        onTyping={setTyping}
-        onClose={done}
+        mode={mode}
+        onMode={setMode}
+        onClose={() => close(postponed)}
       />
     )
   );

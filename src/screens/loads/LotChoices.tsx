@@ -2,69 +2,92 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import ChoiceCard from '../../components/ChoiceCard';
-import Segmented from '../../components/Segmented';
+import Row from '../../components/Row';
+import type {Action} from '../../components/useAction';
+import {useSettings} from '../../contexts';
 import {describeBalance, lotTitle} from '../../core/inventory/lots';
-import {formatIn, type Unit} from '../../core/units';
+import type {LotOption} from '../../core/loads/suggestion';
+import {formatWeight} from '../../core/units';
+import {useCatalog} from '../session/useSessionNames';
+import TenderChoice from './TenderChoice';
 import type {LotSplit} from './useLotSplit';
+
+/** More would push the dialog's other choices off a small phone. */
+const LOTS_AT_FIRST = 3;
 
 interface Props {
   split: LotSplit;
-  unit: Unit;
-  unloading?: boolean;
+  lots: LotOption[];
+  unloading: boolean;
+  onSplit: Action;
 }
 
-const LotChoices = ({split, unit, unloading = false}: Props): ReactElement => {
+const LotChoices = ({split, lots, unloading, onSplit}: Props): ReactElement => {
   const navigation = useNavigation();
-  const {lots = [], likelyLots, lotId, viaTender} = split;
+  const units = useSettings();
+  const products = useCatalog().data?.products;
+  const {likely, lotId, viaTender, delivery, productId, pick} = split;
   const [showAll, setShowAll] = useState(false);
-  const way = unloading ? 'To' : 'From';
+  const others = lots.filter(option => !likely.includes(option)).reverse();
+  const shown = [...likely, ...others].filter(
+    ({lot}, place) =>
+      showAll ||
+      place < Math.min(LOTS_AT_FIRST, likely.length) ||
+      lot.id === lotId,
+  );
+  const detailOf = (option: LotOption): string => {
+    const product = products?.get(option.lot.productId);
+    const show = (kg: number): string => formatWeight(kg, units, product).text;
+    const balance =
+      !viaTender || delivery
+        ? describeBalance(option, show)
+        : option.onTenderKg
+          ? `${show(option.onTenderKg)} on the tender`
+          : 'None recorded on the tender';
+    return unloading ? `${product?.name} · ${balance}` : balance;
+  };
   return (
     <>
-      {viaTender !== null && (
-        <Segmented
-          label={`${way} where`}
-          value={viaTender}
-          onChange={split.setViaTender}
-          options={[
-            {value: false, label: `${way} stock`},
-            {value: true, label: `${way} the tender`},
-          ]}
+      {split.tendered && (
+        <TenderChoice
+          delivery={delivery}
+          unloading={unloading}
+          viaTender={viaTender}
+          onChange={via => pick({viaTender: via})}
         />
       )}
-      {(showAll ? lots : likelyLots).map(balance => (
+      {shown.map(option => (
         <ChoiceCard
-          key={balance.lot.id}
-          title={lotTitle(balance.lot)}
-          detail={
-            viaTender
-              ? 'Its stock stays as it is'
-              : describeBalance(balance, kg => formatIn(kg, unit).text)
-          }
-          selected={balance.lot.id === lotId}
-          onPress={() => split.setLotId(balance.lot.id)}
+          key={option.lot.id}
+          title={lotTitle(option.lot)}
+          detail={detailOf(option)}
+          selected={option.lot.id === lotId}
+          onPress={() => pick({lotId: option.lot.id})}
         />
       ))}
       <ChoiceCard
         title={unloading ? 'No lot (spilled)' : 'No lot'}
         selected={lotId === null}
-        onPress={() => split.setLotId(null)}
+        onPress={() => pick({lotId: null})}
       />
-      {!showAll && lots.length > likelyLots.length && (
-        <ActionButton
-          kind="link"
-          label="Show emptied lots"
-          onPress={() => setShowAll(true)}
-        />
-      )}
-      {split.lots && likelyLots.length === 0 && (
-        <ActionButton
-          kind="link"
-          label="Add a lot"
-          onPress={() =>
-            navigation.navigate('LotEdit', {productId: split.productId})
-          }
-        />
-      )}
+      <Row>
+        {shown.length < lots.length ? (
+          <ActionButton
+            kind="link"
+            label="More lots"
+            onPress={() => setShowAll(true)}
+          />
+        ) : (
+          <ActionButton
+            kind="link"
+            label="Add a lot"
+            onPress={() => navigation.navigate('LotEdit', {productId})}
+          />
+        )}
+        {!unloading && lots.length > 0 && (
+          <ActionButton kind="link" label="Split over lots" onPress={onSplit} />
+        )}
+      </Row>
     </>
   );
 };

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import type {Unit} from '../../core/units';
 import {offerAmount} from './offerWords';
@@ -7,17 +7,28 @@ import {offerAmount} from './offerWords';
 /** A dialog on a 360-wide phone holds this many characters at full size. */
 const ROOMY_LENGTH = 10;
 
-const OfferAmount = ({kg, unit}: {kg: number; unit: Unit}): ReactElement => {
+interface Props {
+  kg: number;
+  unit: Unit;
+  caption: string;
+}
+
+const OfferAmount = ({kg, unit, caption}: Props): ReactElement => {
   const amount = offerAmount(kg, unit);
   return (
-    <AppText
-      testID="offer-amount"
-      variant="hero"
-      centered
-      maxFontSizeMultiplier={1}
-      style={amount.length > ROOMY_LENGTH && styles.long}>
-      {amount}
-    </AppText>
+    <View>
+      <AppText
+        testID="offer-amount"
+        variant="hero"
+        centered
+        maxFontSizeMultiplier={1}
+        style={amount.length > ROOMY_LENGTH && styles.long}>
+        {amount}
+      </AppText>
+      <AppText color="secondaryText" centered>
+        {caption}
+      </AppText>
+    </View>
   );
 };
 

@@ -1,77 +1,72 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import ActionButton from '../../components/ActionButton';
-import Banner from '../../components/Banner';
 import Chips from '../../components/Chips';
-import Dialog from '../../components/Dialog';
 import NumberField from '../../components/NumberField';
-import Row from '../../components/Row';
 import Segmented from '../../components/Segmented';
 import {useForm} from '../../components/useForm';
-import {numberInput} from '../../core/forms';
+import {withCheck} from '../../core/forms';
+import {fitsInStart, unloadableKg} from '../../core/loads/limits';
 import {TYPED_LOAD} from '../../core/session/entries';
 import {useRecording} from '../apply/useRecording';
 import type {TankNames} from '../session/useSessionNames';
-import LotChoices from './LotChoices';
-import SplitOverLots from './SplitOverLots';
-import {useLoadRecording} from './useLoadRecording';
-import {useLotSplit} from './useLotSplit';
+import {weightInput} from '../session/weightInput';
+import LoadForm from './LoadForm';
 
 interface Props {
   tanks: TankNames[];
   unloading: boolean;
-  /** The fall that the operator says was an unload. */
-  fall: {tankIndex: number; kg: number} | null;
+  /** The switch between weighing, typing and unloading. */
   modes: ReactNode;
   onClose: () => void;
 }
 
+/** A typed fill, or an unload. An unload starts from what the scale has seen leave. */
 const TypedLoadDialog = ({
   tanks,
   unloading,
-  fall,
   modes,
   onClose,
 }: Props): ReactElement => {
-  const [tankIndex, setTankIndex] = useState(fall?.tankIndex ?? 0);
+  const weights =
+    useRecording(({view}) =>
+      view.tanks.map(({fallenKg, assignment: {tankIndex, startKg}}) => ({
+        startKg,
+        fallenKg: unloading ? fallenKg : 0,
+        mostKg: unloading ? unloadableKg(view, tankIndex) : Infinity,
+      })),
+    ) ?? [];
+  const [tankIndex, setTankIndex] = useState(
+    Math.max(
+      0,
+      weights.findIndex(tank => tank.fallenKg > 0),
+    ),
+  );
   const [before, setBefore] = useState(false);
-  const {unit} = tanks[tankIndex];
-  const tank = useRecording(({view}) => ({
-    fallenKg: view.tanks[tankIndex].fallenKg,
-    started: view.tanks[tankIndex].assignment.startKg !== null,
-  }));
-  const split = useLotSplit(tankIndex, unloading);
+  const {label, unit} = tanks[tankIndex];
+  const {startKg = null, fallenKg, mostKg} = weights[tankIndex] ?? {};
   const form = useForm({
-    kg: numberInput(TYPED_LOAD, unit, (unloading && tank?.fallenKg) || null),
+    kg: withCheck(weightInput(TYPED_LOAD, unit, fallenKg || null), kg =>
+      kg > mostKg ? `${label} has not held that much.` : null,
+    ),
   });
-  const mayBeInStart = !unloading && !!tank?.started;
-  const entry = {
-    tankIndex,
-    offerId: null,
-    inStartWeight: mayBeInStart && before,
-  };
-  const {overdraw, record} = useLoadRecording(split, unit, entry, onClose);
+  const {kg} = form.values;
+  const mayBeInStart = !unloading && fitsInStart(kg ?? 0, startKg);
   return (
-    <Dialog
+    <LoadForm
       title={unloading ? 'Unload' : 'Load'}
-      onClose={onClose}
-      footer={
-        <>
-          {!!overdraw && <Banner tone="warning" message={overdraw} />}
-          <Row>
-            <ActionButton kind="outline" label="Cancel" onPress={onClose} />
-            <ActionButton
-              label={overdraw ? 'Record anyway' : 'Record'}
-              disabled={!split.lots}
-              onPress={form.submit(({kg}) => record(unloading ? -kg : kg))}
-            />
-          </Row>
-        </>
-      }>
+      entry={{tankIndex, offerId: null, inStartWeight: mayBeInStart && before}}
+      unloading={unloading}
+      unit={unit}
+      kg={kg}
+      onBadAmount={form.check}
+      confirmLabel="Record"
+      refusal={{label: 'Cancel', onPress: onClose}}
+      onRecorded={onClose}
+      onClose={onClose}>
       {modes}
       {tanks.length > 1 && (
         <Segmented
           label="Tank"
-          options={tanks.map(({label}, value) => ({value, label}))}
+          options={tanks.map((tank, value) => ({value, label: tank.label}))}
           value={tankIndex}
           onChange={setTankIndex}
         />
@@ -79,21 +74,17 @@ const TypedLoadDialog = ({
       <NumberField label="Amount" {...form.field('kg')} />
       {mayBeInStart && (
         <Chips
-          label="When did it go in?"
+          label="Is it in the start weight?"
           across={2}
           options={[
-            {value: false, label: 'On this field'},
-            {value: true, label: 'Before the start'},
+            {value: false, label: 'No'},
+            {value: true, label: 'Yes'},
           ]}
           value={before}
           onChange={setBefore}
         />
       )}
-      <LotChoices split={split} unit={unit} unloading={unloading} />
-      {!unloading && form.values.kg !== undefined && (
-        <SplitOverLots split={split} totalKg={form.values.kg} unit={unit} />
-      )}
-    </Dialog>
+    </LoadForm>
   );
 };
 

@@ -1,130 +1,90 @@
-import {Fragment, type ReactElement} from 'react';
-import ActionButton from '../../components/ActionButton';
+import {useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
 import FormPage from '../../components/FormPage';
 import Labelled from '../../components/Labelled';
 import NumberField from '../../components/NumberField';
-import Row from '../../components/Row';
-import {lotTitle} from '../../core/inventory/lots';
-import type {Field, InventoryLot, Product} from '../../core/records/types';
+import {optionsByName} from '../../components/options';
 import Picker from '../../components/Picker';
+import {useFarm} from '../../contexts';
+import {overdrawsOf, type Overdraw} from '../../core/loads/overdraws';
+import type {Field} from '../../core/records/types';
+import {saveCorrection} from '../../database/sessions';
+import OverdrawDialog from '../loads/OverdrawDialog';
+import TankCorrection, {type TankChoices} from './TankCorrection';
 import {useCorrection} from './useCorrection';
 import type {LoadedSession} from './useSessionRecords';
 
 interface Props extends LoadedSession {
-  fields: Field[];
-  products: Product[];
-  lots: InventoryLot[];
+  choices: TankChoices & {fields: Field[]};
 }
 
-const CorrectionForm = ({
-  fields,
-  products,
-  lots,
-  ...loaded
-}: Props): ReactElement => {
-  const {names} = loaded;
-  const {draft, form, dirty, save, ...change} = useCorrection(loaded);
-  const lotPicker = (
-    label: string,
-    productId: string,
-    lotId: string | null,
-    onChange: (id: string | null) => void,
-  ): ReactElement => (
-    <Labelled label={label}>
-      <Picker
-        label={label}
-        prompt={names.lotNameOf(lotId)}
-        options={[
-          ...lots
-            .filter(lot => lot.productId === productId)
-            .map(lot => ({value: lot.id, label: lotTitle(lot)})),
-          {value: null, label: 'No lot'},
-        ]}
-        value={lotId}
-        onChange={onChange}
-      />
-    </Labelled>
-  );
+interface Question {
+  overdraws: Overdraw[];
+  answer: (agreed: boolean) => void;
+}
+
+const CorrectionForm = ({choices, records, names}: Props): ReactElement => {
+  const {database} = useFarm();
+  const correction = useCorrection({records, names});
+  const {draft, form} = correction;
+  const [question, setQuestion] = useState<Question | null>(null);
+
+  const save = async (): Promise<false | void> => {
+    const edited = correction.check();
+    if (!edited) {
+      return false;
+    }
+    const overdraws = overdrawsOf(choices.lots, edited.loads, records.loads);
+    if (overdraws.length > 0) {
+      const agreed = await new Promise(answer =>
+        setQuestion({overdraws, answer}),
+      );
+      setQuestion(null);
+      if (!agreed) {
+        throw new Error('Not saved yet. Change the lot or the amount.');
+      }
+      const {flags} = edited.session;
+      edited.session.flags = [...new Set([...flags, 'overdrawn' as const])];
+    }
+    return saveCorrection(database, edited);
+  };
   return (
-    <FormPage title="Correct the session" dirty={dirty} onSave={save}>
+    <FormPage title="Correct session" dirty={correction.dirty} onSave={save}>
       <AppText color="secondaryText">
-        The measured values are kept, and reports mark the session as corrected.
+        The measured values are kept, and reports mark it as corrected.
       </AppText>
       <Labelled label="Field">
         <Picker
           label="Field"
           prompt={names.fieldName}
-          options={fields.map(({id, name}) => ({value: id, label: name}))}
+          options={optionsByName(choices.fields)}
           value={draft.session.fieldId}
-          onChange={change.setField}
+          onChange={correction.setField}
         />
       </Labelled>
-      <NumberField
-        label="Area covered"
-        hint="Leave it empty to go by the measured area."
-        {...form.field('area')}
-      />
-      {draft.tanks.map(({id, tankIndex, productId, lotId}) => {
-        const {label} = names.tanks[tankIndex];
-        return (
-          <Card key={id}>
-            <Labelled label={`${label} product`}>
-              <Picker
-                label={`${label} product`}
-                prompt={names.productOf(productId)?.name}
-                options={products.map(product => ({
-                  value: product.id,
-                  label: product.name,
-                }))}
-                value={productId}
-                onChange={chosenId =>
-                  products
-                    .filter(product => product.id === chosenId)
-                    .forEach(product => change.setProduct(tankIndex, product))
-                }
-              />
-            </Labelled>
-            {lotPicker(`${label} lot`, productId, lotId, chosen =>
-              change.setTankLot(tankIndex, chosen),
-            )}
-            <Row>
-              <NumberField
-                label={`${label} start`}
-                {...form.field(`start${tankIndex}`)}
-              />
-              <NumberField
-                label={`${label} end`}
-                {...form.field(`end${tankIndex}`)}
-              />
-            </Row>
-            {draft.loads
-              .filter(load => load.tankIndex === tankIndex)
-              .map((load, index) => {
-                const name = `${label} ${load.addedKg < 0 ? 'unload' : 'fill'} ${index + 1}`;
-                return (
-                  <Fragment key={load.id}>
-                    <NumberField
-                      label={name}
-                      hint="0 removes it."
-                      {...form.field(load.id)}
-                    />
-                    {lotPicker(`${name} lot`, productId, load.lotId, chosen =>
-                      change.setLoadLot(load.id, chosen),
-                    )}
-                  </Fragment>
-                );
-              })}
-            <ActionButton
-              kind="link"
-              icon="plus"
-              label={`Add a fill to ${label}`}
-              onPress={() => change.addFill(tankIndex)}
-            />
-          </Card>
-        );
-      })}
+      {!draft.session.delivery && (
+        <NumberField
+          label="Area covered"
+          hint="Leave it empty to go by the measured area."
+          {...form.field('area')}
+        />
+      )}
+      {draft.tanks.map(({id, tankIndex}) => (
+        <TankCorrection
+          key={id}
+          tankIndex={tankIndex}
+          correction={correction}
+          names={names}
+          choices={choices}
+        />
+      ))}
+      {question && (
+        <OverdrawDialog
+          overdraws={question.overdraws}
+          onConfirm={() => question.answer(true)}
+          onCancel={() => question.answer(false)}
+        />
+      )}
     </FormPage>
   );
 };

@@ -6,38 +6,46 @@ import type {Input} from '../../core/forms';
 
 interface Props<Value> {
   title: string;
-  label: string;
   hint: string;
-  input: Input<Value>;
-  onSave: (value: Value) => Promise<void>;
+  confirmLabel?: string;
+  entries: {
+    label: string;
+    input: Input<Value>;
+    save: (value: Value) => unknown;
+  }[];
   onClose: () => void;
 }
 
+/** Asks for a number, or for one for each tank. */
 const NumberDialog = <Value,>({
   title,
-  label,
   hint,
-  input,
-  onSave,
+  confirmLabel = 'Set',
+  entries,
   onClose,
 }: Props<Value>): ReactElement => {
-  const form = useForm<{value: Value}>({value: input});
-  const save = form.submit(async ({value}) => {
-    await onSave(value);
+  const form = useForm<Record<number, Value>>(
+    entries.map(entry => entry.input),
+  );
+  const save = form.submit(async values => {
+    await Promise.all(entries.map((entry, index) => entry.save(values[index])));
     onClose();
   });
   return (
     <ConfirmDialog
       title={title}
-      confirmLabel="Set"
+      message={hint}
+      confirmLabel={confirmLabel}
       onConfirm={save}
       onCancel={onClose}>
-      <NumberField
-        autoFocus
-        label={label}
-        hint={hint}
-        {...form.field('value')}
-      />
+      {entries.map(({label}, index) => (
+        <NumberField
+          key={index}
+          autoFocus={index === 0}
+          label={label}
+          {...form.field(index)}
+        />
+      ))}
     </ConfirmDialog>
   );
 };

@@ -3,7 +3,12 @@ import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import {useSettings} from '../../contexts';
 import {percentOff, type ProductTotal} from '../../core/session/totals';
-import {formatRate, formatWeight} from '../../core/units';
+import {
+  formatRate,
+  formatTyped,
+  formatWeight,
+  rateUnitOf,
+} from '../../core/units';
 import type {SessionNames} from './useSessionNames';
 
 interface Props {
@@ -23,7 +28,7 @@ const ProductTiles = ({products, names, delivery}: Props): ReactElement => {
           const product = names.productOf(productId);
           const against = (targetKgPerHa: number): string => {
             const percent = percentOff(rateKgPerHa, targetKgPerHa);
-            return `Target ${formatRate(targetKgPerHa, units, product).number} (${percent < 0 ? '−' : '+'}${Math.abs(percent)}%)`;
+            return `Target ${formatTyped(targetKgPerHa, rateUnitOf(units, product)).number} (${percent < 0 ? '−' : '+'}${Math.abs(percent)}%)`;
           };
           return (
             <Row key={productId}>

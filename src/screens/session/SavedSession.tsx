@@ -31,7 +31,19 @@ const SavedSession = ({records, names}: LoadedSession): ReactElement => {
     <Page
       title={names.fieldName}
       subtitle={`${names.equipmentName} · ${format(startedAt, 'd MMM yyyy, HH:mm')}`}
-      onBack={navigation.goBack}>
+      onBack={navigation.goBack}
+      footer={
+        <Row>
+          {finished && (
+            <ActionButton
+              kind="outline"
+              label="Correct"
+              onPress={() => navigation.navigate('SessionCorrection', {id})}
+            />
+          )}
+          <ActionButton label="Done" onPress={navigation.goBack} />
+        </Row>
+      }>
       {state === 'discarded' && (
         <Banner
           icon="delete-outline"
@@ -76,18 +88,11 @@ const SavedSession = ({records, names}: LoadedSession): ReactElement => {
       />
       {measured && <MeasuredCard measured={measured} names={names} />}
       {finished && (
-        <Row>
-          <ActionButton
-            kind="dangerOutline"
-            label="Discard"
-            onPress={() => setDiscarding(true)}
-          />
-          <ActionButton
-            kind="outline"
-            label="Correct"
-            onPress={() => navigation.navigate('SessionCorrection', {id})}
-          />
-        </Row>
+        <ActionButton
+          kind="dangerOutline"
+          label="Discard"
+          onPress={() => setDiscarding(true)}
+        />
       )}
       {discarding && finished && (
         <DiscardDialog

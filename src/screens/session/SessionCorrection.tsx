@@ -3,6 +3,8 @@ import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import {useStored} from '../../contexts';
 import {listByName} from '../../database/catalog';
+import {hasTender} from '../../database/loadSources';
+import {lotBalances} from '../../database/lots';
 import type {ScreenProps} from '../routes';
 import CorrectionForm from './CorrectionForm';
 import {useSessionRecords} from './useSessionRecords';
@@ -14,15 +16,16 @@ const SessionCorrection = ({
   const {query, loaded} = useSessionRecords(route.params.id);
   const choices = useStored(
     'correctionChoices',
-    ['fields', 'products', 'lots'],
+    ['fields', 'products', 'lots', 'loadEvents', 'equipment'],
     async database => ({
       fields: await listByName(database, 'fields'),
       products: await listByName(database, 'products'),
-      lots: await database.list('lots', '1 ORDER BY purchasedAt DESC'),
+      lots: (await lotBalances(database)).reverse(),
+      tendered: await hasTender(database),
     }),
   );
   return loaded && choices.data ? (
-    <CorrectionForm {...loaded} {...choices.data} />
+    <CorrectionForm {...loaded} choices={choices.data} />
   ) : (
     <Page onClose={navigation.goBack}>
       <Pending query={loaded ? choices : query} />

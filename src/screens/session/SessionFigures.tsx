@@ -6,22 +6,23 @@ import {useSettings} from '../../contexts';
 import {FLAG_WORDS, shownFlags} from '../../core/session/flags';
 import type {SessionRecords} from '../../core/session/opening';
 import {sessionTotals, withAddedKg} from '../../core/session/totals';
-import {formatArea} from '../../core/units';
+import {areaUnitOf, formatIn, formatTyped} from '../../core/units';
 import ProductTiles from './ProductTiles';
 import SumLine from './SumLine';
-import TankSum, {type SumEdit} from './TankSum';
+import type {SummaryEdit} from './SummaryEditDialog';
+import TankSum from './TankSum';
 import type {SessionNames} from './useSessionNames';
 
 const AREA_WORDS = {
-  measured: 'The rate is over the area measured',
-  typed: 'The rate is over the area you typed',
-  field: "The rate is over the field's whole area",
+  measured: 'As measured',
+  typed: 'As typed',
+  field: 'The whole field',
 };
 
 interface Props {
   records: SessionRecords;
   names: SessionNames;
-  onEdit?: (edit: SumEdit | {kind: 'area'}) => void;
+  onEdit?: (edit: SummaryEdit) => void;
   /** Shown under a tank's sum. */
   renderUnderTank?: (tankIndex: number) => ReactNode;
 }
@@ -65,14 +66,20 @@ const SessionFigures = ({
       {!delivery && Number.isFinite(area.areaHa) && (
         <Card style={styles.area}>
           <SumLine
-            label="Area"
+            label="Area for the rate"
             detail={AREA_WORDS[area.basis]}
-            amount={formatArea(area.areaHa, units).text}
+            amount={
+              (area.basis === 'measured' ? formatIn : formatTyped)(
+                area.areaHa,
+                areaUnitOf(units),
+              ).text
+            }
             action={
               onEdit && {
                 icon: 'pencil',
                 label: 'Change area',
-                onPress: () => onEdit({kind: 'area'}),
+                onPress: () =>
+                  onEdit({kind: 'area', typedHa: session.typedAreaHa}),
               }
             }
           />

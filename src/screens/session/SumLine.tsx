@@ -27,10 +27,14 @@ const SumLine = ({
   const line = (
     <View style={[styles.line, action && styles.target]}>
       <View style={styles.words}>
-        <AppText variant={variant}>{label}</AppText>
+        <View style={styles.label}>
+          <AppText variant={variant} style={styles.shrink}>
+            {label}
+          </AppText>
+          {action && <Icon name={action.icon} size={18} color={primary} />}
+        </View>
         {!!detail && <AppText variant="caption">{detail}</AppText>}
       </View>
-      {action && <Icon name={action.icon} size={18} color={primary} />}
       <AppText variant={variant} style={styles.amount}>
         {amount}
       </AppText>
@@ -56,7 +60,9 @@ const styles = StyleSheet.create({
   },
   target: {minHeight: TARGET},
   words: {flex: 1},
-  amount: {minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums']},
+  label: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  shrink: {flexShrink: 1},
+  amount: {fontVariant: ['tabular-nums']},
 });
 
 export default SumLine;

@@ -3,31 +3,39 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import {useFarm, useSettings} from '../../contexts';
 import {numberInput} from '../../core/forms';
 import {TABLES} from '../../core/records/tables';
+import type {Draft, LoadEvent} from '../../core/records/types';
 import {TYPED_WEIGHT} from '../../core/session/entries';
 import {areaUnitOf, formatIn} from '../../core/units';
 import NumberDialog from './NumberDialog';
-import type {SumEdit} from './TankSum';
-import type {SessionNames} from './useSessionNames';
+import type {TankNames} from './useSessionNames';
 
-export type SummaryEdit = SumEdit | {kind: 'area'};
+export type SummaryEdit =
+  | {kind: 'start' | 'end'; tankIndexes: number[]}
+  | {kind: 'load'; load: Draft<LoadEvent>}
+  | {kind: 'area'; typedHa: number | null};
 
 interface Props {
   edit: SummaryEdit;
-  names: SessionNames;
+  tanks: TankNames[];
   onClose: () => void;
 }
 
-const SummaryEditDialog = ({edit, names, onClose}: Props): ReactElement => {
+const SummaryEditDialog = ({edit, tanks, onClose}: Props): ReactElement => {
   const {recorder} = useFarm();
   const units = useSettings();
   if (edit.kind === 'area') {
+    const {typedAreaHa} = TABLES.sessions;
     return (
       <NumberDialog
         title="Area covered"
-        label="Area"
         hint="Leave it empty to go by the measured area."
-        input={numberInput(TABLES.sessions.typedAreaHa, areaUnitOf(units))}
-        onSave={areaHa => recorder.typeArea(areaHa)}
+        entries={[
+          {
+            label: 'Area',
+            input: numberInput(typedAreaHa, areaUnitOf(units), edit.typedHa),
+            save: areaHa => recorder.typeArea(areaHa),
+          },
+        ]}
         onClose={onClose}
       />
     );
@@ -36,11 +44,11 @@ const SummaryEditDialog = ({edit, names, onClose}: Props): ReactElement => {
     const {id, tankIndex, addedKg} = edit.load;
     return (
       <ConfirmDialog
-        title={`Take back this ${addedKg < 0 ? 'unload' : 'fill'} of ${formatIn(Math.abs(addedKg), names.tanks[tankIndex].unit).text}?`}
+        title={`Take back this ${addedKg < 0 ? 'unload' : 'fill'} of ${formatIn(Math.abs(addedKg), tanks[tankIndex].unit).text}?`}
         message={
           addedKg < 0
             ? 'That weight then counts as applied.'
-            : 'It is offered again, for another amount or lot, or as no fill.'
+            : 'If the scale saw it, it is offered again, for another amount or lot.'
         }
         confirmLabel="Take back"
         onConfirm={() => {
@@ -51,19 +59,19 @@ const SummaryEditDialog = ({edit, names, onClose}: Props): ReactElement => {
       />
     );
   }
-  const {kind, tankIndex} = edit;
-  const {label, unit} = names.tanks[tankIndex];
+  const {kind, tankIndexes} = edit;
   return (
     <NumberDialog
-      title={label}
-      label={kind === 'start' ? 'Start weight' : 'End weight'}
+      title={kind === 'start' ? 'Start weight' : 'End weight'}
       hint="A typed weight is marked in the report."
-      input={numberInput(TYPED_WEIGHT, unit)}
-      onSave={kg =>
-        kind === 'start'
-          ? recorder.typeStartWeight(tankIndex, kg)
-          : recorder.typeWeight(tankIndex, kg)
-      }
+      entries={tankIndexes.map(tankIndex => ({
+        label: `${tanks[tankIndex].label} ${kind}`,
+        input: numberInput(TYPED_WEIGHT, tanks[tankIndex].unit),
+        save: (kg: number) =>
+          kind === 'start'
+            ? recorder.typeStartWeight(tankIndex, kg)
+            : recorder.typeWeight(tankIndex, kg),
+      }))}
       onClose={onClose}
     />
   );

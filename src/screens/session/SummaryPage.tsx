@@ -9,9 +9,9 @@ import LoadDialogs, {type LoadRequest} from '../loads/LoadDialogs';
 import OfferBanner from '../loads/OfferBanner';
 import DiscardDialog from './DiscardDialog';
 import SessionFigures from './SessionFigures';
+import SummaryDoubts from './SummaryDoubts';
 import SummaryEditDialog, {type SummaryEdit} from './SummaryEditDialog';
-import TankDoubts from './TankDoubts';
-import {useSessionNames} from './useSessionNames';
+import {useCatalog, useSessionNames} from './useSessionNames';
 
 interface Props {
   view: SessionView;
@@ -32,6 +32,7 @@ const SummaryPage = ({
     ...assignment,
     endKg: end?.kg ?? null,
   }));
+  const catalog = useCatalog();
   const names = useSessionNames(
     session,
     tanks.map(tank => tank.productId),
@@ -42,7 +43,7 @@ const SummaryPage = ({
   if (!names) {
     return (
       <Page onBack={onBack}>
-        <Pending />
+        <Pending query={catalog} />
       </Page>
     );
   }
@@ -72,15 +73,12 @@ const SummaryPage = ({
         tanks={names.tanks}
         onPress={() => setRequest({kind: 'fill'})}
       />
-      {view.tanks.map((tank, tankIndex) => (
-        <TankDoubts
-          key={tank.assignment.id}
-          tank={tank}
-          names={names.tanks[tankIndex]}
-          scaleLive={view.scaleLive}
-          onTypeEnd={() => setEdit({kind: 'end', tankIndex})}
-        />
-      ))}
+      <SummaryDoubts
+        view={view}
+        names={names.tanks}
+        onTypeEnds={tankIndexes => setEdit({kind: 'end', tankIndexes})}
+        onUnload={() => setRequest({kind: 'unload'})}
+      />
       <SessionFigures
         records={{session, tanks, loads}}
         names={names}
@@ -113,7 +111,7 @@ const SummaryPage = ({
       {edit && (
         <SummaryEditDialog
           edit={edit}
-          names={names}
+          tanks={names.tanks}
           onClose={() => setEdit(null)}
         />
       )}

@@ -9,18 +9,15 @@ import {roundTerms} from '../../core/session/roundedSum';
 import {tankTotal, withAddedKg} from '../../core/session/totals';
 import {formatIn, fromUnit} from '../../core/units';
 import SumLine from './SumLine';
+import type {SummaryEdit} from './SummaryEditDialog';
 import type {SessionNames} from './useSessionNames';
-
-export type SumEdit =
-  | {kind: 'start' | 'end'; tankIndex: number}
-  | {kind: 'load'; load: Draft<LoadEvent>};
 
 interface Props {
   tank: Draft<TankAssignment>;
   loads: Draft<LoadEvent>[];
   names: SessionNames;
   delivery: boolean;
-  onEdit?: (edit: SumEdit) => void;
+  onEdit?: (edit: SummaryEdit) => void;
   children?: ReactNode;
 }
 
@@ -47,7 +44,7 @@ const TankSum = ({
   const action = (
     icon: IconName,
     words: string,
-    edit: SumEdit,
+    edit: SummaryEdit,
   ): {icon: IconName; label: string; onPress: () => void} | undefined =>
     onEdit && {icon, label: words, onPress: () => onEdit(edit)};
   return (
@@ -60,7 +57,7 @@ const TankSum = ({
         amount={startKg === null ? 'None' : show(shownStartKg)}
         action={action('pencil', `Change ${label} start weight`, {
           kind: 'start',
-          tankIndex,
+          tankIndexes: [tankIndex],
         })}
       />
       {own.length === 0 && <SumLine label="+ Fills" amount={show(0)} />}
@@ -69,7 +66,10 @@ const TankSum = ({
           key={load.id}
           label={load.addedKg < 0 ? '− Unload' : '+ Fill'}
           detail={
-            names.lotNameOf(load.lotId) + (load.viaTender ? ' · tender' : '')
+            names.lotNameOf(load.lotId) +
+            (load.viaTender
+              ? ` · ${delivery ? 'from a machine' : 'tender'}`
+              : '')
           }
           amount={show(Math.abs(shownLoadsKg[index]))}
           action={action(
@@ -84,7 +84,7 @@ const TankSum = ({
         amount={endKg === null ? 'None' : show(-shownEndKg)}
         action={action('pencil', `Change ${label} end weight`, {
           kind: 'end',
-          tankIndex,
+          tankIndexes: [tankIndex],
         })}
       />
       <View style={[styles.rule, {backgroundColor: outline}]} />
@@ -93,10 +93,10 @@ const TankSum = ({
         label={delivery ? 'Delivered' : 'Applied'}
         amount={show(appliedKg)}
       />
-      {unmeteredKg > 0 && appliedKg > 0 && (
+      {!delivery && unmeteredKg > 0 && appliedKg > 0 && (
         <AppText variant="caption">
-          {show(Math.min(unmeteredKg, appliedKg))} of this left the tank while
-          not in applying mode.
+          {show(Math.min(unmeteredKg, appliedKg))} of this went out while not in
+          applying mode.
         </AppText>
       )}
       {!!unit.note && <AppText variant="caption">{unit.note}</AppText>}

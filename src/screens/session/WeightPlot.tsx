@@ -1,4 +1,5 @@
 import {format} from 'date-fns/format';
+import {isSameDay} from 'date-fns/isSameDay';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
@@ -34,6 +35,9 @@ const WeightPlot = ({
     return null;
   }
   const {startedAt, finishedAt} = records.session;
+  const clock = isSameDay(startedAt, finishedAt ?? startedAt)
+    ? 'HH:mm'
+    : 'd MMM, HH:mm';
   const top = formatIn(topKg, unit).text;
   return (
     <View
@@ -48,29 +52,18 @@ const WeightPlot = ({
         </AppText>
         <Icon name="arrow-down-bold" size={MARK_SIZE} color={colors.text} />
         <AppText variant="caption">Fill</AppText>
-        <View
-          style={[
-            styles.swatch,
-            {
-              backgroundColor: colors.amberBand,
-              borderColor: colors.onAmberBand,
-            },
-          ]}
-        />
+        <View style={[styles.swatch, {backgroundColor: colors.outline}]} />
         <AppText variant="caption">Paused</AppText>
       </View>
       <View style={[styles.columns, {backgroundColor: colors.surface}]}>
         {columns.map(({kg, paused}, index) => (
           <View
             key={index}
-            style={[
-              styles.column,
-              paused && {backgroundColor: colors.amberBand},
-            ]}>
+            style={[styles.column, paused && {backgroundColor: colors.trough}]}>
             <View
               style={{
                 height: (HEIGHT * Math.max(0, kg ?? 0)) / topKg,
-                backgroundColor: paused ? colors.onAmberBand : colors.primary,
+                backgroundColor: paused ? colors.outline : colors.primary,
               }}
             />
           </View>
@@ -92,9 +85,9 @@ const WeightPlot = ({
         )}
       </View>
       <View style={styles.times}>
-        <AppText variant="caption">{format(startedAt, 'HH:mm')}</AppText>
+        <AppText variant="caption">{format(startedAt, clock)}</AppText>
         <AppText variant="caption">
-          {finishedAt === null ? '' : format(finishedAt, 'HH:mm')}
+          {finishedAt === null ? '' : format(finishedAt, clock)}
         </AppText>
       </View>
     </View>
@@ -110,7 +103,7 @@ const styles = StyleSheet.create({
     gap: 4,
   },
   top: {flexGrow: 1},
-  swatch: {width: 12, height: 12, marginLeft: 8, borderWidth: 2},
+  swatch: {width: 12, height: 12, marginLeft: 8},
   columns: {flexDirection: 'row', height: HEIGHT + MARK_SIZE + 4},
   column: {flex: 1, justifyContent: 'flex-end'},
   mark: {position: 'absolute', top: 1, marginLeft: -MARK_SIZE / 2},

@@ -3,103 +3,127 @@ import {useForm, type Form} from '../../components/useForm';
 import {useFarm, useSettings} from '../../contexts';
 import {numberInput, type Input} from '../../core/forms';
 import {TABLES} from '../../core/records/tables';
-import type {Product} from '../../core/records/types';
+import type {LoadEvent} from '../../core/records/types';
 import {withLoad, withProduct} from '../../core/session/correction';
 import {TYPED_WEIGHT} from '../../core/session/entries';
 import type {SessionRecords} from '../../core/session/opening';
-import {
-  areaUnitOf,
-  formatIn,
-  productWeightUnit,
-  type Unit,
-} from '../../core/units';
-import {saveCorrection} from '../../database/sessions';
+import {areaUnitOf, productWeightUnit} from '../../core/units';
 import type {LoadedSession} from './useSessionRecords';
+import {weightInput} from './weightInput';
+
+type Source = Partial<Pick<LoadEvent, 'lotId' | 'viaTender'>>;
 
 export interface Correction {
   draft: SessionRecords;
   /** Its fields are named 'area', 'start0', 'end0' and so on, and by each load's id. */
   form: Form<Record<string, number | null>>;
   dirty: boolean;
+  isUnload(loadId: string): boolean;
   setField(fieldId: string): void;
-  setProduct(tankIndex: number, product: Product): void;
+  setProduct(tankIndex: number, productId: string): void;
   setTankLot(tankIndex: number, lotId: string | null): void;
-  setLoadLot(loadId: string, lotId: string | null): void;
-  addFill(tankIndex: number): void;
-  save(): Promise<boolean>;
+  setSource(loadId: string, source: Source): void;
+  addLoad(tankIndex: number, unload: boolean): void;
+  /** The draft with the typed numbers in it, or null after marking the bad ones. */
+  check(): SessionRecords | null;
 }
 
-/** A measured weight is shown as the session's page shows it, and keeps its other digits unless retyped. */
-const weightInput = (unit: Unit, storedKg: number | null): Input<number> => ({
-  ...numberInput(TYPED_WEIGHT, unit, storedKg),
-  show: kg => formatIn(kg, unit).number.replace(/,/g, ''),
+const withTankLot = (
+  records: SessionRecords,
+  tankIndex: number,
+  lotId: string | null,
+): SessionRecords => ({
+  ...records,
+  tanks: records.tanks.map(tank =>
+    tank.tankIndex === tankIndex ? {...tank, lotId} : tank,
+  ),
 });
 
 export function useCorrection({records, names}: LoadedSession): Correction {
-  const {database, devices} = useFarm();
+  const {devices} = useFarm();
   const units = useSettings();
   const [first] = useState(records);
   const [draft, setDraft] = useState(records);
   const {session, tanks, loads} = draft;
-  const unitOf = (tankIndex: number): Unit =>
-    productWeightUnit(units, names.productOf(tanks[tankIndex].productId));
-  const form = useForm<Record<string, number | null>>(
-    Object.fromEntries([
-      [
-        'area',
-        numberInput(
-          TABLES.sessions.typedAreaHa,
-          areaUnitOf(units),
-          session.typedAreaHa,
-        ),
-      ],
+  // The fields hold no sign, and a load that has just been added has no amount to tell it by.
+  const [unloadIds, setUnloadIds] = useState(
+    loads.filter(load => load.addedKg < 0).map(load => load.id),
+  );
+  const isUnload = (id: string): boolean => unloadIds.includes(id);
+  const weight = (tankIndex: number, kg: number | null): Input<number> => {
+    const product = names.productOf(tanks[tankIndex].productId);
+    return weightInput(TYPED_WEIGHT, productWeightUnit(units, product), kg);
+  };
+  const form = useForm<Record<string, number | null>>({
+    area: numberInput(
+      TABLES.sessions.typedAreaHa,
+      areaUnitOf(units),
+      session.typedAreaHa,
+    ),
+    ...Object.fromEntries([
       ...tanks.flatMap(({tankIndex, startKg, endKg}) => [
-        [`start${tankIndex}`, weightInput(unitOf(tankIndex), startKg)],
-        [`end${tankIndex}`, weightInput(unitOf(tankIndex), endKg)],
+        [`start${tankIndex}`, weight(tankIndex, startKg)],
+        [`end${tankIndex}`, weight(tankIndex, endKg)],
       ]),
       ...loads.map(({id, tankIndex, addedKg}) => [
         id,
-        weightInput(unitOf(tankIndex), Math.abs(addedKg) || null),
+        weight(tankIndex, Math.abs(addedKg) || null),
       ]),
     ]),
-  );
+  });
   return {
     draft,
     form,
     dirty: form.dirty || draft !== first,
+    isUnload,
     setField: fieldId => setDraft({...draft, session: {...session, fieldId}}),
-    setProduct: (tankIndex, product) =>
-      setDraft(withProduct(draft, tankIndex, product)),
+    setProduct: (tankIndex, id) => {
+      const product = names.productOf(id);
+      setDraft(product ? withProduct(draft, tankIndex, product) : draft);
+    },
     setTankLot: (tankIndex, lotId) =>
-      setDraft({
+      setDraft(withTankLot(draft, tankIndex, lotId)),
+    setSource: (id, source) => {
+      const next = {
         ...draft,
-        tanks: tanks.map(tank =>
-          tank.tankIndex === tankIndex ? {...tank, lotId} : tank,
+        loads: loads.map(load =>
+          load.id === id ? {...load, ...source} : load,
         ),
-      }),
-    setLoadLot: (id, lotId) =>
-      setDraft({
-        ...draft,
-        loads: loads.map(load => (load.id === id ? {...load, lotId} : load)),
-      }),
-    addFill: tankIndex => setDraft(withLoad(draft, tankIndex, devices.newId())),
-    save: form.submit(values =>
-      saveCorrection(database, {
-        session: {...session, typedAreaHa: values.area},
-        tanks: tanks.map(tank => ({
-          ...tank,
-          startKg: values[`start${tank.tankIndex}`],
-          endKg: values[`end${tank.tankIndex}`],
-        })),
-        loads: loads.map(load => {
-          const kg = values[load.id] ?? 0;
-          return {
-            ...load,
-            addedKg: load.addedKg < 0 ? -kg : kg,
-            deleted: kg === 0,
-          };
-        }),
-      }),
-    ),
+      };
+      // A tank holds the lot of its last fill.
+      const fills = next.loads.filter(load => !isUnload(load.id)).reverse();
+      setDraft(
+        tanks.reduce((all, {tankIndex}) => {
+          const last = fills.find(fill => fill.tankIndex === tankIndex);
+          return last ? withTankLot(all, tankIndex, last.lotId) : all;
+        }, next),
+      );
+    },
+    addLoad: (tankIndex, unload) => {
+      const id = devices.newId();
+      setDraft(withLoad(draft, tankIndex, id));
+      setUnloadIds(unload ? [...unloadIds, id] : unloadIds);
+    },
+    check: () => {
+      const values = form.check();
+      return (
+        values && {
+          session: {...session, typedAreaHa: values.area},
+          tanks: tanks.map(tank => ({
+            ...tank,
+            startKg: values[`start${tank.tankIndex}`],
+            endKg: values[`end${tank.tankIndex}`],
+          })),
+          loads: loads.map(load => {
+            const kg = values[load.id] ?? 0;
+            return {
+              ...load,
+              addedKg: isUnload(load.id) ? -kg : kg,
+              deleted: kg === 0,
+            };
+          }),
+        }
+      );
+    },
   };
 }

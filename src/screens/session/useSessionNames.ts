@@ -1,3 +1,4 @@
+import type {UseQueryResult} from '@tanstack/react-query';
 import {useSettings, useStored} from '../../contexts';
 import {lotTitle} from '../../core/inventory/lots';
 import type {
@@ -6,7 +7,7 @@ import type {
   Product,
   Session,
 } from '../../core/records/types';
-import {nameOf} from '../../core/reports/report';
+import {nameOf, type Catalog} from '../../core/reports/report';
 import {productWeightUnit, type Unit} from '../../core/units';
 import {readCatalog} from '../../database/reports';
 
@@ -27,17 +28,20 @@ export interface SessionNames {
   lotNameOf(lotId: string | null): string;
 }
 
-/** What a session's ids stand for. Null until that has been read. */
+export const useCatalog = (): UseQueryResult<Catalog> =>
+  useStored(
+    'catalog',
+    ['fields', 'products', 'equipment', 'lots'],
+    readCatalog,
+  );
+
+/** What a session's ids stand for. Null until `useCatalog` has its data. */
 export function useSessionNames(
   session: Pick<Session, 'fieldId' | 'equipmentId'>,
   productIds: string[],
 ): SessionNames | null {
   const units = useSettings();
-  const catalog = useStored(
-    'catalog',
-    ['fields', 'products', 'equipment', 'lots'],
-    readCatalog,
-  ).data;
+  const catalog = useCatalog().data;
   if (!catalog) {
     return null;
   }

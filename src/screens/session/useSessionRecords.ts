@@ -2,7 +2,11 @@ import type {PendingQuery} from '../../components/Pending';
 import {useStored} from '../../contexts';
 import type {SessionRecords} from '../../core/session/opening';
 import {readSession} from '../../database/sessions';
-import {useSessionNames, type SessionNames} from './useSessionNames';
+import {
+  useCatalog,
+  useSessionNames,
+  type SessionNames,
+} from './useSessionNames';
 
 export interface LoadedSession {
   records: SessionRecords;
@@ -18,10 +22,14 @@ export function useSessionRecords(id: string): {
     ['sessions', 'tankAssignments', 'loadEvents'],
     database => readSession(database, id),
   );
+  const catalog = useCatalog();
   const records = query.data;
   const names = useSessionNames(
     records?.session ?? {fieldId: '', equipmentId: ''},
     records?.tanks.map(tank => tank.productId) ?? [],
   );
-  return {query, loaded: records && names ? {records, names} : null};
+  return {
+    query: records ? catalog : query,
+    loaded: records && names ? {records, names} : null,
+  };
 }

@@ -1,15 +1,14 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import ActionButton, {type ButtonProps} from '../../components/ActionButton';
 import ChoiceCard from '../../components/ChoiceCard';
 import StepPage from '../../components/StepPage';
-import TextField from '../../components/TextField';
 import StepList from '../../components/StepList';
-
-/** A longer list than this gets a search box. */
-const SCROLLABLE_CHOICES = 12;
+import {useSearch} from '../../components/useSearch';
 
 interface Props {
+  title: string;
   question: string;
+  hint?: string;
   step?: {at: number; of: number};
   choices: {id: string; name: string; detail: string}[];
   selectedId: string | undefined;
@@ -28,15 +27,11 @@ const ChoiceStep = ({
   onChoose,
   ...page
 }: Props): ReactElement => {
-  const [search, setSearch] = useState('');
+  const {found, box} = useSearch(choices, choice => choice.name);
   const selected = choices.find(({id}) => id === selectedId);
-  const found = choices.filter(({name}) =>
-    name.toLowerCase().includes(search.trim().toLowerCase()),
-  );
   return (
     <StepPage
       {...page}
-      title="Start a field"
       scroll={false}
       nextLabel={last ? 'Start' : 'Next'}
       nextIcon={last ? 'check' : 'arrow-right'}
@@ -44,11 +39,7 @@ const ChoiceStep = ({
       onNext={() => selected && onChoose(selected.id)}>
       <StepList
         items={[...found, null]}
-        header={
-          choices.length > SCROLLABLE_CHOICES && (
-            <TextField label="Search" value={search} onChangeText={setSearch} />
-          )
-        }
+        header={box}
         renderItem={choice =>
           choice ? (
             <ChoiceCard

@@ -1,0 +1,111 @@
+import {
+  adding,
+  applied,
+  choice,
+  finish,
+  openField,
+  pour,
+  RIVER,
+  see,
+  SHED_LOT,
+  stock,
+  TENDER,
+  UREA,
+  UREA_LOT,
+} from './work';
+
+/** The correction form of a spreader's session: 200 kg at the start, 800 kg from Co-op, and 400 kg left. */
+async function correct() {
+  const app = await openField({
+    machine: {preset: 'spreader'},
+    weights: [200],
+    prepare: adding(RIVER, SHED_LOT, TENDER, UREA, UREA_LOT),
+  });
+  await pour(app, 0, 800);
+  await app.press('Confirm');
+  await app.press('Apply');
+  await app.weigh(400);
+  await finish(app);
+  await app.press('Save');
+  await app.press('Correct');
+  return app;
+}
+
+async function pick(app, label, name) {
+  await app.press(new RegExp(`^${label}:`));
+  await app.press(choice(app, name));
+}
+
+test('a corrected weight changes the amount, and what was measured is kept', async () => {
+  const app = await correct();
+  await app.press('Save');
+  expect(app.screen.queryByText('Corrected')).toBeNull();
+
+  await app.press('Correct');
+  await app.type('Hopper end', '350');
+  await app.press('Save');
+  expect(applied(app)).toHaveTextContent(/^650 kg/);
+  see(app, 'Corrected');
+  expect(app.screen.getByTestId('measured')).toHaveTextContent(
+    /Start 200 \+ fills 800 − end 400/,
+  );
+});
+
+test('a corrected field and area move the amount in reports, and change the rate', async () => {
+  const app = await correct();
+  await pick(app, 'Field', 'River flat');
+  await app.type('Area covered', '12,5');
+  await app.press('Save');
+  expect(app.screen.getByTestId('rate')).toHaveTextContent(/^48 kg\/ha/);
+  see(app, 'As first saved: North 160');
+  await app.press('Back');
+  await app.openTab('Reports');
+  see(app, 'River flat');
+  expect(app.screen.queryByText('North 160')).toBeNull();
+});
+
+test('a corrected product brings its target, and its lot is drawn in place of the first', async () => {
+  const app = await correct();
+  await pick(app, 'Hopper product', 'Urea');
+  await pick(app, 'Hopper fill 1 lot', /Bin/);
+  await app.press('Save');
+  expect(applied(app)).toHaveTextContent(/^600 kg.*Urea applied/);
+  expect(await stock(app)).toEqual({lot: 5000, shed: 300, bin: 3200});
+  expect(await app.database.list('tankAssignments')).toMatchObject([
+    {productId: 'urea', lotId: 'bin', targetRateKgPerHa: 200},
+  ]);
+});
+
+test('a corrected lot that has too little is overdrawn only after a question', async () => {
+  const app = await correct();
+  await pick(app, 'Hopper fill 1 lot', /Shed/);
+  await app.press('Save');
+  see(app, /^500 kg more than Shed/);
+  await app.press('Go back');
+  expect(await stock(app)).toMatchObject({lot: 4200, shed: 300});
+
+  await app.press('Save');
+  await app.press('Record anyway');
+  see(app, 'Lot overdrawn');
+  expect(await stock(app)).toMatchObject({lot: 5000, shed: -500});
+});
+
+test('a fill that really came from the tender goes back on its lot', async () => {
+  const app = await correct();
+  await app.press('From the tender');
+  await app.press('Save');
+  expect(applied(app)).toHaveTextContent(/^600 kg/);
+  expect(await stock(app)).toMatchObject({lot: 5000});
+});
+
+test('a missed unload and a missed fill are added, and a fill of 0 is removed', async () => {
+  const app = await correct();
+  await app.press('Add an unload from Hopper');
+  await app.type('Hopper unload 1', '150');
+  await app.press('Add a fill to Hopper');
+  await app.type('Hopper fill 2', '900');
+  await app.type('Hopper fill 1', '0');
+  await app.press('Save');
+  expect(applied(app)).toHaveTextContent(/^550 kg/);
+  expect(await stock(app)).toMatchObject({lot: 4250});
+});

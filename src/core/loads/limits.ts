@@ -1,0 +1,18 @@
+import type {SessionView} from '../session/view';
+import {MIN_FILL_KG} from '../weighing/StopWatcher';
+
+/** The most that can have come out of a tank, with room for the scale's error. Unknown before its start weight. */
+export function unloadableKg(
+  {tanks, offers}: SessionView,
+  tankIndex: number,
+): number {
+  const {assignment, addedKg} = tanks[tankIndex];
+  return offers.reduce(
+    (kg, offer) => kg + (offer.tankIndex === tankIndex ? offer.kg : 0),
+    (assignment.startKg ?? Infinity) + addedKg + MIN_FILL_KG,
+  );
+}
+
+/** Whether a fill can be one that went in before the start weight was taken. */
+export const fitsInStart = (kg: number, startKg: number | null): boolean =>
+  startKg !== null && startKg > MIN_FILL_KG && kg <= startKg + MIN_FILL_KG;

@@ -1,0 +1,146 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import ActionButton, {type ButtonProps} from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import Dialog from '../../components/Dialog';
+import Pending from '../../components/Pending';
+import Row from '../../components/Row';
+import {useFarm} from '../../contexts';
+import {lotTitle} from '../../core/inventory/lots';
+import {overdrawsOf} from '../../core/loads/overdraws';
+import type {LoadEntry} from '../../core/session/entries';
+import {formatIn, type Unit} from '../../core/units';
+import SumLine from '../session/SumLine';
+import LotChoices from './LotChoices';
+import OverdrawDialog from './OverdrawDialog';
+import SplitDialog from './SplitDialog';
+import {useLotSplit} from './useLotSplit';
+
+interface Props {
+  title: string;
+  entry: Omit<LoadEntry, 'parts' | 'overdraws'>;
+  unloading?: boolean;
+  unit: Unit;
+  /** Undefined while what is typed is no amount. */
+  kg: number | undefined;
+  /** Puts an error beside the typed amount. */
+  onBadAmount: () => void;
+  confirmLabel: string;
+  refusal: ButtonProps;
+  onRecorded: () => void;
+  onClose: () => void;
+  /** The amount, shown or typed. */
+  children: ReactNode;
+}
+
+/** Records an amount against its lots, and asks first if it takes more than one has left. */
+const LoadForm = ({
+  title,
+  entry,
+  unloading = false,
+  unit,
+  kg,
+  onBadAmount,
+  confirmLabel,
+  refusal,
+  onRecorded,
+  onClose,
+  children,
+}: Props): ReactElement | null => {
+  const {recorder} = useFarm();
+  const split = useLotSplit(entry.tankIndex, unloading);
+  const [asking, setAsking] = useState<'share' | 'overdraw' | null>(null);
+  // What was typed waits here while a lot is added on a page of its own.
+  if (!useIsFocused()) {
+    return null;
+  }
+  const {lots, earlier} = split;
+  const parts = split.partsOf((unloading ? -1 : 1) * (kg ?? 0));
+  const restKg = parts[parts.length - 1].addedKg;
+  const overdraws = overdrawsOf(lots ?? [], parts);
+  const show = (amountKg: number): string => formatIn(amountKg, unit).text;
+
+  const record = (): Promise<void> => {
+    const written = recorder.recordLoad({
+      ...entry,
+      parts,
+      overdraws: overdraws.length > 0,
+    });
+    onRecorded();
+    return written;
+  };
+  const withAmount = (action: () => unknown) => (): unknown => {
+    if (kg === undefined) {
+      return onBadAmount();
+    }
+    if (earlier.length > 0 && restKg <= 0) {
+      throw new Error('The split comes to more than the amount. Undo it.');
+    }
+    return action();
+  };
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      footer={
+        <Row>
+          <ActionButton kind="outline" {...refusal} />
+          <ActionButton
+            label={confirmLabel}
+            disabled={!lots}
+            onPress={withAmount(() =>
+              overdraws.length ? setAsking('overdraw') : record(),
+            )}
+          />
+        </Row>
+      }>
+      {children}
+      {earlier.map(({id, lotId, addedKg}, index) => {
+        const lot = lots?.find(option => option.lot.id === lotId)?.lot;
+        return (
+          <SumLine
+            key={id}
+            label={lot ? lotTitle(lot) : 'No lot'}
+            amount={show(addedKg)}
+            action={{
+              icon: 'undo',
+              label: 'Undo the split',
+              onPress: () =>
+                split.pick({earlier: earlier.slice(0, index), lotId}),
+            }}
+          />
+        );
+      })}
+      {earlier.length > 0 && restKg > 0 && (
+        <AppText variant="strong">The other {show(restKg)} came from</AppText>
+      )}
+      {lots ? (
+        <LotChoices
+          split={split}
+          lots={lots}
+          unloading={unloading}
+          onSplit={withAmount(() => setAsking('share'))}
+        />
+      ) : (
+        <Pending query={split.query} />
+      )}
+      {asking === 'share' && (
+        <SplitDialog
+          split={split}
+          restKg={restKg}
+          unit={unit}
+          onClose={() => setAsking(null)}
+        />
+      )}
+      {asking === 'overdraw' && overdraws.length > 0 && (
+        <OverdrawDialog
+          overdraws={overdraws}
+          onConfirm={record}
+          onCancel={() => setAsking(null)}
+        />
+      )}
+    </Dialog>
+  );
+};
+
+export default LoadForm;

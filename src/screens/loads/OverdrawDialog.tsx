@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import type {Action} from '../../components/useAction';
+import {useSettings} from '../../contexts';
+import {lotTitle} from '../../core/inventory/lots';
+import type {Overdraw} from '../../core/loads/overdraws';
+import {formatWeight} from '../../core/units';
+import {useCatalog} from '../session/useSessionNames';
+
+interface Props {
+  overdraws: Overdraw[];
+  onConfirm: Action;
+  onCancel: () => void;
+}
+
+const OverdrawDialog = ({overdraws, ...answers}: Props): ReactElement => {
+  const units = useSettings();
+  const products = useCatalog().data?.products;
+  const lines = overdraws.map(
+    ({lot, kg}) =>
+      `${formatWeight(kg, units, products?.get(lot.productId)).text} more than ${lotTitle(lot)} has left.`,
+  );
+  return (
+    <ConfirmDialog
+      title="Overdraw the lot?"
+      message={lines.join('\n')}
+      cancelLabel="Go back"
+      confirmLabel="Record anyway"
+      {...answers}
+    />
+  );
+};
+
+export default OverdrawDialog;

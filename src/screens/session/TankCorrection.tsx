@@ -1,0 +1,137 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import ActionButton from '../../components/ActionButton';
+import Card from '../../components/Card';
+import Labelled from '../../components/Labelled';
+import NumberField from '../../components/NumberField';
+import {optionsByName} from '../../components/options';
+import Picker from '../../components/Picker';
+import Row from '../../components/Row';
+import {GAP, useColors} from '../../components/theme';
+import {lotTitle, type LotBalance} from '../../core/inventory/lots';
+import type {Product} from '../../core/records/types';
+import TenderChoice from '../loads/TenderChoice';
+import type {Correction} from './useCorrection';
+import type {SessionNames} from './useSessionNames';
+
+export interface TankChoices {
+  products: Product[];
+  lots: LotBalance[];
+  /** The farm has a tender. */
+  tendered: boolean;
+}
+
+interface Props {
+  tankIndex: number;
+  correction: Correction;
+  names: SessionNames;
+  choices: TankChoices;
+}
+
+const TankCorrection = ({
+  tankIndex,
+  correction,
+  names,
+  choices: {products, lots, tendered},
+}: Props): ReactElement => {
+  const {outline} = useColors();
+  const {draft, form, isUnload, setSource, addLoad} = correction;
+  const {productId, lotId} = draft.tanks[tankIndex];
+  const {label} = names.tanks[tankIndex];
+  const loads = draft.loads.filter(load => load.tankIndex === tankIndex);
+  const lotOptions = [
+    ...lots
+      .filter(({lot}) => lot.productId === productId)
+      .map(({lot}) => ({value: lot.id, label: lotTitle(lot)})),
+    {value: null, label: 'No lot'},
+  ];
+  return (
+    <Card style={styles.card}>
+      <Labelled label={`${label} product`}>
+        <Picker
+          label={`${label} product`}
+          prompt={names.productOf(productId)?.name}
+          options={optionsByName(products)}
+          value={productId}
+          onChange={id => correction.setProduct(tankIndex, id)}
+        />
+      </Labelled>
+      {loads.every(load => isUnload(load.id)) && (
+        <Labelled label={`${label} lot`}>
+          <Picker
+            label={`${label} lot`}
+            prompt={names.lotNameOf(lotId)}
+            options={lotOptions}
+            value={lotId}
+            onChange={id => correction.setTankLot(tankIndex, id)}
+          />
+        </Labelled>
+      )}
+      <Row>
+        <NumberField
+          label={`${label} start`}
+          {...form.field(`start${tankIndex}`)}
+        />
+        <NumberField
+          label={`${label} end`}
+          {...form.field(`end${tankIndex}`)}
+        />
+      </Row>
+      {loads.map(({id, ...load}) => {
+        const unloading = isUnload(id);
+        const alike = loads.filter(other => isUnload(other.id) === unloading);
+        const place = alike.findIndex(other => other.id === id) + 1;
+        const name = `${label} ${unloading ? 'unload' : 'fill'} ${place}`;
+        return (
+          <View key={id} style={[styles.load, {borderColor: outline}]}>
+            <NumberField
+              label={name}
+              hint={
+                unloading && load.addedKg === 0
+                  ? 'If it came out after Finish, lower the end weight too.'
+                  : '0 removes it.'
+              }
+              {...form.field(id)}
+            />
+            {tendered && (
+              <TenderChoice
+                delivery={draft.session.delivery}
+                unloading={unloading}
+                viaTender={load.viaTender}
+                onChange={viaTender => setSource(id, {viaTender})}
+              />
+            )}
+            <Picker
+              label={`${name} lot`}
+              prompt={names.lotNameOf(load.lotId)}
+              options={lotOptions}
+              value={load.lotId}
+              onChange={chosen => setSource(id, {lotId: chosen})}
+            />
+          </View>
+        );
+      })}
+      <Row>
+        <ActionButton
+          kind="link"
+          label="Add a fill"
+          accessibilityLabel={`Add a fill to ${label}`}
+          onPress={() => addLoad(tankIndex, false)}
+        />
+        <ActionButton
+          kind="link"
+          label="Add an unload"
+          accessibilityLabel={`Add an unload from ${label}`}
+          onPress={() => addLoad(tankIndex, true)}
+        />
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: GAP},
+  load: {gap: 8, paddingTop: GAP, borderTopWidth: StyleSheet.hairlineWidth},
+});
+
+export default TankCorrection;

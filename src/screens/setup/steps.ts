@@ -1,0 +1,91 @@
+import type {Equipment, Field, Product} from '../../core/records/types';
+import type {SessionRecords} from '../../core/session/opening';
+import {
+  areaUnitOf,
+  formatCount,
+  formatTyped,
+  formatWeight,
+  rateUnitOf,
+  type Units,
+} from '../../core/units';
+import {MIN_FILL_KG} from '../../core/weighing/StopWatcher';
+
+export interface Step {
+  /** 'equipment', 'field', 'tank0' or 'tank1'. */
+  key: string;
+  question: string;
+  hint?: string;
+  choices: {id: string; name: string; detail: string}[];
+  add: {label: string; route: 'EquipmentEdit' | 'FieldEdit' | 'ProductEdit'};
+  suggestedId?: string;
+}
+
+export const equipmentStep = (
+  equipment: Equipment[],
+  suggestedId: string | undefined,
+): Step => ({
+  key: 'equipment',
+  question: 'Which equipment?',
+  choices: equipment.map(({id, name, tankCount}) => ({
+    id,
+    name,
+    detail: formatCount(tankCount, 'tank'),
+  })),
+  add: {label: 'Add equipment', route: 'EquipmentEdit'},
+  suggestedId,
+});
+
+export function fieldStep(
+  fields: Field[],
+  units: Units,
+  delivery: boolean,
+  savedId: string | undefined,
+): Step {
+  const saved = fields.find(({id}) => id === savedId);
+  return {
+    key: 'field',
+    question: delivery ? 'Deliver to which field?' : 'Which field?',
+    hint: saved && `${saved.name} is saved.`,
+    choices: fields.map(({id, name, areaHa}) => ({
+      id,
+      name,
+      detail: formatTyped(areaHa, areaUnitOf(units)).text,
+    })),
+    add: {label: 'Add a field', route: 'FieldEdit'},
+  };
+}
+
+/** Each tank is taken to get what it had last, unless it shared a product with the first, which it then follows. */
+export function tankSteps(
+  {tankLabels, tankCount}: Equipment,
+  products: Product[],
+  units: Units,
+  last: SessionRecords['tanks'],
+  firstTankId: string | undefined,
+): Step[] {
+  const choices = products.map(product => ({
+    id: product.id,
+    name: product.name,
+    detail: product.targetRateKgPerHa
+      ? `Target ${formatTyped(product.targetRateKgPerHa, rateUnitOf(units, product)).text}`
+      : 'No target rate',
+  }));
+  return tankLabels.slice(0, tankCount).map((label, tankIndex) => {
+    const {productId, endKg} = last[tankIndex] ?? {};
+    const held = products.find(({id}) => id === productId);
+    const followsFirst = tankIndex > 0 && productId === last[0]?.productId;
+    return {
+      key: `tank${tankIndex}`,
+      question: tankCount > 1 ? `What goes in ${label}?` : 'Which product?',
+      hint:
+        held && endKg && endKg > MIN_FILL_KG
+          ? `It last held ${formatWeight(endKg, units, held).text} of ${held.name}.`
+          : undefined,
+      choices,
+      add: {label: 'Add a product', route: 'ProductEdit'},
+      suggestedId:
+        (followsFirst ? firstTankId : productId) ??
+        (products.length === 1 ? products[0].id : undefined),
+    };
+  });
+}
