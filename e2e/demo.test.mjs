@@ -48,6 +48,17 @@ test('one click loads the sample farm, and the panel fills its tanks', async t =
   );
 });
 
+test('on a narrow page the guide comes before the phone, and nothing runs off the side', async t => {
+  const phone = await openPhone(t, {panel: true});
+  await phone.page.setViewportSize({width: 360, height: 640});
+  const load = await button(phone, 'Load sample farm').boundingBox();
+  assert.ok(load.y + load.height < 640);
+  assert.equal(
+    await phone.page.evaluate(() => document.documentElement.scrollWidth),
+    360,
+  );
+});
+
 test('the panel drives the machine and works the phone', async t => {
   const phone = await openPhone(t, {panel: true});
   const {panel} = phone;

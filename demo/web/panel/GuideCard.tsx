@@ -21,8 +21,8 @@ const GuideCard = ({demo}: {demo: Demo}): ReactElement => {
         <div>
           <h1>Planter Tracker demo</h1>
           <small>
-            The phone runs the real app. This panel is the simulated machine
-            behind it.
+            The phone runs the real app. The other controls work a simulated
+            machine.
           </small>
         </div>
         <button className="main" disabled={loading} onClick={load}>
@@ -51,7 +51,7 @@ const GuideCard = ({demo}: {demo: Demo}): ReactElement => {
             switch the scale off.
           </li>
           <li>
-            <b>Stop</b>, tap Finish field, and hold the summary against “Truly
+            <b>Stop</b>, tap Finish field, and compare the summary with “Truly
             applied”.
           </li>
           <li>

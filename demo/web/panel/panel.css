@@ -46,22 +46,6 @@ body {
   flex: 0 1 780px;
   min-width: 0;
 }
-@media (max-width: 820px) {
-  body {
-    flex-direction: column;
-    align-items: center;
-    padding: 8px 0;
-  }
-  #phone {
-    position: static;
-    max-width: calc(100vw - 20px);
-  }
-  #panel {
-    flex: none;
-    width: 100%;
-    padding: 0 8px;
-  }
-}
 .cards {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 330px), 1fr));
@@ -212,4 +196,32 @@ button.link {
   border: 0;
   font-weight: inherit;
   text-decoration: underline;
+}
+/* One column, with the guide above the phone so that a visitor sees it first. */
+@media (max-width: 820px) {
+  body {
+    flex-direction: column;
+    align-items: stretch;
+    gap: 10px;
+    padding: 8px;
+  }
+  #panel,
+  #panel > div,
+  .cards {
+    display: contents;
+  }
+  .wide {
+    order: -1;
+  }
+  #phone {
+    position: static;
+    align-self: center;
+    max-width: 100vw;
+    border-width: 4px 0;
+    border-radius: 0;
+  }
+  button,
+  label {
+    min-height: 44px;
+  }
 }
