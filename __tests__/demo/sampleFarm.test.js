@@ -79,6 +79,13 @@ describe('its records', () => {
   });
 });
 
+test('its latest jobs share a season, even just after New Year', () => {
+  const years = sampleFarm(new Date(2027, 0, 2, 12).getTime())
+    .filter(({table}) => table === 'sessions')
+    .map(({record}) => new Date(record.startedAt).getFullYear());
+  expect(years).toEqual([2025, 2025, 2025, 2026, 2026, 2026]);
+});
+
 async function launchOnSample(rig, phone) {
   await installSampleFarm(phone, rig.machine, rig.server.url);
   const account = new Account(phone.devices, rig.server.url);

@@ -1,4 +1,11 @@
-import {addDays, format, setHours, startOfDay} from 'date-fns';
+import {
+  addDays,
+  format,
+  getDayOfYear,
+  setHours,
+  startOfDay,
+  startOfYear,
+} from 'date-fns';
 import {
   EQUIPMENT_TYPES,
   type Change,
@@ -13,12 +20,15 @@ import {sampleEquipmentId, workJob} from './workJob';
 const WORK_STARTS_HOUR = 8;
 const BOUGHT_DAYS_AHEAD = 30;
 const CART_LOAD_KG = 24_000;
+const LATEST_JOBS = JOBS.filter(({lots}) => !lots[0].seasonsAgo).length;
 
-/** This season's work ended yesterday. Last season's began on 20 April. */
+/** This season's work ended yesterday, or on 31 December if it would straddle New Year. Last season's began on 20 April. */
 function seasonDay(nowMs: EpochMs, seasonsAgo: number, day: number): EpochMs {
+  const end =
+    getDayOfYear(nowMs) > LATEST_JOBS ? startOfDay(nowMs) : startOfYear(nowMs);
   const first = seasonsAgo
-    ? new Date(new Date(nowMs).getFullYear() - seasonsAgo, 3, 20)
-    : addDays(startOfDay(nowMs), -JOBS.length);
+    ? new Date(addDays(end, -1).getFullYear() - seasonsAgo, 3, 20)
+    : addDays(end, -JOBS.length);
   return setHours(addDays(first, day), WORK_STARTS_HOUR).getTime();
 }
 
@@ -102,14 +112,14 @@ export function sampleFarm(nowMs: EpochMs): Change[] {
   ];
 }
 
-/** Today's export from a grain cart, for trying the import on the sample farm's fields. */
+/** This season's export from a grain cart, for trying the import on the sample farm's fields. */
 export function sampleCartCsv(nowMs: EpochMs): string {
   const rows = [
     {field: FIELDS.creek, crop: 'Wheat', kgPerHa: 4100},
     {field: FIELDS.river, crop: 'Corn', kgPerHa: 12_200},
   ].flatMap(({field, crop, kgPerHa}) =>
     cartLoadsKg(field.areaHa * kgPerHa).map(kg => [
-      format(nowMs, 'yyyy-MM-dd'),
+      format(seasonDay(nowMs, 0, JOBS.length - 1), 'yyyy-MM-dd'),
       field.name,
       crop,
       Math.round(kg * LB_PER_KG),
