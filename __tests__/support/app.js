@@ -78,6 +78,13 @@ class TestApp {
     return this.act(() => fireEvent.changeText(input, text));
   }
 
+  /** Fails unless each text is on the screen, once. */
+  see(...texts) {
+    for (const text of texts) {
+      expect(this.screen.getByText(text)).toBeOnTheScreen();
+    }
+  }
+
   /** Kills the app without warning, and launches it again after `closedS` of rig time. */
   async relaunch(closedS = 0) {
     await this.kill();

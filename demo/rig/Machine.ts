@@ -33,7 +33,7 @@ export interface Tick {
   fix: Fix | null;
 }
 
-export interface Truth {
+interface Truth {
   contentKg: number[];
   appliedKg: number[];
   filledKg: number[];

@@ -1,7 +1,7 @@
 import {STEP_S} from './presets';
 
 /** Product moving in (positive) or out (negative) at a steady pace, after a wait. */
-export interface Pour {
+interface Pour {
   waitS: number;
   kg: number;
   kgPerS: number;

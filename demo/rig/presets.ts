@@ -3,7 +3,7 @@ import type {EquipmentType} from '../../src/core/records/types';
 export const STEP_MS = 100;
 export const STEP_S = STEP_MS / 1000;
 
-export interface TankSpec {
+interface TankSpec {
   label: string;
   capacityKg: number;
   /** The tank's own weight, which a tare takes off. */

@@ -3,7 +3,7 @@ import {PHONE_NAME} from '../address';
 const STORE = 'snapshots';
 
 /** A whole database, as it stood after write number `writes`. */
-export interface Snapshot {
+interface Snapshot {
   bytes: Uint8Array;
   writes: number;
 }
