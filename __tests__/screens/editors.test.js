@@ -1,5 +1,6 @@
 import {fireEvent} from '@testing-library/react-native';
 import {openApp} from '../support/app';
+import {startSeededField} from '../support/tanks';
 
 async function openSettings(options, ...presses) {
   const app = await openApp(options);
@@ -225,4 +226,31 @@ describe('equipment', () => {
       {name: '24-row planter', scaleId: 'A1'},
     ]);
   });
+});
+
+test('the cab follows edits made during a field, which cannot lose its tanks or itself', async () => {
+  const app = await openApp({
+    seed: {equipment: {widthM: null}},
+    weights: [500, 500],
+  });
+  const band = () => app.screen.getByTestId('rate-band');
+  await startSeededField(app);
+  await app.press('Apply');
+  expect(band()).toHaveTextContent(/Amount only/);
+
+  await app.openTab('Settings');
+  await pressEach(app, 'Fields', 'North 160', 'Delete field');
+  expectText(app, 'North 160 cannot be deleted: it has 1 session.');
+  await pressEach(app, 'Close', 'Back', 'Products', 'Corn 111');
+  await app.type('Target rate', '31.5');
+  await pressEach(app, 'Save', 'Back', 'Equipment', 'Corn planter');
+  await app.type('Working width', '18');
+  await pressEach(app, '1 tank', 'Save');
+  expectText(app, /^The number of tanks cannot change/);
+  await pressEach(app, '2 tanks', 'Save', 'Back');
+
+  await app.openTab('Apply');
+  await app.advance(5);
+  expect(band()).toHaveTextContent(/31\.5/);
+  expect(band()).not.toHaveTextContent(/Amount only/);
 });

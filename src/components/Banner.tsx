@@ -94,9 +94,10 @@ const styles = StyleSheet.create({
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   action: {
     flexGrow: 1,
+    flexBasis: 120,
     minHeight: CAB_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: 6,
     borderRadius: 8,
     borderWidth: 2,
   },

@@ -34,18 +34,19 @@ const DeleteButton = ({
           setAsking(true);
         }}
       />
-      <ConfirmDialog
-        visible={asking}
-        danger
-        title={question}
-        message={message}
-        confirmLabel="Delete"
-        onCancel={() => setAsking(false)}
-        onConfirm={async () => {
-          await onDelete();
-          setAsking(false);
-        }}
-      />
+      {asking && (
+        <ConfirmDialog
+          danger
+          title={question}
+          message={message}
+          confirmLabel="Delete"
+          onCancel={() => setAsking(false)}
+          onConfirm={async () => {
+            await onDelete();
+            setAsking(false);
+          }}
+        />
+      )}
     </>
   );
 };

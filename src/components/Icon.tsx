@@ -8,7 +8,7 @@ interface Props extends TextProps {
   size?: number;
 }
 
-/** Paper draws its icons with this too, so it must not import Paper or the theme. */
+/** Paper is given this in place of its icon package, so it must import neither Paper nor the theme, and may be asked for any name. */
 const Icon = ({
   name,
   color,
@@ -22,9 +22,7 @@ const Icon = ({
     {...rest}
     allowFontScaling={false}
     style={[styles.glyph, {color, fontSize: size, lineHeight: size}, style]}>
-    {String.fromCodePoint(
-      typeof name === 'number' ? name : (GLYPHS[name] ?? GLYPHS.circle),
-    )}
+    {String.fromCodePoint(GLYPHS[name] ?? GLYPHS.circle)}
   </Text>
 );
 

@@ -10,7 +10,7 @@ interface Props<Item> extends HeaderProps {
   /** Undefined until they have been read. */
   items: readonly Item[] | undefined;
   /** The query behind the items, for its error. */
-  query?: PendingQuery;
+  query: PendingQuery;
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   /** Null when the header already says why there are none. */
@@ -32,12 +32,12 @@ const ListPage = <Item,>({
 }: Props<Item>): ReactElement => (
   <Page {...page} scroll={false} contentStyle={styles.page}>
     <List
-      items={query?.error ? [] : (items ?? [])}
+      items={query.error ? [] : (items ?? [])}
       keyOf={keyOf}
       renderItem={renderItem}
       header={header}
       whenEmpty={
-        items && !query?.error ? (
+        items && !query.error ? (
           empty && <EmptyState {...empty} />
         ) : (
           <Pending query={query} />

@@ -14,7 +14,7 @@ import Failures from './Failures';
 import PageHeader, {type HeaderProps} from './PageHeader';
 import {GAP, MAX_PAGE_WIDTH, PAGE_MARGIN, useColors} from './theme';
 
-export interface PageProps extends HeaderProps {
+interface Props extends HeaderProps {
   /** False for a page that lays out its own height, or holds a list. */
   scroll?: boolean;
   /** For a page that has two columns on a tablet. */
@@ -36,7 +36,7 @@ const Page = ({
   contentStyle,
   children,
   ...header
-}: PageProps): ReactElement => {
+}: Props): ReactElement => {
   const {pageFrom, pageTo} = useColors();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);

@@ -11,8 +11,8 @@ export interface PendingQuery {
 }
 
 /** Stands in for a query's data: a spinner, or its error with a way to try again. */
-const Pending = ({query}: {query?: PendingQuery}): ReactElement =>
-  query?.error ? (
+const Pending = ({query}: {query: PendingQuery}): ReactElement =>
+  query.error ? (
     <EmptyState
       icon="alert-circle-outline"
       title="This could not be read"

@@ -148,5 +148,4 @@ export const GLYPHS = {
   wrench: 0xf05b7,
 };
 
-/** A name from the list, or any code point of the font. */
-export type IconName = keyof typeof GLYPHS | number;
+export type IconName = keyof typeof GLYPHS;

@@ -2,7 +2,7 @@ import type {Product, Settings} from '../records/types';
 
 export const LB_PER_KG = 2.20462;
 export const AC_PER_HA = 1 / 0.40468564224;
-export const FT_PER_M = 1 / 0.3048;
+const FT_PER_M = 1 / 0.3048;
 
 /** The user's choice of units. The settings record is one. */
 export type Units = Pick<Settings, 'weightUnit' | 'areaUnit'>;

@@ -16,5 +16,3 @@ export function durationWords(seconds: number): string {
     ? `${minutes} min`
     : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
-
-export const formatDuration = durationWords;

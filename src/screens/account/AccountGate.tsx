@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
-import Pending from '../../components/Pending';
 import {useAccount, useAccountState} from '../../contexts';
 import FarmProvider from '../../contexts/FarmProvider';
 import SignInScreen from './SignInScreen';
@@ -23,7 +24,11 @@ const AccountGate = ({children}: {children: ReactNode}): ReactElement => {
   return (
     <Page>
       {phase === 'starting' ? (
-        <Pending />
+        <ActivityIndicator
+          size="large"
+          aria-label="Loading"
+          style={styles.spinner}
+        />
       ) : (
         <EmptyState
           icon="alert-circle-outline"
@@ -42,5 +47,9 @@ const AccountGate = ({children}: {children: ReactNode}): ReactElement => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({
+  spinner: {flexGrow: 1},
+});
 
 export default AccountGate;

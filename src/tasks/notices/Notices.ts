@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import type {Stop} from '../../core/ports/common';
 import type {Notifier, Phone} from '../../core/ports/devices';
 
-export interface Notice {
+interface Notice {
   id: number;
   title: string;
   body: string;
