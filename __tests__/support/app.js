@@ -100,6 +100,8 @@ class TestApp {
     [this.account] = start.mock.contexts;
     const [{value: started}] = start.mock.results;
     start.mockRestore();
+    // A notice leaves after a real 12 s, which a slow machine would reach before the test looks.
+    this.account.notices.dismissOnceSeen = () => () => {};
     await this.act(() => started);
   }
 

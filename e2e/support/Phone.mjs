@@ -10,7 +10,7 @@ const ANIMATION_MS = 400;
 /** One phone in the browser, with storage and machines of its own. */
 export class Phone {
   /**
-   * - `width`, `height`, `colorScheme` and `textScale` (1.3 for 130%) are the phone's.
+   * - `width`, `height`, `pixelRatio`, `colorScheme` and `textScale` (1.3 for 130%) are the phone's.
    * - `panel`: the whole demo page, in place of the phone alone.
    * - `sample`: starts on the sample farm. `preset`: the machine that it rides.
    * - `calm`: false for bounce, slopes and glitches.
