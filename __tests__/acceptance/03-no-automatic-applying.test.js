@@ -11,9 +11,7 @@ test('Check 3: after a fall of 50 kg the state stays loading until Apply is tapp
   await app.advance(60);
   expect(weightsShown(app)).toEqual(['950', '800']);
   expect(stateBar()).toHaveTextContent(/^LOADING/);
-  expect(
-    app.screen.getByText('50 kg gone, counted as applied.'),
-  ).toBeOnTheScreen();
+  app.see('50 kg gone, counted as applied.');
   expect(await app.database.list('sessions')).toMatchObject([
     {state: 'loading'},
   ]);

@@ -19,7 +19,7 @@ test('Check 6: 254 kg of a product at 25.4 kg a bushel shows as 10 bu', async ()
   await chooseBushels(app);
   expect(weightsShown(app)).toEqual(['10', '20']);
   expect(app.screen.getByLabelText('Left: 10 bu')).toBeTruthy();
-  expect(app.screen.getByText('Total 30 bu')).toBeTruthy();
+  app.see('Total 30 bu');
 });
 
 test('a product with no bushel weight shows in kg, with a note', async () => {
@@ -52,5 +52,5 @@ test('two different products are not added up in bushels', async () => {
   });
   await chooseBushels(app);
   expect(weightsShown(app)).toEqual(['10', '10']);
-  expect(app.screen.getByText('Total 526 kg')).toBeTruthy();
+  app.see('Total 526 kg');
 });

@@ -13,7 +13,7 @@ test('Check 8: with the scale off for 15 s the session pauses by itself and show
   expect(stateBar()).toHaveTextContent(/^APPLYING/);
   await app.advance(10);
   expect(stateBar()).toHaveTextContent(/^PAUSED: scale lost/);
-  expect(app.screen.getByText('The scale is not answering')).toBeOnTheScreen();
+  app.see('The scale is not answering');
   expect(await app.database.list('sessions')).toMatchObject([
     {state: 'paused', flags: expect.arrayContaining(['scaleLost'])},
   ]);
@@ -21,7 +21,5 @@ test('Check 8: with the scale off for 15 s the session pauses by itself and show
   await app.act(() => app.machine.switchScaleOn());
   await app.advance(15);
   expect(stateBar()).toHaveTextContent(/^PAUSED/);
-  expect(
-    app.screen.getByText('The scale is back. Tap Apply'),
-  ).toBeOnTheScreen();
+  app.see('The scale is back. Tap Apply');
 });

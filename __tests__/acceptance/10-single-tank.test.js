@@ -14,14 +14,14 @@ test('Check 10: equipment with one tank shows one card and no split row', async 
   };
   expectOneCard();
   await startSeededField(app);
-  expect(app.screen.getByText('Finish field')).toBeTruthy();
+  app.see('Finish field');
   expectOneCard();
 });
 
 test('two tanks show two cards, their total and their split', async () => {
   const app = await openApp({seed: true, weights: [750, 250]});
   expect(weightsShown(app)).toEqual(['750', '250']);
-  expect(app.screen.getByText('Total 1,000 kg')).toBeTruthy();
-  expect(app.screen.getByText(/75% · .*25%/)).toBeTruthy();
+  app.see('Total 1,000 kg');
+  app.see(/75% · .*25%/);
   expect(app.screen.getByLabelText('60% full')).toBeTruthy();
 });

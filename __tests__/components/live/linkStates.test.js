@@ -4,7 +4,6 @@ import {marksShown, startSeededField, weightsShown} from '../../support/tanks';
 
 const openLoaded = options =>
   openApp({seed: true, weights: [800, 600], ...options});
-const sees = (app, text) => expect(app.screen.getByText(text)).toBeTruthy();
 const expectStatus = (app, words) =>
   expect(app.screen.getByLabelText(`Scale: ${words}`)).toBeTruthy();
 const expectNoBanner = app =>
@@ -25,7 +24,7 @@ test('connected: the cards say whether the weight is settled or moving', async (
 test('searching: no weight is shown until the scale is heard', async () => {
   const app = await openLoaded({switches: {silent: true}});
   expectStatus(app, 'Searching');
-  sees(app, 'Looking for Planter scale');
+  app.see('Looking for Planter scale');
   expect(weightsShown(app)).toEqual(['–', '–']);
   await app.set({silent: false});
   await app.advance(2);
@@ -38,7 +37,7 @@ test('a scale that speaks another protocol says so', async () => {
   const [{listener}] = app.phone.launch.radio.links;
   listener.onBytes(Uint8Array.of(9, 9, 9));
   await app.advance(1);
-  sees(app, 'Planter scale cannot be read');
+  app.see('Planter scale cannot be read');
 });
 
 test('stale, then lost: the last weight carries its age, and the link mends itself', async () => {
@@ -48,23 +47,23 @@ test('stale, then lost: the last weight carries its age, and the link mends itse
   expectStatus(app, 'No signal');
   expect(weightsShown(app)).toEqual(['800', '600']);
   expect(marksShown(app)[0]).toMatch(/^[45] s ago$/);
-  sees(app, 'Last total 1,400 kg');
+  app.see('Last total 1,400 kg');
 
   await app.advance(120);
   expectStatus(app, 'Lost');
-  sees(app, 'The scale is not answering');
+  app.see('The scale is not answering');
   expect(marksShown(app)).toEqual(['2 min ago', '2 min ago']);
 
   app.machine.switchScaleOn();
   await app.weigh(700, 600);
   expectStatus(app, 'Connected');
-  sees(app, 'Total 1,300 kg');
+  app.see('Total 1,300 kg');
 });
 
 test('Bluetooth off: a banner leads to the settings', async () => {
   const app = await openLoaded();
   await app.set({bluetooth: 'off'});
-  sees(app, 'Bluetooth is off');
+  app.see('Bluetooth is off');
   expect(marksShown(app)).toEqual(['1 s ago', '1 s ago']);
   await app.press('Open settings');
   expect(app.phone.requests).toEqual(['bluetoothSettings']);
@@ -82,13 +81,13 @@ test.each([
   [
     'no Bluetooth',
     {switches: {bluetooth: 'unsupported'}},
-    'This phone cannot reach a scale',
+    'This phone has no Bluetooth Low Energy',
   ],
   ['no scale', {seed: {equipment: {scaleId: null}}}, 'No scale is paired'],
 ])('%s: weights are typed, and marked as typed', async (_, options, title) => {
   const app = await openLoaded(options);
   await startSeededField(app);
-  sees(app, title);
+  app.see(title);
   await app.press('Type weights');
   await app.type('Left weight now', '810');
   await app.type('Right weight now', '590');
@@ -100,7 +99,7 @@ test.each([
 test('no scale: the banner leads to pairing', async () => {
   const app = await openLoaded({seed: {equipment: {scaleId: null}}});
   await app.press('Pair scale');
-  sees(app, 'Which scale is on Corn planter?');
+  app.see('Which scale is on Corn planter?');
 });
 
 test('a one-tank scale on two-tank equipment says so, and gives no total', async () => {
@@ -114,14 +113,14 @@ test('a one-tank scale on two-tank equipment says so, and gives no total', async
       },
     },
   });
-  sees(app, 'This scale weighs only one tank');
+  app.see('This scale weighs only one tank');
   expect(marksShown(app)).toEqual(['Settled', 'Not weighed']);
-  sees(app, 'Total –');
+  app.see('Total –');
 });
 
 test('a reading over capacity says so, on the card still when the banner is dismissed', async () => {
   const app = await openLoaded({weights: [800, 1400]});
-  sees(app, 'Right reads over its capacity');
+  app.see('Right reads over its capacity');
   await app.press('Dismiss');
   expectNoBanner(app);
   expect(marksShown(app)).toEqual(['Settled', 'Overfull']);
@@ -129,10 +128,10 @@ test('a reading over capacity says so, on the card still when the banner is dism
 
 test('a reading far below zero says so, and leads to a tare', async () => {
   const app = await openApp({seed: {scale: {tareOffsetsKg: [512, 207]}}});
-  sees(app, 'Left reads far below zero');
+  app.see('Left reads far below zero');
   expect(weightsShown(app)).toEqual(['-300', '0']);
   await app.press('Tare');
-  sees(app, 'Is Left empty?');
+  app.see('Is Left empty?');
 });
 
 test('the cards are up to date on coming back from another tab', async () => {

@@ -83,6 +83,15 @@ describe.each([1, 5, 10])('at %d frames a second', frameHz => {
   });
 });
 
+test('an empty tank is not tared on the move while the other one shakes', () => {
+  const {machine, run} = watch({frameHz: 10});
+  machine.setWeights([0, 1000]);
+  machine.drive({metering: false});
+  run(20);
+  const shown = run(600);
+  expect(shown.filter(each => each.referenceKg !== null)).toEqual([]);
+});
+
 test('a fill is followed within the lag of the median', () => {
   const {machine, run} = watch({});
   run(5);

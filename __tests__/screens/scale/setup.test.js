@@ -5,7 +5,6 @@ import {sessionOn} from '../../tasks/scale/feedSupport';
 
 const UNPAIRED = {equipment: {scaleId: null}};
 const UNTARED = {scale: {tareOffsetsKg: [0, 0]}};
-const sees = (app, text) => expect(app.screen.getByText(text)).toBeTruthy();
 const taresOf = async app =>
   (await app.database.get('scales', app.machine.spec.serial)).tareOffsetsKg;
 
@@ -17,12 +16,12 @@ test.each([
   async (bluetooth, title) => {
     const app = await openApp({seed: UNPAIRED, switches: {bluetooth}});
     await pressOnEquipment(app, 'Pair scale');
-    sees(app, title);
+    app.see(title);
     await app.press('Open settings');
     expect(app.phone.requests).toEqual(['bluetoothSettings']);
     await app.set({bluetooth: 'ready'});
     await app.advance(2);
-    sees(app, 'Planter scale');
+    app.see('Planter scale');
   },
 );
 
@@ -35,10 +34,10 @@ test('a scan that fails says why, and can be run again', async () => {
       return () => {};
     });
   await pressOnEquipment(app, 'Pair scale');
-  sees(app, 'Location is switched off.');
+  app.see('Location is switched off.');
   await app.press('Search again');
   await app.advance(2);
-  sees(app, 'Planter scale');
+  app.see('Planter scale');
 });
 
 test('a known scale says who uses it, and keeps its zero', async () => {
@@ -51,14 +50,14 @@ test('a known scale says who uses it, and keeps its zero', async () => {
   );
   await pressOnEquipment(app, 'Pair scale');
   await app.advance(2);
-  sees(app, /Already used by Old drill/);
+  app.see(/Already used by Old drill/);
   await app.press('Planter scale');
   await app.press('Pair');
   await app.advance(5);
-  sees(app, 'It already has a zero. Skip to keep it.');
+  app.see('It already has a zero. Skip to keep it.');
   await app.press('Skip');
   await app.press('Skip');
-  sees(app, 'The scale is ready');
+  app.see('The scale is ready');
   expect(weightsShown(app)).toEqual(['500', '0']);
 });
 
@@ -69,14 +68,14 @@ test('a tare that is left while it waits never happens', async () => {
   app.machine.fill(1, 200, 10);
   await app.advance(3);
   await app.press('Yes, tare it');
-  sees(app, 'Waiting for the weight to settle');
+  app.see('Waiting for it to settle');
   await app.press('Skip');
   await app.press('Yes, tare it');
   await app.press('Stop waiting');
   await app.advance(40);
   expect(await taresOf(app)).toEqual([0, 0]);
   await app.press('Skip');
-  sees(app, 'No zero yet for Left and Right');
+  app.see('No zero yet for Left and Right');
 });
 
 test('a tare that cannot be saved says so, and can be tried again', async () => {
@@ -86,9 +85,9 @@ test('a tare that cannot be saved says so, and can be tried again', async () => 
     .spyOn(app.database, 'put')
     .mockRejectedValueOnce(new Error('The disk is full.'));
   await app.press('Yes, tare it');
-  sees(app, 'The disk is full.');
+  app.see('The disk is full.');
   await app.press('Yes, tare it');
-  sees(app, 'Left is tared');
+  app.see('Left is tared');
   expect(app.screen.queryByText('Yes, tare it')).toBeNull();
   expect(weightsShown(app)).toEqual(['0', '207']);
 });
@@ -102,7 +101,7 @@ test.each(['Tare', 'Calibrate', 'Pair another scale'])(
         database.put('sessions', sessionOn('equipment', 'another phone')),
     });
     await pressOnEquipment(app, button);
-    sees(app, /Corn planter has a field open on another phone/);
+    app.see(/Corn planter has a field open on another phone/);
   },
 );
 
@@ -116,11 +115,11 @@ test('calibration refuses a weight in the wrong unit, and takes the right one', 
   await app.press(app.screen.getByRole('radio', {name: /Right/}));
   await app.type('Known weight', '2205');
   await app.press('Calibrate');
-  sees(app, /The tank reads 960 kg, too far from 2,205 kg/);
+  app.see(/The tank reads 960 kg, too far from 2,205 kg/);
 
   await app.type('Known weight', '2205 lb');
   await app.press('Calibrate');
   await app.advance(5);
-  sees(app, 'It read 960 kg, and now reads 1,000 kg.');
+  app.see('It read 960 kg, and now reads 1,000 kg.');
   expect(weightsShown(app)).toEqual(['0', '1,000']);
 });

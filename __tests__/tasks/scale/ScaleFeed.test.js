@@ -148,3 +148,12 @@ test('stopping lets go of the scale', async () => {
   await scale.stop();
   expect(rig.phone.launch.radio.wantedSerials).toEqual([]);
 });
+
+test('a tare that could not be read at first is read again', async () => {
+  const {rig, database, live} = await openLoaded();
+  const scale = await database.get('scales', SERIAL);
+  jest.spyOn(database, 'list').mockRejectedValueOnce(new Error('I/O error'));
+  await database.put('scales', {...scale, tareOffsetsKg: [1012, 807]});
+  await rig.advance(2);
+  expect(rounded(live()).map(Math.abs)).toEqual([0, 0]);
+});

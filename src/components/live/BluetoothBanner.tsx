@@ -10,16 +10,10 @@ interface Props {
   actions?: {label: string; onPress: Action}[];
 }
 
-const WORDS = {
-  off: {title: 'Bluetooth is off', message: 'Turn it on to hear the scale.'},
-  denied: {
-    title: 'Bluetooth is not allowed',
-    message: "Allow it in the phone's settings to hear the scale.",
-  },
-  unsupported: {
-    title: 'This phone cannot reach a scale',
-    message: 'It has no Bluetooth Low Energy. Weights can still be typed.',
-  },
+const TITLES = {
+  off: 'Bluetooth is off',
+  denied: 'Bluetooth is not allowed',
+  unsupported: 'This phone has no Bluetooth Low Energy',
 };
 
 const BluetoothBanner = ({problem, actions = []}: Props): ReactElement => {
@@ -33,7 +27,7 @@ const BluetoothBanner = ({problem, actions = []}: Props): ReactElement => {
       testID="link-banner"
       tone="warning"
       icon="bluetooth-off"
-      {...WORDS[problem]}
+      title={TITLES[problem]}
       actions={problem === 'unsupported' ? actions : [settings, ...actions]}
     />
   );

@@ -1,11 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {ageWords} from '../../core/live/link';
 import {tankWarning} from '../../core/live/warnings';
 import type {LiveState} from '../../tasks/scale/liveState';
-import Icon from '../Icon';
-import {useColors} from '../theme';
-import CabText from './CabText';
+import Mark from './Mark';
 import {figureOf, type TankSlot} from './tankSlot';
 import {useLive} from './useLive';
 
@@ -38,41 +35,18 @@ function markOf(state: LiveState, slot: TankSlot): keyof typeof MARKS {
 
 /** Says how far the weight beside it can be trusted. */
 const TankMark = ({slot}: {slot: TankSlot}): ReactElement => {
-  const colors = useColors();
   const mark = useLive(state => markOf(state, slot));
   const age = useLive(({ageS}) =>
     mark === 'old' && ageS !== null ? ageWords(ageS) : null,
   );
-  const {words, icon, ink} = MARKS[mark];
+  const look = MARKS[mark];
   return (
-    <View
-      style={[
-        styles.mark,
-        ink === 'onAmberBand' && {backgroundColor: colors.amberBand},
-      ]}>
-      <Icon name={icon} size={16} color={colors[ink]} />
-      <CabText
-        testID={`tank-mark-${slot.index}`}
-        variant="caption"
-        color={ink}
-        numberOfLines={1}
-        style={styles.words}>
-        {age ?? words}
-      </CabText>
-    </View>
+    <Mark
+      {...look}
+      words={age ?? look.words}
+      testID={`tank-mark-${slot.index}`}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  mark: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 3,
-    paddingHorizontal: 4,
-    maxWidth: '100%',
-    borderRadius: 6,
-  },
-  words: {flexShrink: 1, fontWeight: 'bold'},
-});
 
 export default TankMark;

@@ -27,7 +27,7 @@ const WholeFace = ({slot, fontSize, digitsEm}: FaceProps): ReactElement => {
       <View
         style={[styles.stage, {height: digitsHeight(fontSize) + BAR_HEIGHT}]}
         onLayout={({nativeEvent: {layout}}) =>
-          setDiameter(Math.min(layout.width, layout.height))
+          setDiameter(Math.min(layout.width, layout.height - 4))
         }>
         <View style={inDial ? styles.dial : styles.weight}>
           <TankDigits slot={slot} fontSize={inDial ?? fontSize} />

@@ -11,8 +11,9 @@ const STACKED_FONT_SIZE = 60;
 /** A screen this tall holds two whole cards over two products' rates. */
 const STACKING_HEIGHT = 800;
 const UNIT_WIDTH = 40;
-const LEAST_RING_SIZE = 48;
+const LEAST_RING_ROOM = 50;
 const MAX_RING_SIZE = 120;
+const RING_MARGIN = 4;
 const DIAL_INSET = 20;
 
 interface Room {
@@ -55,7 +56,9 @@ export const digitsHeight = (fontSize: number): number =>
 
 /** The ring over a half card's weight; none where the spare height holds only a bar. */
 export const ringSizeIn = (height: number): number | undefined =>
-  height >= LEAST_RING_SIZE ? Math.min(height, MAX_RING_SIZE) : undefined;
+  height >= LEAST_RING_ROOM
+    ? Math.min(height - RING_MARGIN, MAX_RING_SIZE)
+    : undefined;
 
 /** The size of a weight inside a ring of this diameter; none where it would be too small. */
 export function dialFontSize(

@@ -2,7 +2,7 @@ import {formatNumber, toUnit, type Unit} from '../units';
 import type {LinkState} from './link';
 
 /** The part of the live state that the cards read. */
-export interface LiveTanks {
+interface LiveTanks {
   link: LinkState;
   tanksKg: (number | null)[];
   resolutionsKg: number[];

@@ -1,4 +1,5 @@
 import type {BluetoothStatus} from '../ports/bluetooth';
+import {SCALE_LOST_MS} from '../session/LiveSession';
 
 export type BluetoothProblem = Exclude<BluetoothStatus, 'ready' | 'unknown'>;
 
@@ -16,7 +17,6 @@ export const isInTouch = (state: LinkState): boolean =>
 
 /** Longer than the gap that one lost frame leaves at 1 Hz. */
 export const STALE_AFTER_MS = 2500;
-export const LOST_AFTER_MS = 10_000;
 
 /** `ageMs` runs from when the newest frame was measured, not from when it arrived; null before any. */
 export function judgeLink(
@@ -30,7 +30,7 @@ export function judgeLink(
   if (ageMs === null) {
     return 'searching';
   }
-  if (ageMs > LOST_AFTER_MS) {
+  if (ageMs > SCALE_LOST_MS) {
     return 'lost';
   }
   return linkUp && ageMs <= STALE_AFTER_MS ? 'connected' : 'stale';

@@ -1,7 +1,7 @@
 import type {NearbyScale} from '../ports/bluetooth';
 import type {MonotonicMs} from '../ports/common';
 
-export interface HeardScale extends NearbyScale {
+interface HeardScale extends NearbyScale {
   heardAtMs: MonotonicMs;
 }
 

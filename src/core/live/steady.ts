@@ -1,9 +1,9 @@
 import type {MonotonicMs} from '../ports/common';
-import type {Reading, TankReading} from '../weighing/readings';
+import type {Level, Reading, TankReading} from '../weighing/readings';
 import {STALE_AFTER_MS} from './link';
 
 /** A tank's weight as it is shown: it follows the 3 s median, but not the median's wobble. */
-export interface SteadyWeight {
+interface SteadyWeight {
   grossKg: number;
   /** Digits finer than this would only show noise. */
   resolutionKg: number;
@@ -34,9 +34,17 @@ interface Estimate {
   settled: boolean;
 }
 
+/** All tanks ride on one frame, so a light one that rides smoothly is not at rest while the other shakes. */
+const isAtRest = ({atMs, tanks}: Reading, {level}: TankReading): boolean =>
+  !!level?.stable ||
+  tanks.every(
+    tank => tank.level && atMs - tank.level.sinceMs >= UNFLAGGED_REST_MS,
+  );
+
 /** The mean of the level while the tank is at rest, else the median. */
 function estimate(
-  {level}: TankReading,
+  /** Null unless the machine is at rest. */
+  level: Level | null,
   medianKg: number,
   noiseKg: number,
   atMs: MonotonicMs,
@@ -47,7 +55,6 @@ function estimate(
   const medianErrorKg = MEDIAN_PENALTY * errorOver(MEDIAN_SPAN_MS);
   const settled =
     level !== null &&
-    (level.stable || atMs - level.sinceMs >= UNFLAGGED_REST_MS) &&
     // A slow trickle leaves the mean of a long stretch behind the median.
     Math.abs(level.grossKg - medianKg) <=
       2 * (LEAST_SLACK_KG + SLACK_ERRORS * medianErrorKg);
@@ -67,7 +74,7 @@ function estimate(
 function follow(
   shown: SteadyWeight | null,
   tank: TankReading,
-  atMs: MonotonicMs,
+  reading: Reading,
   intervalMs: number,
 ): SteadyWeight | null {
   // Until a point is through, the median is still the one from before a gap.
@@ -80,10 +87,10 @@ function follow(
     : formerNoiseKg +
       ((tank.noiseKg - formerNoiseKg) * intervalMs) / NOISE_MEMORY_MS;
   const {grossKg, errorKg, settled} = estimate(
-    tank,
+    isAtRest(reading, tank) ? tank.level : null,
     tank.medianGrossKg,
     Math.max(usualNoiseKg, tank.noiseKg),
-    atMs,
+    reading.atMs,
     intervalMs,
   );
   const slackKg = Math.max(LEAST_SLACK_KG, SLACK_ERRORS * errorKg);
@@ -112,7 +119,8 @@ export class SteadyWeights {
   /** Scales send from one to ten frames a second. */
   private intervalMs = 0;
 
-  add({atMs, restarted, tanks}: Reading): void {
+  add(reading: Reading): void {
+    const {atMs, restarted, tanks} = reading;
     const gapMs = Math.max(1, atMs - this.lastAtMs);
     this.lastAtMs = atMs;
     if (restarted || gapMs > STALE_AFTER_MS) {
@@ -124,7 +132,7 @@ export class SteadyWeights {
       follow(
         this.tanks[index] ?? null,
         tank,
-        atMs,
+        reading,
         this.intervalMs || STALE_AFTER_MS,
       ),
     );

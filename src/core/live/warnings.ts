@@ -1,4 +1,4 @@
-export type TankWarning = 'belowZero' | 'overCapacity';
+type TankWarning = 'belowZero' | 'overCapacity';
 
 const MARGIN_KG = 20;
 const MARGIN_SHARE = 0.02;

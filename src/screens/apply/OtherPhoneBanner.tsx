@@ -39,14 +39,15 @@ const OtherPhoneBanner = ({
         title={`${open.fieldName} is open on another phone`}
         actions={[{label: 'Take over', onPress: () => setAsking(true)}]}
       />
-      <ConfirmDialog
-        visible={asking}
-        title={`Take over ${open.fieldName}?`}
-        message="This phone carries on from what the other has backed up, and the other stops recording."
-        confirmLabel="Take over"
-        onConfirm={() => recorder.takeOver(open.id)}
-        onCancel={() => setAsking(false)}
-      />
+      {asking && (
+        <ConfirmDialog
+          title={`Take over ${open.fieldName}?`}
+          message="This phone carries on from what the other has backed up, and the other stops recording."
+          confirmLabel="Take over"
+          onConfirm={() => recorder.takeOver(open.id)}
+          onCancel={() => setAsking(false)}
+        />
+      )}
     </>
   );
 };

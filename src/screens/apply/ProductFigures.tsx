@@ -16,19 +16,20 @@ const ProductFigures = ({names}: {names: SessionNames}): ReactElement => {
     useRecording(({view}) => view.products.map(each => each.productId)) ?? [];
   const delivery = useRecording(({view}) => view.session.delivery);
   const inTouch = useLive(state => isInTouch(state.link));
-  // A tender has no rate, and nor has a machine whose scale is away.
-  const banded = inTouch && !delivery;
   const {gap} = useCabScreen();
   const half = productIds.length > 1;
   return (
     <View style={styles.columns}>
       {productIds.map((productId, index) => {
         const column = {index, half, product: names.productOf(productId)};
+        const band = !delivery && <RateBand {...column} />;
+        // With the scale away the band holds only the target, and the link's banner needs its place.
         return (
           <View key={productId} style={[styles.column, {gap}]}>
-            {banded && <RateBand {...column} />}
-            {!half && <UnevenBanner tanks={names.tanks} />}
-            <Usage {...column} named={!banded} />
+            {inTouch && band}
+            {inTouch && !half && <UnevenBanner tanks={names.tanks} />}
+            <Usage {...column} named={!(inTouch && band)} />
+            {!inTouch && band}
           </View>
         );
       })}

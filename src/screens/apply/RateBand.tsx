@@ -1,11 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import CabText from '../../components/live/CabText';
+import {useLive} from '../../components/live/useLive';
 import {useColors} from '../../components/theme';
 import Touchable from '../../components/Touchable';
 import {useFarm, useSettings} from '../../contexts';
+import {isInTouch} from '../../core/live/link';
 import type {Product} from '../../core/records/types';
 import {rateUnitOf} from '../../core/units';
 import {bandWords} from './bandWords';
@@ -29,10 +32,13 @@ export interface ColumnProps {
 /** One product's rate against its target, in colour, words and an icon. It is as tall in every state. */
 const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
   const colors = useColors();
+  const navigation = useNavigation();
   const {phone} = useFarm().devices;
+  const equipmentId = useLive(state => state.equipment?.id);
   const {short, wide, gap} = useCabScreen();
   const unit = rateUnitOf(useSettings(), product);
-  const words = useRecording(status => bandWords(status, index, unit));
+  const inTouch = useLive(state => isInTouch(state.link));
+  const words = useRecording(status => bandWords(status, index, unit, inTouch));
   if (!words) {
     return null;
   }
@@ -82,14 +88,18 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
           {words.target}
           {words.stretch && ` · ${half ? '' : 'last '}${words.stretch}`}
         </CabText>
-        <CabText {...text} style={words.opensSettings && styles.link}>
+        <CabText {...text} style={words.mend && styles.link}>
           {words.aside}
         </CabText>
       </View>
     </Card>
   );
-  return words.opensSettings ? (
-    <Touchable onPress={() => phone.openAppSettings()}>{band}</Touchable>
+  const mends = {
+    denied: () => phone.openAppSettings(),
+    noWidth: () => navigation.navigate('EquipmentEdit', {id: equipmentId}),
+  };
+  return words.mend ? (
+    <Touchable onPress={mends[words.mend]}>{band}</Touchable>
   ) : (
     band
   );

@@ -6,12 +6,6 @@ import {formatIn} from '../../core/units';
 import type {TankNames} from '../session/useSessionNames';
 import {useRecording} from './useRecording';
 
-const PAUSE_TITLES = {
-  scaleLost: 'The scale is back. Tap Apply',
-  appClosed: 'The app was closed. Tap Apply',
-  takenOver: 'Taken over. Tap Apply',
-};
-
 interface Props {
   tanks: TankNames[];
   onUnloaded: () => void;
@@ -39,7 +33,11 @@ const ResumeBanner = ({tanks, onUnloaded}: Props): ReactElement | null => {
       <Banner
         tone="warning"
         icon="pause-circle"
-        title={PAUSE_TITLES[pausedBy]}
+        title={
+          pausedBy === 'scaleLost'
+            ? 'The scale is back. Tap Apply'
+            : 'Tap Apply to go on'
+        }
         message="What went out meanwhile still counts."
       />
     );

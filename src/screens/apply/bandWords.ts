@@ -21,15 +21,20 @@ interface BandWords {
   stretch?: string;
   /** The last minute's rate, or why there is none. */
   aside: string;
-  opensSettings?: boolean;
+  /** What keeps the rate away, where a tap on the band can mend it. */
+  mend?: 'noWidth' | 'denied';
 }
 
 const NO_RATE = {
-  noWidth: 'No width is set',
+  noScale: 'No scale reading',
+  noWidth: 'Set the width',
   denied: 'Allow location',
   unavailable: 'Location is off',
   waiting: 'Waiting for location',
 };
+
+/** A minute's rate that is less certain than this share stays in small print, beside its uncertainty. */
+const MAX_LARGE_DOUBT = 0.25;
 
 const VERDICT_ICONS = {
   on: 'check-circle',
@@ -42,6 +47,7 @@ export function bandWords(
   {view, location}: RecordingStatus,
   index: number,
   unit: Unit,
+  scaleInTouch: boolean,
 ): BandWords {
   const {targetKgPerHa, estimate} = view.products[index];
   const show = (kgPerHa: number | undefined): string =>
@@ -54,14 +60,18 @@ export function bandWords(
       : `Target ${formatTyped(targetKgPerHa, unit).number}`;
   const plain = {tone: 'plain', rate: NO_FIGURE, target} as const;
 
-  const lack = view.widthM === null ? 'noWidth' : location;
+  const lack = !scaleInTouch
+    ? 'noScale'
+    : view.widthM === null
+      ? 'noWidth'
+      : location;
   if (lack !== 'ok') {
     return {
       ...plain,
       verdict: 'Amount only',
       icon: 'weight',
       aside: NO_RATE[lack],
-      opensSettings: lack === 'denied',
+      mend: lack === 'noWidth' || lack === 'denied' ? lack : undefined,
     };
   }
   if (view.session.state !== 'applying') {
@@ -69,7 +79,7 @@ export function bandWords(
       ...plain,
       verdict: 'Not applying',
       icon: 'pause-circle',
-      aside: `60 s: ${NO_FIGURE}`,
+      aside: 'Tap Apply to measure',
     };
   }
   const {minute, band, steadyKgPerHa} = estimate ?? {};
@@ -79,7 +89,9 @@ export function bandWords(
     return {...plain, rate, verdict: 'Average', icon: 'target', aside};
   }
   if (!band || targetKgPerHa === null) {
-    const rate = show(minute?.kgPerHa);
+    const telling =
+      minute && minute.plusMinusKgPerHa < MAX_LARGE_DOUBT * minute.kgPerHa;
+    const rate = telling ? show(minute.kgPerHa) : NO_FIGURE;
     return {...plain, rate, verdict: 'Measuring', icon: 'timer-sand', aside};
   }
   const on = band.verdict === 'on';

@@ -14,16 +14,16 @@ const LiveReadings = ({onStopWaiting}: Props): ReactElement => {
   const connected = useLive(state => state.link === 'connected');
   return (
     <>
+      <TankCards compact />
       {onStopWaiting && (
         <Banner
           icon="timer-sand"
-          title="Waiting for the weight to settle"
-          message="Keep the machine still, and stay off it."
+          title="Waiting for it to settle"
+          message="Stop, and stay off the frame."
           actions={[{label: 'Stop waiting', onPress: onStopWaiting}]}
         />
       )}
       {!(onStopWaiting && connected) && <LinkBanner inSetup />}
-      <TankCards compact />
     </>
   );
 };

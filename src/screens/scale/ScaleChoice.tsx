@@ -37,7 +37,7 @@ const ScaleChoice = ({equipment, onBack, onPaired}: Props): ReactElement => {
   const offers = scales.map(({serial, name, rssiDbm}) => ({
     serial,
     name,
-    signal: `${SIGNALS[signalBars(rssiDbm) - 1]} (${Math.round(rssiDbm)} dBm)`,
+    signal: SIGNALS[signalBars(rssiDbm) - 1],
   }));
   // A scale stops advertising once it is connected, so the scan misses the one that this phone is on.
   if (connected && !scales.some(({serial}) => serial === connected.id)) {

@@ -67,9 +67,11 @@ const TareFlow = ({equipment, onClose, onCalibrate}: Props): ReactElement => {
           onPress={onCalibrate}
         />
       )}
-      <AppText variant="caption" centered>
-        {`${formatCount(dropped, 'faulty reading')} dropped since linking`}
-      </AppText>
+      {dropped > 0 && (
+        <AppText variant="caption" centered>
+          {`${formatCount(dropped, 'faulty reading')} dropped since linking`}
+        </AppText>
+      )}
     </StepPage>
   );
 };

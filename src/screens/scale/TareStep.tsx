@@ -37,7 +37,7 @@ const TareStep = ({
   const label = equipment.tankLabels[tankIndex];
   const askingHint = hasZero
     ? 'It already has a zero. Skip to keep it.'
-    : 'Taring makes what it weighs now its zero.';
+    : 'Until it is tared, it reads its own weight too.';
   return (
     <StepPage
       title="Tare"

@@ -9,7 +9,7 @@ import {ScaleReader} from '../../core/weighing/ScaleReader';
 
 const TICK_MS = 500;
 
-export interface LinkEvents {
+interface LinkEvents {
   onReading(reading: Reading): void;
   /** The link's state or age may have changed with no frame. */
   onChange(): void;

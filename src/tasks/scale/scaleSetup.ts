@@ -97,7 +97,7 @@ function whenSettled(
       } else if (clock.monotonicMs() > giveUpAtMs) {
         reject(
           new Error(
-            'No settled weight came, so nothing was changed. Stop the machine, keep off the frame, and try again.',
+            'The weight did not settle, so nothing was changed. Stop, and try again.',
           ),
         );
       } else if (equipment?.id === equipmentId && scale && grossKg !== null) {
