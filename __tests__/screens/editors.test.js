@@ -21,8 +21,6 @@ async function typeEach(app, entries) {
   }
 }
 
-const expectText = (app, text) =>
-  expect(app.screen.getByText(text)).toBeOnTheScreen();
 const expectValue = (app, label, text) =>
   expect(app.screen.getByLabelText(label)).toHaveDisplayValue(text);
 
@@ -33,21 +31,21 @@ describe('fields', () => {
     const save = app.control('Save');
     await app.act(() => [1, 2].forEach(() => fireEvent.press(save)));
     expect(await app.database.list('fields')).toHaveLength(1);
-    expectText(app, '158.25 ac');
+    app.see('158.25 ac');
     await pressEach(app, 'Back', 'Hectares', 'Fields');
-    expectText(app, '64.04 ha');
+    app.see('64.04 ha');
   });
 
   test('bad entries are named beside their fields, and an ambiguous number is asked about', async () => {
     const app = await openSettings({seed: true}, 'Fields', 'Add field');
     await typeEach(app, {Name: 'north160', Area: '1,250'});
     await app.press('Save');
-    expectText(app, 'You already have "North 160". Choose another name.');
-    expectText(app, /can be read two ways/);
+    app.see('You already have "North 160". Choose another name.');
+    app.see(/can be read two ways/);
 
     await app.type('Name', 'Big one');
     await pressEach(app, '1250 ha', 'Save');
-    expectText(app, '1,250 ha');
+    app.see('1,250 ha');
   });
 
   test('renaming in another unit leaves the area as it was', async () => {
@@ -72,11 +70,11 @@ describe('fields', () => {
       .spyOn(app.database, 'put')
       .mockRejectedValueOnce({message: 'The disk is full'});
     await app.press('Save');
-    expectText(app, 'The disk is full');
+    app.see('The disk is full');
     await pressEach(app, 'Close', 'Keep editing');
     expectValue(app, 'Name', 'River flat');
     await pressEach(app, 'Close', 'Discard');
-    expectText(app, 'No fields yet');
+    app.see('No fields yet');
   });
 
   test("the pin comes from the phone's location, once that is allowed", async () => {
@@ -93,7 +91,7 @@ describe('fields', () => {
     await app.set({location: 'allowed'});
     await app.press('Use my location');
     await app.advance(3);
-    expectText(app, /°\sN, .*°\sW$/);
+    app.see(/°\sN, .*°\sW$/);
     await app.press('Save');
     expect((await app.database.get('fields', 'field')).lat).toBeGreaterThan(0);
   });
@@ -113,10 +111,10 @@ describe('fields', () => {
       'Fields',
     );
     await app.type('Search', 'cotes WEST');
-    expectText(app, 'West of Côté’s');
+    app.see('West of Côté’s');
     expect(app.screen.queryByText(/^Section/)).toBeNull();
     await app.type('Search', 'east');
-    expectText(app, 'No name matches. Try fewer letters.');
+    app.see('No name matches. Try fewer letters.');
     expect(app.screen.queryByText('No fields yet')).toBeNull();
 
     await app.press('Back');
@@ -134,32 +132,32 @@ describe('fields', () => {
       'North 160',
       'Delete field',
     );
-    expectText(app, 'Delete North 160?');
+    app.see('Delete North 160?');
     await app.press('Delete');
-    expectText(app, 'No fields yet');
+    app.see('No fields yet');
   });
 });
 
 describe('products', () => {
   test('a standard bushel makes the target rate bushels an acre', async () => {
     const app = await openSettings({}, 'bu', 'Products', 'Add product');
-    expectText(app, 'No bushel weight, so shown in kg');
+    app.see('No bushel weight, so shown in kg');
     await app.press('Soybeans');
     await typeEach(app, {Name: 'Beans', 'Target rate': '1.5'});
     await app.press('Save');
-    expectText(app, 'Seed · Target 1.5 bu/ac · 60 lb/bu');
+    app.see('Seed · Target 1.5 bu/ac · 60 lb/bu');
     await pressEach(app, 'Back', 'lb', 'Products');
-    expectText(app, /Target 90 lb\/ac/);
+    app.see(/Target 90 lb\/ac/);
   });
 
   test('a seed count is not taken for a weight, but lime may go on by the ton', async () => {
     const app = await openSettings({}, 'Products', 'Add product');
     await typeEach(app, {Name: 'Lime', 'Target rate': '140000'});
     await app.press('Save');
-    expectText(app, /^That looks like a seed count. Enter a weight in lb\/ac/);
+    app.see(/^That looks like a seed count. Enter a weight in lb\/ac/);
     await app.type('Target rate', '8000');
     await pressEach(app, 'Fertilizer', 'Save');
-    expectText(app, 'Fertilizer · Target 8,000 lb/ac');
+    app.see('Fertilizer · Target 8,000 lb/ac');
   });
 
   test('a product with a lot says why it stays', async () => {
@@ -169,7 +167,7 @@ describe('products', () => {
       'Corn 111',
       'Delete product',
     );
-    expectText(app, 'Corn 111 cannot be deleted: it has 1 inventory lot.');
+    app.see('Corn 111 cannot be deleted: it has 1 inventory lot.');
   });
 });
 
@@ -189,7 +187,7 @@ describe('equipment', () => {
     await app.press('1 tank');
     await app.type('Tank capacity', '500 kg');
     await app.press('Save');
-    expectText(app, 'Spreader · 1 tank · 60 ft · No scale');
+    app.see('Spreader · 1 tank · 60 ft · No scale');
     expect(await app.database.list('equipment')).toMatchObject([
       {tankLabels: ['Tank'], capacitiesKg: [500]},
     ]);
@@ -199,7 +197,7 @@ describe('equipment', () => {
     const app = await openSettings({}, 'Equipment', 'Add equipment');
     await typeEach(app, {Name: 'Planter', 'Tank 1 label': 'right'});
     await app.press('Save');
-    expectText(app, 'Give the two tanks different labels.');
+    app.see('Give the two tanks different labels.');
     expect(await app.database.list('equipment')).toEqual([]);
   });
 
@@ -210,7 +208,7 @@ describe('equipment', () => {
       'Add equipment',
       'Pair scale',
     );
-    expectText(app, 'Fill this in.');
+    app.see('Fill this in.');
     await app.type('Name', 'Planter');
     await app.press('Pair scale');
     const [equipment] = await app.database.list('equipment');
@@ -240,13 +238,13 @@ test('the cab follows edits made during a field, which cannot lose its tanks or 
 
   await app.openTab('Settings');
   await pressEach(app, 'Fields', 'North 160', 'Delete field');
-  expectText(app, 'North 160 cannot be deleted: it has 1 session.');
+  app.see('North 160 cannot be deleted: it has 1 session.');
   await pressEach(app, 'Close', 'Back', 'Products', 'Corn 111');
   await app.type('Target rate', '31.5');
   await pressEach(app, 'Save', 'Back', 'Equipment', 'Corn planter');
   await app.type('Working width', '18');
   await pressEach(app, '1 tank', 'Save');
-  expectText(app, /^The number of tanks cannot change/);
+  app.see(/^The number of tanks cannot change/);
   await pressEach(app, '2 tanks', 'Save', 'Back');
 
   await app.openTab('Apply');

@@ -1,34 +1,17 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import Option from './Option';
+import {StyleSheet} from 'react-native';
 import type {OptionsProps} from './options';
+import RadioGroup from './RadioGroup';
 import {useColors} from './theme';
 
 /** Two to four choices in a trough. Its label is read out, not shown. */
-const Segmented = <Value,>({
-  label,
-  options,
-  value,
-  onChange,
-}: OptionsProps<Value>): ReactElement => {
-  const {trough} = useColors();
-  return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.trough, {backgroundColor: trough}]}>
-      {options.map((option, index) => (
-        <Option
-          key={index}
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={styles.segment}
-        />
-      ))}
-    </View>
-  );
-};
+const Segmented = <Value,>(choice: OptionsProps<Value>): ReactElement => (
+  <RadioGroup
+    {...choice}
+    style={[styles.trough, {backgroundColor: useColors().trough}]}
+    optionStyle={styles.segment}
+  />
+);
 
 const styles = StyleSheet.create({
   trough: {flexDirection: 'row', borderRadius: 8},
