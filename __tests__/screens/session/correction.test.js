@@ -6,7 +6,6 @@ import {
   openField,
   pour,
   RIVER,
-  see,
   SHED_LOT,
   stock,
   TENDER,
@@ -45,7 +44,7 @@ test('a corrected weight changes the amount, and what was measured is kept', asy
   await app.type('Hopper end', '350');
   await app.press('Save');
   expect(applied(app)).toHaveTextContent(/^650 kg/);
-  see(app, 'Corrected');
+  app.see('Corrected');
   expect(app.screen.getByTestId('measured')).toHaveTextContent(
     /Start 200 \+ fills 800 − end 400/,
   );
@@ -57,10 +56,10 @@ test('a corrected field and area move the amount in reports, and change the rate
   await app.type('Area covered', '12,5');
   await app.press('Save');
   expect(app.screen.getByTestId('rate')).toHaveTextContent(/^48 kg\/ha/);
-  see(app, 'As first saved: North 160');
+  app.see('As first saved: North 160');
   await app.press('Back');
   await app.openTab('Reports');
-  see(app, 'River flat');
+  app.see('River flat');
   expect(app.screen.queryByText('North 160')).toBeNull();
 });
 
@@ -80,13 +79,13 @@ test('a corrected lot that has too little is overdrawn only after a question', a
   const app = await correct();
   await pick(app, 'Hopper fill 1 lot', /Shed/);
   await app.press('Save');
-  see(app, /^500 kg more than Shed/);
+  app.see(/^500 kg more than Shed/);
   await app.press('Go back');
   expect(await stock(app)).toMatchObject({lot: 4200, shed: 300});
 
   await app.press('Save');
   await app.press('Record anyway');
-  see(app, 'Lot overdrawn');
+  app.see('Lot overdrawn');
   expect(await stock(app)).toMatchObject({lot: 5000, shed: -500});
 });
 

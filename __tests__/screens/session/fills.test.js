@@ -9,7 +9,6 @@ import {
   loads,
   openField,
   pour,
-  see,
   SHED_LOT,
   stock,
   UREA,
@@ -24,10 +23,10 @@ test('a fill is split over two lots, and a share can be undone', async () => {
   expect(app.screen.getByLabelText(/^From Shed/)).toHaveDisplayValue('300');
   await app.type(/^From Shed/, '900');
   await app.press('Split');
-  see(app, 'Enter less than 800 kg.');
+  app.see('Enter less than 800 kg.');
   await app.type(/^From Shed/, '100');
   await app.press('Split');
-  see(app, 'The other 700 kg came from');
+  app.see('The other 700 kg came from');
 
   await app.press(/^Undo the split/);
   await app.press('Split over lots');
@@ -35,6 +34,17 @@ test('a fill is split over two lots, and a share can be undone', async () => {
   expect(choice(app, /Co-op/)).toBeChecked();
   await app.press('Confirm');
   expect(await stock(app)).toEqual({shed: 0, lot: 4500});
+});
+
+test('a first fill is offered the oldest lot that has enough for it', async () => {
+  const app = await openField({
+    seed: {lot: {purchasedKg: 100}},
+    prepare: adding(SHED_LOT),
+  });
+  await pour(app, 0, 60);
+  expect(choice(app, /Co-op/)).toBeChecked();
+  await pour(app, 0, 140);
+  expect(choice(app, /Shed/)).toBeChecked();
 });
 
 test('a split that comes to more than a changed amount is refused', async () => {
@@ -46,7 +56,7 @@ test('a split that comes to more than a changed amount is refused', async () => 
   await app.press('Change amount');
   await app.type('Amount', '250');
   await app.press('Confirm');
-  see(app, /split comes to more than the amount/);
+  app.see(/split comes to more than the amount/);
   expect(await loads(app)).toEqual([]);
 });
 
@@ -54,16 +64,16 @@ test('an overdraw is recorded only after a question, which can be backed out of'
   const app = await openField({seed: {lot: {purchasedKg: 300}}});
   await pour(app, 0, 500);
   await app.press('Confirm');
-  see(app, /^200 kg more than .*Co-op.* has left\.$/);
+  app.see(/^200 kg more than .*Co-op.* has left\.$/);
   await app.press('Go back');
-  see(app, 'Left filled');
+  app.see('Left filled');
   expect(await loads(app)).toEqual([]);
 
   await app.press('Confirm');
   await app.press('Record anyway');
   expect(await stock(app)).toEqual({lot: -200});
   await finish(app);
-  see(app, 'Lot overdrawn');
+  app.see('Lot overdrawn');
 });
 
 test('a tap that lands twice confirms one tank, not both', async () => {
@@ -74,7 +84,7 @@ test('a tap that lands twice confirms one tank, not both', async () => {
     const touch = {nativeEvent: {pageX: 260, pageY: 560, timestamp}};
     await app.act(() => fireEvent.press(app.control('Confirm'), touch));
   }
-  see(app, 'Right filled');
+  app.see('Right filled');
   expect(await loads(app)).toMatchObject([{tankIndex: 0}]);
 });
 
@@ -115,7 +125,7 @@ test('a typed fill in bushels with a decimal comma counts once when the scale se
   await app.press('Load');
   await app.press('Type');
   await app.press('Record');
-  see(app, 'Enter a number.');
+  app.see('Enter a number.');
   await app.type('Amount', '20,5');
   await app.press('Record');
   await pour(app, 0, 520.7);
@@ -186,7 +196,7 @@ test('leftovers go back to their lot at the weight that the scale saw, and a spi
   await app.press('Unload');
   await app.type('Amount', '10000');
   await app.press('Record');
-  see(app, 'Left has not held that much.');
+  app.see('Left has not held that much.');
   await app.type('Amount', '100');
   await app.press(choice(app, /spilled/));
   await app.press('Record');
@@ -197,6 +207,24 @@ test('leftovers go back to their lot at the weight that the scale saw, and a spi
     {lotId: 'lot', addedKg: about(-600)},
     {lotId: null, addedKg: -100},
   ]);
+});
+
+test('lots that cannot be read say so, and can be read again', async () => {
+  const app = await openField();
+  const select = app.database.select.bind(app.database);
+  const failing = jest
+    .spyOn(app.database, 'select')
+    .mockImplementation((sql, params) =>
+      sql.includes('handedOnKg')
+        ? Promise.reject(new Error('The disk is busy.'))
+        : select(sql, params),
+    );
+  await pour(app, 0, 300);
+  app.see('The disk is busy.');
+  failing.mockRestore();
+  await app.press('Try again');
+  await app.press('Confirm');
+  expect(await stock(app)).toEqual({lot: 4700});
 });
 
 describe('a scale that restarts with another weight', () => {
@@ -213,7 +241,7 @@ describe('a scale that restarts with another weight', () => {
     await app.weigh(contentKg);
     app.machine.switchScaleOn(zeroJumpKg);
     await app.advance(15);
-    see(app, 'Hopper jumped');
+    app.see('Hopper jumped');
     return app;
   }
 
@@ -225,7 +253,7 @@ describe('a scale that restarts with another weight', () => {
     expect(app.screen.getByTestId('tank-sum-0')).toHaveTextContent(
       /End.*700 kg.*Applied300 kg/,
     );
-    see(app, 'Zero moved');
+    app.see('Zero moved');
   });
 
   test('counts a fall that was applied', async () => {
@@ -239,7 +267,7 @@ describe('a scale that restarts with another weight', () => {
     const app = await restart(0, 900);
     await app.press('It was a fill');
     await app.press('Go back');
-    see(app, 'Hopper jumped');
+    app.see('Hopper jumped');
     await app.press('It was a fill');
     await app.press('Confirm');
     await finish(app);

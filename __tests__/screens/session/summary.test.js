@@ -8,7 +8,6 @@ import {
   openField,
   pour,
   RIVER,
-  see,
   stock,
   UREA,
   UREA_LOT,
@@ -20,11 +19,11 @@ test('four taps go from one field to applying on the next, which starts where th
   const app = await applyField({prepare: adding(RIVER)});
   await finish(app);
   await app.press('Next field');
-  see(app, 'North 160 is saved.');
+  app.see('North 160 is saved.');
   await app.press('River flat');
   await app.advance(1);
   await app.press('Apply');
-  see(app, 'River flat');
+  app.see('River flat');
   expect(stateOf(app)).toHaveTextContent(/^APPLYING/);
   expect(
     await app.database.list('sessions', "state = 'finished'"),
@@ -39,7 +38,7 @@ test("Change product keeps the field, and the old product's leftovers go back to
   const app = await applyField({prepare: adding(UREA, UREA_LOT)});
   await finish(app);
   await app.press('Change product');
-  see(app, 'It last held 700 kg of Corn 111.');
+  app.see(/^It last held 700 kg of Corn 111/);
   await app.press(choice(app, /Urea/));
   expect(choice(app, /Urea/)).toBeChecked();
   await app.press('Start');
@@ -58,7 +57,7 @@ test("Change product keeps the field, and the old product's leftovers go back to
   await app.weigh(500, 0);
   await finish(app);
   await app.press('Save');
-  see(app, 'North 160');
+  app.see('North 160');
   expect(applied(app)).toHaveTextContent(/^400 kg.*Urea applied/);
   expect(await stock(app)).toEqual({lot: 6300, bin: 3100});
 });
@@ -73,6 +72,28 @@ test('going back from the summary carries on with the same session', async () =>
   expect(applied(app)).toHaveTextContent(/^600 kg/);
 });
 
+test('leftovers unloaded after Finish leave the total alone, whether recorded before or after', async () => {
+  const app = await applyField();
+  await finish(app);
+  await pour(app, 0, -700);
+  app.see('Weight has left since Finish');
+  await app.press('It was unloaded');
+  await app.press('Record');
+
+  await app.press('Fill or unload');
+  await app.press('Unload');
+  await app.press(choice(app, 'Right'));
+  await app.type('Amount', '600');
+  await app.press('Record');
+  app.see('Still to come out');
+  expect(applied(app)).toHaveTextContent(/^500 kg/);
+  await pour(app, 1, -600);
+  expect(app.screen.queryByText(/Still to come out|since Finish/)).toBeNull();
+  await app.press('Save');
+  expect(applied(app)).toHaveTextContent(/^500 kg/);
+  expect(await stock(app)).toEqual({lot: 6300});
+});
+
 test('a discarded session leaves its fill drawn, and comes back with Undo', async () => {
   const app = await applyField();
   await app.press('Load');
@@ -80,16 +101,16 @@ test('a discarded session leaves its fill drawn, and comes back with Undo', asyn
   await app.press('Confirm');
   await finish(app);
   await app.press('Discard');
-  see(app, 'Discard this session on North 160?');
+  app.see('Discard this session?');
   await app.press('Discard');
-  see(app, 'Discarded');
+  app.see('Discarded');
   expect(await app.database.list('sessions')).toMatchObject([
     {state: 'discarded'},
   ]);
   expect(await stock(app)).toEqual({lot: 4700});
 
   await app.press('Undo');
-  see(app, 'Saved');
+  app.see('Saved');
   expect(app.screen.queryByText('Discarded')).toBeNull();
   expect(applied(app)).toHaveTextContent(/^500 kg/);
   expect(await app.database.list('sessions')).toMatchObject([
@@ -125,10 +146,10 @@ test('finishing on the move blocks Save until one tap accepts both estimates', a
   await app.advance(120);
   await app.press('Finish field');
   expect(app.control('Save')).toBeDisabled();
-  see(app, /^Estimate from .*: Left [\d,]+ kg, Right [\d,]+ kg\.$/);
+  app.see(/^Estimate from .*: Left [\d,]+ kg, Right [\d,]+ kg\.$/);
   await app.press('Use estimate');
   await app.press('Save');
-  see(app, 'Estimated end');
+  app.see('Estimated end');
 });
 
 test('a typed area gives the rate, and reads back as typed', async () => {
@@ -137,7 +158,7 @@ test('a typed area gives the rate, and reads back as typed', async () => {
   await app.press(/^Change area/);
   await app.type('Area', '31,25');
   await app.press('Set');
-  see(app, '31.25 ha');
+  app.see('31.25 ha');
   expect(app.screen.getByTestId('rate')).toHaveTextContent(
     '16 kg/haTarget 24 (−33%)',
   );
@@ -150,13 +171,13 @@ test('a tank that ends heavier than it began counts as 0, and says "Check the sc
   await app.press(/^Change Left end weight/);
   await app.type('Left end', '1100');
   await app.press('Set');
-  see(app, 'Check the scale');
+  app.see('Check the scale');
   expect(app.screen.getByTestId('tank-sum-0')).toHaveTextContent(/Applied0 kg/);
   expect(applied(app)).toHaveTextContent(/^200 kg/);
 
   await app.press('Save');
-  see(app, 'Saved');
-  see(app, 'Check the scale');
+  app.see('Saved');
+  app.see('Check the scale');
 });
 
 test('with Bluetooth denied, a field and its refill are recorded from typed weights', async () => {
@@ -179,7 +200,7 @@ test('with Bluetooth denied, a field and its refill are recorded from typed weig
   await app.type('Right end', '600');
   await app.press('Set');
   await app.press('Save');
-  see(app, 'Saved');
-  see(app, 'Typed weight');
+  app.see('Saved');
+  app.see('Typed weight');
   expect(applied(app)).toHaveTextContent(/^750 kg/);
 });

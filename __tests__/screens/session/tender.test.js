@@ -1,3 +1,4 @@
+import {saveSession} from '../../database/savedRecords';
 import {START_MS} from '../../support/rig';
 import {
   adding,
@@ -7,7 +8,6 @@ import {
   loads,
   openField,
   pour,
-  see,
   SHED_LOT,
   stock,
   TENDER,
@@ -16,41 +16,20 @@ import {
 } from './work';
 
 /** As backed up by the tender's phone: it has taken on all of the shed's 300 kg. */
-const TENDER_FILL = [
-  {
-    table: 'sessions',
-    record: {
+const withFilledTender =
+  (...changes) =>
+  async database => {
+    await database.save([TENDER, SHED_LOT, ...changes]);
+    await saveSession(database, {
       id: 'run',
       equipmentId: 'tender',
-      fieldId: 'field',
-      state: 'loading',
-      deviceId: 'truck',
-      previousId: null,
       delivery: true,
       startedAt: START_MS,
-      finishedAt: null,
-      lat: null,
-      lon: null,
-      measuredAreaHa: null,
-      typedAreaHa: null,
-      flags: [],
-      pauses: [],
-      measured: null,
-    },
-  },
-  {
-    table: 'loadEvents',
-    record: {
-      id: 'taken',
-      sessionId: 'run',
-      tankIndex: 0,
-      lotId: 'shed',
-      addedKg: 300,
-      viaTender: false,
-      at: START_MS,
-    },
-  },
-];
+      tanks: [
+        {endKg: 300, fills: [{lotId: 'shed', addedKg: 300, viaTender: false}]},
+      ],
+    });
+  };
 
 test('a tender draws what it loads, delivers it, and returns its leftovers', async () => {
   const app = await openField({machine: {preset: 'tender'}});
@@ -71,6 +50,9 @@ test('a tender draws what it loads, delivers it, and returns its leftovers', asy
   await pour(app, 0, -600);
   await app.press('Load');
   await app.press('Unload');
+  // A tender's fall may as well be a delivery, so no amount is filled in.
+  expect(app.screen.getByLabelText('Amount')).toHaveDisplayValue('');
+  await app.type('Amount', '600');
   await app.press('Record');
   await finish(app);
   await app.press('Save');
@@ -81,7 +63,7 @@ test('a tender draws what it loads, delivers it, and returns its leftovers', asy
 
 test("the tender's lot is suggested while it has some on board, and is not drawn again", async () => {
   const app = await openField({
-    prepare: adding(TENDER, SHED_LOT, ...TENDER_FILL),
+    prepare: withFilledTender(),
   });
   await pour(app, 0, 300);
   expect(choice(app, 'From the tender')).toBeChecked();
@@ -94,10 +76,10 @@ test("the tender's lot is suggested while it has some on board, and is not drawn
 });
 
 test("a drill's fertilizer comes from stock though its seed came from the tender", async () => {
-  const app = await openField(
-    {prepare: adding(TENDER, SHED_LOT, UREA, UREA_LOT, ...TENDER_FILL)},
-    ['Corn 111', 'Urea'],
-  );
+  const app = await openField({prepare: withFilledTender(UREA, UREA_LOT)}, [
+    'Corn 111',
+    'Urea',
+  ]);
   await pour(app, 0, 300);
   await app.press('Confirm');
   await pour(app, 1, 500);
@@ -109,7 +91,7 @@ test("with no word from the tender's phone, the choice made once holds for the n
   const app = await openField({prepare: adding(TENDER)});
   await pour(app, 0, 300);
   await app.press('From the tender');
-  see(app, 'None recorded on the tender');
+  app.see('None recorded on the tender');
   await app.press('Confirm');
   await pour(app, 1, 300);
   await app.press('Confirm');

@@ -2,8 +2,6 @@ import {lotBalances} from '../../../src/database/lots';
 import {openApp} from '../../support/app';
 import {START_MS} from '../../support/rig';
 
-export const see = (app, text) =>
-  expect(app.screen.getByText(text)).toBeOnTheScreen();
 export const applied = app => app.screen.getByTestId('applied');
 export const choice = (app, name) => app.screen.getByRole('radio', {name});
 export const about = kg => expect.closeTo(kg, 0);

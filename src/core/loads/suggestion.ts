@@ -61,7 +61,7 @@ export function likelyViaTender(
 export function likelyLots(
   options: LotOption[],
   tank: TankHistory,
-  unloading: boolean,
+  {unloading, kg}: {unloading: boolean; kg: number},
 ): LotOption[] {
   const evidence = (option: LotOption): boolean[] => {
     const {lot, remainingKg} = option;
@@ -77,6 +77,7 @@ export function likelyLots(
           tendered && lastUsed,
           supplied && held,
           supplied && lastUsed,
+          supplied && remainingKg >= kg,
           supplied,
           held,
         ];

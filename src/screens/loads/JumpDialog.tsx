@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import ActionButton, {type ButtonProps} from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
-import type {Verdict} from '../../core/session/TankLedger';
+import type {Verdict} from '../../core/session/Answers';
 import OfferAmount from './OfferAmount';
 import OfferDialog, {type OfferProps} from './OfferDialog';
 

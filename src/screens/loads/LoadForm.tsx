@@ -48,15 +48,13 @@ const LoadForm = ({
   children,
 }: Props): ReactElement | null => {
   const {recorder} = useFarm();
-  const split = useLotSplit(entry.tankIndex, unloading);
+  const split = useLotSplit(entry.tankIndex, unloading, kg ?? 0);
   const [asking, setAsking] = useState<'share' | 'overdraw' | null>(null);
   // What was typed waits here while a lot is added on a page of its own.
   if (!useIsFocused()) {
     return null;
   }
-  const {lots, earlier} = split;
-  const parts = split.partsOf((unloading ? -1 : 1) * (kg ?? 0));
-  const restKg = parts[parts.length - 1].addedKg;
+  const {lots, earlier, parts, restKg} = split;
   const overdraws = overdrawsOf(lots ?? [], parts);
   const show = (amountKg: number): string => formatIn(amountKg, unit).text;
 
@@ -127,7 +125,6 @@ const LoadForm = ({
       {asking === 'share' && (
         <SplitDialog
           split={split}
-          restKg={restKg}
           unit={unit}
           onClose={() => setAsking(null)}
         />

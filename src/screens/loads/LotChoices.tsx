@@ -84,7 +84,7 @@ const LotChoices = ({split, lots, unloading, onSplit}: Props): ReactElement => {
             onPress={() => navigation.navigate('LotEdit', {productId})}
           />
         )}
-        {!unloading && lots.length > 0 && (
+        {!unloading && lots.length > 1 && (
           <ActionButton kind="link" label="Split over lots" onPress={onSplit} />
         )}
       </Row>

@@ -9,14 +9,13 @@ import type {LotSplit} from './useLotSplit';
 
 interface Props {
   split: LotSplit;
-  /** What has not been given to a lot yet. */
-  restKg: number;
   unit: Unit;
   onClose: () => void;
 }
 
 /** Asks for the chosen lot's share of a fill. A lot that ran out gave what it had left. */
-const SplitDialog = ({split, restKg, unit, onClose}: Props): ReactElement => {
+const SplitDialog = ({split, unit, onClose}: Props): ReactElement => {
+  const {restKg} = split;
   const chosen = split.lots?.find(({lot}) => lot.id === split.lotId);
   const leftKg = chosen?.[split.viaTender ? 'onTenderKg' : 'remainingKg'] ?? 0;
   const rest = formatIn(restKg, unit).text;

@@ -4,7 +4,11 @@ import NumberField from '../../components/NumberField';
 import Segmented from '../../components/Segmented';
 import {useForm} from '../../components/useForm';
 import {withCheck} from '../../core/forms';
-import {fitsInStart, unloadableKg} from '../../core/loads/limits';
+import {
+  fitsInStart,
+  seenUnloadKg,
+  unloadableKg,
+} from '../../core/loads/amounts';
 import {TYPED_LOAD} from '../../core/session/entries';
 import {useRecording} from '../apply/useRecording';
 import type {TankNames} from '../session/useSessionNames';
@@ -28,9 +32,9 @@ const TypedLoadDialog = ({
 }: Props): ReactElement => {
   const weights =
     useRecording(({view}) =>
-      view.tanks.map(({fallenKg, assignment: {tankIndex, startKg}}) => ({
+      view.tanks.map(({assignment: {tankIndex, startKg}}) => ({
         startKg,
-        fallenKg: unloading ? fallenKg : 0,
+        fallenKg: unloading ? seenUnloadKg(view, tankIndex) : 0,
         mostKg: unloading ? unloadableKg(view, tankIndex) : Infinity,
       })),
     ) ?? [];

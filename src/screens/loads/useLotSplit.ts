@@ -29,13 +29,19 @@ export interface LotSplit extends Required<Picks> {
   lots: LotOption[] | undefined;
   /** Likeliest first, without those that have had their share. */
   likely: LotOption[];
+  /** What the chosen lot takes. */
+  restKg: number;
+  parts: LoadPart[];
   pick(picks: Partial<Picks>): void;
   splitOff(kg: number): void;
-  partsOf(totalKg: number): LoadPart[];
 }
 
 /** Which lots a tank's fill comes from, or its unload goes to. */
-export function useLotSplit(tankIndex: number, unloading: boolean): LotSplit {
+export function useLotSplit(
+  tankIndex: number,
+  unloading: boolean,
+  kg: number,
+): LotSplit {
   const {devices} = useFarm();
   const tank = useRecording(({view}) => {
     const {productId, lotId} = view.tanks[tankIndex].assignment;
@@ -69,10 +75,12 @@ export function useLotSplit(tankIndex: number, unloading: boolean): LotSplit {
     setPicksByUse({...picksByUse, [use]: {...picks, ...change}});
 
   const {earlier} = picks;
+  const restKg = earlier.reduce((rest, {addedKg}) => rest - addedKg, kg);
   const history = {productId, lotId: tank?.lotId ?? null, lastFill};
-  const likely = likelyLots(lots ?? [], history, unloading).filter(
-    ({lot}) => !earlier.some(part => part.lotId === lot.id),
-  );
+  const likely = likelyLots(lots ?? [], history, {
+    unloading,
+    kg: restKg,
+  }).filter(({lot}) => !earlier.some(part => part.lotId === lot.id));
   const {lotId = likely[0]?.lot.id ?? null} = picks;
   const chosen = lots?.find(({lot}) => lot.id === lotId);
   const {
@@ -98,10 +106,9 @@ export function useLotSplit(tankIndex: number, unloading: boolean): LotSplit {
     viaTender,
     earlier,
     pick,
-    splitOff: kg => pick({earlier: [...earlier, part(kg)], lotId: undefined}),
-    partsOf: totalKg => [
-      ...earlier,
-      part(earlier.reduce((kg, other) => kg - other.addedKg, totalKg)),
-    ],
+    splitOff: shareKg =>
+      pick({earlier: [...earlier, part(shareKg)], lotId: undefined}),
+    restKg,
+    parts: [...earlier, part(unloading ? -restKg : restKg)],
   };
 }

@@ -3,16 +3,15 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import type {Action} from '../../components/useAction';
 
 interface Props {
-  fieldName: string;
   onConfirm: Action;
   onCancel: () => void;
 }
 
-const DiscardDialog = ({fieldName, ...answers}: Props): ReactElement => (
+const DiscardDialog = (answers: Props): ReactElement => (
   <ConfirmDialog
     danger
-    title={`Discard this session on ${fieldName}?`}
-    message="It will count in no total. Confirmed fills stay drawn from their lots. You can undo this."
+    title="Discard this session?"
+    message="It will count in no total. Its fills stay drawn from their lots. You can undo this."
     confirmLabel="Discard"
     {...answers}
   />

@@ -7,7 +7,7 @@ import Page from '../../components/Page';
 import Row from '../../components/Row';
 import {useFarm, useStored} from '../../contexts';
 import {unsyncedSessionIds} from '../../database/reports';
-import {readSamples, setSavedState} from '../../database/sessions';
+import {readPlotSamples, setSavedState} from '../../database/sessions';
 import Tags from '../../components/Tags';
 import DiscardDialog from './DiscardDialog';
 import MeasuredCard from './MeasuredCard';
@@ -21,7 +21,7 @@ const SavedSession = ({records, names}: LoadedSession): ReactElement => {
   const {id, state, startedAt, measured} = records.session;
   const [discarding, setDiscarding] = useState(false);
   const samples = useStored(['samples', id], ['samples'], () =>
-    readSamples(database, id),
+    readPlotSamples(database, id),
   ).data;
   const unsynced = useStored(['unsynced', id], ['syncMeta'], async () =>
     (await unsyncedSessionIds(database)).has(id),
@@ -96,7 +96,6 @@ const SavedSession = ({records, names}: LoadedSession): ReactElement => {
       )}
       {discarding && finished && (
         <DiscardDialog
-          fieldName={names.fieldName}
           onCancel={() => setDiscarding(false)}
           onConfirm={async () => {
             await setSavedState(database, id, 'discarded');

@@ -51,7 +51,9 @@ const SessionFigures = ({
           message={FLAG_WORDS.negative.meaning}
         />
       )}
-      <ProductTiles products={products} names={names} delivery={delivery} />
+      {tanks.every(tank => tank.endKg !== null) && (
+        <ProductTiles products={products} names={names} delivery={delivery} />
+      )}
       {tanks.map(tank => (
         <TankSum
           key={tank.id}

@@ -35,6 +35,9 @@ const SummaryDoubts = ({
   const estimates = amounts(({end}) => end?.source === 'estimate' && end.kg);
   const age = ageWords(Math.max(...tanks.map(({end}) => end?.ageS ?? 0)));
   const unseen = amounts(({unseenKg}) => unseenKg > 0 && unseenKg);
+  const awaited = amounts(
+    ({toUnloadKg}) => scaleLive && toUnloadKg > 0 && toUnloadKg,
+  );
   const fallen = amounts(({fallenKg}) => fallenKg > 0 && fallenKg);
 
   const typing = {
@@ -68,6 +71,13 @@ const SummaryDoubts = ({
           tone="warning"
           title="The scale did not see a typed fill"
           message={`${unseen}. If it never went in, take it back below.`}
+        />
+      )}
+      {!!awaited && (
+        <Banner
+          icon="tray-arrow-up"
+          title="Still to come out"
+          message={`${awaited}. The end weight allows for it.`}
         />
       )}
       {!!fallen && (

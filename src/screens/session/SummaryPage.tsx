@@ -117,7 +117,6 @@ const SummaryPage = ({
       )}
       {discarding && (
         <DiscardDialog
-          fieldName={names.fieldName}
           onConfirm={onDiscard}
           onCancel={() => setDiscarding(false)}
         />

@@ -54,7 +54,7 @@ const TankSum = ({
       </AppText>
       <SumLine
         label="Start"
-        amount={startKg === null ? 'None' : show(shownStartKg)}
+        amount={startKg === null ? 'Not known' : show(shownStartKg)}
         action={action('pencil', `Change ${label} start weight`, {
           kind: 'start',
           tankIndexes: [tankIndex],
@@ -81,7 +81,7 @@ const TankSum = ({
       ))}
       <SumLine
         label="− End"
-        amount={endKg === null ? 'None' : show(-shownEndKg)}
+        amount={endKg === null ? 'Not known' : show(-shownEndKg)}
         action={action('pencil', `Change ${label} end weight`, {
           kind: 'end',
           tankIndexes: [tankIndex],
@@ -91,7 +91,7 @@ const TankSum = ({
       <SumLine
         strong
         label={delivery ? 'Delivered' : 'Applied'}
-        amount={show(appliedKg)}
+        amount={endKg === null ? 'Not known' : show(appliedKg)}
       />
       {!delivery && unmeteredKg > 0 && appliedKg > 0 && (
         <AppText variant="caption">

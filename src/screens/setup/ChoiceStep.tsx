@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import ActionButton, {type ButtonProps} from '../../components/ActionButton';
 import ChoiceCard from '../../components/ChoiceCard';
 import StepPage from '../../components/StepPage';
-import StepList from '../../components/StepList';
+import List from '../../components/List';
 import {useSearch} from '../../components/useSearch';
 
 interface Props {
@@ -37,7 +37,7 @@ const ChoiceStep = ({
       nextIcon={last ? 'check' : 'arrow-right'}
       nextDisabled={!selected}
       onNext={() => selected && onChoose(selected.id)}>
-      <StepList
+      <List
         items={[...found, null]}
         header={box}
         renderItem={choice =>

@@ -10,7 +10,7 @@ import {
 } from '../../core/units';
 import {MIN_FILL_KG} from '../../core/weighing/StopWatcher';
 
-export interface Step {
+interface Step {
   /** 'equipment', 'field', 'tank0' or 'tank1'. */
   key: string;
   question: string;
@@ -79,7 +79,7 @@ export function tankSteps(
       question: tankCount > 1 ? `What goes in ${label}?` : 'Which product?',
       hint:
         held && endKg && endKg > MIN_FILL_KG
-          ? `It last held ${formatWeight(endKg, units, held).text} of ${held.name}.`
+          ? `It last held ${formatWeight(endKg, units, held).text} of ${held.name}. Unload that to change product.`
           : undefined,
       choices,
       add: {label: 'Add a product', route: 'ProductEdit'},

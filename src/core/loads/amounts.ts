@@ -16,3 +16,9 @@ export function unloadableKg(
 /** Whether a fill can be one that went in before the start weight was taken. */
 export const fitsInStart = (kg: number, startKg: number | null): boolean =>
   startKg !== null && startKg > MIN_FILL_KG && kg <= startKg + MIN_FILL_KG;
+
+/** What the scale has seen leave a tank. Before Finish, what leaves a tender is more likely a delivery. */
+export const seenUnloadKg = (
+  {session, finishing, tanks}: SessionView,
+  tankIndex: number,
+): number => (session.delivery && !finishing ? 0 : tanks[tankIndex].fallenKg);
