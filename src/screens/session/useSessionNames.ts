@@ -1,12 +1,7 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useSettings, useStored} from '../../contexts';
 import {lotTitle} from '../../core/inventory/lots';
-import type {
-  Equipment,
-  Field,
-  Product,
-  Session,
-} from '../../core/records/types';
+import type {Field, Product, Session} from '../../core/records/types';
 import {nameOf, type Catalog} from '../../core/reports/report';
 import {productWeightUnit, type Unit} from '../../core/units';
 import {readCatalog} from '../../database/reports';
@@ -19,7 +14,6 @@ export interface TankNames {
 
 export interface SessionNames {
   field: Field | null;
-  equipment: Equipment | null;
   fieldName: string;
   equipmentName: string;
   tanks: TankNames[];
@@ -51,7 +45,6 @@ export function useSessionNames(
     catalog.products.get(productId) ?? null;
   return {
     field,
-    equipment,
     fieldName: nameOf(field),
     equipmentName: nameOf(equipment),
     tanks: productIds.map((productId, index) => ({
