@@ -4,7 +4,7 @@ const SYNCED =
   'id TEXT PRIMARY KEY NOT NULL, updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL';
 
 /** Entry N takes a database from format N to N + 1. A released entry is never edited. */
-export const MIGRATIONS: string[][] = [
+const MIGRATIONS: string[][] = [
   [
     `CREATE TABLE settings (${SYNCED}, weightUnit TEXT NOT NULL, areaUnit TEXT NOT NULL,
       theme TEXT NOT NULL, shareEnabled INTEGER NOT NULL, shareCode TEXT)`,

@@ -4,6 +4,8 @@ import type {SessionRecords} from '../core/session/opening';
 import type {EpochMs, WeightSample} from '../core/records/types';
 import type {Database} from './Database';
 
+const PLOT_SPANS = 360;
+
 export async function readSession(
   database: Database,
   id: string,
@@ -71,6 +73,18 @@ export const readSamples = (
     [sessionId],
   );
 
+/** Each tank's last sample in each of a few hundred equal spans, which is all that a plot can show. */
+export const readPlotSamples = (
+  database: Database,
+  sessionId: string,
+): Promise<PlotSample[]> =>
+  database.select(
+    `SELECT tankIndex, kg, MAX(at) AS at, mode FROM samples WHERE sessionId = ? AND deleted = 0
+     GROUP BY tankIndex, at / (SELECT 1 + (MAX(at) - MIN(at)) / ${PLOT_SPANS} FROM samples WHERE sessionId = ?)
+     ORDER BY 3`,
+    [sessionId, sessionId],
+  );
+
 export async function saveCorrection(
   database: Database,
   edited: SessionRecords,
@@ -92,19 +106,4 @@ export async function setSavedState(
 ): Promise<void> {
   const {session} = await readSession(database, id);
   await database.put('sessions', {...session, state});
-}
-
-/** The lots that a tender has taken on since the given time. */
-export async function tenderLotIds(
-  database: Database,
-  since: EpochMs,
-): Promise<string[]> {
-  const rows = await database.select<{lotId: string}>(
-    `SELECT DISTINCT lotId FROM tankAssignments WHERE lotId IS NOT NULL AND sessionId IN (
-       SELECT id FROM sessions WHERE delivery = 1 AND deleted = 0 AND startedAt >= ?)
-     UNION SELECT lotId FROM loadEvents WHERE lotId IS NOT NULL AND deleted = 0 AND sessionId IN (
-       SELECT id FROM sessions WHERE delivery = 1 AND deleted = 0 AND startedAt >= ?)`,
-    [Math.round(since), Math.round(since)],
-  );
-  return rows.map(row => row.lotId);
 }

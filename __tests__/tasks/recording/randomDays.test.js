@@ -18,6 +18,7 @@ class Day {
   /** Apply has been tapped, and nothing has ended it since. */
   mayApply = false;
   unaskedStarts = 0;
+  entries = 0;
   fills = [];
 
   constructor(rig, random) {
@@ -120,6 +121,64 @@ class Day {
     await this.rig.advance(3 * SETTLE_S);
   }
 
+  async fillUnheard() {
+    const {machine, random} = this;
+    await this.pause();
+    machine.switchScaleOff();
+    await this.rig.advance(machine.fill(0, random.between(100, 250)) + 40);
+    machine.switchScaleOn();
+    await this.rig.advance(3 * SETTLE_S);
+    await this.recordOffers();
+  }
+
+  /** The fill is on screen but not on disk when the app dies, so it must be offered again. */
+  async killUnwritten() {
+    const {driver} = this.rig.phone.parts;
+    await this.pause();
+    await this.rig.advance(this.machine.fill(0, 120) + SETTLE_S);
+    await this.written();
+    driver.failWrite(1, Infinity);
+    await this.recordOffers();
+    this.fills.pop();
+    this.rig.phone.kill();
+    driver.failWrite(1, 0);
+    await this.launch();
+    await this.rig.advance(SETTLE_S);
+    expect(this.view.offers).toHaveLength(1);
+    await this.recordOffers();
+  }
+
+  /** It is recorded before or after the product comes out, and perhaps with the summary open. */
+  async unload() {
+    const {machine, random} = this;
+    const kg = random.between(30, 100);
+    await (random.chance(0.5) ? this.pause() : this.recorder.finish());
+    const recordedFirst = random.chance(0.5);
+    const steps = [
+      () => this.record(0, null, -kg, !recordedFirst),
+      () => this.rig.advance(machine.unload(0, kg, 15) + SETTLE_S),
+    ];
+    for (const step of recordedFirst ? steps : steps.reverse()) {
+      await step();
+    }
+    await this.recorder.reopen();
+  }
+
+  /** Somebody stands on the frame through a fill, which may be confirmed before they step off. */
+  async visit() {
+    const {machine, random} = this;
+    await this.pause();
+    machine.stepOn();
+    await this.rig.advance(machine.fillBags(0, 4) + SETTLE_S);
+    if (random.chance(0.5)) {
+      await this.recordOffers();
+      this.fills.pop();
+    }
+    machine.stepOff();
+    await this.rig.advance(SETTLE_S);
+    await this.recordOffers();
+  }
+
   async kill() {
     await this.drive();
     await this.written();
@@ -159,16 +218,21 @@ class Day {
     await this.rig.advance(SETTLE_S);
   }
 
+  async record(tankIndex, offerId, addedKg, alreadyOut) {
+    const id = `fill-${100 + this.entries++}`;
+    const part = {id, lotId: 'lot', addedKg, viaTender: false};
+    this.fills.push(part);
+    await this.recorder.recordLoad({
+      tankIndex,
+      offerId,
+      parts: [part],
+      alreadyOut,
+    });
+  }
+
   async recordOffers() {
-    for (const {id: offerId, tankIndex, kg} of this.view.offers) {
-      const part = {
-        id: `fill-${this.fills.length}`,
-        lotId: 'lot',
-        addedKg: kg,
-        viaTender: false,
-      };
-      this.fills.push(part);
-      await this.recorder.recordLoad({tankIndex, offerId, parts: [part]});
+    for (const {id, tankIndex, kg} of this.view.offers) {
+      await this.record(tankIndex, id, kg);
     }
   }
 
@@ -186,6 +250,11 @@ const EVENTS = [
   'pause',
   'fill',
   'fill',
+  'fillUnheard',
+  'killUnwritten',
+  'unload',
+  'visit',
+  'work',
   'dropout',
   'kill',
   'failWrite',
@@ -226,9 +295,9 @@ test.each(SEEDS)(
       expect(Math.abs(appliedKg - truth.appliedKg[tank])).toBeLessThan(
         toleranceKg,
       );
-      expect(Math.abs(filledKg - truth.filledKg[tank])).toBeLessThan(
-        toleranceKg,
-      );
+      expect(
+        Math.abs(filledKg - truth.filledKg[tank] + truth.unloadedKg[tank]),
+      ).toBeLessThan(toleranceKg);
     });
 
     const loadedKg = sum(day.fills.map(fill => fill.addedKg));

@@ -80,6 +80,22 @@ describe('leftovers come off the total once', () => {
   });
 });
 
+test.each(['before', 'after'])(
+  'an unload recorded %s it comes out of a fill still on offer leaves that fill whole',
+  async when => {
+    const cab = await openCab(300);
+    await cab.weigh(1300);
+    const steps = [() => cab.load(-300), () => cab.weigh(1000)];
+    for (const step of when === 'before' ? steps : steps.reverse()) {
+      await step();
+    }
+    expect(cab.view.offers).toMatchObject([{kg: about(1000)}]);
+    await cab.acceptOffer();
+    await cab.applyDownTo(400);
+    expect((await cab.save()).appliedKg).toEqual(about(600));
+  },
+);
+
 test('a typed end weight follows a fill for the next field', async () => {
   const cab = await worked();
   await cab.recorder.finish();

@@ -26,7 +26,7 @@ import {
 
 export const MAX_TANKS = 2;
 export const MAX_PAUSES = 500;
-export const MAX_WEIGHT_KG = 1e9;
+const MAX_WEIGHT_KG = 1e9;
 export const SHARE_CODE_LENGTH = 8;
 
 const id = text(1, 100);

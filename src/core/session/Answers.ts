@@ -98,12 +98,11 @@ export class Answers {
   /** Somebody who steps off was weighed with this stop's rise. It is offered again without them. */
   takeBackVisitor(kg: number): boolean {
     const {fixedRise} = this;
-    const {offers, toUnloadKg} = this.ledger;
+    const {offers} = this.ledger;
     if (
       !fixedRise ||
-      toUnloadKg > 0 ||
       kg < MIN_VISITOR_KG ||
-      kg > fixedRise.offer.kg + MIN_FILL_KG
+      kg > fixedRise.offer.kg + MIN_CHANGE_KG
     ) {
       return false;
     }

@@ -6,7 +6,7 @@ import type {Offer, TankState} from './state';
 const SAME_FILL_SHARE = 0.1;
 
 export const isSameFill = (typedKg: number, weighedKg: number): boolean =>
-  weighedKg > 0 &&
+  weighedKg > MIN_CHANGE_KG &&
   Math.abs(typedKg - weighedKg) <=
     Math.max(MIN_FILL_KG, SAME_FILL_SHARE * weighedKg);
 

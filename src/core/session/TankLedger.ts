@@ -2,7 +2,11 @@ import type {MonotonicMs} from '../ports/common';
 import type {Weighing} from '../weighing/Gauge';
 import type {TankReading} from '../weighing/readings';
 import type {Silence} from '../weighing/restartJump';
-import {MIN_FILL_KG, type Circumstances} from '../weighing/StopWatcher';
+import {
+  MIN_CHANGE_KG,
+  MIN_FILL_KG,
+  type Circumstances,
+} from '../weighing/StopWatcher';
 import {TankBalance} from '../weighing/TankBalance';
 import {TankTracker} from '../weighing/TankTracker';
 import {Answers, type AnswerEvents} from './Answers';
@@ -84,14 +88,18 @@ export class TankLedger {
     atMs: MonotonicMs,
     reading: TankReading,
     standing: boolean,
-    circumstances: Circumstances,
+    circumstances: Omit<Circumstances, 'unloading'>,
   ): Weighing | null {
     const {state, tracker} = this;
     this.applying = circumstances.applying;
     if (this.applying) {
       this.answers.fixRise(null);
+      this.startSinceMs = null;
     }
-    const weighing = tracker.observe(atMs, reading, standing, circumstances);
+    const weighing = tracker.observe(atMs, reading, standing, {
+      ...circumstances,
+      unloading: this.toUnloadKg > MIN_CHANGE_KG,
+    });
     if (!weighing || !tracker.balance) {
       return null;
     }

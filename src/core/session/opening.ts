@@ -19,7 +19,7 @@ export type TankHistory = Pick<TankState, 'previous' | 'toCoverHa'>;
 export type TankPlan = TankHistory &
   Pick<TankAssignment, 'productId' | 'lotId' | 'targetRateKgPerHa'>;
 
-export interface SessionPlan {
+interface SessionPlan {
   id: string;
   deviceId: string;
   previousId: string | null;

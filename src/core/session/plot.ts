@@ -5,7 +5,7 @@ import type {SessionRecords} from './opening';
 /** Samples come every 5 s while applying, so a longer wait than this is a gap in the record. */
 const MAX_SAMPLE_WAIT_MS = 3 * SAMPLE_INTERVAL_S * 1000;
 
-export interface PlotColumn {
+interface PlotColumn {
   /** Null where the scale gave nothing. */
   kg: number | null;
   paused: boolean;

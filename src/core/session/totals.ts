@@ -16,10 +16,7 @@ export type TankWeights = Pick<
   addedKg: number;
 };
 
-export type SessionArea = Pick<
-  Session,
-  'measuredAreaHa' | 'typedAreaHa' | 'flags'
->;
+type SessionArea = Pick<Session, 'measuredAreaHa' | 'typedAreaHa' | 'flags'>;
 
 export interface TankTotal {
   appliedKg: number;
@@ -57,7 +54,7 @@ export function tankTotal({
 }
 
 /** A partly measured area would overstate the rate, so the field's own area stands in for it. */
-export function areaUsed(
+function areaUsed(
   {typedAreaHa, measuredAreaHa, flags}: SessionArea,
   fieldAreaHa: number,
 ): AreaUsed {

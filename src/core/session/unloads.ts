@@ -1,5 +1,6 @@
 import {MIN_FILL_KG} from '../weighing/StopWatcher';
 import {endKgOf} from './endWeight';
+import {isSameFill} from './OfferList';
 import type {TankLedger} from './TankLedger';
 import {fallenKg} from './unmetered';
 
@@ -14,6 +15,10 @@ export function noteUnload(
 ): void {
   const {state} = ledger;
   const {assignment, end} = state;
+  ledger.tracker.noteUnload(
+    shrunkKg =>
+      alreadyOut !== false && isSameFill(kg - fallenKg(ledger), shrunkKg),
+  );
   const seenKg = Math.min(kg, fallenKg(ledger));
   const restKg = kg - seenKg;
   const heldKg = end

@@ -21,6 +21,8 @@ export class LevelFinder {
   private readonly window = new PointWindow();
   private sinceMs: MonotonicMs | null = null;
   private flaggedAtMs = -Infinity;
+  /** The level's mean when it had sharpened fully. */
+  private anchorKg = 0;
 
   add(point: Point, stable: boolean): void {
     const {window} = this;
@@ -34,6 +36,7 @@ export class LevelFinder {
     window.add(point);
     if (this.sinceMs !== null) {
       window.trim(AVERAGED_MS, UNFLAGGED.minPoints);
+      this.followCreep(this.sinceMs);
       return;
     }
     const {spanMs, minPoints} = this.flagged ? FLAGGED : UNFLAGGED;
@@ -59,6 +62,16 @@ export class LevelFinder {
 
   private get flagged(): boolean {
     return this.window.newestMs - this.flaggedAtMs <= FLAG_MEMORY_MS;
+  }
+
+  /** A drain too slow to show within the window makes a new level, or it would pass for sharpening. */
+  private followCreep(sinceMs: MonotonicMs): void {
+    const {meanKg, scatterKg, newestMs} = this.window;
+    if (newestMs - sinceMs <= AVERAGED_MS) {
+      this.anchorKg = meanKg;
+    } else if (Math.abs(meanKg - this.anchorKg) > MIN_DRIFT_KG + scatterKg) {
+      this.sinceMs = newestMs;
+    }
   }
 
   private holdsStill(): boolean {

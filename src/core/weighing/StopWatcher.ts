@@ -12,12 +12,16 @@ const MAX_ROLLING_ERROR_KG = 10;
 const MAX_STEP_MS = 6000;
 /** An auger or a bag; meters feed more slowly. */
 const MIN_UNLOAD_KG_PER_S = 2.5;
+/** Faster than an unloading auger. */
+const MIN_STEP_OFF_KG_PER_S = 35;
 const SUSTAINED_FALL_MS = 12_000;
 
 export interface Circumstances {
   applying: boolean;
   /** Location bears out the standstill. Without it, a calm machine may still be at work. */
   parked: boolean;
+  /** An unload has been recorded and not yet seen, so a fall is product. */
+  unloading: boolean;
 }
 
 export interface StopEvents {
@@ -40,6 +44,8 @@ export class StopWatcher {
   private belowSinceMs: MonotonicMs | null = null;
   /** The floor before it last stepped down, in case that was somebody lifting on the frame. */
   private beforeDipKg: number | null = null;
+  /** The last fall that was taken out of a rise. */
+  private shrunkKg = 0;
 
   constructor(
     private readonly balance: TankBalance,
@@ -57,19 +63,34 @@ export class StopWatcher {
 
   observe(weighing: Weighing, circumstances: Circumstances): void {
     const {level} = weighing;
+    const {undrainedKg} = this.balance;
     if (level && level.sinceMs === this.sourceSinceMs) {
       this.adopt(weighing);
     } else if (this.balance.rising) {
       this.followRise(weighing, circumstances);
     } else {
-      this.followFloor(weighing);
+      this.followFloor(weighing, circumstances);
+    }
+    if (undrainedKg - this.balance.undrainedKg > MIN_CHANGE_KG) {
+      this.shrunkKg = undrainedKg - this.balance.undrainedKg;
     }
     if (level) {
       this.lastSettled = weighing;
     }
   }
 
-  private followFloor(weighing: Weighing): void {
+  /** The last fall may have been this unload. If it was taken out of a rise, the rise gets it back. */
+  noteUnload(explains: (shrunkKg: number) => boolean): void {
+    const {balance, shrunkKg} = this;
+    this.beforeDipKg = null;
+    this.shrunkKg = 0;
+    if (explains(shrunkKg)) {
+      balance.moveTop(balance.grossKg);
+      balance.moveFloor(balance.state.floorKg - shrunkKg);
+    }
+  }
+
+  private followFloor(weighing: Weighing, {unloading}: Circumstances): void {
     const {balance} = this;
     const {grossKg, doubtKg} = weighing;
     const changeKg = grossKg - balance.grossKg;
@@ -89,18 +110,28 @@ export class StopWatcher {
       (weighing.level && !this.settled && changeKg < MAX_ROLLING_ERROR_KG)
     ) {
       if (changeKg < -MIN_CHANGE_KG) {
-        this.stepDown(-changeKg, stepped);
+        this.stepDown(
+          -changeKg,
+          unloading ? Infinity : this.transitMs(weighing),
+        );
       }
       this.adopt(weighing);
     }
   }
 
-  private stepDown(kg: number, sudden: boolean): void {
+  private stepDown(kg: number, transitMs: number): void {
     const {balance} = this;
     this.beforeDipKg = null;
-    if (!sudden || kg >= MAX_VISITOR_KG || balance.state.declinedKg > 0) {
+    if (
+      transitMs > MAX_STEP_MS ||
+      kg >= MAX_VISITOR_KG ||
+      balance.state.declinedKg > 0
+    ) {
       balance.releaseDeclined(kg);
-    } else if (this.events.onStepDown(kg)) {
+    } else if (
+      kg >= (MIN_STEP_OFF_KG_PER_S * transitMs) / 1000 &&
+      this.events.onStepDown(kg)
+    ) {
       balance.shift(-kg);
     } else {
       this.beforeDipKg = balance.grossKg;
@@ -130,8 +161,11 @@ export class StopWatcher {
   /** Whether a fall took back part of the rise (somebody stepped off), rather than being product put out. */
   private wentAway(
     weighing: Weighing,
-    {applying, parked}: Circumstances,
+    {applying, parked, unloading}: Circumstances,
   ): boolean {
+    if (unloading) {
+      return false;
+    }
     const dropKg =
       (this.lastSettled?.grossKg ?? weighing.grossKg) - weighing.grossKg;
     const transitMs = this.transitMs(weighing);
@@ -151,13 +185,16 @@ export class StopWatcher {
 
   private isDraining(
     {atMs, grossKg}: Weighing,
-    {applying, parked}: Circumstances,
+    {applying, parked, unloading}: Circumstances,
   ): boolean {
     const belowMs = atMs - (this.belowSinceMs ?? atMs);
     const slow =
       this.balance.grossKg - grossKg - MIN_FILL_KG <
       (MIN_UNLOAD_KG_PER_S * belowMs) / 1000;
-    return belowMs > SUSTAINED_FALL_MS && (applying || (!parked && slow));
+    return (
+      belowMs > SUSTAINED_FALL_MS &&
+      (applying || unloading || (!parked && slow))
+    );
   }
 
   /** How long the weight took from the last level to this one. */

@@ -28,7 +28,7 @@ const ARRIVAL_SLOPE_SHARE = 0.01;
 const SAME_PLACE_M = 15;
 const MIN_FLOW_SAMPLE_S = 30;
 
-export interface TrackerEvents extends StopEvents {
+interface TrackerEvents extends StopEvents {
   onLeftStop(): void;
   onJump(jump: Jump): void;
 }
@@ -82,6 +82,10 @@ export class TankTracker {
     if (this.stop) {
       this.stop.minRiseKg = MIN_CHANGE_KG;
     }
+  }
+
+  noteUnload(explains: (shrunkKg: number) => boolean): void {
+    this.stop?.noteUnload(explains);
   }
 
   /** Brings an open rise up to this moment, for a tap that comes before the weight has settled. */

@@ -24,7 +24,7 @@ export interface Jump {
   likely: 'zeroMoved' | 'applied';
 }
 
-export interface BeforeSilence {
+interface BeforeSilence {
   grossKg: number;
   /** The machine is taken to have stood throughout. */
   stood: boolean;
