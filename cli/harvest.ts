@@ -1,61 +1,65 @@
 import {readFile, stat} from 'node:fs/promises';
-import {basename} from 'node:path';
 import {parseArgs} from 'node:util';
 import {numberInput} from '../src/core/forms';
 import {nameKey} from '../src/core/harvest/cells';
+import type {LeftOutRow} from '../src/core/harvest/entries';
 import {FILE_UNITS} from '../src/core/harvest/fileUnits';
-import {totalsByName} from '../src/core/harvest/plan';
 import {
-  describeLeftOut,
-  type Answers,
-  type Question,
-} from '../src/core/harvest/questions';
+  guessColumns,
+  NO_COLUMN,
+  type Columns,
+} from '../src/core/harvest/headings';
+import {totalsByName} from '../src/core/harvest/plan';
+import type {Answers, Question} from '../src/core/harvest/questions';
 import {readHarvest} from '../src/core/harvest/readHarvest';
-import {openSheet, type Sheet} from '../src/core/harvest/sheet';
+import {openSheet} from '../src/core/harvest/sheet';
 import {TABLES} from '../src/core/records/tables';
 import {KG} from '../src/core/units';
 
-const CHOICES = {
-  unit: FILE_UNITS,
-  ton: ['t', 'short-ton'],
-  'decimal-mark': ['point', 'comma'],
-  'date-order': ['day-first', 'month-first'],
-} as const;
-
-/** The option that answers each question. */
-const OPTION_FOR: Partial<Record<Question['kind'], string>> = {
-  fieldColumn: '--field-column HEADING',
-  weightColumn: '--weight-column HEADING',
-  dateColumn: '--date-column HEADING|none',
-  unit: `--unit ${CHOICES.unit.join('|')}`,
-  ton: `--ton ${CHOICES.ton.join('|')}`,
-  decimalMark: `--decimal-mark ${CHOICES['decimal-mark'].join('|')}`,
-  dateOrder: `--date-order ${CHOICES['date-order'].join('|')}`,
-  bushelWeightsKg: '--bushel-weight [CROP=]56lb',
-  skipUnreadable: '--skip-unreadable',
+/** The option that answers each question, and what it takes. */
+const OPTIONS = {
+  field: ['field-column', 'HEADING'],
+  weight: ['weight-column', 'HEADING'],
+  date: ['date-column', 'HEADING|none'],
+  unit: ['unit', Object.keys(FILE_UNITS).join('|')],
+  ton: ['ton', 't|short-ton'],
+  decimalMark: ['decimal-mark', 'point|comma'],
+  dateOrder: ['date-order', 'day-first|month-first'],
+  bushelWeightsKg: ['bushel-weight', '[CROP=]56lb'],
+  skipUnreadable: ['skip-unreadable'],
 };
+type Kind = keyof typeof OPTIONS;
+type Given = (kind: Kind) => string[];
 
-const USAGE = `Usage: harvest FILE [OPTION]...\n  ${Object.values(OPTION_FOR).join('\n  ')}`;
 const MAX_ROWS_LISTED = 20;
+/** The totals are the same whatever season the undated loads are from. */
+const ANY_SEASON = 2000;
 
-const parse = (args: string[]) =>
-  parseArgs({
-    args,
-    allowPositionals: true,
-    options: {
-      'field-column': {type: 'string'},
-      'weight-column': {type: 'string'},
-      'date-column': {type: 'string'},
-      unit: {type: 'string'},
-      ton: {type: 'string'},
-      'decimal-mark': {type: 'string'},
-      'date-order': {type: 'string'},
-      'bushel-weight': {type: 'string', multiple: true, default: []},
-      'skip-unreadable': {type: 'boolean'},
-    },
-  });
+const usageOf = (kind: string): string =>
+  `--${OPTIONS[kind as Kind].join(' ')}`;
 
-type Options = ReturnType<typeof parse>['values'];
+const describeRow = ({row, reason}: LeftOutRow): string =>
+  `Line ${row.line} ${reason}.`;
+
+function columnsFrom(given: Given, headings: string[]): Columns {
+  const columns = guessColumns(headings);
+  for (const kind of ['field', 'weight', 'date'] as const) {
+    const [heading] = given(kind);
+    if (heading) {
+      columns[kind] = headings.map(nameKey).indexOf(nameKey(heading));
+    }
+    const mayLack = kind === 'date' && (heading ?? 'none') === 'none';
+    if (columns[kind] === NO_COLUMN && !mayLack) {
+      const fault = heading
+        ? `There is no column "${heading}".`
+        : `Which column has the ${kind}s?`;
+      throw new Error(
+        `${fault} The columns are: ${headings.join(', ')}.\nAnswer with ${usageOf(kind)}`,
+      );
+    }
+  }
+  return columns;
+}
 
 function bushelWeight(option: string): [cropKey: string, kg: number] {
   const [weight, crop = ''] = option.split('=').reverse();
@@ -68,76 +72,69 @@ function bushelWeight(option: string): [cropKey: string, kg: number] {
   return [nameKey(crop), kg.value];
 }
 
-function answersFrom(options: Options, {headings}: Sheet): Answers {
-  const column = (heading: string | undefined): number | undefined => {
-    if (heading === undefined) {
-      return undefined;
-    }
-    const index = headings.map(nameKey).indexOf(nameKey(heading));
-    if (index < 0) {
-      throw new Error(
-        `There is no column "${heading}". The columns are: ${headings.join(', ')}.`,
-      );
-    }
-    return index;
-  };
-  const choice = <Name extends keyof typeof CHOICES>(
-    name: Name,
-  ): (typeof CHOICES)[Name][number] | undefined => {
-    const chosen = [...CHOICES[name]].find(each => each === options[name]);
-    if (options[name] !== undefined && !chosen) {
-      throw new Error(`--${name} must be one of: ${CHOICES[name].join(', ')}.`);
-    }
-    return chosen;
-  };
-  const date = options['date-column'];
+function answersFrom(given: Given): Answers {
+  const chosen = (['unit', 'ton', 'decimalMark', 'dateOrder'] as const).map(
+    kind => {
+      const [name, choices] = OPTIONS[kind];
+      const [value] = given(kind);
+      if (value !== undefined && !choices.split('|').includes(value)) {
+        throw new Error(`--${name} must be one of ${choices}.`);
+      }
+      return [kind, value];
+    },
+  );
   return {
-    fieldColumn: column(options['field-column']),
-    weightColumn: column(options['weight-column']),
-    dateColumn: date === 'none' ? null : column(date),
-    unit: choice('unit'),
-    ton: choice('ton'),
-    decimalMark: choice('decimal-mark'),
-    dateOrder: choice('date-order'),
-    bushelWeightsKg: new Map(options['bushel-weight'].map(bushelWeight)),
-    skipUnreadable: options['skip-unreadable'],
+    ...Object.fromEntries(chosen),
+    bushelWeightsKg: new Map(given('bushelWeightsKg').map(bushelWeight)),
+    skipUnreadable: given('skipUnreadable').length > 0,
+    season: ANY_SEASON,
   };
 }
 
 function describeQuestion(question: Question): string {
-  const details =
-    'rows' in question
-      ? question.rows.slice(0, MAX_ROWS_LISTED).map(describeLeftOut)
-      : 'choices' in question
-        ? question.choices.map(({label, detail}) =>
-            detail ? `${label} (${detail})` : label,
-          )
-        : [];
+  const rows =
+    'rows' in question ? question.rows.slice(0, MAX_ROWS_LISTED) : [];
+  const choices = 'choices' in question ? question.choices : [];
   return [
     question.text,
-    ...details.map(line => `  ${line}`),
-    `Answer with ${OPTION_FOR[question.kind]}`,
+    ...rows.map(row => `  ${describeRow(row)}`),
+    ...choices.map(({value, label}) => `  ${value}: ${label}`),
+    `Answer with ${usageOf(question.kind)}`,
   ].join('\n');
 }
 
 /** Prints each field's total on stdout, and each row that was left out on stderr. */
 export async function run(args: string[]): Promise<void> {
-  const {values, positionals} = parse(args);
+  const {values, positionals} = parseArgs({
+    args,
+    allowPositionals: true,
+    options: Object.fromEntries(
+      Object.values(OPTIONS).map(([name, takes]) => [
+        name,
+        {type: takes ? 'string' : 'boolean', multiple: true} as const,
+      ]),
+    ),
+  });
   if (positionals.length !== 1) {
-    throw new Error(USAGE);
+    const options = Object.keys(OPTIONS).map(usageOf);
+    throw new Error(
+      ['Usage: harvest FILE [OPTION]...', ...options].join('\n  '),
+    );
   }
+  const given: Given = kind => values[OPTIONS[kind][0]]?.map(String) ?? [];
   const [path] = positionals;
   const sheet = await openSheet({
-    name: basename(path),
+    name: path,
     sizeBytes: (await stat(path)).size,
     readText: () => readFile(path, 'utf8'),
   });
-  const harvest = readHarvest(sheet, answersFrom(values, sheet));
+  const columns = columnsFrom(given, sheet.headings);
+  const harvest = readHarvest(sheet, columns, answersFrom(given), ANY_SEASON);
   if ('kind' in harvest) {
     throw new Error(describeQuestion(harvest));
   }
   for (const row of harvest.leftOut) {
-    console.error(`Left out: ${describeLeftOut(row)}`);
+    console.error(`Left out: ${describeRow(row)}`);
   }
   const fields = totalsByName(harvest.loads).map(({name, weightKg}) => ({
     name,

@@ -20,10 +20,15 @@ test('Check 12: an imported harvest with a matching field name is shown beside i
   await app.press('Harvest');
   await app.press('Import harvest');
   await app.press('Choose file');
-  for (const guess of [/^Field/, /^Net \(kg\)/, /^Date/, /^Kilograms/]) {
-    expect(app.screen.getByRole('radio', {name: guess})).toBeChecked();
-    await app.press('Next');
+  for (const guess of [
+    'Field names: Field',
+    'Weights: Net (kg)',
+    'Unit: Kilograms (kg)',
+    'Dates: Date',
+  ]) {
+    expect(app.screen.getByLabelText(guess)).toBeOnTheScreen();
   }
+  await app.press('Next');
   expect(
     app.screen.getByLabelText('Field for NORTH 160: North 160'),
   ).toBeOnTheScreen();

@@ -31,7 +31,7 @@ test("prints each field's total, and names the rows that it left out", async () 
 test('fails with the question, and takes its answer as an option', async () => {
   const text = 'Where,Amount\nNorth,10';
   await expect(harvest(text)).rejects.toThrow(
-    /Which column has the field names\?[^]*--field-column/,
+    /Which column has the fields\?[^]*--field-column/,
   );
   await expect(harvest(text, '--field-column', 'where')).rejects.toThrow(
     'What unit is "Amount" in?',

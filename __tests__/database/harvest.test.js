@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import {guessColumns} from '../../src/core/harvest/headings';
 import {matchFields, totalsByName} from '../../src/core/harvest/plan';
 import {readHarvest} from '../../src/core/harvest/readHarvest';
 import {readSheet} from '../../src/core/harvest/sheet';
@@ -28,7 +30,11 @@ async function importText(
   text,
   {importId = 'import', chosen = [], answers = {}} = {},
 ) {
-  const {loads} = readHarvest(readSheet(text), answers);
+  const sheet = readSheet(text);
+  const {loads} = readHarvest(sheet, guessColumns(sheet.headings), {
+    season: 2026,
+    ...answers,
+  });
   const found = matchFields(totalsByName(loads), await database.list('fields'));
   const plan = await previewImport(
     database,
@@ -60,7 +66,8 @@ test('identical loads in one file all count, and the file again adds nothing', a
     {
       importId: 'import',
       fileName: 'import.csv',
-      importedAt: 1000,
+      from: new Date(2026, 9, 19, 12).getTime(),
+      to: new Date(2026, 9, 19, 12).getTime(),
       loadCount: 400,
       weightKg: 8e6,
     },
@@ -79,12 +86,12 @@ test('the file re-saved and re-sorted by a spreadsheet adds nothing', async () =
 
 test('the file with its questions answered the other way adds nothing', async () => {
   const database = await openPhone();
-  const text = 'Field;Date;kg\nNorth 160;10/03/2026;12,340';
+  const text = 'Field;Date;Net\nNorth 160;10/03/2026;12340';
   await importText(database, text, {
-    answers: {dateOrder: 'month-first', decimalMark: 'point'},
+    answers: {dateOrder: 'month-first', unit: 'kg'},
   });
   await importText(database, text, {
-    answers: {dateOrder: 'day-first', decimalMark: 'comma'},
+    answers: {dateOrder: 'day-first', unit: 'lb'},
   });
   expect(await harvestedKg(database)).toBe(12340);
 });
@@ -116,6 +123,92 @@ test.each([
     expect(await harvestedKg(database)).toBe(40000);
   },
 );
+
+describe('a later export of the same loads in another form', () => {
+  const UNITS = {
+    kg: kg => kg,
+    // The cart counts in steps of 20 lb.
+    lb: kg => Math.round((kg * 2.20462) / 20) * 20,
+    t: kg => (kg / 1000).toFixed(2),
+    'bu at 56 lb': kg => Math.round((kg * 2.20462) / 56),
+  };
+  const form = fc.record({
+    unit: fc.constantFrom(...Object.keys(UNITS)),
+    columns: fc.subarray(['Date', 'Time', 'Ticket']),
+  });
+  const exportOf = (weightsKg, {unit, columns}) =>
+    [
+      ['Field', `Net ${unit}`, ...columns],
+      ...weightsKg.map((kg, n) => {
+        const cells = {
+          Date: `2026-10-${19 + Math.floor(n / 12)}`,
+          Time: `${8 + (n % 12)}:05`,
+          Ticket: 101 + n,
+        };
+        return [
+          'North 160',
+          UNITS[unit](kg),
+          ...columns.map(name => cells[name]),
+        ];
+      }),
+    ]
+      .map(cells => cells.join(';'))
+      .join('\n');
+
+  test('adds only its new loads, whatever its unit and columns', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.integer({min: 19_000, max: 21_000}), {
+          minLength: 2,
+          maxLength: 30,
+        }),
+        form,
+        form,
+        async (weightsKg, first, later) => {
+          const database = await openPhone();
+          const some = weightsKg.slice(0, weightsKg.length / 2);
+          await importText(database, exportOf(some, first));
+          await importText(database, exportOf(weightsKg, later), {
+            importId: 'later',
+          });
+          const again = await importText(database, exportOf(weightsKg, first));
+          expect(again.loads).toEqual([]);
+          expect(await database.list('harvestRecords')).toHaveLength(
+            weightsKg.length,
+          );
+        },
+      ),
+      {seed: 1, numRuns: 60},
+    ));
+
+  test('is known by its time after a spreadsheet has spoilt its tickets', async () => {
+    const database = await openPhone();
+    const load = 'Field,Date,Time,kg,Ticket\nNorth 160,2026-10-19,14:05,20000';
+    await importText(database, `${load},202610190001`);
+    const plan = await importText(database, `${load},2.0261E+11`);
+    expect(plan).toMatchObject({loads: [], lookalikeCount: 0});
+  });
+
+  test('with other weights is added, but not without a warning', async () => {
+    const database = await openPhone();
+    await importText(database, HEADINGS + MONDAY);
+    const dry = (HEADINGS + MONDAY + TUESDAY).replace(/000\n/g, '400\n');
+    expect((await importText(database, dry)).besideCount).toBe(2);
+  });
+});
+
+test("a second cart's loads all count when only a few match the first cart's by weight", async () => {
+  const database = await openPhone();
+  const cart = (...weights) =>
+    ['Field,Date,kg', ...weights.map(kg => `North 160,2026-10-19,${kg}`)].join(
+      '\n',
+    );
+  await importText(database, cart(20000, 20100, 20200), {importId: 'red'});
+  await importText(database, cart(20000, 20110, 20300), {importId: 'blue'});
+  expect(await harvestedKg(database)).toBe(120_710);
+  await importText(database, cart(20000, 20100, 20200, 20300));
+  expect(await harvestedKg(database)).toBe(141_010);
+});
 
 test('a skipped name can be brought in later, and a name that fits two fields is not guessed', async () => {
   const database = await openPhone();

@@ -1,4 +1,3 @@
-import {yearOf} from '../core/harvest/dates';
 import {
   planImport,
   type FieldMatches,
@@ -6,16 +5,19 @@ import {
   type NewLoad,
   type SavedLoad,
 } from '../core/harvest/plan';
-import type {DatedLoad} from '../core/harvest/steps';
+import type {Load} from '../core/harvest/readHarvest';
 import type {SqlValue, Statement} from '../core/ports/storage';
 import {TABLES} from '../core/records/tables';
 import type {EpochMs} from '../core/records/types';
+import {seasonOf} from '../core/reports/report';
 import type {Database} from './Database';
 
 export interface HarvestImport {
   importId: string;
   fileName: string;
-  importedAt: EpochMs;
+  /** The days of its first and last loads. */
+  from: EpochMs;
+  to: EpochMs;
   loadCount: number;
   weightKg: number;
 }
@@ -40,16 +42,17 @@ const commit = (database: Database, statements: Statement[]): Promise<void> =>
 /** What importing the loads would add, given what is here already. */
 export async function previewImport(
   database: Database,
-  loads: DatedLoad[],
+  loads: Load[],
   matches: FieldMatches,
+  lookalikesAreNew = false,
 ): Promise<ImportPlan> {
-  const years = [...new Set(loads.map(load => load.day))].map(yearOf);
+  const years = [...new Set(loads.map(load => load.harvestedAt))].map(seasonOf);
   // An id begins with its load's year. The + keeps the search on the ids.
   const saved = await database.select<SavedLoad>(
-    'SELECT id, fieldId FROM harvestRecords WHERE id > ? AND id < ? AND +deleted = 0',
+    'SELECT id, fieldId, weightKg, importId FROM harvestRecords WHERE id > ? AND id < ? AND +deleted = 0',
     [String(Math.min(...years)), String(Math.max(...years) + 1)],
   );
-  return planImport(loads, matches, saved);
+  return planImport(loads, matches, saved, lookalikesAreNew);
 }
 
 /** Stamps and marks as `Database.save` does, but many loads to a statement: a file may hold 100,000. */
@@ -60,7 +63,7 @@ export function saveImport(
     importId,
     fileName,
     importedAt,
-  }: Pick<HarvestImport, 'importId' | 'fileName' | 'importedAt'>,
+  }: {importId: string; fileName: string; importedAt: EpochMs},
 ): Promise<void> {
   const name = fileName.slice(-TABLES.harvestRecords.importedFrom.maxLength);
   const statements: Statement[] = [];
@@ -98,11 +101,11 @@ export function removeImport(
   ]);
 }
 
-/** Newest first. */
+/** The latest harvest first. */
 export function listImports(database: Database): Promise<HarvestImport[]> {
   return database.select(
-    `SELECT importId, importedFrom AS fileName, MIN(updatedAt) AS importedAt,
+    `SELECT importId, importedFrom AS fileName, MIN(harvestedAt) AS "from", MAX(harvestedAt) AS "to",
        COUNT(*) AS loadCount, TOTAL(weightKg) AS weightKg
-     FROM harvestRecords WHERE deleted = 0 GROUP BY importId ORDER BY importedAt DESC`,
+     FROM harvestRecords WHERE deleted = 0 GROUP BY importId ORDER BY "to" DESC`,
   );
 }

@@ -1,10 +1,17 @@
 // Every file here is invented: no grain cart maker's export was available.
+import {describeDays} from '../../../src/core/harvest/dates';
+import {guessColumns, NO_COLUMN} from '../../../src/core/harvest/headings';
 import {totalsByName} from '../../../src/core/harvest/plan';
-import {describeLeftOut} from '../../../src/core/harvest/questions';
 import {readHarvest} from '../../../src/core/harvest/readHarvest';
 import {openSheet, readSheet} from '../../../src/core/harvest/sheet';
 
-const read = (text, answers = {}) => readHarvest(readSheet(text), answers);
+function read(text, {columns, ...answers} = {}) {
+  const sheet = readSheet(text);
+  const chosen = {...guessColumns(sheet.headings), ...columns};
+  return readHarvest(sheet, chosen, {season: 2026, ...answers}, 2027);
+}
+
+const describeLeftOut = ({row, reason}) => `Line ${row.line} ${reason}.`;
 
 function totals(text, answers) {
   const harvest = read(text, answers);
@@ -135,14 +142,20 @@ describe('questions', () => {
     ['decimalMark', 'Field;Net kg\nNorth;12,340', 'point', 12340],
     ['decimalMark', 'Field,Net kg\nNorth,12.340', 'comma', 12340],
     ['decimalMark', 'Field,Net t\nNorth,"12,340"', 'comma', 12340],
-    ['weightColumn', 'Field,Wet kg,Dry kg\nNorth,100,90', 2, 90],
-    ['weightColumn', 'Field,Gross kg\nNorth,100', 1, 100],
-    ['fieldColumn', 'Where,Net kg\nNorth,100', 0, 100],
     ['bushelWeightsKg', 'Field,Bushels\nNorth,10', new Map([['', 25.4]]), 254],
     ['dateOrder', 'Field,kg,Date\nNorth,100,03/10/2026', 'day-first', 100],
   ])('asks for %s in %j', (kind, text, answer, kg) => {
     expect(read(text).kind).toBe(kind);
     expect(totals(text, {[kind]: answer})).toEqual({North: kg});
+  });
+
+  test.each([
+    ['weight', 'Field,Wet kg,Dry kg\nNorth,100,90', 2, 90],
+    ['weight', 'Field,Gross kg\nNorth,100', 1, 100],
+    ['field', 'Where,Net kg\nNorth,100', 0, 100],
+  ])('does not guess the %s column of %j', (name, text, column, kg) => {
+    expect(guessColumns(readSheet(text).headings)[name]).toBe(NO_COLUMN);
+    expect(totals(text, {columns: {[name]: column}})).toEqual({North: kg});
   });
 
   test.each([
@@ -172,7 +185,7 @@ describe('questions', () => {
   });
 
   test('a file with no headings loses no load', () => {
-    const answers = {fieldColumn: 0, weightColumn: 1, unit: 'kg'};
+    const answers = {columns: {field: 0, weight: 1}, unit: 'kg'};
     expect(totals('North,100\nSouth,50', answers)).toEqual({
       North: 100,
       South: 50,
@@ -184,7 +197,7 @@ describe('dates', () => {
   const days = (...dates) =>
     read(
       `Field;kg;Date\n${dates.map(date => `North;1;${date}`).join('\n')}`,
-    ).loads.map(load => load.day);
+    ).loads.map(({harvestedAt}) => describeDays(harvestedAt, harvestedAt));
 
   test.each([
     '2026-10-03',
@@ -196,13 +209,27 @@ describe('dates', () => {
     'Saturday, October 3rd, 2026 2:22 PM',
     '20261003',
     '46298',
+    '46298.5868',
+    String(new Date(2026, 9, 3, 9).getTime()),
+    String(new Date(2026, 9, 3, 9).getTime() / 1000),
   ])('%s', date => {
-    expect(days(date)).toEqual([20261003]);
+    expect(days(date)).toEqual(['3 Oct 2026']);
   });
 
   test('one date that can be read only one way settles the others', () => {
-    expect(days('10/03/2026', '10/14/2026')).toEqual([20261003, 20261014]);
-    expect(days('10/03/2026', '14/10/2026')).toEqual([20260310, 20261014]);
+    expect(days('10/03/2026', '10/14/2026')).toEqual([
+      '3 Oct 2026',
+      '14 Oct 2026',
+    ]);
+    expect(days('10/03/2026', '14/10/2026')).toEqual([
+      '10 Mar 2026',
+      '14 Oct 2026',
+    ]);
+  });
+
+  test('a year alone, or no date, gives the season', () => {
+    expect(days('2025')).toEqual(['2025']);
+    expect(read('Field,kg\nNorth,1', {season: undefined}).kind).toBe('season');
   });
 });
 

@@ -18,18 +18,15 @@ async function next(app, times) {
   }
 }
 
-const shows = (app, text) =>
-  expect(app.screen.getByText(text)).toBeOnTheScreen();
-
 test('asks what the file leaves open, and keeps skipped names and rows in sight', async () => {
   const app = await openApp({seed: true});
   await choose(
     app,
     'Field;Amount\nN160;1,000\nNeighbour;5\nN160;n/a\nTotal;1,005',
   );
-  await next(app, 3);
+  await next(app, 1);
 
-  shows(app, 'What unit is "Amount" in?');
+  app.see('What unit is "Amount" in?');
   expect(app.screen.getByRole('button', {name: 'Next'})).toBeDisabled();
   await app.press('Bushels (bu)');
   await next(app, 1);
@@ -37,10 +34,10 @@ test('asks what the file leaves open, and keeps skipped names and rows in sight'
   await next(app, 1);
   await app.type('Bushel weight', '25,4');
   await next(app, 1);
-  shows(app, /has "n\/a" where a weight should be/);
-  await app.press('Leave out');
   await app.press('2025');
   await next(app, 1);
+  app.see(/has "n\/a" where a weight should be/);
+  await app.press('Leave out');
 
   expect(app.screen.getByRole('button', {name: 'Next'})).toBeDisabled();
   await app.press('Field for N160: Choose a field');
@@ -53,7 +50,7 @@ test('asks what the file leaves open, and keeps skipped names and rows in sight'
     'Line 4 is left out',
     'Line 5 is left out',
   ]) {
-    shows(app, text);
+    app.see(text);
   }
   await app.press('Save');
   expect(app.screen.getByTestId('field-field-2025')).toHaveTextContent(
@@ -64,22 +61,54 @@ test('asks what the file leaves open, and keeps skipped names and rows in sight'
 test('a failed save is shown and can be tried again; the file again adds nothing; an import can be removed', async () => {
   const app = await openApp({seed: true, switches: {online: false}});
   await choose(app, CART);
-  await next(app, 5);
+  await next(app, 2);
   app.phone.parts.driver.failWrite();
   await app.press('Save');
-  shows(app, /disk is full/);
+  app.see(/disk is full/);
   await app.press('Save');
-  shows(app, '40,000 kg');
+  app.see('40,000 kg');
 
   await choose(app, CART, 'copy of cart.csv');
-  await next(app, 5);
-  shows(app, '2 loads already imported');
+  await next(app, 2);
+  app.see('2 loads already imported');
   await app.press('Done');
 
   await app.press('Show 1 import');
+  app.see(/^19 Oct 2026\s2 loads/);
   await app.press('Remove cart.csv');
   await app.press('Remove');
-  shows(app, 'Nothing to compare');
+  app.see('Nothing to compare');
+});
+
+test("a second cart's load of the same weight can be added, though nothing tells it apart", async () => {
+  const app = await openApp({seed: true});
+  await choose(app, CART);
+  await next(app, 2);
+  await app.press('Save');
+
+  await choose(
+    app,
+    'Field,Date,Net kg\nNorth 160,2026-10-19,20000',
+    'blue.csv',
+  );
+  await next(app, 2);
+  app.see('1 load matched by weight alone');
+  app.see('Nothing to add');
+  await app.press('Other loads');
+  await app.press('Save');
+  app.see('60,000 kg');
+});
+
+test('the guessed columns and unit can be overruled', async () => {
+  const app = await openApp({seed: true});
+  await choose(app, 'Where,Date,Net kg\nNorth 160,2026-10-19,22046.2');
+  expect(app.screen.getByRole('button', {name: 'Next'})).toBeDisabled();
+  await app.press('Field names: Choose a column');
+  await app.press('Where');
+  await app.press('Unit: Kilograms (kg)');
+  await app.press('Pounds (lb)');
+  await next(app, 2);
+  app.see('10,000 kg');
 });
 
 test('two phones that import one file offline end with its loads once', async () => {
@@ -87,7 +116,7 @@ test('two phones that import one file offline end with its loads once', async ()
   const prepare = database => saveRecord(database, 'fields', {id: 'field'});
   const importOn = async app => {
     await choose(app, CART);
-    await next(app, 5);
+    await next(app, 2);
     await app.press('Save');
   };
   const first = await openApp({prepare, ...offline});
@@ -110,6 +139,6 @@ test('two phones that import one file offline end with its loads once', async ()
 test('a spreadsheet is refused with what to do', async () => {
   const app = await openApp();
   await choose(app, 'PK\x03\x04', 'cart.xlsx');
-  shows(app, /save it as "CSV UTF-8"/);
-  shows(app, 'Choose file');
+  app.see(/save it as "CSV UTF-8"/);
+  app.see('Choose file');
 });

@@ -1,9 +1,6 @@
 import {saveRecord, saveSession} from '../../database/savedRecords';
 import {openApp} from '../../support/app';
 
-const shows = (app, text) =>
-  expect(app.screen.getByText(text)).toBeOnTheScreen();
-
 async function openLotLoadedWith(fillKg) {
   const app = await openApp({
     seed: true,
@@ -24,8 +21,8 @@ test('a lot is added in the unit of its product, and listed under it', async () 
   await app.openTab('Inventory');
   await app.press('Add a lot');
   await app.press('Save');
-  shows(app, 'Choose a product.');
-  shows(app, 'Enter a number.');
+  app.see('Choose a product.');
+  app.see('Enter a number.');
 
   await app.press('Product: Choose a product');
   await app.press('Corn 111');
@@ -40,7 +37,7 @@ test('a lot is added in the unit of its product, and listed under it', async () 
     '12.5 bu left',
     '12.5 bu in stock',
   ]) {
-    shows(app, text);
+    app.see(text);
   }
   const [lot] = await app.database.list('lots');
   expect(lot.purchasedKg).toBeCloseTo(317.5);
@@ -48,34 +45,33 @@ test('a lot is added in the unit of its product, and listed under it', async () 
 
 test('a lot shows its fills and fields, and cannot be edited to less than was loaded', async () => {
   const app = await openLotLoadedWith(4600);
-  shows(app, 'Less than 10% left');
+  app.see('Less than 10% left');
   expect(app.screen.getAllByText('4,600 kg')).toHaveLength(2);
   expect(app.screen.getAllByText('North 160')).toHaveLength(2);
 
   await app.press('Edit lot');
   await app.type('Amount purchased', '4000');
   await app.press('Save');
-  shows(
-    app,
+  app.see(
     '4,600 kg has been loaded from this lot, so it cannot be less than that.',
   );
   await app.type('Amount purchased', '6000');
   await app.press('Save');
-  shows(app, '1,400 kg left');
+  app.see('1,400 kg left');
 });
 
 test('an overdrawn lot says so, still takes a note, and stays readable once deleted', async () => {
   const app = await openLotLoadedWith(5140);
-  shows(app, '0 left, 140 kg overdrawn');
+  app.see('0 left, 140 kg overdrawn');
   await app.press('Edit lot');
   await app.type('Notes', 'Short delivery?');
   await app.press('Save');
-  shows(app, 'Short delivery?');
+  app.see('Short delivery?');
 
   await app.press('Edit lot');
   await app.press('Delete lot');
   await app.press('Delete');
-  shows(app, /This lot has been deleted/);
+  app.see(/This lot has been deleted/);
   await app.press('Back');
-  shows(app, 'No lots yet');
+  app.see('No lots yet');
 });

@@ -1,9 +1,20 @@
 import {numberReadings, splitAmount} from '../units';
 
+/** A cell's value in each way of writing it. One that makes sense in one way only has that value for both. */
+export type Readings<Way extends string> = Record<Way, number> & {proves?: Way};
+
+/** The way that a column is written in, unless its cells prove none or both. */
+export function provenWay<Way extends string>(
+  cells: (Readings<Way> | null)[],
+): Way | undefined {
+  const proofs = new Set(cells.map(cell => cell?.proves));
+  proofs.delete(undefined);
+  return proofs.size === 1 ? [...proofs][0] : undefined;
+}
+
 export type DecimalMark = 'point' | 'comma';
 
-/** What a cell's number is under each decimal mark; null where it cannot be read that way. */
-export interface WrittenNumber extends Record<DecimalMark, number | null> {
+export interface WrittenNumber extends Readings<DecimalMark> {
   /** What follows the number, such as "lb". */
   suffix: string;
 }
@@ -11,34 +22,31 @@ export interface WrittenNumber extends Record<DecimalMark, number | null> {
 /** Digits alone, or a spreadsheet's 1.25E+04. */
 const PLAIN = /^\d+(?:(?:[.,]\d+)?e[+-]?\d+)?$/i;
 
-const certain = (value: number, suffix = ''): WrittenNumber => ({
-  point: value,
-  comma: value,
-  suffix,
-});
-
 /** Null for a cell that holds no number of zero or more. */
 export function readNumber(cell: string): WrittenNumber | null {
   if (PLAIN.test(cell)) {
-    return certain(Number(cell.replace(',', '.')));
+    const value = Number(cell.replace(',', '.'));
+    return {point: value, comma: value, suffix: ''};
   }
   const {digits, suffix} = splitAmount(cell.normalize('NFKC'));
-  const [larger, smaller] = numberReadings(digits);
+  const [larger, smaller = larger] = numberReadings(digits);
   if (!(larger >= 0) || suffix.startsWith('-')) {
     return null;
   }
-  const lastMark = digits.match(/[.,](?=[^.,]*$)/)?.[0];
-  if (!lastMark) {
-    return certain(larger, suffix);
+  const marks = digits.replace(/[^.,]/g, '');
+  if (smaller < larger) {
+    return marks === '.'
+      ? {point: smaller, comma: larger, suffix}
+      : {point: larger, comma: smaller, suffix};
   }
-  // A mark that comes twice can only be a thousands separator.
-  const once = digits.indexOf(lastMark) === digits.lastIndexOf(lastMark);
-  const asDecimal = once ? (smaller ?? larger) : null;
-  const asThousands = once && smaller === undefined ? null : larger;
-  return lastMark === '.'
-    ? {point: asDecimal, comma: asThousands, suffix}
-    : {point: asThousands, comma: asDecimal, suffix};
+  // The last mark is the decimal one, unless it comes twice.
+  const decimal = /(^|[^.])\.$|,,$/.test(marks) ? 'point' : 'comma';
+  const proves = marks ? decimal : undefined;
+  return {point: larger, comma: larger, suffix, proves};
 }
+
+/** False for a blank, or a rule such as "-----". */
+export const hasContent = (cell: string): boolean => /[^\s\-=_*+]/.test(cell);
 
 /** A name as it is shown. */
 export const tidyName = (cell: string): string =>
@@ -55,6 +63,15 @@ export const nameKey = (name: string): string =>
     .replace(/(\d)\s+(?=\d)/g, '$1_')
     .replace(/[\s\u200B\uFEFF]/g, '')
     .replace(/\.$/, '');
+
+/** "NetWeight_lb" and "Net weight (lb)" both become "net weight lb". */
+export const wordsOf = (heading: string): string =>
+  heading
+    .normalize('NFKC')
+    .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/[\s_\-.,:;()[\]*]+/g, ' ')
+    .trim();
 
 /** Names, dates and units repeat down a file, so each is read once. */
 export function remembering<Value, Key = string>(

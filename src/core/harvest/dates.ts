@@ -1,120 +1,78 @@
 import type {EpochMs} from '../records/types';
-import {dateReadings} from '../units';
+import {dateReadings, formatDate} from '../units';
+import type {Readings} from './cells';
 
 export type DateOrder = 'day-first' | 'month-first';
-
-/** A calendar day as one number: 20261003. */
-export type Day = number;
-
-/** A cell's day under each order; null where it cannot be read that way. */
-export type WrittenDay = Record<DateOrder, Day | null>;
+export type WrittenDay = Readings<DateOrder>;
 
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/i;
 const TWO_SMALL_NUMBERS = /^(\d{1,2})\W+\d{1,2}\W/;
+const TIME = /(\d{1,2}):(\d\d)[\d:.\s]*([ap]?)/i;
 const SPREADSHEET_DAY_OF_1970 = 25569;
 
-function dayAt(at: EpochMs): Day {
-  const date = new Date(at);
-  return (
-    date.getFullYear() * 10000 + (date.getMonth() + 1) * 100 + date.getDate()
+/** A load known only by its season is filed in the middle of it, at midnight. One with a date is filed at noon. */
+export const undatedIn = (season: number): EpochMs =>
+  new Date(season, 6, 1).getTime();
+
+export const isUndated = (at: EpochMs): boolean =>
+  at === undatedIn(new Date(at).getFullYear());
+
+/** "3 Oct 2026 to 9 Oct 2026", or "2026" for undated loads. */
+export function describeDays(from: EpochMs, to: EpochMs): string {
+  const days = [from, to].map(at =>
+    isUndated(at) ? new Date(at).getFullYear() : formatDate(at),
   );
+  return [...new Set(days)].join(' to ');
 }
 
-/** A load known only by its year is filed in the middle of it. */
-export const middleOf = (year: number): Day => year * 10000 + 701;
-
-export const yearOf = (day: Day): number => Math.floor(day / 10000);
-
-/** The same for 3 April and 4 March, so that a file read in the other order is still the same file. */
-export function dayInEitherOrder(day: Day): Day {
-  const swapped =
-    yearOf(day) * 10000 + (day % 100) * 100 + (Math.floor(day / 100) % 100);
-  return Math.min(day, swapped);
-}
-
-/** Noon, so that the day is the same on a phone in the next time zone. */
-export const noonOf = (day: Day): EpochMs =>
-  new Date(
-    yearOf(day),
-    (Math.floor(day / 100) % 100) - 1,
-    day % 100,
-    12,
-  ).getTime();
-
-/** A date with no year has no reading. */
-const daysOf = (text: string): Day[] => dateReadings(text, NaN).map(dayAt);
-
-/** A year, a spreadsheet's day number, 20261003, or seconds or milliseconds since 1970. */
-function dayOfNumber(digits: string): Day | undefined {
+/** Spells out a spreadsheet's day number, 20261003, or seconds or milliseconds since 1970. */
+function spellOut(digits: string): string {
   const value = Number(digits);
-  switch (digits.length) {
-    case 4:
-      return daysOf(`${digits}-7-1`)[0];
-    case 5:
-      return dayAt(
-        new Date(1970, 0, 1 + value - SPREADSHEET_DAY_OF_1970).getTime(),
-      );
-    case 8:
-      return daysOf(digits.replace(/(....)(..)/, '$1-$2-'))[0];
-    case 10:
-      return dayAt(value * 1000);
-    case 13:
-      return dayAt(value);
-    default:
-      return undefined;
+  if (digits.length === 5) {
+    return formatDate(+new Date(1970, 0, 1 + value - SPREADSHEET_DAY_OF_1970));
   }
+  return digits.length === 10 || digits.length === 13
+    ? formatDate(Number(digits.padEnd(13, '0')))
+    : digits.replace(/^(....)(..)(..)$/, '$1-$2-$3');
 }
 
-const certain = (day: Day | undefined): WrittenDay => ({
-  'day-first': day ?? null,
-  'month-first': day ?? null,
+const certain = (at: EpochMs, proves?: DateOrder): WrittenDay => ({
+  'day-first': at,
+  'month-first': at,
+  proves,
 });
 
-/** Reads a date that has no time of day in it. */
-export function readDay(cell: string): WrittenDay {
+/** Reads a date that has no time of day in it. Null if it is none, or has no year. */
+export function readDay(cell: string): WrittenDay | null {
   const text = cell.normalize('NFKC').trim().replace(WEEKDAY, '');
-  const number = /^(\d+)(?:[.,]\d+)?$/.exec(text);
-  if (number) {
-    const day = dayOfNumber(number[1]);
-    return certain(day && yearOf(day) >= 1970 ? day : undefined);
+  const digits = /^(\d+)(?:[.,]\d+)?$/.exec(text)?.[1];
+  if (/^(19[7-9]|2[01]\d)\d$/.test(digits ?? '')) {
+    return certain(undatedIn(Number(digits)));
   }
-  const days = daysOf(text);
-  const first = TWO_SMALL_NUMBERS.exec(text)?.[1];
-  if (!first) {
-    return certain(days[0]);
-  }
-  const dayFirst = days.find(day => day % 100 === Number(first));
-  const monthFirst = days.find(
-    day => Math.floor(day / 100) % 100 === Number(first),
-  );
+  const days = dateReadings(digits ? spellOut(digits) : text, NaN);
+  const first = Number(TWO_SMALL_NUMBERS.exec(text)?.[1]);
+  const dayFirst = days.find(at => new Date(at).getDate() === first);
+  const monthFirst = days.find(at => new Date(at).getMonth() + 1 === first);
   // Nobody who writes 03.10.2026 means March.
-  return text.includes('.') && dayFirst
-    ? certain(dayFirst)
-    : {'day-first': dayFirst ?? null, 'month-first': monthFirst ?? null};
+  if (dayFirst && text.includes('.')) {
+    return certain(dayFirst);
+  }
+  if (dayFirst && monthFirst) {
+    return {'day-first': dayFirst, 'month-first': monthFirst};
+  }
+  const order = dayFirst ? 'day-first' : 'month-first';
+  return days.length > 0 ? certain(days[0], first ? order : undefined) : null;
 }
 
 /** Splits "2026-10-03T14:22:10" or "10/3/2026 2:22 PM" into its date and its time. */
 export function splitDateTime(cell: string): [date: string, time: string] {
-  const colon = cell.indexOf(':');
-  if (colon < 0) {
-    return [cell, ''];
-  }
-  const hourAt = Math.max(0, cell[colon - 2] <= '9' ? colon - 2 : colon - 1);
-  const dateEnd = cell[hourAt - 1] === 'T' ? hourAt - 1 : hourAt;
-  return [cell.slice(0, dateEnd), cell.slice(hourAt)];
+  const at = cell.search(/T?\d{1,2}:/);
+  return at < 0 ? [cell, ''] : [cell.slice(0, at), cell.slice(at)];
 }
 
-const TIME = /(\d{1,2}):(\d\d)[\d:.\s]*([ap]?)/i;
-
-/** Minutes since midnight. Seconds are left out because a spreadsheet drops them on saving. */
-export function readMinute(time: string): number | null {
-  const match = TIME.exec(time);
-  if (!match) {
-    return null;
-  }
-  const half = match[3].toLowerCase();
-  const hour = half
-    ? (Number(match[1]) % 12) + (half === 'p' ? 12 : 0)
-    : Number(match[1]);
-  return hour * 60 + Number(match[2]);
+/** Minutes since midnight, or '' for no time. A spreadsheet drops the seconds on saving. */
+export function readMinute(time: string): string {
+  const [, hour, minute, half] = TIME.exec(time.toLowerCase()) ?? [];
+  const hours = half ? (+hour % 12) + (half === 'p' ? 12 : 0) : +hour;
+  return hour ? String(hours * 60 + Number(minute)) : '';
 }

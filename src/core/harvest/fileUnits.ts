@@ -1,57 +1,78 @@
+import {TABLES} from '../records/tables';
 import {LB_PER_KG} from '../units';
+import {readNumber, wordsOf} from './cells';
 
-/** The units that a harvest file may be in. */
-export const FILE_UNITS = ['lb', 'kg', 't', 'short-ton', 'bu'] as const;
-export type FileUnit = (typeof FILE_UNITS)[number];
+export const FILE_UNITS = {
+  lb: {name: 'Pounds (lb)', kg: 1 / LB_PER_KG, spelling: 'lbs?|pounds?'},
+  kg: {name: 'Kilograms (kg)', kg: 1, spelling: 'kgs?|kilo(?:gram(?:me)?)?s?'},
+  t: {
+    name: 'Tonnes (1,000 kg)',
+    kg: 1000,
+    spelling: 'm?t|tonnes?|metric ton(?:ne)?s?',
+  },
+  'short-ton': {
+    name: 'Short tons (2,000 lb)',
+    kg: 2000 / LB_PER_KG,
+    spelling: '(?:short|us) tons?',
+  },
+  bu: {name: 'Bushels (bu)', kg: null, spelling: 'bu|bushels?'},
+};
+
+export type FileUnit = keyof typeof FILE_UNITS;
 
 /** A bare "ton" is 1,000 kg on one farm and 2,000 lb on the next, so it has to be asked about. */
 export type WrittenUnit = FileUnit | 'ton';
 
-export const FILE_UNIT_NAMES: Record<FileUnit, string> = {
-  lb: 'Pounds (lb)',
-  kg: 'Kilograms (kg)',
-  t: 'Tonnes (1,000 kg)',
-  'short-ton': 'Short tons (2,000 lb)',
-  bu: 'Bushels (bu)',
-};
-
-export const KG_PER_UNIT: Record<Exclude<FileUnit, 'bu'>, number> = {
-  lb: 1 / LB_PER_KG,
-  kg: 1,
-  t: 1000,
-  'short-ton': 2000 / LB_PER_KG,
-};
-
-const SPELLINGS: [WrittenUnit, string][] = [
-  ['lb', 'lbs?|pounds?'],
-  ['kg', 'kgs?|kilos?|kilogram(?:me)?s?'],
-  ['t', 't|mt|tonnes?|metric ton(?:ne)?s?'],
-  ['short-ton', '(?:short|us) tons?'],
-  ['bu', 'bu|bushels?'],
-  ['ton', 'tons?|tn'],
-];
-
-function unitFinder(
-  wrap: (spelling: string) => string,
+function unitBetween(
+  before: string,
+  after: string,
 ): (text: string) => WrittenUnit | null {
-  const patterns = SPELLINGS.map(
-    ([unit, spelling]) => [unit, new RegExp(wrap(spelling), 'i')] as const,
-  );
-  return text => patterns.find(([, each]) => each.test(text))?.[0] ?? null;
+  const patterns = Object.entries({
+    ...FILE_UNITS,
+    ton: {spelling: 'tons?|tn'},
+  }).map(([unit, {spelling}]) => ({
+    unit: unit as WrittenUnit,
+    pattern: new RegExp(`${before}(?:${spelling})${after}`, 'i'),
+  }));
+  return text => patterns.find(({pattern}) => pattern.test(text))?.unit ?? null;
 }
 
-const unitAmong = unitFinder(spelling => `(?:^| )(?:${spelling})(?: |$)`);
+const unitAmong = unitBetween('(?:^| )', '(?: |$)');
 
 /** The unit named among the words of a heading. The "56 lb" of "bu at 56 lb" is not it. */
 export const unitIn = (words: string): WrittenUnit | null =>
   unitAmong(words.replace(/\d\d ?(lbs?|kg)\b(\/bu\w*)?/, ''));
 
 /** The unit that is the whole of a cell: "lbs." or "(kg)". */
-export const unitNamed = unitFinder(
-  spelling => `^[\\s([]*(?:${spelling})[\\s.)\\]]*$`,
+export const unitNamed = unitBetween('^[\\s([]*', '[\\s.)\\]]*$');
+
+/** The unit that a title's words give to the weights: "all weights in kg". */
+export const unitOfWeights = unitBetween(
+  '\\b(?:units?|weights?) (?:are )?(?:in )?',
+  '(?: |$)',
 );
 
-/** The unit that a title row gives to the weights: "All weights in kg". */
-export const unitStated = unitFinder(
-  spelling => `\\b(?:units?|weights?) (?:are )?(?:in )?(?:${spelling})(?: |$)`,
+const {min, max} = TABLES.products.bushelWeightKg;
+/** No grain weighs this many kilograms a bushel, so a bare figure from here up is pounds. */
+const SURELY_POUNDS = 40;
+const AMOUNT = '(\\d+(?:[.,]\\d+)? ?(?:lbs?|kg))\\b';
+const BUSHEL_STATED = new RegExp(
+  `\\bbu(?:shels?)?(?: weight| at| of)?[\\s:=@(]*${AMOUNT}|${AMOUNT} ?(?:/|per) ?bu`,
+  'i',
 );
+
+/** Reads "56 lb", or "56" under "Bushel weight (lb)". */
+export function bushelKgIn(cell: string, heading = ''): number | null {
+  const {point: amount = 0, suffix = ''} = readNumber(cell) ?? {};
+  const unit = unitNamed(suffix) ?? unitIn(wordsOf(heading.replace('/', ' ')));
+  const inPounds = unit === 'lb' || amount >= SURELY_POUNDS;
+  const kg = unit === 'kg' ? amount : inPounds ? amount / LB_PER_KG : 0;
+  return kg >= min && kg <= max ? kg : null;
+}
+
+/** From words such as "Bushels (56 lb)", if they give just one bushel weight. */
+export function statedBushelKg(text: string): number | null {
+  const match = BUSHEL_STATED.exec(text);
+  const alone = text.match(new RegExp(AMOUNT, 'gi'))?.length === 1;
+  return match && alone ? bushelKgIn(match[1] ?? match[2]) : null;
+}

@@ -1,41 +1,32 @@
-import {unitIn} from './fileUnits';
+import {wordsOf} from './cells';
+import {unitIn, unitOfWeights, type WrittenUnit} from './fileUnits';
 
-/** Columns by position. One is missing where no guess is safe. */
-export interface ColumnGuesses {
-  fieldColumn?: number;
-  weightColumn?: number;
-  dateColumn: number | null;
-}
+/** The position of a column that the file does not have. */
+export const NO_COLUMN = -1;
+
+/** The columns that the user confirms, by position. */
+export type Columns = Record<'field' | 'weight' | 'date', number>;
 
 /** Columns that are used when their headings are there. */
-export interface SideColumns {
-  /** Set when the weight column is a gross weight. */
-  tare: number | null;
-  unit: number | null;
-  bushelWeight: number | null;
-  farm: number | null;
-  crop: number | null;
-  time: number | null;
-  ticket: number | null;
-}
+const SIDE_HEADINGS = {
+  tare: /\b(tare|tara)(weight|wt|gewicht)?\b/,
+  unit: /^(net )?(weight |wt )?(units?( of measure)?|uom|einheit)$/,
+  bushelWeight: /\b(bu|bushel) (weight|wt)\b|^(lbs?|kg) ?(\/|per) ?bu/,
+  farm: /^farm( name)?$/,
+  crop: /^(crop|commodity|grain|product|frucht|kultur)( name| type)?$/,
+  time: /\b(time|uhrzeit|zeit|heure|hora)\b/,
+  ticket: /^(scale )?(ticket|load)( ?#| no| nr| id| number)?$/,
+};
 
-/** "NetWeight_lb" and "Net weight (lb)" both become "net weight lb". */
-export const wordsOf = (heading: string): string =>
-  heading
-    .normalize('NFKC')
-    .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
-    .toLowerCase()
-    .replace(/[\s_\-.,:;()[\]*]+/g, ' ')
-    .trim();
+export type AllColumns = Columns & Record<keyof typeof SIDE_HEADINGS, number>;
 
+const {tare: TARE, bushelWeight: BUSHEL_WEIGHT} = SIDE_HEADINGS;
 const FIELD = /\b(field|paddock|parcel|schlag|feld|champ|campo)(s|le|name)?\b/;
 const ABOUT_FIELD = /\b(area|acres?|ac|ha|size|total|notes?|yield|weight)\b/;
 const NET = /\b(net|nett|netto|neto)(weight|wt|gewicht)?\b/;
 const GROSS = /\b(gross|brutto|brut|bruto)(weight|wt|gewicht)?\b/;
-const TARE = /\b(tare|tara)(weight|wt|gewicht)?\b/;
 const WEIGHT = /\b(weight|wt|mass|gewicht|poids|peso|amount|quantity|qty)\b/;
 const UNIT = /\b(units?|uom|einheit)\b/;
-const BUSHEL_WEIGHT = /\b(bu|bushel) (weight|wt)\b|^(lbs?|kg) ?(\/|per) ?bu/;
 const NOT_A_LOAD =
   /[/%$€]|\b(per|test|avg|average|price|moisture|shrink|dockage|capacity|running|cumulative)\b/;
 
@@ -78,9 +69,6 @@ export const namesField = (heading: string): boolean =>
 export const namesWeight = (heading: string): boolean =>
   weightRank(wordsOf(heading)) > 0;
 
-export const namesGross = (heading: string): boolean =>
-  GROSS.test(wordsOf(heading));
-
 /** Every column that shares the highest rank above zero. */
 function bestColumns(
   headings: string[],
@@ -91,10 +79,10 @@ function bestColumns(
   return ranks.flatMap((each, index) => (each === best ? [index] : []));
 }
 
-const only = (columns: number[]): number | undefined =>
-  columns.length === 1 ? columns[0] : undefined;
+const only = (columns: number[]): number =>
+  columns.length === 1 ? columns[0] : NO_COLUMN;
 
-function guessWeight(headings: string[]): number | undefined {
+function guessWeight(headings: string[]): number {
   const best = bestColumns(headings, weightRank);
   const units = new Set(best.map(index => unitIn(headings[index])));
   // "Net lb" and "Net kg" are one weight, but "Wet lb" and "Dry lb" are a choice.
@@ -103,38 +91,49 @@ function guessWeight(headings: string[]): number | undefined {
     !units.has(null) &&
     !best.some(index => /\b(wet|dry)\b/.test(headings[index]));
   const column = oneWeight ? best[0] : only(best);
-  if (column === undefined || NET.test(headings[column])) {
+  if (column === NO_COLUMN || NET.test(headings[column])) {
     return column;
   }
   const hasTare = headings.some(words => TARE.test(words));
   const hasGross = headings.some(words => GROSS.test(words));
   // A gross weight without its tare holds the cart too; so may a plain weight beside a tare.
   const unsure = GROSS.test(headings[column]) ? !hasTare : hasTare && !hasGross;
-  return unsure ? undefined : column;
+  return unsure ? NO_COLUMN : column;
 }
 
-export function guessColumns(headings: string[]): ColumnGuesses {
+/** Gives no column where no guess is safe. */
+export function guessColumns(headings: string[]): Columns {
   const words = headings.map(wordsOf);
   return {
-    fieldColumn: only(bestColumns(words, fieldRank)),
-    weightColumn: guessWeight(words),
-    dateColumn: bestColumns(words, dateRank)[0] ?? null,
+    field: only(bestColumns(words, fieldRank)),
+    weight: guessWeight(words),
+    date: bestColumns(words, dateRank)[0] ?? NO_COLUMN,
   };
 }
 
-export function sideColumns(headings: string[], weight: number): SideColumns {
+/** The tare is among them only when the chosen weight is a gross one. */
+export function allColumns(headings: string[], chosen: Columns): AllColumns {
   const words = headings.map(wordsOf);
-  const find = (pattern: RegExp): number | null => {
-    const index = words.findIndex(each => pattern.test(each));
-    return index < 0 || index === weight ? null : index;
-  };
-  return {
-    tare: GROSS.test(words[weight]) ? find(TARE) : null,
-    unit: find(/^(net )?(weight |wt )?(units?( of measure)?|uom|einheit)$/),
-    bushelWeight: find(BUSHEL_WEIGHT),
-    farm: find(/^farm( name)?$/),
-    crop: find(/^(crop|commodity|grain|product|frucht|kultur)( name| type)?$/),
-    time: find(/\b(time|uhrzeit|zeit|heure|hora)\b/),
-    ticket: find(/^(scale )?(ticket|load)( ?#| no| nr| id| number)?$/),
-  };
+  const columns = {...chosen} as AllColumns;
+  for (const [name, pattern] of Object.entries(SIDE_HEADINGS)) {
+    columns[name as keyof AllColumns] = words.findIndex(
+      (each, index) => index !== chosen.weight && pattern.test(each),
+    );
+  }
+  return GROSS.test(words[chosen.weight])
+    ? columns
+    : {...columns, tare: NO_COLUMN};
+}
+
+/** The unit of a weight column: in its heading, else in the titles, else that of the gross weight. */
+export function statedUnit(
+  {headings, titles}: {headings: string[]; titles: string},
+  column: number,
+): WrittenUnit | null {
+  const words = headings.map(wordsOf);
+  return (
+    unitIn(words[column] ?? '') ??
+    unitOfWeights(wordsOf(titles)) ??
+    unitIn(words.find(each => GROSS.test(each)) ?? '')
+  );
 }

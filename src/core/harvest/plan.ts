@@ -1,8 +1,8 @@
-import type {Field, HarvestRecord} from '../records/types';
+import type {EpochMs, Field, HarvestRecord} from '../records/types';
 import {nameKey, remembering} from './cells';
-import {dayInEitherOrder, noonOf, yearOf, type Day} from './dates';
+import {isUndated} from './dates';
 import type {Load} from './readHarvest';
-import type {DatedLoad} from './steps';
+import {findRepeats, groupBy, type Repeats} from './repeats';
 
 /** The loads under one of a file's field names. */
 export interface NameTotal {
@@ -20,125 +20,148 @@ export type NewLoad = Pick<
   'id' | 'fieldId' | 'crop' | 'weightKg' | 'harvestedAt'
 >;
 
-export type SavedLoad = Pick<HarvestRecord, 'id' | 'fieldId'>;
+export type SavedLoad = Pick<
+  HarvestRecord,
+  'id' | 'fieldId' | 'weightKg' | 'importId'
+>;
 
-export interface PlannedName extends NameTotal {
-  fieldId: string | null;
-  /** Loads that an earlier import holds. They are in neither the count nor the weight. */
-  repeatCount: number;
-}
+/** Loads that an earlier import holds are in `repeatCount` alone. */
+export type PlannedName = NameTotal & {repeatCount: number};
 
-export interface ImportPlan {
+export interface ImportPlan extends Omit<Repeats<Load>, 'repeats'> {
   names: PlannedName[];
   loads: NewLoad[];
-  seasons: number[];
 }
 
-export function totalsByName(loads: Load[]): NameTotal[] {
-  const totals = new Map<string, NameTotal>();
-  for (const {field, weightKg} of loads) {
-    let total = totals.get(field.key);
-    if (!total) {
-      total = {name: field.name, key: field.key, loadCount: 0, weightKg: 0};
-      totals.set(field.key, total);
-    }
-    total.loadCount++;
-    total.weightKg += weightKg;
-  }
-  return [...totals.values()];
-}
+export const totalsByName = (loads: Load[]): NameTotal[] =>
+  [...groupBy(loads, load => load.field.key)].map(([key, group]) => ({
+    name: group[0].field.name,
+    key,
+    loadCount: group.length,
+    weightKg: group.reduce((sum, load) => sum + load.weightKg, 0),
+  }));
 
 /** A name that fits no field, or two, is left for the user. */
 export function matchFields(names: NameTotal[], fields: Field[]): FieldMatches {
-  const idsByKey = new Map<string, string[]>();
-  for (const {id, name} of fields) {
-    const key = nameKey(name);
-    idsByKey.set(key, [...(idsByKey.get(key) ?? []), id]);
-  }
+  const byKey = groupBy(fields, field => nameKey(field.name));
   return new Map(
-    names.flatMap(({key}) => {
-      const ids = idsByKey.get(key);
-      return ids?.length === 1 ? [[key, ids[0]] as const] : [];
-    }),
+    names
+      .filter(({key}) => byKey.get(key)?.length === 1)
+      .map(({key}) => [key, byKey.get(key)![0].id]),
   );
 }
 
-const HASH_LENGTH = 8;
 /** A prime that keeps every step of the hash within a double's exact integers. */
 const HASH_MODULUS = 2 ** 36 - 5;
 
-function hashOf(text: string): string {
-  let hash = 0;
-  for (let index = 0; index < text.length; index++) {
-    hash = (hash * 65_599 + text.charCodeAt(index)) % HASH_MODULUS;
-  }
-  return hash.toString(32).padStart(HASH_LENGTH, '0');
+const hashOf = (text: string): string =>
+  [...text]
+    .reduce(
+      (hash, char) => (hash * 65_599 + char.charCodeAt(0)) % HASH_MODULUS,
+      0,
+    )
+    .toString(32);
+
+/** The same for 3 April and 4 March, so that a file read in the other order is still the same file. */
+function dayKey(at: EpochMs): string {
+  const date = new Date(at);
+  const [month, day] = [date.getMonth() + 1, date.getDate()];
+  const rest = isUndated(at)
+    ? 0
+    : Math.min(month * 100 + day, day * 100 + month);
+  return String(date.getFullYear() * 10000 + rest);
 }
 
 /**
- * A load's id is made of what the file says about it, so that every export and every phone gives it the
- * same one: its day, its mark, its place among identical loads, and its field's name in the file.
+ * A load's id is what the file says about it: day_minute_ticket_amount_name_nth. Two phones that import one file
+ * thus write the same records, and a later file can be held against them.
  */
-export function planImport(
-  loads: DatedLoad[],
+function idMaker(saved: SavedLoad[]): (load: Load) => string {
+  const [dayOf, nameOf] = [remembering(dayKey), remembering(hashOf)];
+  const taken = new Set(saved.map(({id}) => id));
+  const lastNths = new Map<string, number>();
+  return ({harvestedAt, minute, ticket, amount, field}) => {
+    const stem = `${dayOf(harvestedAt)}_${minute}_${ticket}_${amount}_${nameOf(field.key)}_`;
+    let nth = (lastNths.get(stem) ?? 0) + 1;
+    while (taken.size > 0 && taken.has(stem + nth)) {
+      nth++;
+    }
+    lastNths.set(stem, nth);
+    return stem + nth;
+  };
+}
+
+/** An earlier load is looked for wherever its name goes now, or else in its field: the cart may have renamed that. */
+function repeatsByField(
+  loads: Load[],
   matches: FieldMatches,
   saved: SavedLoad[],
-): ImportPlan {
-  // The second key recognises a load whose field was renamed in the cart between two exports.
-  const savedIds = new Set<string>();
-  for (const {id, fieldId} of saved) {
-    savedIds.add(id).add(id.slice(0, -HASH_LENGTH) + fieldId);
-  }
-  const names = new Map<string, PlannedName>(
-    totalsByName(loads).map(total => [
-      total.key,
-      {
-        ...total,
-        fieldId: matches.get(total.key) ?? null,
-        loadCount: 0,
-        weightKg: 0,
-        repeatCount: 0,
-      },
-    ]),
+  lookalikesAreNew: boolean,
+): Repeats<{load: Load}>[] {
+  const dayOf = remembering(dayKey);
+  const placeOf = (key: string): string => matches.get(key) ?? key;
+  const places = new Map(
+    [...matches.keys()].map(key => [hashOf(key), placeOf(key)]),
   );
-  const hashOfName = remembering(hashOf);
-  const idDayOf = remembering(dayInEitherOrder);
-  const noons = new Map<Day, number>();
-  const timesSeen = new Map<string, number>();
-  const newLoads: NewLoad[] = [];
-
-  for (const {field, crop, weightKg, mark, day} of loads) {
-    const name = names.get(field.key)!;
-    const {fieldId} = name;
-    const hash = hashOfName(field.key);
-    const load = `${idDayOf(day)}-${mark}-`;
-    const alike = load + hash;
-    const nth = (timesSeen.get(alike) ?? 0) + 1;
-    timesSeen.set(alike, nth);
-    const stem = `${load}${nth}-`;
-    const id = stem + hash;
-    if (
-      saved.length > 0 &&
-      (savedIds.has(id) || savedIds.has(stem + fieldId))
-    ) {
-      name.repeatCount++;
-      continue;
-    }
-    name.loadCount++;
-    name.weightKg += weightKg;
-    if (fieldId !== null) {
-      if (!noons.has(day)) {
-        noons.set(day, noonOf(day));
-      }
-      newLoads.push({
-        id,
-        fieldId,
-        crop,
-        weightKg,
-        harvestedAt: noons.get(day)!,
+  const earlier = saved.map(({id, fieldId, weightKg, importId}) => {
+    const [day, minute, ticket, amount, name] = id.split('_');
+    const place = places.get(name) ?? fieldId;
+    return {day, minute, ticket, amount: +amount, weightKg, place, importId};
+  });
+  const held = groupBy(earlier, load => load.place);
+  const inFile = [...groupBy(loads, load => placeOf(load.field.key))];
+  return inFile
+    .filter(([place]) => held.has(place))
+    .map(([place, group]) => {
+      const known = group.map(load => {
+        const {harvestedAt, minute, ticket, amount, weightKg} = load;
+        return {
+          day: dayOf(harvestedAt),
+          minute,
+          ticket,
+          amount,
+          weightKg,
+          load,
+        };
       });
-    }
-  }
-  const seasons = [...new Set([...noons.keys()].map(yearOf))].sort();
-  return {names: [...names.values()], loads: newLoads, seasons};
+      return findRepeats(known, held.get(place)!, lookalikesAreNew);
+    });
+}
+
+/** What importing the loads would add to those that are saved. */
+export function planImport(
+  loads: Load[],
+  matches: FieldMatches,
+  saved: SavedLoad[],
+  lookalikesAreNew: boolean,
+): ImportPlan {
+  const found = repeatsByField(loads, matches, saved, lookalikesAreNew);
+  const repeats = new Set(
+    found.flatMap(each => each.repeats.map(({load}) => load)),
+  );
+  const fresh = loads.filter(load => !repeats.has(load));
+  const added = new Map(totalsByName(fresh).map(total => [total.key, total]));
+  const idOf = idMaker(saved);
+  return {
+    names: totalsByName(loads).map(total => {
+      const {loadCount = 0, weightKg = 0} = added.get(total.key) ?? {};
+      return {
+        ...total,
+        loadCount,
+        weightKg,
+        repeatCount: total.loadCount - loadCount,
+      };
+    }),
+    loads: fresh
+      .filter(load => matches.get(load.field.key))
+      .map(load => ({
+        id: idOf(load),
+        fieldId: matches.get(load.field.key)!,
+        crop: load.crop,
+        weightKg: load.weightKg,
+        harvestedAt: load.harvestedAt,
+      })),
+    lookalikeCount: found.reduce((sum, each) => sum + each.lookalikeCount, 0),
+    besideCount: found.reduce((sum, each) => sum + each.besideCount, 0),
+  };
 }

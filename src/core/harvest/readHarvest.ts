@@ -1,42 +1,45 @@
 import {TABLES} from '../records/tables';
-import {nameKey, remembering, tidyName, type DecimalMark} from './cells';
-import {likelyMark, pickReading, provenWay} from './conventions';
-import type {Day} from './dates';
+import type {EpochMs} from '../records/types';
 import {
-  readEntries,
-  tellFarmsApart,
-  type ChosenColumns,
-  type Entry,
-  type LeftOutRow,
-} from './entries';
-import {KG_PER_UNIT, type FileUnit} from './fileUnits';
-import {guessColumns, sideColumns} from './headings';
+  nameKey,
+  provenWay,
+  readNumber,
+  remembering,
+  tidyName,
+  type DecimalMark,
+} from './cells';
+import {readMinute, undatedIn} from './dates';
+import {cellOf, readEntries, type Entry, type LeftOutRow} from './entries';
 import {
+  bushelKgIn,
+  FILE_UNITS,
+  statedBushelKg,
+  type FileUnit,
+} from './fileUnits';
+import {allColumns, statedUnit, type Columns} from './headings';
+import {
+  ASK_TON,
   askBushelWeight,
-  askColumn,
   askDateOrder,
   askDecimalMark,
+  askSeason,
   askSkipUnreadable,
-  askTon,
   askUnit,
   type Answers,
   type Question,
 } from './questions';
-import {exampleCells, type Sheet} from './sheet';
-import {
-  bushelWeightKgIn,
-  statedBushelWeightKg,
-  statedUnit,
-} from './statedUnits';
-import {withoutTotals} from './totalsRows';
+import type {Sheet} from './sheet';
 
 export interface Load {
-  field: {name: string; key: string};
+  field: Entry['field'];
   crop: string;
   weightKg: number;
-  day: Day | null;
-  /** The weight as the file has it, with the load's time or ticket: what tells it from the day's others. */
-  mark: string;
+  harvestedAt: EpochMs;
+  /** The net weight in the file's own unit. */
+  amount: number;
+  /** These are empty where the file does not give them. */
+  minute: string;
+  ticket: string;
 }
 
 export interface Harvest {
@@ -46,142 +49,139 @@ export interface Harvest {
   weightsFrom: string;
 }
 
-const {crop: CROP, weightKg: WEIGHT} = TABLES.harvestRecords;
+const RULES = TABLES.harvestRecords;
 
-/** A spreadsheet drops a ticket's leading zeros on saving. */
-const ticketMark = (cell: string): string =>
-  cell
-    .replace(/[^a-z\d]/gi, '')
-    .replace(/^0+/, '')
-    .slice(-20);
+/** On saving, a spreadsheet drops a ticket's leading zeros, and turns a long one into 1.23457E+11. */
+const readTicket = (cell: string): string =>
+  /E\+/.test(cell) ? '' : cell.replace(/^[\W0]+|[\W_]/g, '').slice(-20);
 
-/** The same for 12.34 and 12,340, so that a file read with the other decimal mark is still the same file. */
-const weightMark = (amount: number): number =>
-  Math.round(amount < 1000 ? amount * 1e6 : amount * 1e3) / 1e3;
-
-function toLoads(
-  sheet: Sheet,
-  columns: ChosenColumns,
-  answers: Answers,
-): Harvest | Question {
-  const {entries: all, leftOut} = readEntries(sheet, columns);
-  const entries = withoutTotals(all, leftOut);
-  tellFarmsApart(entries, columns.farm);
-  const usualUnit = answers.unit ?? statedUnit(sheet, columns.weight);
-  const cropOf = remembering(cell => ({
-    name: tidyName(cell).slice(0, CROP.maxLength),
-    key: nameKey(cell),
-  }));
-  const usualBushelKg = statedBushelWeightKg(sheet, columns.weight);
-  const bushelKgOf = remembering(cell =>
-    cell
-      ? bushelWeightKgIn(cell, sheet.headings[columns.bushelWeight!])
-      : usualBushelKg,
-  );
-  const weights = entries.map(entry => entry.weight);
-  const days = entries.map(entry => entry.day);
-  const order =
-    answers.dateOrder ?? provenWay(days, 'day-first', 'month-first');
-  let decimalMark = answers.decimalMark ?? provenWay(weights, 'point', 'comma');
-
-  const cellOf = ({row}: Entry, column: number | null): string =>
-    column === null ? '' : (row.cells[column] ?? '');
-
-  const amountOf = (
-    entry: Entry,
-    part: 'weight' | 'tare',
-    unit: FileUnit,
-  ): number | Question => {
-    const number = entry[part];
-    const pick = (mark: DecimalMark | undefined): number | undefined =>
-      number ? pickReading(number, 'point', 'comma', mark) : 0;
-    const amount = pick(decimalMark);
-    if (amount !== undefined) {
-      return amount;
+/** Where two farms each have a "North", the names become "North (Hill)" and "North (River)". */
+function tellFarmsApart(entries: Entry[], column: number): void {
+  const keyOf = remembering(nameKey);
+  const farmsOf = remembering(() => new Set<string>());
+  for (const {field, row} of entries) {
+    const farm = keyOf(cellOf(row, column));
+    if (farm) {
+      farmsOf(field.key).add(farm);
     }
-    const written = cellOf(entry, columns[part]).trim();
-    decimalMark = likelyMark(sheet, written, unit);
-    return pick(decimalMark) ?? askDecimalMark(entry.row.line, written);
-  };
-
-  const loads: Load[] = [];
-  for (const entry of entries) {
-    const {row, field, minute} = entry;
-    const written = entry.unit ?? usualUnit;
-    const unit = written === 'ton' ? answers.ton : written;
-    if (!unit) {
-      return written ? askTon() : askUnit(sheet.headings[columns.weight]);
-    }
-    const gross = amountOf(entry, 'weight', unit);
-    if (typeof gross !== 'number') {
-      return gross;
-    }
-    const tare = entry.tare ? amountOf(entry, 'tare', unit) : 0;
-    if (typeof tare !== 'number') {
-      return tare;
-    }
-    const crop = cropOf(cellOf(entry, columns.crop));
-    const kgPerUnit =
-      unit === 'bu'
-        ? (answers.bushelWeightsKg?.get(crop.key) ??
-          answers.bushelWeightsKg?.get('') ??
-          bushelKgOf(cellOf(entry, columns.bushelWeight)))
-        : KG_PER_UNIT[unit];
-    if (typeof kgPerUnit !== 'number') {
-      return askBushelWeight(crop.name, crop.key);
-    }
-    const day =
-      entry.day && pickReading(entry.day, 'day-first', 'month-first', order);
-    if (day === undefined) {
-      return askDateOrder(row.line, cellOf(entry, columns.date).trim());
-    }
-    const net = gross - tare;
-    const weightKg = net * kgPerUnit;
-    if (weightKg < 0 || weightKg > WEIGHT.max) {
-      const reason =
-        net < 0
-          ? 'has a tare above its gross weight'
-          : 'is too heavy to be a load';
-      leftOut.push({row, reason, unreadable: true});
-      continue;
-    }
-    const when =
-      minute ??
-      (columns.ticket === null
-        ? ''
-        : ticketMark(cellOf(entry, columns.ticket)));
-    const mark = `${when}-${weightMark(net)}`;
-    loads.push({field, crop: crop.name, weightKg, day, mark});
   }
-  leftOut.sort((a, b) => a.row.line - b.row.line);
-  const weightsFrom = [columns.weight, columns.tare]
-    .flatMap(column => (column === null ? [] : `"${sheet.headings[column]}"`))
-    .join(' less ');
-  return {loads, leftOut, weightsFrom};
+  for (const entry of entries.filter(
+    ({field}) => farmsOf(field.key).size > 1,
+  )) {
+    const name = `${entry.field.name} (${cellOf(entry.row, column).trim() || 'no farm'})`;
+    entry.field = {name, key: keyOf(name)};
+  }
+}
+
+/**
+ * For a weight such as 12,340 where no other weight settles the matter. The file's other numbers or its
+ * separator suggest a mark, which is taken only if it also makes a believable load.
+ */
+function likelyMark(
+  {rows, separator}: Sheet,
+  written: string,
+  unit: FileUnit,
+): DecimalMark | undefined {
+  const numbers = rows.slice(0, 200).flatMap(row => row.cells.map(readNumber));
+  const byHabit = separator === ',' || (separator === '\t' && unit === 'lb');
+  const mark =
+    provenWay<DecimalMark>(numbers) ?? (byHabit ? 'point' : undefined);
+  const hasDecimals = written.includes(mark === 'point' ? '.' : ',');
+  const inTons = unit === 't' || unit === 'short-ton';
+  return unit === 'bu' || hasDecimals === inTons ? mark : undefined;
 }
 
 /** The file's loads, or the next question that has to be answered to read them. */
 export function readHarvest(
   sheet: Sheet,
+  chosen: Columns,
   answers: Answers,
+  thisSeason: number,
 ): Harvest | Question {
-  const guess = guessColumns(sheet.headings);
-  const {
-    fieldColumn: field = guess.fieldColumn,
-    weightColumn: weight = guess.weightColumn,
-    dateColumn: date = guess.dateColumn,
-  } = answers;
-  if (field === undefined || weight === undefined) {
-    const kind = field === undefined ? 'fieldColumn' : 'weightColumn';
-    return askColumn(kind, sheet.headings, exampleCells(sheet));
+  const {headings} = sheet;
+  const columns = allColumns(headings, chosen);
+  const {entries, leftOut} = readEntries(sheet, columns);
+  tellFarmsApart(entries, columns.farm);
+
+  const usualUnit = answers.unit ?? statedUnit(sheet, columns.weight);
+  const order = answers.dateOrder ?? provenWay(entries.map(({day}) => day));
+  let mark =
+    answers.decimalMark ??
+    provenWay<DecimalMark>(entries.map(({weight}) => weight));
+  const minuteOf = remembering(readMinute);
+  const cropOf = remembering(cell => ({
+    name: tidyName(cell).slice(0, RULES.crop.maxLength),
+    key: nameKey(cell),
+  }));
+  const bushelKgOf = remembering(cell =>
+    cell
+      ? bushelKgIn(cell, headings[columns.bushelWeight])
+      : statedBushelKg(`${headings[columns.weight]} | ${sheet.titles}`),
+  );
+  const undated = answers.season && undatedIn(answers.season);
+
+  const loads: Load[] = [];
+  for (const {row, field, weight, tare, day, time, unit: own} of entries) {
+    const written = own ?? usualUnit;
+    const unit = written === 'ton' ? answers.ton : written;
+    if (!unit) {
+      return written ? ASK_TON : askUnit(headings[columns.weight]);
+    }
+    const unsure = weight.point !== weight.comma;
+    if (!mark && (unsure || tare?.point !== tare?.comma)) {
+      const cell = cellOf(row, unsure ? columns.weight : columns.tare).trim();
+      mark = likelyMark(sheet, cell, unit);
+      if (!mark) {
+        return askDecimalMark(row.line, cell);
+      }
+    }
+    const crop = cropOf(cellOf(row, columns.crop));
+    const kgPerUnit =
+      FILE_UNITS[unit].kg ??
+      answers.bushelWeightsKg?.get(crop.key) ??
+      answers.bushelWeightsKg?.get('') ??
+      bushelKgOf(cellOf(row, columns.bushelWeight));
+    if (!kgPerUnit) {
+      return askBushelWeight(crop.name, crop.key);
+    }
+    if (!order && day?.['day-first'] !== day?.['month-first']) {
+      return askDateOrder(row.line, cellOf(row, columns.date).trim());
+    }
+    const harvestedAt = day?.[order ?? 'day-first'] ?? undated;
+    if (!harvestedAt) {
+      return askSeason(thisSeason);
+    }
+
+    const net = weight[mark ?? 'point'] - (tare?.[mark ?? 'point'] ?? 0);
+    const amount = Math.round(net * 1e6) / 1e6;
+    const weightKg = amount * kgPerUnit;
+    if (weightKg >= 0 && weightKg <= RULES.weightKg.max) {
+      const minute = minuteOf(time || cellOf(row, columns.time));
+      const ticket = readTicket(cellOf(row, columns.ticket));
+      loads.push({
+        field,
+        crop: crop.name,
+        weightKg,
+        harvestedAt,
+        amount,
+        minute,
+        ticket,
+      });
+    } else {
+      const reason =
+        net < 0
+          ? 'has a tare above its gross weight'
+          : 'is too heavy to be a load';
+      leftOut.push({row, reason, unreadable: true});
+    }
   }
-  const columns = {...sideColumns(sheet.headings, weight), field, weight, date};
-  const harvest = toLoads(sheet, columns, answers);
-  if ('kind' in harvest) {
-    return harvest;
+
+  leftOut.sort((a, b) => a.row.line - b.row.line);
+  const unreadable = leftOut.filter(each => each.unreadable);
+  if (unreadable.length > 0 && !answers.skipUnreadable) {
+    return askSkipUnreadable(unreadable);
   }
-  const unreadable = harvest.leftOut.filter(each => each.unreadable);
-  return unreadable.length > 0 && !answers.skipUnreadable
-    ? askSkipUnreadable(unreadable)
-    : harvest;
+  const tare = headings[columns.tare];
+  const weightsFrom = `"${headings[columns.weight]}"${tare ? ` less "${tare}"` : ''}`;
+  return {loads, leftOut, weightsFrom};
 }

@@ -1,11 +1,11 @@
 import {readCsv, splitLines, type CsvRow} from '../csv/readCsv';
 import type {PickedFile} from '../ports/storage';
-import {readNumber, tidyName} from './cells';
+import {hasContent, readNumber, tidyName} from './cells';
 import {unitNamed} from './fileUnits';
 import {namesField, namesWeight} from './headings';
 
 export const MAX_FILE_MB = 10;
-export const MAX_LINES = 100_000;
+const MAX_LINES = 100_000;
 const MAX_LINE_LENGTH = 5000;
 const HEADING_SEARCH_LINES = 60;
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -18,10 +18,11 @@ export interface Sheet {
   rows: CsvRow[];
   /** All the text above the headings. */
   titles: string;
+  /** A row of the table, to show what each column holds. */
+  examples: string[];
 }
 
-const filled = ({cells}: CsvRow): string[] =>
-  cells.filter(cell => /[^\s\-=_*+]/.test(cell));
+const filled = ({cells}: CsvRow): string[] => cells.filter(hasContent);
 
 const hasNumber = ({cells}: CsvRow): boolean =>
   cells.some(cell => readNumber(cell)?.suffix === '');
@@ -71,20 +72,14 @@ function findTableTop(top: CsvRow[]): number {
   return usual > 1 ? top.findIndex(row => filled(row).length >= usual) : -1;
 }
 
-function topRows(lines: string[], separator: string): CsvRow[] {
+function findSeparator(lines: string[]): string | undefined {
   // Quotes only balance under the right separator, and titles need no unquoting to be told from headings.
-  const unquoted = lines
+  const top = lines
     .slice(0, HEADING_SEARCH_LINES)
     .map(line => line.replace(/"/g, ''));
-  return readCsv(unquoted, separator);
-}
-
-function findSeparator(lines: string[]): string | undefined {
-  const splits = (find: (top: CsvRow[]) => number) => (separator: string) =>
-    find(topRows(lines, separator)) >= 0;
   return (
-    SEPARATORS.find(splits(findHeadings)) ??
-    SEPARATORS.find(splits(findTableTop))
+    SEPARATORS.find(each => findHeadings(readCsv(top, each)) >= 0) ??
+    SEPARATORS.find(each => findTableTop(readCsv(top, each)) >= 0)
   );
 }
 
@@ -145,6 +140,7 @@ export function readSheet(text: string): Sheet {
     ),
     rows,
     titles: titles.join(' '),
+    examples: rows.find(hasDigits)?.cells ?? [],
   };
 }
 
@@ -157,7 +153,3 @@ export async function openSheet(file: PickedFile): Promise<Sheet> {
   }
   return readSheet(await file.readText());
 }
-
-/** A row of the table, to show what each column holds. */
-export const exampleCells = ({rows}: Sheet): string[] =>
-  rows.find(hasDigits)?.cells ?? [];

@@ -1,41 +1,35 @@
 import {useState, type ReactElement} from 'react';
 import ChoiceCard from '../../components/ChoiceCard';
 import StepPage from '../../components/StepPage';
-import type {
-  Answers,
-  Choice,
-  ChoiceQuestion,
-} from '../../core/harvest/questions';
+import type {Answers, ChoiceQuestion} from '../../core/harvest/questions';
 import type {StepFrame} from './stepFrame';
 
-interface Props {
+interface Props extends ChoiceQuestion {
   frame: StepFrame;
-  question: ChoiceQuestion;
   onAnswer: (answer: Answers) => void;
 }
 
 const ChoiceStep = ({
   frame,
-  question: {kind, text, choices, guess},
+  kind,
+  text,
+  choices,
   onAnswer,
 }: Props): ReactElement => {
-  const guessed = choices.filter(({answer}) => answer[kind] === guess?.[kind]);
-  const [chosen, setChosen] = useState<Choice | undefined>(guessed[0]);
-  // The guess goes first, where it is seen without scrolling.
-  const ordered = [...new Set([...guessed, ...choices])];
+  const [chosen, setChosen] = useState<string | number>();
   return (
     <StepPage
       {...frame}
       question={text}
       nextDisabled={!chosen}
-      onNext={() => onAnswer(chosen!.answer)}>
-      {ordered.map(choice => (
+      onNext={() => onAnswer({[kind]: chosen})}>
+      {choices.map(({value, label, detail}) => (
         <ChoiceCard
-          key={String(choice.answer[kind])}
-          title={choice.label}
-          detail={choice.detail}
-          selected={choice.answer[kind] === chosen?.answer[kind]}
-          onPress={() => setChosen(choice)}
+          key={value}
+          title={label}
+          detail={detail}
+          selected={value === chosen}
+          onPress={() => setChosen(value)}
         />
       ))}
     </StepPage>

@@ -3,13 +3,15 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import IconButton from '../../components/IconButton';
 import ListCard from '../../components/ListCard';
 import {useFarm, useSettings} from '../../contexts';
-import {formatCount, formatDate, formatWeight} from '../../core/units';
+import {describeDays} from '../../core/harvest/dates';
+import {formatCount, formatIn, plainWeightUnit} from '../../core/units';
 import {removeImport, type HarvestImport} from '../../database/harvest';
 
 const ImportCard = ({
   importId,
   fileName,
-  importedAt,
+  from,
+  to,
   loadCount,
   weightKg,
 }: HarvestImport): ReactElement => {
@@ -20,7 +22,7 @@ const ImportCard = ({
   return (
     <ListCard
       title={fileName}
-      detail={`${formatDate(importedAt)} · ${loads} · ${formatWeight(weightKg, units, null).text}`}
+      detail={`${describeDays(from, to)}\n${loads} · ${formatIn(weightKg, plainWeightUnit(units)).text}`}
       right={
         <IconButton
           icon="delete-outline"
@@ -29,18 +31,19 @@ const ImportCard = ({
           onPress={() => setAsking(true)}
         />
       }>
-      <ConfirmDialog
-        visible={asking}
-        danger
-        title="Remove this import?"
-        message={`This takes out the ${loads} added from ${fileName}. You can import the file again.`}
-        confirmLabel="Remove"
-        onCancel={() => setAsking(false)}
-        onConfirm={async () => {
-          await removeImport(database, importId, devices.clock.wallMs());
-          setAsking(false);
-        }}
-      />
+      {asking && (
+        <ConfirmDialog
+          danger
+          title="Remove this import?"
+          message={`This takes out the ${loads} added from ${fileName}. You can import the file again.`}
+          confirmLabel="Remove"
+          onCancel={() => setAsking(false)}
+          onConfirm={async () => {
+            await removeImport(database, importId, devices.clock.wallMs());
+            setAsking(false);
+          }}
+        />
+      )}
     </ListCard>
   );
 };

@@ -2,8 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import ListCard from '../../components/ListCard';
+import {optionsByName} from '../../components/options';
 import Pending from '../../components/Pending';
+import Picker from '../../components/Picker';
 import Row from '../../components/Row';
+import List from '../../components/List';
 import StepPage from '../../components/StepPage';
 import {useStored} from '../../contexts';
 import {
@@ -11,18 +14,16 @@ import {
   totalsByName,
   type FieldMatches,
 } from '../../core/harvest/plan';
-import type {DatedHarvest} from '../../core/harvest/steps';
+import type {Harvest} from '../../core/harvest/readHarvest';
 import {formatCount} from '../../core/units';
 import {listByName} from '../../database/catalog';
-import Picker from '../../components/Picker';
 import PreviewStep from './PreviewStep';
 import type {StepFrame} from './stepFrame';
-import StepList from '../../components/StepList';
 
 interface Props {
   frame: StepFrame;
   fileName: string;
-  harvest: DatedHarvest;
+  harvest: Harvest;
 }
 
 /** Matches the file's names to fields, then leads on to the preview. */
@@ -53,7 +54,7 @@ const MatchStep = ({frame, fileName, harvest}: Props): ReactElement => {
 
   const options = [
     {value: null, label: 'Skip these loads'},
-    ...fields.map(({id, name}) => ({value: id, label: name})),
+    ...optionsByName(fields),
   ];
   const skipOpen = (): void =>
     setChosen(
@@ -72,7 +73,7 @@ const MatchStep = ({frame, fileName, harvest}: Props): ReactElement => {
       nextDisabled={!query.data || open.length > 0}
       onNext={() => setPreviewing(true)}>
       {query.data ? (
-        <StepList
+        <List
           items={[
             ...names.filter(({key}) => !found.has(key)),
             ...names.filter(({key}) => found.has(key)),

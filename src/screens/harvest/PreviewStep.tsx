@@ -1,23 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import ListCard from '../../components/ListCard';
 import Pending from '../../components/Pending';
+import List from '../../components/List';
 import StepPage from '../../components/StepPage';
 import {useFarm, useSettings, useStored} from '../../contexts';
+import {describeDays} from '../../core/harvest/dates';
 import type {FieldMatches, PlannedName} from '../../core/harvest/plan';
-import type {DatedHarvest} from '../../core/harvest/steps';
+import type {Harvest} from '../../core/harvest/readHarvest';
 import type {Field} from '../../core/records/types';
-import {formatCount, formatWeight} from '../../core/units';
+import {formatCount, formatIn, plainWeightUnit} from '../../core/units';
 import {previewImport, saveImport} from '../../database/harvest';
 import LeftOutCard from './LeftOutCard';
+import RepeatNotes from './RepeatNotes';
 import type {StepFrame} from './stepFrame';
-import StepList from '../../components/StepList';
 
 interface Props {
   frame: StepFrame;
   fileName: string;
-  harvest: DatedHarvest;
+  harvest: Harvest;
   matches: FieldMatches;
   fields: Field[];
 }
@@ -32,8 +34,11 @@ const PreviewStep = ({
   const navigation = useNavigation();
   const {database, devices} = useFarm();
   const units = useSettings();
-  const query = useStored(['importPreview', [...matches]], [], () =>
-    previewImport(database, harvest.loads, matches),
+  const [lookalikesAreNew, setLookalikesAreNew] = useState(false);
+  const query = useStored(
+    ['importPreview', [...matches], lookalikesAreNew],
+    [],
+    () => previewImport(database, harvest.loads, matches, lookalikesAreNew),
   );
   const plan = query.data;
   if (!plan) {
@@ -45,6 +50,7 @@ const PreviewStep = ({
   }
 
   const adds = plan.loads.length > 0;
+  const days = [...new Set(plan.loads.map(load => load.harvestedAt))];
   const finish = async (): Promise<void> => {
     // The page stays on screen while it slides away, where a second tap must do nothing.
     if (adds && navigation.isFocused()) {
@@ -61,7 +67,7 @@ const PreviewStep = ({
 
   const nameCard = (planned: PlannedName): ReactElement => {
     const {name, loadCount, repeatCount, weightKg} = planned;
-    const field = fields.find(({id}) => id === planned.fieldId);
+    const field = fields.find(({id}) => id === matches.get(planned.key));
     const loads = formatCount(loadCount, 'load');
     const details = [
       loadCount > 0 && (field ? loads : `${loads} skipped`),
@@ -77,7 +83,7 @@ const PreviewStep = ({
           field &&
           loadCount > 0 && (
             <AppText variant="strong">
-              {formatWeight(weightKg, units, null).text}
+              {formatIn(weightKg, plainWeightUnit(units)).text}
             </AppText>
           )
         }
@@ -96,14 +102,23 @@ const PreviewStep = ({
       }
       hint={
         adds
-          ? `Season ${plan.seasons.join(', ')}, weights from ${harvest.weightsFrom}`
+          ? `${describeDays(Math.min(...days), Math.max(...days))}\nWeights from ${harvest.weightsFrom}`
           : undefined
       }
       nextLabel={adds ? 'Save' : 'Done'}
       nextIcon="check"
       onNext={finish}>
-      <StepList
+      <List
         items={[...plan.names, ...harvest.leftOut]}
+        header={
+          plan.lookalikeCount + plan.besideCount > 0 && (
+            <RepeatNotes
+              plan={plan}
+              lookalikesAreNew={lookalikesAreNew}
+              onChange={setLookalikesAreNew}
+            />
+          )
+        }
         renderItem={item =>
           'row' in item ? <LeftOutCard {...item} /> : nameCard(item)
         }

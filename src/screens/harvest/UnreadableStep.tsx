@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
+import List from '../../components/List';
 import StepPage from '../../components/StepPage';
 import type {LeftOutRow} from '../../core/harvest/entries';
 import type {Answers} from '../../core/harvest/questions';
 import LeftOutCard from './LeftOutCard';
 import type {StepFrame} from './stepFrame';
-import StepList from '../../components/StepList';
 
 interface Props {
   frame: StepFrame;
@@ -21,7 +21,7 @@ const UnreadableStep = ({frame, text, rows, onAnswer}: Props): ReactElement => (
     hint="You can mend the file later and import it again."
     nextLabel="Leave out"
     onNext={() => onAnswer({skipUnreadable: true})}>
-    <StepList items={rows} renderItem={row => <LeftOutCard {...row} />} />
+    <List items={rows} renderItem={row => <LeftOutCard {...row} />} />
   </StepPage>
 );
 
