@@ -62,6 +62,7 @@ test('each kind of bad frame is dropped and counted, and the next good one is ke
     raw: [100],
     stable: true,
     restarted: false,
+    upSinceMs: -1000,
   });
 });
 

@@ -30,12 +30,9 @@ export class FrameSequencer {
       return this.drop(verdict);
     }
     const restarted = verdict === 'restarted';
-    return {
-      atMs: this.timeline.place(frame.uptimeMs, arrivedAtMs, restarted),
-      raw: frame.raw,
-      stable: frame.stable,
-      restarted,
-    };
+    const {uptimeMs, raw, stable} = frame;
+    const atMs = this.timeline.place(uptimeMs, arrivedAtMs, restarted);
+    return {atMs, raw, stable, restarted, upSinceMs: atMs - uptimeMs};
   }
 
   private drop(reason: DropReason): null {
