@@ -116,4 +116,8 @@ export const RECEIVERS = [
   ['with a speed', {}],
   ['with no speed', {reportSpeed: () => null}],
   ['with its speed stuck at 0', {reportSpeed: () => 0}],
+  [
+    'whose speed falls to 0 for good',
+    {reportSpeed: (mps, atMs) => (atMs < 20_000 ? mps : 0)},
+  ],
 ];

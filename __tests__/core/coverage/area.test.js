@@ -108,6 +108,10 @@ test.each([
     'a speed that comes and goes',
     {reportSpeed: (mps, atMs) => (atMs % 7000 < 2000 ? null : mps)},
   ],
+  [
+    'a speed that drops to 0 and back',
+    {reportSpeed: (mps, atMs) => (atMs % 17_000 < 6000 ? 0 : mps)},
+  ],
   ['a crawl', {speedMps: 0.8, reportSpeed: () => null}],
   ['the far north', {lat: 70, reportSpeed: () => null}],
   ['the date line', {lon: 179.9997, reportSpeed: () => null}],

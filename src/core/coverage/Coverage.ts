@@ -1,7 +1,7 @@
 import type {MonotonicMs} from '../ports/common';
 import type {Fix} from '../ports/location';
 import {FixFilter, GAP_MS} from './FixFilter';
-import type {Motion} from './MotionJudge';
+import type {Motion} from './DriveJudge';
 import {Track} from './Track';
 import {TurnFinder} from './TurnFinder';
 

@@ -2,7 +2,7 @@ import type {MonotonicMs} from '../ports/common';
 import {GAP_MS, metresBetween, type Place, type Position} from './FixFilter';
 import {judgeGap} from './gaps';
 import {keepNewest, lastIndexUpTo} from './history';
-import {drivesBySpeed, MotionJudge, type Motion} from './MotionJudge';
+import {drivesBySpeed, DriveJudge, type Motion} from './DriveJudge';
 
 /** A piece of driving: its shift east and north, and its length. */
 export interface Stride extends Place {
@@ -44,7 +44,7 @@ const strideOf = (from: Place, to: Place, metres: number): Stride => ({
 /** The odometer: distance driven and motion, fix by fix. */
 export class Track {
   private readonly marks: Mark[];
-  private judge: MotionJudge;
+  private judge: DriveJudge;
   private last: Position;
   /** Where the distance has been counted up to, and where the stride before that began. */
   private anchor: Position;
@@ -54,7 +54,7 @@ export class Track {
   constructor(first: Position) {
     const sums = {drivenM: 0, rollingMs: 0, gapMs: 0, lostMs: 0};
     this.marks = [{atMs: first.atMs, motion: 'unknown', ...sums}];
-    this.judge = new MotionJudge(first);
+    this.judge = new DriveJudge(first);
     this.last = first;
     this.anchor = first;
   }
@@ -121,7 +121,7 @@ export class Track {
     if (!drivesBySpeed(last, now)) {
       return null;
     }
-    const meanMps = (now.speedMps! + (last.speedMps ?? now.speedMps!)) / 2;
+    const meanMps = (now.speedMps! + (last.speedMps || now.speedMps!)) / 2;
     const metres = (meanMps * (now.atMs - last.atMs)) / 1000;
     const missedM = metresBetween(anchor, last);
     this.earlier = null;
@@ -187,7 +187,7 @@ export class Track {
     const {crossed, bridged} = judgeGap(last, now, paceMps);
     newest.gapMs += now.atMs - last.atMs;
     newest.lostMs += bridged ? 0 : now.atMs - last.atMs;
-    this.judge = new MotionJudge(now);
+    this.judge = new DriveJudge(now);
     this.earlier = null;
     const from = crossed ? anchor : now;
     return strideOf(from, now, metresBetween(from, now));

@@ -46,7 +46,7 @@ export const drivesBySpeed = (before: Position, now: Position): boolean =>
   now.speedMps + (before.speedMps ?? 0) >= 2 * DRIVING_MPS;
 
 /** Tells driving from wander: by the receiver's speed where it has one, else by how far the positions get. */
-export class MotionJudge {
+export class DriveJudge {
   private recent: Position[];
   private lastMoved: Position;
   private mayCreepUntilMs = -Infinity;
