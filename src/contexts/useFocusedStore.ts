@@ -1,16 +1,36 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useSyncExternalStore} from 'react';
-import type {StoreApi} from 'zustand/vanilla';
+import {useCallback, useSyncExternalStore} from 'react';
+import type {StoreApi} from 'zustand';
+import type {Stop} from '../core/ports/common';
+import {useFarm} from './FarmProvider';
 
-const ignoreChanges = () => (): void => {};
-
-/** One value of a store. It renders its component only when it changes, and only on the screen in front. */
+/**
+ * One value of a store. It renders its component only when it changes, and only while that is in sight.
+ * Android queues every render made behind a locked screen, and would run them all on unlocking.
+ */
 export function useFocusedStore<State, Value>(
   store: StoreApi<State>,
   select: (state: State) => Value,
 ): Value {
-  return useSyncExternalStore(
-    useIsFocused() ? store.subscribe : ignoreChanges,
-    () => select(store.getState()),
+  const {phone} = useFarm().devices;
+  const focused = useIsFocused();
+  const subscribe = useCallback(
+    (onChange: () => void): Stop => {
+      if (!focused) {
+        return () => {};
+      }
+      let inSight = true;
+      const tell = (): unknown => inSight && onChange();
+      const stops = [
+        store.subscribe(tell),
+        phone.watchForeground(foreground => {
+          inSight = foreground;
+          tell();
+        }),
+      ];
+      return () => stops.forEach(stop => stop());
+    },
+    [focused, phone, store],
   );
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
