@@ -7,7 +7,7 @@ import {localStateStatement} from '../../database/statements';
 import {RETRY_REFUSED} from '../../database/syncWrites';
 import type {Workspace} from '../Workspace';
 import {Exchange} from './Exchange';
-import {oneAtATime} from './oneAtATime';
+import {oneAtATime} from '../oneAtATime';
 import {Outbox} from './Outbox';
 
 export interface BackupState {

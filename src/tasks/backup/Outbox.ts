@@ -1,6 +1,6 @@
 import {countWaiting, type WaitingCounts} from '../../database/syncReads';
 import type {Workspace} from '../Workspace';
-import {oneAtATime} from './oneAtATime';
+import {oneAtATime} from '../oneAtATime';
 
 /**
  * The outgoing queue: how many records of each table wait. The copy in key-value storage spares a launch

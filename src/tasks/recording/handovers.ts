@@ -4,7 +4,7 @@ import {displacedLoads, type Handover} from '../../core/session/takeOver';
 import type {Database} from '../../database/Database';
 import {readSession} from '../../database/sessions';
 import {localStateStatement} from '../../database/statements';
-import {oneAtATime} from '../backup/oneAtATime';
+import {oneAtATime} from '../oneAtATime';
 
 const PREFIX = 'handover ';
 

@@ -3,7 +3,7 @@ import type {Stop} from '../../core/ports/common';
 import {DEFAULT_SETTINGS} from '../../core/records/settings';
 import type {SharingReply} from '../../core/sync/live';
 import {localStateStatement} from '../../database/statements';
-import {oneAtATime} from '../backup/oneAtATime';
+import {oneAtATime} from '../oneAtATime';
 import type {Recorder} from '../recording/Recorder';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import type {Workspace} from '../Workspace';

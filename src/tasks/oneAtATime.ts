@@ -1,4 +1,4 @@
-export interface Job {
+interface Job {
   /** Resolves after a run that began no earlier than this call. Calls made during a run share the next. */
   request(): Promise<void>;
   /** Resolves once the runs asked for so far have ended. */
