@@ -62,6 +62,25 @@ describe('MovingMedian', () => {
 });
 
 describe('ScaleReader', () => {
+  const passedKg = (reader, weightsKg) =>
+    weightsKg.map((kg, index) =>
+      reader
+        .add(frame(6200 + 200 * index, [kg]))
+        .tanks[0].points.map(point => point.grossKg),
+    );
+
+  test('passes each frame of a fill once three have borne it out', () => {
+    expect(
+      passedKg(settledReader([1000]), [1010, 1020, 1030, 1040, 1050, 4000]),
+    ).toEqual([[], [], [1010, 1020, 1030], [1040], [1050], []]);
+  });
+
+  test('holds three glitches that happen to lie on a line', () => {
+    expect(
+      passedKg(settledReader([1000]), [1400, 1800, 2200, 1000]).flat(),
+    ).toEqual([1000]);
+  });
+
   test('lets no glitch of one or two frames through, even in the first frames', () => {
     const conditions = fc.record({
       seed: fc.nat(100_000),

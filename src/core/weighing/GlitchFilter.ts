@@ -26,6 +26,8 @@ export class GlitchFilter {
   private previousStepKg = 0;
   private acceptedKg: number | null = null;
   private held: Point[] = [];
+  /** The last reading of a fill that has been borne out, and the fill's speed. */
+  private ramp: {from: Point; kgPerMs: number} | null = null;
 
   add(point: Point): Point[] {
     const limitKg = Math.max(
@@ -36,7 +38,16 @@ export class GlitchFilter {
     const near =
       this.acceptedKg !== null &&
       Math.abs(point.grossKg - this.acceptedKg) <= limitKg;
-    const passed = near ? [point] : this.hold(point, limitKg);
+    const {ramp} = this;
+    const onRamp =
+      ramp !== null &&
+      Math.abs(
+        point.grossKg -
+          ramp.from.grossKg -
+          ramp.kgPerMs * (point.atMs - ramp.from.atMs),
+      ) <= limitKg;
+    this.ramp = onRamp && !near ? {...ramp, from: point} : null;
+    const passed = near || onRamp ? [point] : this.hold(point, limitKg);
     if (passed.length) {
       this.acceptedKg = passed[passed.length - 1].grossKg;
       this.held = [];
@@ -59,6 +70,10 @@ export class GlitchFilter {
       climbKg <= maxClimbKg &&
       Math.abs(first - 2 * second + third) <= limitKg + climbKg / 10
     ) {
+      this.ramp = {
+        from: point,
+        kgPerMs: (third - first) / (point.atMs - run[0].atMs),
+      };
       return run;
     }
     if (held.length < MAX_HELD_POINTS) {
