@@ -41,7 +41,7 @@ export class Answers {
       ledger.moveStart(offer.kg - filledKg);
       this.noteStartFills(loadIds, 'yard');
     } else if (open && filledKg - offer.kg > MIN_FILL_KG) {
-      ledger.state.expectedKg = filledKg - offer.kg;
+      this.expect(filledKg - offer.kg);
     } else if (open) {
       ledger.tracker.expectTopUp();
     }
@@ -75,7 +75,7 @@ export class Answers {
     } else if (isSameFill(kg, uncountedKg)) {
       state.uncountedKg = 0;
     } else {
-      state.expectedKg += kg;
+      this.expect(kg);
     }
   }
 
@@ -83,10 +83,15 @@ export class Answers {
   withdrawFill({id, addedKg}: Pick<LoadEvent, 'id' | 'addedKg'>): void {
     const {state, offers} = this.ledger;
     const origin = state.startFills?.[id];
-    const unseenKg = origin ? 0 : Math.min(addedKg, state.expectedKg);
-    const kg = addedKg - unseenKg;
+    let kg = addedKg;
     this.fixedRise = null;
-    state.expectedKg -= unseenKg;
+    for (const unseen of origin
+      ? []
+      : (['expectedKg', 'neverSeenKg'] as const)) {
+      const unseenKg = state[unseen] ?? 0;
+      state[unseen] = Math.max(0, unseenKg - kg);
+      kg = Math.max(0, kg - unseenKg);
+    }
     if (origin === 'typed' || (origin && kg <= MIN_CHANGE_KG)) {
       this.ledger.moveStart(kg);
     } else if (kg > MIN_CHANGE_KG) {
@@ -127,7 +132,7 @@ export class Answers {
 
   /** Flags a declined rise that never went away. */
   leaveStop(applying: boolean): void {
-    const {state, tracker} = this.ledger;
+    const {state, tracker, offers} = this.ledger;
     this.fixedRise = null;
     if (state.balance && state.balance.declinedKg > MIN_FILL_KG) {
       this.leaveUncounted(state.balance.declinedKg);
@@ -136,8 +141,13 @@ export class Answers {
       state.balance.declinedKg = 0;
     }
     if (applying && !tracker.balance?.rising) {
-      state.expectedKg = 0;
+      offers.stopExpecting(0);
     }
+  }
+
+  private expect(kg: number): void {
+    this.ledger.state.expectedKg += kg;
+    this.ledger.offers.watchingTyped = true;
   }
 
   private noteStartFills(loadIds: string[], origin: 'yard' | 'typed'): void {

@@ -6,7 +6,7 @@ import type {SessionFlag} from '../records/types';
 import {MotionJudge} from '../weighing/MotionJudge';
 import type {Reading} from '../weighing/readings';
 import {SILENCE_MS} from '../weighing/ScaleReader';
-import {settleEnd, weighEnd} from './endWeight';
+import {settleEnd, takeEnd, weighEnd} from './endWeight';
 import {ProductMeters} from './ProductMeters';
 import {Sampler} from './Sampler';
 import type {SessionCheckpoint} from './state';
@@ -16,6 +16,9 @@ import {bookUnmetered, watchForFall} from './unmetered';
 export const SCALE_LOST_MS = 10_000;
 /** A fill on the go is noticed only once it has outgrown what slope could do. */
 const FILL_UNNOTICED_MS = 45_000;
+const MAX_BLIND_M = 150;
+/** Assumed where location does not say. */
+const WORKING_MPS = 2.5;
 
 /** An open session: its states, and the readings and fixes that it is fed. Only `apply` enters applying. */
 export class LiveSession {
@@ -121,7 +124,7 @@ export class LiveSession {
     const measured = areaHa >= TABLES.sessions.measuredAreaHa.min;
     session.measuredAreaHa = measured ? areaHa : null;
     // Fixes that arrive late close the gap again.
-    if (measured && partial) {
+    if (measured && (partial || checkpoint.areaMissed)) {
       this.flag('partialArea');
     } else if (session.flags.includes('partialArea')) {
       session.flags = session.flags.filter(flag => flag !== 'partialArea');
@@ -157,6 +160,7 @@ export class LiveSession {
       return this.applying;
     }
     this.reopen();
+    this.noteBlindPause();
     for (const ledger of ledgers) {
       // An unload that the scale has not seen by now came out earlier.
       delete ledger.state.unloadedAtKg;
@@ -188,11 +192,10 @@ export class LiveSession {
       return;
     }
     this.pause();
+    this.noteBlindPause();
     this.checkpoint.finishing = true;
     for (const ledger of this.ledgers) {
-      bookUnmetered(ledger);
-      watchForFall(ledger);
-      ledger.state.end = weighEnd(ledger, this.scaleLive);
+      takeEnd(ledger, weighEnd(ledger, this.scaleLive));
     }
   }
 
@@ -248,6 +251,23 @@ export class LiveSession {
         (load.tankIndex === tankIndex && !load.deleted ? load.addedKg : 0),
       0,
     );
+  }
+
+  /** Work that went on through a pause with no scale is in the amount, and cannot be kept out of the rate. */
+  private noteBlindPause(): void {
+    const {checkpoint, nowMs} = this;
+    const {pauses} = checkpoint.session;
+    if (!checkpoint.pausedBy || this.scaleLive) {
+      return;
+    }
+    const fromMs = this.startedAtMs + pauses[pauses.length - 1].fromS * 1000;
+    const travelledM =
+      this.coverage.travelledM(fromMs, nowMs) ??
+      ((nowMs - fromMs) / 1000) * WORKING_MPS;
+    if (travelledM > MAX_BLIND_M) {
+      checkpoint.areaMissed = true;
+      this.advance(nowMs);
+    }
   }
 
   private catchUp(): void {

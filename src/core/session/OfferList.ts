@@ -12,6 +12,9 @@ export const isSameFill = (typedKg: number, weighedKg: number): boolean =>
 
 /** One tank's changes of weight that wait for an answer. The last may be open: a rise that can still change. */
 export class OfferList {
+  /** The scale has been heard throughout since the last fill was typed. */
+  watchingTyped = false;
+
   constructor(
     private readonly state: TankState,
     private readonly tracker: TankTracker,
@@ -62,10 +65,19 @@ export class OfferList {
     const {state} = this;
     const kg = riseKg - state.expectedKg;
     const unseen = kind === 'rise' && state.riseUnseen;
-    state.expectedKg = 0;
+    this.stopExpecting(riseKg);
     return kg > MIN_FILL_KG
       ? this.add({kg, kind, likely: 'fill', unseen})
       : null;
+  }
+
+  stopExpecting(seenKg: number): void {
+    const {state} = this;
+    const shortKg = state.expectedKg - seenKg;
+    if (this.watchingTyped && shortKg > MIN_FILL_KG) {
+      state.neverSeenKg = (state.neverSeenKg ?? 0) + shortKg;
+    }
+    state.expectedKg = 0;
   }
 
   closeRise(): void {

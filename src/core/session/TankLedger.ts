@@ -124,6 +124,7 @@ export class TankLedger {
   bridge(silence: Silence): void {
     this.tracker.bridge(silence);
     this.state.riseUnseen = true;
+    this.offers.watchingTyped = false;
     this.answers.fixRise(null);
   }
 

@@ -1,5 +1,6 @@
 import type {EndWeight} from './state';
 import type {TankLedger} from './TankLedger';
+import {bookUnmetered, watchForFall} from './unmetered';
 
 /**
  * An end weight is held against the undrained weight. So it follows an offer that shrinks or
@@ -46,12 +47,19 @@ export const typedEnd = (
     ? {source: 'typed', kg: netKg - undrainedNetKg(ledger)}
     : {source: 'typed', kg: netKg, absolute: true};
 
+/** What has fallen until now is in the total, and what falls later is not. */
+export function takeEnd(ledger: TankLedger, end: EndWeight | null): void {
+  bookUnmetered(ledger);
+  watchForFall(ledger);
+  ledger.state.end = end;
+}
+
 /** Once the weight has settled, an estimate gives way to it, and a typed end follows later fills. */
 export function settleEnd(ledger: TankLedger): void {
   const {state} = ledger;
   if (state.end?.absolute) {
-    state.end = typedEnd(ledger, state.end.kg, true);
+    takeEnd(ledger, typedEnd(ledger, state.end.kg, true));
   } else if ((state.end?.source ?? 'estimate') === 'estimate') {
-    state.end = weighEnd(ledger, true);
+    takeEnd(ledger, weighEnd(ledger, true));
   }
 }

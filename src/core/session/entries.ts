@@ -1,5 +1,5 @@
 import type {Draft, LoadEvent} from '../records/types';
-import {typedEnd, weighEnd} from './endWeight';
+import {takeEnd, typedEnd, weighEnd} from './endWeight';
 import type {LiveSession} from './LiveSession';
 import {TAKE_OVER_OFFER_ID, type Offer} from './state';
 import type {Verdict} from './Answers';
@@ -87,7 +87,7 @@ export function recordLoad(live: LiveSession, entry: LoadEntry): void {
     ledger.state.end &&
     ledger.state.end.source !== 'typed'
   ) {
-    ledger.state.end = weighEnd(ledger, live.scaleLive);
+    takeEnd(ledger, weighEnd(ledger, live.scaleLive));
   }
 }
 
@@ -132,7 +132,7 @@ export function typeWeight(
   const {checkpoint} = live;
   const ledger = live.ledgers[tankIndex];
   if (checkpoint.finishing && ledger.netKg !== null) {
-    ledger.state.end = typedEnd(ledger, netKg, live.scaleLive);
+    takeEnd(ledger, typedEnd(ledger, netKg, live.scaleLive));
   } else {
     ledger.assumeWeight(netKg);
     ledger.state.weighedAtS = checkpoint.elapsedS;

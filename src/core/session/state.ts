@@ -52,6 +52,8 @@ export interface TankState {
   riseUnseen: boolean;
   /** Typed fills that the scale has yet to see. */
   expectedKg: number;
+  /** Typed fills that a working scale had not seen when the machine moved on. */
+  neverSeenKg?: number;
   /** Declined rises that stayed on the scale. A fill typed afterwards may be one of them. */
   uncountedKg?: number;
   /** The fills that lowered the start weight, by id. */
@@ -77,6 +79,8 @@ export interface SessionCheckpoint {
   loads: Draft<LoadEvent>[];
   /** After a take-over: the fills that stand for whatever the old phone had not backed up. */
   inferredLoadIds?: string[];
+  /** Ground was covered in a pause that no weight accounts for. */
+  areaMissed?: true;
   elapsedS: number;
   applyingS: number;
   /** Finish field has been tapped, and the summary is open. */

@@ -21,7 +21,7 @@ export interface TankView {
   addedKg: number;
   /** Typed fills that a working scale has not seen go in. */
   unseenKg: number;
-  /** Gone since applying last ended; in the summary, since Finish. */
+  /** Gone since applying last ended; in the summary, since the end weight was taken. */
   fallenKg: number;
   /** Recorded unloads that the scale has yet to see. The end weight allows for them. */
   toUnloadKg: number;
@@ -72,8 +72,13 @@ function tankView(live: LiveSession, ledger: TankLedger): TankView {
     assignment: {...assignment},
     typedKg: typed ? ledger.netKg : null,
     addedKg: live.addedKg(assignment.tankIndex),
-    unseenKg: live.scaleLive && unseenKg > MIN_FILL_KG ? unseenKg : 0,
-    fallenKg: Math.round(fallenKg(ledger)),
+    unseenKg:
+      (ledger.state.neverSeenKg ?? 0) +
+      (live.scaleLive && unseenKg > MIN_FILL_KG ? unseenKg : 0),
+    fallenKg:
+      end?.source === 'estimate' || end?.absolute
+        ? 0
+        : Math.round(fallenKg(ledger)),
     toUnloadKg:
       ledger.toUnloadKg > MIN_FILL_KG ? Math.round(ledger.toUnloadKg) : 0,
     previousProductId: previous?.productId ?? null,
