@@ -46,6 +46,13 @@ const MIGRATIONS: string[][] = [
     'CREATE INDEX harvestByImport ON harvestRecords (importId)',
     'CREATE INDEX harvestByDay ON harvestRecords (harvestedAt, fieldId, crop, weightKg, deleted)',
   ],
+  [
+    'DROP INDEX loadsByLot',
+    'DROP INDEX loadsBySession',
+    'CREATE INDEX loadsByLot ON loadEvents (lotId, deleted, viaTender, addedKg)',
+    'CREATE INDEX loadsBySession ON loadEvents (sessionId, tankIndex, deleted, addedKg)',
+    'CREATE INDEX refusedRecords ON syncMeta (dirty) WHERE refusal IS NOT NULL',
+  ],
 ];
 
 export async function migrate(driver: SqlDriver): Promise<void> {
