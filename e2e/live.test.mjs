@@ -3,13 +3,12 @@ import {after, before, test} from 'node:test';
 import {startDemo} from './support/demo.mjs';
 import {startSampleField} from './support/sampleField.mjs';
 
-const SMALL = {width: 360, height: 640};
 const SCREENS = {
-  small: SMALL,
-  'small-large-text': {...SMALL, textScale: 1.3, colorScheme: 'dark'},
-  usual: {},
-  'tablet-on-its-side': {width: 1024, height: 600},
+  small: {width: 360, height: 640},
+  usual: {width: 390, height: 844},
+  tablet: {width: 1024, height: 600},
 };
+const CONTROLS = ['Load', /^(Apply|Pause)$/, 'Finish field'];
 
 let demo;
 before(async () => {
@@ -17,53 +16,70 @@ before(async () => {
 });
 after(() => demo.close());
 
-async function assertWeightsReadable(phone) {
-  const weights = await phone.screen
-    .getByTestId(/^tank-weight-/)
-    .evaluateAll(nodes =>
-      nodes.map(node => {
-        const card = node
-          .closest('[data-testid^=tank-card-]')
-          .getBoundingClientRect();
-        const {left, right} = node.getBoundingClientRect();
-        return {
-          text: node.textContent,
-          size: parseFloat(getComputedStyle(node).fontSize),
-          whole:
-            node.scrollWidth <= node.clientWidth &&
-            left >= card.left &&
-            right <= card.right &&
-            card.right <= window.innerWidth,
-        };
-      }),
-    );
-  assert.notDeepEqual(weights, []);
-  assert.deepEqual(
-    weights.filter(({size, whole}) => size < 48 || !whole),
-    [],
-  );
+/** Runs in the page. Gives the figures that are cut off or need a scroll, and the weights that are under 48. */
+function faultsOf(nodes) {
+  return nodes
+    .filter(node => {
+      let page = node;
+      while (getComputedStyle(page).overflowY !== 'auto') {
+        page = page.parentElement;
+      }
+      const room = page.getBoundingClientRect();
+      const {top, bottom, left, right} = node.getBoundingClientRect();
+      return (
+        top < room.top ||
+        bottom > room.bottom ||
+        left < room.left ||
+        right > room.right ||
+        node.scrollWidth > node.clientWidth ||
+        (node.dataset.testid.startsWith('tank-weight') &&
+          parseFloat(getComputedStyle(node).fontSize) < 48)
+      );
+    })
+    .map(node => node.textContent);
 }
 
-for (const [name, screen] of Object.entries(SCREENS)) {
-  for (const [preset, products] of [
-    ['drill', ['Spring wheat', 'MAP']],
-    ['spreader', ['Urea']],
-  ]) {
-    test(`a ${preset}'s weights are whole and 48 or larger, up to six digits: ${name}`, async () => {
-      const phone = await demo.openPhone({...screen, sample: true, preset});
-      await startSampleField(phone, products, [2400, 1900]);
-      await phone.press('Apply');
-      await phone.machine('drive');
-      await phone.advance(90);
-      await assertWeightsReadable(phone);
-      await phone.screenshot(`live-${preset}-${name}`);
-
-      await phone.weigh(59_000, 48_000);
-      await phone.press('Dismiss');
-      await phone.see(/^1\d\d,\d\d\d$/);
-      await assertWeightsReadable(phone);
-      await phone.screenshot(`live-${preset}-${name}-six-digits`);
-      await phone.close();
-    });
+async function assertInSight(phone, name, count) {
+  const figures = phone.screen.getByTestId(
+    /^(link-status|state-bar|tank-weight-\d|total-row|rate-band|used)$/,
+  );
+  for (const [screen, size] of Object.entries(SCREENS)) {
+    await phone.page.setViewportSize(size);
+    await phone.screenshot(`live-${name}-${screen}`);
+    assert.equal(await figures.count(), count);
+    assert.deepEqual(await figures.evaluateAll(faultsOf), [], screen);
   }
+}
+
+const placesOfControls = phone =>
+  Promise.all(CONTROLS.map(name => phone.control(name).boundingBox()));
+
+for (const [preset, products, count] of [
+  ['planter', ['Corn 111', 'Corn 111'], 7],
+  ['drill', ['Spring wheat', 'MAP'], 9],
+  ['spreader', ['Urea'], 5],
+]) {
+  test(`at 130% text, a ${preset}'s figures need no scroll, up to six digits, and its controls hold still`, async () => {
+    const phone = await demo.openPhone({
+      ...SCREENS.tablet,
+      textScale: 1.3,
+      sample: true,
+      preset,
+    });
+    await startSampleField(phone, products, [1200, 900]);
+    const places = await placesOfControls(phone);
+    await phone.press('Apply');
+    await phone.machine('drive');
+    await phone.advance(90);
+    await phone.see('ON TARGET');
+    await assertInSight(phone, preset, count);
+
+    await phone.weigh(59_000, 48_000);
+    await phone.see(/^1\d\d,\d\d\d$/);
+    await assertInSight(phone, `${preset}-six-digits`, count);
+    await phone.set({bluetooth: 'off'});
+    await phone.see('Bluetooth is off');
+    assert.deepEqual(await placesOfControls(phone), places);
+    await phone.close();
+  });
 }

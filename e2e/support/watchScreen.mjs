@@ -2,7 +2,7 @@
 import {startDemo} from './demo.mjs';
 import {startSampleField} from './sampleField.mjs';
 
-const WATCH_MS = 20_000;
+const WATCH_MS = 10_000;
 
 /** Runs in the page before the app. React reports each commit to this hook, as it does to its own dev tools. */
 function countRenders() {
@@ -72,8 +72,8 @@ try {
   const scenes = {};
   scenes.standing = await phone.rig(watch, WATCH_MS);
   await phone.machine('fill', 0, 1000, 20);
-  scenes.filling = await phone.rig(watch, 2 * WATCH_MS);
-  await phone.advance(30);
+  scenes.filling = await phone.rig(watch, 3 * WATCH_MS);
+  await phone.advance(45);
   await phone.press('Confirm');
   await phone.press('Apply');
   await phone.machine('drive');

@@ -18,10 +18,7 @@ interface Props {
 /** What is wrong with the link or its readings, and the way out. A short silence only dims the cards. */
 const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
   const navigation = useNavigation();
-  const recording = useStore(
-    useFarm().recorder.store,
-    ({state}) => state !== null,
-  );
+  const sessionState = useStore(useFarm().recorder.store, ({state}) => state);
   const equipment = useLive(state => state.equipment);
   const scaleName = useLive(state => state.scale?.name);
   const link = useLive(state => state.link);
@@ -41,7 +38,7 @@ const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
     label: string,
     screen: 'PairScale' | 'TareScale',
   ): typeof typing =>
-    recording || inSetup
+    sessionState || inSetup
       ? []
       : [
           {
@@ -94,6 +91,7 @@ const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
     default:
       return (
         <ReadingBanner
+          quiet={sessionState === 'applying'}
           equipment={equipment}
           typing={typing}
           taring={setUp('Tare', 'TareScale')}

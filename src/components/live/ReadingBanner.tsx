@@ -10,13 +10,16 @@ type Ways = {label: string; onPress: Action}[];
 
 interface Props {
   equipment: Equipment;
+  /** While applying, the rate needs the room. */
+  quiet: boolean;
   typing: Ways;
   taring: Ways;
 }
 
-/** Explains a reading that cannot be right. Once this is dismissed, the card's own mark still says so. */
+/** Explains a reading that cannot be right. Where this is dismissed or quiet, the card's own mark still says so. */
 const ReadingBanner = ({
   equipment,
+  quiet,
   typing,
   taring,
 }: Props): ReactElement | null => {
@@ -26,7 +29,7 @@ const ReadingBanner = ({
     ),
   );
   const [dismissed, setDismissed] = useState<string[]>([]);
-  if (!warning) {
+  if (!warning || quiet) {
     return null;
   }
   const label = equipment.tankLabels[warning.tankIndex];

@@ -1,6 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GAP} from '../../components/theme';
 import {useCabScreen} from './useCabScreen';
 
 interface Props {
@@ -13,21 +12,21 @@ interface Props {
 /** Two parts of the cab screen: one over the other, or side by side on a wide screen. */
 const Panes = ({first, second, grows}: Props): ReactElement => {
   const {wide, gap} = useCabScreen();
-  return wide ? (
-    <View style={[styles.row, grows ? styles.growing : styles.level]}>
-      <View style={styles.pane}>{first}</View>
-      <View style={[styles.pane, {gap}]}>{second}</View>
+  return (
+    <View
+      style={[
+        {gap},
+        wide && styles.row,
+        grows ? styles.growing : wide && styles.level,
+      ]}>
+      {wide ? <View style={styles.pane}>{first}</View> : first}
+      <View style={[{gap}, wide && styles.pane]}>{second}</View>
     </View>
-  ) : (
-    <>
-      {first}
-      {second}
-    </>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: GAP},
+  row: {flexDirection: 'row'},
   growing: {flexGrow: 1},
   level: {alignItems: 'center'},
   pane: {flex: 1, minWidth: 0},

@@ -1,17 +1,31 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Card from '../../components/Card';
 import CabText from '../../components/live/CabText';
 import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import {useSettings} from '../../contexts';
-import {formatArea, formatWeight} from '../../core/units';
+import {
+  areaUnitOf,
+  formatNumber,
+  formatWeight,
+  toUnit,
+  type Unit,
+} from '../../core/units';
 import type {ColumnProps} from './RateBand';
 import {useRecording} from './useRecording';
 
 interface Props extends ColumnProps {
   /** No band stands over it to name the product. */
   named: boolean;
+}
+
+const Tile = memo(StatTile);
+
+/** A forecast, so a tenth is given only near the end. */
+function roughArea(ha: number, unit: Unit): string {
+  const amount = toUnit(ha, unit);
+  return `${formatNumber(amount, amount < 10 ? 1 : 0)} ${unit.symbol}`;
 }
 
 /** What has been used of one product, how far the rest will go, and what the field still needs. */
@@ -24,7 +38,7 @@ const Usage = ({index, product, half, named}: Props): ReactElement | null => {
     return {
       verb: view.session.delivery ? 'Delivered' : 'Used',
       used: weight(usedKg),
-      range: rangeHa !== null && formatArea(rangeHa, units).text,
+      range: rangeHa !== null && roughArea(rangeHa, areaUnitOf(units)),
       where: tankIndexes.length > 1 ? 'the tanks' : 'the tank',
       toLoad:
         toLoadKg !== null &&
@@ -54,8 +68,8 @@ const Usage = ({index, product, half, named}: Props): ReactElement | null => {
   ) : (
     <>
       <Row>
-        <StatTile testID="used" value={used} label={`${verb} this session`} />
-        {range && <StatTile value={range} label={`Left in ${where}`} />}
+        <Tile testID="used" value={used} label={`${verb} this session`} />
+        {range && <Tile value={range} label={`Left in ${where}`} />}
       </Row>
       {toLoad && (
         <CabText variant="caption" centered>
