@@ -164,3 +164,15 @@ test('a typed fill that the scale never saw is named until it is taken back', as
     about(cab.rig.machine.truth.appliedKg[0]),
   );
 });
+
+test('a zero that moves between Save and the next field is questioned', async () => {
+  const cab = await openCab(1000);
+  const {rig} = cab;
+  await cab.save();
+  rig.machine.switchScaleOff();
+  await rig.advance(5);
+  rig.machine.switchScaleOn(-60);
+  await rig.advance(20);
+  await cab.begin({carryOver: true});
+  expect(cab.view.offers).toMatchObject([{kind: 'jump', kg: about(-60)}]);
+});

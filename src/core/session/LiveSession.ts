@@ -1,31 +1,24 @@
-import {Coverage} from '../coverage/Coverage';
 import type {MonotonicMs} from '../ports/common';
 import type {Fix} from '../ports/location';
-import {MAX_PAUSES, TABLES} from '../records/tables';
+import {MAX_PAUSES} from '../records/tables';
 import type {SessionFlag} from '../records/types';
 import {MotionJudge} from '../weighing/MotionJudge';
 import type {Reading} from '../weighing/readings';
 import {SILENCE_MS} from '../weighing/ScaleReader';
 import {settleEnd, takeEnd, weighEnd} from './endWeight';
-import {ProductMeters} from './ProductMeters';
 import {Sampler} from './Sampler';
 import type {SessionCheckpoint} from './state';
+import {Survey, type Plan} from './Survey';
 import {TankLedger} from './TankLedger';
 import {bookUnmetered, watchForFall} from './unmetered';
 
 export const SCALE_LOST_MS = 10_000;
-/** A fill on the go is noticed only once it has outgrown what slope could do. */
-const FILL_UNNOTICED_MS = 45_000;
-const MAX_BLIND_M = 150;
-/** Assumed where location does not say. */
-const WORKING_MPS = 2.5;
 
 /** An open session: its states, and the readings and fixes that it is fed. Only `apply` enters applying. */
 export class LiveSession {
   readonly ledgers: TankLedger[];
-  meters: ProductMeters;
+  readonly survey: Survey;
   readonly sampler: Sampler;
-  private coverage: Coverage;
   private readonly motion = new MotionJudge();
   /** Session time runs on the monotonic clock, so a change of the phone's clock moves nothing. */
   private readonly startedAtMs: MonotonicMs;
@@ -38,14 +31,10 @@ export class LiveSession {
     readonly checkpoint: SessionCheckpoint,
     private nowMs: MonotonicMs,
   ) {
-    const {session, tanks, widthM, elapsedS} = checkpoint;
+    const {tanks, elapsedS} = checkpoint;
     this.startedAtMs = nowMs - elapsedS * 1000;
     this.ledgers = tanks.map(tank => new TankLedger(tank, this));
-    this.coverage = new Coverage(widthM, {
-      areaHa: session.measuredAreaHa ?? 0,
-      partial: session.flags.includes('partialArea'),
-    });
-    this.meters = new ProductMeters(this.coverage, tanks);
+    this.survey = new Survey(checkpoint);
     this.sampler = new Sampler(checkpoint);
   }
 
@@ -66,7 +55,8 @@ export class LiveSession {
     this.bridgeSilence(reading);
     this.lastFrameAtMs = atMs;
     this.expectsFrames = true;
-    const ground = this.coverage.motionAt(atMs);
+    const {coverage, meters} = this.survey;
+    const ground = coverage.motionAt(atMs);
     const tanks = reading.tanks.slice(0, this.ledgers.length);
     const standing = this.motion.isStanding(atMs, tanks, ground);
     const circumstances = {
@@ -81,18 +71,12 @@ export class LiveSession {
       if (ledger.observe(atMs, tank, standing, circumstances)) {
         state.weighedAtS = atS;
       }
-      if (
-        circumstances.applying &&
-        tracker.underWay &&
-        tracker.balance?.rising
-      ) {
-        this.meters.exclude(
-          index,
-          wasRising ? atMs - SILENCE_MS : atMs - FILL_UNNOTICED_MS,
-          atMs,
-        );
-      } else if (circumstances.applying) {
-        this.meters.addPoints(index, tank.points);
+      if (circumstances.applying) {
+        if (tracker.underWay && tracker.balance?.rising) {
+          meters.excludeFill(index, atMs, wasRising ?? false);
+        } else {
+          meters.addPoints(index, tank.points);
+        }
       }
       if (this.checkpoint.finishing && standing && tank.level?.stable) {
         settleEnd(ledger);
@@ -103,7 +87,7 @@ export class LiveSession {
 
   addFix(fix: Fix): void {
     const {session} = this.checkpoint;
-    this.coverage.addFix(fix);
+    this.survey.coverage.addFix(fix);
     if (this.applying && session.lat === null) {
       Object.assign(session, {lat: fix.lat, lon: fix.lon});
     }
@@ -112,23 +96,13 @@ export class LiveSession {
   /** Moves the session's clock, area and rates on to `nowMs`. Call it before every tap, and each second. */
   advance(nowMs: MonotonicMs): void {
     const {checkpoint} = this;
-    const {session} = checkpoint;
     this.nowMs = Math.max(this.nowMs, nowMs);
     const elapsedS = this.secondsAt(this.nowMs);
     if (this.applying) {
       checkpoint.applyingS += elapsedS - checkpoint.elapsedS;
-      this.meters.refresh(this.nowMs);
     }
     checkpoint.elapsedS = elapsedS;
-    const {areaHa, partial} = this.coverage.totals(this.nowMs);
-    const measured = areaHa >= TABLES.sessions.measuredAreaHa.min;
-    session.measuredAreaHa = measured ? areaHa : null;
-    // Fixes that arrive late close the gap again.
-    if (measured && (partial || checkpoint.areaMissed)) {
-      this.flag('partialArea');
-    } else if (session.flags.includes('partialArea')) {
-      session.flags = session.flags.filter(flag => flag !== 'partialArea');
-    }
+    this.survey.update(this.nowMs);
   }
 
   /** The caller vouches that no frame from before `atMs` is still on its way. */
@@ -175,7 +149,7 @@ export class LiveSession {
     this.applyingSinceMs = nowMs;
     this.expectsFrames =
       nowMs - (this.lastFrameAtMs ?? -Infinity) <= SCALE_LOST_MS;
-    this.coverage.setApplying(nowMs, true);
+    this.survey.coverage.setApplying(nowMs, true);
     return true;
   }
 
@@ -207,27 +181,8 @@ export class LiveSession {
     }
   }
 
-  /** Takes up an edited width or target. The rate is measured anew, and the area so far stands. */
-  replan(widthM: number | null, targetsKgPerHa: (number | null)[]): void {
-    const {checkpoint, nowMs} = this;
-    let changed = widthM !== checkpoint.widthM;
-    if (changed) {
-      const {areaHa, partial} = this.coverage.totals(nowMs);
-      const unmeasured = checkpoint.widthM === null && checkpoint.applyingS > 0;
-      checkpoint.widthM = widthM;
-      this.coverage = new Coverage(widthM, {
-        areaHa,
-        partial: partial || unmeasured || widthM === null,
-      });
-      this.coverage.setApplying(nowMs, this.applying);
-    }
-    checkpoint.tanks.forEach(({assignment}, index) => {
-      changed ||= assignment.targetRateKgPerHa !== targetsKgPerHa[index];
-      assignment.targetRateKgPerHa = targetsKgPerHa[index];
-    });
-    if (changed) {
-      this.meters = new ProductMeters(this.coverage, checkpoint.tanks);
-    }
+  replan(plan: Plan): void {
+    this.survey.replan(plan, this.nowMs);
   }
 
   flag(flag: SessionFlag): void {
@@ -253,20 +208,11 @@ export class LiveSession {
     );
   }
 
-  /** Work that went on through a pause with no scale is in the amount, and cannot be kept out of the rate. */
   private noteBlindPause(): void {
-    const {checkpoint, nowMs} = this;
-    const {pauses} = checkpoint.session;
-    if (!checkpoint.pausedBy || this.scaleLive) {
-      return;
-    }
-    const fromMs = this.startedAtMs + pauses[pauses.length - 1].fromS * 1000;
-    const travelledM =
-      this.coverage.travelledM(fromMs, nowMs) ??
-      ((nowMs - fromMs) / 1000) * WORKING_MPS;
-    if (travelledM > MAX_BLIND_M) {
-      checkpoint.areaMissed = true;
-      this.advance(nowMs);
+    const {pausedBy, session} = this.checkpoint;
+    if (pausedBy && !this.scaleLive) {
+      const {fromS} = session.pauses[session.pauses.length - 1];
+      this.survey.noteBlindPause(this.startedAtMs + fromS * 1000, this.nowMs);
     }
   }
 
@@ -283,7 +229,7 @@ export class LiveSession {
       ...session.pauses,
       {fromS: this.secondsAt(atMs), toS: null},
     ].slice(-MAX_PAUSES);
-    this.coverage.setApplying(atMs, false);
+    this.survey.coverage.setApplying(atMs, false);
     this.ledgers.forEach(watchForFall);
   }
 
@@ -302,10 +248,10 @@ export class LiveSession {
         (fromMs === null && !ledger.state.typed && upSinceMs > sinceMs);
       if (restarted) {
         ledger.carryOver();
-        this.meters.exclude(index, sinceMs, atMs);
+        this.survey.meters.exclude(index, sinceMs, atMs);
       }
       if (ledger.netKg !== null) {
-        const travelledM = this.coverage.travelledM(sinceMs, atMs);
+        const travelledM = this.survey.coverage.travelledM(sinceMs, atMs);
         ledger.bridge({
           durationS: (atMs - sinceMs) / 1000,
           restarted,

@@ -2,9 +2,12 @@ import type {Coverage} from '../coverage/Coverage';
 import type {MonotonicMs} from '../ports/common';
 import {RateMeter, type RateEstimate} from '../rate/RateMeter';
 import type {Point} from '../weighing/readings';
+import {SILENCE_MS} from '../weighing/ScaleReader';
 import type {TankState} from './state';
 
 const REFRESH_MS = 1000;
+/** A fill on the go is noticed only once it has outgrown what slope could do. */
+const FILL_UNNOTICED_MS = 45_000;
 
 export interface ProductMeter {
   productId: string;
@@ -46,6 +49,18 @@ export class ProductMeters {
 
   exclude(tankIndex: number, fromMs: MonotonicMs, toMs: MonotonicMs): void {
     this.productIn(tankIndex).meter.exclude(fromMs, toMs);
+  }
+
+  excludeFill(
+    tankIndex: number,
+    atMs: MonotonicMs,
+    noticedBefore: boolean,
+  ): void {
+    this.exclude(
+      tankIndex,
+      atMs - (noticedBefore ? SILENCE_MS : FILL_UNNOTICED_MS),
+      atMs,
+    );
   }
 
   refresh(nowMs: MonotonicMs): void {

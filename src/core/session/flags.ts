@@ -22,7 +22,7 @@ export const FLAG_WORDS: Record<ShownFlag, {label: string; meaning: string}> = {
   takenOver: {
     label: 'Taken over',
     meaning:
-      'Another phone began this session. Check that no fill is listed twice.',
+      'Another phone began this session. Its fills count once it has backed up.',
   },
   typedWeight: {
     label: 'Typed weight',
@@ -49,8 +49,7 @@ export const FLAG_WORDS: Record<ShownFlag, {label: string; meaning: string}> = {
   },
   partialArea: {
     label: 'Partial area',
-    meaning:
-      'Location had gaps, so only part of the area was measured. The amount is not affected.',
+    meaning: 'Only part of the area was measured. The amount is not affected.',
   },
   corrected: {
     label: 'Corrected',

@@ -14,7 +14,10 @@ import type {SessionCheckpoint, TankState} from './state';
 export type Calibration = Pick<Scale, 'tareOffsetsKg' | 'calibrationFactors'>;
 
 /** What the equipment's and the field's earlier sessions mean for a tank. */
-export type TankHistory = Pick<TankState, 'previous' | 'toCoverHa'>;
+export type TankHistory = Pick<
+  TankState,
+  'previous' | 'toCoverHa' | 'weighedAtS'
+>;
 
 export type TankPlan = TankHistory &
   Pick<TankAssignment, 'productId' | 'lotId' | 'targetRateKgPerHa'>;
@@ -47,7 +50,7 @@ export const zeroKgOf = (
 export const freshTank = (
   assignment: Draft<TankAssignment>,
   scale: Calibration | null,
-  {previous, toCoverHa}: TankHistory,
+  {previous, toCoverHa, weighedAtS}: TankHistory,
 ): TankState => ({
   assignment,
   zeroKg: zeroKgOf(scale, assignment.tankIndex),
@@ -60,7 +63,7 @@ export const freshTank = (
   drainedAtPauseKg: 0,
   toCoverHa,
   typed: false,
-  weighedAtS: 0,
+  weighedAtS,
   end: null,
 });
 
@@ -96,7 +99,7 @@ export function beginSession(
     measured: null,
   };
   const tanks = plan.tanks.map(
-    ({previous, toCoverHa, ...chosen}, tankIndex) => {
+    ({previous, toCoverHa, weighedAtS, ...chosen}, tankIndex) => {
       const weights = {startKg: null, endKg: null, unmeteredKg: 0};
       const assignment = {
         id: `${id}.${tankIndex}`,
@@ -105,7 +108,7 @@ export function beginSession(
         ...chosen,
         ...weights,
       };
-      return freshTank(assignment, scale, {previous, toCoverHa});
+      return freshTank(assignment, scale, {previous, toCoverHa, weighedAtS});
     },
   );
   return new LiveSession(

@@ -140,7 +140,9 @@ export function sessionView(live: LiveSession): SessionView {
     applyingS: Math.floor(applyingS),
     scaleLive: live.scaleLive,
     tanks: live.ledgers.map(ledger => tankView(live, ledger)),
-    products: live.meters.products.map(product => productView(live, product)),
+    products: live.survey.meters.products.map(product =>
+      productView(live, product),
+    ),
     offers: live.applying ? [] : live.ledgers.flatMap(offersOf),
     loads: loads.filter(load => !load.deleted),
     saveBlock: saveBlock(live),

@@ -116,7 +116,8 @@ export class Replay {
       this.watchForPause(live, t);
       live.advance(t);
       if (live.applying && t % RATE_INTERVAL_MS === 0) {
-        for (const {productId: product, estimate} of live.meters.products) {
+        for (const {productId: product, estimate} of live.survey.meters
+          .products) {
           const minuteKgPerHa = estimate?.minute?.kgPerHa ?? null;
           this.rates.push({
             t,
@@ -189,6 +190,7 @@ export class Replay {
           targetRateKgPerHa: targetKgPerHa,
           previous: null,
           toCoverHa: 0,
+          weighedAtS: 0,
         })),
       },
       nowMs,

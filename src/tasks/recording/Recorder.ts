@@ -232,11 +232,8 @@ export class Recorder {
       recording &&
       (tables.includes('equipment') || tables.includes('products'))
     ) {
-      const {widthM, targetsKgPerHa} = await readPlan(
-        workspace,
-        recording.live.checkpoint,
-      );
-      await recording.act(live => live.replan(widthM, targetsKgPerHa));
+      const plan = await readPlan(workspace, recording.live.checkpoint);
+      await recording.act(live => live.replan(plan));
     }
   }
 

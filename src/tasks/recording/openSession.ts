@@ -8,6 +8,7 @@ import {
   type TankPlan,
 } from '../../core/session/opening';
 import type {SessionCheckpoint} from '../../core/session/state';
+import type {Plan} from '../../core/session/Survey';
 import {checkpointFromRecords} from '../../core/session/takeOver';
 import {
   coveredHa,
@@ -64,6 +65,11 @@ async function planTanks(
     devices.clock.wallMs(),
     SAME_APPLICATION_DAYS,
   ).getTime();
+  const sinceFinishS =
+    Math.max(
+      0,
+      devices.clock.wallMs() - (last?.session.finishedAt ?? Infinity),
+    ) / 1000;
   return Promise.all(
     productIds.map(async (productId, tankIndex) => {
       const before = last?.tanks[tankIndex];
@@ -80,6 +86,7 @@ async function planTanks(
                 carried: carryOver,
               }
             : null,
+        weighedAtS: carryOver ? -sinceFinishS : 0,
         toCoverHa:
           (field?.areaHa ?? 0) -
           (await coveredHa(database, fieldId, productId, since)),
@@ -127,7 +134,7 @@ export async function openNewSession(
 export async function readPlan(
   workspace: Workspace,
   {session, tanks}: SessionCheckpoint,
-): Promise<{widthM: number | null; targetsKgPerHa: (number | null)[]}> {
+): Promise<Plan> {
   const {equipment} = await readRig(workspace, session.equipmentId);
   const products = await Promise.all(
     tanks.map(({assignment}) =>

@@ -1,0 +1,81 @@
+import {Coverage} from '../coverage/Coverage';
+import type {MonotonicMs} from '../ports/common';
+import {TABLES} from '../records/tables';
+import {ProductMeters} from './ProductMeters';
+import type {SessionCheckpoint} from './state';
+
+const MAX_BLIND_M = 150;
+/** Assumed where location does not say. */
+const WORKING_MPS = 2.5;
+
+export interface Plan {
+  widthM: number | null;
+  /** One for each tank. */
+  targetsKgPerHa: (number | null)[];
+}
+
+/** An open session's area and rates, which its amounts never depend on. */
+export class Survey {
+  coverage: Coverage;
+  meters: ProductMeters;
+
+  constructor(private readonly checkpoint: SessionCheckpoint) {
+    const {session, tanks, widthM} = checkpoint;
+    this.coverage = new Coverage(widthM, {
+      areaHa: session.measuredAreaHa ?? 0,
+      partial: session.flags.includes('partialArea'),
+    });
+    this.meters = new ProductMeters(this.coverage, tanks);
+  }
+
+  /** Writes the area so far to the session. */
+  update(nowMs: MonotonicMs): void {
+    const {session, areaMissed} = this.checkpoint;
+    if (session.state === 'applying') {
+      this.meters.refresh(nowMs);
+    }
+    const {areaHa, partial} = this.coverage.totals(nowMs);
+    const measured = areaHa >= TABLES.sessions.measuredAreaHa.min;
+    const flagged = measured && (partial || areaMissed === true);
+    session.measuredAreaHa = measured ? areaHa : null;
+    // Fixes that arrive late close the gap again.
+    if (flagged !== session.flags.includes('partialArea')) {
+      const others = session.flags.filter(flag => flag !== 'partialArea');
+      session.flags = flagged ? [...others, 'partialArea'] : others;
+    }
+  }
+
+  /** Work that went on through a pause with no scale is in the amount, and cannot be kept out of the rate. */
+  noteBlindPause(fromMs: MonotonicMs, nowMs: MonotonicMs): void {
+    const travelledM =
+      this.coverage.travelledM(fromMs, nowMs) ??
+      ((nowMs - fromMs) / 1000) * WORKING_MPS;
+    if (travelledM > MAX_BLIND_M) {
+      this.checkpoint.areaMissed = true;
+      this.update(nowMs);
+    }
+  }
+
+  /** Takes up an edited width or target. The rate is measured anew, and the area so far stands. */
+  replan({widthM, targetsKgPerHa}: Plan, nowMs: MonotonicMs): void {
+    const {checkpoint} = this;
+    let changed = widthM !== checkpoint.widthM;
+    if (changed) {
+      const {areaHa, partial} = this.coverage.totals(nowMs);
+      const unmeasured = checkpoint.widthM === null && checkpoint.applyingS > 0;
+      checkpoint.widthM = widthM;
+      this.coverage = new Coverage(widthM, {
+        areaHa,
+        partial: partial || unmeasured || widthM === null,
+      });
+      this.coverage.setApplying(nowMs, checkpoint.session.state === 'applying');
+    }
+    checkpoint.tanks.forEach(({assignment}, index) => {
+      changed ||= assignment.targetRateKgPerHa !== targetsKgPerHa[index];
+      assignment.targetRateKgPerHa = targetsKgPerHa[index];
+    });
+    if (changed) {
+      this.meters = new ProductMeters(this.coverage, checkpoint.tanks);
+    }
+  }
+}
