@@ -1,11 +1,13 @@
+import fc from 'fast-check';
+import {bushelOfCrop} from '../../src/core/reports/fieldTotals';
 import {NO_FILTER} from '../../src/core/reports/report';
 import {filterChoices} from '../../src/database/reportChoices';
+import {fieldTotals, unsyncedSessionIds} from '../../src/database/reports';
 import {
   exportReport,
-  fieldTotals,
+  SESSIONS_PER_PAGE,
   sessionTable,
-  unsyncedSessionIds,
-} from '../../src/database/reports';
+} from '../../src/database/sessionTable';
 import {openDatabase} from '../support/database';
 import {
   APRIL_20,
@@ -32,7 +34,7 @@ const save = (id, tanks, session) =>
   saveSession(database, {id, tanks, ...session});
 const totals = filter => fieldTotals(database, {...NO_FILTER, ...filter});
 const listed = async filter =>
-  (await sessionTable(database, {...NO_FILTER, ...filter})).finished.map(
+  (await sessionTable(database, {...NO_FILTER, ...filter})).rows.map(
     row => row.session.id,
   );
 const exported = async filter =>
@@ -69,9 +71,9 @@ test('discarded and open sessions, and deleted fills, are never counted or expor
   await save('open', [{startKg: 500}], {state: 'applying'});
   expect((await totals())[0].inputs[0].totalKg).toBe(100);
   expect(await exported()).toHaveLength(1);
-  expect((await sessionTable(database, NO_FILTER)).discarded).toMatchObject([
-    {session: {id: 'discarded'}},
-  ]);
+  expect(
+    (await sessionTable(database, NO_FILTER, 'discarded')).rows,
+  ).toMatchObject([{session: {id: 'discarded'}}]);
 });
 
 test("a tender's session counts only where nothing else put its product on that field in that season", async () => {
@@ -91,11 +93,11 @@ test("a tender's session counts only where nothing else put its product on that 
         productId: 'product',
         totalKg: 900,
         deliveredKg: 1000,
-        byDelivery: false,
+        byDelivery: 0,
       },
-      {productId: 'urea', totalKg: 700, byDelivery: true},
+      {productId: 'urea', totalKg: 700, byDelivery: 1},
     ],
-    [{productId: 'product', totalKg: 400, byDelivery: true}],
+    [{productId: 'product', totalKg: 400, byDelivery: 1}],
   ]);
   const [tenderOnly] = await totals({equipmentId: 'tender'});
   expect(tenderOnly.inputs[0]).toMatchObject({totalKg: 0, deliveredKg: 1000});
@@ -113,6 +115,71 @@ test("a season is a calendar year in the phone's time zone", async () => {
     lastWorked: 2026,
     lastHarvested: null,
   });
+});
+
+test('the pages hold every session once, also of those that began together', async () => {
+  const count = SESSIONS_PER_PAGE + 5;
+  for (let n = 0; n < count; n++) {
+    await save(`session ${n}`, [{startKg: 1}]);
+  }
+  const ids = [];
+  for (const page of [0, 1]) {
+    const {rows, counts} = await sessionTable(
+      database,
+      NO_FILTER,
+      'finished',
+      page,
+    );
+    expect(counts).toEqual({finished: count, discarded: 0});
+    expect(rows.every(row => row.tanks.length === 1)).toBe(true);
+    ids.push(...rows.map(row => row.session.id));
+  }
+  expect(new Set(ids).size).toBe(count);
+  expect(await sessionTable(database, NO_FILTER, 'discarded', 7)).toMatchObject(
+    {state: 'finished', page: 0},
+  );
+});
+
+test("a field's totals are the sums of its sessions, with the latest one's target", async () => {
+  const kg = fc.integer({min: 0, max: 900});
+  const tank = fc.record({
+    startKg: fc.option(kg),
+    endKg: fc.option(kg),
+    fills: fc.array(fc.integer({min: -300, max: 900}), {maxLength: 3}),
+  });
+  const sessions = fc.sample(fc.tuple(tank, tank), {seed: 1, numRuns: 30});
+  for (const [n, tanks] of sessions.entries()) {
+    const day = (n * 7) % 30;
+    await save(
+      `s${n}`,
+      tanks.map(each => ({...each, targetRateKgPerHa: 1 + day})),
+      {startedAt: APRIL_20 + day},
+    );
+  }
+  const {rows} = await sessionTable(database, NO_FILTER);
+  const totalKg = rows.reduce(
+    (sum, row) => sum + row.totals.products[0].appliedKg,
+    0,
+  );
+  expect(await totals()).toMatchObject([
+    {inputs: [{totalKg, targetRateKgPerHa: 30}]},
+  ]);
+});
+
+test.each([
+  ['Yellow Corn', 25.401],
+  ['SOYBEAN', 27.216],
+  ['Sorghum', 25],
+  ['Buckwheat', null],
+  ['', 25],
+])('a harvest of %j is shown in bushels of %s kg', (crop, kg) => {
+  const sown = [
+    {kind: 'seed', name: 'Sorghum 84', bushelWeightKg: 25},
+    {kind: 'fertilizer', name: 'Urea', bushelWeightKg: null},
+  ];
+  expect(bushelOfCrop(crop, sown).bushelWeightKg).toEqual(
+    kg && expect.closeTo(kg),
+  );
 });
 
 test('each filter narrows the table, the totals and the export alike', async () => {
@@ -214,5 +281,7 @@ test('a session is unsynced while it, a tank or a fill of it is', async () => {
       ],
     ],
   );
-  expect(await unsyncedSessionIds(database)).toEqual(new Set(['a', 'b', 'c']));
+  expect(await unsyncedSessionIds(database, ['a', 'b', 'c', 'd'])).toEqual(
+    new Set(['a', 'b', 'c']),
+  );
 });

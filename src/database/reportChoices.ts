@@ -1,6 +1,6 @@
+import {startOfYear} from 'date-fns';
 import {
   seasonOf,
-  seasonStart,
   type FilterChoices,
   type SavedState,
   type Seasons,
@@ -27,11 +27,11 @@ async function seasonsIn(
       return seasons;
     }
     seasons.push(seasonOf(latest.at));
-    before = seasonStart(seasonOf(latest.at));
+    before = startOfYear(latest.at).getTime();
   }
 }
 
-async function listSeasons(database: Database): Promise<Seasons> {
+export async function listSeasons(database: Database): Promise<Seasons> {
   const ofSessions = (state: SavedState): Promise<number[]> =>
     seasonsIn(database, 'sessions', 'startedAt', `state = '${state}'`);
   const worked = [

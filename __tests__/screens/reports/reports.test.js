@@ -57,7 +57,7 @@ test('the table opens on the latest season, with rates and marks', async () => {
   const app = await openReports({switches: {online: false}});
   expect(listed(app)).toEqual(['evening', 'morning']);
   expect(app.screen.getByTestId('session-morning')).toHaveTextContent(
-    /30 ha covered.*Corn 111640 kg21.3 kg\/ha · target 20.*Scale lost.*Corrected.*Not backed up/,
+    /30 ha covered.*Corn 111640 kg21.3 kg\/hatarget 20.*Scale lost.*Corrected.*Not backed up/,
   );
   await app.set({online: true});
   await app.advance(30);
@@ -83,7 +83,7 @@ test("a field's rate is all its sessions over its area, and products are never a
   const app = await openReports({seed: {settings: {weightUnit: 'bu'}}});
   await app.press('Fields');
   expect(app.screen.getByTestId('field-field-2026')).toHaveTextContent(
-    /Corn 11150 bu0.781 bu\/ha · target 0.787Urea6,400 kg100 kg\/ha · No bushel weight/,
+    /Corn 11150 bu0.781 bu\/hatarget 0.7874Urea6,400 kg100 kg\/haNo bushel weight/,
   );
 });
 

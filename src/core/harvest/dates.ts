@@ -65,9 +65,11 @@ export function readDay(cell: string): WrittenDay | null {
 }
 
 /** Splits "2026-10-03T14:22:10" or "10/3/2026 2:22 PM" into its date and its time. */
-export function splitDateTime(cell: string): [date: string, time: string] {
+export function splitDateTime(cell: string): {date: string; time: string} {
   const at = cell.search(/T?\d{1,2}:/);
-  return at < 0 ? [cell, ''] : [cell.slice(0, at), cell.slice(at)];
+  return at < 0
+    ? {date: cell, time: ''}
+    : {date: cell.slice(0, at), time: cell.slice(at)};
 }
 
 /** Minutes since midnight, or '' for no time. A spreadsheet drops the seconds on saving. */

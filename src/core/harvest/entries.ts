@@ -83,7 +83,7 @@ function rowReader(
       return weightFault(cellOf(row, columns.weight).trim());
     }
     const field = fieldOf(cellOf(row, columns.field));
-    const [date, time] = splitDateTime(cellOf(row, columns.date));
+    const {date, time} = splitDateTime(cellOf(row, columns.date));
     const day = dayOf(date);
     if (
       field.summary ||

@@ -104,9 +104,17 @@ function repeatsByField(
     [...matches.keys()].map(key => [hashOf(key), placeOf(key)]),
   );
   const earlier = saved.map(({id, fieldId, weightKg, importId}) => {
-    const [day, minute, ticket, amount, name] = id.split('_');
-    const place = places.get(name) ?? fieldId;
-    return {day, minute, ticket, amount: +amount, weightKg, place, importId};
+    const parts = id.split('_');
+    const place = places.get(parts[4]) ?? fieldId;
+    return {
+      day: parts[0],
+      minute: parts[1],
+      ticket: parts[2],
+      amount: +parts[3],
+      weightKg,
+      place,
+      importId,
+    };
   });
   const held = groupBy(earlier, load => load.place);
   const inFile = [...groupBy(loads, load => placeOf(load.field.key))];

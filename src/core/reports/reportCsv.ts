@@ -57,7 +57,7 @@ const rounded = (value: number | null, scale = 100): number | null =>
 const twoDigits = (value: number): string => (value < 10 ? '0' : '') + value;
 
 /** "2027-04-28 07:15" in the phone's time zone, which a spreadsheet reads as a date in any country. */
-export function localDateTime(at: EpochMs): string {
+function localDateTime(at: EpochMs): string {
   const date = new Date(at);
   const day = `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
   return `${day} ${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;

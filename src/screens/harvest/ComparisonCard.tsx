@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {Divider} from 'react-native-paper';
 import AppText from '../../components/AppText';
 import {useSettings} from '../../contexts';
-import type {FieldSeason} from '../../core/reports/fieldTotals';
+import {bushelOfCrop, type FieldSeason} from '../../core/reports/fieldTotals';
 import type {Catalog} from '../../core/reports/report';
-import {formatRate, formatWeight} from '../../core/units';
+import {formatTyped, plainWeightUnit} from '../../core/units';
+import AmountRow from '../reports/AmountRow';
 import FieldCard from '../reports/FieldCard';
-import FigureLine from '../../components/FigureLine';
 
 interface Props {
   totals: FieldSeason;
@@ -16,24 +16,35 @@ interface Props {
 /** A field's inputs over its harvest. */
 const ComparisonCard = ({totals, catalog}: Props): ReactElement => {
   const units = useSettings();
-  const field = catalog.fields.get(totals.fieldId);
+  const {fieldId, inputs, crops} = totals;
+  const areaHa = catalog.fields.get(fieldId)?.areaHa ?? NaN;
+  const sown = inputs.flatMap(
+    ({productId}) => catalog.products.get(productId) ?? [],
+  );
   return (
     <FieldCard totals={totals} catalog={catalog}>
-      {totals.inputs.length === 0 && (
+      {inputs.length === 0 && (
         <AppText variant="caption">No inputs recorded</AppText>
       )}
       <Divider bold />
-      {totals.crops.map(({crop, weightKg}) => (
-        <FigureLine
-          key={crop}
-          label={crop ? `Harvest: ${crop}` : 'Harvest'}
-          amount={formatWeight(weightKg, units, null)}
-          details={
-            field && [formatRate(weightKg / field.areaHa, units, null).text]
-          }
-        />
-      ))}
-      {totals.crops.length === 0 && (
+      {crops.map(({crop, weightKg}) => {
+        const bushel = bushelOfCrop(crop, sown);
+        const bushelKg = units.weightUnit === 'bu' && bushel?.bushelWeightKg;
+        return (
+          <AmountRow
+            key={crop}
+            name={crop ? `Harvest: ${crop}` : 'Harvest'}
+            product={bushel}
+            kg={weightKg}
+            rateKgPerHa={weightKg / areaHa}
+            remark={
+              !!bushelKg &&
+              `At ${formatTyped(bushelKg, plainWeightUnit(units)).text} a bushel`
+            }
+          />
+        );
+      })}
+      {crops.length === 0 && (
         <AppText variant="caption">No harvest imported</AppText>
       )}
     </FieldCard>

@@ -8,6 +8,7 @@ import {formatCount} from '../../core/units';
 import {listImports, type HarvestImport} from '../../database/harvest';
 import {harvestComparison} from '../../database/reports';
 import {SESSION_TABLES, type ViewProps} from '../reports/reportView';
+import TableHeadings from '../reports/TableHeadings';
 import ComparisonCard from './ComparisonCard';
 import ImportCard from './ImportCard';
 
@@ -66,6 +67,7 @@ const HarvestView = ({filter, catalog, header}: ViewProps): ReactElement => {
               onPress={() => setWantsImports(!showsImports)}
             />
           )}
+          {!showsImports && !!query.data?.length && <TableHeadings />}
         </>
       }
     />

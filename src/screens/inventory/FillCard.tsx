@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import ListCard from '../../components/ListCard';
+import Tags from '../../components/Tags';
 import {useSettings} from '../../contexts';
 import type {Product} from '../../core/records/types';
 import {NOT_RESTORED} from '../../core/reports/report';
 import {formatDate, formatWeight} from '../../core/units';
 import type {LotFill} from '../../database/lots';
-import Tags from '../../components/Tags';
 
 interface Props {
   fill: LotFill;

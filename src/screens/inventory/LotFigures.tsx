@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import AppText from '../../components/AppText';
+import FigureLine from '../../components/FigureLine';
+import Tags from '../../components/Tags';
 import {useSettings} from '../../contexts';
 import {
   describeBalance,
@@ -8,9 +10,7 @@ import {
   type LotBalance,
 } from '../../core/inventory/lots';
 import type {Product} from '../../core/records/types';
-import {formatWeight} from '../../core/units';
-import FigureLine from '../../components/FigureLine';
-import Tags from '../../components/Tags';
+import {formatTyped, formatWeight, productWeightUnit} from '../../core/units';
 
 interface Props {
   balance: LotBalance;
@@ -21,7 +21,10 @@ const LotFigures = ({balance, product}: Props): ReactElement => {
   const units = useSettings();
   const {lot, loadedKg, remainingKg, overdrawnKg} = balance;
   const show = (kg: number): string => formatWeight(kg, units, product).text;
-  const purchased = formatWeight(lot.purchasedKg, units, product);
+  const purchased = formatTyped(
+    lot.purchasedKg,
+    productWeightUnit(units, product),
+  );
   return (
     <>
       <AppText variant="heading" color="figure">

@@ -4,6 +4,8 @@ import DateField from '../../components/DateField';
 import FormPage from '../../components/FormPage';
 import Labelled from '../../components/Labelled';
 import NumberField from '../../components/NumberField';
+import {optionsByName} from '../../components/options';
+import Picker from '../../components/Picker';
 import Segmented from '../../components/Segmented';
 import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
@@ -18,7 +20,6 @@ import {TABLES} from '../../core/records/tables';
 import {LOT_SOURCES, type Product} from '../../core/records/types';
 import {formatIn, productWeightUnit} from '../../core/units';
 import type {LotHistory} from '../../database/lots';
-import Picker from '../../components/Picker';
 
 interface Props {
   title: string;
@@ -113,7 +114,7 @@ const LotForm = ({
           <Picker
             label="Product"
             prompt={product?.name ?? 'Choose a product'}
-            options={products.map(({id, name}) => ({value: id, label: name}))}
+            options={optionsByName(products)}
             value={productId}
             onChange={setProductId}
           />

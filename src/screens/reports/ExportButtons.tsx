@@ -5,7 +5,7 @@ import Row from '../../components/Row';
 import {useFarm} from '../../contexts';
 import type {ReportFilter} from '../../core/reports/report';
 import {reportFileName} from '../../core/reports/reportCsv';
-import {exportReport} from '../../database/reports';
+import {exportReport} from '../../database/sessionTable';
 
 const ExportButtons = ({filter}: {filter: ReportFilter}): ReactElement => {
   const {database, devices} = useFarm();

@@ -3,8 +3,8 @@ import ListCard from '../../components/ListCard';
 import {useSettings} from '../../contexts';
 import type {FieldSeason} from '../../core/reports/fieldTotals';
 import {nameOf, type Catalog} from '../../core/reports/report';
-import {formatArea, formatWeight} from '../../core/units';
-import InputLine from './InputLine';
+import {areaUnitOf, formatTyped, formatWeight} from '../../core/units';
+import AmountRow from './AmountRow';
 
 interface Props {
   totals: FieldSeason;
@@ -21,16 +21,19 @@ const FieldCard = ({
 }: Props): ReactElement => {
   const units = useSettings();
   const field = catalog.fields.get(fieldId);
+  const rows = inputs
+    .map(input => ({input, product: catalog.products.get(input.productId)}))
+    .sort((a, b) => nameOf(a.product).localeCompare(nameOf(b.product)));
   return (
     <ListCard
       testID={`field-${fieldId}-${season}`}
       title={nameOf(field)}
-      detail={`${season}${field ? ` · ${formatArea(field.areaHa, units).text}` : ''}`}>
-      {inputs.map(input => {
-        const product = catalog.products.get(input.productId);
+      detail={`${season}${field ? ` · ${formatTyped(field.areaHa, areaUnitOf(units)).text}` : ''}`}>
+      {rows.map(({input, product}) => {
         const delivered = formatWeight(input.deliveredKg, units, product).text;
         return (
-          <InputLine
+          <AmountRow
+            name={nameOf(product)}
             key={input.productId}
             product={product}
             kg={input.totalKg}
@@ -38,8 +41,9 @@ const FieldCard = ({
             targetRateKgPerHa={input.targetRateKgPerHa}
             remark={
               input.byDelivery
-                ? 'as delivered by tender'
-                : input.deliveredKg > 0 && `${delivered} delivered, not added`
+                ? 'As delivered by tender'
+                : input.deliveredKg > 0 &&
+                  `${delivered} delivered by tender, not added`
             }
           />
         );

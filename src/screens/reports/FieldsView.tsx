@@ -5,6 +5,7 @@ import {fieldTotals} from '../../database/reports';
 import ExportButtons from './ExportButtons';
 import FieldCard from './FieldCard';
 import {NO_SESSIONS, SESSION_TABLES, type ViewProps} from './reportView';
+import TableHeadings from './TableHeadings';
 
 const FieldsView = ({filter, catalog, header}: ViewProps): ReactElement => {
   const query = useStored(['fieldTotals', filter], SESSION_TABLES, database =>
@@ -21,7 +22,12 @@ const FieldsView = ({filter, catalog, header}: ViewProps): ReactElement => {
       header={
         <>
           {header}
-          {!!query.data?.length && <ExportButtons filter={filter} />}
+          {!!query.data?.length && (
+            <>
+              <ExportButtons filter={filter} />
+              <TableHeadings />
+            </>
+          )}
         </>
       }
     />

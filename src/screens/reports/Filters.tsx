@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
+import {optionsByName} from '../../components/options';
+import Picker from '../../components/Picker';
 import Row from '../../components/Row';
 import type {FilterChoices, ReportFilter} from '../../core/reports/report';
-import Picker from '../../components/Picker';
 
 interface Props {
   filter: ReportFilter;
@@ -20,14 +21,10 @@ const NAMED = {
 const Filters = ({filter, onChange, choices, short}: Props): ReactElement => {
   const byName = (key: keyof typeof NAMED): ReactElement => {
     const {label, all, table} = NAMED[key];
-    const named = choices[table].map(({id, name}) => ({
-      value: id,
-      label: name,
-    }));
     return (
       <Picker
         label={label}
-        options={[{value: null, label: all}, ...named]}
+        options={[{value: null, label: all}, ...optionsByName(choices[table])]}
         value={filter[key]}
         prompt="Deleted"
         onChange={id => onChange({[key]: id})}

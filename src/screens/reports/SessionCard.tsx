@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import ListCard from '../../components/ListCard';
+import Tags, {type Tag} from '../../components/Tags';
 import {useSettings} from '../../contexts';
 import {nameOf, type Catalog, type ReportRow} from '../../core/reports/report';
 import {FLAG_WORDS} from '../../core/session/flags';
 import type {AreaUsed} from '../../core/session/totals';
 import {formatArea, formatDate} from '../../core/units';
-import InputLine from './InputLine';
-import Tags, {type Tag} from '../../components/Tags';
+import AmountRow from './AmountRow';
 
 interface Props {
   row: ReportRow;
@@ -42,7 +42,8 @@ const SessionCard = ({
       onPress={() => navigation.navigate('SessionDetail', {id: session.id})}>
       {!discarded &&
         totals.products.map(total => (
-          <InputLine
+          <AmountRow
+            name={nameOf(catalog.products.get(total.productId))}
             key={total.productId}
             product={catalog.products.get(total.productId)}
             kg={total.appliedKg}

@@ -3,66 +3,92 @@ import ActionButton from '../../components/ActionButton';
 import Banner from '../../components/Banner';
 import ListPage from '../../components/ListPage';
 import {useStored} from '../../contexts';
-import {formatCount} from '../../core/units';
-import {
-  MAX_LISTED_SESSIONS,
-  sessionTable,
-  unsyncedSessionIds,
-} from '../../database/reports';
+import type {SavedState} from '../../core/reports/report';
+import {formatCount, formatNumber} from '../../core/units';
+import {unsyncedSessionIds} from '../../database/reports';
+import {SESSIONS_PER_PAGE, sessionTable} from '../../database/sessionTable';
 import ExportButtons from './ExportButtons';
 import {NO_SESSIONS, SESSION_TABLES, type ViewProps} from './reportView';
 import SessionCard from './SessionCard';
+import TableHeadings from './TableHeadings';
+
+const START = {state: 'finished' as SavedState, page: 0, filterKey: ''};
 
 const SessionsView = ({filter, catalog, header}: ViewProps): ReactElement => {
-  const [wantsDiscarded, setWantsDiscarded] = useState(false);
-  const query = useStored(['reportRows', filter], SESSION_TABLES, database =>
-    sessionTable(database, filter),
+  const filterKey = JSON.stringify(filter);
+  const [place, setPlace] = useState(START);
+  const wanted = place.filterKey === filterKey ? place : START;
+  const query = useStored(
+    ['sessionTable', filter, wanted],
+    SESSION_TABLES,
+    database => sessionTable(database, filter, wanted.state, wanted.page),
   );
-  const unsynced = useStored('unsynced', ['syncMeta'], unsyncedSessionIds).data;
-  const {finished, discarded = [], cut} = query.data ?? {};
-  const showsDiscarded = wantsDiscarded && discarded.length > 0;
-  const toggle = (): void => setWantsDiscarded(!showsDiscarded);
+  const {rows = [], counts, state = wanted.state, page = 0} = query.data ?? {};
+  const ids = rows.map(row => row.session.id);
+  const unsynced = useStored(['unsyncedRows', ids], ['syncMeta'], database =>
+    unsyncedSessionIds(database, ids),
+  ).data;
+
+  const show =
+    (nextState: SavedState, nextPage = 0) =>
+    (): void =>
+      setPlace({state: nextState, page: nextPage, filterKey});
+  const newer = page * SESSIONS_PER_PAGE;
+  const older = (counts?.[state] ?? 0) - newer - rows.length;
+  const discarded = state === 'discarded';
 
   return (
     <ListPage
       title="Reports"
       query={query}
-      items={showsDiscarded ? discarded : finished}
+      items={query.data?.rows}
       keyOf={row => row.session.id}
       renderItem={row => (
-        <SessionCard
-          row={row}
-          catalog={catalog}
-          discarded={showsDiscarded}
-          unsynced={unsynced?.has(row.session.id) ?? false}
-        />
+        <>
+          <SessionCard
+            row={row}
+            catalog={catalog}
+            discarded={discarded}
+            unsynced={unsynced?.has(row.session.id) ?? false}
+          />
+          {older > 0 && row === rows[rows.length - 1] && (
+            <ActionButton
+              kind="link"
+              label={`Show older sessions (${formatNumber(older)})`}
+              onPress={show(state, page + 1)}
+            />
+          )}
+        </>
       )}
       empty={NO_SESSIONS}
       header={
         <>
           {header}
-          {showsDiscarded ? (
+          {discarded ? (
             <Banner
               message="Discarded sessions are never counted or exported. Open one to bring it back."
-              actions={[{label: 'Show finished sessions', onPress: toggle}]}
+              actions={[
+                {label: 'Show finished sessions', onPress: show('finished')},
+              ]}
             />
           ) : (
-            <>
-              {!!finished?.length && <ExportButtons filter={filter} />}
-              {cut && (
-                <Banner
-                  message={`These are the latest ${formatCount(MAX_LISTED_SESSIONS, 'session')}. Choose a season for older ones. The export has them all.`}
-                />
-              )}
-              {discarded.length > 0 && (
-                <ActionButton
-                  kind="link"
-                  label={`Show ${formatCount(discarded.length, 'discarded session')}`}
-                  onPress={toggle}
-                />
-              )}
-            </>
+            rows.length > 0 && <ExportButtons filter={filter} />
           )}
+          {!discarded && !!counts?.discarded && (
+            <ActionButton
+              kind="link"
+              label={`Show ${formatCount(counts.discarded, 'discarded session')}`}
+              onPress={show('discarded')}
+            />
+          )}
+          {newer > 0 && (
+            <ActionButton
+              kind="link"
+              label={`Show newer sessions (${formatNumber(newer)})`}
+              onPress={show(state, page - 1)}
+            />
+          )}
+          {!discarded && rows.length > 0 && <TableHeadings />}
         </>
       }
     />

@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import {useSettings} from '../../contexts';
+import {
+  formatRate,
+  formatTyped,
+  formatWeight,
+  rateUnitOf,
+  type Bushelled,
+} from '../../core/units';
+import TableRow from './TableRow';
+
+interface Props {
+  name: string;
+  product: Bushelled;
+  kg: number;
+  /** NaN where there is no area to divide by. */
+  rateKgPerHa: number;
+  targetRateKgPerHa?: number | null;
+  remark?: string | false;
+}
+
+/** An amount of a product or crop, with its rate over its target. */
+const AmountRow = ({
+  name,
+  product,
+  kg,
+  rateKgPerHa,
+  targetRateKgPerHa,
+  remark,
+}: Props): ReactElement => {
+  const units = useSettings();
+  const amount = formatWeight(kg, units, product);
+  const smallPrint = [remark, amount.note].filter(Boolean).join(' · ');
+  return (
+    <View>
+      <TableRow>
+        <AppText>{name}</AppText>
+        <AppText variant="strong" style={styles.right}>
+          {amount.text}
+        </AppText>
+        {!isNaN(rateKgPerHa) && (
+          <>
+            <AppText style={styles.right}>
+              {formatRate(rateKgPerHa, units, product).text}
+            </AppText>
+            {!!targetRateKgPerHa && (
+              <AppText variant="caption" style={styles.right}>
+                target{' '}
+                {
+                  formatTyped(targetRateKgPerHa, rateUnitOf(units, product))
+                    .number
+                }
+              </AppText>
+            )}
+          </>
+        )}
+      </TableRow>
+      {!!smallPrint && <AppText variant="caption">{smallPrint}</AppText>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({right: {textAlign: 'right'}});
+
+export default AmountRow;
