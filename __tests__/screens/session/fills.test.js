@@ -209,6 +209,21 @@ test('leftovers go back to their lot at the weight that the scale saw, and a spi
   ]);
 });
 
+test('a spill recorded at a later stop asks whether it is out, and leaves the total', async () => {
+  const app = await applyField();
+  await app.press('Load');
+  await app.advance(10);
+  await app.press('Unload');
+  await app.type('Amount', '120');
+  await app.press(choice(app, /spilled/));
+  await app.press('Record');
+  app.see('Say whether it is out of the tank yet.');
+  await app.press('Yes');
+  await app.press('Record');
+  await finish(app);
+  expect(applied(app)).toHaveTextContent(/^380 kg/);
+});
+
 test('lots that cannot be read say so, and can be read again', async () => {
   const app = await openField();
   const select = app.database.select.bind(app.database);

@@ -84,6 +84,7 @@ test('leftovers unloaded after Finish leave the total alone, whether recorded be
   await app.press('Unload');
   await app.press(choice(app, 'Right'));
   await app.type('Amount', '600');
+  await app.press('No');
   await app.press('Record');
   app.see('Still to come out');
   expect(applied(app)).toHaveTextContent(/^500 kg/);

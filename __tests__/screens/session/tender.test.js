@@ -8,6 +8,7 @@ import {
   loads,
   openField,
   pour,
+  RIVER,
   SHED_LOT,
   stock,
   TENDER,
@@ -53,12 +54,29 @@ test('a tender draws what it loads, delivers it, and returns its leftovers', asy
   // A tender's fall may as well be a delivery, so no amount is filled in.
   expect(app.screen.getByLabelText('Amount')).toHaveDisplayValue('');
   await app.type('Amount', '600');
+  await app.press('Yes');
   await app.press('Record');
   await finish(app);
   await app.press('Save');
   expect(applied(app)).toHaveTextContent(/^1,500 kg.*delivered/);
   expect(app.screen.queryByTestId('rate')).toBeNull();
   expect(await stock(app)).toEqual({lot: 3600});
+});
+
+test('a tender goes on to the next field in four taps, with what it still holds', async () => {
+  const app = await openField({
+    machine: {preset: 'tender'},
+    weights: [2000, 0],
+    prepare: adding(RIVER),
+  });
+  await pour(app, 0, -500);
+  for (const name of ['Finish field', 'Next field', 'River flat', 'Apply']) {
+    await app.press(name);
+  }
+  expect(app.screen.getByTestId('state-bar')).toHaveTextContent(/^APPLYING/);
+  await pour(app, 0, -900);
+  await finish(app);
+  expect(applied(app)).toHaveTextContent(/^900 kg/);
 });
 
 test("the tender's lot is suggested while it has some on board, and is not drawn again", async () => {

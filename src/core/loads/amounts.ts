@@ -22,3 +22,7 @@ export const seenUnloadKg = (
   {session, finishing, tanks}: SessionView,
   tankIndex: number,
 ): number => (session.delivery && !finishing ? 0 : tanks[tankIndex].fallenKg);
+
+/** Whether an unload is more than the scale has just seen leave, so that it came out earlier or has yet to. */
+export const outrunsFall = (kg: number, fallenKg: number): boolean =>
+  kg > fallenKg + MIN_FILL_KG;

@@ -21,10 +21,10 @@ interface Props {
   entry: Omit<LoadEntry, 'parts' | 'overdraws'>;
   unloading?: boolean;
   unit: Unit;
-  /** Undefined while what is typed is no amount. */
+  /** Undefined until the amount and its questions are answered. */
   kg: number | undefined;
-  /** Puts an error beside the typed amount. */
-  onBadAmount: () => void;
+  /** Marks what is missing. */
+  onIncomplete: () => void;
   confirmLabel: string;
   refusal: ButtonProps;
   onRecorded: () => void;
@@ -40,7 +40,7 @@ const LoadForm = ({
   unloading = false,
   unit,
   kg,
-  onBadAmount,
+  onIncomplete,
   confirmLabel,
   refusal,
   onRecorded,
@@ -69,7 +69,7 @@ const LoadForm = ({
   };
   const withAmount = (action: () => unknown) => (): unknown => {
     if (kg === undefined) {
-      return onBadAmount();
+      return onIncomplete();
     }
     if (earlier.length > 0 && restKg <= 0) {
       throw new Error('The split comes to more than the amount. Undo it.');

@@ -6,6 +6,7 @@ import {useForm} from '../../components/useForm';
 import {withCheck} from '../../core/forms';
 import {
   fitsInStart,
+  outrunsFall,
   seenUnloadKg,
   unloadableKg,
 } from '../../core/loads/amounts';
@@ -14,6 +15,11 @@ import {useRecording} from '../apply/useRecording';
 import type {TankNames} from '../session/useSessionNames';
 import {weightInput} from '../session/weightInput';
 import LoadForm from './LoadForm';
+
+const YES_OR_NO = [
+  {value: true, label: 'Yes'},
+  {value: false, label: 'No'},
+];
 
 interface Props {
   tanks: TankNames[];
@@ -34,34 +40,49 @@ const TypedLoadDialog = ({
     useRecording(({view}) =>
       view.tanks.map(({assignment: {tankIndex, startKg}}) => ({
         startKg,
-        fallenKg: unloading ? seenUnloadKg(view, tankIndex) : 0,
+        seenKg: unloading ? seenUnloadKg(view, tankIndex) : 0,
         mostKg: unloading ? unloadableKg(view, tankIndex) : Infinity,
       })),
     ) ?? [];
-  const [tankIndex, setTankIndex] = useState(
+  const [chosenIndex, setTankIndex] = useState<number | null>(null);
+  const [inStart, setInStart] = useState(false);
+  // Either guess could put the whole amount in the wrong place, so there is none.
+  const [alreadyOut, setAlreadyOut] = useState<boolean>();
+  const tankIndex =
+    chosenIndex ??
     Math.max(
       0,
-      weights.findIndex(tank => tank.fallenKg > 0),
-    ),
-  );
-  const [before, setBefore] = useState(false);
+      weights.findIndex(tank => tank.seenKg > 0),
+    );
   const {label, unit} = tanks[tankIndex];
-  const {startKg = null, fallenKg, mostKg} = weights[tankIndex] ?? {};
+  const {startKg = null, seenKg, mostKg} = weights[tankIndex] ?? {};
   const form = useForm({
-    kg: withCheck(weightInput(TYPED_LOAD, unit, fallenKg || null), kg =>
+    kg: withCheck(weightInput(TYPED_LOAD, unit, seenKg || null), kg =>
       kg > mostKg ? `${label} has not held that much.` : null,
     ),
   });
   const {kg} = form.values;
-  const mayBeInStart = !unloading && fitsInStart(kg ?? 0, startKg);
+  const asksStart = !unloading && fitsInStart(kg ?? 0, startKg);
+  const asksOut = unloading && outrunsFall(kg ?? 0, seenKg);
+  const unanswered = asksOut && alreadyOut === undefined;
+  const amount = form.field('kg');
   return (
     <LoadForm
       title={unloading ? 'Unload' : 'Load'}
-      entry={{tankIndex, offerId: null, inStartWeight: mayBeInStart && before}}
+      entry={{
+        tankIndex,
+        offerId: null,
+        inStartWeight: asksStart && inStart,
+        alreadyOut: asksOut ? alreadyOut : undefined,
+      }}
       unloading={unloading}
       unit={unit}
-      kg={kg}
-      onBadAmount={form.check}
+      kg={unanswered ? undefined : kg}
+      onIncomplete={() => {
+        if (form.check()) {
+          throw new Error('Say whether it is out of the tank yet.');
+        }
+      }}
       confirmLabel="Record"
       refusal={{label: 'Cancel', onPress: onClose}}
       onRecorded={onClose}
@@ -75,17 +96,31 @@ const TypedLoadDialog = ({
           onChange={setTankIndex}
         />
       )}
-      <NumberField label="Amount" {...form.field('kg')} />
-      {mayBeInStart && (
+      <NumberField
+        label="Amount"
+        {...amount}
+        onChangeText={text => {
+          // Once typing has begun, a fall in the other tank must not move the form there.
+          setTankIndex(tankIndex);
+          amount.onChangeText(text);
+        }}
+      />
+      {asksStart && (
         <Chips
           label="Is it in the start weight?"
           across={2}
-          options={[
-            {value: false, label: 'No'},
-            {value: true, label: 'Yes'},
-          ]}
-          value={before}
-          onChange={setBefore}
+          options={YES_OR_NO}
+          value={inStart}
+          onChange={setInStart}
+        />
+      )}
+      {asksOut && (
+        <Chips
+          label="Is it out of the tank yet?"
+          across={2}
+          options={YES_OR_NO}
+          value={alreadyOut}
+          onChange={setAlreadyOut}
         />
       )}
     </LoadForm>

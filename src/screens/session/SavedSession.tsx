@@ -24,7 +24,7 @@ const SavedSession = ({records, names}: LoadedSession): ReactElement => {
     readPlotSamples(database, id),
   ).data;
   const unsynced = useStored(['unsynced', id], ['syncMeta'], async () =>
-    (await unsyncedSessionIds(database)).has(id),
+    (await unsyncedSessionIds(database, [id])).has(id),
   ).data;
   const finished = state === 'finished';
   return (
