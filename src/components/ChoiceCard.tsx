@@ -12,7 +12,6 @@ interface Props {
   detail?: string;
   selected: boolean;
   onPress: Action;
-  disabled?: boolean;
 }
 
 /** One of several cards to choose from. */
@@ -21,15 +20,10 @@ const ChoiceCard = ({
   detail,
   selected,
   onPress,
-  disabled,
 }: Props): ReactElement => {
   const colors = useColors();
   return (
-    <Touchable
-      role="radio"
-      aria-checked={selected}
-      onPress={onPress}
-      disabled={disabled}>
+    <Touchable role="radio" aria-checked={selected} onPress={onPress}>
       <Card color={selected ? 'primary' : 'listCard'} style={styles.card}>
         <View style={styles.words}>
           <AppText variant="strong" color={selected ? 'onPrimary' : 'text'}>

@@ -6,7 +6,6 @@ import Row from './Row';
 import type {Action} from './useAction';
 
 interface Props {
-  visible?: boolean;
   title: string;
   message?: string;
   confirmLabel: string;
@@ -19,7 +18,6 @@ interface Props {
 }
 
 const ConfirmDialog = ({
-  visible,
   title,
   message,
   confirmLabel,
@@ -30,7 +28,6 @@ const ConfirmDialog = ({
   children,
 }: Props): ReactElement => (
   <Dialog
-    visible={visible}
     title={title}
     onClose={onCancel}
     footer={

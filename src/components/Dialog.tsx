@@ -12,8 +12,6 @@ import Failures from './Failures';
 import {GAP, RADIUS, useColors} from './theme';
 
 interface Props {
-  /** Or leave it out, and render the dialog only while it is wanted. */
-  visible?: boolean;
   title: string;
   /** Android's back button. A tap outside does nothing, since a bump in the cab makes those. */
   onClose: () => void;
@@ -24,19 +22,16 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Render it only while it is wanted. */
 const Dialog = ({
-  visible = true,
   title,
   onClose,
   footer,
   scroll = true,
   children,
-}: Props): ReactElement | null => {
+}: Props): ReactElement => {
   const {backdrop, surface} = useColors();
   const insets = useSafeAreaInsets();
-  if (!visible) {
-    return null;
-  }
   const body = (
     <>
       <AppText variant="title" role="heading" centered>

@@ -4,7 +4,7 @@ import {
   formatCount,
   formatNumber,
   formatRate,
-  formatTotal,
+  totalWeightUnit,
   formatTyped,
   formatWeight,
   fromUnit,
@@ -58,16 +58,14 @@ test('bushels fall back to kilograms, with a note, when there is no bushel weigh
 });
 
 test('only one product adds up in bushels', () => {
-  expect(formatTotal(508, bushels, [corn, corn]).text).toBe('20 bu');
-  expect(formatTotal(508, bushels, [corn, canola]).text).toBe('1,120 lb');
-  expect(
-    formatTotal(508, bushels, [corn, {...corn, id: 'other corn'}]).unit,
-  ).toBe('lb');
-  expect(
-    formatTotal(508, {...bushels, areaUnit: 'ha'}, [corn, canola]).text,
-  ).toBe('508 kg');
-  expect(formatTotal(508, bushels, [corn, urea]).text).toBe('508 kg');
-  expect(formatTotal(508, bushels, [corn, null]).text).toBe('508 kg');
+  const unitOf = (products, units = bushels) =>
+    totalWeightUnit(units, products).symbol;
+  expect(unitOf([corn, corn])).toBe('bu');
+  expect(unitOf([corn, canola])).toBe('lb');
+  expect(unitOf([corn, {...corn, id: 'other corn'}])).toBe('lb');
+  expect(unitOf([corn, canola], {...bushels, areaUnit: 'ha'})).toBe('kg');
+  expect(unitOf([corn, urea])).toBe('kg');
+  expect(unitOf([corn, null])).toBe('kg');
 });
 
 test('a small rate keeps its digits', () => {

@@ -1,10 +1,8 @@
-import type {Product} from '../records/types';
 import {
   areaUnitOf,
   productWeightUnit,
   rateUnitOf,
   toUnit,
-  totalWeightUnit,
   type Bushelled,
   type Unit,
   type Units,
@@ -76,13 +74,6 @@ export const formatWeight = (
   units: Units,
   product: Bushelled,
 ): Quantity => formatIn(kg, productWeightUnit(units, product));
-
-/** A sum over these products: in bushels only if they are all the same one. */
-export const formatTotal = (
-  kg: number,
-  units: Units,
-  products: (Pick<Product, 'id' | 'bushelWeightKg'> | null)[],
-): Quantity => formatIn(kg, totalWeightUnit(units, products));
 
 export const formatArea = (ha: number, units: Units): Quantity =>
   formatIn(ha, areaUnitOf(units));
