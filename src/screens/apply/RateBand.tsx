@@ -29,13 +29,13 @@ export interface ColumnProps {
   half: boolean;
 }
 
-/** One product's rate against its target, in colour, words and an icon. It is as tall in every state. */
+/** One product's rate against its target, in colour, words and an icon. */
 const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
   const colors = useColors();
   const navigation = useNavigation();
   const {phone} = useFarm().devices;
   const equipmentId = useLive(state => state.equipment?.id);
-  const {short, wide, gap} = useCabScreen();
+  const {short, large, gap} = useCabScreen();
   const unit = rateUnitOf(useSettings(), product);
   const inTouch = useLive(state => isInTouch(state.link));
   const words = useRecording(status => bandWords(status, index, unit, inTouch));
@@ -44,8 +44,8 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
   }
   const {fill, ink} = TONES[words.tone];
   const line = half ? undefined : styles.line;
-  const cramped = short || (half && !wide);
-  const fontSize = short ? 30 : cramped ? 36 : wide ? 64 : 44;
+  const cramped = short || (half && !large);
+  const fontSize = short ? 30 : cramped ? 36 : large ? 64 : 44;
   const text = {
     color: ink,
     variant: cramped ? 'caption' : 'body',

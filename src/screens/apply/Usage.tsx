@@ -20,6 +20,9 @@ interface Props extends ColumnProps {
   named: boolean;
 }
 
+/** Half a phone has no room for these lines to grow. */
+const FINE = {variant: 'caption', maxFontSizeMultiplier: 1} as const;
+
 const Tile = memo(StatTile);
 
 /** A forecast, so a tenth is given only near the end. */
@@ -62,8 +65,8 @@ const Usage = ({index, product, half, named}: Props): ReactElement | null => {
         </CabText>
         <CabText variant="caption">{verb.toLowerCase()}</CabText>
       </View>
-      {range && <CabText variant="caption">{`${range} in ${where}`}</CabText>}
-      {toLoad && <CabText variant="caption">{toLoad}</CabText>}
+      {range && <CabText {...FINE}>{`${range} in ${where}`}</CabText>}
+      {toLoad && <CabText {...FINE}>{toLoad}</CabText>}
     </Card>
   ) : (
     <>
