@@ -184,3 +184,25 @@ describe('somebody on the frame is not counted as product', () => {
     },
   );
 });
+
+describe('a tender delivers what it puts out', () => {
+  const TENDER = {equipment: {type: 'tender'}};
+
+  test('though its own fill at that stop is still on offer', async () => {
+    const cab = await openCab(0, TENDER);
+    await cab.weigh(2000);
+    await cab.weigh(500);
+    await cab.acceptOffer();
+    expect((await cab.save()).appliedKg).toEqual(about(1500));
+  });
+
+  test('though its leftovers are recorded before they come out', async () => {
+    const cab = await openCab(2000, TENDER);
+    await cab.weigh(500);
+    await cab.recorder.recordLoad({...cab.entry(-500), alreadyOut: false});
+    await cab.recorder.finish();
+    await cab.weigh(0);
+    expect(cab.view.tanks[0].fallenKg).toBe(0);
+    expect((await cab.save()).appliedKg).toEqual(about(1500));
+  });
+});

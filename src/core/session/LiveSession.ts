@@ -62,6 +62,7 @@ export class LiveSession {
     const circumstances = {
       applying: this.applying,
       parked: ground === 'standing',
+      delivery: this.checkpoint.session.delivery,
     };
     const atS = this.secondsAt(atMs);
     tanks.forEach((tank, index) => {

@@ -62,7 +62,7 @@ export function recordLoad(live: LiveSession, entry: LoadEntry): void {
     ledger.answers.noteTypedFill(kg, ids, entry.inStartWeight ?? false);
     live.flag('typedWeight');
   } else {
-    noteUnload(ledger, -kg, entry.alreadyOut);
+    noteUnload(ledger, -kg, {...entry, delivery: session.delivery});
   }
   const at = session.startedAt + Math.round(checkpoint.elapsedS * 1000);
   checkpoint.loads = [

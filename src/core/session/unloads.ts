@@ -11,7 +11,7 @@ import {fallenKg} from './unmetered';
 export function noteUnload(
   ledger: TankLedger,
   kg: number,
-  alreadyOut: boolean | undefined,
+  {alreadyOut, delivery}: {alreadyOut?: boolean; delivery: boolean},
 ): void {
   const {state} = ledger;
   const {assignment, end} = state;
@@ -19,7 +19,9 @@ export function noteUnload(
     shrunkKg =>
       alreadyOut !== false && isSameFill(kg - fallenKg(ledger), shrunkKg),
   );
-  const seenKg = Math.min(kg, fallenKg(ledger));
+  // What a tender has put out so far was delivered.
+  const seenKg =
+    delivery && alreadyOut === false ? 0 : Math.min(kg, fallenKg(ledger));
   const restKg = kg - seenKg;
   const heldKg = end
     ? (endKgOf(ledger) ?? 0) - seenKg

@@ -22,6 +22,8 @@ export interface Circumstances {
   parked: boolean;
   /** An unload has been recorded and not yet seen, so a fall is product. */
   unloading: boolean;
+  /** A tender, which puts its product out while it stands. */
+  delivery: boolean;
 }
 
 export interface StopEvents {
@@ -161,15 +163,15 @@ export class StopWatcher {
   /** Whether a fall took back part of the rise (somebody stepped off), rather than being product put out. */
   private wentAway(
     weighing: Weighing,
-    {applying, parked, unloading}: Circumstances,
+    {applying, parked, unloading, delivery}: Circumstances,
   ): boolean {
-    if (unloading) {
-      return false;
-    }
     const dropKg =
       (this.lastSettled?.grossKg ?? weighing.grossKg) - weighing.grossKg;
     const transitMs = this.transitMs(weighing);
-    if (applying) {
+    if (unloading) {
+      return false;
+    }
+    if (applying || delivery) {
       return (
         dropKg > MIN_CHANGE_KG &&
         dropKg <= MAX_VISITOR_KG &&
