@@ -2,12 +2,16 @@ import {z} from 'zod';
 import type {Column} from '../src/core/records/columns';
 import {TABLES} from '../src/core/records/tables';
 
-const time = z
-  .union(
-    [z.iso.datetime({offset: true}), z.iso.date()],
-    'expected an ISO 8601 time',
-  )
-  .transform(Date.parse);
+/** Every time is kept as `toISOString` writes it. That call is slow, so a time in that form is left alone. */
+const time = z.union(
+  [
+    z.iso.datetime({precision: 3}),
+    z
+      .union([z.iso.datetime({offset: true}), z.iso.date()])
+      .transform(text => new Date(text).toISOString()),
+  ],
+  'expected an ISO 8601 time',
+);
 
 function required(column: Column): z.ZodType {
   switch (column.kind) {
@@ -35,7 +39,7 @@ function required(column: Column): z.ZodType {
 }
 
 /** Checks the length first, so that a huge list is refused without reading its items. */
-export const boundedList = <Item>(
+const boundedList = <Item>(
   item: z.ZodType<Item>,
   minLength: number,
   maxLength: number,
@@ -47,7 +51,7 @@ export const columnRule = (column: Column): z.ZodType =>
     ? required(column).nullable().default(null)
     : required(column);
 
-/** Gives the columns in their declared order, with times in epoch ms and unknown keys dropped. */
+/** Gives the columns in their declared order, with times in UTC and unknown keys dropped. */
 export const objectRule = (columns: Record<string, Column>): z.ZodObject =>
   z.object(
     Object.fromEntries(

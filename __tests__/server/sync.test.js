@@ -165,6 +165,19 @@ describe.each(ENGINES)('sync on %s', engine => {
     );
   });
 
+  test('a push says whether there is anything to pull', async () => {
+    const first = await client.push([field('a')]);
+    await client.push([field('theirs')]);
+    const second = await client.push([field('b')], first.cursor);
+    const {cursor} = await client.pull(second.cursor);
+    const third = await client.push([sample('c')], cursor);
+    expect([first, second, third].map(({more}) => more)).toEqual([
+      false,
+      true,
+      false,
+    ]);
+  });
+
   test('after a restore a newer cursor is refused, even once the server has counted past it', async () => {
     const early = await client.push([field('kept')]);
     const copy = await server.backUp();

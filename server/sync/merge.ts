@@ -1,8 +1,7 @@
 import type {EpochMs} from '../../src/core/records/types';
-import {toWire} from '../../src/core/sync/wire';
+import type {WireRecord} from '../../src/core/sync/wire';
 import {digest} from '../digest';
 import type {Schema} from '../store/schema';
-import type {Entry} from './readEntry';
 
 /** A phone set to the wrong day or time zone stays inside this. */
 const MAX_AHEAD_MS = 2 * 86_400_000;
@@ -12,26 +11,23 @@ export type Version = Pick<
   'updatedAt' | 'json' | 'restamped'
 >;
 
-export const jsonOf = ({table, record}: Entry): string =>
-  JSON.stringify(toWire(table, record));
-
 /**
  * The version to keep. This is the only place where two versions are compared: phones adopt the result.
  * `precedence` is from `compareClaims`, and overrules the stamps unless it is 0.
  */
 export function merge(
-  entry: Entry,
+  record: WireRecord,
   json: string,
   stored: Version | undefined,
   precedence: number,
   now: EpochMs,
 ): Version {
-  const {updatedAt} = entry.record;
+  const updatedAt = Date.parse(record.updatedAt as string);
   if (stored && precedence < 0) {
     return stored;
   }
   if (updatedAt > now + MAX_AHEAD_MS) {
-    return restamp(entry, digest(json), stored, now);
+    return restamp(record, digest(json), stored, now);
   }
   const pushed = {updatedAt, json, restamped: stored?.restamped ?? null};
   if (!stored) {
@@ -44,7 +40,7 @@ export function merge(
 
 /** A stamp years ahead would beat every edit until then, so the record counts as edited on arrival. */
 function restamp(
-  entry: Entry,
+  record: WireRecord,
   restamped: string,
   stored: Version | undefined,
   now: EpochMs,
@@ -53,6 +49,6 @@ function restamp(
     return stored;
   }
   const updatedAt = Math.max(now, (stored?.updatedAt ?? 0) + 1);
-  const json = jsonOf({...entry, record: {...entry.record, updatedAt}});
+  const json = JSON.stringify({...record, updatedAt: new Date(updatedAt)});
   return {updatedAt, json, restamped};
 }

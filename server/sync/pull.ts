@@ -1,10 +1,10 @@
 import type {SelectQueryBuilder} from 'kysely';
-import type {PullReply, WireEntry} from '../../src/core/sync/wire';
+import type {PullReply} from '../../src/core/sync/wire';
 import type {Backend} from '../Backend';
 import type {Schema, Store} from '../store/schema';
 import {findHead, LANES, writeCursor, type Cursor} from './cursor';
 
-export interface PullRequest {
+interface PullRequest {
   cursor: Cursor;
   limit: number;
   countRemaining: boolean;
@@ -45,18 +45,19 @@ async function countUnread(
   return total;
 }
 
+/** A `PullReply` as JSON. The stored text goes into it unparsed. */
 export function pull(
   backend: Backend,
   userId: string,
   {cursor, limit, countRemaining}: PullRequest,
-): Promise<PullReply> {
+): Promise<string> {
   const snapshot = backend.store
     .transaction()
     .setIsolationLevel('repeatable read');
   return snapshot.execute(async store => {
     const head = await findHead(store, userId, cursor);
     const next = {...cursor, head, read: [...cursor.read]};
-    const records: WireEntry[] = [];
+    const records: string[] = [];
     let more = false;
 
     for (const lane of LANES.filter(each => cursor.read[each] < head.seq)) {
@@ -67,7 +68,7 @@ export function pull(
         .limit(room + 1)
         .execute();
       for (const {tableName, json} of rows.slice(0, room)) {
-        records.push({table: tableName, record: JSON.parse(json)});
+        records.push(`{"table":"${tableName}","record":${json}}`);
       }
       more = rows.length > room;
       next.read[lane] = more ? rows[room].seq - 1 : head.seq;
@@ -76,13 +77,13 @@ export function pull(
       }
     }
 
-    return {
-      records,
+    const rest: Omit<PullReply, 'records'> = {
       cursor: writeCursor(next),
       more,
       ...(countRemaining && {
         remaining: more ? await countUnread(store, userId, next) : 0,
       }),
     };
+    return `{"records":[${records.join()}],${JSON.stringify(rest).slice(1)}`;
   });
 }

@@ -1,15 +1,8 @@
 import {z} from 'zod';
 import {TABLE_NAMES, TABLES} from '../../src/core/records/tables';
-import type {Synced, TableName} from '../../src/core/records/types';
-import type {Claim} from '../../src/core/sync/claim';
+import type {WireEntry, WireRecord} from '../../src/core/sync/wire';
 import {idRule, objectRule} from '../columnRules';
 import {describeProblem} from '../Refusal';
-
-export interface Entry {
-  table: TableName;
-  record: Synced;
-  claim?: Claim;
-}
 
 const envelope = z.object({
   table: z.enum(TABLE_NAMES),
@@ -27,13 +20,14 @@ const RECORD_RULES = Object.fromEntries(
 );
 
 /** The checked entry, or what is wrong with it. */
-export function readEntry(input: unknown): Entry | string {
+export function readEntry(input: unknown): WireEntry | string {
   const entry = envelope.safeParse(input);
   if (!entry.success) {
     return describeProblem(entry.error);
   }
-  const record = RECORD_RULES[entry.data.table].safeParse(entry.data.record);
+  const {table, claim} = entry.data;
+  const record = RECORD_RULES[table].safeParse(entry.data.record);
   return record.success
-    ? {...entry.data, record: record.data as unknown as Synced}
+    ? {table, claim, record: record.data as WireRecord}
     : describeProblem(record.error);
 }

@@ -42,8 +42,9 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
     },
   );
 
-  app.get('/sync/pull', signedIn(backend), async ({caller, query}) => {
+  app.get('/sync/pull', signedIn(backend), async ({caller, query}, reply) => {
     const {since, limit, count} = parseRequest(pullQuery, query);
+    reply.type('application/json');
     return pull(backend, caller.userId, {
       cursor: readCursor(since),
       limit,

@@ -1,18 +1,21 @@
 import {TABLE_NAMES} from '../core/records/tables';
-import type {Session, Synced, TableName} from '../core/records/types';
+import type {EpochMs, Session, Synced, TableName} from '../core/records/types';
 import {claimOf, type Claim} from '../core/sync/claim';
+import {toWire, type WireEntry} from '../core/sync/wire';
 import type {Database} from './Database';
 import {fromRows, type Row} from './rows';
 
+/** One version of a record, and the entry that carries it to the server. */
 export interface Outgoing {
   table: TableName;
-  record: Synced;
-  claim?: Claim;
+  id: string;
+  updatedAt: EpochMs;
+  entry: WireEntry;
 }
 
 export type WaitingCounts = {[T in TableName]?: number};
 
-export interface RefusedRecord {
+interface RefusedRecord {
   table: TableName;
   id: string;
   name: string | null;
@@ -22,17 +25,35 @@ export interface RefusedRecord {
 /** Left to itself, SQLite may walk every clean row of a season to find the dirty ones. */
 export const DIRTY = 'syncMeta INDEXED BY dirtyRecords';
 
+export const ALL_BUT_SAMPLES = TABLE_NAMES.filter(table => table !== 'samples');
+
+const dirtyIn = (tables: TableName[]): string =>
+  `dirty = 1 AND tableName IN ('${tables.join("', '")}')`;
+
+const outgoing = (
+  table: TableName,
+  record: Synced,
+  claim?: Claim,
+): Outgoing => ({
+  table,
+  id: record.id,
+  updatedAt: record.updatedAt,
+  entry: {table, record: toWire(table, record), claim},
+});
+
 async function dirtyRecords(
   database: Database,
   table: TableName,
   limit: number,
+  afterId = '',
 ): Promise<Outgoing[]> {
   const rows = await database.select<Row>(
     `SELECT ${table}.* FROM ${DIRTY} CROSS JOIN ${table} ON id = recordId
-     WHERE dirty = 1 AND tableName = '${table}' AND refusal IS NULL LIMIT CAST(? AS INTEGER)`,
-    [limit],
+     WHERE ${dirtyIn([table])} AND recordId > ? AND refusal IS NULL
+     ORDER BY recordId LIMIT CAST(? AS INTEGER)`,
+    [afterId, limit],
   );
-  return fromRows(table, rows).map(record => ({table, record}));
+  return fromRows(table, rows).map(record => outgoing(table, record));
 }
 
 /** Read in one query with their sessions, so that no tank goes out under another phone's claim. */
@@ -43,55 +64,88 @@ async function dirtyTanks(
   const rows = await database.select<Row>(
     `SELECT tank.*, deviceId, state, flags FROM ${DIRTY} CROSS JOIN tankAssignments tank ON tank.id = recordId
      LEFT JOIN sessions ON sessions.id = sessionId
-     WHERE dirty = 1 AND tableName = 'tankAssignments' AND refusal IS NULL LIMIT CAST(? AS INTEGER)`,
+     WHERE ${dirtyIn(['tankAssignments'])} AND refusal IS NULL LIMIT CAST(? AS INTEGER)`,
     [limit],
   );
-  return rows.map(({deviceId, state, flags, ...row}) => ({
-    table: 'tankAssignments',
-    record: fromRows('tankAssignments', [row])[0],
-    ...(deviceId && {
-      claim: claimOf({
-        deviceId,
-        state,
-        flags: JSON.parse(String(flags)),
-      } as Session),
-    }),
-  }));
+  return rows.map(({deviceId, state, flags, ...row}) =>
+    outgoing(
+      'tankAssignments',
+      fromRows('tankAssignments', [row])[0],
+      deviceId
+        ? claimOf({deviceId, state, flags: JSON.parse(`${flags}`)} as Session)
+        : undefined,
+    ),
+  );
 }
 
-/** The next records to send, in backup order. Samples travel alone, once nothing else waits. */
-export async function nextPage(
+/** The tables, from the first, as far as the next page reaches. */
+async function tablesOfNextPage(
+  database: Database,
+  limit: number,
+): Promise<TableName[]> {
+  const counts = await countWhere(
+    database,
+    `${dirtyIn(ALL_BUT_SAMPLES)} AND refusal IS NULL`,
+  );
+  let room = limit;
+  let reach = 0;
+  ALL_BUT_SAMPLES.forEach((table, index) => {
+    if (room > 0 && counts[table]) {
+      room -= counts[table];
+      reach = index + 1;
+    }
+  });
+  return ALL_BUT_SAMPLES.slice(0, reach);
+}
+
+/** The next records to send, in backup order, leaving out samples. */
+export async function nextRecords(
   database: Database,
   limit: number,
 ): Promise<Outgoing[]> {
   let page: Outgoing[] = [];
   // Backwards, so that a session saved between two reads is never sent without its fills and weights.
-  for (const table of [...TABLE_NAMES].reverse()) {
-    if (table !== 'samples') {
-      const records = await (table === 'tankAssignments'
-        ? dirtyTanks(database, limit)
-        : dirtyRecords(database, table, limit));
-      page = records.concat(page).slice(0, limit);
-    }
+  for (const table of (await tablesOfNextPage(database, limit)).reverse()) {
+    const records = await (table === 'tankAssignments'
+      ? dirtyTanks(database, limit)
+      : dirtyRecords(database, table, limit));
+    page = records.concat(page).slice(0, limit);
   }
-  return page.length ? page : dirtyRecords(database, 'samples', limit);
+  return page;
 }
 
-/** Refused records are counted too: they are not backed up. */
-export async function countWaiting(database: Database): Promise<WaitingCounts> {
+export const nextSamples = (
+  database: Database,
+  limit: number,
+  afterId: string,
+): Promise<Outgoing[]> => dirtyRecords(database, 'samples', limit, afterId);
+
+async function countWhere(
+  database: Database,
+  condition: string,
+): Promise<WaitingCounts> {
   const rows = await database.select<{tableName: TableName; count: number}>(
-    `SELECT tableName, COUNT(*) AS count FROM ${DIRTY} WHERE dirty = 1 GROUP BY tableName`,
+    `SELECT tableName, COUNT(*) AS count FROM ${DIRTY} WHERE ${condition} GROUP BY tableName`,
   );
   return Object.fromEntries(rows.map(row => [row.tableName, row.count]));
 }
 
+/** Refused records are counted too: they are not backed up. */
+export const countWaiting = (
+  database: Database,
+  tables = TABLE_NAMES,
+): Promise<WaitingCounts> => countWhere(database, dirtyIn(tables));
+
+/** It searches only the head of a backlog of samples. One refused further on gets there as the rest are sent. */
 export async function refusedRecords(
   database: Database,
   limit: number,
 ): Promise<RefusedRecord[]> {
   const rows = await database.select<Omit<RefusedRecord, 'name'>>(
-    `SELECT tableName AS "table", recordId AS id, refusal AS message FROM ${DIRTY}
-     WHERE dirty = 1 AND refusal IS NOT NULL LIMIT CAST(? AS INTEGER)`,
+    `SELECT tableName AS "table", recordId AS id, refusal AS message FROM (
+       SELECT * FROM ${DIRTY} WHERE ${dirtyIn(ALL_BUT_SAMPLES)} UNION ALL
+       SELECT * FROM (SELECT * FROM ${DIRTY} WHERE ${dirtyIn(['samples'])} LIMIT 1000))
+     WHERE refusal IS NOT NULL LIMIT CAST(? AS INTEGER)`,
     [limit],
   );
   return Promise.all(

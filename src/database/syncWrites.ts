@@ -1,6 +1,6 @@
 import type {SqlValue, Statement} from '../core/ports/storage';
 import {columnsOf, TABLE_NAMES} from '../core/records/tables';
-import type {EpochMs, Synced, TableName} from '../core/records/types';
+import type {EpochMs, TableName} from '../core/records/types';
 import {fromWire, type WireEntry} from '../core/sync/wire';
 import type {Database} from './Database';
 import {toSqlValue} from './rows';
@@ -42,7 +42,7 @@ function byTable<Entry extends {table: TableName}>(
 /** Sets syncMeta for the records that are still as they were sent. One edited since then stays dirty. */
 function markSent(
   table: TableName,
-  records: Synced[],
+  records: Outgoing[],
   assignments: string,
   value: SqlValue,
 ): Statement[] {
@@ -61,18 +61,13 @@ export const acknowledgeStatements = (
   now: EpochMs,
 ): Statement[] =>
   byTable(sent).flatMap(([table, entries]) =>
-    markSent(
-      table,
-      entries.map(entry => entry.record),
-      'dirty = 0, lastSyncedAt = ?',
-      now,
-    ),
+    markSent(table, entries, 'dirty = 0, lastSyncedAt = ?', now),
   );
 
 export const refuseStatements = (
-  {table, record}: Outgoing,
+  sent: Outgoing,
   message: string,
-): Statement[] => markSent(table, [record], 'refusal = ?', message);
+): Statement[] => markSent(sent.table, [sent], 'refusal = ?', message);
 
 /** Takes the server's versions, except over a dirty record: its own push will settle that one. */
 export function adoptStatements(

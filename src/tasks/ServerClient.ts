@@ -1,6 +1,20 @@
+import {
+  focusManager,
+  MutationObserver,
+  QueryClient,
+} from '@tanstack/react-query';
 import type {Network} from '../core/ports/devices';
 
-const TIMEOUT_MS = 15_000;
+const NO_ANSWER = 'No answer from the server. Check your signal.';
+
+const calls = new QueryClient({
+  defaultOptions: {
+    // No wait before a retry, as a locked screen could stall it for hours.
+    mutations: {networkMode: 'always', gcTime: 0, retryDelay: 0},
+  },
+});
+// Otherwise a retry waits for the app to be in front.
+focusManager.setFocused(true);
 
 export class ServerError extends Error {
   /** `status` is null when no answer came. */
@@ -12,9 +26,22 @@ export class ServerError extends Error {
   }
 }
 
+export const isUnanswered = (error: unknown): boolean =>
+  error instanceof ServerError && error.status === null;
+
+export const hasStatus = (error: unknown, status: number): boolean =>
+  error instanceof ServerError && error.status === status;
+
 export interface ServerAccess {
   url: string;
   token: string | null;
+}
+
+interface CallOptions {
+  /** For all tries together. */
+  timeoutMs?: number;
+  /** How often to try again when the connection drops, as it does between two masts. */
+  retries?: number;
 }
 
 /** JSON calls to the app's backend. A refusal carries the server's own message. */
@@ -28,42 +55,51 @@ export class ServerClient {
     method: 'GET' | 'POST' | 'PUT',
     path: string,
     body?: object,
-    timeoutMs = TIMEOUT_MS,
+    {timeoutMs = 15_000, retries = 1}: CallOptions = {},
   ): Promise<Reply> {
     const {url, token} = this.access();
     const abort = new AbortController();
+    const request = {
+      method,
+      headers: {
+        ...(body && {'Content-Type': 'application/json'}),
+        ...(token && {Authorization: `Bearer ${token}`}),
+      },
+      body: body && JSON.stringify(body),
+      signal: abort.signal,
+    };
+    const call = new MutationObserver(calls, {
+      mutationFn: () => this.send<Reply>(url + path, request),
+      retry: (tried, error) =>
+        tried < retries && isUnanswered(error) && !abort.signal.aborted,
+    });
     const timer = setTimeout(() => abort.abort(), timeoutMs);
-    let status: number;
-    let reply: Reply & {message?: string};
     try {
-      const response = await this.network.fetch(url + path, {
-        method,
-        headers: {
-          ...(body && {'Content-Type': 'application/json'}),
-          ...(token && {Authorization: `Bearer ${token}`}),
-        },
-        body: body && JSON.stringify(body),
-        signal: abort.signal,
-      });
-      status = response.status;
-      reply = (await response.json()) as typeof reply;
-    } catch {
-      const unencrypted = url.startsWith('http:')
-        ? ' A release build of the app needs one that begins with https://.'
-        : '';
-      throw new ServerError(
-        `No answer from the server at ${url}. Check your signal and the server's address.${unencrypted}`,
-        null,
-      );
+      return await call.mutate();
     } finally {
       clearTimeout(timer);
+      call.reset();
     }
-    if (status >= 400) {
+  }
+
+  private async send<Reply>(url: string, request: RequestInit): Promise<Reply> {
+    const response = await this.network.fetch(url, request).catch(error => {
+      // These two are fetch's own. Any other is the phone's reason for not making the call.
+      throw ['TypeError', 'AbortError'].includes(error.name)
+        ? new ServerError(NO_ANSWER, null)
+        : error;
+    });
+    // What is not JSON came from a proxy or a hotspot, and its status says nothing about the account.
+    const reply = await response.json().catch(() => {
+      throw new ServerError(NO_ANSWER, null);
+    });
+    if (!response.ok) {
       throw new ServerError(
-        reply.message ?? `The server answered ${status}.`,
-        status,
+        (reply as {message?: string} | null)?.message ??
+          `The server answered ${response.status}.`,
+        response.status,
       );
     }
-    return reply;
+    return reply as Reply;
   }
 }

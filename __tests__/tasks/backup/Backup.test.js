@@ -11,7 +11,9 @@ import {
 } from '../../server/harness';
 import {openWorkspace} from '../../support/farm';
 import {openRig} from '../../support/rig';
-import {changes, watchCalls} from './phones';
+import {changes, retryWithoutTimers, watchCalls} from './phones';
+
+retryWithoutTimers();
 
 let rig;
 let calls;
@@ -39,6 +41,8 @@ async function launch(phone = rig.addPhone()) {
     nameOf: async id => (await database.get('fields', id))?.name,
   };
 }
+
+const dropConnection = () => Promise.reject(new TypeError('No signal'));
 
 const tablesPushed = () =>
   calls
@@ -112,9 +116,54 @@ test('a session finished during a backlog goes next, with its fills, and samples
     'samples',
     'samples',
   ]);
+  await rig.settle();
   expect(calls.to('/sync/pull').flatMap(call => call.reply.records)).toEqual(
     [],
   );
+  expect(cab.state().waiting).toBe(0);
+});
+
+test("another phone's work comes in during a backlog", async () => {
+  const [cab, office] = [await launch(), await launch()];
+  await cab.save(many(2500, sample));
+  calls.after('/sync/push', async () => {
+    await office.save(field('f'));
+    await office.backup.backUpNow();
+  });
+  await cab.backup.backUpNow();
+  expect(await cab.nameOf('f')).toBe('North 160');
+});
+
+test('a backup ends although samples arrive during every call', async () => {
+  const cab = await launch();
+  await cab.save(sample('s0'));
+  for (let n = 1; n < 5; n++) {
+    calls.after('/sync/push', () => cab.save(sample(`s${n}`)));
+  }
+  await cab.backup.backUpNow();
+  expect(tablesPushed()).toEqual(['samples']);
+});
+
+test('a dropped connection is tried again at once, and is no failure', async () => {
+  const cab = await launch();
+  calls.after('/sync/push', dropConnection);
+  await cab.save(field('f'));
+  await rig.settle();
+  expect(cab.state().waiting).toBe(0);
+  expect(cab.states.filter(state => state.problem)).toEqual([]);
+});
+
+test('a backlog of samples is counted every two minutes, not at every save', async () => {
+  const cab = await launch();
+  cab.phone.set({online: false});
+  await cab.save(many(5000, sample));
+  await rig.settle();
+  await cab.save(sample('more'), field('f'));
+  await rig.advance(120);
+  expect(cab.state()).toMatchObject({waiting: 5001, waitingSamples: 5000});
+  await cab.save(sample('last'));
+  await rig.settle();
+  expect(cab.state().waitingSamples).toBe(5002);
 });
 
 test('a new phone restores everything, sessions first, with progress', async () => {
@@ -123,9 +172,10 @@ test('a new phone restores everything, sessions first, with progress', async () 
   await cab.backup.backUpNow();
   await cab.save(session('session'), tank('t'));
   await rig.settle();
-  calls.after('/sync/pull', () =>
-    calls.before('/sync/pull', () => Promise.reject(new Error('no signal'))),
-  );
+  calls.after('/sync/pull', () => {
+    calls.before('/sync/pull', dropConnection);
+    calls.before('/sync/pull', dropConnection);
+  });
 
   const fresh = await launch();
   expect(fresh.states.find(state => state.restoring).restoring).toEqual({
@@ -227,7 +277,7 @@ test('pages shrink until they get through a weak signal', async () => {
   const {fetch} = rig.server;
   rig.server.fetch = (url, init) =>
     init.body?.length > 20_000
-      ? Promise.reject(new Error('timed out'))
+      ? Promise.reject(new TypeError('timed out'))
       : fetch(url, init);
   await cab.save(many(300, field));
   await rig.advance(30);
@@ -243,6 +293,30 @@ test('a failed write on the phone loses nothing', async () => {
     expect(cab.state()).toMatchObject({waiting: 0, problem: null});
   }
   expect(await (await launch()).database.list('fields')).toHaveLength(3);
+});
+
+test('a restore skips no page, whichever of its writes fails', async () => {
+  const cab = await launch();
+  await cab.save(many(2500, sample));
+  await cab.backup.backUpNow();
+  for (let nth = 1; nth <= 3; nth++) {
+    const phone = rig.addPhone();
+    phone.set({online: false});
+    const fresh = await launch(phone);
+    phone.parts.driver.failWrite(nth);
+    phone.set({online: true});
+    await rig.advance(3);
+    expect(fresh.states.some(state => state.problem)).toBe(true);
+    expect(await fresh.database.list('samples')).toHaveLength(2500);
+  }
+});
+
+test('a page of refused records blocks no later table', async () => {
+  const cab = await launch();
+  await cab.save(many(1000, id => field(id, {areaHa: -1})));
+  await cab.save(session('session'));
+  await rig.settle();
+  expect(cab.state().waiting).toBe(1000);
 });
 
 test('stopping does not wait for the server', async () => {

@@ -50,14 +50,14 @@ async function simulate(engine, seed) {
     const fetch = async (...request) => {
       if (faulty && chance(0.15)) {
         delayed.push(request);
-        throw new Error('The request is lost, or comes late.');
+        throw new TypeError('The request is lost, or comes late.');
       }
       const response = await server.fetch(...request);
       if (faulty && chance(0.2)) {
         await edit(phone);
       }
       if (faulty && chance(0.15)) {
-        throw new Error('The reply is lost.');
+        throw new TypeError('The reply is lost.');
       }
       return response;
     };

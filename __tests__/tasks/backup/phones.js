@@ -1,4 +1,12 @@
+import {timeoutManager} from '@tanstack/react-query';
 import {fromWire} from '../../../src/core/sync/wire';
+
+/** A retry waits on a real timer of 0 ms, during which the rig's clock could run on by seconds. */
+export const retryWithoutTimers = () =>
+  timeoutManager.setTimeoutProvider({
+    setTimeout: run => Promise.resolve().then(run),
+    clearTimeout() {},
+  });
 
 /** The wire entries of the server's tests, as changes to save on a phone. */
 export const changes = (...entries) =>

@@ -2,7 +2,9 @@ import {saveSettings} from '../../../src/tasks/account/settings';
 import {fetchLive} from '../../../src/tasks/sharing/favourites';
 import {openTestFarm} from '../../support/farm';
 import {openRig} from '../../support/rig';
-import {watchCalls} from '../backup/phones';
+import {retryWithoutTimers, watchCalls} from '../backup/phones';
+
+retryWithoutTimers();
 
 let rig;
 let calls;

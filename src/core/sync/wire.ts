@@ -20,6 +20,8 @@ export interface PushReply {
   refused: {index: number; message: string}[];
   /** What the server holds, wherever that is not what was pushed. */
   winners: WireEntry[];
+  /** False when a pull with this cursor would bring nothing. */
+  more: boolean;
 }
 
 export interface PullReply {

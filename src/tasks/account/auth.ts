@@ -1,5 +1,10 @@
 import type {Network} from '../../core/ports/devices';
-import {ServerClient, ServerError, type ServerAccess} from '../ServerClient';
+import {
+  hasStatus,
+  isUnanswered,
+  ServerClient,
+  type ServerAccess,
+} from '../ServerClient';
 import type {SignIn} from './remembered';
 
 export interface Credentials {
@@ -22,11 +27,15 @@ export async function requestSignIn(
     url: serverUrl,
     token: null,
   }));
-  const reply = await server.call<Partial<SignIn> | null>(
-    'POST',
-    `/auth/${route}`,
-    {email, password},
-  );
+  const reply = await server
+    .call<Partial<SignIn> | null>('POST', `/auth/${route}`, {email, password})
+    .catch(error => {
+      throw isUnanswered(error)
+        ? new Error(
+            `No answer from the server at ${serverUrl}. Check your signal and the address.`,
+          )
+        : error;
+    });
   if (
     !reply?.token ||
     !reply.user?.email ||
@@ -64,11 +73,7 @@ export class SignedInClient extends ServerClient {
       return await super.call<Reply>(...request);
     } catch (error) {
       // A slow refusal of the old token says nothing about the new one.
-      if (
-        error instanceof ServerError &&
-        error.status === 401 &&
-        token === this.current().token
-      ) {
+      if (hasStatus(error, 401) && token === this.current().token) {
         this.onExpired();
       }
       throw error;

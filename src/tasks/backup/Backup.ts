@@ -8,12 +8,9 @@ import {RETRY_REFUSED} from '../../database/syncWrites';
 import type {Workspace} from '../Workspace';
 import {Exchange} from './Exchange';
 import {oneAtATime} from '../oneAtATime';
-import {Outbox} from './Outbox';
+import {Outbox, type Waiting} from './Outbox';
 
-export interface BackupState {
-  /** Every record that is not backed up, samples included. */
-  waiting: number;
-  waitingSamples: number;
+export interface BackupState extends Waiting {
   lastSuccessAt: EpochMs | null;
   online: boolean;
   /** Set while more than a page of records is coming from the server. */
@@ -82,7 +79,7 @@ export class Backup {
     this.stopTimer?.();
     this.exchange.abandon();
     await this.runs.idle();
-    await this.outbox.rebuilding.idle();
+    await this.outbox.idle();
   }
 
   /** Tries refused records again too. The outcome is in the store. */
@@ -105,7 +102,7 @@ export class Backup {
     if (!tables.includes('syncMeta')) {
       return;
     }
-    void this.outbox.rebuild();
+    void this.outbox.refresh();
     const urgent = tables.some(
       table => table !== 'samples' && table !== 'syncMeta',
     );

@@ -1,144 +1,196 @@
 import type {Statement} from '../../core/ports/storage';
-import {
-  MAX_PAGE_RECORDS,
-  toWire,
-  type PullReply,
-  type PushReply,
-  type WireEntry,
-} from '../../core/sync/wire';
+import type {PullReply, PushReply, WireEntry} from '../../core/sync/wire';
 import type {Commit} from '../../database/Database';
 import {localStateStatement} from '../../database/statements';
-import {nextPage} from '../../database/syncReads';
+import {
+  nextRecords,
+  nextSamples,
+  type Outgoing,
+} from '../../database/syncReads';
 import {
   acknowledgeStatements,
   adoptStatements,
   markAllDirty,
   refuseStatements,
 } from '../../database/syncWrites';
-import {ServerError} from '../ServerClient';
+import {hasStatus} from '../ServerClient';
 import type {Workspace} from '../Workspace';
+import {PageCalls} from './PageCalls';
 
 const CURSOR = 'backup.cursor';
-const PAGE_TIMEOUT_MS = 20_000;
-const MIN_PAGE_RECORDS = 10;
 const SERVER_RESTORED = 409;
-const TOO_LARGE = 413;
 
-export interface Progress {
+interface Progress {
   onSamplesSent(count: number): void;
   onReceived(count: number, total: number): void;
 }
 
-/** Trades pages of records with the server. Each page and its cursor are saved in one short transaction. */
+interface Samples {
+  page: Outgoing[];
+  full: boolean;
+}
+
+/** Unlike `Promise.all` it fails only once both have ended, so that neither runs on into the next backup. */
+async function bothEnded<Result>(
+  first: Promise<void>,
+  second: Promise<Result>,
+): Promise<Result> {
+  await Promise.allSettled([first, second]);
+  await first;
+  return second;
+}
+
+/**
+ * Trades pages of records with the server. Each reply is saved with its cursor in one short transaction,
+ * while the server works on the next call. A reply that is never saved is only asked for again.
+ */
 export class Exchange {
-  private pageRecords = MAX_PAGE_RECORDS;
+  private readonly calls: PageCalls;
   private cursor = '';
-  private abandoned = false;
-  private dropCall: (() => void) | null = null;
+  /** The server may have records that this phone has not. */
+  private behind = true;
+  private saveReply: (() => Promise<void>) | null = null;
 
   constructor(
     private readonly workspace: Workspace,
     private readonly progress: Progress,
-  ) {}
+  ) {
+    this.calls = new PageCalls(workspace);
+  }
 
   /** Resolves when nothing is left to send or fetch. One run at a time. */
   async run(): Promise<void> {
     const {database} = this.workspace;
-    this.abandoned = false;
-    this.cursor = (await database.localState<string>(CURSOR)) ?? '';
+    this.calls.resume();
     try {
-      await this.trade();
+      await this.trade((await database.localState<string>(CURSOR)) ?? '');
     } catch (error) {
-      if (!(error instanceof ServerError && error.status === SERVER_RESTORED)) {
+      if (!hasStatus(error, SERVER_RESTORED)) {
         throw error;
       }
       // The old cursor is kept until the end, so that the server asks again if this is cut short.
       await markAllDirty(database);
       await this.save([], [], '');
-      await this.trade();
+      await this.trade('');
     }
   }
 
   /** Fails the run without waiting for the server. Whatever was on its way is safe to send again. */
   abandon(): void {
-    this.abandoned = true;
-    this.dropCall?.();
+    this.calls.abandon();
   }
 
   /** Turn about, so that no backlog in one direction holds up a finished session in the other. */
-  private async trade(): Promise<void> {
+  private async trade(cursor: string): Promise<void> {
+    this.cursor = cursor;
+    this.behind = true;
+    this.saveReply = null;
     let received = 0;
     let total: number | null = null;
-    for (let more = true; more;) {
-      const filled = await this.pushPage();
-      const reply: PullReply = await this.pullPage(total === null);
-      received += reply.records.length;
-      total ??= received + (reply.remaining ?? 0);
-      if (reply.more) {
-        this.progress.onReceived(received, Math.max(total, received + 1));
+    let samples = await this.readSamples('');
+    while (samples.page.length || this.behind) {
+      await this.pushRecords();
+      if (samples.page.length) {
+        samples = await this.pushSamples(samples);
       }
-      more = filled || reply.more;
+      if (this.behind) {
+        const {records, more, remaining = 0} = await this.pull(total === null);
+        received += records.length;
+        if (more) {
+          total = Math.max(total ?? received + remaining, received + 1);
+          this.progress.onReceived(received, total);
+        }
+      }
+    }
+    await this.saveLastReply();
+  }
+
+  /** Sends all that waits but samples. */
+  private async pushRecords(): Promise<void> {
+    const {database} = this.workspace;
+    const page = await nextRecords(database, this.calls.pageRecords);
+    if (page.length) {
+      await this.push(page);
+      await this.saveLastReply();
+      await this.pushRecords();
     }
   }
 
-  /** Sends until a page of samples has gone or nothing waits. True if more may be waiting. */
-  private async pushPage(): Promise<boolean> {
-    const limit = this.pageRecords;
-    const page = await nextPage(this.workspace.database, limit);
-    if (!page.length) {
-      return false;
-    }
+  private async readSamples(afterId: string): Promise<Samples> {
+    const limit = this.calls.pageRecords;
+    const page = await nextSamples(this.workspace.database, limit, afterId);
+    return {page, full: page.length === limit};
+  }
+
+  /** Gives the page after this one. Samples taken during the last page wait for the next run. */
+  private pushSamples({page, full}: Samples): Promise<Samples> {
+    return bothEnded(
+      this.push(page),
+      full
+        ? this.readSamples(page[page.length - 1].id)
+        : Promise.resolve({page: [], full}),
+    );
+  }
+
+  private async push(page: Outgoing[]): Promise<void> {
     const {cursor, refused, winners} = await this.call<PushReply>(
       'POST',
       '/sync/push',
-      {
-        cursor: this.cursor,
-        records: page.map(entry => ({
-          ...entry,
-          record: toWire(entry.table, entry.record),
-        })),
-      },
+      {cursor: this.cursor, records: page.map(({entry}) => entry)},
     );
     const refusedAt = new Set(refused.map(({index}) => index));
     const accepted = page.filter((_, index) => !refusedAt.has(index));
-    const samples = page[0].table === 'samples';
-    await this.save(
-      [
+    // No screen needs reading again for each page of a season's samples.
+    const quiet = page[0].table === 'samples' && !refused.length;
+    this.saveReply = async () => {
+      const marks = [
         ...acknowledgeStatements(accepted, this.now()),
         ...refused.flatMap(({index, message}) =>
           refuseStatements(page[index], message),
         ),
-      ],
-      winners,
-      cursor,
-      // No screen needs reading again for each page of a season's samples.
-      samples && !refused.length ? [] : ['syncMeta'],
-    );
-    if (!samples) {
-      return this.pushPage();
-    }
-    this.progress.onSamplesSent(accepted.length);
-    return page.length === limit;
+      ];
+      await this.save(marks, winners, cursor, quiet ? [] : ['syncMeta']);
+      if (quiet) {
+        this.progress.onSamplesSent(page.length);
+      }
+    };
   }
 
-  private async pullPage(count: boolean): Promise<PullReply> {
+  private async pull(count: boolean): Promise<PullReply> {
+    const since = this.cursor;
     const reply = await this.call<PullReply>(
       'GET',
-      `/sync/pull?since=${this.cursor}&limit=${this.pageRecords}&count=${count}`,
+      `/sync/pull?since=${since}&limit=${this.calls.pageRecords}&count=${count}`,
     );
-    if (reply.cursor !== this.cursor) {
-      await this.save([], reply.records, reply.cursor);
+    if (reply.cursor !== since) {
+      this.saveReply = () => this.save([], reply.records, reply.cursor);
     }
     return reply;
   }
 
-  private async save(
+  private async call<Reply extends PushReply | PullReply>(
+    ...request: Parameters<PageCalls['call']>
+  ): Promise<Reply> {
+    const answer = this.calls.call<Reply>(...request);
+    const reply = await bothEnded(this.saveLastReply(), answer);
+    this.cursor = reply.cursor;
+    this.behind = reply.more;
+    return reply;
+  }
+
+  private async saveLastReply(): Promise<void> {
+    const {saveReply} = this;
+    this.saveReply = null;
+    await saveReply?.();
+  }
+
+  private save(
     marks: Statement[],
     adopted: WireEntry[],
     cursor: string,
     marked: Commit['tables'] = [],
   ): Promise<void> {
-    await this.workspace.database.commit(
+    return this.workspace.database.commit(
       [
         ...marks,
         ...adoptStatements(adopted, this.now()),
@@ -148,48 +200,6 @@ export class Exchange {
         tables: [...new Set(adopted.map(entry => entry.table)), ...marked],
         origin: 'sync',
       },
-    );
-    this.cursor = cursor;
-  }
-
-  /** Pages shrink until they get through a weak signal, and grow back while they go quickly. */
-  private async call<Reply>(
-    method: 'GET' | 'POST',
-    path: string,
-    body?: object,
-  ): Promise<Reply> {
-    const {server, devices} = this.workspace;
-    const sentAtMs = devices.clock.monotonicMs();
-    try {
-      const reply = await new Promise<Reply>((resolve, reject) => {
-        this.dropCall = () => reject(new Error('The backup was interrupted.'));
-        if (this.abandoned) {
-          this.dropCall();
-        } else {
-          server
-            .call<Reply>(method, path, body, PAGE_TIMEOUT_MS)
-            .then(resolve, reject);
-        }
-      });
-      if (devices.clock.monotonicMs() - sentAtMs < PAGE_TIMEOUT_MS / 4) {
-        this.resize(1.25);
-      }
-      return reply;
-    } catch (error) {
-      if (
-        error instanceof ServerError &&
-        (error.status === null || error.status === TOO_LARGE)
-      ) {
-        this.resize(0.25);
-      }
-      throw error;
-    }
-  }
-
-  private resize(factor: number): void {
-    this.pageRecords = Math.min(
-      MAX_PAGE_RECORDS,
-      Math.max(MIN_PAGE_RECORDS, Math.round(this.pageRecords * factor)),
     );
   }
 

@@ -1,6 +1,6 @@
 import type {Favourite} from '../../core/records/types';
 import {nameOf, type LiveDevice} from '../../core/sync/live';
-import {ServerError} from '../ServerClient';
+import {hasStatus, isUnanswered} from '../ServerClient';
 import type {Workspace} from '../Workspace';
 
 const TIMEOUT_MS = 5000;
@@ -15,11 +15,11 @@ export async function fetchLive(
       'GET',
       `/live/${encodeURIComponent(shareCode)}`,
       undefined,
-      TIMEOUT_MS,
+      {timeoutMs: TIMEOUT_MS},
     );
     return devices;
   } catch (error) {
-    if (error instanceof ServerError && error.status === 404) {
+    if (hasStatus(error, 404)) {
       return null;
     }
     throw error;
@@ -33,7 +33,7 @@ export async function addFavourite(
   label: string,
 ): Promise<boolean> {
   const devices = await fetchLive(workspace, shareCode).catch(error => {
-    if (error instanceof ServerError && error.status === null) {
+    if (isUnanswered(error)) {
       return [];
     }
     throw error;

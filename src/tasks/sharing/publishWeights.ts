@@ -53,12 +53,10 @@ export function publishWeights(
           null,
       ),
     };
-    const reply = await server.call<SharingReply>(
-      'PUT',
-      '/live',
-      weights,
-      TIMEOUT_MS,
-    );
+    const reply = await server.call<SharingReply>('PUT', '/live', weights, {
+      timeoutMs: TIMEOUT_MS,
+      retries: 0,
+    });
     onCode(reply.shareCode);
   }
 

@@ -1,0 +1,67 @@
+import {sql} from 'kysely';
+import {randomBytes} from 'node:crypto';
+import type {TableName} from '../../src/core/records/types';
+import type {Store} from '../store/schema';
+import {laneOf, type Head} from './cursor';
+import type {Version} from './merge';
+
+export type Stored = Version & {tableName: TableName; id: string};
+
+/** The account's records with these ids, in any table. */
+export async function readRecords(
+  store: Store,
+  userId: string,
+  ids: string[],
+): Promise<Stored[]> {
+  return ids.length
+    ? store
+        .selectFrom('records')
+        .select(['tableName', 'id', 'updatedAt', 'json', 'restamped'])
+        .where('userId', '=', userId)
+        .where('id', 'in', ids)
+        .execute()
+    : [];
+}
+
+/** Numbers the records on from `before`, and gives the account's new head. */
+export async function writeRecords(
+  store: Store,
+  userId: string,
+  before: Head,
+  records: Stored[],
+  replacing: boolean,
+): Promise<Head> {
+  if (!records.length) {
+    return before;
+  }
+  // One parameter, as PostgreSQL takes as long to plan 8,000 as to store their rows.
+  const page = JSON.stringify({
+    ...records.map(({tableName, id, updatedAt, json, restamped}) => [
+      tableName,
+      id,
+      laneOf(tableName),
+      updatedAt,
+      json,
+      restamped,
+    ]),
+  });
+  // Watching for conflicts slows every row, and nearly every page is all new.
+  const onConflict = replacing
+    ? `WHERE TRUE ON CONFLICT (id, "userId", "tableName") DO UPDATE SET seq = excluded.seq,
+       "updatedAt" = excluded."updatedAt", json = excluded.json, restamped = excluded.restamped`
+    : '';
+  await sql`
+    INSERT INTO records ("userId", seq, "tableName", id, lane, "updatedAt", json, restamped)
+    SELECT ${userId}, CAST(key AS BIGINT) + ${before.seq + 1}, value ->> 0, value ->> 1,
+      CAST(value ->> 2 AS INTEGER), CAST(value ->> 3 AS BIGINT), value ->> 4, value ->> 5
+    FROM jsonb_each(${page}) ${sql.raw(onConflict)}`.execute(store);
+  const head = {
+    seq: before.seq + records.length,
+    nonce: randomBytes(6).toString('base64url'),
+  };
+  await store
+    .insertInto('pushes')
+    .values({userId, ...head})
+    .execute();
+  return head;
+}
