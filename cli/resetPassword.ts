@@ -1,8 +1,9 @@
 import {randomBytes} from 'node:crypto';
+import {existsSync} from 'node:fs';
 import {resetPassword} from '../server/accounts/accounts';
 import {email, readCredential} from '../server/accounts/credentials';
 import {storeLocation} from '../server/environment';
-import {openStore} from '../server/store/openStore';
+import {openStore, sqlitePath} from '../server/store/openStore';
 
 /** The password is made here, as one typed in a command would stay in the shell's history. */
 export async function run(args: string[]): Promise<void> {
@@ -15,7 +16,14 @@ export async function run(args: string[]): Promise<void> {
       .toString('hex')
       .replace(/(.{4})(?=.)/g, '$1-'),
   };
-  const store = await openStore(storeLocation(process.env));
+  const location = storeLocation(process.env);
+  const path = sqlitePath(location.dataDir);
+  if (!location.databaseUrl && !existsSync(path)) {
+    throw new Error(
+      `There is no database at ${path}. Set DATA_DIR or DATABASE_URL as the server has it.`,
+    );
+  }
+  const store = await openStore(location);
   try {
     await resetPassword({store, now: Date.now}, credentials);
   } finally {

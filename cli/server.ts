@@ -1,9 +1,7 @@
-import {parseArgs} from 'node:util';
 import {serverOptions} from '../server/environment';
 import {startServer} from '../server/start';
 
-export async function run(args: string[]): Promise<void> {
-  parseArgs({args});
+export async function run(): Promise<void> {
   const server = await startServer({
     ...serverOptions(process.env),
     log: console.error,

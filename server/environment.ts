@@ -3,7 +3,9 @@ import type {StoreLocation} from './store/openStore';
 
 const DEFAULT_PORT = 8787;
 
-export const storeLocation = (env: NodeJS.ProcessEnv): StoreLocation => ({
+export const storeLocation = (
+  env: NodeJS.ProcessEnv,
+): StoreLocation & {dataDir: string} => ({
   databaseUrl: env.DATABASE_URL,
   dataDir: env.DATA_DIR || './data',
 });

@@ -11,7 +11,7 @@ export interface ServerOptions extends StoreLocation, AppOptions {
   extend?(app: FastifyInstance): unknown;
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   close(): Promise<void>;
 }

@@ -1,6 +1,6 @@
-import {field} from '../server/harness';
+import {field, many, sample} from '../server/harness';
 import {openApp} from '../support/app';
-import {changes} from '../tasks/backup/phones';
+import {changes, watchCalls} from '../tasks/backup/phones';
 import {shareFrom} from './sharing';
 
 let app;
@@ -42,6 +42,23 @@ test('an expired sign-in says so, and backup resumes after signing in again', as
   await app.press('Sign in again');
   await app.type('Password', app.server.password);
   await app.press('Sign in');
+  expect(status()).toHaveTextContent(/Everything is backed up/);
+});
+
+test('a new phone says that it is looking for its records, then how far the restore has got', async () => {
+  await save(many(1500, sample));
+  await app.press('Back up now');
+  const calls = watchCalls(app.rig);
+  const held = [];
+  const hold = () => new Promise(answer => held.push(answer));
+  calls.before('/sync/pull', hold);
+  calls.before('/sync/pull', hold);
+  app = await openApp({rig: app.rig});
+  await app.openTab('Settings');
+  expect(status()).toHaveTextContent(/Looking for your records/);
+  await app.act(() => held[0]());
+  expect(status()).toHaveTextContent(/Restoring your records1,000 of 1,500/);
+  await app.act(() => held[1]());
   expect(status()).toHaveTextContent(/Everything is backed up/);
 });
 

@@ -54,6 +54,18 @@ test('a revoked code shows "No longer shared" in place of the weights', async ()
   await viewer.advance(3);
   expect(shows('No longer shared')).toBe(true);
   expect(shows('800')).toBe(false);
+  expect(shows(cab.machine.spec.name)).toBe(true);
+});
+
+test('a card with no name of its own follows the equipment that is being shared', async () => {
+  await cab.advance(5);
+  await addDevice(viewer, code);
+  const equipment = await cab.database.get('equipment', 'equipment');
+  await cab.act(() =>
+    cab.database.put('equipment', {...equipment, name: 'Air drill'}),
+  );
+  await viewer.advance(5);
+  expect([shows('Air drill'), shows(equipment.name)]).toEqual([true, false]);
 });
 
 test('polling stops on another tab and behind a locked screen', async () => {

@@ -81,14 +81,14 @@ describe.each(ENGINES)('server processes on %s', engine => {
     const location = await newLocation(engine);
     const server = await start(location);
     const client = await server.client().signUp();
-    const reset = email =>
+    const reset = (email, where = location) =>
       promisify(execFile)(
         process.execPath,
         [
           ...['--import', 'tsx', join(__dirname, '../../cli/main.ts')],
           ...['reset-password', email],
         ],
-        {env: {...process.env, ...envFor(location)}},
+        {env: {...process.env, ...envFor(where)}},
       );
 
     const {stdout} = await reset('Grower@example.com');
@@ -96,6 +96,9 @@ describe.each(ENGINES)('server processes on %s', engine => {
     expect((await client.pull()).status).toBe(401);
     expect((await client.signIn(client.user.email, password)).status).toBe(200);
     await expect(reset('nobody@example.com')).rejects.toThrow('no account');
+    await expect(
+      reset(client.user.email, await newLocation('SQLite')),
+    ).rejects.toThrow('no database at');
     expect(server.output()).toBe(
       `Planter Tracker server listening on ${server.url}\n`,
     );

@@ -32,7 +32,7 @@ test.each([
   ],
   [
     "the phone's refusal of the address",
-    () => Promise.reject(new Error('It must begin with https://.')),
+    () => Promise.reject(new URIError('It must begin with https://.')),
     {message: /^It must begin with https/, tries: 1},
   ],
 ])('%s is worded and retried as it should be', async (_, answer, expected) => {

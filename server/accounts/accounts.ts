@@ -8,7 +8,7 @@ import type {Schema, Store} from '../store/schema';
 import {hashPassword, matchesPassword} from './passwords';
 import {issueToken} from './tokens';
 
-export interface Credentials {
+interface Credentials {
   email: string;
   password: string;
 }

@@ -16,7 +16,7 @@ const tokenByHash = lookup((store, hash) =>
     .where('hash', '=', hash),
 );
 
-export interface Caller {
+interface Caller {
   userId: string;
   tokenHash: string;
 }

@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import {Kysely, PostgresDialect, SqliteDialect, type Dialect} from 'kysely';
 import {mkdirSync} from 'node:fs';
-import {join} from 'node:path';
+import {resolve} from 'node:path';
 import pg from 'pg';
 import {migrate} from './migrations';
 import type {Schema, Store} from './schema';
@@ -28,13 +28,14 @@ function postgres(connectionString: string): Dialect {
   return new PostgresDialect({pool});
 }
 
+export const sqlitePath = (dataDir: string): string =>
+  resolve(dataDir, 'planter-tracker.sqlite');
+
 function sqlite(dataDir?: string): Dialect {
   if (dataDir) {
     mkdirSync(dataDir, {recursive: true, mode: 0o700});
   }
-  const database = new Sqlite(
-    dataDir ? join(dataDir, 'planter-tracker.sqlite') : ':memory:',
-  );
+  const database = new Sqlite(dataDir ? sqlitePath(dataDir) : ':memory:');
   database.pragma('journal_mode = WAL');
   // A commit must reach the disk before a phone is told that its records are safe.
   database.pragma('synchronous = FULL');

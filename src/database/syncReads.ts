@@ -23,7 +23,8 @@ interface RefusedRecord {
 }
 
 /** Left to itself, SQLite may walk every clean row of a season to find the dirty ones. */
-export const DIRTY = 'syncMeta INDEXED BY dirtyRecords';
+const DIRTY = 'syncMeta INDEXED BY dirtyRecords';
+export const REFUSED = 'syncMeta INDEXED BY refusedRecords';
 
 export const ALL_BUT_SAMPLES = TABLE_NAMES.filter(table => table !== 'samples');
 
@@ -136,16 +137,13 @@ export const countWaiting = (
   tables = TABLE_NAMES,
 ): Promise<WaitingCounts> => countWhere(database, dirtyIn(tables));
 
-/** It searches only the head of a backlog of samples. One refused further on gets there as the rest are sent. */
 export async function refusedRecords(
   database: Database,
   limit: number,
 ): Promise<RefusedRecord[]> {
   const rows = await database.select<Omit<RefusedRecord, 'name'>>(
-    `SELECT tableName AS "table", recordId AS id, refusal AS message FROM (
-       SELECT * FROM ${DIRTY} WHERE ${dirtyIn(ALL_BUT_SAMPLES)} UNION ALL
-       SELECT * FROM (SELECT * FROM ${DIRTY} WHERE ${dirtyIn(['samples'])} LIMIT 1000))
-     WHERE refusal IS NOT NULL LIMIT CAST(? AS INTEGER)`,
+    `SELECT tableName AS "table", recordId AS id, refusal AS message FROM ${REFUSED}
+     WHERE dirty = 1 AND refusal IS NOT NULL LIMIT CAST(? AS INTEGER)`,
     [limit],
   );
   return Promise.all(

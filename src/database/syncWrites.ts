@@ -4,7 +4,7 @@ import type {EpochMs, TableName} from '../core/records/types';
 import {fromWire, type WireEntry} from '../core/sync/wire';
 import type {Database} from './Database';
 import {toSqlValue} from './rows';
-import {DIRTY, type Outgoing} from './syncReads';
+import {REFUSED, type Outgoing} from './syncReads';
 
 /** Under Android's 999, with room for a statement's own. */
 const MAX_VARIABLES = 990;
@@ -104,7 +104,7 @@ export function adoptStatements(
 }
 
 export const RETRY_REFUSED: Statement = [
-  `UPDATE ${DIRTY} SET refusal = NULL WHERE dirty = 1 AND refusal IS NOT NULL`,
+  `UPDATE ${REFUSED} SET refusal = NULL WHERE dirty = 1 AND refusal IS NOT NULL`,
   [],
 ];
 

@@ -83,23 +83,23 @@ export class ServerClient {
   }
 
   private async send<Reply>(url: string, request: RequestInit): Promise<Reply> {
-    const response = await this.network.fetch(url, request).catch(error => {
-      // These two are fetch's own. Any other is the phone's reason for not making the call.
-      throw ['TypeError', 'AbortError'].includes(error.name)
-        ? new ServerError(NO_ANSWER, null)
-        : error;
-    });
-    // What is not JSON came from a proxy or a hotspot, and its status says nothing about the account.
-    const reply = await response.json().catch(() => {
-      throw new ServerError(NO_ANSWER, null);
-    });
+    let response: Response;
+    let reply: Reply & {message?: string};
+    try {
+      response = await this.network.fetch(url, request);
+      // What is not JSON came from a proxy or a hotspot, and its status says nothing about the account.
+      reply = (await response.json()) as typeof reply;
+    } catch (error) {
+      throw error instanceof URIError
+        ? error
+        : new ServerError(NO_ANSWER, null);
+    }
     if (!response.ok) {
       throw new ServerError(
-        (reply as {message?: string} | null)?.message ??
-          `The server answered ${response.status}.`,
+        reply?.message ?? `The server answered ${response.status}.`,
         response.status,
       );
     }
-    return reply as Reply;
+    return reply;
   }
 }

@@ -23,10 +23,6 @@ export interface SharingReply {
   shareCode: string | null;
 }
 
-/** What to call a card that has no name of its own. Empty unless it shows just one device. */
-export const nameOf = (devices: LiveDevice[] | null | undefined): string =>
-  devices?.length === 1 ? devices[0].deviceName : '';
-
 /** Takes a code as it is typed or pasted: in any case, with spaces or dashes. */
 export const cleanShareCode = (typed: string): string =>
   typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();

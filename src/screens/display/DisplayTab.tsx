@@ -4,6 +4,7 @@ import Banner from '../../components/Banner';
 import ListPage from '../../components/ListPage';
 import {useFarm, useStored} from '../../contexts';
 import type {Favourite} from '../../core/records/types';
+import {spacedShareCode} from '../../core/sync/live';
 import {setRemoved} from '../../tasks/sharing/favourites';
 import FavouriteCard from './FavouriteCard';
 
@@ -50,7 +51,7 @@ const DisplayTab = (): ReactElement => {
       footer={
         removed && (
           <Banner
-            message={`Removed ${removed.label || 'the device'}.`}
+            message={`Removed ${removed.label || `code ${spacedShareCode(removed.shareCode)}`}.`}
             actions={[{label: 'Undo', onPress: change(removed, false)}]}
             onDismiss={() => setLastRemoved(null)}
           />

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import IconButton from '../../components/IconButton';
@@ -6,7 +6,7 @@ import ListCard from '../../components/ListCard';
 import {useAction, type Action} from '../../components/useAction';
 import {messageOf} from '../../core/forms';
 import type {Favourite} from '../../core/records/types';
-import {nameOf, spacedShareCode} from '../../core/sync/live';
+import {spacedShareCode} from '../../core/sync/live';
 import RemoteDevice from './RemoteDevice';
 import SwipeAway from './SwipeAway';
 import {useLiveDevices} from './useLiveDevices';
@@ -19,7 +19,13 @@ interface Props {
 const FavouriteCard = ({favourite, onRemove}: Props): ReactElement => {
   const {devices, error} = useLiveDevices(favourite.shareCode);
   const removal = useAction(onRemove);
-  const title = favourite.label || nameOf(devices) || 'Shared weights';
+  // A card that is no longer shared goes on saying whose it was.
+  const [soleName, setSoleName] = useState('');
+  const name = devices?.length === 1 ? devices[0].deviceName : '';
+  if (devices && name !== soleName) {
+    setSoleName(name);
+  }
+  const title = favourite.label || soleName || 'Shared weights';
   // The server lists the newest first, which would swap two working cabs at every poll.
   const byName = [...(devices ?? [])].sort((a, b) =>
     a.deviceName.localeCompare(b.deviceName),

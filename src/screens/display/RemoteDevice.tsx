@@ -57,13 +57,12 @@ const RemoteDevice = ({device, named}: Props): ReactElement => {
               role="group"
               aria-label={`${label}: ${weight.text}`}
               style={[styles.tank, {backgroundColor: colors.surface}]}>
-              <AppText variant="caption" centered>
-                {label}
+              <AppText centered>
+                {label}, <AppText variant="strong">{weight.unit}</AppText>
               </AppText>
               <AppText variant="hero" color={age ? 'secondaryText' : 'figure'}>
                 {weight.number}
               </AppText>
-              <AppText color="secondaryText">{weight.unit}</AppText>
             </View>
           );
         })}
@@ -74,7 +73,7 @@ const RemoteDevice = ({device, named}: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  device: {gap: 8},
+  device: {gap: 6},
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -97,7 +96,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: '48%',
     alignItems: 'center',
-    paddingVertical: 8,
+    paddingTop: 6,
     paddingHorizontal: 2,
     borderRadius: RADIUS,
   },

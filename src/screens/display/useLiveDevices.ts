@@ -5,7 +5,7 @@ import {useFarm} from '../../contexts';
 import {LIVE_INTERVAL_MS, type LiveDevice} from '../../core/sync/live';
 import {fetchLive} from '../../tasks/sharing/favourites';
 
-export interface Watched {
+interface Watched {
   /** Undefined before the first answer; null once the code is no longer shared. */
   devices: LiveDevice[] | null | undefined;
   error: unknown;

@@ -48,8 +48,20 @@ function headline(backup: BackupState): [title: string, icon: IconName] {
     return [`${amount} waiting`, 'cloud-upload'];
   }
   return lastSuccessAt === null
-    ? ['Nothing waiting', 'cloud-sync']
+    ? ['Looking for your records', 'cloud-sync']
     : ['Everything is backed up', 'cloud-check'];
+}
+
+function detailOf({restoring, lastSuccessAt, waiting}: BackupState): string {
+  if (restoring) {
+    return `${formatNumber(restoring.received)} of ${formatNumber(restoring.total)}`;
+  }
+  if (lastSuccessAt !== null) {
+    return `Last backup ${formatDate(lastSuccessAt)}, ${format(lastSuccessAt, 'HH:mm')}`;
+  }
+  return waiting
+    ? 'No backup yet'
+    : 'Those from your other phones appear once the server answers.';
 }
 
 const BackupSection = (): ReactElement => {
@@ -60,7 +72,7 @@ const BackupSection = (): ReactElement => {
   const {data: refused = []} = useStored('refused', ['syncMeta'], database =>
     refusedRecords(database, MAX_REFUSALS_SHOWN),
   );
-  const {lastSuccessAt, online, problem, restoring} = state;
+  const {online, problem, restoring} = state;
   const [title, icon] = headline(state);
 
   return (
@@ -68,11 +80,7 @@ const BackupSection = (): ReactElement => {
       testID="backup-status"
       icon={icon}
       title={title}
-      detail={
-        lastSuccessAt === null
-          ? 'No backup yet'
-          : `Last backup ${formatDate(lastSuccessAt)}, ${format(lastSuccessAt, 'p')}`
-      }>
+      detail={detailOf(state)}>
       {restoring && (
         <>
           <View style={styles.progress}>
@@ -82,9 +90,7 @@ const BackupSection = (): ReactElement => {
             />
           </View>
           <AppText variant="caption">
-            {formatNumber(restoring.received)} of{' '}
-            {formatNumber(restoring.total)}. Sessions come first, so you can
-            carry on working.
+            Fields and sessions come first, so you can carry on working.
           </AppText>
         </>
       )}
@@ -99,7 +105,7 @@ const BackupSection = (): ReactElement => {
           <Banner
             tone="warning"
             title="The last backup failed"
-            message={problem}
+            message={`${problem} Nothing is lost, and it tries again by itself.`}
           />
         )
       ) : (
@@ -113,7 +119,7 @@ const BackupSection = (): ReactElement => {
           key={table + id}
           tone="error"
           title={`The server refused ${NOUNS[table]}${name ? `, ${name}` : ''}`}
-          message={`${message}. It is still on this phone, and is sent again when you change it.`}
+          message={`It is still on this phone. Edit it to send it again. The reason given: ${message}.`}
         />
       ))}
       {expired ? (

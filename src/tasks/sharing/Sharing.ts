@@ -9,7 +9,7 @@ import type {ScaleFeed} from '../scale/ScaleFeed';
 import type {Workspace} from '../Workspace';
 import {publishWeights} from './publishWeights';
 
-export interface SharingState {
+interface SharingState {
   /** Null while sharing is off. */
   shareCode: string | null;
   /** Sharing was turned off here, and the server has yet to hear of it. */

@@ -1,5 +1,5 @@
 import type {Favourite} from '../../core/records/types';
-import {nameOf, type LiveDevice} from '../../core/sync/live';
+import type {LiveDevice} from '../../core/sync/live';
 import {hasStatus, isUnanswered} from '../ServerClient';
 import type {Workspace} from '../Workspace';
 
@@ -43,7 +43,7 @@ export async function addFavourite(
     await workspace.database.put('favourites', {
       id: shareCode,
       shareCode,
-      label: label || nameOf(devices),
+      label,
       addedAt: Math.round(workspace.devices.clock.wallMs()),
     });
   }
