@@ -1,7 +1,7 @@
 import {STALE_AFTER_MS} from '../../core/live/link';
 import type {Stop} from '../../core/ports/common';
 import {LIVE_INTERVAL_MS, type SharingReply} from '../../core/sync/live';
-import {bushelWeightsOn} from '../../database/syncLive';
+import {bushelWeightsOn} from '../../database/bushelWeights';
 import type {Recorder} from '../recording/Recorder';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import {ServerError} from '../ServerClient';
