@@ -248,7 +248,7 @@ test('the export has one row a session, with columns for each product and each t
   ]);
 });
 
-test('the export gives two products a rate each, and a delivery none', async () => {
+test('the export gives two products a rate each, and keeps a delivery out of the applied columns', async () => {
   await save('a', [{startKg: 640}, {productId: 'urea', startKg: 6400}], {
     startedAt: APRIL_20 + 1,
   });
@@ -262,6 +262,10 @@ test('the export gives two products a rate each, and a delivery none', async () 
     {
       'Applied kg': '',
       'Delivered kg': '1000',
+      'Delivered lb': '2204.62',
+      'Product 1 name': 'Corn 111',
+      'Product 1 kg': '',
+      'Tank 1 used kg': '1000',
       'Product 1 rate kg/ha': '',
       'Tank 2 product': '',
     },

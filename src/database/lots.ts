@@ -18,6 +18,7 @@ export interface LotFill {
   at: EpochMs;
   /** These are null until a restore has brought the session. */
   state: SessionState | null;
+  delivery: 0 | 1 | null;
   fieldName: string | null;
   equipmentName: string | null;
 }
@@ -83,7 +84,7 @@ export async function lotHistory(
     throw new Error('This lot is not on this phone yet.');
   }
   const fills = await database.select<LotFill>(
-    `SELECT fill.id, sessionId, addedKg, viaTender, at, state,
+    `SELECT fill.id, sessionId, addedKg, viaTender, at, state, delivery,
        (SELECT name FROM fields WHERE id = fieldId) AS fieldName,
        (SELECT name FROM equipment WHERE id = equipmentId) AS equipmentName
      FROM loadEvents fill LEFT JOIN sessions ON sessions.id = sessionId

@@ -1,4 +1,4 @@
-import {startOfYear} from 'date-fns';
+import {startOfYear} from 'date-fns/startOfYear';
 import {
   seasonOf,
   type FilterChoices,

@@ -1,4 +1,4 @@
-import {endOfYear} from 'date-fns';
+import {endOfYear} from 'date-fns/endOfYear';
 import type {SqlValue} from '../core/ports/storage';
 import {seasonStart} from '../core/reports/report';
 

@@ -30,13 +30,13 @@ export async function readCatalog(database: Database): Promise<Catalog> {
 /** Those of the sessions whose own record, tanks or fills have not been backed up. */
 export async function unsyncedSessionIds(
   database: Database,
-  ids?: string[],
+  ids: string[],
 ): Promise<Set<string>> {
   const dirty = (table: string, sessionId: string): string =>
     `EXISTS (SELECT 1 FROM ${table} part CROSS JOIN syncMeta
        WHERE part.${sessionId} = sessions.id AND tableName = '${table}' AND recordId = part.id AND dirty = 1)`;
   const rows = await database.select<{id: string}>(
-    `SELECT id FROM sessions WHERE ${ids ? `id IN (${ids.map(() => '?').join()})` : 1} AND (${dirty('sessions', 'id')}
+    `SELECT id FROM sessions WHERE id IN (${ids.map(() => '?').join()}) AND (${dirty('sessions', 'id')}
        OR ${dirty('tankAssignments', 'sessionId')} OR ${dirty('loadEvents', 'sessionId')})`,
     ids,
   );

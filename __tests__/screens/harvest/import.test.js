@@ -111,6 +111,23 @@ test('the guessed columns and unit can be overruled', async () => {
   app.see('10,000 kg');
 });
 
+test('a file in bushels is offered the bushel of its crop, and is compared in bushels', async () => {
+  const app = await openApp({
+    seed: {settings: {weightUnit: 'bu', areaUnit: 'ac'}},
+  });
+  await choose(
+    app,
+    'Field,Date,Crop,Net bu\nNorth 160,10/03/2025,Soybeans,8000',
+  );
+  await next(app, 1);
+  expect(app.screen.getByLabelText('Bushel weight')).toHaveDisplayValue('60');
+  await next(app, 1);
+  await app.press('3 Oct 2025');
+  await next(app, 2);
+  await app.press('Save');
+  app.see('8,000 bu', /^[\d.]+ bu\/ac$/, 'At 60 lb a bushel');
+});
+
 test('two phones that import one file offline end with its loads once', async () => {
   const offline = {switches: {online: false}};
   const prepare = database => saveRecord(database, 'fields', {id: 'field'});

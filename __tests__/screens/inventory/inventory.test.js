@@ -75,3 +75,17 @@ test('an overdrawn lot says so, still takes a note, and stays readable once dele
   await app.press('Back');
   app.see('No lots yet');
 });
+
+test.each([
+  [1250.5 / 2.20462, /1,250.5 lb leftPurchased1,250.5 lb/],
+  [6000, /13,228 lb leftPurchased13,228 lb/],
+])(
+  'a purchase keeps the digits that were typed, and gains none',
+  async (purchasedKg, shown) => {
+    const app = await openApp({
+      seed: {settings: {weightUnit: 'lb'}, lot: {purchasedKg}},
+    });
+    await app.openTab('Inventory');
+    expect(app.screen.getByTestId('lot-lot')).toHaveTextContent(shown);
+  },
+);

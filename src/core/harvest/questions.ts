@@ -1,5 +1,6 @@
+import {formatDate} from '../units';
 import type {DecimalMark} from './cells';
-import type {DateOrder} from './dates';
+import type {DateOrder, WrittenDay} from './dates';
 import type {LeftOutRow} from './entries';
 import {FILE_UNITS, type FileUnit} from './fileUnits';
 
@@ -25,7 +26,7 @@ export interface ChoiceQuestion {
 
 export type Question =
   | ChoiceQuestion
-  | {kind: 'bushelWeightsKg'; text: string; cropKey: string}
+  | {kind: 'bushelWeightsKg'; text: string; crop: string; cropKey: string}
   | {kind: 'skipUnreadable'; text: string; rows: LeftOutRow[]};
 
 export const UNIT_CHOICES = Object.entries(FILE_UNITS).map(
@@ -59,13 +60,17 @@ export function askDecimalMark(line: number, written: string): Question {
   };
 }
 
-export const askDateOrder = (line: number, written: string): Question => ({
+export const askDateOrder = (
+  line: number,
+  written: string,
+  day: WrittenDay,
+): Question => ({
   kind: 'dateOrder',
-  text: `Line ${line} is dated "${written}". Which comes first?`,
-  choices: [
-    {value: 'day-first', label: 'The day'},
-    {value: 'month-first', label: 'The month'},
-  ],
+  text: `Line ${line} is dated "${written}". Which day is that?`,
+  choices: (['day-first', 'month-first'] as const).map(value => ({
+    value,
+    label: formatDate(day[value]),
+  })),
 });
 
 export const askSeason = (thisSeason: number): Question => ({
@@ -80,6 +85,7 @@ export const askSeason = (thisSeason: number): Question => ({
 export const askBushelWeight = (crop: string, cropKey: string): Question => ({
   kind: 'bushelWeightsKg',
   text: `What does a bushel of ${crop || 'this crop'} weigh?`,
+  crop,
   cropKey,
 });
 

@@ -144,8 +144,8 @@ export function readHarvest(
     if (!kgPerUnit) {
       return askBushelWeight(crop.name, crop.key);
     }
-    if (!order && day?.['day-first'] !== day?.['month-first']) {
-      return askDateOrder(row.line, cellOf(row, columns.date).trim());
+    if (!order && day && day['day-first'] !== day['month-first']) {
+      return askDateOrder(row.line, cellOf(row, columns.date).trim(), day);
     }
     const harvestedAt = day?.[order ?? 'day-first'] ?? undated;
     if (!harvestedAt) {

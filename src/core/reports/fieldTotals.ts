@@ -1,5 +1,5 @@
 import type {Product} from '../records/types';
-import {STANDARD_BUSHELS, type Bushelled} from '../units';
+import {STANDARD_BUSHELS} from '../units';
 
 /** What a field was given of one product in one season. */
 export interface FieldInput {
@@ -61,7 +61,10 @@ export function fieldsOfSeason(
  * A harvest's bushel: the standard one of its crop, or else that of the seed. Another crop may have been sown
  * in the same season, so the seed has to bear the crop's name, unless the file gave none.
  */
-export function bushelOfCrop(crop: string, sown: Product[]): Bushelled {
+export function bushelOfCrop(
+  crop: string,
+  sown: Product[],
+): Pick<Product, 'bushelWeightKg'> {
   const name = crop
     .toLowerCase()
     .replace(/\bsoy.*|^beans?$/, 'soybeans')

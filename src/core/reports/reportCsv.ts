@@ -33,7 +33,9 @@ const HEADINGS = [
   'Field',
   'Products',
   'Applied kg',
+  'Applied lb',
   'Delivered kg',
+  'Delivered lb',
   'Started',
   'Finished',
   'Equipment',
@@ -63,6 +65,11 @@ function localDateTime(at: EpochMs): string {
   return `${day} ${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
 }
 
+const kgAndLb = (kg: number): CsvValue[] => [
+  rounded(kg),
+  rounded(toUnit(kg, LB)),
+];
+
 const blanks = (headings: string[]): null[] => headings.map(() => null);
 
 function productCells(
@@ -74,13 +81,14 @@ function productCells(
   if (!product) {
     return blanks(PRODUCT_HEADINGS);
   }
-  const rates = session.delivery
-    ? [null, null]
-    : [product.rateKgPerHa, product.targetRateKgPerHa];
+  const name = nameOf(catalog.products.get(product.productId));
+  if (session.delivery) {
+    return [name, ...blanks(PRODUCT_HEADINGS.slice(1))];
+  }
+  const rates = [product.rateKgPerHa, product.targetRateKgPerHa];
   return [
-    nameOf(catalog.products.get(product.productId)),
-    rounded(product.appliedKg),
-    rounded(toUnit(product.appliedKg, LB)),
+    name,
+    ...kgAndLb(product.appliedKg),
     ...rates.map(rate => rounded(rate, 1000)),
     ...rates.map(rate => rounded(rate && toUnit(rate, LB_PER_AC), 1000)),
   ];
@@ -113,7 +121,7 @@ function tankCells(
 function sessionCells(row: ReportRow, catalog: Catalog): CsvValue[] {
   const {session, totals, flags} = row;
   const {areaHa, basis} = totals.area;
-  const kg = rounded(
+  const weights = kgAndLb(
     totals.tanks.reduce((sum, tank) => sum + tank.appliedKg, 0),
   );
   return [
@@ -122,7 +130,7 @@ function sessionCells(row: ReportRow, catalog: Catalog): CsvValue[] {
       .map(({productId}) => nameOf(catalog.products.get(productId)))
       .join(' + '),
     // Apart, so that adding up a column counts no kilogram twice.
-    ...(session.delivery ? [null, kg] : [kg, null]),
+    ...(session.delivery ? [null, null, ...weights] : [...weights, null, null]),
     localDateTime(session.startedAt),
     session.finishedAt && localDateTime(session.finishedAt),
     nameOf(catalog.equipment.get(session.equipmentId)),

@@ -76,12 +76,14 @@ const ColumnsStep = ({
         clash ? 'That is the column of field names.' : undefined,
       )}
       {stated && stated !== 'ton' && (
-        <Picker
-          label="Unit"
-          options={UNIT_CHOICES}
-          value={mapping.unit ?? stated}
-          onChange={unit => onChange({...mapping, unit})}
-        />
+        <Labelled label="Unit">
+          <Picker
+            label="Unit"
+            options={UNIT_CHOICES}
+            value={mapping.unit ?? stated}
+            onChange={unit => onChange({...mapping, unit})}
+          />
+        </Labelled>
       )}
       {picker('date', 'Dates')}
     </StepPage>

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import {useSettings} from '../../contexts';
 import {bushelOfCrop, type FieldSeason} from '../../core/reports/fieldTotals';
 import type {Catalog} from '../../core/reports/report';
-import {formatTyped, plainWeightUnit} from '../../core/units';
+import {formatRate, formatTyped, plainWeightUnit} from '../../core/units';
 import AmountRow from '../reports/AmountRow';
 import FieldCard from '../reports/FieldCard';
 
@@ -21,6 +21,26 @@ const ComparisonCard = ({totals, catalog}: Props): ReactElement => {
   const sown = inputs.flatMap(
     ({productId}) => catalog.products.get(productId) ?? [],
   );
+
+  /** Whoever farms in acres compares yields in bushels, whatever unit they weigh in. */
+  const inBushels = (
+    bushelWeightKg: number | null,
+    kgPerHa: number,
+  ): string | false => {
+    if (!bushelWeightKg) {
+      return false;
+    }
+    const basis = `${formatTyped(bushelWeightKg, plainWeightUnit(units)).text} a bushel`;
+    const rate = formatRate(
+      kgPerHa,
+      {...units, weightUnit: 'bu'},
+      {bushelWeightKg},
+    );
+    return units.weightUnit === 'bu'
+      ? `At ${basis}`
+      : units.areaUnit === 'ac' && kgPerHa > 0 && `${rate.text} at ${basis}`;
+  };
+
   return (
     <FieldCard totals={totals} catalog={catalog}>
       {inputs.length === 0 && (
@@ -29,7 +49,6 @@ const ComparisonCard = ({totals, catalog}: Props): ReactElement => {
       <Divider bold />
       {crops.map(({crop, weightKg}) => {
         const bushel = bushelOfCrop(crop, sown);
-        const bushelKg = units.weightUnit === 'bu' && bushel?.bushelWeightKg;
         return (
           <AmountRow
             key={crop}
@@ -37,10 +56,7 @@ const ComparisonCard = ({totals, catalog}: Props): ReactElement => {
             product={bushel}
             kg={weightKg}
             rateKgPerHa={weightKg / areaHa}
-            remark={
-              !!bushelKg &&
-              `At ${formatTyped(bushelKg, plainWeightUnit(units)).text} a bushel`
-            }
+            remark={inBushels(bushel.bushelWeightKg, weightKg / areaHa)}
           />
         );
       })}

@@ -60,6 +60,7 @@ const FileSteps = ({frame: first, name, sheet}: Props): ReactElement => {
           key={step.cropKey}
           frame={frame}
           text={step.text}
+          crop={step.crop}
           onAnswer={kg =>
             onAnswer({
               bushelWeightsKg: new Map(answers.bushelWeightsKg).set(

@@ -44,6 +44,8 @@ const FillCard = ({fill, product}: Props): ReactElement => {
                 icon: 'truck-delivery',
               }
             : unload && {label: 'Unloaded back to the lot', icon: 'undo'},
+          !!fill.delivery &&
+            !unload && {label: 'Into the tender', icon: 'truck-delivery'},
           state === 'discarded' && {
             label: 'Session discarded',
             icon: 'delete-outline',

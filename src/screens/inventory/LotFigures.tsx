@@ -10,7 +10,7 @@ import {
   type LotBalance,
 } from '../../core/inventory/lots';
 import type {Product} from '../../core/records/types';
-import {formatTyped, formatWeight, productWeightUnit} from '../../core/units';
+import {formatIn, formatTyped, productWeightUnit} from '../../core/units';
 
 interface Props {
   balance: LotBalance;
@@ -20,11 +20,12 @@ interface Props {
 const LotFigures = ({balance, product}: Props): ReactElement => {
   const units = useSettings();
   const {lot, loadedKg, remainingKg, overdrawnKg} = balance;
-  const show = (kg: number): string => formatWeight(kg, units, product).text;
-  const purchased = formatTyped(
-    lot.purchasedKg,
-    productWeightUnit(units, product),
-  );
+  const unit = productWeightUnit(units, product);
+  // Whole kilograms were not typed as pounds, so their pounds have no digits to keep.
+  const format = Number.isInteger(lot.purchasedKg) ? formatIn : formatTyped;
+  const purchased = format(lot.purchasedKg, unit);
+  const show = (kg: number): string =>
+    loadedKg === 0 ? purchased.text : formatIn(kg, unit).text;
   return (
     <>
       <AppText variant="heading" color="figure">
@@ -35,10 +36,7 @@ const LotFigures = ({balance, product}: Props): ReactElement => {
           label="Purchased"
           amount={{...purchased, note: undefined}}
         />
-        <FigureLine
-          label="Loaded"
-          amount={formatWeight(loadedKg, units, product)}
-        />
+        <FigureLine label="Loaded" amount={formatIn(loadedKg, unit)} />
       </View>
       <Tags
         tags={[

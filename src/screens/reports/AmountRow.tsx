@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import {useSettings} from '../../contexts';
 import {
@@ -37,16 +37,12 @@ const AmountRow = ({
     <View>
       <TableRow>
         <AppText>{name}</AppText>
-        <AppText variant="strong" style={styles.right}>
-          {amount.text}
-        </AppText>
+        <AppText variant="strong">{amount.text}</AppText>
         {!isNaN(rateKgPerHa) && (
           <>
-            <AppText style={styles.right}>
-              {formatRate(rateKgPerHa, units, product).text}
-            </AppText>
+            <AppText>{formatRate(rateKgPerHa, units, product).text}</AppText>
             {!!targetRateKgPerHa && (
-              <AppText variant="caption" style={styles.right}>
+              <AppText variant="caption">
                 target{' '}
                 {
                   formatTyped(targetRateKgPerHa, rateUnitOf(units, product))
@@ -61,7 +57,5 @@ const AmountRow = ({
     </View>
   );
 };
-
-const styles = StyleSheet.create({right: {textAlign: 'right'}});
 
 export default AmountRow;

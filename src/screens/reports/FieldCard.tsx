@@ -37,7 +37,9 @@ const FieldCard = ({
             key={input.productId}
             product={product}
             kg={input.totalKg}
-            rateKgPerHa={input.totalKg / (field?.areaHa ?? NaN)}
+            rateKgPerHa={
+              field && input.totalKg > 0 ? input.totalKg / field.areaHa : NaN
+            }
             targetRateKgPerHa={input.targetRateKgPerHa}
             remark={
               input.byDelivery
