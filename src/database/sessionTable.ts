@@ -94,7 +94,7 @@ async function reportRows(
   });
 }
 
-export interface SessionPage {
+interface SessionPage {
   rows: ReportRow[];
   /** How many sessions pass the filter. */
   counts: Record<SavedState, number>;

@@ -56,13 +56,10 @@ const AREA_BASES: Record<AreaUsed['basis'], string> = {
 const rounded = (value: number | null, scale = 100): number | null =>
   value === null || isNaN(value) ? null : Math.round(value * scale) / scale;
 
-const twoDigits = (value: number): string => (value < 10 ? '0' : '') + value;
-
 /** "2027-04-28 07:15" in the phone's time zone, which a spreadsheet reads as a date in any country. */
 function localDateTime(at: EpochMs): string {
-  const date = new Date(at);
-  const day = `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
-  return `${day} ${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+  const offsetMs = new Date(at).getTimezoneOffset() * 60_000;
+  return new Date(at - offsetMs).toISOString().slice(0, 16).replace('T', ' ');
 }
 
 const kgAndLb = (kg: number): CsvValue[] => [
