@@ -70,6 +70,8 @@ async function simulate(engine, seed) {
       })),
     };
     phone.exchange = new Exchange(workspace, SILENT);
+    // Small pages, so that faults fall between the pages of one run.
+    Object.assign(phone.exchange.calls, {pageRecords: 25, resize() {}});
     return phone;
   }
 
