@@ -114,6 +114,26 @@ test('a reload straight after a tap loses neither the save nor the rig', async t
   assert.deepEqual((await phone.truth()).contentKg, [321, 0]);
 });
 
+test('a list draws its later rows in a browser that is never idle', async t => {
+  const phone = await openPhone(t, {sample: true});
+  await phone.rig(async ({phone: simulated}) => {
+    simulated.kill();
+    const {keyValue, openSql} = simulated.devices;
+    const {user} = JSON.parse(await keyValue.get('signIn'));
+    const driver = await openSql(`farm-${user.id}.db`);
+    await driver.batch(
+      Array.from({length: 12}, (_, n) => [
+        'INSERT INTO fields VALUES (?1, 1, 0, ?1, 5, NULL, NULL)',
+        [`West ${n + 10}`],
+      ]),
+    );
+  });
+  await phone.page.addInitScript('window.requestIdleCallback = () => 0');
+  await phone.page.reload();
+  await openFields(phone);
+  await phone.see('West 21');
+});
+
 test('writes on both sides of a snapshot come back once each', async t => {
   const phone = await openPhone(t);
   // Sizes that stay in the journal, set off a snapshot, and are too large for the journal.

@@ -19,7 +19,7 @@ const FIX_INTERVAL_MS = 1000;
 const M2_PER_HA = 10_000;
 export const BAG = {kg: 18, kgPerS: 9, waitS: 5};
 
-export interface MachineOptions extends Partial<MachineSpec> {
+interface MachineOptions extends Partial<MachineSpec> {
   preset?: EquipmentType;
   seed?: number;
   /** Level ground, no bounce, no glitches and an exact GPS. */

@@ -43,6 +43,11 @@
   </head>
   <body>
     <div id="app"></div>
+    <script>
+      // A list draws its later rows when the browser is idle, which a busy one may never report.
+      // Without this function, react-native-web uses a timer.
+      window.requestIdleCallback = undefined;
+    </script>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>
