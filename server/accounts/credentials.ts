@@ -1,7 +1,7 @@
 import {z} from 'zod';
+import {MIN_PASSWORD_LENGTH} from '../../src/core/forms/credentials';
 import {Refusal} from '../Refusal';
 
-const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 const BAD_EMAIL = 'Enter an email address, such as name@example.com.';
 
