@@ -37,7 +37,7 @@ test('a release build sends nothing over plain http', async () => {
   const {network} = setUp();
   global.__DEV__ = false;
   await expect(network.fetch('http://farm.example/auth/login')).rejects.toThrow(
-    URIError,
+    'https://',
   );
   expect(global.fetch).not.toHaveBeenCalled();
   expect(await network.fetch('https://farm.example/health')).toBe('reply');

@@ -20,7 +20,7 @@ const MISSING_STATICS = [
 const MISSING_METHODS = ['toSorted', 'intlFormatDistance'];
 const GLOBAL_OBJECT = /^(global|globalThis|self|window)$/;
 
-export interface Use {
+interface Use {
   name: string;
   line: number;
   column: number;

@@ -25,7 +25,7 @@ export const network: Network = {
   async fetch(input, init) {
     // Android refuses this by itself, but iOS would send the password in the clear on a local network.
     if (!__DEV__ && !/^https:/i.test(String(input))) {
-      throw new URIError("The server's address must begin with https://.");
+      throw new Error("The server's address must begin with https://.");
     }
     return fetch(input, init);
   },

@@ -7,7 +7,7 @@ const expectArea = (drive, within) => {
 };
 
 describe.each(RECEIVERS)(
-  'Decision 15: area is width × distance worked, on a receiver %s',
+  'Area is width × distance worked, on a receiver %s',
   (_, receiver) => {
     test('headland U-turns are left out', () => {
       const drive = new Drive(receiver).passes(10, 400);
@@ -56,7 +56,7 @@ describe.each(RECEIVERS)(
   },
 );
 
-describe('Decision 15: turns of other shapes are left out', () => {
+describe('turns of other shapes are left out', () => {
   test.each([
     [
       'skip-row',

@@ -9,7 +9,7 @@ export class Day {
   late = {frames: null, fixes: null};
   heard = {frames: true, fixes: true};
 
-  constructor({preset, hasTarget = true, hasWidth = true, ...options}) {
+  constructor({preset, targetKgPerHa, hasWidth = true, ...options}) {
     const {tanks, widthM} = PRESETS[preset];
     const own = preset === 'planter' ? tanks : tanks.slice(0, 1);
     this.tankCount = own.length;
@@ -23,9 +23,10 @@ export class Day {
     });
     this.machine.setWeights(tanks.map(tank => 0.7 * tank.capacityKg));
     this.coverage = new Coverage(hasWidth ? widthM : null);
+    this.coverage.setApplying(0, true);
     this.meter = new RateMeter(
       this.coverage,
-      hasTarget ? this.kgPerHa : null,
+      targetKgPerHa === undefined ? this.kgPerHa : targetKgPerHa,
       own.length,
     );
     this.machine.drive();

@@ -6,7 +6,7 @@ const secondsUntil = (estimates, verdict) =>
 const shareOf = (estimates, test) =>
   estimates.filter(test).length / estimates.length;
 
-describe.each(SEEDS)('Decision 16 (seed %i)', seed => {
+describe.each(SEEDS)('seed %i', seed => {
   test('a corn planter has a 60 s rate at once, and says Measuring until a longer stretch is certain', () => {
     const day = new Day({preset: 'planter', seed});
     const firstMinute = day.run(60);
@@ -92,7 +92,7 @@ test('noisier readings make the window longer', () => {
 });
 
 test('with no target there are rates and no band', () => {
-  const day = new Day({preset: 'spreader', hasTarget: false});
+  const day = new Day({preset: 'spreader', targetKgPerHa: null});
   const {band, minute, steadyKgPerHa} = day.after(600);
   expect(band).toBeNull();
   expect(day.worstMinute([{minute}])).toBeLessThan(0.08);

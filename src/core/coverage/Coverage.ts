@@ -7,7 +7,7 @@ import {TurnFinder} from './TurnFinder';
 
 export type {Motion};
 
-export interface CoverageTotals {
+interface CoverageTotals {
   areaHa: number;
   /** Location had gaps, or never came, while applying. */
   partial: boolean;
@@ -16,9 +16,18 @@ export interface CoverageTotals {
 /** What the machine did in a short span of time. */
 export interface Passage {
   kind: 'work' | 'turn' | 'stop' | 'gap';
-  /** The area worked, applying or not, from the first fix to the middle of the span. */
+  /** From the first fix to the middle of the span, applying or not. */
   workedHa: number;
-  lengthM: number;
+  drivenM: number;
+  /** Within the span. */
+  ha: number;
+  metres: number;
+}
+
+/** A stretch of `Passage.workedHa`. */
+export interface Span {
+  fromHa: number;
+  toHa: number;
 }
 
 interface Spell {
@@ -45,6 +54,7 @@ export class Coverage {
   /** The totals of the applying that is no longer in `spells`. */
   private booked: CoverageTotals;
   private readonly spells: Spell[] = [];
+  private readonly idleByProduct: Span[][] = [];
 
   constructor(
     private readonly widthM: number | null,
@@ -82,12 +92,18 @@ export class Coverage {
     this.book(atMs - MAX_WAIT_MS);
   }
 
+  /** Takes a product's growing list of the spans in which none of it went out. Where that holds for every product, nothing was worked. */
+  heedIdle(spans: Span[]): void {
+    this.idleByProduct.push(spans);
+  }
+
   /** The best figure so far. The start of a turn counts until the turn shows, and `partial` clears if missing fixes come late. */
   totals(nowMs: MonotonicMs): CoverageTotals {
-    return this.spells.reduce(
+    const {areaHa, partial} = this.spells.reduce(
       (sum, {fromMs, toMs}) => this.plus(sum, fromMs, Math.min(toMs, nowMs)),
       this.booked,
     );
+    return {areaHa: areaHa - this.idleHa, partial};
   }
 
   motionAt(atMs: MonotonicMs): Motion {
@@ -121,19 +137,37 @@ export class Coverage {
   passage(fromMs: MonotonicMs, toMs: MonotonicMs): Passage {
     const {track, turns} = this;
     if (!track || fromMs < track.oldest.atMs) {
-      return {kind: 'gap', workedHa: 0, lengthM: 0};
+      return {kind: 'gap', workedHa: 0, drivenM: 0, ha: 0, metres: 0};
     }
     const fromM = track.sumAt('drivenM', fromMs);
     const toM = track.sumAt('drivenM', toMs);
-    const lengthM = toM - fromM;
     const turnedM = turns.turnedM(toM);
-    const workedHa = this.hectares((fromM + toM) / 2 - turnedM);
+    const drivenM = (fromM + toM) / 2;
+    const extent = {
+      workedHa: this.hectares(drivenM - turnedM),
+      drivenM,
+      ha: this.hectares(toM - fromM),
+      metres: toM - fromM,
+    };
     if (track.sumOver('rollingMs', fromMs, toMs) < toMs - fromMs - SLACK.ms) {
       const inGap = track.sumOver('gapMs', fromMs, toMs) > SLACK.ms;
-      return {kind: inGap ? 'gap' : 'stop', workedHa, lengthM};
+      return {kind: inGap ? 'gap' : 'stop', ...extent};
     }
     const turning = turnedM - turns.turnedM(fromM) > SLACK.metres;
-    return {kind: turning ? 'turn' : 'work', workedHa, lengthM};
+    return {kind: turning ? 'turn' : 'work', ...extent};
+  }
+
+  private get idleHa(): number {
+    // Two tanks hold two products at the most.
+    const [first = [], second = first] = this.idleByProduct;
+    let ha = 0;
+    for (const one of first) {
+      for (const other of second) {
+        const fromHa = Math.max(one.fromHa, other.fromHa);
+        ha += Math.max(0, Math.min(one.toHa, other.toHa) - fromHa);
+      }
+    }
+    return ha;
   }
 
   private hectares(metres: number): number {

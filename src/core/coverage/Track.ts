@@ -10,7 +10,7 @@ export interface Stride extends Place {
 }
 
 /** What is known at a fix. The sums run from the first fix. */
-export interface Mark {
+interface Mark {
   atMs: MonotonicMs;
   motion: Motion;
   drivenM: number;

@@ -9,7 +9,7 @@ const MAX_CROSSING_M = 2000;
 /** In wanders: the ends of a gap this close are one place. */
 const SAME_PLACE_WANDERS = 2;
 
-export interface Gap {
+interface Gap {
   /** The straight line across it counts, as the least that was driven. */
   crossed: boolean;
   /** It was short, and the machine either stood or held its pace, so nothing is missing. */

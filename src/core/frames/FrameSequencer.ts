@@ -4,7 +4,7 @@ import {decodeFrame, type FrameFault} from './codec';
 import {Timeline} from './Timeline';
 import {UptimeGate} from './UptimeGate';
 
-export type DropReason = FrameFault | 'repeated' | 'outOfOrder';
+type DropReason = FrameFault | 'repeated' | 'outOfOrder';
 
 /** Turns one scale's bytes into frames in order. Keep it across reconnects, or a restart goes unseen. */
 export class FrameSequencer {

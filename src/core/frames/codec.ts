@@ -16,7 +16,7 @@ export interface Frame {
 /** 'unknown' is another version of the protocol; 'corrupt' is a wrong checksum. */
 export type FrameFault = 'short' | 'unknown' | 'corrupt';
 
-export const FRAME_BYTES = 20;
+const FRAME_BYTES = 20;
 
 const VERSION = 1;
 const OFFSET = {

@@ -1,3 +1,3 @@
 export {decodeFrame, encodeFrame, type Frame} from './codec';
-export {FrameSequencer, type DropReason} from './FrameSequencer';
+export {FrameSequencer} from './FrameSequencer';
 export {SequenceGate} from './SequenceGate';

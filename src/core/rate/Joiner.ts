@@ -10,7 +10,7 @@ const STANDING_CHANGE_KG = 4;
 const HALF_A_BAG_KG = 10;
 const SCATTER_SIGMAS = 3;
 /** Across a stop or a turn a step is likely; between two slices of work, potholes must not pass for one. */
-const STEP_SIGMAS = {acrossBreak: 3, atWork: 5};
+const STEP_SIGMAS = {acrossBreak: 4, atWork: 6};
 /** A meter stuck open puts out no more than this many times the usual rate. */
 const MAX_RATE_RATIO = 4;
 const KEPT_EXCLUSIONS = 100;
@@ -79,8 +79,8 @@ export class Joiner {
       return true;
     }
     const dropKg = before.kg - slice.totalKg;
-    const usualKg = usualKgPerHa * (workedHa - before.ha);
-    const noiseKg = this.drawdown.stepNoiseKg;
+    const usualKg = usualKgPerHa * (workedHa - before.workedHa);
+    const noiseKg = this.drawdown.fit.stepNoiseKg;
     if (this.interruption) {
       const mostKg = this.interruption === 'stop' ? HALF_A_BAG_KG : Infinity;
       const allowedKg = Math.min(mostKg, STEP_SIGMAS.acrossBreak * noiseKg);

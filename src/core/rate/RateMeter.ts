@@ -2,14 +2,13 @@ import type {Coverage} from '../coverage/Coverage';
 import type {MonotonicMs} from '../ports/common';
 import type {Point} from '../weighing/readings';
 import {judgeBand, type Band, type Verdict} from './band';
-import {cautionFor} from './caution';
-import {ChangeFinder} from './ChangeFinder';
 import {Drawdown} from './Drawdown';
+import {likeliest} from './hypothesis';
+import {IdleFinder} from './IdleFinder';
 import {Joiner} from './Joiner';
-import {bestMinute, type MinuteRate} from './minute';
-import {Slicer, type Slice} from './Slicer';
+import {minuteRate, type MinuteRate} from './minute';
+import {MINUTE_SLICES, Slicer, type Slice} from './Slicer';
 import {addLead, findUneven, type Uneven} from './uneven';
-import {disagrees, longRunRate, ratesByWindow} from './windows';
 
 export type {Verdict};
 
@@ -18,7 +17,7 @@ export interface RateEstimate {
   minute: MinuteRate | null;
   /** Null while measuring, or with no target. */
   band: Band | null;
-  /** The best long-run figure, target or not. Null until it is known well. */
+  /** The rate since it last changed, target or not. Null until it is known well. */
   steadyKgPerHa: number | null;
   /** Set when two tanks drain unevenly beyond doubt. */
   uneven: Uneven | null;
@@ -44,10 +43,11 @@ export class RateMeter {
   /** The first tank's weight less the second's. */
   private readonly lead: Drawdown | null;
   private readonly joiner = new Joiner(this.total);
-  private readonly changes = new ChangeFinder();
+  private readonly idle = new IdleFinder();
   private latest = NOTHING;
-  private outdated = false;
-  private surveyedM = 0;
+  /** The last `steadyKgPerHa` that was known, and the highest. */
+  private measuredKgPerHa = 0;
+  private highestKgPerHa = 0;
 
   constructor(
     private readonly coverage: Coverage,
@@ -56,6 +56,7 @@ export class RateMeter {
   ) {
     this.slicer = new Slicer(tankCount);
     this.lead = tankCount === 2 ? new Drawdown() : null;
+    coverage.heedIdle(this.idle.spans);
   }
 
   /** A glitch-filtered gross weight, given only while applying. */
@@ -63,13 +64,15 @@ export class RateMeter {
     this.slicer.add(tank, point);
   }
 
-  /** The weight rose or jumped in this span, which may lie in the past. */
+  /** The weight rose or jumped in this span, which may lie up to two minutes back. */
   exclude(fromMs: MonotonicMs, toMs: MonotonicMs): void {
-    const {length} = this.total;
+    const {fit} = this.total;
     this.total.remove(fromMs, toMs);
     this.lead?.remove(fromMs, toMs);
     this.joiner.exclude(fromMs, toMs);
-    this.outdated ||= this.total.length !== length;
+    if (this.total.fit !== fit) {
+      this.judge();
+    }
   }
 
   estimate(nowMs: MonotonicMs): RateEstimate {
@@ -77,66 +80,75 @@ export class RateMeter {
     slicer
       .take(Math.min(nowMs, coverage.settledMs))
       .forEach(slice => this.add(slice));
-    if (this.outdated) {
-      this.latest = this.judge();
-      this.outdated = false;
-    }
     return slicer.newestMs - coverage.locatedMs > STALE_MS
       ? {...this.latest, band: null}
       : this.latest;
   }
 
   private add(slice: Slice): void {
+    const {total, lead, idle, measuredKgPerHa} = this;
+    const usualKgPerHa = Math.max(this.targetKgPerHa ?? 0, measuredKgPerHa);
     const passage = this.coverage.passage(slice.fromMs, slice.toMs);
-    const usualKgPerHa = this.latest.steadyKgPerHa ?? this.targetKgPerHa ?? 0;
-    const work = this.joiner.judge(slice, passage, usualKgPerHa);
-    if (!work) {
+    const work = this.joiner.judge(
+      slice,
+      passage,
+      this.latest.steadyKgPerHa ?? usualKgPerHa,
+    );
+    if (!work || !passage.ha) {
+      idle.endPass();
       return;
     }
-    const {toMs, totalKg, tanksKg} = slice;
+    const {toMs, totalKg, tanksKg, varianceKg2} = slice;
     const sample = {
+      ...passage,
       toMs,
-      ha: passage.workedHa,
       kg: totalKg,
+      scatterKg2: varianceKg2,
       loadKg: Math.abs(totalKg) + LEAST_LOAD_KG,
+      usualKgPerHa,
       joined: work.joined,
     };
-    this.surveyedM += passage.lengthM;
-    this.changes.countSlice();
-    this.total.add(sample);
-    if (this.lead) {
-      addLead(this.lead, sample, tanksKg[0] - tanksKg[1], usualKgPerHa);
+    total.add(sample);
+    if (lead) {
+      addLead(lead, sample, tanksKg[0] - tanksKg[1]);
     }
-    this.outdated = true;
+    // The lower of the two, as a target may be mistyped and a hill may pass for a high rate.
+    const workingKgPerHa = Math.min(
+      this.highestKgPerHa,
+      this.targetKgPerHa ?? Infinity,
+    );
+    idle.add(sample, workingKgPerHa, total.fit.lineNoiseKg2);
+    this.judge();
   }
 
-  private judge(): RateEstimate {
-    const {total, lead, latest, targetKgPerHa} = this;
-    const rates = ratesByWindow(total);
-    if (!rates.length) {
-      return {...NOTHING, minute: latest.minute};
+  private judge(): void {
+    const {lead, latest, targetKgPerHa} = this;
+    const {fit} = this.total;
+    if (!fit.slices) {
+      this.latest = {...NOTHING, minute: latest.minute};
+      return;
     }
-    const caution = cautionFor(this.surveyedM, total.noise);
-    const longRun = longRunRate(rates);
-    const change = this.changes.find(
-      total,
-      rates,
-      targetKgPerHa ?? longRun.kgPerHa,
-      caution,
-    );
-    const steady = change && disagrees(change, longRun) ? change : longRun;
-    const plannable = steady.errorKgPerHa < STEADY_ERROR_SHARE * steady.kgPerHa;
-    return {
-      minute: bestMinute(rates[0], change ?? longRun),
+    const {r, rr} = likeliest(fit.hypotheses);
+    const steadyKgPerHa =
+      fit.slices >= MINUTE_SLICES && Math.sqrt(rr) < STEADY_ERROR_SHARE * r
+        ? r
+        : null;
+    this.measuredKgPerHa = steadyKgPerHa ?? this.measuredKgPerHa;
+    this.highestKgPerHa = Math.max(this.highestKgPerHa, this.measuredKgPerHa);
+    this.latest = {
+      minute: minuteRate(fit.hypotheses),
       band: targetKgPerHa
-        ? judgeBand(
-            {rates, change, caution},
-            targetKgPerHa,
-            latest.band?.verdict,
-          )
+        ? judgeBand(fit, targetKgPerHa, latest.band?.verdict)
         : null,
-      steadyKgPerHa: plannable ? steady.kgPerHa : null,
-      uneven: lead && findUneven(rates, lead, latest.uneven !== null),
+      steadyKgPerHa,
+      uneven:
+        lead && this.measuredKgPerHa
+          ? findUneven(
+              lead.fit.hypotheses,
+              this.measuredKgPerHa,
+              latest.uneven !== null,
+            )
+          : null,
     };
   }
 }

@@ -4,6 +4,7 @@ import type {Point} from '../weighing/readings';
 
 /** Long enough for the frame's ringing to cancel in the mean, and to hold a point at one frame a second. */
 export const SLICE_MS = 3000;
+export const MINUTE_SLICES = 60_000 / SLICE_MS;
 /** Half an hour, for fixes that come late. */
 const KEPT_SLICES = 600;
 /** A tank this far behind the other is silent, not late. */
@@ -30,6 +31,7 @@ export class Slicer {
   private readonly open: {fromMs: MonotonicMs; tanks: Sums[]}[] = [];
   private readonly latestMs: MonotonicMs[];
   private takenMs = -Infinity;
+  private takenCounts: number[] = [];
 
   constructor(tankCount: number) {
     this.latestMs = new Array(tankCount).fill(-Infinity);
@@ -61,7 +63,7 @@ export class Slicer {
     keepNewest(open, KEPT_SLICES);
   }
 
-  /** Hands over the finished slices that end by `untilMs`, less any that a tank is missing from. */
+  /** Hands over the finished slices that end by `untilMs`, less any that lack most of a tank's points. */
   take(untilMs: MonotonicMs): Slice[] {
     const finishedMs = Math.max(
       Math.min(...this.latestMs),
@@ -71,7 +73,16 @@ export class Slicer {
     while (this.open[0]?.fromMs + SLICE_MS <= Math.min(untilMs, finishedMs)) {
       const {fromMs, tanks} = this.open.shift()!;
       this.takenMs = fromMs + SLICE_MS;
-      if (tanks.every(sums => sums.count > 0)) {
+      const full = tanks.every(
+        ({count}, tank) =>
+          2 * count >
+          Math.max(
+            this.takenCounts[tank] ?? 0,
+            this.open[0]?.tanks[tank].count ?? 0,
+          ),
+      );
+      this.takenCounts = tanks.map(({count}) => count);
+      if (full) {
         slices.push(sliceOf(fromMs, tanks));
       }
     }

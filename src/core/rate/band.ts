@@ -1,6 +1,6 @@
-import type {Rate} from './Drawdown';
-import {SLICE_MS} from './Slicer';
-import {isCertain, MINUTE_SLICES} from './windows';
+import type {Fit} from './fit';
+import {chanceBelow} from './hypothesis';
+import {MINUTE_SLICES} from './Slicer';
 
 export type Verdict = 'under' | 'on' | 'over';
 
@@ -11,75 +11,58 @@ export interface Band {
   windowS: number;
 }
 
-export interface BandEvidence {
-  /** By window, shortest first. */
-  rates: Rate[];
-  /** The rate since a recent change. */
-  change: Rate | null;
-  /** Multiplies the margin that amber needs. */
-  caution: number;
-}
+const VERDICTS: Verdict[] = ['under', 'on', 'over'];
+/** Between and around them, as shares of the target. */
+const EDGES = [0, 0.9, 1.1, Infinity];
+/** The chance that a colour needs to be shown, and to stay while no other has what it needs. */
+const CHANCE = {green: 0.7, amber: 0.5, held: 0.1};
+/** Until this much has been worked, a long hill can pass for a wrong rate, and amber needs more. */
+const SURVEY = {metres: 1500, certainStretches: 4};
 
-const BAND_SHARE = 0.1;
-/** In errors from the band's edge: for a new colour, for one after a change, and for a window that is not yet certain. */
-const MARGIN = {colour: 1, change: 0.7, decisive: 4.5};
-/** A doubtful new colour is put to this many windows, from the first certain one on. */
-const WINDOWS_ASKED = 3;
-/** If even these cannot agree on a colour, the longest decides, unless caution is still this high. */
-const HIGH_CAUTION = 1.5;
-/** A colour on show outlasts this much growth of the error, so that it does not flicker to "Measuring". */
-const HOLD_RATIO = 1.6;
-
-/** Chooses the window that the band goes by. Null while none is certain enough. */
+/** Null until a colour is likely enough. */
 export function judgeBand(
-  {rates, change, caution}: BandEvidence,
+  {hypotheses, slices, metres, certainSlices}: Fit,
   targetKgPerHa: number,
   shown: Verdict | undefined,
 ): Band | null {
-  const verdictOf = ({kgPerHa}: Rate): Verdict => {
-    const off = kgPerHa / targetKgPerHa - 1;
-    return off > BAND_SHARE ? 'over' : off < -BAND_SHARE ? 'under' : 'on';
-  };
-  const marginOf = (rate: Rate): number => {
-    const outside =
-      Math.abs(rate.kgPerHa - targetKgPerHa) - BAND_SHARE * targetKgPerHa;
-    return Math.max(-outside, outside / caution) / rate.errorKgPerHa;
-  };
-  const convinces = (rate: Rate, margin: number): boolean =>
-    verdictOf(rate) === shown || marginOf(rate) >= margin;
+  if (slices < MINUTE_SLICES) {
+    return null;
+  }
+  const stretchSlices = Math.min(slices, certainSlices);
+  const surveyed = Math.min(
+    1,
+    metres / SURVEY.metres,
+    slices / certainSlices / SURVEY.certainStretches,
+  );
+  const amberChance = 1 - (1 - CHANCE.amber) * surveyed ** 2;
 
-  const choose = (): Rate | undefined => {
-    if (change && convinces(change, MARGIN.change)) {
-      return change;
-    }
-    const first = rates.findIndex(
-      rate =>
-        rate.slices >= MINUTE_SLICES &&
-        (isCertain(rate, targetKgPerHa) || marginOf(rate) >= MARGIN.decisive),
+  const edges = EDGES.map(share => share * targetKgPerHa);
+  const chancesBelow = hypotheses.map(each => [
+    0,
+    chanceBelow(each, edges[1]),
+    chanceBelow(each, edges[2]),
+    each.chance,
+  ]);
+  const choices = VERDICTS.map((verdict, edge) => {
+    const [low, high] = edges.slice(edge);
+    let [chance, kgPerHa, age] = [0, 0, 0];
+    hypotheses.forEach((each, index) => {
+      const part = chancesBelow[index][edge + 1] - chancesBelow[index][edge];
+      chance += part;
+      kgPerHa += part * Math.max(low, Math.min(high, each.r));
+      age += part * Math.min(stretchSlices, each.age);
+    });
+    const minutes = Math.max(1, Math.round(age / chance / MINUTE_SLICES));
+    const band = {verdict, kgPerHa: kgPerHa / chance, windowS: 60 * minutes};
+    return {band, chance};
+  });
+  const chosen =
+    choices.find(
+      ({band, chance}) =>
+        chance > (band.verdict === 'on' ? CHANCE.green : amberChance),
+    ) ??
+    choices.find(
+      ({band, chance}) => band.verdict === shown && chance > CHANCE.held,
     );
-    if (first < 0) {
-      return rates
-        .slice(-1)
-        .find(
-          all =>
-            verdictOf(all) === shown &&
-            isCertain(all, HOLD_RATIO * targetKgPerHa),
-        );
-    }
-    const asked = rates.slice(first, shown ? first + WINDOWS_ASKED : undefined);
-    const mustAnswer = shown && caution < HIGH_CAUTION;
-    return (
-      asked.find(rate => convinces(rate, MARGIN.colour)) ??
-      (mustAnswer ? asked.pop() : undefined)
-    );
-  };
-
-  const rate = choose();
-  return rate
-    ? {
-        verdict: verdictOf(rate),
-        kgPerHa: Math.max(0, rate.kgPerHa),
-        windowS: (rate.slices * SLICE_MS) / 1000,
-      }
-    : null;
+  return chosen?.band ?? null;
 }

@@ -1,4 +1,5 @@
-import type {Rate} from './Drawdown';
+import type {Hypothesis} from './hypothesis';
+import {MINUTE_SLICES} from './Slicer';
 
 export interface MinuteRate {
   kgPerHa: number;
@@ -6,25 +7,17 @@ export interface MinuteRate {
   plusMinusKgPerHa: number;
 }
 
-/** How far a working meter's rate strays from its long-run figure within a minute. */
-const MINUTE_SPREAD = 0.08;
-/** Noise seldom goes further than this, so what lies beyond it always shows. */
-const MAX_PULL_SIGMAS = 3;
-
-/** Weighs the last minute's own fit against the long-run rate, each by how well it is known. */
-export function bestMinute(minute: Rate, steady: Rate): MinuteRate {
-  const variance = minute.errorKgPerHa ** 2;
-  const steadyVariance =
-    steady.errorKgPerHa ** 2 + (MINUTE_SPREAD * steady.kgPerHa) ** 2;
-  const weight =
-    steady.slices > minute.slices ? variance / (variance + steadyVariance) : 0;
-  const maxPull = MAX_PULL_SIGMAS * minute.errorKgPerHa;
-  const pull = weight * (steady.kgPerHa - minute.kgPerHa);
+/** The rate over the last 60 s of work, by each hypothesis in proportion to its chance. */
+export function minuteRate(hypotheses: Hypothesis[]): MinuteRate {
+  let [mean, meanSquare] = [0, 0];
+  for (const {chance, age, formerKgPerHa, r, rr} of hypotheses) {
+    const share = Math.min(1, age / MINUTE_SLICES);
+    const kgPerHa = share * r + (1 - share) * formerKgPerHa;
+    mean += chance * kgPerHa;
+    meanSquare += chance * (kgPerHa ** 2 + share ** 2 * rr);
+  }
   return {
-    kgPerHa: Math.max(
-      0,
-      minute.kgPerHa + Math.max(-maxPull, Math.min(maxPull, pull)),
-    ),
-    plusMinusKgPerHa: 2 * Math.sqrt((1 - weight) * variance),
+    kgPerHa: Math.max(0, mean),
+    plusMinusKgPerHa: 2 * Math.sqrt(meanSquare - mean ** 2),
   };
 }

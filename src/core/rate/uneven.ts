@@ -1,4 +1,6 @@
-import type {Drawdown, Rate, Sample} from './Drawdown';
+import type {Drawdown} from './Drawdown';
+import type {Sample} from './fit';
+import {chanceBelow, likeliest, type Hypothesis} from './hypothesis';
 
 export interface Uneven {
   fasterTank: number;
@@ -8,55 +10,41 @@ export interface Uneven {
 
 /** 60 to 40. Tanks that feed a row more or less than each other stay under it. */
 const UNEVEN_LEAD = 0.2;
-/** The warning is raised at the first margin, and stays down to the second. */
-const SURE_SIGMAS = {raised: 4.5, kept: 2};
-const EVEN_SIGMAS = 2;
+/** The warning is raised at the first chance, and stays down to the second. */
+const SURE = {raised: 0.995, kept: 0.8};
 const STEP_SIGMAS = 5;
 
 /**
  * Adds the difference between the tanks. A jolt that the glitch filter took out
- * of one tank only is small beside their total and large here, so it starts a new run.
+ * of one tank only is small beside their total and large here, so it takes a new level.
  */
-export function addLead(
-  lead: Drawdown,
-  total: Sample,
-  leadKg: number,
-  usualKgPerHa: number,
-): void {
+export function addLead(lead: Drawdown, total: Sample, leadKg: number): void {
   const before = lead.newest;
-  const steps =
-    before &&
-    Math.abs(leadKg - before.kg) >
-      usualKgPerHa * Math.abs(total.ha - before.ha) +
-        STEP_SIGMAS * lead.stepNoiseKg;
-  lead.add({...total, kg: leadKg, joined: total.joined && !steps});
+  const joined =
+    total.joined &&
+    before !== undefined &&
+    Math.abs(leadKg - before.kg) <=
+      total.usualKgPerHa * Math.abs(total.workedHa - before.workedHa) +
+        STEP_SIGMAS * lead.fit.stepNoiseKg;
+  lead.add({...total, kg: leadKg, joined});
 }
 
-/** `lead` is the first tank's weight less the second's. The shortest window that settles the matter decides. */
+/** `lead` is of the first tank's weight less the second's, and `totalKgPerHa` the rate of both. */
 export function findUneven(
-  totals: Rate[],
-  lead: Drawdown,
+  lead: Hypothesis[],
+  totalKgPerHa: number,
   wasUneven: boolean,
 ): Uneven | null {
-  const sigmas = wasUneven ? SURE_SIGMAS.kept : SURE_SIGMAS.raised;
-  for (const total of totals) {
-    const difference = lead.rate(total.slices);
-    if (!difference || total.kgPerHa < sigmas * total.errorKgPerHa) {
-      continue;
-    }
-    const share = Math.abs(difference.kgPerHa) / total.kgPerHa;
-    const error =
-      Math.hypot(difference.errorKgPerHa, UNEVEN_LEAD * total.errorKgPerHa) /
-      total.kgPerHa;
-    if (share - sigmas * error > UNEVEN_LEAD) {
-      return {
-        fasterTank: difference.kgPerHa > 0 ? 0 : 1,
-        share: Math.min(1, (1 + share) / 2),
-      };
-    }
-    if (share + EVEN_SIGMAS * error < UNEVEN_LEAD) {
-      break;
-    }
-  }
-  return null;
+  const {r} = likeliest(lead);
+  const edgeKgPerHa = Math.sign(r) * UNEVEN_LEAD * totalKgPerHa;
+  const below = lead.reduce(
+    (sum, each) => sum + chanceBelow(each, edgeKgPerHa),
+    0,
+  );
+  return (r > 0 ? 1 - below : below) > (wasUneven ? SURE.kept : SURE.raised)
+    ? {
+        fasterTank: r > 0 ? 0 : 1,
+        share: Math.min(1, (1 + Math.abs(r) / totalKgPerHa) / 2),
+      }
+    : null;
 }

@@ -9,7 +9,7 @@ import type {Stop} from '../../core/ports/common';
 import {after} from '../clock';
 import {fromBase64} from './base64';
 
-export interface ConnectionEvents {
+interface ConnectionEvents {
   onConnected(): void;
   onBytes(bytes: Uint8Array): void;
   /** It failed, dropped or fell silent. Not called after `close`. */

@@ -20,7 +20,7 @@ export interface Sighting {
   rssiDbm: number;
 }
 
-export interface ScanListener {
+interface ScanListener {
   onSighting(sighting: Sighting): void;
   onError?(error: Error): void;
 }
