@@ -59,23 +59,27 @@ export class Survey {
   /** Takes up an edited width or target. The rate is measured anew, and the area so far stands. */
   replan({widthM, targetsKgPerHa}: Plan, nowMs: MonotonicMs): void {
     const {checkpoint} = this;
-    let changed = widthM !== checkpoint.widthM;
-    if (changed) {
-      const {areaHa, partial} = this.coverage.totals(nowMs);
-      const unmeasured = checkpoint.widthM === null && checkpoint.applyingS > 0;
-      checkpoint.widthM = widthM;
-      this.coverage = new Coverage(widthM, {
-        areaHa,
-        partial: partial || unmeasured || widthM === null,
-      });
-      this.coverage.setApplying(nowMs, checkpoint.session.state === 'applying');
+    const {tanks, session, applyingS} = checkpoint;
+    const retargeted = tanks.some(
+      ({assignment}, index) =>
+        assignment.targetRateKgPerHa !== targetsKgPerHa[index],
+    );
+    if (widthM === checkpoint.widthM && !retargeted) {
+      return;
     }
-    checkpoint.tanks.forEach(({assignment}, index) => {
-      changed ||= assignment.targetRateKgPerHa !== targetsKgPerHa[index];
-      assignment.targetRateKgPerHa = targetsKgPerHa[index];
+    const {areaHa, partial} = this.coverage.totals(nowMs);
+    const unmeasured =
+      widthM === null || (checkpoint.widthM === null && applyingS > 0);
+    checkpoint.widthM = widthM;
+    tanks.forEach(
+      ({assignment}, index) =>
+        (assignment.targetRateKgPerHa = targetsKgPerHa[index]),
+    );
+    this.coverage = new Coverage(widthM, {
+      areaHa,
+      partial: partial || unmeasured,
     });
-    if (changed) {
-      this.meters = new ProductMeters(this.coverage, checkpoint.tanks);
-    }
+    this.coverage.setApplying(nowMs, session.state === 'applying');
+    this.meters = new ProductMeters(this.coverage, tanks);
   }
 }

@@ -28,7 +28,7 @@ import {
 } from './openSession';
 import {Recording, type RecordingStatus} from './Recording';
 
-export interface RecorderState {
+interface RecorderState {
   state: OpenState | null;
   /** Parts that have not changed keep their identity, so only what shows a change is drawn again. */
   status: RecordingStatus | null;
