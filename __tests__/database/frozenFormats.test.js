@@ -16,22 +16,26 @@ import {openWorkspace} from '../support/farm';
 import {openRig} from '../support/rig';
 
 // These files stand for what users already have. Never remake them to get a test to pass.
-const FIXTURES = join(__dirname, '../fixtures/format-1');
+const FIXTURES = join(__dirname, '../fixtures');
 
-function copyToTempDir(fixture, name = fixture) {
+function copyToTempDir(fixture, name) {
   const dir = mkdtempSync(join(tmpdir(), 'planter-format-'));
   afterThisTest(() => rmSync(dir, {recursive: true}));
   copyFileSync(join(FIXTURES, fixture), join(dir, name));
   return dir;
 }
 
-async function openFrozenPhone(now) {
-  const path = join(copyToTempDir('phone.sqlite'), 'phone.sqlite');
+async function openFrozenPhone(format, now) {
+  const dir = copyToTempDir(`format-${format}/phone.sqlite`, 'farm.db');
+  const path = join(dir, 'farm.db');
   return openDatabase({driver: new StrictDriver(fileEngine(path)), now});
 }
 
 function openFrozenServer() {
-  const dataDir = copyToTempDir('server.sqlite', 'planter-tracker.sqlite');
+  const dataDir = copyToTempDir(
+    'format-1/server.sqlite',
+    'planter-tracker.sqlite',
+  );
   return openServer('SQLite', {location: {dataDir}});
 }
 
@@ -45,9 +49,9 @@ function expectEveryRecord(entries) {
   expect(byKey(entries)).toMatchObject(byKey(RECORDS));
 }
 
-describe('a format 1 phone database', () => {
+describe.each([1, 2])('a format %i phone database', format => {
   test('opens with every record and its backup state', async () => {
-    const database = await openFrozenPhone();
+    const database = await openFrozenPhone(format);
     afterThisTest(() => database.close());
     const entries = [];
     for (const table of TABLE_NAMES) {
@@ -65,7 +69,7 @@ describe('a format 1 phone database', () => {
     const rig = await openRig();
     rig.machine.setWeights([700, 250]);
     rig.server.failure = 'unreachable';
-    const database = await openFrozenPhone(() => rig.wallMs);
+    const database = await openFrozenPhone(format, () => rig.wallMs);
     const farm = await openFarm({
       ...(await openWorkspace(rig)),
       database,
