@@ -7,6 +7,7 @@ import {
   checkCodegen,
   checkLinking,
   checkOwnModule,
+  checkScene,
   readLibraries,
 } from './native/linking';
 import {
@@ -22,6 +23,7 @@ const CHECKS: Record<string, () => string[]> = {
   'Every native library links on both platforms': () => checkLinking(libraries),
   "The libraries' native specs generate": () => checkCodegen(scratch),
   "The app's own module is the same on both platforms": checkOwnModule,
+  'iOS has a scene to launch in': checkScene,
   'Android declares the needed permissions and no others': () =>
     checkAndroidPermissions(libraries),
   'iOS declares the needed permissions and no others': checkIosPermissions,

@@ -61,3 +61,18 @@ export function checkOwnModule(): string[] {
     ),
   ];
 }
+
+/** An app built with the iOS 27 SDK is stopped at launch without one. */
+export function checkScene(): string[] {
+  const declared = findAll(
+    read('ios/PlanterTracker/AppDelegate.swift'),
+    /class (\w+):.*UIWindowSceneDelegate/g,
+  );
+  const named = findAll(
+    read('ios/PlanterTracker/Info.plist'),
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g,
+  );
+  return named.some(name => declared.includes(name))
+    ? []
+    : ['Info.plist names no scene delegate of AppDelegate.swift'];
+}

@@ -7,7 +7,7 @@ import {likeliest} from './hypothesis';
 import {IdleFinder} from './IdleFinder';
 import {Joiner} from './Joiner';
 import {minuteRate, type MinuteRate} from './minute';
-import {MINUTE_SLICES, Slicer, type Slice} from './Slicer';
+import {Slicer, type Slice} from './Slicer';
 import {addLead, findUneven, type Uneven} from './uneven';
 
 export type {Verdict};
@@ -31,8 +31,8 @@ const NOTHING: RateEstimate = {
 };
 /** Keeps the noise's yardstick above zero on a scale that reads nothing for an empty tank. */
 const LEAST_LOAD_KG = 300;
-/** A refill cannot be planned by a rate that is less certain than this. */
-const STEADY_ERROR_SHARE = 0.1;
+/** A refill cannot be planned by a rate that is less certain than this, or rests on less work. */
+const STEADY = {errorShare: 0.1, slices: 10};
 /** With no location for this long, a colour would vouch for work that was not measured. */
 const STALE_MS = 60_000;
 
@@ -130,7 +130,7 @@ export class RateMeter {
     }
     const {r, rr} = likeliest(fit.hypotheses);
     const steadyKgPerHa =
-      fit.slices >= MINUTE_SLICES && Math.sqrt(rr) < STEADY_ERROR_SHARE * r
+      fit.slices >= STEADY.slices && Math.sqrt(rr) < STEADY.errorShare * r
         ? r
         : null;
     this.measuredKgPerHa = steadyKgPerHa ?? this.measuredKgPerHa;

@@ -55,6 +55,8 @@ const CHANGE_CHANCE = {most: 0.006, least: 0.001, quickSlices: 45};
 /** Standard deviations, as shares of the usual rate: of a change, and of a slice's drift without one. */
 const CHANGE_SHARE = 0.25;
 const DRIFT_SHARE = 0.0003;
+/** Lost frames move a slice's mean along the line, by about this share of what a slice puts out. */
+const TIMING_SHARE = 0.1;
 
 export function refit(old: Fit, before: Sample, sample: Sample): Fit {
   const {kg, loadKg, joined, usualKgPerHa} = sample;
@@ -67,7 +69,8 @@ export function refit(old: Fit, before: Sample, sample: Sample): Fit {
     kg,
     loadKg,
     joined,
-    bounceKg2: bounceOf(bounce, sample),
+    bounceKg2:
+      bounceOf(bounce, sample) + (TIMING_SHARE * usualKgPerHa * sample.ha) ** 2,
     driftVariance: (DRIFT_SHARE * usualKgPerHa) ** 2,
     changeVariance: (CHANGE_SHARE * usualKgPerHa) ** 2,
     changeChance: Math.max(least, most * quickness ** 2),

@@ -15,7 +15,7 @@ const TILT_SHARES = [0.0005, 0.001, 0.002, 0.004, 0.008];
 /** Ridges a few hundred metres apart, and hills a kilometre apart. */
 const LENGTHS_M = [25, 90];
 /** Its chance is small because a quiet stretch of rolling ground looks the same. */
-const LEVEL: Ground = {tiltShare: 0.0001, lengthM: 90, prior: 0.01};
+const LEVEL: Ground = {tiltShare: 0.00005, lengthM: 90, prior: 0.01};
 const ROLLING_PRIOR = (1 - LEVEL.prior) / TILT_SHARES.length / LENGTHS_M.length;
 
 export const GROUNDS: Ground[] = [
