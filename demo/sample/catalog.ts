@@ -5,7 +5,7 @@ import type {
   InventoryLot,
   Product,
 } from '../../src/core/records/types';
-import {AC_PER_HA} from '../../src/core/units';
+import {AC_PER_HA, LB_PER_KG} from '../../src/core/units';
 import {ORIGIN} from '../rig/Gps';
 
 const field = (
@@ -33,15 +33,21 @@ const product = (
   name: string,
   kind: Product['kind'],
   bushelWeightKg: number | null,
-  targetRateKgPerHa: number,
-): Draft<Product> => ({id, name, kind, bushelWeightKg, targetRateKgPerHa});
+  targetLbPerAc: number,
+): Draft<Product> => ({
+  id,
+  name,
+  kind,
+  bushelWeightKg,
+  targetRateKgPerHa: (targetLbPerAc / LB_PER_KG) * AC_PER_HA,
+});
 
-/** Each target is what its machine meters at 100%. */
+/** Each target is what its machine meters at 100%, as a farmer would round it. */
 export const PRODUCTS = {
-  corn: product('sample-corn', 'Corn 111', 'seed', 25.4, 24),
-  wheat: product('sample-wheat', 'Spring wheat', 'seed', 27.2, 110),
-  starter: product('sample-starter', 'MAP 11-52-0', 'fertilizer', null, 70),
-  urea: product('sample-urea', 'Urea 46-0-0', 'fertilizer', null, 200),
+  corn: product('sample-corn', 'Corn 111', 'seed', 25.4, 21.4),
+  wheat: product('sample-wheat', 'Spring wheat', 'seed', 27.2, 98),
+  starter: product('sample-starter', 'MAP 11-52-0', 'fertilizer', null, 62.5),
+  urea: product('sample-urea', 'Urea 46-0-0', 'fertilizer', null, 178),
 };
 
 export type SampleLot = Pick<

@@ -1,5 +1,5 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactElement, type ReactNode} from 'react';
+import {useContext, useState, type ReactElement, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -37,9 +37,13 @@ const Page = ({
   children,
   ...header
 }: Props): ReactElement => {
-  const {pageFrom, pageTo} = useColors();
+  const {pageFrom, pageTo, outline} = useColors();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [viewHeight, setViewHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A line shows that what is cut off at the footer goes on under it.
+  const footerEdge = contentHeight > viewHeight + GAP ? outline : 'transparent';
   const hasHeader = Object.values(header).some(part => part !== undefined);
   const content = [
     styles.content,
@@ -73,6 +77,10 @@ const Page = ({
               {scroll ? (
                 <ScrollView
                   keyboardShouldPersistTaps="handled"
+                  onLayout={event =>
+                    setViewHeight(event.nativeEvent.layout.height)
+                  }
+                  onContentSizeChange={(_, height) => setContentHeight(height)}
                   contentContainerStyle={[styles.grow, content]}>
                   {children}
                 </ScrollView>
@@ -80,7 +88,7 @@ const Page = ({
                 <View style={[styles.fill, content]}>{children}</View>
               )}
               {!!(failure || footer) && (
-                <View style={styles.footer}>
+                <View style={[styles.footer, {borderColor: footerEdge}]}>
                   {failure}
                   {footer}
                 </View>
@@ -113,7 +121,8 @@ const styles = StyleSheet.create({
   footer: {
     gap: 8,
     paddingHorizontal: PAGE_MARGIN,
-    paddingTop: 8,
+    borderTopWidth: 1,
+    paddingTop: 7,
     paddingBottom: 10,
   },
 });

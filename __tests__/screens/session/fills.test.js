@@ -186,7 +186,7 @@ test('leftovers go back to their lot at the weight that the scale saw, and a spi
   await app.press('Pause');
   await app.advance(10);
   await pour(app, 1, -600);
-  await app.press('It was unloaded');
+  await app.press('No, it was unloaded');
   expect(choice(app, 'Right')).toBeChecked();
   expect(app.screen.getByLabelText('Amount')).toHaveDisplayValue('600');
   await app.press('Record');
@@ -289,4 +289,14 @@ describe('a scale that restarts with another weight', () => {
     expect(applied(app)).toHaveTextContent(/^300 kg/);
     expect(await stock(app)).toEqual({lot: 4800});
   });
+});
+
+test('the cab asks for no answer while the auger runs', async () => {
+  const app = await openField();
+  const seconds = app.machine.fill(0, 800);
+  await app.advance(seconds / 2);
+  expect(app.screen.queryByTestId('offer-banner')).toBeNull();
+  await app.advance(seconds / 2 + 15);
+  await app.press('Later');
+  app.see('Left +800 kg');
 });

@@ -47,7 +47,7 @@ test("Change product keeps the field, and the old product's leftovers go back to
 
   await app.weigh(0, 0);
   for (let tank = 0; tank < 2; tank++) {
-    await app.press('It was unloaded');
+    await app.press('No, it was unloaded');
     expect(choice(app, /^Corn 111 ·/)).toBeChecked();
     await app.press('Record');
   }
@@ -204,4 +204,20 @@ test('with Bluetooth denied, a field and its refill are recorded from typed weig
   app.see('Saved');
   app.see('Typed weight');
   expect(applied(app)).toHaveTextContent(/^750 kg/);
+});
+
+test('the summary says what its rate leaves out, and gives a rate on target no sign', async () => {
+  const app = await openField({weights: [1000, 800]});
+  await app.weigh(950, 800);
+  await app.press('Apply');
+  app.machine.drive();
+  await app.advance(600);
+  app.machine.stop();
+  await app.advance(20);
+  await finish(app);
+  app.see(
+    '50 kg of this went out while not applying.',
+    /^The rate counts only/,
+    /^Target .* \(±0%\)$/,
+  );
 });

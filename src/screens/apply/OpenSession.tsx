@@ -83,6 +83,7 @@ const OpenSession = ({session}: Props): ReactElement => {
             <WriteFailureBanner />
             <LinkBanner onTypeWeights={() => setTyping('weights')} />
             <OfferBanner
+              settledOnly
               tanks={tanks}
               onPress={() => setRequest({kind: 'fill'})}
             />

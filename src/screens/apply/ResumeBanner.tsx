@@ -48,7 +48,7 @@ const ResumeBanner = ({tanks, onUnloaded}: Props): ReactElement | null => {
       icon="trending-down"
       title="Weight is falling. Tap Apply"
       message={`${fallen} gone, counted as applied.`}
-      actions={[{label: 'It was unloaded', onPress: onUnloaded}]}
+      actions={[{label: 'No, it was unloaded', onPress: onUnloaded}]}
     />
   ) : null;
 };

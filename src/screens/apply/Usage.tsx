@@ -35,14 +35,13 @@ function roughArea(ha: number, unit: Unit): string {
 const Usage = ({index, product, half, named}: Props): ReactElement | null => {
   const units = useSettings();
   const words = useRecording(({view}) => {
-    const {usedKg, rangeHa, toLoadKg, tankIndexes} = view.products[index];
+    const {usedKg, rangeHa, toLoadKg} = view.products[index];
     const weight = (kg: number): string =>
       formatWeight(kg, units, product).text;
     return {
       verb: view.session.delivery ? 'Delivered' : 'Used',
       used: weight(usedKg),
       range: rangeHa !== null && roughArea(rangeHa, areaUnitOf(units)),
-      where: tankIndexes.length > 1 ? 'the tanks' : 'the tank',
       toLoad:
         toLoadKg !== null &&
         (toLoadKg ? `Load ${weight(toLoadKg)} more` : 'Enough on board'),
@@ -51,7 +50,7 @@ const Usage = ({index, product, half, named}: Props): ReactElement | null => {
   if (!words) {
     return null;
   }
-  const {verb, used, range, where, toLoad} = words;
+  const {verb, used, range, toLoad} = words;
   return half ? (
     <Card accessible color="surface" style={styles.card}>
       {named && (
@@ -65,14 +64,14 @@ const Usage = ({index, product, half, named}: Props): ReactElement | null => {
         </CabText>
         <CabText variant="caption">{verb.toLowerCase()}</CabText>
       </View>
-      {range && <CabText {...FINE}>{`${range} in ${where}`}</CabText>}
+      {range && <CabText {...FINE}>{`${range} until empty`}</CabText>}
       {toLoad && <CabText {...FINE}>{toLoad}</CabText>}
     </Card>
   ) : (
     <>
       <Row>
         <Tile testID="used" value={used} label={`${verb} this session`} />
-        {range && <Tile value={range} label={`Left in ${where}`} />}
+        {range && <Tile value={range} label="Until empty" />}
       </Row>
       {toLoad && (
         <CabText variant="caption" centered>

@@ -56,7 +56,7 @@ export function useCatalogEntry<T extends CatalogTable>(
         : null;
     }),
     page: {
-      title: `${routeId ? 'Edit' : 'New'} ${noun}`,
+      title: `${routeId || saved ? 'Edit' : 'New'} ${noun}`,
       pending: routeId && !query.data ? query : undefined,
       deletion: saved
         ? {

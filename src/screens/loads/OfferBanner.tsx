@@ -7,16 +7,21 @@ import {offerAmount} from './offerWords';
 /** The offers that wait for an answer, for as long as they do. */
 const OfferBanner = ({
   tanks,
+  settledOnly,
   onPress,
 }: {
   tanks: TankNames[];
+  /** Leaves the cab's figures in view while the auger runs. */
+  settledOnly?: boolean;
   onPress: () => void;
 }): ReactElement | null => {
   const lines = useRecording(({view}) =>
-    view.offers.map(
-      ({tankIndex, kg}) =>
-        `${tanks[tankIndex].label} ${offerAmount(kg, tanks[tankIndex].unit)}`,
-    ),
+    view.offers
+      .filter(offer => offer.settled || !settledOnly)
+      .map(
+        ({tankIndex, kg}) =>
+          `${tanks[tankIndex].label} ${offerAmount(kg, tanks[tankIndex].unit)}`,
+      ),
   );
   return lines?.length ? (
     <Banner

@@ -28,7 +28,8 @@ const ProductTiles = ({products, names, delivery}: Props): ReactElement => {
           const product = names.productOf(productId);
           const against = (targetKgPerHa: number): string => {
             const percent = percentOff(rateKgPerHa, targetKgPerHa);
-            return `Target ${formatTyped(targetKgPerHa, rateUnitOf(units, product)).number} (${percent < 0 ? '−' : '+'}${Math.abs(percent)}%)`;
+            const sign = percent < 0 ? '−' : percent > 0 ? '+' : '±';
+            return `Target ${formatTyped(targetKgPerHa, rateUnitOf(units, product)).number} (${sign}${Math.abs(percent)}%)`;
           };
           return (
             <Row key={productId}>

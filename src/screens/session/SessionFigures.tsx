@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import {useSettings} from '../../contexts';
@@ -41,6 +42,8 @@ const SessionFigures = ({
     withAddedKg(tanks, loads),
     names.field?.areaHa ?? Infinity,
   );
+  const leavesOut =
+    area.basis === 'measured' && tanks.some(tank => tank.unmeteredKg > 0);
   const flags = shownFlags(session, false);
   return (
     <>
@@ -85,6 +88,11 @@ const SessionFigures = ({
               }
             }
           />
+          {leavesOut && (
+            <AppText variant="caption">
+              The rate counts only what went out while applying.
+            </AppText>
+          )}
         </Card>
       )}
       {flags.map(flag => (
@@ -100,6 +108,6 @@ const SessionFigures = ({
   );
 };
 
-const styles = StyleSheet.create({area: {paddingVertical: 8}});
+const styles = StyleSheet.create({area: {gap: 0, paddingVertical: 8}});
 
 export default SessionFigures;

@@ -95,8 +95,8 @@ const TankSum = ({
       />
       {!delivery && unmeteredKg > 0 && appliedKg > 0 && (
         <AppText variant="caption">
-          {show(Math.min(unmeteredKg, appliedKg))} of this went out while not in
-          applying mode.
+          {show(Math.min(unmeteredKg, appliedKg))} of this went out while not
+          applying.
         </AppText>
       )}
       {!!unit.note && <AppText variant="caption">{unit.note}</AppText>}
