@@ -277,6 +277,17 @@ describe('equipment has one open session', () => {
   });
 });
 
+test('a session begun on the wrong field can be moved before Save', async () => {
+  const cab = await openCab(900);
+  await saveRecord(cab.farm.database, 'fields', {id: 'south', areaHa: 10});
+  await cab.applyDownTo(400);
+  await cab.recorder.moveTo('south');
+  expect(await cab.save()).toMatchObject({
+    session: {fieldId: 'south', measured: null},
+    rateKgPerHa: about(50),
+  });
+});
+
 test('a saved session can be corrected, and keeps what was measured through every correction', async () => {
   const cab = await openCab(900);
   const {database} = cab.farm;

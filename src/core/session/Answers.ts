@@ -34,13 +34,21 @@ export class Answers {
     const open = ledger.offers.take(offer);
     if (open || offer.id === this.fixedRise?.offer.id) {
       const asWeighed = Math.abs(filledKg - offer.kg) < MIN_CHANGE_KG;
-      this.fixedRise = asWeighed ? {offer, loadIds, inStart: false} : null;
+      // A top-up is too small to hold whoever was weighed with the fill before it.
+      if (!this.fixedRise?.loadIds.length || offer.kg >= MIN_VISITOR_KG) {
+        this.fixedRise = asWeighed ? {offer, loadIds, inStart: false} : null;
+      }
     }
     if (offer.kind === 'yard') {
       // The scale's weight stands, so a different fill means a different start.
       ledger.moveStart(offer.kg - filledKg);
       this.noteStartFills(loadIds, 'yard');
-    } else if (open && filledKg - offer.kg > MIN_FILL_KG) {
+    } else if (
+      open &&
+      filledKg - offer.kg > MIN_FILL_KG &&
+      // What an unseen fill lacks went out during the silence.
+      !(offer.unseen && ledger.tracker.steady)
+    ) {
       this.expect(filledKg - offer.kg);
     } else if (open) {
       ledger.tracker.expectTopUp();
@@ -104,12 +112,11 @@ export class Answers {
   takeBackVisitor(kg: number): boolean {
     const {fixedRise} = this;
     const {offers} = this.ledger;
-    if (
-      !fixedRise ||
-      kg < MIN_VISITOR_KG ||
-      kg > fixedRise.offer.kg + MIN_CHANGE_KG
-    ) {
+    if (kg < MIN_VISITOR_KG) {
       return false;
+    }
+    if (!fixedRise || kg > fixedRise.offer.kg + MIN_CHANGE_KG) {
+      return offers.withdrawRider(kg);
     }
     const {offer, loadIds, inStart} = fixedRise;
     const restKg = offer.kg - kg;
@@ -119,7 +126,8 @@ export class Answers {
     if (inStart) {
       this.ledger.moveStart(-kg);
     } else if (restKg > (offer.kind === 'yard' ? MIN_FILL_KG : MIN_CHANGE_KG)) {
-      this.fixRise(offers.add({...offer, kg: restKg}));
+      const steppedOff = offer.steppedOff || loadIds.length > 0;
+      this.fixRise(offers.add({...offer, kg: restKg, steppedOff}));
     } else if (offer.kind === 'yard') {
       this.ledger.moveStart(restKg);
     }

@@ -140,6 +140,9 @@ export class LiveSession {
       // An unload that the scale has not seen by now came out earlier.
       delete ledger.state.unloadedAtKg;
       bookUnmetered(ledger);
+      if (!this.scaleLive) {
+        ledger.assumeFilled();
+      }
     }
     checkpoint.session.state = 'applying';
     checkpoint.pausedBy = null;

@@ -87,6 +87,17 @@ export class OfferList {
     }
   }
 
+  /** An unanswered rise that leaves again in one step was somebody riding along. */
+  withdrawRider(kg: number): boolean {
+    const rider = this.state.offers.find(
+      offer => offer.kind === 'rise' && Math.abs(offer.kg - kg) < MIN_CHANGE_KG,
+    );
+    if (rider) {
+      this.take(rider);
+    }
+    return rider !== undefined;
+  }
+
   /** Removes the offer, and says whether it was the open one. */
   take({id}: Offer): boolean {
     const {state} = this;

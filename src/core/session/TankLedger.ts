@@ -140,9 +140,20 @@ export class TankLedger {
 
   /** A session that follows straight on starts from the last one's end weight, if the scale has given none. */
   carryOver(): void {
-    const {previous} = this.state;
+    const {previous, expectedKg} = this.state;
     if (this.netKg === null && previous?.carried) {
       this.assumeWeight(previous.endKg);
+      this.state.expectedKg = expectedKg;
+    }
+  }
+
+  /** Work that begins with no scale takes the typed fills as in, or they would swallow a later one. */
+  assumeFilled(): void {
+    const {state, tracker} = this;
+    if (state.expectedKg && tracker.balance && !tracker.balance.rising) {
+      tracker.balance.shift(state.expectedKg);
+      tracker.latest = null;
+      state.expectedKg = 0;
     }
   }
 
@@ -202,12 +213,18 @@ export class TankLedger {
     const netKg = balance.state.floorKg - state.zeroKg;
     const sinceFinishKg = netKg - (previous?.endKg ?? netKg);
     state.balance = balance.state;
+    // What an estimate missed went on the last field, not on this one.
+    const followsOn = previous?.carried && !previous.estimated;
     state.assignment.startKg =
-      previous && (previous.carried || sinceFinishKg > MIN_FILL_KG)
+      previous && (followsOn || sinceFinishKg > MIN_FILL_KG)
         ? previous.endKg
         : netKg;
     if (sinceFinishKg > MIN_FILL_KG) {
-      this.answers.fixRise(this.offers.addRise(sinceFinishKg, 'yard'));
+      const leftoverKg = Math.min(sinceFinishKg, previous?.toUnloadKg ?? 0);
+      state.unloadedAtKg = state.drainedAtPauseKg = leftoverKg;
+      this.answers.fixRise(
+        this.offers.addRise(sinceFinishKg - leftoverKg, 'yard'),
+      );
     } else {
       balance.state.drainedKg = state.assignment.startKg - netKg;
     }

@@ -21,6 +21,8 @@ export interface Offer {
   likely: 'fill' | Jump['likely'];
   /** The scale was out of touch meanwhile, so the amount wants checking and its zero may have moved. */
   unseen: boolean;
+  /** It replaces a confirmed fill that was weighed with somebody on the frame. */
+  steppedOff?: boolean;
 }
 
 export interface EndWeight {
@@ -44,7 +46,14 @@ export interface TankState {
   /** What the weights so far were read with; absent until the session has met a scale. */
   gain?: Omit<TankCalibration, 'zeroKg'>;
   /** This tank's weight at the equipment's last Finish, and whether the session follows straight on. */
-  previous: {endKg: number; carried: boolean; productId: string} | null;
+  previous: {
+    endKg: number;
+    carried: boolean;
+    productId: string;
+    /** Leftovers that it recorded, and that were still in the tank at Save. */
+    toUnloadKg?: number;
+    estimated?: boolean;
+  } | null;
   balance: BalanceState | null;
   offers: Offer[];
   /** The id of the open rise's offer. */

@@ -26,6 +26,10 @@ export interface Circumstances {
   delivery: boolean;
 }
 
+/** Meters put nothing out at a standstill, in whatever mode. */
+const keepsProduct = ({parked, unloading, delivery}: Circumstances): boolean =>
+  parked && !unloading && !delivery;
+
 export interface StopEvents {
   /** The open rise can no longer shrink or grow: it is to be closed. */
   onRiseEnded(): void;
@@ -149,8 +153,9 @@ export class StopWatcher {
     if (dropKg < (level ? 0 : -MIN_CHANGE_KG - doubtKg)) {
       this.adopt(weighing);
     } else if (
-      level &&
-      (!this.settled || this.wentAway(weighing, circumstances))
+      level
+        ? !this.settled || this.wentAway(weighing, circumstances)
+        : dropKg > MIN_CHANGE_KG + doubtKg && keepsProduct(circumstances)
     ) {
       balance.releaseDeclined(dropKg > MIN_CHANGE_KG ? dropKg : 0);
       this.adopt(weighing);
@@ -161,15 +166,13 @@ export class StopWatcher {
   }
 
   /** Whether a fall took back part of the rise (somebody stepped off), rather than being product put out. */
-  private wentAway(
-    weighing: Weighing,
-    {applying, parked, unloading, delivery}: Circumstances,
-  ): boolean {
+  private wentAway(weighing: Weighing, circumstances: Circumstances): boolean {
+    const {applying, unloading, delivery} = circumstances;
     const dropKg =
       (this.lastSettled?.grossKg ?? weighing.grossKg) - weighing.grossKg;
     const transitMs = this.transitMs(weighing);
-    if (unloading) {
-      return false;
+    if (unloading || keepsProduct(circumstances)) {
+      return !unloading;
     }
     if (applying || delivery) {
       return (
@@ -179,9 +182,8 @@ export class StopWatcher {
       );
     }
     return (
-      parked ||
-      (dropKg > MIN_CHANGE_KG &&
-        dropKg >= (MIN_UNLOAD_KG_PER_S * transitMs) / 1000)
+      dropKg > MIN_CHANGE_KG &&
+      dropKg >= (MIN_UNLOAD_KG_PER_S * transitMs) / 1000
     );
   }
 

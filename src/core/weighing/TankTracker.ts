@@ -43,6 +43,8 @@ export class TankTracker {
   private travel: TravelWatcher | null = null;
   private arrival: {atMs: MonotonicMs; lowKg: number} | null = null;
   private silence: Silence | null = null;
+  /** The session's mode at the latest weighing. */
+  private applying = false;
   /** What this ground and these meters have shown while under way. */
   private readonly seen = {seconds: 0, drainedKg: 0, swingShare: 0};
 
@@ -131,6 +133,7 @@ export class TankTracker {
       this.drive(balance, weighing);
     }
     this.latest = weighing;
+    this.applying = circumstances.applying;
     return weighing;
   }
 
@@ -183,8 +186,10 @@ export class TankTracker {
       this.events.onLeftStop();
     }
     if (!balance.rising && latest) {
-      seen.seconds += (weighing.atMs - latest.atMs) / 1000;
-      seen.drainedKg += balance.state.drainedKg - drainedBeforeKg;
+      if (this.applying) {
+        seen.seconds += (weighing.atMs - latest.atMs) / 1000;
+        seen.drainedKg += balance.state.drainedKg - drainedBeforeKg;
+      }
       seen.swingShare = Math.max(
         seen.swingShare,
         (weighing.grossKg - balance.grossKg) / Math.abs(weighing.grossKg),
@@ -213,7 +218,18 @@ export class TankTracker {
     const grossKg = this.latest?.grossKg ?? balance.grossKg;
     const jump =
       silence.restarted &&
-      restartJump({grossKg, stood, flowKgPerS, slopeShare}, silence, weighing);
+      restartJump(
+        {
+          grossKg,
+          stood,
+          flowKgPerS,
+          slopeShare,
+          applying: this.applying,
+          filling: balance.rising && !this.stop?.settled,
+        },
+        silence,
+        weighing,
+      );
     this.silence = null;
     // Nothing was seen to go away, so a fall across the silence takes nothing from an open rise.
     if (

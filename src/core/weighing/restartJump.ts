@@ -9,6 +9,7 @@ const MAX_FILL_KG_PER_S = 50;
 const FLOW_MARGIN = 3;
 /** A brisk working pace: what is left of a silence after driving at it was free for a fill. */
 const TRAVEL_MPS = 4;
+const ROAD_MPS = 14;
 
 /** A stretch in which the scale was not heard. */
 export interface Silence {
@@ -28,6 +29,9 @@ interface BeforeSilence {
   grossKg: number;
   /** The machine is taken to have stood throughout. */
   stood: boolean;
+  applying: boolean;
+  /** The weight was on its way up. */
+  filling: boolean;
   /** The tank's average flow while under way; null before it has been. */
   flowKgPerS: number | null;
   slopeShare: number;
@@ -39,7 +43,7 @@ export function restartJump(
   silence: Silence,
   after: Weighing,
 ): Jump | null {
-  const {stood, flowKgPerS} = before;
+  const {stood, applying, filling, flowKgPerS} = before;
   const {durationS, travelledM} = silence;
   const changeKg = after.grossKg - before.grossKg;
   const roomKg = allowanceKg(after, stood ? 0 : before.slopeShare);
@@ -49,8 +53,10 @@ export function restartJump(
     ((flowKgPerS ?? 0) * (durationS * 1000 + ROLLING_SPAN_MS)) / 1000;
   const kg = changeKg + (stood ? 0 : workedKg);
   if (changeKg > roomKg) {
-    const spareS = durationS - (travelledM ?? 0) / TRAVEL_MPS;
+    const spareS =
+      durationS - (travelledM ?? 0) / (applying ? TRAVEL_MPS : ROAD_MPS);
     const filled =
+      filling ||
       spareS >= Math.max(MIN_HANDLING_S, changeKg / MAX_FILL_KG_PER_S);
     return filled ? null : {kg, likely: 'zeroMoved'};
   }

@@ -22,6 +22,7 @@ import {CHECKPOINT} from './Journal';
 import {
   openNewSession,
   readPlan,
+  readToCoverHa,
   reopenSession,
   takeOverSession,
   type SessionChoice,
@@ -48,6 +49,8 @@ export class Recorder {
   private recording: Recording | null = null;
   private opening = false;
   private shown = false;
+  /** Of the session closed last, for one that follows straight on. */
+  private toUnloadKg: number[] = [];
   private stopFollowing: Stop | null = null;
 
   constructor(
@@ -82,7 +85,9 @@ export class Recorder {
   }
 
   begin(choice: SessionChoice): Promise<void> {
-    return this.open(() => openNewSession(this.workspace, choice));
+    return this.open(() =>
+      openNewSession(this.workspace, {...choice, toUnloadKg: this.toUnloadKg}),
+    );
   }
 
   takeOver(sessionId: string): Promise<void> {
@@ -141,6 +146,21 @@ export class Recorder {
     });
   }
 
+  /** For a session that was begun on the wrong field. */
+  async moveTo(fieldId: string): Promise<void> {
+    const toCoverHa = await readToCoverHa(
+      this.workspace,
+      this.current.live.checkpoint,
+      fieldId,
+    );
+    return this.act(({checkpoint}) => {
+      checkpoint.session.fieldId = fieldId;
+      checkpoint.tanks.forEach(
+        (tank, index) => (tank.toCoverHa = toCoverHa[index]),
+      );
+    });
+  }
+
   /** Resolves to the saved session's id. If the write fails, the session stays open. */
   async save(): Promise<string> {
     const block = saveBlock(this.current.live);
@@ -188,6 +208,7 @@ export class Recorder {
   private async close(state: 'finished' | 'discarded'): Promise<string> {
     const recording = this.current;
     const records = closedRecords(recording.live, state);
+    this.toUnloadKg = recording.live.ledgers.map(ledger => ledger.toUnloadKg);
     await recording.journal.close(records);
     if (this.recording === recording) {
       this.end();

@@ -30,6 +30,8 @@ export interface SessionChoice {
   productIds: string[];
   /** It follows straight on from the last session, whose end weights are its start weights. */
   carryOver?: boolean;
+  /** Each tank's leftovers that the last session recorded, and that were still in it at Save. */
+  toUnloadKg?: number[];
 }
 
 async function readRig(
@@ -57,7 +59,7 @@ const nowOf = ({
 
 async function planTanks(
   {database, devices}: Workspace,
-  {fieldId, productIds, carryOver = false}: SessionChoice,
+  {fieldId, productIds, carryOver = false, toUnloadKg}: SessionChoice,
   last: SessionRecords | null,
 ): Promise<TankPlan[]> {
   const field = await database.get('fields', fieldId);
@@ -84,6 +86,8 @@ async function planTanks(
                 endKg: before.endKg,
                 productId: before.productId,
                 carried: carryOver,
+                estimated: last?.session.flags.includes('estimatedEnd'),
+                toUnloadKg: carryOver ? toUnloadKg?.[tankIndex] : undefined,
               }
             : null,
         weighedAtS: carryOver ? -sinceFinishS : 0,
@@ -145,6 +149,21 @@ export async function readPlan(
     widthM: equipment.widthM,
     targetsKgPerHa: products.map(product => product?.targetRateKgPerHa ?? null),
   };
+}
+
+/** What an open session's tanks would have to cover on this field. */
+export async function readToCoverHa(
+  workspace: Workspace,
+  {session, tanks}: SessionCheckpoint,
+  fieldId: string,
+): Promise<number[]> {
+  const productIds = tanks.map(tank => tank.assignment.productId);
+  const plans = await planTanks(
+    workspace,
+    {...session, fieldId, productIds},
+    null,
+  );
+  return plans.map(plan => plan.toCoverHa);
 }
 
 /** The session that this phone was recording when the app last closed. */
