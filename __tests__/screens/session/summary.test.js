@@ -221,3 +221,14 @@ test('the summary says what its rate leaves out, and gives a rate on target no s
     /^Target .* \(±0%\)$/,
   );
 });
+
+test('a session started on the wrong field is moved on the summary, with no correction', async () => {
+  const app = await applyField({prepare: adding(RIVER)});
+  await finish(app);
+  await app.press('Field: North 160');
+  await app.press(choice(app, /River flat/));
+  await app.press('Save');
+  expect(await app.database.list('sessions')).toMatchObject([
+    {fieldId: 'river', state: 'finished', measured: null},
+  ]);
+});

@@ -8,7 +8,7 @@ import TankCards from '../../components/live/TankCards';
 import {useLive} from '../../components/live/useLive';
 import Page from '../../components/Page';
 import Pending from '../../components/Pending';
-import {useStored} from '../../contexts';
+import {useFarm, useFocusedStore, useStored} from '../../contexts';
 import {lastSessionOf} from '../../database/sessions';
 import {useCatalog} from '../session/useSessionNames';
 import ApplyHeader from './ApplyHeader';
@@ -23,6 +23,10 @@ const IdleApply = (): ReactElement => {
   const catalog = query.data;
   const steps = useFirstSteps(catalog);
   const equipment = useLive(state => state.equipment);
+  const neverSynced = useFocusedStore(
+    useFarm().backup.store,
+    state => state.lastSuccessAt === null,
+  );
   const last = useStored(
     ['lastSession', equipment?.id],
     ['sessions'],
@@ -35,7 +39,11 @@ const IdleApply = (): ReactElement => {
         {steps ? (
           <EmptyState
             icon="sprout"
-            message="The app weighs what leaves your tanks and records it for each field."
+            message={
+              neverSynced
+                ? 'Used this account before? Your records appear here once the server answers.'
+                : 'The app weighs what leaves your tanks and records it for each field.'
+            }
             {...steps}
           />
         ) : (

@@ -8,9 +8,17 @@ export const offerKey = ({tankIndex, id}: OfferView): string =>
   `${tankIndex}.${id}`;
 
 /** Where the amount comes from, when that is not plain. */
-export function offerHint({kind, settled, unseen}: OfferView): string | null {
+export function offerHint({
+  kind,
+  settled,
+  unseen,
+  steppedOff,
+}: OfferView): string | null {
   if (!settled) {
     return 'Still filling';
+  }
+  if (steppedOff) {
+    return 'Weight came off. Confirm this in place of the last fill.';
   }
   if (kind === 'yard') {
     return 'Heavier than at the last Finish';

@@ -28,7 +28,7 @@ const FieldCard = ({
     <ListCard
       testID={`field-${fieldId}-${season}`}
       title={nameOf(field)}
-      detail={`${season}${field ? ` · ${formatTyped(field.areaHa, areaUnitOf(units)).text}` : ''}`}>
+      detail={`${season}${field ? ` · rates over all ${formatTyped(field.areaHa, areaUnitOf(units)).text}` : ''}`}>
       {rows.map(({input, product}) => {
         const delivered = formatWeight(input.deliveredKg, units, product).text;
         return (

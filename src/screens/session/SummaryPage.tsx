@@ -1,9 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
+import Labelled from '../../components/Labelled';
+import {optionsByName} from '../../components/options';
 import Page from '../../components/Page';
 import Pending from '../../components/Pending';
+import Picker from '../../components/Picker';
 import Row from '../../components/Row';
+import {useFarm, useStored} from '../../contexts';
 import type {SessionView} from '../../core/session/view';
+import {listByName} from '../../database/catalog';
 import WriteFailureBanner from '../apply/WriteFailureBanner';
 import LoadDialogs, {type LoadRequest} from '../loads/LoadDialogs';
 import OfferBanner from '../loads/OfferBanner';
@@ -32,6 +37,10 @@ const SummaryPage = ({
     ...assignment,
     endKg: end?.kg ?? null,
   }));
+  const {recorder} = useFarm();
+  const fields = useStored('fieldChoices', ['fields'], database =>
+    listByName(database, 'fields'),
+  ).data;
   const catalog = useCatalog();
   const names = useSessionNames(
     session,
@@ -84,6 +93,15 @@ const SummaryPage = ({
         names={names}
         onEdit={setEdit}
       />
+      <Labelled label="Field">
+        <Picker
+          label="Field"
+          prompt={names.fieldName}
+          options={optionsByName(fields ?? [])}
+          value={session.fieldId}
+          onChange={fieldId => recorder.moveTo(fieldId)}
+        />
+      </Labelled>
       <Row>
         <ActionButton
           kind="outline"
