@@ -1,6 +1,7 @@
 import {keepNewest, lastIndexUpTo} from '../coverage/history';
 import type {MonotonicMs} from '../ports/common';
-import {NO_FIT, refit, type Fit, type Sample} from './fit';
+import {noFit, refit, type Fit, type Sample} from './fit';
+import type {Ground} from './grounds';
 import {SLICE_MS} from './Slicer';
 
 /** Samples can be taken back for two minutes. */
@@ -10,12 +11,14 @@ const KEPT_SLICES = 120_000 / SLICE_MS;
 export class Drawdown {
   private readonly entries: {sample: Sample; fit: Fit}[] = [];
 
+  constructor(private readonly grounds: Ground[]) {}
+
   get newest(): Sample | undefined {
     return this.entries[this.entries.length - 1]?.sample;
   }
 
   get fit(): Fit {
-    return this.entries[this.entries.length - 1]?.fit ?? NO_FIT;
+    return this.entries[this.entries.length - 1]?.fit ?? noFit(this.grounds);
   }
 
   add(sample: Sample): void {

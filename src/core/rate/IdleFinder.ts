@@ -2,7 +2,7 @@ import type {Span} from '../coverage/Coverage';
 import type {Sample} from './fit';
 
 /** In errors: how near to nothing the fall must be, and how far below half of the working rate. */
-const SIGMAS = {flat: 2, sure: 3.5};
+const SIGMAS = {flat: 2, sure: 3};
 /** A pass of over a quarter of an hour is judged in pieces. */
 const LONGEST_PASS_SLICES = 300;
 

@@ -3,6 +3,7 @@ import type {MonotonicMs} from '../ports/common';
 import type {Point} from '../weighing/readings';
 import {judgeBand, type Band, type Verdict} from './band';
 import {Drawdown} from './Drawdown';
+import {GROUNDS, LEAD_GROUND} from './grounds';
 import {likeliest} from './hypothesis';
 import {IdleFinder} from './IdleFinder';
 import {Joiner} from './Joiner';
@@ -39,7 +40,7 @@ const STALE_MS = 60_000;
 /** The application rate of one product, from its tanks' weights and the area worked. */
 export class RateMeter {
   private readonly slicer: Slicer;
-  private readonly total = new Drawdown();
+  private readonly total = new Drawdown(GROUNDS);
   /** The first tank's weight less the second's. */
   private readonly lead: Drawdown | null;
   private readonly joiner = new Joiner(this.total);
@@ -55,7 +56,7 @@ export class RateMeter {
     tankCount: number,
   ) {
     this.slicer = new Slicer(tankCount);
-    this.lead = tankCount === 2 ? new Drawdown() : null;
+    this.lead = tankCount === 2 ? new Drawdown([LEAD_GROUND]) : null;
     coverage.heedIdle(this.idle.spans);
   }
 

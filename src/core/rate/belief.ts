@@ -1,4 +1,4 @@
-import {GROUNDS, rollOver, type Ground} from './grounds';
+import {rollOver, type Ground} from './grounds';
 import {
   blank,
   follow,
@@ -11,16 +11,17 @@ import {
 /** For each kind of ground, when the rate may last have changed, newest first. All the chances add up to 1. */
 export type Belief = {ground: Ground; chance: number; changes: Hypothesis[]}[];
 
-export const FIRST_BELIEF: Belief = GROUNDS.map(ground => ({
-  ground,
-  chance: ground.prior,
-  changes: [blank(ground.prior, ground.tiltShare ** 2)],
-}));
+export const firstBelief = (grounds: Ground[]): Belief =>
+  grounds.map(ground => ({
+    ground,
+    chance: ground.prior,
+    changes: [blank(ground.prior, ground.tiltShare ** 2)],
+  }));
 
 /** The chance in a slice of coming onto other ground. */
 const NEW_GROUND_CHANCE = 0.0002;
 /** How many hypotheses a kind of ground keeps. One that is all but ruled out is not worth many. */
-const KEPT = {likely: 7, unlikely: 2, likelyFrom: 0.005};
+const KEPT = {likely: 6, unlikely: 1, likelyFrom: 0.02};
 /** Added to ages before they are compared, as no change shows in its first few slices. */
 const UNSEEN_SLICES = 6;
 

@@ -1,7 +1,8 @@
 import type {Passage} from '../coverage/Coverage';
 import type {MonotonicMs} from '../ports/common';
-import {FIRST_BELIEF, revise, type Belief} from './belief';
+import {firstBelief, revise, type Belief} from './belief';
 import {bounceOf, FIRST_BOUNCE, withSample, type Bounce} from './bounce';
+import type {Ground} from './grounds';
 import type {Hypothesis} from './hypothesis';
 
 /** One slice of work. */
@@ -34,16 +35,16 @@ export interface Fit {
   certainSlices: number;
 }
 
-export const NO_FIT: Fit = {
+export const noFit = (grounds: Ground[]): Fit => ({
   bounce: FIRST_BOUNCE,
-  belief: FIRST_BELIEF,
+  belief: firstBelief(grounds),
   hypotheses: [],
   slices: 0,
   metres: 0,
   stepNoiseKg: Infinity,
   lineNoiseKg2: Infinity,
   certainSlices: Infinity,
-};
+});
 
 /** Two such errors are the ±10% of the band. */
 const CERTAIN_SHARE = 0.05;

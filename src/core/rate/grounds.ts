@@ -25,6 +25,9 @@ export const GROUNDS: Ground[] = [
   ),
 ];
 
+/** Tilt all but cancels in the difference between two tanks, so one kind serves there. */
+export const LEAD_GROUND: Ground = {tiltShare: 0.0005, lengthM: 90, prior: 1};
+
 /** Ground rolls like a damped wave, with this damping ratio. */
 const DAMPING = 0.4;
 const FREQUENCY = Math.sqrt(1 - DAMPING ** 2);
