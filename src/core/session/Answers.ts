@@ -5,7 +5,7 @@ import type {Offer} from './state';
 import type {TankLedger} from './TankLedger';
 
 /** Heavier than any bag. */
-const MIN_VISITOR_KG = 40;
+const MIN_VISITOR_KG = 55;
 
 export type Verdict = 'notAFill' | 'zeroMoved' | 'applied';
 
