@@ -7,6 +7,12 @@ import {SLICE_MS} from './Slicer';
 /** Samples can be taken back for two minutes. */
 const KEPT_SLICES = 120_000 / SLICE_MS;
 
+const isSound = ({hypotheses}: Fit): boolean =>
+  hypotheses.every(
+    ({chance, age, w, r, rr}) =>
+      chance > 0 && rr > 0 && Number.isFinite(chance + age + w + r + rr),
+  );
+
 /** Follows a weight as it falls against the area worked, and can go back on its last samples. */
 export class Drawdown {
   private readonly entries: {sample: Sample; fit: Fit}[] = [];
@@ -21,8 +27,13 @@ export class Drawdown {
     return this.entries[this.entries.length - 1]?.fit ?? noFit(this.grounds);
   }
 
+  /** A sample that breaks the arithmetic makes the fit start afresh. */
   add(sample: Sample): void {
     const fit = refit(this.fit, this.newest ?? sample, sample);
+    if (!isSound(fit)) {
+      this.entries.length = 0;
+      return;
+    }
     this.entries.push({sample, fit});
     keepNewest(this.entries, KEPT_SLICES);
   }

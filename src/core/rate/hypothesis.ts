@@ -89,11 +89,12 @@ export function follow(
 ): Hypothesis {
   const t = a * old.t + b * old.c;
   const c = d * old.c - b * old.t;
+  // A new level is unknown, and owes nothing to the other states.
   const w = joined ? old.w - ha * old.r : kg - loadKg * t;
-  const wr = old.wr - ha * old.rr;
-  const ww = joined ? old.ww - ha * (old.wr + wr) : old.ww + loadKg * loadKg;
-  const wt0 = old.wt - ha * old.rt;
-  const wc0 = old.wc - ha * old.rc;
+  const wr = joined ? old.wr - ha * old.rr : 0;
+  const ww = joined ? old.ww - ha * (old.wr + wr) : loadKg * loadKg;
+  const wt0 = joined ? old.wt - ha * old.rt : 0;
+  const wc0 = joined ? old.wc - ha * old.rc : 0;
   const wt = a * wt0 + b * wc0;
   const wc = d * wc0 - b * wt0;
   const rt = a * old.rt + b * old.rc;
