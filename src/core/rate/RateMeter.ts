@@ -100,8 +100,12 @@ export class RateMeter {
       return;
     }
     const {toMs, totalKg, tanksKg, varianceKg2} = slice;
+    const {ha, metres, workedHa, drivenM} = passage;
     const sample = {
-      ...passage,
+      ha,
+      metres,
+      workedHa,
+      drivenM,
       toMs,
       kg: totalKg,
       scatterKg2: varianceKg2,

@@ -88,16 +88,18 @@ export class TankLedger {
     atMs: MonotonicMs,
     reading: TankReading,
     standing: boolean,
-    circumstances: Omit<Circumstances, 'unloading'>,
+    {applying, parked, delivery}: Omit<Circumstances, 'unloading'>,
   ): Weighing | null {
     const {state, tracker} = this;
-    this.applying = circumstances.applying;
-    if (this.applying) {
+    this.applying = applying;
+    if (applying) {
       this.answers.fixRise(null);
       this.startSinceMs = null;
     }
     const weighing = tracker.observe(atMs, reading, standing, {
-      ...circumstances,
+      applying,
+      parked,
+      delivery,
       unloading: this.toUnloadKg > MIN_CHANGE_KG,
     });
     if (!weighing || !tracker.balance) {

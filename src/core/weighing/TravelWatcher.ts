@@ -23,6 +23,7 @@ export class TravelWatcher {
   private grown: {atMs: MonotonicMs; grossKg: number} | null = null;
   /** The floor at each of the last seconds, newest first. */
   private floors: Point[] = [];
+  private highestFloorKg = 0;
 
   /** `leftSettled`: a rise that is still open was weighed at rest before the machine moved off. */
   constructor(
@@ -64,8 +65,9 @@ export class TravelWatcher {
     if (!floors.length || atMs - floors[0].atMs >= 1000) {
       floors.unshift({atMs, grossKg: balance.grossKg});
       floors.splice(DIP_S);
+      this.highestFloorKg = Math.max(...floors.map(floor => floor.grossKg));
     }
-    const highKg = Math.max(...floors.map(floor => floor.grossKg));
+    const highKg = this.highestFloorKg;
     if (grossKg - highKg > roomKg) {
       this.floors = [];
       this.followFill(weighing);

@@ -1,4 +1,3 @@
-import {shallow} from 'zustand/vanilla/shallow';
 import {netKgOf} from '../../core/live/calibration';
 import type {LinkState} from '../../core/live/link';
 import type {Equipment, Scale} from '../../core/records/types';
@@ -32,10 +31,9 @@ export function liveState(
 ): LiveState {
   const state = link?.state ?? 'unpaired';
   const ageMs = state === 'connected' ? null : (link?.ageMs ?? null);
-  const shown = Array.from(
-    {length: equipment?.tankCount ?? 0},
-    (_, tank) => link?.steady.tanks[tank],
-  );
+  const shown = Array(equipment?.tankCount ?? 0)
+    .fill(null)
+    .map((_, tank) => link?.steady.tanks[tank]);
   return {
     equipment,
     scale,
@@ -55,8 +53,15 @@ export function liveState(
   };
 }
 
-const keep = <Value>(old: Value, next: Value): Value =>
-  shallow(old, next) ? old : next;
+/** This runs for every frame, and zustand's `shallow` builds two Maps a call. */
+function keep<Value extends object>(old: Value, next: Value): Value {
+  const before = Object.values(old);
+  const after = Object.values(next);
+  return before.length === after.length &&
+    before.every((value, index) => value === after[index])
+    ? old
+    : next;
+}
 
 /** `next`, reusing each list of `old` that is equal, and `old` itself if nothing differs. */
 export const reuseUnchanged = (old: LiveState, next: LiveState): LiveState =>
