@@ -165,6 +165,26 @@ test('a typed area gives the rate, and reads back as typed', async () => {
   );
 });
 
+test('two tanks that would both round up still add up to the amount shown', async () => {
+  const app = await applyField();
+  await finish(app);
+  for (const [side, kg] of [
+    ['Left', '700.3'],
+    ['Right', '600.4'],
+  ]) {
+    await app.press(new RegExp(`^Change ${side} end weight`));
+    await app.type(`${side} end`, kg);
+    await app.press('Set');
+  }
+  expect(applied(app)).toHaveTextContent(/^499 kg/);
+  expect(app.screen.getByTestId('tank-sum-0')).toHaveTextContent(
+    /700 kgApplied300 kg/,
+  );
+  expect(app.screen.getByTestId('tank-sum-1')).toHaveTextContent(
+    /601 kgApplied199 kg/,
+  );
+});
+
 test('a tank that ends heavier than it began counts as 0, and says "Check the scale"', async () => {
   const app = await applyField();
   await finish(app);

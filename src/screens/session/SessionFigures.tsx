@@ -61,6 +61,7 @@ const SessionFigures = ({
         <TankSum
           key={tank.id}
           tank={tank}
+          tanks={tanks}
           loads={loads}
           names={names}
           delivery={delivery}

@@ -5,8 +5,7 @@ import Card from '../../components/Card';
 import type {IconName} from '../../components/glyphs';
 import {useColors} from '../../components/theme';
 import type {Draft, LoadEvent, TankAssignment} from '../../core/records/types';
-import {roundTerms} from '../../core/session/roundedSum';
-import {tankTotal, withAddedKg} from '../../core/session/totals';
+import {roundedSum} from '../../core/session/roundedSum';
 import {formatIn, fromUnit} from '../../core/units';
 import SumLine from './SumLine';
 import type {SummaryEdit} from './SummaryEditDialog';
@@ -14,6 +13,8 @@ import type {SessionNames} from './useSessionNames';
 
 interface Props {
   tank: Draft<TankAssignment>;
+  /** All of the session's. */
+  tanks: Draft<TankAssignment>[];
   loads: Draft<LoadEvent>[];
   names: SessionNames;
   delivery: boolean;
@@ -24,6 +25,7 @@ interface Props {
 /** One tank's amount as a sum whose figures add up as they are shown. */
 const TankSum = ({
   tank,
+  tanks,
   loads,
   names,
   delivery,
@@ -34,12 +36,8 @@ const TankSum = ({
   const {tankIndex, startKg, endKg, unmeteredKg} = tank;
   const {label, product, unit} = names.tanks[tankIndex];
   const own = loads.filter(load => load.tankIndex === tankIndex);
-  const {appliedKg} = tankTotal(withAddedKg([tank], own)[0]);
   const stepKg = fromUnit(unit.symbol === 'bu' ? 0.1 : 1, unit);
-  const [shownStartKg, shownEndKg, ...shownLoadsKg] = roundTerms(
-    [startKg ?? 0, -(endKg ?? 0), ...own.map(load => load.addedKg)],
-    stepKg,
-  );
+  const sum = roundedSum(tank, tanks, loads, stepKg);
   const show = (kg: number): string => formatIn(kg, unit).text;
   const action = (
     icon: IconName,
@@ -54,7 +52,7 @@ const TankSum = ({
       </AppText>
       <SumLine
         label="Start"
-        amount={startKg === null ? 'Not known' : show(shownStartKg)}
+        amount={startKg === null ? 'Not known' : show(sum.startKg)}
         action={action('pencil', `Change ${label} start weight`, {
           kind: 'start',
           tankIndexes: [tankIndex],
@@ -71,7 +69,7 @@ const TankSum = ({
               ? ` · ${delivery ? 'from a machine' : 'tender'}`
               : '')
           }
-          amount={show(Math.abs(shownLoadsKg[index]))}
+          amount={show(Math.abs(sum.loadsKg[index]))}
           action={action(
             'undo',
             `Take back ${label} ${load.addedKg < 0 ? 'unload' : 'fill'}`,
@@ -81,7 +79,7 @@ const TankSum = ({
       ))}
       <SumLine
         label="− End"
-        amount={endKg === null ? 'Not known' : show(-shownEndKg)}
+        amount={endKg === null ? 'Not known' : show(sum.endKg)}
         action={action('pencil', `Change ${label} end weight`, {
           kind: 'end',
           tankIndexes: [tankIndex],
@@ -91,12 +89,12 @@ const TankSum = ({
       <SumLine
         strong
         label={delivery ? 'Delivered' : 'Applied'}
-        amount={endKg === null ? 'Not known' : show(appliedKg)}
+        amount={endKg === null ? 'Not known' : show(sum.appliedKg)}
       />
-      {!delivery && unmeteredKg > 0 && appliedKg > 0 && (
+      {!delivery && unmeteredKg > 0 && sum.appliedKg > 0 && (
         <AppText variant="caption">
-          {show(Math.min(unmeteredKg, appliedKg))} of this went out while not
-          applying.
+          {show(Math.min(unmeteredKg, sum.appliedKg))} of this went out while
+          not applying.
         </AppText>
       )}
       {!!unit.note && <AppText variant="caption">{unit.note}</AppText>}
