@@ -3,6 +3,8 @@ import {startDemo} from './demo.mjs';
 import {startSampleField} from './sampleField.mjs';
 
 const WATCH_MS = 10_000;
+/** The tap and the fade render too, and no frame causes those. */
+const TAB_CHANGE_MS = 1000;
 
 /** Runs in the page before the app. React reports each commit to this hook, as it does to its own dev tools. */
 function countRenders() {
@@ -80,7 +82,7 @@ try {
   await phone.advance(120);
   scenes.applying = await phone.rig(watch, WATCH_MS);
   await phone.openTab('Inventory');
-  await phone.advance(2);
+  await phone.page.waitForTimeout(TAB_CHANGE_MS);
   scenes['applying, on another tab'] = await phone.rig(watch, WATCH_MS);
   await phone.close();
   console.log(JSON.stringify(scenes));
