@@ -110,6 +110,10 @@ test("a season is a calendar year in the phone's time zone", async () => {
   expect(await listed({season: 2025})).toEqual(['eve']);
   expect(await listed({season: 2026})).toEqual(['day']);
   expect((await totals()).map(field => field.season)).toEqual([2026, 2025]);
+  expect((await exported()).map(row => row.Started)).toEqual([
+    '2026-01-01 00:00',
+    '2025-12-31 23:59',
+  ]);
   expect((await filterChoices(database)).seasons).toEqual({
     all: [2026, 2025],
     lastWorked: 2026,

@@ -2,6 +2,7 @@ import {startOfYear} from 'date-fns/startOfYear';
 import {
   seasonOf,
   type FilterChoices,
+  type ReportFilter,
   type SavedState,
   type Seasons,
 } from '../core/reports/report';
@@ -45,6 +46,12 @@ export async function listSeasons(database: Database): Promise<Seasons> {
     lastHarvested: harvested[0] ?? null,
   };
 }
+
+/** Newest first. */
+export const chosenSeasons = async (
+  database: Database,
+  {season}: ReportFilter,
+): Promise<number[]> => (season ? [season] : (await listSeasons(database)).all);
 
 export const filterChoices = async (
   database: Database,

@@ -8,7 +8,7 @@ import {
 import type {Catalog, ReportFilter} from '../core/reports/report';
 import {listByName} from './catalog';
 import type {Database} from './Database';
-import {listSeasons} from './reportChoices';
+import {chosenSeasons} from './reportChoices';
 import {inSeason, TANK_FILLS, where} from './reportFilter';
 import {fromRows, type Row} from './rows';
 
@@ -94,11 +94,8 @@ async function fieldSeasons(
   withCrops: boolean,
 ): Promise<FieldSeason[]> {
   const fieldIds = (await listByName(database, 'fields')).map(({id}) => id);
-  const seasons = filter.season
-    ? [filter.season]
-    : (await listSeasons(database)).all;
   const all: FieldSeason[] = [];
-  for (const season of seasons) {
+  for (const season of await chosenSeasons(database, filter)) {
     const inputs = await inputsOf(database, {...filter, season});
     const crops = withCrops ? await cropsOf(database, {...filter, season}) : [];
     all.push(...fieldsOfSeason(season, fieldIds, inputs, crops));

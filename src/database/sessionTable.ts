@@ -6,10 +6,11 @@ import type {
   ReportTank,
   SavedState,
 } from '../core/reports/report';
-import {reportCsv} from '../core/reports/reportCsv';
+import {REPORT_HEAD, reportLines} from '../core/reports/reportCsv';
 import {shownFlags} from '../core/session/flags';
 import {sessionTotals, type TankWeights} from '../core/session/totals';
 import type {Database} from './Database';
+import {chosenSeasons} from './reportChoices';
 import {inSeason, TANK_FILLS, where} from './reportFilter';
 import {readCatalog} from './reports';
 
@@ -133,12 +134,16 @@ export async function sessionTable(
   };
 }
 
+/** A season at a time, so that only one season's records are in memory. */
 export async function exportReport(
   database: Database,
   filter: ReportFilter,
 ): Promise<string> {
-  return reportCsv(
-    await reportRows(database, filter, 'finished'),
-    await readCatalog(database),
-  );
+  const catalog = await readCatalog(database);
+  let csv = REPORT_HEAD;
+  for (const season of await chosenSeasons(database, filter)) {
+    const rows = await reportRows(database, {...filter, season}, 'finished');
+    csv += reportLines(rows, catalog);
+  }
+  return csv;
 }

@@ -12,6 +12,9 @@ function textCell(text: string): string {
 const cell = (value: CsvValue): string =>
   typeof value === 'string' ? textCell(value) : String(value ?? '');
 
-/** Excel needs the BOM to read accents as UTF-8. */
+export const csvLines = (rows: CsvValue[][]): string =>
+  rows.map(row => `${row.map(cell).join(',')}\r\n`).join('');
+
+/** Excel needs the BOM to read accents as UTF-8. More `csvLines` may follow. */
 export const writeCsv = (rows: CsvValue[][]): string =>
-  `\uFEFF${rows.map(row => `${row.map(cell).join(',')}\r\n`).join('')}`;
+  `\uFEFF${csvLines(rows)}`;

@@ -1,4 +1,4 @@
-import {writeCsv, type CsvValue} from '../csv/writeCsv';
+import {csvLines, writeCsv, type CsvValue} from '../csv/writeCsv';
 import {lotTitle} from '../inventory/lots';
 import type {EpochMs} from '../records/types';
 import {FLAG_WORDS} from '../session/flags';
@@ -146,9 +146,11 @@ function sessionCells(row: ReportRow, catalog: Catalog): CsvValue[] {
   ];
 }
 
-/** One row for each session. */
-export const reportCsv = (rows: ReportRow[], catalog: Catalog): string =>
-  writeCsv([HEADINGS, ...rows.map(row => sessionCells(row, catalog))]);
+export const REPORT_HEAD = writeCsv([HEADINGS]);
+
+/** One line for each session. */
+export const reportLines = (rows: ReportRow[], catalog: Catalog): string =>
+  csvLines(rows.map(row => sessionCells(row, catalog)));
 
 export const reportFileName = (now: EpochMs): string =>
   `planter-tracker-${localDateTime(now).slice(0, 10)}.csv`;
