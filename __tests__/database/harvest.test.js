@@ -265,7 +265,7 @@ test('the comparison keeps seasons and crops apart', async () => {
     database,
     'Field,Date,Crop,kg\nNorth 160,2026-10-19,Corn,100\nNorth 160,2026-10-20,CORN,50\nNorth 160,2026-07-20,Rye,30\nNorth 160,2025-10-19,Beans,70',
   );
-  expect(await harvestComparison(database, NO_FILTER)).toMatchObject([
+  expect((await harvestComparison(database, NO_FILTER)).items).toMatchObject([
     {
       season: 2026,
       inputs: [{totalKg: 1200}],

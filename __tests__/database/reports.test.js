@@ -32,7 +32,8 @@ beforeEach(async () => {
 
 const save = (id, tanks, session) =>
   saveSession(database, {id, tanks, ...session});
-const totals = filter => fieldTotals(database, {...NO_FILTER, ...filter});
+const totals = async filter =>
+  (await fieldTotals(database, {...NO_FILTER, ...filter})).items;
 const listed = async filter =>
   (await sessionTable(database, {...NO_FILTER, ...filter})).rows.map(
     row => row.session.id,

@@ -78,7 +78,7 @@ test('a purchase goes from vendor to tender to planter to two fields, and every 
   await load(-250, false);
   await save();
 
-  const [north, south] = (await fieldTotals(database, NO_FILTER)).map(
+  const [north, south] = (await fieldTotals(database, NO_FILTER)).items.map(
     field => field.inputs[0],
   );
   const [{remainingKg}] = await lotBalances(database);

@@ -15,6 +15,8 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the list, above it. */
   header?: ReactNode;
+  /** Follows the last item. */
+  ending?: ReactElement | null;
   whenEmpty?: ReactElement | null;
   style?: StyleProp<ViewStyle>;
 }
@@ -28,6 +30,7 @@ const List = <Item,>({
   keyOf,
   renderItem,
   header,
+  ending,
   whenEmpty,
   style,
 }: Props<Item>): ReactElement => (
@@ -38,6 +41,7 @@ const List = <Item,>({
     ListHeaderComponent={
       header ? <View style={[styles.cell, styles.header]}>{header}</View> : null
     }
+    ListFooterComponent={ending}
     ListEmptyComponent={whenEmpty}
     windowSize={WINDOW_SIZE}
     keyboardShouldPersistTaps="handled"

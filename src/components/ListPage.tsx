@@ -1,10 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import ActionButton from './ActionButton';
 import EmptyState, {type EmptyStateProps} from './EmptyState';
 import List from './List';
 import Page from './Page';
 import type {HeaderProps} from './PageHeader';
 import Pending, {type PendingQuery} from './Pending';
+
+/** Under the last item, while there are more to read. */
+export type MoreLink = {label: string; onPress: () => unknown} | false;
 
 interface Props<Item> extends HeaderProps {
   /** Undefined until they have been read. */
@@ -17,6 +21,7 @@ interface Props<Item> extends HeaderProps {
   empty: EmptyStateProps | null;
   /** Scrolls with the list, above it. */
   header?: ReactNode;
+  more?: MoreLink;
   footer?: ReactNode;
 }
 
@@ -28,6 +33,7 @@ const ListPage = <Item,>({
   renderItem,
   empty,
   header,
+  more,
   ...page
 }: Props<Item>): ReactElement => (
   <Page {...page} scroll={false} contentStyle={styles.page}>
@@ -36,6 +42,9 @@ const ListPage = <Item,>({
       keyOf={keyOf}
       renderItem={renderItem}
       header={header}
+      ending={
+        more && !query.error ? <ActionButton kind="link" {...more} /> : null
+      }
       whenEmpty={
         items && !query.error ? (
           empty && <EmptyState {...empty} />

@@ -1,4 +1,4 @@
 export {useAccount, useAccountState, useSettings} from './AccountContext';
 export {useFarm} from './FarmProvider';
-export {useStored} from './useStored';
+export {useStored, useStoredParts} from './useStored';
 export {useFocusedStore} from './useFocusedStore';

@@ -87,30 +87,50 @@ function cropsOf(
   );
 }
 
-/** The newest season first, and each season's fields by name. */
+export const FIELDS_PER_PART = 100;
+
+interface Part {
+  items: FieldSeason[];
+  /** The newest season that is left to read. */
+  next: number | null;
+}
+
+/** Whole seasons until they hold `FIELDS_PER_PART` fields: the newest first, and each season's fields by name. */
 async function fieldSeasons(
   database: Database,
   filter: ReportFilter,
+  fromSeason: number | null,
   withCrops: boolean,
-): Promise<FieldSeason[]> {
+): Promise<Part> {
   const fieldIds = (await listByName(database, 'fields')).map(({id}) => id);
-  const all: FieldSeason[] = [];
-  for (const season of await chosenSeasons(database, filter)) {
+  const seasons = await chosenSeasons(database, filter);
+  const items: FieldSeason[] = [];
+  for (const season of seasons.filter(each => each <= (fromSeason ?? each))) {
+    if (items.length >= FIELDS_PER_PART) {
+      return {items, next: season};
+    }
     const inputs = await inputsOf(database, {...filter, season});
     const crops = withCrops ? await cropsOf(database, {...filter, season}) : [];
-    all.push(...fieldsOfSeason(season, fieldIds, inputs, crops));
+    items.push(...fieldsOfSeason(season, fieldIds, inputs, crops));
   }
-  return all;
+  return {items, next: null};
 }
 
 export const fieldTotals = (
   database: Database,
   filter: ReportFilter,
-): Promise<FieldSeason[]> => fieldSeasons(database, filter, false);
+  fromSeason: number | null = null,
+): Promise<Part> => fieldSeasons(database, filter, fromSeason, false);
 
 /** Every input beside the harvest, so only the season and the field narrow it. */
 export const harvestComparison = (
   database: Database,
   filter: ReportFilter,
-): Promise<FieldSeason[]> =>
-  fieldSeasons(database, {...filter, productId: null, equipmentId: null}, true);
+  fromSeason: number | null = null,
+): Promise<Part> =>
+  fieldSeasons(
+    database,
+    {...filter, productId: null, equipmentId: null},
+    fromSeason,
+    true,
+  );

@@ -1,4 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
+import {FIELDS_PER_PART} from '../../../src/database/reports';
+import {SESSIONS_PER_PAGE} from '../../../src/database/sessionTable';
 import {
   APRIL_20,
   exportedRows,
@@ -7,7 +10,7 @@ import {
 } from '../../database/savedRecords';
 import {openApp} from '../../support/app';
 
-async function openReports(options) {
+async function openReports({extraFields = 0, ...options} = {}) {
   const app = await openApp({
     seed: true,
     ...options,
@@ -41,6 +44,11 @@ async function openReports(options) {
         startedAt: APRIL_20 - 365 * 86_400_000,
         tanks: [{startKg: 64}],
       });
+      for (let n = 0; n < extraFields; n++) {
+        const id = `extra ${n}`;
+        await saveRecord(database, 'fields', {id, name: id});
+        await saveSession(database, {id, fieldId: id, tanks: [{startKg: 1}]});
+      }
     },
   });
   await app.openTab('Reports');
@@ -94,4 +102,25 @@ test('a discarded session is reached by a link of its own, and opens', async () 
   expect(app.screen.queryByText('Export CSV')).toBeNull();
   await app.press(app.screen.getByTestId('session-mistake'));
   expect(app.screen.queryByText('Show finished sessions')).toBeNull();
+});
+
+test('a large farm reaches its older records by a link at the end of each view', async () => {
+  const extraFields = Math.max(FIELDS_PER_PART, SESSIONS_PER_PAGE);
+  const app = await openReports({extraFields, switches: {online: false}});
+  await app.press('Season: 2026');
+  await app.press('All seasons');
+  await app.press('Show older sessions (3)');
+  expect(listed(app)).toEqual(['evening', 'morning', 'old']);
+
+  // Only the first few rows are mounted, so the rest are read from the list itself.
+  const seasons = () =>
+    app.screen.UNSAFE_getByType(FlatList).props.data.map(row => row.season);
+  const latest = Array(extraFields + 1).fill(2026);
+  for (const view of ['Fields', 'Harvest']) {
+    await app.press(view);
+    expect(seasons()).toEqual(latest);
+    await app.press('Show older seasons');
+    expect(seasons()).toEqual([...latest, 2025]);
+    expect(app.screen.queryByText('Show older seasons')).toBeNull();
+  }
 });

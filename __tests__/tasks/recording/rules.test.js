@@ -11,7 +11,7 @@ import {openTestFarm} from '../../support/farm';
 import {about, Cab, openCab} from './cab';
 
 const totalsByField = async ({farm}) =>
-  (await fieldTotals(farm.database, NO_FILTER)).flatMap(field =>
+  (await fieldTotals(farm.database, NO_FILTER)).items.flatMap(field =>
     field.inputs.map(input => input.totalKg),
   );
 

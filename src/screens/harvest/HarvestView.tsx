@@ -2,12 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import ListPage from '../../components/ListPage';
-import {useStored} from '../../contexts';
+import {useStored, useStoredParts} from '../../contexts';
 import type {FieldSeason} from '../../core/reports/fieldTotals';
 import {formatCount} from '../../core/units';
 import {listImports, type HarvestImport} from '../../database/harvest';
 import {harvestComparison} from '../../database/reports';
-import {SESSION_TABLES, type ViewProps} from '../reports/reportView';
+import {
+  olderSeasonsLink,
+  SESSION_TABLES,
+  type ViewProps,
+} from '../reports/reportView';
 import TableHeadings from '../reports/TableHeadings';
 import ComparisonCard from './ComparisonCard';
 import ImportCard from './ImportCard';
@@ -15,10 +19,10 @@ import ImportCard from './ImportCard';
 const HarvestView = ({filter, catalog, header}: ViewProps): ReactElement => {
   const navigation = useNavigation();
   const [wantsImports, setWantsImports] = useState(false);
-  const query = useStored(
+  const query = useStoredParts(
     ['harvestComparison', filter],
     [...SESSION_TABLES, 'harvestRecords'],
-    database => harvestComparison(database, filter),
+    (database, fromSeason) => harvestComparison(database, filter, fromSeason),
   );
   const imports =
     useStored('imports', ['harvestRecords'], listImports).data ?? [];
@@ -39,6 +43,7 @@ const HarvestView = ({filter, catalog, header}: ViewProps): ReactElement => {
           <ComparisonCard totals={item} catalog={catalog} />
         )
       }
+      more={!showsImports && olderSeasonsLink(query)}
       empty={{
         icon: 'barley',
         title: 'Nothing to compare',

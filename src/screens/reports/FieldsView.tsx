@@ -1,15 +1,22 @@
 import type {ReactElement} from 'react';
 import ListPage from '../../components/ListPage';
-import {useStored} from '../../contexts';
+import {useStoredParts} from '../../contexts';
 import {fieldTotals} from '../../database/reports';
 import ExportButtons from './ExportButtons';
 import FieldCard from './FieldCard';
-import {NO_SESSIONS, SESSION_TABLES, type ViewProps} from './reportView';
+import {
+  NO_SESSIONS,
+  olderSeasonsLink,
+  SESSION_TABLES,
+  type ViewProps,
+} from './reportView';
 import TableHeadings from './TableHeadings';
 
 const FieldsView = ({filter, catalog, header}: ViewProps): ReactElement => {
-  const query = useStored(['fieldTotals', filter], SESSION_TABLES, database =>
-    fieldTotals(database, filter),
+  const query = useStoredParts(
+    ['fieldTotals', filter],
+    SESSION_TABLES,
+    (database, fromSeason) => fieldTotals(database, filter, fromSeason),
   );
   return (
     <ListPage
@@ -18,6 +25,7 @@ const FieldsView = ({filter, catalog, header}: ViewProps): ReactElement => {
       items={query.data}
       keyOf={({season, fieldId}) => season + fieldId}
       renderItem={totals => <FieldCard totals={totals} catalog={catalog} />}
+      more={olderSeasonsLink(query)}
       empty={NO_SESSIONS}
       header={
         <>

@@ -44,22 +44,19 @@ const SessionsView = ({filter, catalog, header}: ViewProps): ReactElement => {
       items={query.data?.rows}
       keyOf={row => row.session.id}
       renderItem={row => (
-        <>
-          <SessionCard
-            row={row}
-            catalog={catalog}
-            discarded={discarded}
-            unsynced={unsynced?.has(row.session.id) ?? false}
-          />
-          {older > 0 && row === rows[rows.length - 1] && (
-            <ActionButton
-              kind="link"
-              label={`Show older sessions (${formatNumber(older)})`}
-              onPress={show(state, page + 1)}
-            />
-          )}
-        </>
+        <SessionCard
+          row={row}
+          catalog={catalog}
+          discarded={discarded}
+          unsynced={unsynced?.has(row.session.id) ?? false}
+        />
       )}
+      more={
+        older > 0 && {
+          label: `Show older sessions (${formatNumber(older)})`,
+          onPress: show(state, page + 1),
+        }
+      }
       empty={NO_SESSIONS}
       header={
         <>

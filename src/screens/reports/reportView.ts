@@ -1,5 +1,7 @@
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import type {EmptyStateProps} from '../../components/EmptyState';
+import type {MoreLink} from '../../components/ListPage';
 import type {Catalog, ReportFilter} from '../../core/reports/report';
 
 /** What the Reports tab hands to each of its views. */
@@ -22,3 +24,9 @@ export const NO_SESSIONS: EmptyStateProps = {
   title: 'No finished sessions',
   message: 'Finish a field on the Apply tab, or widen the filters.',
 };
+
+export const olderSeasonsLink = (query: UseInfiniteQueryResult): MoreLink =>
+  query.hasNextPage && {
+    label: 'Show older seasons',
+    onPress: () => query.fetchNextPage({cancelRefetch: false}),
+  };
