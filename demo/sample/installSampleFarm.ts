@@ -12,7 +12,7 @@ import {FIELDS} from './catalog';
 import {sampleFarm} from './sampleFarm';
 import {sampleEquipmentId} from './workJob';
 
-const SAMPLE_ACCOUNT = {
+export const SAMPLE_ACCOUNT = {
   email: 'demo@example.com',
   password: 'sample-farm-demo',
 };
