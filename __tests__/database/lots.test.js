@@ -1,5 +1,5 @@
 import {describeBalance, lotTitle} from '../../src/core/inventory/lots';
-import {lotBalances, lotHistory} from '../../src/database/lots';
+import {lotBalances, lotHistory, readLot} from '../../src/database/lots';
 import {openDatabase} from '../support/database';
 import {saveBasics, saveRecord, saveSession} from './savedRecords';
 
@@ -80,4 +80,18 @@ test('a lot goes to the field that it is carried on to, with no fill there', asy
     fills: [{addedKg: 900, fieldName: 'North 160', equipmentName: 'Planter'}],
     fieldNames: ['North 160', 'South'],
   });
+});
+
+test.each([
+  ['a fill', {tanks: [{fills: [100]}]}, true],
+  ['a tank that carried it on', {tanks: [{lotId: 'lot'}]}, true],
+  [
+    'a fill taken back',
+    {tanks: [{fills: [{addedKg: 100, deleted: true}]}]},
+    false,
+  ],
+  ['a discarded tank', {state: 'discarded', tanks: [{lotId: 'lot'}]}, false],
+])('whether a lot is in use after %s', async (_, session, used) => {
+  await saveSession(database, {id: 'only', ...session});
+  expect(await readLot(database, 'lot')).toMatchObject({used});
 });

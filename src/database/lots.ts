@@ -23,9 +23,14 @@ export interface LotFill {
   equipmentName: string | null;
 }
 
-export interface LotHistory {
+export interface SavedLot {
   balance: LotBalance;
   product: Product | null;
+  /** A fill or a session's tank names it. */
+  used: boolean;
+}
+
+interface LotHistory extends SavedLot {
   /** Newest first. */
   fills: LotFill[];
   fieldNames: string[];
@@ -75,14 +80,30 @@ export async function readStock(database: Database): Promise<ProductStock[]> {
 }
 
 /** Finds a deleted lot too. */
-export async function lotHistory(
+export async function readLot(
   database: Database,
   lotId: string,
-): Promise<LotHistory> {
+): Promise<SavedLot> {
   const [balance] = await balancesWhere(database, 'id = ?', [lotId]);
   if (!balance) {
     throw new Error('This lot is not on this phone yet.');
   }
+  const uses = await database.select(
+    `SELECT 1 FROM loadEvents WHERE lotId = ? AND deleted = 0
+     UNION ALL SELECT 1 FROM tankAssignments tank JOIN sessions ON sessions.id = sessionId
+       WHERE lotId = ? AND tank.deleted = 0 AND sessions.deleted = 0 AND state != 'discarded'
+     LIMIT 1`,
+    [lotId, lotId],
+  );
+  const product = await database.get('products', balance.lot.productId);
+  return {balance, product, used: uses.length > 0};
+}
+
+export async function lotHistory(
+  database: Database,
+  lotId: string,
+): Promise<LotHistory> {
+  const saved = await readLot(database, lotId);
   const fills = await database.select<LotFill>(
     `SELECT fill.id, sessionId, addedKg, viaTender, at, state, delivery,
        (SELECT name FROM fields WHERE id = fieldId) AS fieldName,
@@ -100,8 +121,7 @@ export async function lotHistory(
      ORDER BY name COLLATE NOCASE`,
     [lotId, lotId],
   );
-  const product = await database.get('products', balance.lot.productId);
-  return {balance, product, fills, fieldNames: fields.map(field => field.name)};
+  return {...saved, fills, fieldNames: fields.map(field => field.name)};
 }
 
 /** The lots that were edited or drawn from after the given time, on any phone. */

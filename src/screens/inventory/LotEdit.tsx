@@ -4,7 +4,7 @@ import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import {useStored} from '../../contexts';
 import {listByName} from '../../database/catalog';
-import {lotHistory} from '../../database/lots';
+import {readLot} from '../../database/lots';
 import type {ScreenProps} from '../routes';
 import LotForm from './LotForm';
 
@@ -15,7 +15,7 @@ const LotEdit = ({navigation, route}: ScreenProps<'LotEdit'>): ReactElement => {
     ['products', 'lots', 'loadEvents'],
     async database => ({
       products: await listByName(database, 'products'),
-      history: id ? await lotHistory(database, id) : null,
+      saved: id ? await readLot(database, id) : null,
     }),
   );
   const title = id ? 'Edit lot' : 'New lot';

@@ -19,13 +19,13 @@ import {
 import {TABLES} from '../../core/records/tables';
 import {LOT_SOURCES, type Product} from '../../core/records/types';
 import {formatIn, productWeightUnit} from '../../core/units';
-import type {LotHistory} from '../../database/lots';
+import type {SavedLot} from '../../database/lots';
 
 interface Props {
   title: string;
   products: Product[];
   /** Null for a new lot. */
-  history: LotHistory | null;
+  saved: SavedLot | null;
   presetProductId?: string;
 }
 
@@ -35,11 +35,11 @@ const SOURCES = LOT_SOURCES.map(value => ({value, label: SOURCE_NAMES[value]}));
 const LotForm = ({
   title,
   products,
-  history,
+  saved,
   presetProductId,
 }: Props): ReactElement => {
   const {database, devices} = useFarm();
-  const lot = history?.balance.lot;
+  const lot = saved?.balance.lot;
   const [first] = useState(() => ({
     id: lot?.id ?? devices.newId(),
     now: devices.clock.wallMs(),
@@ -54,19 +54,15 @@ const LotForm = ({
   const [triedSaving, setTriedSaving] = useState(false);
 
   const product =
-    products.find(each => each.id === productId) ?? history?.product;
+    products.find(each => each.id === productId) ?? saved?.product;
   const unit = productWeightUnit(useSettings(), product);
   const form = useForm({
     sourceName: textInput(RULES.sourceName, lot?.sourceName),
     purchasedKg: withCheck(
       numberInput(RULES.purchasedKg, unit, lot?.purchasedKg),
       kg =>
-        history &&
-        purchaseObjection(
-          history.balance,
-          kg,
-          each => formatIn(each, unit).text,
-        ),
+        saved &&
+        purchaseObjection(saved.balance, kg, each => formatIn(each, unit).text),
     ),
     purchasedAt: dateInput(
       first.now,
@@ -74,8 +70,7 @@ const LotForm = ({
     ),
     notes: textInput(RULES.notes, lot?.notes),
   });
-  const used =
-    !!history && history.fills.length + history.fieldNames.length > 0;
+  const used = !!saved?.used;
 
   const save = async (): Promise<boolean> => {
     setTriedSaving(true);
