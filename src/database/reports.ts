@@ -105,7 +105,8 @@ async function fieldSeasons(
   const fieldIds = (await listByName(database, 'fields')).map(({id}) => id);
   const seasons = await chosenSeasons(database, filter);
   const items: FieldSeason[] = [];
-  for (const season of seasons.filter(each => each <= (fromSeason ?? each))) {
+  const newest = fromSeason ?? Infinity;
+  for (const season of seasons.filter(each => each <= newest)) {
     if (items.length >= FIELDS_PER_PART) {
       return {items, next: season};
     }

@@ -100,6 +100,7 @@ export class RateMeter {
       return;
     }
     const {toMs, totalKg, tanksKg, varianceKg2} = slice;
+    // Written out, as a spread here slows every slice.
     const {ha, metres, workedHa, drivenM} = passage;
     const sample = {
       ha,

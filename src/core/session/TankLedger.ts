@@ -96,6 +96,7 @@ export class TankLedger {
       this.answers.fixRise(null);
       this.startSinceMs = null;
     }
+    // Written out, as a spread here slows every frame.
     const weighing = tracker.observe(atMs, reading, standing, {
       applying,
       parked,

@@ -31,9 +31,10 @@ export function liveState(
 ): LiveState {
   const state = link?.state ?? 'unpaired';
   const ageMs = state === 'connected' ? null : (link?.ageMs ?? null);
-  const shown = Array(equipment?.tankCount ?? 0)
-    .fill(null)
-    .map((_, tank) => link?.steady.tanks[tank]);
+  const shown = Array.from(
+    {length: equipment?.tankCount ?? 0},
+    (_, tank) => link?.steady.tanks[tank],
+  );
   return {
     equipment,
     scale,
