@@ -7,7 +7,12 @@ export interface Place {
   y: number;
 }
 
-export interface Position extends Place {
+export interface LatLon {
+  lat: number;
+  lon: number;
+}
+
+export interface Position extends Place, LatLon {
   atMs: MonotonicMs;
   /** How far the receiver wanders: about two standard deviations. */
   wanderM: number;
@@ -46,7 +51,7 @@ export const metresBetween = (a: Place, b: Place): number =>
   Math.hypot(a.x - b.x, a.y - b.y);
 
 /** Adds up the steps between fixes, so neither latitude nor the date line distorts it. */
-function stepBetween(from: Fix, to: Fix): Place {
+export function stepBetween(from: LatLon, to: LatLon): Place {
   const eastDeg = ((to.lon - from.lon + 540) % 360) - 180;
   return {
     x: eastDeg * METRES_PER_DEGREE * Math.cos((to.lat * Math.PI) / 180),
@@ -72,6 +77,8 @@ function believableSpeed(
 export class FixFilter {
   private last: Fix | null = null;
   private place: Place = {x: 0, y: 0};
+  /** The last fix that was no jump. */
+  private trusted: LatLon = {lat: 0, lon: 0};
   private velocity = AT_REST;
   private reportedVelocity = AT_REST;
   private accuracyM = 0;
@@ -86,8 +93,9 @@ export class FixFilter {
     if (tooSoon || !usable || this.isStray(fix)) {
       return null;
     }
-    if (this.last) {
-      this.advance(stepBetween(this.last, fix), fix.atMs - this.last.atMs);
+    const {last} = this;
+    if (!last || this.advance(stepBetween(last, fix), fix.atMs - last.atMs)) {
+      this.trusted = fix;
     }
     const speedMps = believableSpeed(fix, this.last);
     this.last = fix;
@@ -95,6 +103,8 @@ export class FixFilter {
       atMs: fix.atMs,
       x: this.place.x,
       y: this.place.y,
+      lat: this.trusted.lat,
+      lon: this.trusted.lon,
       wanderM: this.wanderM(),
       speedMps,
     };
@@ -114,12 +124,12 @@ export class FixFilter {
     return claimedM > limitM;
   }
 
-  /** A jump is a step that fits neither the course so far nor the step before it. The course is held instead. */
-  private advance(step: Place, spanMs: number): void {
+  /** A jump is a step that fits neither the course so far nor the step before it. The course is held instead, and the answer is false. */
+  private advance(step: Place, spanMs: number): boolean {
     if (spanMs > GAP_MS) {
       this.place = {x: this.place.x + step.x, y: this.place.y + step.y};
       this.velocity = this.reportedVelocity = AT_REST;
-      return;
+      return true;
     }
     const seconds = spanMs / 1000;
     const reported = {x: step.x / seconds, y: step.y / seconds};
@@ -142,7 +152,8 @@ export class FixFilter {
       ),
     );
     const possible = metresBetween(reported, AT_REST) <= MAX_MPS;
-    if (possible && missM <= noiseM + swerveMps * seconds) {
+    const fits = possible && missM <= noiseM + swerveMps * seconds;
+    if (fits) {
       this.velocity = reported;
     }
     this.jitterM +=
@@ -152,5 +163,6 @@ export class FixFilter {
       x: this.place.x + this.velocity.x * seconds,
       y: this.place.y + this.velocity.y * seconds,
     };
+    return fits;
   }
 }
