@@ -105,6 +105,7 @@ export function sampleFarm(nowMs: EpochMs): Change[] {
         productId: product.id,
         purchasedAt: seasonDay(nowMs, seasonsAgo, -BOUGHT_DAYS_AHEAD),
         notes: '',
+        lotNumber: null,
       },
     })),
     ...sessions(machines, nowMs),

@@ -53,6 +53,7 @@ const MIGRATIONS: string[][] = [
     'CREATE INDEX loadsBySession ON loadEvents (sessionId, tankIndex, deleted, addedKg)',
     'CREATE INDEX refusedRecords ON syncMeta (dirty) WHERE refusal IS NOT NULL',
   ],
+  ['ALTER TABLE lots ADD COLUMN lotNumber TEXT'],
 ];
 
 export async function migrate(driver: SqlDriver): Promise<void> {

@@ -95,6 +95,7 @@ export const TABLES = {
     purchasedKg: amountKg,
     purchasedAt: time,
     notes: text(0, 2000),
+    lotNumber: nullable(text(0, 40)),
   },
   loadEvents: {...synced, sessionId: id, ...load, viaTender: flag, at: time},
   tankAssignments: {

@@ -104,6 +104,8 @@ export interface InventoryLot extends Synced {
   purchasedKg: number;
   purchasedAt: EpochMs;
   notes: string;
+  /** As on the bag's tag or the ticket. */
+  lotNumber: string | null;
 }
 
 /** What a session held when it was saved, kept from its first correction on. */
@@ -121,6 +123,9 @@ export interface PauseSpan {
   fromS: number;
   toS: number | null;
 }
+
+/** The field of a tender's session that names none. Not null, since released phones require an id. */
+export const NO_FIELD = 'no-field';
 
 export interface Session extends Synced {
   equipmentId: string;

@@ -1,10 +1,11 @@
-import type {
-  EpochMs,
-  Equipment,
-  Field,
-  InventoryLot,
-  Product,
-  Session,
+import {
+  NO_FIELD,
+  type EpochMs,
+  type Equipment,
+  type Field,
+  type InventoryLot,
+  type Product,
+  type Session,
 } from '../records/types';
 import type {ShownFlag} from '../session/flags';
 import type {SessionTotals, TankWeights} from '../session/totals';
@@ -66,6 +67,13 @@ export const NOT_RESTORED = 'Not restored yet';
 
 export const nameOf = (record: {name: string} | null | undefined): string =>
   record?.name ?? NOT_RESTORED;
+
+export const NO_FIELD_NAME = 'No field';
+
+export const fieldName = (
+  fieldId: string,
+  field: {name: string} | null | undefined,
+): string => (fieldId === NO_FIELD ? NO_FIELD_NAME : nameOf(field));
 
 /** A season is a calendar year in the phone's time zone. A session belongs to the one it began in. */
 export const seasonOf = (at: EpochMs): number => new Date(at).getFullYear();

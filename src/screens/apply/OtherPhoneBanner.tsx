@@ -3,7 +3,7 @@ import Banner from '../../components/Banner';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import {useFarm, useStored} from '../../contexts';
 import type {Equipment} from '../../core/records/types';
-import {nameOf} from '../../core/reports/report';
+import {fieldName} from '../../core/reports/report';
 import {openSessions} from '../../tasks/scale/selection';
 
 /** Says that another phone has this equipment's field open, and lets this one take it over. */
@@ -24,7 +24,10 @@ const OtherPhoneBanner = ({
       return session
         ? {
             id: session.id,
-            fieldName: nameOf(await database.get('fields', session.fieldId)),
+            fieldName: fieldName(
+              session.fieldId,
+              await database.get('fields', session.fieldId),
+            ),
           }
         : null;
     },

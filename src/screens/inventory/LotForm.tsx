@@ -68,6 +68,7 @@ const LotForm = ({
       first.now,
       lot?.purchasedAt ?? Math.round(first.now),
     ),
+    lotNumber: textInput(RULES.lotNumber, lot?.lotNumber ?? ''),
     notes: textInput(RULES.notes, lot?.notes),
   });
   const used = !!saved?.used;
@@ -132,6 +133,11 @@ const LotForm = ({
         label={source === 'vendor' ? 'Vendor name' : 'Place in the yard'}
         autoCapitalize="words"
         {...form.field('sourceName')}
+      />
+      <TextField
+        label="Lot number"
+        autoCapitalize="characters"
+        {...form.field('lotNumber')}
       />
       <DateField label="Date purchased" {...form.field('purchasedAt')} />
       <TextField label="Notes" multiline {...form.field('notes')} />

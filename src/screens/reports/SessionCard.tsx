@@ -3,7 +3,12 @@ import type {ReactElement} from 'react';
 import ListCard from '../../components/ListCard';
 import Tags, {type Tag} from '../../components/Tags';
 import {useSettings} from '../../contexts';
-import {nameOf, type Catalog, type ReportRow} from '../../core/reports/report';
+import {
+  fieldName,
+  nameOf,
+  type Catalog,
+  type ReportRow,
+} from '../../core/reports/report';
 import {FLAG_WORDS} from '../../core/session/flags';
 import type {AreaUsed} from '../../core/session/totals';
 import {formatArea, formatDate} from '../../core/units';
@@ -37,7 +42,7 @@ const SessionCard = ({
   return (
     <ListCard
       testID={`session-${session.id}`}
-      title={nameOf(catalog.fields.get(session.fieldId))}
+      title={fieldName(session.fieldId, catalog.fields.get(session.fieldId))}
       detail={`${formatDate(session.startedAt)} · ${equipment}${hasRate ? `\n${area}` : ''}`}
       onPress={() => navigation.navigate('SessionDetail', {id: session.id})}>
       {!discarded &&

@@ -2,7 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useSettings, useStored} from '../../contexts';
 import {lotTitle} from '../../core/inventory/lots';
 import type {Field, Product, Session} from '../../core/records/types';
-import {nameOf, type Catalog} from '../../core/reports/report';
+import {fieldName, nameOf, type Catalog} from '../../core/reports/report';
 import {productWeightUnit, type Unit} from '../../core/units';
 import {readCatalog} from '../../database/reports';
 
@@ -45,7 +45,7 @@ export function useSessionNames(
     catalog.products.get(productId) ?? null;
   return {
     field,
-    fieldName: nameOf(field),
+    fieldName: fieldName(session.fieldId, field),
     equipmentName: nameOf(equipment),
     tanks: productIds.map((productId, index) => ({
       label: equipment?.tankLabels[index] ?? `Tank ${index + 1}`,
@@ -53,7 +53,7 @@ export function useSessionNames(
       unit: productWeightUnit(units, productOf(productId)),
     })),
     productOf,
-    fieldNameOf: fieldId => nameOf(catalog.fields.get(fieldId)),
+    fieldNameOf: fieldId => fieldName(fieldId, catalog.fields.get(fieldId)),
     lotNameOf: lotId => {
       const lot = lotId === null ? undefined : catalog.lots.get(lotId);
       return lot ? lotTitle(lot) : 'No lot';

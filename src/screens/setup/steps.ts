@@ -1,4 +1,10 @@
-import type {Equipment, Field, Product} from '../../core/records/types';
+import {
+  NO_FIELD,
+  type Equipment,
+  type Field,
+  type Product,
+} from '../../core/records/types';
+import {NO_FIELD_NAME} from '../../core/reports/report';
 import type {SessionRecords} from '../../core/session/opening';
 import {
   areaUnitOf,
@@ -35,6 +41,12 @@ export const equipmentStep = (
   suggestedId,
 });
 
+const ANY_FIELD = {
+  id: NO_FIELD,
+  name: NO_FIELD_NAME,
+  detail: 'The machine that you fill records it',
+};
+
 export function fieldStep(
   fields: Field[],
   units: Units,
@@ -46,12 +58,16 @@ export function fieldStep(
     key: 'field',
     question: delivery ? 'Deliver to which field?' : 'Which field?',
     hint: saved && `${saved.name} is saved.`,
-    choices: fields.map(({id, name, areaHa}) => ({
-      id,
-      name,
-      detail: formatTyped(areaHa, areaUnitOf(units)).text,
-    })),
+    choices: [
+      ...(delivery ? [ANY_FIELD] : []),
+      ...fields.map(({id, name, areaHa}) => ({
+        id,
+        name,
+        detail: formatTyped(areaHa, areaUnitOf(units)).text,
+      })),
+    ],
     add: {label: 'Add a field', route: 'FieldEdit'},
+    suggestedId: delivery ? NO_FIELD : undefined,
   };
 }
 
