@@ -14,6 +14,8 @@ const shared = {
   roots: ['<rootDir>/__tests__'],
   testMatch: ['**/*.test.js'],
   transform: {
+    '^(?!.*/node_modules/).*\\.tsx?$':
+      '<rootDir>/__tests__/support/transformTypeScript.js',
     '\\.(js|ts|tsx)$': [
       'babel-jest',
       // Jest runs CommonJS, so a lazy import() has to become a require().
@@ -21,6 +23,8 @@ const shared = {
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES})/)`],
+  // Each look-up of a global crosses Jest's sandbox, which doubles the time of a simulated day.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array', 'Symbol'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/afterEachTest.js'],
 };
 
