@@ -2,13 +2,18 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import ActionButton from '../../src/components/ActionButton';
+import DialogHost from '../../src/components/DialogHost';
 import Page from '../../src/components/Page';
 import Picker from '../../src/components/Picker';
 import StepPage from '../../src/components/StepPage';
 import {lightTheme} from '../../src/components/theme';
 
 const show = element =>
-  render(<PaperProvider theme={lightTheme}>{element}</PaperProvider>);
+  render(
+    <PaperProvider theme={lightTheme}>
+      <DialogHost>{element}</DialogHost>
+    </PaperProvider>,
+  );
 const press = (name, event) =>
   act(async () => fireEvent.press(screen.getByLabelText(name), event));
 

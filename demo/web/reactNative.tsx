@@ -1,4 +1,4 @@
-// What `react-native` means in the browser: react-native-web, plus the text size setting that it lacks.
+// What `react-native` means in the browser: react-native-web, plus the text size setting and the back button that it lacks.
 import type {ComponentType, ReactElement} from 'react';
 import * as web from 'react-native-web';
 import {FONT_SCALE} from './address';
@@ -37,3 +37,19 @@ export const useWindowDimensions = (): web.ScaledSize => ({
   ...web.useWindowDimensions(),
   fontScale: FONT_SCALE,
 });
+
+const backListeners: (() => unknown)[] = [];
+addEventListener(
+  'keydown',
+  ({key}) => key === 'Escape' && backListeners.at(-1)?.(),
+);
+
+/** Escape stands in for Android's back button. */
+export const BackHandler = {
+  addEventListener(_: string, listener: () => unknown): {remove(): void} {
+    backListeners.push(listener);
+    return {
+      remove: () => backListeners.splice(backListeners.indexOf(listener), 1),
+    };
+  },
+};

@@ -1,13 +1,20 @@
-import type {ReactElement, ReactNode} from 'react';
 import {
+  useEffect,
+  useEffectEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
   KeyboardAvoidingView,
-  Modal,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from './AppText';
+import {useLayer} from './DialogHost';
 import Failures from './Failures';
 import {GAP, RADIUS, useColors} from './theme';
 
@@ -22,8 +29,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Render it only while it is wanted. */
-const Dialog = ({
+const Sheet = ({
   title,
   onClose,
   footer,
@@ -32,6 +38,16 @@ const Dialog = ({
 }: Props): ReactElement => {
   const {backdrop, surface} = useColors();
   const insets = useSafeAreaInsets();
+  const close = useEffectEvent(onClose);
+  // The newest listener is asked first, so the back button closes the topmost dialog.
+  useEffect(() => {
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => listener.remove();
+  }, []);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   const body = (
     <>
       <AppText variant="title" role="heading" centered>
@@ -41,45 +57,47 @@ const Dialog = ({
     </>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, {backgroundColor: backdrop}]}>
-        <Failures>
-          {failure => (
-            <View
-              style={[
-                styles.dialog,
-                {
-                  backgroundColor: surface,
-                  marginTop: insets.top + GAP,
-                  marginBottom: insets.bottom + GAP,
-                },
-              ]}>
-              {scroll ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.body}>
-                  {body}
-                </ScrollView>
-              ) : (
-                <View style={[styles.body, styles.shrink]}>{body}</View>
-              )}
-              <View style={styles.footer}>
-                {failure}
-                {footer}
-              </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[styles.backdrop, {backgroundColor: backdrop}]}>
+      <Failures>
+        {failure => (
+          <View
+            style={[
+              styles.dialog,
+              {
+                backgroundColor: surface,
+                marginTop: insets.top + GAP,
+                marginBottom: insets.bottom + GAP,
+              },
+            ]}>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.body}>
+                {body}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.shrink]}>{body}</View>
+            )}
+            <View style={styles.footer}>
+              {failure}
+              {footer}
             </View>
-          )}
-        </Failures>
-      </KeyboardAvoidingView>
-    </Modal>
+          </View>
+        )}
+      </Failures>
+    </KeyboardAvoidingView>
   );
+};
+
+/** Render it only while it is wanted. */
+const Dialog = (props: Props): null => {
+  useLayer(<Sheet {...props} />);
+  return null;
 };
 
 const styles = StyleSheet.create({

@@ -13,10 +13,17 @@ const InputBox = ({
   invalid,
   children,
   style,
+  value,
+  onChangeText,
   ...input
 }: Props): ReactElement => {
   const {colors, dark} = useTheme<AppTheme>();
   const [focused, setFocused] = useState(false);
+  // In a dialog `value` arrives a render after the keystroke, and a phone would put the old text back meanwhile.
+  const [typed, setTyped] = useState<{text: string; over?: string}>();
+  if (typed && typed.over !== value) {
+    setTyped(undefined);
+  }
   const edge = focused ? colors.primary : colors.outline;
   return (
     <View
@@ -34,6 +41,11 @@ const InputBox = ({
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={dark ? 'dark' : 'light'}
         {...input}
+        value={typed?.text ?? value}
+        onChangeText={text => {
+          setTyped({text, over: value});
+          onChangeText?.(text);
+        }}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={[

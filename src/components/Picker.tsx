@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Portal} from 'react-native-paper';
 import AppText from './AppText';
 import Icon from './Icon';
 import type {OptionsProps} from './options';
@@ -33,12 +32,7 @@ const Picker = <Value,>({prompt, ...choice}: Props<Value>): ReactElement => {
         </AppText>
         <Icon name="menu-down" color={colors.primary} />
       </Touchable>
-      {open && (
-        // Out of the page's list: in a browser, a list inside another one does not scroll.
-        <Portal>
-          <PickerDialog {...choice} onClose={() => setOpen(false)} />
-        </Portal>
-      )}
+      {open && <PickerDialog {...choice} onClose={() => setOpen(false)} />}
     </>
   );
 };

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
+import DialogHost from '../../components/DialogHost';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import {useAccount, useAccountState} from '../../contexts';
@@ -14,12 +15,16 @@ const AccountGate = ({children}: {children: ReactNode}): ReactElement => {
   if (farm) {
     return (
       <FarmProvider key={farm.userId} farm={farm}>
-        {children}
+        <DialogHost>{children}</DialogHost>
       </FarmProvider>
     );
   }
   if (phase === 'signedOut') {
-    return <SignInScreen />;
+    return (
+      <DialogHost>
+        <SignInScreen />
+      </DialogHost>
+    );
   }
   return (
     <Page>
