@@ -53,7 +53,15 @@ const MIGRATIONS: string[][] = [
     'CREATE INDEX loadsBySession ON loadEvents (sessionId, tankIndex, deleted, addedKg)',
     'CREATE INDEX refusedRecords ON syncMeta (dirty) WHERE refusal IS NOT NULL',
   ],
-  ['ALTER TABLE lots ADD COLUMN lotNumber TEXT'],
+  [
+    'ALTER TABLE lots ADD COLUMN lotNumber TEXT',
+    'ALTER TABLE lots ADD COLUMN seedsPerKg REAL',
+    'ALTER TABLE products ADD COLUMN targetSeedsPerHa REAL',
+    'ALTER TABLE equipment ADD COLUMN feed TEXT',
+    'ALTER TABLE tankAssignments ADD COLUMN rowShare REAL',
+    'ALTER TABLE tankAssignments ADD COLUMN seedsPerKg REAL',
+    'ALTER TABLE tankAssignments ADD COLUMN endSeedsPerKg REAL',
+  ],
 ];
 
 export async function migrate(driver: SqlDriver): Promise<void> {

@@ -62,7 +62,7 @@ async function reportRows(
     params,
   );
   const tankRows = await database.select<TankRow>(
-    `SELECT sessionId, tankIndex, lotId, productId, startKg, endKg, unmeteredKg, targetRateKgPerHa,
+    `SELECT sessionId, tankIndex, lotId, productId, startKg, endKg, unmeteredKg, targetRateKgPerHa, rowShare, seedsPerKg,
        (SELECT TOTAL(addedKg) ${TANK_FILLS}) AS addedKg,
        (SELECT GROUP_CONCAT(lotId) ${TANK_FILLS}) AS fillLotIds
      FROM tankAssignments tank WHERE deleted = 0 AND sessionId IN (SELECT id ${chosen})

@@ -1,7 +1,7 @@
 import {changesOf} from '../core/session/closing';
 import {corrected} from '../core/session/correction';
 import type {SessionRecords} from '../core/session/opening';
-import type {EpochMs, WeightSample} from '../core/records/types';
+import type {WeightSample} from '../core/records/types';
 import type {Database} from './Database';
 
 const PLOT_SPANS = 360;
@@ -44,22 +44,6 @@ export async function lastSessionOf(
     [equipmentId, equipmentId],
   );
   return last ? readSession(database, last.id) : null;
-}
-
-/** The area of a field that has had this product since the given time. */
-export async function coveredHa(
-  database: Database,
-  fieldId: string,
-  productId: string,
-  since: EpochMs,
-): Promise<number> {
-  const [{areaHa}] = await database.select<{areaHa: number}>(
-    `SELECT TOTAL(IFNULL(typedAreaHa, measuredAreaHa)) AS areaHa FROM sessions
-     WHERE fieldId = ? AND deleted = 0 AND state = 'finished' AND delivery = 0 AND startedAt >= ?
-       AND EXISTS (SELECT 1 FROM tankAssignments WHERE sessionId = sessions.id AND productId = ?)`,
-    [fieldId, Math.round(since), productId],
-  );
-  return areaHa;
 }
 
 export type PlotSample = Pick<WeightSample, 'tankIndex' | 'kg' | 'at' | 'mode'>;

@@ -52,7 +52,7 @@ export class RateMeter {
 
   constructor(
     private readonly coverage: Coverage,
-    private readonly targetKgPerHa: number | null,
+    public targetKgPerHa: number | null,
     tankCount: number,
   ) {
     this.slicer = new Slicer(tankCount);

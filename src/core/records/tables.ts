@@ -15,6 +15,7 @@ import {
   EQUIPMENT_TYPES,
   LOT_SOURCES,
   PRODUCT_KINDS,
+  ROW_FEEDS,
   SAMPLE_MODES,
   SESSION_FLAGS,
   SESSION_STATES,
@@ -35,6 +36,7 @@ const signedKg = number(-MAX_WEIGHT_KG, MAX_WEIGHT_KG);
 const amountKg = number(0, MAX_WEIGHT_KG);
 const areaHa = number(0.0001, 100_000);
 const targetRateKgPerHa = nullable(number(0.001, 100_000));
+const seedsPerKg = nullable(number(100, 20_000_000));
 const tankIndex = integer(0, MAX_TANKS - 1);
 const seconds = number(0, 1e10);
 const shareCode = text(SHARE_CODE_LENGTH, SHARE_CODE_LENGTH);
@@ -78,6 +80,7 @@ export const TABLES = {
     capacitiesKg: list(nullable(number(1, 100_000)), 1, MAX_TANKS),
     widthM: nullable(number(0.1, 100)),
     scaleId: nullable(id),
+    feed: nullable(choice(ROW_FEEDS)),
   },
   fields: {...synced, name, areaHa, ...place},
   products: {
@@ -86,6 +89,7 @@ export const TABLES = {
     kind: choice(PRODUCT_KINDS),
     bushelWeightKg: nullable(number(1, 100)),
     targetRateKgPerHa,
+    targetSeedsPerHa: nullable(number(1000, 100_000_000)),
   },
   lots: {
     ...synced,
@@ -96,6 +100,7 @@ export const TABLES = {
     purchasedAt: time,
     notes: text(0, 2000),
     lotNumber: nullable(text(0, 40)),
+    seedsPerKg,
   },
   loadEvents: {...synced, sessionId: id, ...load, viaTender: flag, at: time},
   tankAssignments: {
@@ -104,6 +109,9 @@ export const TABLES = {
     ...tank,
     unmeteredKg: amountKg,
     targetRateKgPerHa,
+    rowShare: nullable(number(0.01, 1)),
+    seedsPerKg,
+    endSeedsPerKg: seedsPerKg,
   },
   sessions: {
     ...synced,

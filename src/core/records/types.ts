@@ -10,6 +10,7 @@ export const EQUIPMENT_TYPES = [
   'tender',
   'spreader',
 ] as const;
+export const ROW_FEEDS = ['halves', 'everyRow'] as const;
 export const PRODUCT_KINDS = ['seed', 'fertilizer'] as const;
 export const LOT_SOURCES = ['yard', 'vendor'] as const;
 export const SAMPLE_MODES = ['idle', 'applying'] as const;
@@ -71,6 +72,8 @@ export interface Equipment extends Synced {
   /** One entry a tank; null where the capacity is not known. */
   capacitiesKg: (number | null)[];
   widthM: number | null;
+  /** How two tanks share the rows. Without it, see `feedOf`. */
+  feed?: (typeof ROW_FEEDS)[number] | null;
   scaleId: string | null;
 }
 
@@ -95,6 +98,8 @@ export interface Product extends Synced {
   kind: ProductKind;
   bushelWeightKg: number | null;
   targetRateKgPerHa: number | null;
+  /** It comes before the target by weight, wherever the seed's count is known. */
+  targetSeedsPerHa?: number | null;
 }
 
 export interface InventoryLot extends Synced {
@@ -106,6 +111,7 @@ export interface InventoryLot extends Synced {
   notes: string;
   /** As on the bag's tag or the ticket. */
   lotNumber: string | null;
+  seedsPerKg?: number | null;
 }
 
 /** What a session held when it was saved, kept from its first correction on. */
@@ -162,6 +168,11 @@ export interface TankAssignment extends Synced {
   unmeteredKg: number;
   /** The product's target when the session was saved. */
   targetRateKgPerHa: number | null;
+  /** The part of the rows that the tank fed. Without it, all of them. */
+  rowShare?: number | null;
+  /** Of the seed that went out, and of what was left. */
+  seedsPerKg?: number | null;
+  endSeedsPerKg?: number | null;
 }
 
 export interface LoadEvent extends Synced {

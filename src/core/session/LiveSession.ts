@@ -6,9 +6,10 @@ import {MotionJudge} from '../weighing/MotionJudge';
 import type {Reading} from '../weighing/readings';
 import {SILENCE_MS} from '../weighing/ScaleReader';
 import {settleEnd, takeEnd, weighEnd} from './endWeight';
+import type {Plan} from './plan';
 import {Sampler} from './Sampler';
 import type {SessionCheckpoint} from './state';
-import {Survey, type Plan} from './Survey';
+import {Survey} from './Survey';
 import {TankLedger} from './TankLedger';
 import {bookUnmetered, watchForFall} from './unmetered';
 

@@ -1,54 +1,53 @@
 import type {Coverage} from '../coverage/Coverage';
 import type {MonotonicMs} from '../ports/common';
-import {RateMeter, type RateEstimate} from '../rate/RateMeter';
 import type {Point} from '../weighing/readings';
 import {SILENCE_MS} from '../weighing/ScaleReader';
-import type {TankState} from './state';
+import {advise, type Advice, type Progress} from './advice';
+import type {Plan} from './plan';
+import {ProductMeter} from './ProductMeter';
 
 const REFRESH_MS = 1000;
 /** A fill on the go is noticed only once it has outgrown what slope could do. */
 const FILL_UNNOTICED_MS = 45_000;
 
-export interface ProductMeter {
-  productId: string;
-  tankIndexes: number[];
-  targetKgPerHa: number | null;
-  meter: RateMeter;
-  estimate: RateEstimate | null;
-}
-
-/** One rate meter for each product: its tanks are added up before the rate is held against the target. */
+/** A rate meter for each product of a plan, and the advice that follows from them. */
 export class ProductMeters {
-  readonly products: ProductMeter[];
+  private meters: ProductMeter[] = [];
+  private advice: Advice | null = null;
   private refreshedSecond = -Infinity;
 
-  constructor(coverage: Coverage, tanks: TankState[]) {
-    const assignments = tanks.map(tank => tank.assignment);
-    this.products = [...new Set(assignments.map(tank => tank.productId))].map(
-      productId => {
-        const own = assignments.filter(tank => tank.productId === productId);
-        const targetKgPerHa = own[0].targetRateKgPerHa;
-        const meter = new RateMeter(coverage, targetKgPerHa, own.length);
-        return {
-          productId,
-          tankIndexes: own.map(tank => tank.tankIndex),
-          targetKgPerHa,
-          meter,
-          estimate: null,
-        };
-      },
-    );
+  constructor(
+    private readonly coverage: Coverage,
+    public plan: Plan,
+  ) {
+    this.replan(plan);
+  }
+
+  /** A product that stays in its tanks keeps the rate measured so far. */
+  replan(plan: Plan): void {
+    this.plan = plan;
+    const productIds = plan.tanks.map(tank => tank.productId);
+    this.meters = [...new Set(productIds)].map(productId => {
+      const tankIndexes = productIds.flatMap((id, index) =>
+        id === productId ? [index] : [],
+      );
+      const meter =
+        this.meters.find(
+          old =>
+            old.productId === productId &&
+            old.tankIndexes.join() === tankIndexes.join(),
+        ) ?? new ProductMeter(this.coverage, productId, tankIndexes);
+      meter.replan(tankIndexes.map(index => plan.tanks[index]));
+      return meter;
+    });
   }
 
   addPoints(tankIndex: number, points: Point[]): void {
-    const {meter, tankIndexes} = this.productIn(tankIndex);
-    points.forEach(point =>
-      meter.addPoint(tankIndexes.indexOf(tankIndex), point),
-    );
+    this.meterOf(tankIndex).addPoints(tankIndex, points);
   }
 
   exclude(tankIndex: number, fromMs: MonotonicMs, toMs: MonotonicMs): void {
-    this.productIn(tankIndex).meter.exclude(fromMs, toMs);
+    this.meterOf(tankIndex).exclude(fromMs, toMs);
   }
 
   excludeFill(
@@ -67,17 +66,17 @@ export class ProductMeters {
     const second = Math.floor(nowMs / REFRESH_MS);
     if (second > this.refreshedSecond) {
       this.refreshedSecond = second;
-      this.products.forEach(
-        product => (product.estimate = product.meter.estimate(nowMs)),
-      );
+      this.meters.forEach(meter => meter.refresh(nowMs));
     }
   }
 
-  private productIn(tankIndex: number): ProductMeter {
-    return this.products[
-      this.products.findIndex(product =>
-        product.tankIndexes.includes(tankIndex),
-      )
-    ];
+  advise(progress: Progress): Advice {
+    const rates = this.meters.map(meter => meter.rate);
+    this.advice = advise(this.plan, rates, progress, this.advice);
+    return this.advice;
+  }
+
+  private meterOf(tankIndex: number): ProductMeter {
+    return this.meters.find(meter => meter.tankIndexes.includes(tankIndex))!;
   }
 }

@@ -1,18 +1,13 @@
 import {Coverage} from '../coverage/Coverage';
 import type {MonotonicMs} from '../ports/common';
 import {TABLES} from '../records/tables';
+import {plainTankPlan, plannedColumns, type Plan} from './plan';
 import {ProductMeters} from './ProductMeters';
 import type {SessionCheckpoint} from './state';
 
 const MAX_BLIND_M = 150;
 /** Assumed where location does not say. */
 const WORKING_MPS = 2.5;
-
-export interface Plan {
-  widthM: number | null;
-  /** One for each tank. */
-  targetsKgPerHa: (number | null)[];
-}
 
 /** An open session's area and rates, which its amounts never depend on. */
 export class Survey {
@@ -25,7 +20,17 @@ export class Survey {
       areaHa: session.measuredAreaHa ?? 0,
       partial: session.flags.includes('partialArea'),
     });
-    this.meters = new ProductMeters(this.coverage, tanks);
+    this.meters = new ProductMeters(this.coverage, {
+      widthM,
+      fieldHa: 0,
+      tanks: tanks.map(({assignment: tank}) =>
+        plainTankPlan(
+          tank.productId,
+          tank.targetRateKgPerHa,
+          tank.rowShare ?? 1,
+        ),
+      ),
+    });
   }
 
   /** Writes the area so far to the session. */
@@ -56,30 +61,27 @@ export class Survey {
     }
   }
 
-  /** Takes up an edited width or target. The rate is measured anew, and the area so far stands. */
-  replan({widthM, targetsKgPerHa}: Plan, nowMs: MonotonicMs): void {
+  /** With another width the rate is measured anew, and the area so far stands. */
+  replan(plan: Plan, nowMs: MonotonicMs): void {
     const {checkpoint} = this;
     const {tanks, session, applyingS} = checkpoint;
-    const retargeted = tanks.some(
-      ({assignment}, index) =>
-        assignment.targetRateKgPerHa !== targetsKgPerHa[index],
+    const {widthM} = plan;
+    tanks.forEach(({assignment}, index) =>
+      Object.assign(assignment, plannedColumns(plan.tanks[index], 0)),
     );
-    if (widthM === checkpoint.widthM && !retargeted) {
+    if (widthM === checkpoint.widthM) {
+      this.meters.replan(plan);
       return;
     }
     const {areaHa, partial} = this.coverage.totals(nowMs);
     const unmeasured =
       widthM === null || (checkpoint.widthM === null && applyingS > 0);
     checkpoint.widthM = widthM;
-    tanks.forEach(
-      ({assignment}, index) =>
-        (assignment.targetRateKgPerHa = targetsKgPerHa[index]),
-    );
     this.coverage = new Coverage(widthM, {
       areaHa,
       partial: partial || unmeasured,
     });
     this.coverage.setApplying(nowMs, session.state === 'applying');
-    this.meters = new ProductMeters(this.coverage, tanks);
+    this.meters = new ProductMeters(this.coverage, plan);
   }
 }

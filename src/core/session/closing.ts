@@ -3,6 +3,7 @@ import {MIN_FILL_KG} from '../weighing/StopWatcher';
 import {endKgOf} from './endWeight';
 import type {LiveSession} from './LiveSession';
 import type {SessionRecords} from './opening';
+import {plannedColumns} from './plan';
 
 export type SaveBlock = 'offer' | 'endWeight';
 
@@ -52,7 +53,7 @@ export function closedRecords(
         span => span.toS !== null || checkpoint.pausedBy,
       ),
     },
-    tanks: ledgers.map(ledger => {
+    tanks: ledgers.map((ledger, index) => {
       const endKg = endKgOf(ledger);
       // Only a discarded session has offers left. Kept out of its end weight, they come up again in the next.
       const offeredKg = ledger.offers.all.reduce(
@@ -61,6 +62,10 @@ export function closedRecords(
       );
       return {
         ...ledger.state.assignment,
+        ...plannedColumns(
+          live.survey.meters.plan.tanks[index],
+          ledger.usedKg(live.addedKg(index)),
+        ),
         endKg: endKg === null ? null : endKg - offeredKg,
       };
     }),

@@ -14,13 +14,13 @@ import type {SessionCheckpoint, TankState} from './state';
 export type Calibration = Pick<Scale, 'tareOffsetsKg' | 'calibrationFactors'>;
 
 /** What the equipment's and the field's earlier sessions mean for a tank. */
-export type TankHistory = Pick<
-  TankState,
-  'previous' | 'toCoverHa' | 'weighedAtS'
->;
+export type TankHistory = Pick<TankState, 'previous' | 'weighedAtS'>;
 
 export type TankPlan = TankHistory &
-  Pick<TankAssignment, 'productId' | 'lotId' | 'targetRateKgPerHa'>;
+  Pick<
+    TankAssignment,
+    'productId' | 'lotId' | 'targetRateKgPerHa' | 'rowShare'
+  >;
 
 interface SessionPlan {
   id: string;
@@ -50,7 +50,7 @@ export const zeroKgOf = (
 export const freshTank = (
   assignment: Draft<TankAssignment>,
   scale: Calibration | null,
-  {previous, toCoverHa, weighedAtS}: TankHistory,
+  {previous, weighedAtS}: TankHistory,
 ): TankState => ({
   assignment,
   zeroKg: zeroKgOf(scale, assignment.tankIndex),
@@ -61,7 +61,6 @@ export const freshTank = (
   riseUnseen: false,
   expectedKg: 0,
   drainedAtPauseKg: 0,
-  toCoverHa,
   typed: false,
   weighedAtS,
   end: null,
@@ -99,7 +98,7 @@ export function beginSession(
     measured: null,
   };
   const tanks = plan.tanks.map(
-    ({previous, toCoverHa, weighedAtS, ...chosen}, tankIndex) => {
+    ({previous, weighedAtS, ...chosen}, tankIndex) => {
       const weights = {startKg: null, endKg: null, unmeteredKg: 0};
       const assignment = {
         id: `${id}.${tankIndex}`,
@@ -108,7 +107,7 @@ export function beginSession(
         ...chosen,
         ...weights,
       };
-      return freshTank(assignment, scale, {previous, toCoverHa, weighedAtS});
+      return freshTank(assignment, scale, {previous, weighedAtS});
     },
   );
   return new LiveSession(

@@ -71,8 +71,6 @@ export interface TankState {
   unloadedAtKg?: number;
   /** What had drained when applying last ended, plus unloads since; null while applying. */
   drainedAtPauseKg: number | null;
-  /** The part of the field that had none of this product when the session began. */
-  toCoverHa: number;
   /** The weight now shown was typed, and the scale has not been heard since. */
   typed: boolean;
   /** Session time of the latest weight. */

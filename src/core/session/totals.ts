@@ -1,7 +1,8 @@
 import type {Session, TankAssignment} from '../records/types';
+import {sum} from './advice';
 
-/** Two weighings of an untouched tank differ by this much; a smaller shortfall is no fault. */
-const NEGATIVE_TOLERANCE_KG = 1;
+/** Two weighings of an untouched tank differ by this much: no application one way, and no fault the other. */
+export const UNTOUCHED_KG = 1;
 
 export type TankWeights = Pick<
   TankAssignment,
@@ -11,6 +12,8 @@ export type TankWeights = Pick<
   | 'endKg'
   | 'unmeteredKg'
   | 'targetRateKgPerHa'
+  | 'rowShare'
+  | 'seedsPerKg'
 > & {
   /** The sum of the tank's fills, less its unloads. */
   addedKg: number;
@@ -32,8 +35,13 @@ export interface AreaUsed {
 export interface ProductTotal {
   productId: string;
   appliedKg: number;
+  /** The ground under its own rows; 0 when none of it went out. */
+  areaHa: number;
+  /** NaN when none of it went out. */
   rateKgPerHa: number;
   targetRateKgPerHa: number | null;
+  /** A rate times this is the population. */
+  seedsPerKg: number | null;
 }
 
 export interface SessionTotals {
@@ -50,7 +58,7 @@ export function tankTotal({
   endKg,
 }: Pick<TankWeights, 'startKg' | 'addedKg' | 'endKg'>): TankTotal {
   const kg = startKg === null || endKg === null ? 0 : startKg + addedKg - endKg;
-  return {appliedKg: Math.max(0, kg), negative: kg < -NEGATIVE_TOLERANCE_KG};
+  return {appliedKg: Math.max(0, kg), negative: kg < -UNTOUCHED_KG};
 }
 
 /** A partly measured area would overstate the rate, so the field's own area stands in for it. */
@@ -66,6 +74,29 @@ function areaUsed(
     : {areaHa: measuredAreaHa, basis: 'measured'};
 }
 
+function productTotal(own: TankWeights[], area: AreaUsed): ProductTotal {
+  const tanksKg = own.map(tank => tankTotal(tank).appliedKg);
+  const appliedKg = sum(tanksKg);
+  const wentOut = tanksKg.some(kg => kg > UNTOUCHED_KG);
+  const rowShare = Math.min(1, sum(own.map(tank => tank.rowShare ?? 1)));
+  // Area is measured only while applying, so what left at other times has no part in that rate.
+  const onAreaKg = own.map(({unmeteredKg}, index) =>
+    Math.max(0, tanksKg[index] - (area.basis === 'measured' ? unmeteredKg : 0)),
+  );
+  const seeds = sum(
+    own.map((tank, index) => tanksKg[index] * (tank.seedsPerKg ?? NaN)),
+  );
+  const targets = own.flatMap(tank => tank.targetRateKgPerHa ?? []);
+  return {
+    productId: own[0].productId,
+    appliedKg,
+    areaHa: wentOut ? rowShare * area.areaHa : 0,
+    rateKgPerHa: wentOut ? sum(onAreaKg) / (rowShare * area.areaHa) : NaN,
+    targetRateKgPerHa: sum(targets) / targets.length || null,
+    seedsPerKg: seeds / appliedKg || null,
+  };
+}
+
 /** Tanks of one product are added up; different products never are. */
 export function sessionTotals(
   session: SessionArea,
@@ -74,19 +105,12 @@ export function sessionTotals(
 ): SessionTotals {
   const area = areaUsed(session, fieldAreaHa);
   const tanks = weights.map(tankTotal);
-  const products: ProductTotal[] = [];
-  weights.forEach(({productId, unmeteredKg, targetRateKgPerHa}, index) => {
-    let product = products.find(other => other.productId === productId);
-    if (!product) {
-      product = {productId, appliedKg: 0, rateKgPerHa: 0, targetRateKgPerHa};
-      products.push(product);
-    }
-    const {appliedKg} = tanks[index];
-    // Area is measured only while applying, so what left at other times has no part in that rate.
-    const offAreaKg = area.basis === 'measured' ? unmeteredKg : 0;
-    product.appliedKg += appliedKg;
-    product.rateKgPerHa += Math.max(0, appliedKg - offAreaKg) / area.areaHa;
-  });
+  const products = [...new Set(weights.map(tank => tank.productId))].map(id =>
+    productTotal(
+      weights.filter(tank => tank.productId === id),
+      area,
+    ),
+  );
   return {tanks, products, area, negative: tanks.some(tank => tank.negative)};
 }
 
@@ -97,10 +121,8 @@ export const withAddedKg = <Tank extends {tankIndex: number}>(
 ): (Tank & {addedKg: number})[] =>
   tanks.map(tank => ({
     ...tank,
-    addedKg: loads.reduce(
-      (sum, load) =>
-        sum + (load.tankIndex === tank.tankIndex ? load.addedKg : 0),
-      0,
+    addedKg: sum(
+      loads.map(load => (load.tankIndex === tank.tankIndex ? load.addedKg : 0)),
     ),
   }));
 

@@ -1,10 +1,10 @@
-import type {RateEstimate} from '../rate/RateMeter';
 import type {Draft, LoadEvent, TankAssignment} from '../records/types';
 import {MIN_FILL_KG} from '../weighing/StopWatcher';
+import type {Advice} from './advice';
 import {saveBlock, type SaveBlock} from './closing';
 import {endKgOf} from './endWeight';
 import type {LiveSession} from './LiveSession';
-import type {ProductMeter} from './ProductMeters';
+import {plannedColumns} from './plan';
 import type {EndWeight, Offer, SessionCheckpoint} from './state';
 import type {TankLedger} from './TankLedger';
 import {fallenKg, roadSagKg} from './unmetered';
@@ -29,35 +29,26 @@ export interface TankView {
   end: {kg: number; source: EndWeight['source']; ageS: number} | null;
 }
 
-export interface ProductView {
-  productId: string;
-  tankIndexes: number[];
-  targetKgPerHa: number | null;
-  usedKg: number;
-  estimate: RateEstimate | null;
-  /** How far what is in the tanks will go. */
-  rangeHa: number | null;
-  /** What more the rest of the field needs; 0 when the tanks hold enough. */
-  toLoadKg: number | null;
-}
-
 /** All that the screens show of an open session. */
-export interface SessionView extends Pick<
-  SessionCheckpoint,
-  'session' | 'widthM' | 'finishing' | 'pausedBy'
-> {
+export interface SessionView
+  extends
+    Advice,
+    Pick<SessionCheckpoint, 'session' | 'widthM' | 'finishing' | 'pausedBy'> {
   applyingS: number;
   scaleLive: boolean;
   tanks: TankView[];
-  products: ProductView[];
   /** Empty while applying, when a rise is remembered but not shown. */
   offers: OfferView[];
   loads: Draft<LoadEvent>[];
   saveBlock: SaveBlock | null;
 }
 
-const sum = (values: number[]): number =>
-  values.reduce((total, value) => total + value, 0);
+const usedKgOf = (live: LiveSession, index: number): number =>
+  Math.max(
+    0,
+    live.ledgers[index].usedKg(live.addedKg(index)) -
+      roadSagKg(live.ledgers[index], live.checkpoint.session.delivery),
+  );
 
 function tankView(live: LiveSession, ledger: TankLedger): TankView {
   const {assignment, typed, expectedKg, previous, end, weighedAtS} =
@@ -69,7 +60,13 @@ function tankView(live: LiveSession, ledger: TankLedger): TankView {
       ? Math.floor(live.checkpoint.elapsedS - weighedAtS)
       : 0;
   return {
-    assignment: {...assignment},
+    assignment: {
+      ...assignment,
+      ...plannedColumns(
+        live.survey.meters.plan.tanks[assignment.tankIndex],
+        usedKgOf(live, assignment.tankIndex),
+      ),
+    },
     typedKg: typed ? ledger.netKg : null,
     addedKg: live.addedKg(assignment.tankIndex),
     unseenKg:
@@ -86,41 +83,16 @@ function tankView(live: LiveSession, ledger: TankLedger): TankView {
   };
 }
 
-function productView(
-  live: LiveSession,
-  {productId, tankIndexes, targetKgPerHa, estimate}: ProductMeter,
-): ProductView {
-  const {session} = live.checkpoint;
-  const ledgers = tankIndexes.map(index => live.ledgers[index]);
-  const usedKg = sum(
-    tankIndexes.map(index =>
-      Math.max(
-        0,
-        live.ledgers[index].usedKg(live.addedKg(index)) -
-          roadSagKg(live.ledgers[index], session.delivery),
-      ),
-    ),
-  );
-  const known = {productId, tankIndexes, targetKgPerHa, usedKg, estimate};
-  const kgPerHa = estimate?.steadyKgPerHa ?? targetKgPerHa;
-  if (
-    session.delivery ||
-    kgPerHa === null ||
-    kgPerHa <= 0 ||
-    ledgers.some(ledger => ledger.netKg === null)
-  ) {
-    return {...known, rangeHa: null, toLoadKg: null};
-  }
-  const heldKg = ledgers.map(ledger => Math.max(0, ledger.netKg ?? 0));
-  const measuredHa = session.flags.includes('partialArea')
-    ? null
-    : session.measuredAreaHa;
-  const restHa = ledgers[0].state.toCoverHa - (measuredHa ?? usedKg / kgPerHa);
-  return {
-    ...known,
-    rangeHa: sum(heldKg) / kgPerHa,
-    toLoadKg: restHa > 0 ? Math.max(0, restHa * kgPerHa - sum(heldKg)) : null,
-  };
+export function adviceOf(live: LiveSession): Advice {
+  const {flags, measuredAreaHa, delivery} = live.checkpoint.session;
+  return live.survey.meters.advise({
+    tanks: live.ledgers.map((ledger, index) => ({
+      heldKg: ledger.netKg,
+      usedKg: usedKgOf(live, index),
+    })),
+    coveredHa: flags.includes('partialArea') ? null : measuredAreaHa,
+    delivery,
+  });
 }
 
 export function sessionView(live: LiveSession): SessionView {
@@ -140,9 +112,7 @@ export function sessionView(live: LiveSession): SessionView {
     applyingS: Math.floor(applyingS),
     scaleLive: live.scaleLive,
     tanks: live.ledgers.map(ledger => tankView(live, ledger)),
-    products: live.survey.meters.products.map(product =>
-      productView(live, product),
-    ),
+    ...adviceOf(live),
     offers: live.applying ? [] : live.ledgers.flatMap(offersOf),
     loads: loads.filter(load => !load.deleted),
     saveBlock: saveBlock(live),

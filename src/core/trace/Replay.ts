@@ -5,6 +5,7 @@ import {acceptEstimate, declineOffer, recordLoad} from '../session/entries';
 import type {LiveSession} from '../session/LiveSession';
 import {beginSession} from '../session/opening';
 import {tankTotal} from '../session/totals';
+import {adviceOf} from '../session/view';
 import type {Reading} from '../weighing/readings';
 import {ScaleReader, SILENCE_MS} from '../weighing/ScaleReader';
 import type {TraceButton, TraceEvent, TraceSetup} from './readTrace';
@@ -24,6 +25,7 @@ export interface ReplayResult {
     product: string;
     minuteKgPerHa: number | null;
     band: 'under' | 'on' | 'over' | null;
+    haLeft: number | null;
   }[];
 }
 
@@ -116,7 +118,7 @@ export class Replay {
       this.watchForPause(live, t);
       live.advance(t);
       if (live.applying && t % RATE_INTERVAL_MS === 0) {
-        for (const {productId: product, estimate} of live.survey.meters
+        for (const {productId: product, estimate, rangeHa} of adviceOf(live)
           .products) {
           const minuteKgPerHa = estimate?.minute?.kgPerHa ?? null;
           this.rates.push({
@@ -124,6 +126,7 @@ export class Replay {
             product,
             minuteKgPerHa,
             band: estimate?.band?.verdict ?? null,
+            haLeft: rangeHa,
           });
         }
       }
@@ -169,7 +172,7 @@ export class Replay {
   }
 
   private start(nowMs: MonotonicMs): void {
-    const {widthM, tanks} = this.setup;
+    const {widthM, halves, tanks} = this.setup;
     this.startedAtMs = nowMs;
     this.nextTickMs = Math.ceil(nowMs / TICK_MS) * TICK_MS;
     this.live = beginSession(
@@ -189,7 +192,7 @@ export class Replay {
           lotId: null,
           targetRateKgPerHa: targetKgPerHa,
           previous: null,
-          toCoverHa: 0,
+          rowShare: halves && tanks.length === 2 ? 0.5 : 1,
           weighedAtS: 0,
         })),
       },

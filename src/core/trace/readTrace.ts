@@ -2,6 +2,8 @@ import {MAX_TANKS} from '../records/tables';
 
 export interface TraceSetup {
   widthM: number | null;
+  /** Each of two tanks feeds half the rows. */
+  halves: boolean;
   tanks: {
     product: string;
     targetKgPerHa: number | null;
@@ -54,9 +56,10 @@ function parseObject(line: string): Fields {
 }
 
 export function readSetup(line: string): TraceSetup {
-  const {type, widthM = null, tanks} = parseObject(line);
+  const {type, widthM = null, halves = false, tanks} = parseObject(line);
   expect(type === 'setup', 'type', '"setup" on the first line');
   expect(isPositiveOrNull(widthM), 'widthM', 'a number above 0, or null');
+  expect(typeof halves === 'boolean', 'halves', 'true or false');
   expect(
     Array.isArray(tanks) && tanks.length >= 1 && tanks.length <= MAX_TANKS,
     'tanks',
@@ -74,7 +77,11 @@ export function readSetup(line: string): TraceSetup {
     expect(isNumber(factor) && factor !== 0, 'factor', 'a number other than 0');
     return {product, targetKgPerHa, tareKg, factor};
   };
-  return {widthM, tanks: (tanks as Fields[]).map(readTank)} as TraceSetup;
+  return {
+    widthM,
+    halves,
+    tanks: (tanks as Fields[]).map(readTank),
+  } as TraceSetup;
 }
 
 export function readEvent(line: string, tankCount: number): TraceEvent {

@@ -5,6 +5,7 @@ import CabText from '../../components/live/CabText';
 import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import {useSettings} from '../../contexts';
+import {sum} from '../../core/session/advice';
 import {
   areaUnitOf,
   formatNumber,
@@ -35,7 +36,11 @@ function roughArea(ha: number, unit: Unit): string {
 const Usage = ({index, product, half, named}: Props): ReactElement | null => {
   const units = useSettings();
   const words = useRecording(({view}) => {
-    const {usedKg, rangeHa, toLoadKg} = view.products[index];
+    const {usedKg, rangeHa, supplies} = view.products[index];
+    const toLoadKg =
+      supplies.length && supplies[0].toLoadKg !== null
+        ? sum(supplies.map(each => each.toLoadKg!))
+        : null;
     const weight = (kg: number): string =>
       formatWeight(kg, units, product).text;
     return {

@@ -38,7 +38,7 @@ const ProductTiles = ({products, names, delivery}: Props): ReactElement => {
                 value={formatWeight(appliedKg, units, product).text}
                 label={`${product?.name} ${verb}`}
               />
-              {!delivery && (
+              {!delivery && !isNaN(rateKgPerHa) && (
                 <StatTile
                   testID="rate"
                   value={formatRate(rateKgPerHa, units, product).text}

@@ -7,6 +7,7 @@ const FURTHER_FALL_KG = 5;
 /** Buzzes the operator about what they would otherwise miss with their eyes on the field. */
 export class Alerts {
   private pausedBy: SessionView['pausedBy'];
+  private warnedLow: number[] = [];
   private reminded: {atMs: number; fallenKg: number} | null = null;
 
   constructor(
@@ -17,7 +18,7 @@ export class Alerts {
   }
 
   review(
-    {pausedBy, tanks, session, finishing}: SessionView,
+    {pausedBy, tanks, session, finishing, products}: SessionView,
     nowMs: number,
   ): void {
     if (pausedBy === 'scaleLost' && this.pausedBy !== pausedBy) {
@@ -27,6 +28,19 @@ export class Alerts {
       );
     }
     this.pausedBy = pausedBy;
+
+    if (session.state === 'applying') {
+      const low = products.flatMap(({supplies}) =>
+        supplies.flatMap(supply => (supply.low ? supply.tankIndexes : [])),
+      );
+      if (low.some(tankIndex => !this.warnedLow.includes(tankIndex))) {
+        this.notifier.notify(
+          'A tank is nearly empty',
+          'It will not last another round. Fill at the headland.',
+        );
+      }
+      this.warnedLow = low;
+    }
 
     const fallenKg = tanks.reduce((sum, tank) => sum + tank.fallenKg, 0);
     const {reminded} = this;

@@ -3,7 +3,11 @@ import {createStore} from 'zustand/vanilla';
 import type {Stop} from '../../core/ports/common';
 import type {Notifier} from '../../core/ports/devices';
 import type {OpenState} from '../../core/records/types';
-import {closedRecords, saveBlock} from '../../core/session/closing';
+import {
+  closedRecords,
+  openRecords,
+  saveBlock,
+} from '../../core/session/closing';
 import {
   acceptEstimate,
   recordLoad,
@@ -21,12 +25,11 @@ import type {Workspace} from '../Workspace';
 import {CHECKPOINT} from './Journal';
 import {
   openNewSession,
-  readPlan,
-  readToCoverHa,
   reopenSession,
   takeOverSession,
   type SessionChoice,
 } from './openSession';
+import {PLAN_TABLES, readPlan} from './readPlan';
 import {Recording, type RecordingStatus} from './Recording';
 
 interface RecorderState {
@@ -61,6 +64,7 @@ export class Recorder {
   async start(): Promise<void> {
     const live = await reopenSession(this.workspace);
     if (live && (await this.stillOwns(live))) {
+      await this.replan(live);
       this.run(this.recordingOf(live));
     }
     this.stopFollowing = this.workspace.database.subscribe(commit => {
@@ -148,17 +152,10 @@ export class Recorder {
 
   /** For a session that was begun on the wrong field. */
   async moveTo(fieldId: string): Promise<void> {
-    const toCoverHa = await readToCoverHa(
-      this.workspace,
-      this.current.live.checkpoint,
-      fieldId,
-    );
-    return this.act(({checkpoint}) => {
-      checkpoint.session.fieldId = fieldId;
-      checkpoint.tanks.forEach(
-        (tank, index) => (tank.toCoverHa = toCoverHa[index]),
-      );
-    });
+    const {live} = this.current;
+    live.checkpoint.session.fieldId = fieldId;
+    await this.replan(live);
+    return this.act(() => {});
   }
 
   /** Resolves to the saved session's id. If the write fails, the session stays open. */
@@ -198,6 +195,7 @@ export class Recorder {
     try {
       const recording = this.recordingOf(await prepare());
       await this.scale.select(recording.live.checkpoint.session.equipmentId);
+      await this.replan(recording.live);
       await recording.journal.write();
       this.run(recording);
     } finally {
@@ -245,17 +243,18 @@ export class Recorder {
   }
 
   private async follow({origin, tables}: Commit): Promise<void> {
-    const {recording, workspace} = this;
+    const {recording} = this;
     if (recording && origin === 'sync' && tables.includes('sessions')) {
       await this.stillOwns(recording.live);
     }
-    if (
-      recording &&
-      (tables.includes('equipment') || tables.includes('products'))
-    ) {
-      const plan = await readPlan(workspace, recording.live.checkpoint);
-      await recording.act(live => live.replan(plan));
+    if (recording && tables.some(table => PLAN_TABLES.includes(table))) {
+      await this.replan(recording.live);
+      await recording.act(() => {});
     }
+  }
+
+  private async replan(live: LiveSession): Promise<void> {
+    live.replan(await readPlan(this.workspace.database, openRecords(live)));
   }
 
   /** Lets go of a session that another phone has taken over. */

@@ -1,4 +1,3 @@
-import {subDays} from 'date-fns/subDays';
 import type {Equipment, Scale} from '../../core/records/types';
 import type {LiveSession} from '../../core/session/LiveSession';
 import {
@@ -8,20 +7,11 @@ import {
   type TankPlan,
 } from '../../core/session/opening';
 import type {SessionCheckpoint} from '../../core/session/state';
-import type {Plan} from '../../core/session/Survey';
 import {checkpointFromRecords} from '../../core/session/takeOver';
-import {
-  coveredHa,
-  lastSessionOf,
-  readSamples,
-  readSession,
-} from '../../database/sessions';
+import {lastSessionOf, readSamples, readSession} from '../../database/sessions';
 import {openSessions} from '../scale/selection';
 import type {Workspace} from '../Workspace';
 import {CHECKPOINT} from './Journal';
-
-/** Work on a field within this long is one application; after it, a second pass covers the field anew. */
-const SAME_APPLICATION_DAYS = 14;
 
 export interface SessionChoice {
   equipmentId: string;
@@ -59,14 +49,9 @@ const nowOf = ({
 
 async function planTanks(
   {database, devices}: Workspace,
-  {fieldId, productIds, carryOver = false, toUnloadKg}: SessionChoice,
+  {productIds, carryOver = false, toUnloadKg}: SessionChoice,
   last: SessionRecords | null,
 ): Promise<TankPlan[]> {
-  const field = await database.get('fields', fieldId);
-  const since = subDays(
-    devices.clock.wallMs(),
-    SAME_APPLICATION_DAYS,
-  ).getTime();
   const sinceFinishS =
     Math.max(
       0,
@@ -91,9 +76,6 @@ async function planTanks(
               }
             : null,
         weighedAtS: carryOver ? -sinceFinishS : 0,
-        toCoverHa:
-          (field?.areaHa ?? 0) -
-          (await coveredHa(database, fieldId, productId, since)),
       };
     }),
   );
@@ -132,38 +114,6 @@ export async function openNewSession(
     },
     monotonicMs,
   );
-}
-
-/** The width and targets that an open session's equipment and products have now. */
-export async function readPlan(
-  workspace: Workspace,
-  {session, tanks}: SessionCheckpoint,
-): Promise<Plan> {
-  const {equipment} = await readRig(workspace, session.equipmentId);
-  const products = await Promise.all(
-    tanks.map(({assignment}) =>
-      workspace.database.get('products', assignment.productId),
-    ),
-  );
-  return {
-    widthM: equipment.widthM,
-    targetsKgPerHa: products.map(product => product?.targetRateKgPerHa ?? null),
-  };
-}
-
-/** What an open session's tanks would have to cover on this field. */
-export async function readToCoverHa(
-  workspace: Workspace,
-  {session, tanks}: SessionCheckpoint,
-  fieldId: string,
-): Promise<number[]> {
-  const productIds = tanks.map(tank => tank.assignment.productId);
-  const plans = await planTanks(
-    workspace,
-    {...session, fieldId, productIds},
-    null,
-  );
-  return plans.map(plan => plan.toCoverHa);
 }
 
 /** The session that this phone was recording when the app last closed. */
