@@ -7,6 +7,7 @@ const MIN_NOISE_POINTS = 9;
 /** The median size of a second difference of normal noise, in standard deviations. */
 const BEND_PER_SIGMA = 1.652;
 const LIMIT_SIGMAS = 7;
+const LIMIT_STEPS = 2.5;
 const MIN_LIMIT_KG = 2;
 const MIN_LIMIT_SHARE = 0.001;
 const MAX_HELD_POINTS = 5;
@@ -29,9 +30,10 @@ export class GlitchFilter {
   /** The last reading of a fill that has been borne out, and the fill's speed. */
   private ramp: {from: Point; kgPerMs: number} | null = null;
 
-  add(point: Point): Point[] {
+  add(point: Point, stepKg: number): Point[] {
     const limitKg = Math.max(
       LIMIT_SIGMAS * this.noiseKg,
+      LIMIT_STEPS * stepKg,
       MIN_LIMIT_KG + MIN_LIMIT_SHARE * Math.abs(this.acceptedKg ?? 0),
     );
     this.measureNoise(point.grossKg);

@@ -5,6 +5,11 @@ import type {Level, Point} from './readings';
 /** How long the weight must hold still. Without the scale's word for it, the proof takes longer. */
 const FLAGGED = {spanMs: 2000, minPoints: 4};
 const UNFLAGGED = {spanMs: 3000, minPoints: 8};
+/** A display in steps is damped, so each of its readings already stands for a second or so. */
+const STEPPED = {spanMs: 3000, minPoints: 4};
+const DAMPED_SHARE = 0.35;
+/** On the edge of a step a display flickers. One that stays over the edge for this long has moved. */
+const FLICKER_MS = 5000;
 /** A glitch clears the scale's flag for a moment. */
 const FLAG_MEMORY_MS = 3000;
 const AVERAGED_MS = 30_000;
@@ -23,9 +28,13 @@ export class LevelFinder {
   private flaggedAtMs = -Infinity;
   /** The level's mean when it had sharpened fully. */
   private anchorKg = 0;
+  private stepKg = 0;
+  /** Where the present run of equal readings began, and the level's mean before it. */
+  private run = {grossKg: NaN, atMs: 0, meanBeforeKg: NaN};
 
-  add(point: Point, stable: boolean): void {
+  add(point: Point, stable: boolean, stepKg: number): void {
     const {window} = this;
+    this.stepKg = stepKg;
     if (stable) {
       this.flaggedAtMs = point.atMs;
     }
@@ -33,13 +42,21 @@ export class LevelFinder {
       window.clear();
       this.sinceMs = null;
     }
+    if (point.grossKg !== this.run.grossKg) {
+      this.run = {...point, meanBeforeKg: window.meanKg};
+    }
     window.add(point);
     if (this.sinceMs !== null) {
       window.trim(AVERAGED_MS, UNFLAGGED.minPoints);
       this.followCreep(this.sinceMs);
+      this.followStep(this.sinceMs);
       return;
     }
-    const {spanMs, minPoints} = this.flagged ? FLAGGED : UNFLAGGED;
+    const {spanMs, minPoints} = this.flagged
+      ? FLAGGED
+      : stepKg || point.atMs - this.run.atMs >= STEPPED.spanMs
+        ? STEPPED
+        : UNFLAGGED;
     window.trim(spanMs, minPoints);
     if (window.covers(spanMs, minPoints) && this.holdsStill()) {
       this.sinceMs = window.points[0].atMs;
@@ -69,14 +86,37 @@ export class LevelFinder {
     const {meanKg, scatterKg, newestMs} = this.window;
     if (newestMs - sinceMs <= AVERAGED_MS) {
       this.anchorKg = meanKg;
-    } else if (Math.abs(meanKg - this.anchorKg) > MIN_DRIFT_KG + scatterKg) {
+    } else if (
+      Math.abs(meanKg - this.anchorKg) >
+      MIN_DRIFT_KG + Math.max(scatterKg, this.stepKg)
+    ) {
       this.sinceMs = newestMs;
     }
   }
 
+  /** A move of one step makes a new level at once, with no unsettled time between. */
+  private followStep(sinceMs: MonotonicMs): void {
+    const {window, run, stepKg} = this;
+    if (
+      stepKg &&
+      run.atMs > sinceMs &&
+      window.newestMs - run.atMs >= FLICKER_MS &&
+      Math.abs(run.grossKg - run.meanBeforeKg) > 0.6 * stepKg
+    ) {
+      window.trim(window.newestMs - run.atMs, STEPPED.minPoints);
+      this.sinceMs = run.atMs;
+    }
+  }
+
+  private get mostScatterKg(): number {
+    const {stepKg} = this;
+    const noiseKg = standingNoiseKg(this.window.meanKg);
+    return stepKg ? Math.max(DAMPED_SHARE * noiseKg, 0.7 * stepKg) : noiseKg;
+  }
+
   private holdsStill(): boolean {
     const {window} = this;
-    if (window.scatterKg > standingNoiseKg(window.meanKg)) {
+    if (window.scatterKg > this.mostScatterKg) {
       return false;
     }
     const {length} = window.points;
@@ -97,9 +137,11 @@ export class LevelFinder {
       (window.sumOfKg(length - TAIL_POINTS, length) + grossKg) /
       (TAIL_POINTS + 1);
     return (
-      Math.abs(grossKg - meanKg) > MIN_STEP_KG + 4 * scatterKg ||
-      Math.abs(tailKg - meanKg) > MIN_DRIFT_KG + 1.7 * scatterKg ||
-      scatterKg > 1.5 * standingNoiseKg(meanKg)
+      Math.abs(grossKg - meanKg) >
+        Math.max(MIN_STEP_KG + 4 * scatterKg, 1.6 * this.stepKg) ||
+      Math.abs(tailKg - meanKg) >
+        Math.max(MIN_DRIFT_KG + 1.7 * scatterKg, 1.2 * this.stepKg) ||
+      scatterKg > 1.5 * this.mostScatterKg
     );
   }
 }

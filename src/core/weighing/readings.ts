@@ -6,13 +6,15 @@ export interface TimedFrame {
   /** One value for each tank that the scale has. */
   raw: number[];
   stable: boolean;
-  /** The first frame since the scale was switched off and on. */
+  /** The first frame since the scale was switched off and on, or an indicator was zeroed unheard. */
   restarted: boolean;
+  /** An indicator shows exactly zero on that first frame. */
+  zeroed?: boolean;
   /** When the scale was switched on. A recorded day does not say. */
   upSinceMs?: MonotonicMs;
 }
 
-/** Gross weight is raw × factor: all that rests on the cells, so a tare does not change it. */
+/** Gross weight is raw × factor: all that rests on the cells, or on an indicator all but the empty tank. A tare does not change it. */
 export interface Point {
   atMs: MonotonicMs;
   grossKg: number;
@@ -35,11 +37,13 @@ export interface TankReading {
   level: Level | null;
   /** The scatter of one reading, as a standard deviation. */
   noiseKg: number;
+  /** The step that the scale rounds to, as far as its readings have shown. 0 for a fine scale. */
+  stepKg: number;
 }
 
 export interface Reading extends Pick<
   TimedFrame,
-  'atMs' | 'restarted' | 'upSinceMs'
+  'atMs' | 'restarted' | 'zeroed' | 'upSinceMs'
 > {
   tanks: TankReading[];
 }
