@@ -52,13 +52,13 @@ export const columnRule = (column: Column): z.ZodType =>
     : required(column);
 
 /** Gives the columns in their declared order, with times in UTC and unknown keys dropped. */
-export const objectRule = (columns: Record<string, Column>): z.ZodObject =>
+export const objectRule = (
+  columns: Record<string, Column>,
+  ruleOf = columnRule,
+): z.ZodObject =>
   z.object(
     Object.fromEntries(
-      Object.entries(columns).map(([name, column]) => [
-        name,
-        columnRule(column),
-      ]),
+      Object.entries(columns).map(([name, column]) => [name, ruleOf(column)]),
     ),
   );
 
@@ -67,3 +67,9 @@ export const idRule = (columnRule(TABLES.fields.id) as z.ZodString).regex(
   /^[^\p{Cc}\p{Cs}]*$/u,
   'expected printable text',
 );
+
+/** A nullable column that a record leaves out stays out, so that it erases nothing. */
+export const recordRule = (columns: Record<string, Column>): z.ZodObject =>
+  objectRule(columns, column =>
+    column.nullable ? required(column).nullish() : required(column),
+  ).extend({id: idRule});

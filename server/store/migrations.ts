@@ -7,7 +7,15 @@ const USER = '"userId" TEXT NOT NULL REFERENCES users (id)';
 const steps = (...statements: string[]): Migration => ({
   async up(store) {
     for (const statement of statements) {
-      await sql.raw(statement).execute(store);
+      await sql
+        .raw(statement)
+        .execute(store)
+        .catch(error => {
+          // SQLite has no ADD COLUMN IF NOT EXISTS.
+          if (!error.message.startsWith('duplicate column name')) {
+            throw error;
+          }
+        });
     }
   },
 });
@@ -32,6 +40,10 @@ const MIGRATIONS = {
     'CREATE INDEX IF NOT EXISTS "recordsInOrder" ON records (lane, "userId", seq)',
     'CREATE INDEX IF NOT EXISTS "tokensByUser" ON tokens ("userId")',
     'CREATE INDEX IF NOT EXISTS "failuresByExpiry" ON failures ("expiresAt")',
+  ),
+  '002-second-release': steps(
+    'ALTER TABLE records ADD COLUMN stamps TEXT',
+    'ALTER TABLE pushes ADD COLUMN "storedBytes" BIGINT',
   ),
 };
 

@@ -15,11 +15,19 @@ export interface Schema {
     updatedAt: EpochMs;
     /** The record as it travels. JSON escapes NUL and lone surrogates, which PostgreSQL cannot store. */
     json: string;
+    /** The record's `Stamps` as JSON; null when every part is as old as `updatedAt`. */
+    stamps: string | null;
     /** A digest of the last version that came with an impossible time, to know it when it is sent again. */
     restamped: string | null;
   };
   /** One row for each push that wrote. A cursor that names a missing one has outlived a restore. */
-  pushes: {userId: string; seq: number; nonce: string};
+  pushes: {
+    userId: string;
+    seq: number;
+    nonce: string;
+    /** What the account held after it. The first release did not count. */
+    storedBytes: number | null;
+  };
   /** A revoked code stays, with no user, so that it is never issued again. */
   shareCodes: {code: string; userId: string | null};
   liveWeights: {

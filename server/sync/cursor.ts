@@ -2,63 +2,72 @@ import {z} from 'zod';
 import type {TableName} from '../../src/core/records/types';
 import {Refusal} from '../Refusal';
 import type {Store} from '../store/schema';
+import {FIRST_TABLES} from './plainClients';
 
+const LANE = {others: 0, sessions: 1, samples: 2, laterTables: 3};
 /** A pull empties each lane before the next: a session comes after its fills and weights, and samples last. */
-export const LANES = [0, 1, 2];
-const LATE_LANES: {[T in TableName]?: number} = {sessions: 1, samples: 2};
-export const laneOf = (table: TableName): number => LATE_LANES[table] ?? 0;
+const PULL_ORDER = [LANE.others, LANE.sessions, LANE.laterTables, LANE.samples];
 
-/** Forgetting a range only costs its phone a download. */
-const MAX_OWN_RANGES = 16;
+export function laneOf(table: TableName): number {
+  if (table === 'sessions' || table === 'samples') {
+    return LANE[table];
+  }
+  return FIRST_TABLES.includes(table) ? LANE.others : LANE.laterTables;
+}
 
 const seq = z.int().min(0);
 const cursorRule = z.object({
   /** The account's newest push when the cursor was issued. */
   head: z.object({seq, nonce: z.string().max(32)}),
-  /** For each lane, the last `seq` that the phone has. */
-  read: z.array(seq).length(LANES.length),
-  /** Ranges of `seq` beyond those, which the phone pushed itself. */
-  own: z.array(z.object({after: seq, upTo: seq})).max(MAX_OWN_RANGES),
+  /** For each lane, the last `seq` that the client has. A plain client has no lane of later tables. */
+  read: z.array(seq).min(LANE.laterTables).max(PULL_ORDER.length),
 });
 
 export type Cursor = z.infer<typeof cursorRule>;
 export type Head = Cursor['head'];
 
-const START: Cursor = {
-  head: {seq: 0, nonce: ''},
-  read: LANES.map(() => 0),
-  own: [],
-};
+const START: Cursor = {head: {seq: 0, nonce: ''}, read: [0, 0, 0]};
 
-export function readCursor(text = ''): Cursor {
+function parseCursor(text: string): Cursor {
   try {
-    return text
-      ? cursorRule.parse(JSON.parse(Buffer.from(text, 'base64url').toString()))
-      : START;
+    return cursorRule.parse(
+      JSON.parse(Buffer.from(text, 'base64url').toString()),
+    );
   } catch {
     throw new Refusal(400, 'That cursor is not one that this server issued.');
   }
 }
 
-export function writeCursor({head, read, own}: Cursor): string {
-  const ahead = own.filter(({upTo}) => upTo > Math.min(...read));
-  return Buffer.from(
-    JSON.stringify({head, read, own: ahead.slice(-MAX_OWN_RANGES)}),
-  ).toString('base64url');
+export const takesAll = ({read}: Cursor): boolean =>
+  read.length === PULL_ORDER.length;
+
+/** A client that has begun to take all is sent everything but samples again, as it has only had part of it. */
+export function readCursor(text: string | undefined, all: boolean): Cursor {
+  const cursor = text ? parseCursor(text) : START;
+  const {head, read} = cursor;
+  if (!all) {
+    return {head, read: read.slice(0, LANE.laterTables)};
+  }
+  return takesAll(cursor)
+    ? cursor
+    : {head, read: [0, 0, read[LANE.samples], 0]};
 }
 
-/** Moves a cursor over its phone's own push, which took the account from `before` to `head`. */
-export function afterOwnPush(cursor: Cursor, before: Head, head: Head): Cursor {
-  const adjoining = cursor.own.find(({upTo}) => upTo === before.seq);
-  return {
-    head,
-    read: cursor.read.map(last => (last === before.seq ? head.seq : last)),
-    own: [
-      ...cursor.own.filter(range => range !== adjoining),
-      {after: adjoining?.after ?? before.seq, upTo: head.seq},
-    ],
-  };
-}
+export const writeCursor = (cursor: Cursor): string =>
+  Buffer.from(JSON.stringify(cursor)).toString('base64url');
+
+export const lanesBehind = ({read}: Cursor, head: Head): number[] =>
+  PULL_ORDER.filter(lane => read[lane] < head.seq);
+
+/** Moves a cursor over its own push, which took the account from `before` to `head`, where it had read all. */
+export const afterOwnPush = (
+  {read}: Cursor,
+  before: Head,
+  head: Head,
+): Cursor => ({
+  head,
+  read: read.map(last => (last === before.seq ? head.seq : last)),
+});
 
 /** The account's newest push. Refuses a cursor from a history that the database no longer has. */
 export async function findHead(

@@ -2,7 +2,14 @@ import type {SelectQueryBuilder} from 'kysely';
 import type {PullReply} from '../../src/core/sync/wire';
 import type {Backend} from '../Backend';
 import type {Schema, Store} from '../store/schema';
-import {findHead, LANES, writeCursor, type Cursor} from './cursor';
+import {
+  findHead,
+  lanesBehind,
+  takesAll,
+  writeCursor,
+  type Cursor,
+} from './cursor';
+import {entryJson} from './plainClients';
 
 interface PullRequest {
   cursor: Cursor;
@@ -13,21 +20,14 @@ interface PullRequest {
 function unread(
   store: Store,
   userId: string,
-  {read, own}: Cursor,
+  {read}: Cursor,
   lane: number,
 ): SelectQueryBuilder<Schema, 'records', {}> {
   return store
     .selectFrom('records')
     .where('lane', '=', lane)
     .where('userId', '=', userId)
-    .where('seq', '>', read[lane])
-    .where(row =>
-      row.and(
-        own.map(({after, upTo}) =>
-          row.not(row.between('seq', after + 1, upTo)),
-        ),
-      ),
-    );
+    .where('seq', '>', read[lane]);
 }
 
 async function countUnread(
@@ -36,7 +36,7 @@ async function countUnread(
   cursor: Cursor,
 ): Promise<number> {
   let total = 0;
-  for (const lane of LANES) {
+  for (const lane of lanesBehind(cursor, cursor.head)) {
     const {count} = await unread(store, userId, cursor, lane)
       .select(({fn}) => fn.countAll<number>().as('count'))
       .executeTakeFirstOrThrow();
@@ -60,15 +60,15 @@ export function pull(
     const records: string[] = [];
     let more = false;
 
-    for (const lane of LANES.filter(each => cursor.read[each] < head.seq)) {
+    for (const lane of lanesBehind(cursor, head)) {
       const room = limit - records.length;
       const rows = await unread(store, userId, cursor, lane)
-        .select(['tableName', 'seq', 'json'])
+        .select(['tableName', 'seq', 'json', 'stamps'])
         .orderBy('seq')
         .limit(room + 1)
         .execute();
-      for (const {tableName, json} of rows.slice(0, room)) {
-        records.push(`{"table":"${tableName}","record":${json}}`);
+      for (const row of rows.slice(0, room)) {
+        records.push(entryJson(row, takesAll(cursor)));
       }
       more = rows.length > room;
       next.read[lane] = more ? rows[room].seq - 1 : head.seq;

@@ -1,11 +1,19 @@
-import type {EpochMs, TableName} from '../../src/core/records/types';
+import type {EpochMs, Session, TableName} from '../../src/core/records/types';
 import {claimOf, compareClaims} from '../../src/core/sync/claim';
 import type {PushReply, WireEntry} from '../../src/core/sync/wire';
 import type {Backend} from '../Backend';
 import {idRule} from '../columnRules';
 import {lockAccount} from '../store/openStore';
-import {afterOwnPush, findHead, writeCursor, type Cursor} from './cursor';
-import {merge} from './merge';
+import {
+  afterOwnPush,
+  findHead,
+  lanesBehind,
+  takesAll,
+  writeCursor,
+  type Cursor,
+} from './cursor';
+import {merge, wholeJson} from './merge';
+import {entryJson, withLaterFlags} from './plainClients';
 import {readEntry} from './readEntry';
 import {readRecords, writeRecords, type Stored} from './storedRecords';
 
@@ -19,44 +27,52 @@ function sessionIdOf({table, record, claim}: WireEntry): string | undefined {
   return table === 'sessions' ? record.id : undefined;
 }
 
+/** How the sender's hold on the session compares with the stored one. Null if there are not two phones' holds. */
 function precedenceOf(
   entry: WireEntry,
-  json: string,
   stored: Map<string, Stored>,
-): number {
+): number | null {
   const sessionId = sessionIdOf(entry);
   const session = sessionId && stored.get(keyOf('sessions', sessionId));
   if (!session) {
-    return 0;
+    return null;
   }
+  const held = claimOf(JSON.parse(session.json));
   const claim =
-    entry.table === 'sessions' ? claimOf(JSON.parse(json)) : entry.claim!;
-  return compareClaims(claim, claimOf(JSON.parse(session.json)));
+    entry.table === 'sessions'
+      ? claimOf(entry.record as object as Session)
+      : entry.claim!;
+  return claim.deviceId === held.deviceId ? null : compareClaims(claim, held);
 }
 
-/** What to write, and what to tell the phone that it must take in place of its own. */
+/** What to write, and what to tell the client that it must take in place of its own. */
 function mergePage(
   entries: WireEntry[],
   rows: Stored[],
+  all: boolean,
   now: EpochMs,
 ): {changed: Stored[]; winners: WireEntry[]} {
   const stored = new Map(rows.map(row => [keyOf(row.tableName, row.id), row]));
   const changed = new Map<string, Stored>();
   const winners = new Map<string, WireEntry>();
-  for (const entry of entries) {
-    const {table, record} = entry;
+  for (const sent of entries) {
+    const {table, record} = sent;
     const key = keyOf(table, record.id);
-    const json = JSON.stringify(record);
     const held = changed.get(key) ?? stored.get(key);
-    const precedence = precedenceOf(entry, json, stored);
-    const kept = merge(record, json, held, precedence, now);
-    if (kept !== held) {
-      changed.set(key, {tableName: table, id: record.id, ...kept});
+    const entry = all || !held ? sent : withLaterFlags(sent, held.json);
+    const json = wholeJson(entry);
+    const kept = {
+      ...merge(entry, json, held, precedenceOf(entry, stored), now),
+      tableName: table,
+      id: record.id,
+    };
+    if (kept.json !== held?.json || kept.stamps !== held.stamps) {
+      changed.set(key, kept);
     }
     if (kept.json === json) {
       winners.delete(key);
     } else {
-      winners.set(key, {table, record: JSON.parse(kept.json)});
+      winners.set(key, JSON.parse(entryJson(kept, all)));
     }
   }
   return {changed: [...changed.values()], winners: [...winners.values()]};
@@ -83,7 +99,12 @@ export async function push(
     await lockAccount(store, userId);
     const before = await findHead(store, userId, cursor);
     const rows = await readRecords(store, userId, ids);
-    const {changed, winners} = mergePage(entries, rows, backend.now());
+    const {changed, winners} = mergePage(
+      entries,
+      rows,
+      takesAll(cursor),
+      backend.now(),
+    );
     const head = await writeRecords(
       store,
       userId,
@@ -96,7 +117,7 @@ export async function push(
       cursor: writeCursor(next),
       refused,
       winners,
-      more: next.read.some(last => last < head.seq),
+      more: lanesBehind(next, head).length > 0,
     };
   });
 }

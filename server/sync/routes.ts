@@ -15,7 +15,9 @@ const pushBody = z.object({
   cursor: z.string().optional(),
 });
 
-const pullQuery = z.object({
+const pushQuery = z.object({all: z.stringbool().default(false)});
+
+const pullQuery = pushQuery.extend({
   since: z.string().optional(),
   limit: z.coerce
     .number()
@@ -30,7 +32,7 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
   app.post(
     '/sync/push',
     {...signedIn(backend), bodyLimit: PUSH_LIMIT_BYTES},
-    async ({caller, body}) => {
+    async ({caller, query, body}) => {
       const {records, cursor} = parseRequest(pushBody, body);
       if (records.length > MAX_PAGE_RECORDS) {
         throw new Refusal(
@@ -38,15 +40,16 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
           `A push can hold at most ${MAX_PAGE_RECORDS} records.`,
         );
       }
-      return push(backend, caller.userId, readCursor(cursor), records);
+      const {all} = parseRequest(pushQuery, query);
+      return push(backend, caller.userId, readCursor(cursor, all), records);
     },
   );
 
   app.get('/sync/pull', signedIn(backend), async ({caller, query}, reply) => {
-    const {since, limit, count} = parseRequest(pullQuery, query);
+    const {since, limit, count, all} = parseRequest(pullQuery, query);
     reply.type('application/json');
     return pull(backend, caller.userId, {
-      cursor: readCursor(since),
+      cursor: readCursor(since, all),
       limit,
       countRemaining: count,
     });

@@ -16,7 +16,7 @@ export async function readRecords(
   return ids.length
     ? store
         .selectFrom('records')
-        .select(['tableName', 'id', 'updatedAt', 'json', 'restamped'])
+        .select(['tableName', 'id', 'updatedAt', 'json', 'stamps', 'restamped'])
         .where('userId', '=', userId)
         .where('id', 'in', ids)
         .execute()
@@ -36,24 +36,26 @@ export async function writeRecords(
   }
   // One parameter, as PostgreSQL takes as long to plan 8,000 as to store their rows.
   const page = JSON.stringify({
-    ...records.map(({tableName, id, updatedAt, json, restamped}) => [
+    ...records.map(({tableName, id, updatedAt, json, stamps, restamped}) => [
       tableName,
       id,
       laneOf(tableName),
       updatedAt,
       json,
       restamped,
+      stamps,
     ]),
   });
   // Watching for conflicts slows every row, and nearly every page is all new.
   const onConflict = replacing
     ? `WHERE TRUE ON CONFLICT (id, "userId", "tableName") DO UPDATE SET seq = excluded.seq,
-       "updatedAt" = excluded."updatedAt", json = excluded.json, restamped = excluded.restamped`
+       "updatedAt" = excluded."updatedAt", json = excluded.json, restamped = excluded.restamped,
+       stamps = excluded.stamps`
     : '';
   await sql`
-    INSERT INTO records ("userId", seq, "tableName", id, lane, "updatedAt", json, restamped)
+    INSERT INTO records ("userId", seq, "tableName", id, lane, "updatedAt", json, restamped, stamps)
     SELECT ${userId}, CAST(key AS BIGINT) + ${before.seq + 1}, value ->> 0, value ->> 1,
-      CAST(value ->> 2 AS INTEGER), CAST(value ->> 3 AS BIGINT), value ->> 4, value ->> 5
+      CAST(value ->> 2 AS INTEGER), CAST(value ->> 3 AS BIGINT), value ->> 4, value ->> 5, value ->> 6
     FROM jsonb_each(${page}) ${sql.raw(onConflict)}`.execute(store);
   const head = {
     seq: before.seq + records.length,

@@ -7,9 +7,10 @@ import type {
   Records,
   TableName,
 } from '../core/records/types';
+import {editStatements} from './edits';
 import {migrate} from './migrations';
 import {fromRows, type Row} from './rows';
-import {saveStatements} from './statements';
+import {takeUpNewer} from './takeUpNewer';
 
 export interface Commit {
   tables: (TableName | 'syncMeta')[];
@@ -20,6 +21,7 @@ export interface Commit {
 /** One account's records on this phone. Every write is one transaction. */
 export class Database {
   private readonly listeners = new Set<(commit: Commit) => void>();
+  private lastWrite: Promise<unknown> = Promise.resolve();
 
   private constructor(
     private readonly driver: SqlDriver,
@@ -28,6 +30,7 @@ export class Database {
 
   static async open(driver: SqlDriver, now: () => EpochMs): Promise<Database> {
     await migrate(driver);
+    await takeUpNewer(driver);
     return new Database(driver, now);
   }
 
@@ -69,26 +72,30 @@ export class Database {
     return row ? JSON.parse(row.json) : null;
   }
 
-  put<T extends TableName>(table: T, record: Draft<Records[T]>): Promise<void> {
-    return this.save([{table, record} as unknown as Change]);
+  /** An editor passes the version that it opened as `from`, and then only what the user changed is saved. */
+  put<T extends TableName>(
+    table: T,
+    record: Draft<Records[T]>,
+    from?: Draft<Records[T]> | null,
+  ): Promise<void> {
+    return this.save([{table, record, from} as unknown as Change]);
   }
 
-  /** Saves the records, marks them for backup, and runs `alongside` in the same transaction. */
+  /** Saves the records that differ, marks them for backup, and runs `alongside` in the same transaction. */
   save(changes: Change[], alongside: Statement[] = []): Promise<void> {
     const now = this.now();
     const tables = [...new Set(changes.map(change => change.table))];
-    return this.commit(
-      [...changes.flatMap(change => saveStatements(change, now)), ...alongside],
-      {
-        tables: tables.length ? [...tables, 'syncMeta'] : [],
-        origin: 'edit',
-      },
+    return this.write(
+      async () => [
+        ...(await editStatements(this.driver, changes, now)),
+        ...alongside,
+      ],
+      {tables: tables.length ? [...tables, 'syncMeta'] : [], origin: 'edit'},
     );
   }
 
-  async commit(statements: Statement[], commit: Commit): Promise<void> {
-    await this.driver.batch(statements);
-    this.listeners.forEach(listener => listener(commit));
+  commit(statements: Statement[], commit: Commit): Promise<void> {
+    return this.write(async () => statements, commit);
   }
 
   subscribe(listener: (commit: Commit) => void): Stop {
@@ -96,7 +103,21 @@ export class Database {
     return () => this.listeners.delete(listener);
   }
 
-  close(): Promise<void> {
-    return this.driver.close();
+  async close(): Promise<void> {
+    await this.lastWrite;
+    await this.driver.close();
+  }
+
+  /** In turn, so that nothing is written between an edit's reading a record and its saving it. */
+  private async write(
+    prepare: () => Promise<Statement[]>,
+    commit: Commit,
+  ): Promise<void> {
+    const written = this.lastWrite.then(async () =>
+      this.driver.batch(await prepare()),
+    );
+    this.lastWrite = written.catch(() => {});
+    await written;
+    this.listeners.forEach(listener => listener(commit));
   }
 }

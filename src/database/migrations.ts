@@ -54,6 +54,8 @@ const MIGRATIONS: string[][] = [
     'CREATE INDEX refusedRecords ON syncMeta (dirty) WHERE refusal IS NOT NULL',
   ],
   [
+    `CREATE TABLE recordNotes (notedTable TEXT NOT NULL, notedId TEXT NOT NULL, stamps TEXT, newer TEXT,
+      PRIMARY KEY (notedTable, notedId))`,
     'ALTER TABLE lots ADD COLUMN lotNumber TEXT',
     'ALTER TABLE lots ADD COLUMN seedsPerKg REAL',
     'ALTER TABLE products ADD COLUMN targetSeedsPerHa REAL',
@@ -63,6 +65,14 @@ const MIGRATIONS: string[][] = [
     'ALTER TABLE tankAssignments ADD COLUMN endSeedsPerKg REAL',
   ],
 ];
+
+/** The columns of a table that older versions of the app lack. */
+export const addedColumns = (table: string): string[] =>
+  MIGRATIONS.flat().flatMap(sql => {
+    const [, altered, column] =
+      /^ALTER TABLE (\w+) ADD COLUMN (\w+)/.exec(sql) ?? [];
+    return altered === table ? [column] : [];
+  });
 
 export async function migrate(driver: SqlDriver): Promise<void> {
   const [{user_version: format}] = await driver.select<{user_version: number}>(

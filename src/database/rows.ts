@@ -8,7 +8,7 @@ export type Row = Record<string, SqlValue>;
 const isJson = ({kind}: Column): boolean =>
   kind === 'list' || kind === 'object';
 
-export function toSqlValue(column: Column, value: unknown): SqlValue {
+function toSqlValue(column: Column, value: unknown): SqlValue {
   if (column.kind === 'flag') {
     return value ? 1 : 0;
   }
@@ -17,6 +17,12 @@ export function toSqlValue(column: Column, value: unknown): SqlValue {
   }
   return isJson(column) ? JSON.stringify(value) : (value as SqlValue);
 }
+
+export const rowOf = (
+  columns: [string, Column][],
+  record: object,
+): SqlValue[] =>
+  columns.map(([name, column]) => toSqlValue(column, (record as Row)[name]));
 
 /** Turns whole rows of a table into its records. */
 export function fromRows<T extends TableName>(

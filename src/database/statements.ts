@@ -1,7 +1,7 @@
 import type {Statement} from '../core/ports/storage';
 import {columnsOf} from '../core/records/tables';
 import type {Change, EpochMs} from '../core/records/types';
-import {toSqlValue} from './rows';
+import {rowOf} from './rows';
 
 /** Writes a record and marks it dirty. Its stamp passes the version it replaces, whatever the clock says. */
 export function saveStatements(
@@ -9,16 +9,11 @@ export function saveStatements(
   now: EpochMs,
 ): Statement[] {
   const columns = columnsOf(table).filter(([name]) => name !== 'updatedAt');
-  const values = record as Record<string, unknown>;
   return [
     [
       `INSERT OR REPLACE INTO ${table} (updatedAt, ${columns.map(([name]) => name).join(', ')})
        VALUES (MAX(?, IFNULL((SELECT updatedAt + 1 FROM ${table} WHERE id = ?), 0))${', ?'.repeat(columns.length)})`,
-      [
-        Math.round(now),
-        record.id,
-        ...columns.map(([name, column]) => toSqlValue(column, values[name])),
-      ],
+      [Math.round(now), record.id, ...rowOf(columns, record)],
     ],
     [
       `INSERT OR REPLACE INTO syncMeta (tableName, recordId, dirty, lastSyncedAt)

@@ -1,9 +1,10 @@
 import {TABLE_NAMES} from '../core/records/tables';
-import type {EpochMs, Session, Synced, TableName} from '../core/records/types';
+import type {EpochMs, Session, TableName} from '../core/records/types';
 import {claimOf, type Claim} from '../core/sync/claim';
-import {toWire, type WireEntry} from '../core/sync/wire';
+import type {WireEntry} from '../core/sync/wire';
 import type {Database} from './Database';
-import {fromRows, type Row} from './rows';
+import {entryOf, readNoted, withNotes, type Noted} from './recordNotes';
+import type {Row} from './rows';
 
 /** One version of a record, and the entry that carries it to the server. */
 export interface Outgoing {
@@ -31,16 +32,10 @@ export const ALL_BUT_SAMPLES = TABLE_NAMES.filter(table => table !== 'samples');
 const dirtyIn = (tables: TableName[]): string =>
   `dirty = 1 AND tableName IN ('${tables.join("', '")}')`;
 
-const outgoing = (
-  table: TableName,
-  record: Synced,
-  claim?: Claim,
-): Outgoing => ({
-  table,
-  id: record.id,
-  updatedAt: record.updatedAt,
-  entry: {table, record: toWire(table, record), claim},
-});
+function outgoing(table: TableName, noted: Noted, claim?: Claim): Outgoing {
+  const {id, updatedAt} = noted.record;
+  return {table, id, updatedAt, entry: {...entryOf(table, noted), claim}};
+}
 
 async function dirtyRecords(
   database: Database,
@@ -49,12 +44,12 @@ async function dirtyRecords(
   afterId = '',
 ): Promise<Outgoing[]> {
   const rows = await database.select<Row>(
-    `SELECT ${table}.* FROM ${DIRTY} CROSS JOIN ${table} ON id = recordId
+    `SELECT ${table}.*, stamps, newer FROM ${DIRTY} CROSS JOIN ${table} ON id = recordId ${withNotes(table)}
      WHERE ${dirtyIn([table])} AND recordId > ? AND refusal IS NULL
      ORDER BY recordId LIMIT CAST(? AS INTEGER)`,
     [afterId, limit],
   );
-  return fromRows(table, rows).map(record => outgoing(table, record));
+  return readNoted(table, rows).map(noted => outgoing(table, noted));
 }
 
 /** Read in one query with their sessions, so that no tank goes out under another phone's claim. */
@@ -62,16 +57,18 @@ async function dirtyTanks(
   database: Database,
   limit: number,
 ): Promise<Outgoing[]> {
+  const table = 'tankAssignments';
   const rows = await database.select<Row>(
-    `SELECT tank.*, deviceId, state, flags FROM ${DIRTY} CROSS JOIN tankAssignments tank ON tank.id = recordId
+    `SELECT ${table}.*, stamps, newer, deviceId, state, flags FROM ${DIRTY}
+     CROSS JOIN ${table} ON ${table}.id = recordId ${withNotes(table)}
      LEFT JOIN sessions ON sessions.id = sessionId
-     WHERE ${dirtyIn(['tankAssignments'])} AND refusal IS NULL LIMIT CAST(? AS INTEGER)`,
+     WHERE ${dirtyIn([table])} AND refusal IS NULL LIMIT CAST(? AS INTEGER)`,
     [limit],
   );
   return rows.map(({deviceId, state, flags, ...row}) =>
     outgoing(
-      'tankAssignments',
-      fromRows('tankAssignments', [row])[0],
+      table,
+      readNoted(table, [row])[0],
       deviceId
         ? claimOf({deviceId, state, flags: JSON.parse(`${flags}`)} as Session)
         : undefined,

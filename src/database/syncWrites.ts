@@ -1,9 +1,11 @@
 import type {SqlValue, Statement} from '../core/ports/storage';
 import {columnsOf, TABLE_NAMES} from '../core/records/tables';
 import type {EpochMs, TableName} from '../core/records/types';
-import {fromWire, type WireEntry} from '../core/sync/wire';
+import {isKnownTable, splitNewer} from '../core/sync/newer';
+import {fromWire, WHOLE_TABLES, type WireEntry} from '../core/sync/wire';
 import type {Database} from './Database';
-import {toSqlValue} from './rows';
+import {notesRow, notesStatement} from './recordNotes';
+import {rowOf} from './rows';
 import {REFUSED, type Outgoing} from './syncReads';
 
 /** Under Android's 999, with room for a statement's own. */
@@ -16,7 +18,7 @@ function overRows(
   sql: (values: string) => string,
   leading: SqlValue[] = [],
 ): Statement[] {
-  const width = rows[0].length;
+  const width = rows[0]?.length ?? 1;
   const tuple = `(?${', ?'.repeat(width - 1)})`;
   const step = Math.floor(MAX_VARIABLES / width);
   const statements: Statement[] = [];
@@ -69,39 +71,57 @@ export const refuseStatements = (
   message: string,
 ): Statement[] => markSent(sent.table, [sent], 'refusal = ?', message);
 
-/** Takes the server's versions, except over a dirty record: its own push will settle that one. */
-export function adoptStatements(
+function adoptInto(
+  table: TableName,
   entries: WireEntry[],
   now: EpochMs,
 ): Statement[] {
-  return byTable(entries).flatMap(([table, ofTable]) => {
-    const columns = columnsOf(table);
-    const names = columns.map(([name]) => name).join(', ');
-    const notDirty = `NOT EXISTS (SELECT 1 FROM syncMeta
-      WHERE tableName = '${table}' AND recordId = page.id AND dirty = 1)`;
-    const rows = ofTable.map(({record}) => {
-      const values = fromWire(table, record) as object as Record<
-        string,
-        unknown
-      >;
-      return columns.map(([name, column]) => toSqlValue(column, values[name]));
-    });
-    return [
-      ...overRows(
-        rows,
-        values =>
-          `INSERT OR REPLACE INTO ${table} (${names}) WITH page (${names}) AS (${values})
-           SELECT * FROM page WHERE ${notDirty}`,
-      ),
-      ...overRows(
-        ofTable.map(({record}) => [record.id, now]),
-        values =>
-          `INSERT OR REPLACE INTO syncMeta (tableName, recordId, dirty, lastSyncedAt)
-           WITH page (id, at) AS (${values}) SELECT '${table}', id, 0, at FROM page WHERE ${notDirty}`,
-      ),
-    ];
+  const columns = columnsOf(table);
+  const names = columns.map(([name]) => name).join(', ');
+  const notDirty = `NOT EXISTS (SELECT 1 FROM syncMeta
+    WHERE tableName = '${table}' AND recordId = page.id AND dirty = 1)`;
+  const notes: SqlValue[][] = [];
+  const rows = entries.map(({record, stamps = null}) => {
+    const {known, newer} = splitNewer(table, record);
+    if (newer || stamps || !WHOLE_TABLES.includes(table)) {
+      notes.push(notesRow(table, record.id, {stamps, newer}));
+    }
+    return rowOf(columns, fromWire(table, known));
   });
+  return [
+    ...overRows(
+      rows,
+      values =>
+        `INSERT OR REPLACE INTO ${table} (${names}) WITH page (${names}) AS (${values})
+         SELECT * FROM page WHERE ${notDirty}`,
+    ),
+    ...overRows(
+      notes,
+      values =>
+        `INSERT OR REPLACE INTO recordNotes WITH page (name, id, stamps, newer) AS (${values})
+         SELECT * FROM page WHERE ${notDirty}`,
+    ),
+    ...overRows(
+      entries.map(({record}) => [record.id, now]),
+      values =>
+        `INSERT OR REPLACE INTO syncMeta (tableName, recordId, dirty, lastSyncedAt)
+         WITH page (id, at) AS (${values}) SELECT '${table}', id, 0, at FROM page WHERE ${notDirty}`,
+    ),
+  ];
 }
+
+/** Takes the server's versions, except over a dirty record: its own push will settle that one. */
+export const adoptStatements = (
+  entries: WireEntry[],
+  now: EpochMs,
+): Statement[] =>
+  byTable(entries).flatMap(([table, ofTable]) =>
+    isKnownTable(table)
+      ? adoptInto(table, ofTable, now)
+      : ofTable.map(({record, stamps = null}) =>
+          notesStatement(table, record.id, {stamps, newer: record}),
+        ),
+  );
 
 export const RETRY_REFUSED: Statement = [
   `UPDATE ${REFUSED} SET refusal = NULL WHERE dirty = 1 AND refusal IS NOT NULL`,

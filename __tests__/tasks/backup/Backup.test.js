@@ -1,5 +1,4 @@
 import {refusedRecords} from '../../../src/database/syncReads';
-import {Backup} from '../../../src/tasks/backup/Backup';
 import {
   DAY_MS,
   field,
@@ -9,9 +8,8 @@ import {
   session,
   tank,
 } from '../../server/harness';
-import {openWorkspace} from '../../support/farm';
 import {openRig} from '../../support/rig';
-import {changes, retryWithoutTimers, watchCalls} from './phones';
+import {launchBackup, retryWithoutTimers, watchCalls} from './phones';
 
 retryWithoutTimers();
 
@@ -23,24 +21,7 @@ beforeEach(async () => {
   calls = watchCalls(rig);
 });
 
-async function launch(phone = rig.addPhone()) {
-  const workspace = await openWorkspace(rig, {phone});
-  const backup = new Backup(workspace);
-  const states = [];
-  backup.store.subscribe(state => states.push(state));
-  await backup.start();
-  await rig.settle();
-  const {database} = workspace;
-  return {
-    phone,
-    backup,
-    database,
-    states,
-    state: backup.store.getState,
-    save: (...entries) => database.save(changes(...entries)),
-    nameOf: async id => (await database.get('fields', id))?.name,
-  };
-}
+const launch = phone => launchBackup(rig, {phone});
 
 const dropConnection = () => Promise.reject(new TypeError('No signal'));
 

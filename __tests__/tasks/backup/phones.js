@@ -1,5 +1,7 @@
 import {timeoutManager} from '@tanstack/react-query';
 import {fromWire} from '../../../src/core/sync/wire';
+import {Backup} from '../../../src/tasks/backup/Backup';
+import {openWorkspace} from '../../support/farm';
 
 /** A retry waits on a real timer of 0 ms, during which the rig's clock could run on by seconds. */
 export const retryWithoutTimers = () =>
@@ -40,5 +42,28 @@ export function watchCalls(rig) {
     to: path => calls.filter(call => call.path === path),
     before: (path, run) => hooks.push({when: 'before', path, run}),
     after: (path, run) => hooks.push({when: 'after', path, run}),
+  };
+}
+
+/** A phone on which only the backup runs. */
+export async function launchBackup(rig, {phone = rig.addPhone(), online} = {}) {
+  if (online !== undefined) {
+    phone.set({online});
+  }
+  const workspace = await openWorkspace(rig, {phone});
+  const backup = new Backup(workspace);
+  const states = [];
+  backup.store.subscribe(state => states.push(state));
+  await backup.start();
+  await rig.settle();
+  const {database} = workspace;
+  return {
+    phone,
+    backup,
+    database,
+    states,
+    state: backup.store.getState,
+    save: (...entries) => database.save(changes(...entries)),
+    nameOf: async id => (await database.get('fields', id))?.name,
   };
 }

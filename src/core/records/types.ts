@@ -234,5 +234,10 @@ export type Draft<T extends Synced> = Omit<T, 'updatedAt' | 'deleted'> & {
 };
 
 export type Change = {
-  [T in TableName]: {table: T; record: Draft<Records[T]>};
+  [T in TableName]: {
+    table: T;
+    record: Draft<Records[T]>;
+    /** The version that the edit was made on. Parts that do not differ from it are left as they are stored. */
+    from?: Draft<Records[T]> | null;
+  };
 }[TableName];

@@ -25,4 +25,4 @@ const strength = ({finished, takenOver}: Claim): number =>
  * over out of range goes on stamping its copy, so between two phones the later stamp proves nothing.
  */
 export const compareClaims = (a: Claim, b: Claim): number =>
-  a.deviceId === b.deviceId ? 0 : strength(a) - strength(b);
+  strength(a) - strength(b);

@@ -1,8 +1,14 @@
 import {columnsOf, TABLE_NAMES} from '../records/tables';
 import type {Records, Synced, TableName} from '../records/types';
 import type {Claim} from './claim';
+import type {Stamps} from './parts';
 
 export const MAX_PAGE_RECORDS = 1000;
+
+/** Written all day. They start no backup of their own, and travel after everything else. */
+export const BULK_TABLES: TableName[] = ['samples'];
+/** Their records are never edited in parts, so the later version replaces the whole. */
+export const WHOLE_TABLES: TableName[] = [...BULK_TABLES, 'harvestRecords'];
 
 /** A record as it travels: the same columns, with times in ISO 8601. */
 export type WireRecord = {id: string} & Record<string, unknown>;
@@ -10,6 +16,8 @@ export type WireRecord = {id: string} & Record<string, unknown>;
 export interface WireEntry {
   table: TableName;
   record: WireRecord;
+  /** Without them, every part counts as edited at `updatedAt`. */
+  stamps?: Stamps;
   /** On a pushed tank assignment: its session as the sender has it. */
   claim?: Claim;
 }
@@ -50,7 +58,7 @@ function convertTimes<From>(
 ): unknown {
   const converted: Record<string, unknown> = {...record};
   for (const name of TIME_COLUMNS[table]) {
-    if (converted[name] !== null) {
+    if (converted[name] !== null && converted[name] !== undefined) {
       converted[name] = convert(converted[name] as From);
     }
   }
@@ -65,5 +73,5 @@ export const toWire = (table: TableName, record: Synced): WireRecord =>
 
 export const fromWire = <T extends TableName>(
   table: T,
-  record: WireRecord,
+  record: object,
 ): Records[T] => convertTimes(table, record, Date.parse) as Records[T];

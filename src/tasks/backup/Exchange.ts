@@ -135,7 +135,7 @@ export class Exchange {
   private async push(page: Outgoing[]): Promise<void> {
     const {cursor, refused, winners} = await this.call<PushReply>(
       'POST',
-      '/sync/push',
+      '/sync/push?all=true',
       {cursor: this.cursor, records: page.map(({entry}) => entry)},
     );
     const refusedAt = new Set(refused.map(({index}) => index));
@@ -160,7 +160,7 @@ export class Exchange {
     const since = this.cursor;
     const reply = await this.call<PullReply>(
       'GET',
-      `/sync/pull?since=${since}&limit=${this.calls.pageRecords}&count=${count}`,
+      `/sync/pull?all=true&since=${since}&limit=${this.calls.pageRecords}&count=${count}`,
     );
     if (reply.cursor !== since) {
       this.saveReply = () => this.save([], reply.records, reply.cursor);

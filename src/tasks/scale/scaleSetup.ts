@@ -3,18 +3,12 @@ import type {NearbyScale} from '../../core/ports/bluetooth';
 import {TABLES} from '../../core/records/tables';
 import type {Scale} from '../../core/records/types';
 import type {Unit} from '../../core/units';
-import {saveStatements} from '../../database/statements';
 import type {Workspace} from '../Workspace';
 import type {ScaleFeed} from './ScaleFeed';
 import {openSessions, refuseFor, whyNotSelectable} from './selection';
 
 type Site = Workspace & {scale: ScaleFeed};
 
-/**
- * A scale that has only been paired has no zero of its own. Its record is stamped older than any
- * other, so a tare made on another phone wins even if this one has yet to hear of it.
- */
-const UNTARED_STAMP = 1;
 /** Any longer, and the tank might have been filled since it was called empty. */
 const SETTLE_TIMEOUT_MS = 60_000;
 const LOOK_EVERY_MS = 200;
@@ -49,10 +43,9 @@ export async function pairScale(
   equipmentId: string,
   {serial, name}: Pick<NearbyScale, 'serial' | 'name'>,
 ): Promise<void> {
-  const {database, devices} = site;
+  const {database} = site;
   refuseFor(await whyScaleIsBusy(site, equipmentId));
   const equipment = (await database.get('equipment', equipmentId))!;
-  const known = await database.get('scales', serial);
   const scale = {
     id: serial,
     name: name.trim().slice(0, TABLES.scales.name.maxLength) || serial,
@@ -60,18 +53,15 @@ export async function pairScale(
     calibrationFactors: [1, 1],
     lastSeenAt: null,
   };
-  await database.commit(
-    [
-      ...(known
-        ? []
-        : saveStatements({table: 'scales', record: scale}, UNTARED_STAMP)),
-      ...saveStatements(
-        {table: 'equipment', record: {...equipment, scaleId: serial}},
-        devices.clock.wallMs(),
-      ),
-    ],
-    {tables: ['scales', 'equipment', 'syncMeta'], origin: 'edit'},
-  );
+  await database.save([
+    // As nothing is changed from it, a zero set on any phone stands, even if this one has yet to hear of it.
+    {table: 'scales', record: scale, from: scale},
+    {
+      table: 'equipment',
+      record: {...equipment, scaleId: serial},
+      from: equipment,
+    },
+  ]);
   await site.scale.select(equipmentId);
 }
 
@@ -125,7 +115,7 @@ async function adjust(
   }
   const {scale, grossKg} = settled;
   refuseFor(await whyScaleIsBusy(site, job.equipmentId));
-  await site.database.put('scales', change(scale, grossKg));
+  await site.database.put('scales', change(scale, grossKg), scale);
   await site.scale.refresh();
   return {formerKg: netKgOf(scale, job.tankIndex, grossKg)};
 }
