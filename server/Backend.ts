@@ -5,6 +5,8 @@ import type {Store} from './store/schema';
 export interface Backend {
   store: Store;
   now(): EpochMs;
+  /** Hears of each fault of the server's own. */
+  log?(line: string): void;
   /** scrypt's N for new passwords, where the default is too slow to test with. */
   passwordCost?: number;
 }

@@ -11,19 +11,21 @@ import {sharingRoutes} from './sharing/routes';
 import {syncRoutes} from './sync/routes';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
+/** SQLite's and PostgreSQL's codes for a write that found no room. */
+const NO_ROOM = ['SQLITE_FULL', 'SQLITE_IOERR_WRITE', '53100'];
+const UNWELL_FOR_MS = 5 * 60_000;
+const DISK_FULL = "The server's disk is full. Tell whoever runs it.";
 
-export interface AppOptions {
-  /** Addresses of the proxies whose X-Forwarded-For is believed, separated by commas. */
-  trustProxy?: string;
-  /** Hears of each fault of the server's own. */
-  log?(line: string): void;
-}
-
-/** The routes over an open store, which is closed with the app. */
+/**
+ * The routes over an open store, which is closed with the app.
+ * `trustProxy` lists the proxies whose X-Forwarded-For is believed, or is "none".
+ */
 export function buildApp(
   backend: Backend,
-  {trustProxy, log}: AppOptions = {},
+  trustProxy = 'loopback',
 ): FastifyInstance {
+  let diskFullAt = -Infinity;
+
   function answerError(
     error: FastifyError,
     request: FastifyRequest,
@@ -32,23 +34,31 @@ export function buildApp(
     if (error instanceof Refusal && error.retryAfterS) {
       reply.header('Retry-After', error.retryAfterS);
     }
-    if (error.statusCode && error.statusCode < 500) {
-      reply.code(error.statusCode).send({message: error.message});
+    if (error instanceof Refusal || error.statusCode! < 500) {
+      reply.code(error.statusCode!).send({message: error.message});
       return;
     }
     // The route's pattern stands in for the URL, which can hold a share code.
-    log?.(`${request.method} ${request.routeOptions.url}: ${error.stack}`);
+    backend.log?.(
+      `${request.method} ${request.routeOptions.url}: ${error.stack}`,
+    );
+    if (NO_ROOM.includes(error.code)) {
+      diskFullAt = backend.now();
+      reply.code(507).send({message: DISK_FULL});
+      return;
+    }
     reply
       .code(500)
       .send({message: 'The server has a fault. Try again in a while.'});
   }
 
   const app = Fastify({
-    trustProxy,
+    trustProxy: trustProxy !== 'none' && trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 120_000,
     frameworkErrors: answerError,
   });
+  app.removeContentTypeParser('text/plain');
   app.decorateRequest('caller');
   app.setErrorHandler(answerError);
   app.addHook('onRequest', async (_request, reply) => {
@@ -57,6 +67,9 @@ export function buildApp(
   app.addHook('onClose', () => backend.store.destroy());
 
   app.get('/health', async () => {
+    if (backend.now() - diskFullAt < UNWELL_FOR_MS) {
+      throw new Refusal(503, DISK_FULL);
+    }
     await backend.store.selectFrom('users').select('id').limit(1).execute();
     return {ok: true};
   });

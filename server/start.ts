@@ -1,12 +1,17 @@
 import type {FastifyInstance} from 'fastify';
 import type {AddressInfo} from 'node:net';
-import {buildApp, type AppOptions} from './app';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {buildApp} from './app';
 import {openStore, type StoreLocation} from './store/openStore';
 
-export interface ServerOptions extends StoreLocation, AppOptions {
+/** How long calls under way get to finish when the server is stopped. */
+const GRACE_MS = 5000;
+
+export interface ServerOptions extends StoreLocation {
   /** 0 takes any free port. */
   port: number;
   host?: string;
+  trustProxy?: string;
   /** Adds routes or hooks on the same origin, before the server listens. */
   extend?(app: FastifyInstance): unknown;
 }
@@ -21,8 +26,8 @@ export async function startServer(
 ): Promise<RunningServer> {
   const {port, host = '127.0.0.1', extend} = options;
   const app = buildApp(
-    {store: await openStore(options), now: Date.now},
-    options,
+    {store: await openStore(options), now: Date.now, log: console.error},
+    options.trustProxy,
   );
   try {
     await extend?.(app);
@@ -34,6 +39,11 @@ export async function startServer(
   const bound = (app.server.address() as AddressInfo).port;
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${bound}`,
-    close: () => app.close(),
+    close() {
+      void sleep(GRACE_MS, null, {ref: false}).then(() =>
+        app.server.closeAllConnections(),
+      );
+      return app.close();
+    },
   };
 }

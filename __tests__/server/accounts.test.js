@@ -102,7 +102,7 @@ describe.each(ENGINES)('accounts on %s', engine => {
   });
 
   test('wrong passwords are limited without locking out the crew', async () => {
-    const server = await openServer(engine, {trustProxy: 'loopback'});
+    const server = await openServer(engine);
     const from = address => server.client(null, {'x-forwarded-for': address});
     const signedIn = await server.signUp();
     await server.signUp('neighbour@example.com');
@@ -123,16 +123,44 @@ describe.each(ENGINES)('accounts on %s', engine => {
     expect((await yard.signIn(EMAIL)).status).toBe(200);
   });
 
-  test('a forwarded address is ignored unless the proxy is trusted', async () => {
+  test.each([
+    ['when no proxy is trusted', 'none', n => `192.0.2.${n}`],
+    ['within one IPv6 line', undefined, n => `2001:db8::${n}:1`],
+    [
+      "when they are the caller's own words",
+      undefined,
+      n => `192.0.2.${n}, 198.51.100.1`,
+    ],
+  ])(
+    'forwarded addresses count as one %s',
+    async (_, trustProxy, forwarded) => {
+      const server = await openServer(engine, {trustProxy});
+      const statuses = [];
+      for (let guess = 0; guess <= 10; guess++) {
+        const client = server.client(null, {
+          'x-forwarded-for': forwarded(guess),
+        });
+        statuses.push((await client.signIn(EMAIL)).status);
+      }
+      expect(statuses.slice(-2)).toEqual([401, 429]);
+    },
+  );
+
+  test('changing the password needs the old one, and signs out the other phones', async () => {
     const server = await openServer(engine);
-    const statuses = [];
-    for (let guess = 0; guess <= 10; guess++) {
-      const client = server.client(null, {
-        'x-forwarded-for': `192.0.2.${guess}`,
-      });
-      statuses.push((await client.signIn(EMAIL)).status);
-    }
-    expect(statuses.slice(-2)).toEqual([401, 429]);
+    const office = await server.signUp();
+    const cab = server.client((await office.signIn(EMAIL)).token);
+    const change = (password, newPassword) =>
+      office.call('PUT', '/account/password', {password, newPassword});
+    expect((await change('not the one', 'a new one')).status).toBe(403);
+    expect((await change(PASSWORD, 'short')).status).toBe(400);
+    expect((await cab.pull()).status).toBe(200);
+
+    expect((await change(PASSWORD, 'a new one')).status).toBe(200);
+    expect((await office.pull()).status).toBe(200);
+    expect((await cab.pull()).status).toBe(401);
+    expect((await cab.signIn(EMAIL)).status).toBe(401);
+    expect((await cab.signIn(EMAIL, 'a new one')).status).toBe(200);
   });
 });
 

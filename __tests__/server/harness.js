@@ -119,11 +119,13 @@ export async function openServer(engine, options = {}) {
   };
   async function open() {
     const store = await openStore(server.location);
-    server.backend = {store, now: () => server.nowMs, passwordCost: 2};
-    const app = buildApp(server.backend, {
-      trustProxy: options.trustProxy,
+    server.backend = {
+      store,
+      now: () => server.nowMs,
+      passwordCost: 2,
       log: line => server.logged.push(line),
-    });
+    };
+    const app = buildApp(server.backend, options.trustProxy);
     server.app = app;
     afterThisTest(() => server.app === app && app.close());
   }

@@ -1,39 +1,38 @@
 import {randomUUID} from 'node:crypto';
 import type {User} from '../../src/core/records/types';
 import type {Backend} from '../Backend';
-import {countFailure, refuseIfSpent} from '../limits';
+import {refuseIfSpent, spend} from '../limits';
 import {Refusal} from '../Refusal';
 import {lockAccount} from '../store/openStore';
 import type {Schema, Store} from '../store/schema';
 import {hashPassword, matchesPassword} from './passwords';
-import {issueToken} from './tokens';
 
 interface Credentials {
   email: string;
   password: string;
 }
 
-export interface SignIn {
-  token: string;
-  user: User;
+interface Attempt extends Credentials {
+  address: string;
+  /** Thrown for a wrong password, and for an unknown email alike. */
+  wrong: Refusal;
 }
 
-const WRONG = 'That email and password do not match. Check both and try again.';
-
-const toUser = ({id, email, createdAt}: Schema['users']): User => ({
+export const toUser = ({id, email, createdAt}: Schema['users']): User => ({
   id,
   email,
   createdAt: new Date(createdAt).toISOString(),
 });
 
-const findUser = (
+export const findUser = (
   store: Store,
-  email: string,
+  by: 'id' | 'email',
+  value: string,
 ): Promise<Schema['users'] | undefined> =>
   store
     .selectFrom('users')
     .selectAll()
-    .where('email', '=', email)
+    .where(by, '=', value)
     .executeTakeFirst();
 
 export async function createUser(
@@ -57,60 +56,74 @@ export async function createUser(
   return toUser(created);
 }
 
-export async function signIn(
+/** Checks the password, and runs `work` in a transaction in which it still holds. */
+export async function withPassword<Result>(
   backend: Backend,
-  {email, password}: Credentials,
-  address: string,
-): Promise<SignIn> {
+  {email, password, address, wrong}: Attempt,
+  work: (transaction: Store, user: Schema['users']) => Promise<Result>,
+): Promise<Result> {
   // The tight limit is on the pair, so one person's guesses stop neither the neighbours nor the owner elsewhere.
-  const limits = [
-    {key: `sign-in ${email} from ${address}`, failures: 10},
-    {key: `sign-in ${email}`, failures: 100},
-    {key: `sign-in from ${address}`, failures: 300},
-  ];
-  const checkLimits = (): Promise<void> =>
-    refuseIfSpent(backend, limits, 'wrong passwords');
-
-  await checkLimits();
-  const user = await findUser(backend.store, email);
+  const limits = {
+    what: 'wrong passwords',
+    allowed: {
+      [`sign-in ${email} from ${address}`]: 10,
+      [`sign-in ${email}`]: 100,
+      [`sign-in from ${address}`]: 300,
+    },
+  };
+  await refuseIfSpent(backend, limits);
+  const user = await findUser(backend.store, 'email', email);
   // An unknown email takes as long as a wrong password.
-  const matches = user
+  const matches = user?.passwordHash
     ? await matchesPassword(password, user.passwordHash)
     : await hashPassword(password, backend.passwordCost).then(() => false);
-  // Guesses sent together all pass the first check.
-  await checkLimits();
   if (!user || !matches) {
-    await countFailure(backend, limits);
-    throw new Refusal(401, WRONG);
+    await spend(backend, limits);
+    throw wrong;
   }
-
+  // Guesses sent together from many addresses all pass the first check.
+  await refuseIfSpent(backend, limits);
   return backend.store.transaction().execute(async store => {
     await lockAccount(store, user.id);
-    // A reset made while the password was being checked must not leave a token behind.
-    if ((await findUser(store, email))?.passwordHash !== user.passwordHash) {
-      throw new Refusal(401, WRONG);
+    if (
+      (await findUser(store, 'id', user.id))?.passwordHash !== user.passwordHash
+    ) {
+      throw wrong;
     }
-    const token = await issueToken({...backend, store}, user.id);
-    return {token, user: toUser(user)};
+    return work(store, user);
   });
 }
 
-/** Sets the password and signs every phone of the account out. */
+/** Signs out every phone of the account but the one with `keptTokenHash`. */
+export async function setPassword(
+  transaction: Store,
+  userId: string,
+  passwordHash: string,
+  keptTokenHash = '',
+): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({passwordHash})
+    .where('id', '=', userId)
+    .execute();
+  await transaction
+    .deleteFrom('tokens')
+    .where('userId', '=', userId)
+    .where('hash', '!=', keptTokenHash)
+    .execute();
+}
+
 export async function resetPassword(
-  backend: Backend,
+  {store, passwordCost}: Backend,
   {email, password}: Credentials,
 ): Promise<void> {
-  const passwordHash = await hashPassword(password, backend.passwordCost);
-  await backend.store.transaction().execute(async store => {
-    const user = await store
-      .updateTable('users')
-      .set({passwordHash})
-      .where('email', '=', email)
-      .returning('id')
-      .executeTakeFirst();
-    if (!user) {
-      throw new Refusal(404, `There is no account for ${email}.`);
-    }
-    await store.deleteFrom('tokens').where('userId', '=', user.id).execute();
+  const passwordHash = await hashPassword(password, passwordCost);
+  const user = await findUser(store, 'email', email);
+  if (!user) {
+    throw new Refusal(404, `There is no account for ${email}.`);
+  }
+  await store.transaction().execute(async transaction => {
+    await lockAccount(transaction, user.id);
+    await setPassword(transaction, user.id, passwordHash);
   });
 }

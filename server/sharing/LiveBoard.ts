@@ -2,10 +2,13 @@ import {sql} from 'kysely';
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {LiveDevice, LiveWeights} from '../../src/core/sync/live';
 import type {Backend} from '../Backend';
+import {Refusal} from '../Refusal';
 import {lookup} from '../store/lookup';
 import type {Schema} from '../store/schema';
+import {Turns} from '../Turns';
 
-const MAX_DEVICES = 20;
+const MAX_DEVICES = 100;
+const MAX_LISTED = 20;
 const MAX_BATCH_ROWS = 1000;
 const REST_BETWEEN_COMMITS_MS = 15;
 /** A device this far behind its account's newest is no longer part of the crew. */
@@ -18,7 +21,15 @@ const weightsByCode = lookup((store, code) =>
     .select(['userId', 'json', 'updatedAt'])
     .where('shareCodes.code', '=', code)
     .orderBy('updatedAt', 'desc')
-    .limit(sql.lit(MAX_DEVICES)),
+    .limit(sql.lit(MAX_LISTED)),
+);
+
+const devicesByUser = lookup((store, userId) =>
+  store
+    .selectFrom('shareCodes')
+    .leftJoin('liveWeights', 'liveWeights.code', 'shareCodes.code')
+    .select(['shareCodes.code', 'deviceId', 'updatedAt'])
+    .where('userId', '=', userId),
 );
 
 interface Batch {
@@ -30,11 +41,57 @@ interface Batch {
 export class LiveBoard {
   private filling: Batch | null = null;
   private writing: Promise<unknown> = Promise.resolve();
+  private readonly newcomers = new Turns(MAX_DEVICES, 'new devices');
 
   constructor(private readonly backend: Backend) {}
 
-  /** Weights that arrive together share one commit, as a disk cannot be synced for each. */
+  /** Gives the account's share code. */
   async publish(
+    userId: string,
+    deviceId: string,
+    weights: LiveWeights,
+  ): Promise<string> {
+    const {store, now} = this.backend;
+    const {code, known} = await this.admit(userId, deviceId);
+    if (known) {
+      await this.post(code, deviceId, weights);
+      return code;
+    }
+    // One at a time, or devices that come together would all find room.
+    await this.newcomers.take(userId, async () => {
+      await this.admit(userId, deviceId);
+      await store
+        .deleteFrom('liveWeights')
+        .where('code', '=', code)
+        .where('updatedAt', '<', now() - RETIRED_AFTER_MS)
+        .execute();
+      await this.post(code, deviceId, weights);
+    });
+    return code;
+  }
+
+  private async admit(
+    userId: string,
+    deviceId: string,
+  ): Promise<{code: string; known: boolean}> {
+    const rows = await devicesByUser(this.backend.store, userId);
+    if (!rows.length) {
+      throw new Refusal(403, 'Sharing is off. Turn it on in Settings.');
+    }
+    const sinceMs = this.backend.now() - RETIRED_AFTER_MS;
+    const crew = rows.filter(({updatedAt}) => (updatedAt ?? 0) >= sinceMs);
+    const known = crew.some(row => row.deviceId === deviceId);
+    if (!known && crew.length >= MAX_DEVICES) {
+      throw new Refusal(
+        429,
+        `An account can share from at most ${MAX_DEVICES} devices in a day. Turning sharing off and on starts afresh.`,
+      );
+    }
+    return {code: rows[0].code, known};
+  }
+
+  /** Weights that arrive together share one commit, as a disk cannot be synced for each. */
+  private async post(
     code: string,
     deviceId: string,
     weights: LiveWeights,
@@ -84,7 +141,8 @@ export class LiveBoard {
     if (this.filling?.rows === rows) {
       this.filling = null;
     }
-    await this.backend.store
+    const {store} = this.backend;
+    await store
       .insertInto('liveWeights')
       // In one order, so that two processes cannot deadlock.
       .values([...rows.keys()].sort().map(key => rows.get(key)!))
@@ -94,6 +152,20 @@ export class LiveBoard {
           updatedAt: ref('excluded.updatedAt'),
         })),
       )
+      .execute();
+    // A code may have been revoked while its weights waited.
+    const revoked = store
+      .selectFrom('shareCodes')
+      .select('code')
+      .where(
+        'code',
+        'in',
+        [...rows.values()].map(row => row.code),
+      )
+      .where('userId', 'is', null);
+    await store
+      .deleteFrom('liveWeights')
+      .where('code', 'in', revoked)
       .execute();
   }
 }

@@ -6,7 +6,8 @@ import type {LiveWeights, SharingReply} from '../../src/core/sync/live';
 import {signedIn} from '../accounts/tokens';
 import type {Backend} from '../Backend';
 import {columnRule, idRule, objectRule} from '../columnRules';
-import {parseRequest, Refusal} from '../Refusal';
+import {parseRequest} from '../Refusal';
+import {lockAccount} from '../store/openStore';
 import {LiveBoard} from './LiveBoard';
 import {issueShareCode, revokeShareCode, shareCodeOf} from './shareCodes';
 import {watcherOf} from './watcher';
@@ -49,11 +50,15 @@ export function sharingRoutes(app: FastifyInstance, backend: Backend): void {
     signedIn(backend),
     async ({caller: {userId}, body}): Promise<SharingReply> => {
       const {enabled} = parseRequest(sharingBody, body);
-      if (enabled) {
-        return {shareCode: await issueShareCode(store, userId)};
-      }
-      await revokeShareCode(store, userId);
-      return {shareCode: null};
+      return store.transaction().execute(async transaction => {
+        await lockAccount(transaction, userId);
+        if (!enabled) {
+          await revokeShareCode(transaction, userId);
+        }
+        return {
+          shareCode: enabled ? await issueShareCode(transaction, userId) : null,
+        };
+      });
     },
   );
 
@@ -62,12 +67,7 @@ export function sharingRoutes(app: FastifyInstance, backend: Backend): void {
     signedIn(backend),
     async ({caller, body}): Promise<SharingReply> => {
       const {deviceId, ...weights} = parseRequest(liveBody, body);
-      const shareCode = await shareCodeOf(store, caller.userId);
-      if (!shareCode) {
-        throw new Refusal(403, 'Sharing is off. Turn it on in Settings.');
-      }
-      await board.publish(shareCode, deviceId, weights);
-      return {shareCode};
+      return {shareCode: await board.publish(caller.userId, deviceId, weights)};
     },
   );
 

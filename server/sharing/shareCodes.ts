@@ -35,19 +35,20 @@ export async function issueShareCode(
   return (await shareCodeOf(store, userId)) ?? issueShareCode(store, userId);
 }
 
-export function revokeShareCode(store: Store, userId: string): Promise<void> {
-  return store.transaction().execute(async transaction => {
-    const revoked = await transaction
-      .updateTable('shareCodes')
-      .set({userId: null})
-      .where('userId', '=', userId)
-      .returning('code')
-      .executeTakeFirst();
-    if (revoked) {
-      await transaction
-        .deleteFrom('liveWeights')
-        .where('code', '=', revoked.code)
-        .execute();
-    }
-  });
+export async function revokeShareCode(
+  transaction: Store,
+  userId: string,
+): Promise<void> {
+  const revoked = await transaction
+    .updateTable('shareCodes')
+    .set({userId: null})
+    .where('userId', '=', userId)
+    .returning('code')
+    .executeTakeFirst();
+  if (revoked) {
+    await transaction
+      .deleteFrom('liveWeights')
+      .where('code', '=', revoked.code)
+      .execute();
+  }
 }

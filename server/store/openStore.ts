@@ -3,8 +3,9 @@ import {Kysely, PostgresDialect, SqliteDialect, type Dialect} from 'kysely';
 import {mkdirSync} from 'node:fs';
 import {resolve} from 'node:path';
 import pg from 'pg';
+import {Refusal} from '../Refusal';
 import {migrate} from './migrations';
-import type {Schema, Store} from './schema';
+import {CLOSED, type Schema, type Store} from './schema';
 
 /** PostgreSQL when `databaseUrl` is set, else a SQLite file in `dataDir`, else memory. */
 export interface StoreLocation {
@@ -39,6 +40,8 @@ function sqlite(dataDir?: string): Dialect {
   database.pragma('journal_mode = WAL');
   // A commit must reach the disk before a phone is told that its records are safe.
   database.pragma('synchronous = FULL');
+  // What an account has deleted must not linger in the file's free pages.
+  database.pragma('secure_delete = ON');
   const statements = new Map<string, Sqlite.Statement>();
   const prepare = (sql: string): Sqlite.Statement => {
     if (statements.size >= MAX_CACHED_STATEMENTS) {
@@ -49,7 +52,14 @@ function sqlite(dataDir?: string): Dialect {
     return statement;
   };
   return new SqliteDialect({
-    database: {prepare, close: () => database.close()},
+    database: {
+      prepare,
+      close: () => database.close(),
+      // A full disk ends a transaction. Unless Kysely can tell, its failed rollback hides the cause.
+      get inTransaction() {
+        return database.inTransaction;
+      },
+    },
   });
 }
 
@@ -74,9 +84,13 @@ export async function lockAccount(
   transaction: Store,
   userId: string,
 ): Promise<void> {
-  await transaction
+  const {numUpdatedRows} = await transaction
     .updateTable('users')
     .set(row => ({createdAt: row.ref('createdAt')}))
     .where('id', '=', userId)
-    .execute();
+    .where('passwordHash', '!=', CLOSED)
+    .executeTakeFirst();
+  if (!numUpdatedRows) {
+    throw new Refusal(401, 'This account has been deleted.');
+  }
 }

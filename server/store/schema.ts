@@ -1,6 +1,9 @@
 import type {Kysely} from 'kysely';
 import type {EpochMs, TableName} from '../../src/core/records/types';
 
+/** The `passwordHash` of a deleted account whose records are still being removed. */
+export const CLOSED = '';
+
 export interface Schema {
   users: {id: string; email: string; passwordHash: string; createdAt: EpochMs};
   tokens: {hash: string; userId: string; usedAt: EpochMs};
