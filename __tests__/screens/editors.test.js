@@ -141,7 +141,7 @@ describe('fields', () => {
 describe('products', () => {
   test('a standard bushel makes the target rate bushels an acre', async () => {
     const app = await openSettings({}, 'bu', 'Products', 'Add product');
-    app.see('No bushel weight, so shown in kg');
+    app.see('No bushel weight, so shown in lb');
     await app.press('Soybeans');
     await typeEach(app, {Name: 'Beans', 'Target rate': '1.5'});
     await app.press('Save');

@@ -65,7 +65,8 @@ test('only one product adds up in bushels', () => {
   expect(unitOf([corn, {...corn, id: 'other corn'}])).toBe('lb');
   expect(unitOf([corn, canola], {...bushels, areaUnit: 'ha'})).toBe('kg');
   expect(unitOf([corn, urea])).toBe('kg');
-  expect(unitOf([corn, null])).toBe('kg');
+  expect(unitOf([corn, null])).toBe('lb');
+  expect(unitOf([corn, {...urea, kind: 'fertilizer'}])).toBe('lb');
 });
 
 test('a small rate keeps its digits', () => {

@@ -96,7 +96,8 @@ function readNumber(
   if (!typed) {
     return refuse(`Enter this in ${unit.symbol}, not "${suffix}".`);
   }
-  if (amounts.length > 1) {
+  // Seeds come in thousands, so "34,000" can mean only one thing.
+  if (amounts.length > 1 && unit.measures !== 'seeds') {
     return refuse(
       `${digits} can be read two ways. Which do you mean?`,
       amounts.map(amount => ({

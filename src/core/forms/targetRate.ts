@@ -17,6 +17,6 @@ export const targetRateInput = (
     ? numberInput(RULE, unit, stored)
     : withCheck(numberInput({...RULE, max: Infinity}, unit, stored), kgPerHa =>
         (kgPerHa ?? 0) > MAX_SEED_KG_PER_HA
-          ? `That looks like a seed count. Enter a weight in ${unit.symbol}: the bag's tag gives its weight and its number of seeds.`
+          ? `That looks like a seed count. Enter a weight in ${unit.symbol}, or put it under Target population.`
           : null,
       );

@@ -6,11 +6,14 @@ const FT_PER_M = 1 / 0.3048;
 
 /** The user's choice of units. The settings record is one. */
 export type Units = Pick<Settings, 'weightUnit' | 'areaUnit'>;
-export type Bushelled = Pick<Product, 'bushelWeightKg'> | null | undefined;
+export type Bushelled =
+  | (Pick<Product, 'bushelWeightKg'> & Partial<Pick<Product, 'kind'>>)
+  | null
+  | undefined;
 
 /** A unit to show or type in. Records hold the base units: kg, ha, m and kg/ha. */
 export interface Unit {
-  measures: 'weight' | 'area' | 'length' | 'rate';
+  measures: 'weight' | 'area' | 'length' | 'rate' | 'seeds' | 'packs';
   symbol: string;
   perBase: number;
   /** Says why this is not the unit that the user chose. */
@@ -24,7 +27,10 @@ export const AC: Unit = {measures: 'area', symbol: 'ac', perBase: AC_PER_HA};
 export const M: Unit = {measures: 'length', symbol: 'm', perBase: 1};
 export const FT: Unit = {measures: 'length', symbol: 'ft', perBase: FT_PER_M};
 
-const KG_FOR_BUSHELS: Unit = {...KG, note: 'No bushel weight, so shown in kg'};
+const forBushels = (unit: Unit): Unit => ({
+  ...unit,
+  note: `No bushel weight, so shown in ${unit.symbol}`,
+});
 
 export const toUnit = (base: number, unit: Unit): number => base * unit.perBase;
 export const fromUnit = (amount: number, unit: Unit): number =>
@@ -37,27 +43,28 @@ export function plainWeightUnit({weightUnit, areaUnit}: Units): Unit {
     : KG;
 }
 
-/** The unit for a weight of one product. */
+/** The unit for a weight of one product. Where its bushel weight is missing that is kg, but fertilizer has none to miss. */
 export function productWeightUnit(units: Units, product: Bushelled): Unit {
-  if (units.weightUnit !== 'bu') {
+  if (units.weightUnit !== 'bu' || !product) {
     return plainWeightUnit(units);
   }
-  return product?.bushelWeightKg
+  return product.bushelWeightKg
     ? {measures: 'weight', symbol: 'bu', perBase: 1 / product.bushelWeightKg}
-    : KG_FOR_BUSHELS;
+    : forBushels(product.kind === 'fertilizer' ? plainWeightUnit(units) : KG);
 }
 
 /** The unit for a sum of weights. Bushels of different products do not add up. */
 export function totalWeightUnit(
   units: Units,
-  products: (Pick<Product, 'id' | 'bushelWeightKg'> | null)[],
+  products: ((Pick<Product, 'id'> & Bushelled) | null)[],
 ): Unit {
   const [first] = products;
   if (products.length && products.every(each => each?.id === first?.id)) {
     return productWeightUnit(units, first);
   }
-  const partsAreInKg =
-    units.weightUnit === 'bu' && products.some(each => !each?.bushelWeightKg);
+  const partsAreInKg = products.some(
+    each => productWeightUnit(units, each).symbol === 'kg',
+  );
   return partsAreInKg ? KG : plainWeightUnit(units);
 }
 
@@ -74,5 +81,18 @@ export const perArea = (weight: Unit, area: Unit): Unit => ({
   note: weight.note,
 });
 
-export const rateUnitOf = (units: Units, product: Bushelled): Unit =>
-  perArea(productWeightUnit(units, product), areaUnitOf(units));
+/** Never kg/ac for a user of bushels, who would type pounds into it. */
+export function rateUnitOf(units: Units, product: Bushelled): Unit {
+  const weight = productWeightUnit(units, product);
+  return perArea(
+    weight.note ? forBushels(plainWeightUnit(units)) : weight,
+    areaUnitOf(units),
+  );
+}
+
+/** Seeds per weight or area. With `seedsPerKg`, it shows a rate in kg/ha as a population. */
+export const seedsPer = (unit: Unit, seedsPerKg = 1): Unit => ({
+  measures: 'seeds',
+  symbol: `seeds/${unit.symbol}`,
+  perBase: seedsPerKg / unit.perBase,
+});

@@ -1,7 +1,9 @@
+import type {Product} from '../records/types';
 import {
   areaUnitOf,
   productWeightUnit,
   rateUnitOf,
+  seedsPer,
   toUnit,
   type Bushelled,
   type Unit,
@@ -52,7 +54,12 @@ function quantity(number: string, {symbol, note}: Unit): Quantity {
 /** A measured amount, given in base units, with the digits that are worth reading. */
 export function formatIn(base: number, unit: Unit): Quantity {
   const amount = toUnit(base, unit);
-  return quantity(formatNumber(amount, usualPlaces(amount, unit)), unit);
+  return quantity(
+    unit.measures === 'seeds'
+      ? formatNumber(Number(amount.toPrecision(3)))
+      : formatNumber(amount, usualPlaces(amount, unit)),
+    unit,
+  );
 }
 
 /** An amount that someone typed: all its digits in the unit it was typed in, and a few in any other. */
@@ -83,6 +90,16 @@ export const formatRate = (
   units: Units,
   product: Bushelled,
 ): Quantity => formatIn(kgPerHa, rateUnitOf(units, product));
+
+/** "Target 34,000 seeds/ac", or null for a product with none. */
+export function targetWords(product: Product, units: Units): string | null {
+  const {targetSeedsPerHa, targetRateKgPerHa} = product;
+  const target = targetSeedsPerHa
+    ? formatTyped(targetSeedsPerHa, seedsPer(areaUnitOf(units)))
+    : targetRateKgPerHa &&
+      formatTyped(targetRateKgPerHa, rateUnitOf(units, product));
+  return target ? `Target ${target.text}` : null;
+}
 
 /** "1 tank", "1,200 records". */
 export const formatCount = (count: number, noun: string): string =>

@@ -7,6 +7,7 @@ import Row from '../../components/Row';
 import Segmented from '../../components/Segmented';
 import TextField from '../../components/TextField';
 import {EQUIPMENT_TYPES} from '../../core/records/types';
+import {feedOf} from '../../core/session/plan';
 import {optionsOf} from '../../components/options';
 import {useCatalogEntry} from '../catalog/useCatalogEntry';
 import type {ScreenProps} from '../routes';
@@ -17,6 +18,11 @@ const TANK_COUNTS = [
   {value: 1, label: '1 tank'},
   {value: 2, label: '2 tanks'},
 ];
+
+const FEEDS = [
+  {value: 'halves', label: 'Each feeds half the rows'},
+  {value: 'everyRow', label: 'Both feed every row'},
+] as const;
 
 const EquipmentEdit = ({
   route,
@@ -68,6 +74,18 @@ const EquipmentEdit = ({
           </Row>
         );
       })}
+      {tanks.length > 1 && build.type !== 'tender' && (
+        <Labelled
+          label="Rows"
+          hint="Seed in one tank and fertilizer in the other always go to every row.">
+          <Segmented
+            label="Rows"
+            options={FEEDS}
+            value={feedOf(build)}
+            onChange={feed => changeBuild({feed})}
+          />
+        </Labelled>
+      )}
       <EquipmentScale
         scaleId={entry.saved?.scaleId ?? null}
         onOpen={async page => {

@@ -8,7 +8,7 @@ import {lengthUnitOf, plainWeightUnit} from '../../core/units';
 import {saveEquipment} from '../../database/catalog';
 import type {CatalogEntry} from '../catalog/useCatalogEntry';
 
-type Build = Pick<Equipment, 'type' | 'tankCount'>;
+type Build = Pick<Equipment, 'type' | 'tankCount' | 'feed'>;
 
 interface EquipmentForm {
   build: Build;
@@ -35,7 +35,7 @@ export function useEquipmentForm({
   const units = useSettings();
   const [picked, setPicked] = useState<Partial<Build>>({});
   const before = saved ?? NEW_BUILD;
-  const {type, tankCount} = {...before, ...picked};
+  const {type, tankCount, feed} = {...before, ...picked};
 
   const labels =
     saved?.tankCount === tankCount ? saved.tankLabels : usualLabels(tankCount);
@@ -61,7 +61,8 @@ export function useEquipmentForm({
   const dirty =
     forms.some(form => form.dirty) ||
     type !== before.type ||
-    tankCount !== before.tankCount;
+    tankCount !== before.tankCount ||
+    feed !== before.feed;
 
   const save = async (): Promise<boolean> => {
     const values = details.check();
@@ -75,6 +76,7 @@ export function useEquipmentForm({
         ...values,
         type,
         tankCount,
+        feed,
         tankLabels: tankValues.map(tank => tank.label),
         capacitiesKg: tankValues.map(tank => tank.capacityKg),
       });
@@ -86,7 +88,7 @@ export function useEquipmentForm({
   };
 
   return {
-    build: {type, tankCount},
+    build: {type, tankCount, feed},
     changeBuild: change => setPicked({...picked, ...change}),
     details,
     tanks,

@@ -10,7 +10,13 @@ import {
   type LotBalance,
 } from '../../core/inventory/lots';
 import type {Product} from '../../core/records/types';
-import {formatIn, formatTyped, productWeightUnit} from '../../core/units';
+import {
+  formatIn,
+  formatTyped,
+  plainWeightUnit,
+  productWeightUnit,
+  seedsPer,
+} from '../../core/units';
 
 interface Props {
   balance: LotBalance;
@@ -37,6 +43,15 @@ const LotFigures = ({balance, product}: Props): ReactElement => {
           amount={{...purchased, note: undefined}}
         />
         <FigureLine label="Loaded" amount={formatIn(loadedKg, unit)} />
+        {!!lot.seedsPerKg && (
+          <FigureLine
+            label="Seed size"
+            amount={formatTyped(
+              lot.seedsPerKg,
+              seedsPer(plainWeightUnit(units)),
+            )}
+          />
+        )}
       </View>
       <Tags
         tags={[

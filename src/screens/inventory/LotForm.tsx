@@ -3,23 +3,18 @@ import AppText from '../../components/AppText';
 import DateField from '../../components/DateField';
 import FormPage from '../../components/FormPage';
 import Labelled from '../../components/Labelled';
-import NumberField from '../../components/NumberField';
 import {optionsByName} from '../../components/options';
 import Picker from '../../components/Picker';
 import Segmented from '../../components/Segmented';
 import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
-import {useFarm, useSettings} from '../../contexts';
-import {dateInput, numberInput, textInput, withCheck} from '../../core/forms';
-import {
-  lotTitle,
-  purchaseObjection,
-  SOURCE_NAMES,
-} from '../../core/inventory/lots';
+import {useFarm} from '../../contexts';
+import {dateInput, textInput} from '../../core/forms';
+import {lotTitle, SOURCE_NAMES} from '../../core/inventory/lots';
 import {TABLES} from '../../core/records/tables';
 import {LOT_SOURCES, type Product} from '../../core/records/types';
-import {formatIn, productWeightUnit} from '../../core/units';
 import type {SavedLot} from '../../database/lots';
+import {usePurchase} from './usePurchase';
 
 interface Props {
   title: string;
@@ -55,15 +50,9 @@ const LotForm = ({
 
   const product =
     products.find(each => each.id === productId) ?? saved?.product;
-  const unit = productWeightUnit(useSettings(), product);
+  const purchase = usePurchase(product, saved);
   const form = useForm({
     sourceName: textInput(RULES.sourceName, lot?.sourceName),
-    purchasedKg: withCheck(
-      numberInput(RULES.purchasedKg, unit, lot?.purchasedKg),
-      kg =>
-        saved &&
-        purchaseObjection(saved.balance, kg, each => formatIn(each, unit).text),
-    ),
     purchasedAt: dateInput(
       first.now,
       lot?.purchasedAt ?? Math.round(first.now),
@@ -75,11 +64,17 @@ const LotForm = ({
 
   const save = async (): Promise<boolean> => {
     setTriedSaving(true);
-    const values = form.check();
-    if (!values || !productId) {
+    const [values, amount] = [form.check(), purchase.check()];
+    if (!values || !amount || !productId) {
       return false;
     }
-    await database.put('lots', {id: first.id, productId, source, ...values});
+    await database.put('lots', {
+      id: first.id,
+      productId,
+      source,
+      ...values,
+      ...amount,
+    });
     return true;
   };
 
@@ -87,7 +82,10 @@ const LotForm = ({
     <FormPage
       title={title}
       dirty={
-        form.dirty || source !== first.source || productId !== first.productId
+        form.dirty ||
+        purchase.dirty ||
+        source !== first.source ||
+        productId !== first.productId
       }
       onSave={save}
       deletion={
@@ -116,11 +114,7 @@ const LotForm = ({
           />
         )}
       </Labelled>
-      <NumberField
-        label="Amount purchased"
-        hint={product ? unit.note : undefined}
-        {...form.field('purchasedKg')}
-      />
+      {purchase.fields}
       <Labelled label="Source">
         <Segmented
           label="Source"

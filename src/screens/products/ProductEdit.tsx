@@ -11,7 +11,13 @@ import {numberInput} from '../../core/forms';
 import {targetRateInput} from '../../core/forms/targetRate';
 import {TABLES} from '../../core/records/tables';
 import {PRODUCT_KINDS, type ProductKind} from '../../core/records/types';
-import {plainWeightUnit, rateUnitOf, STANDARD_BUSHELS} from '../../core/units';
+import {
+  areaUnitOf,
+  plainWeightUnit,
+  rateUnitOf,
+  seedsPer,
+  STANDARD_BUSHELS,
+} from '../../core/units';
 import {optionsOf} from '../../components/options';
 import {useCatalogEntry} from '../catalog/useCatalogEntry';
 import type {ScreenProps} from '../routes';
@@ -54,14 +60,23 @@ const ProductEdit = ({route}: ScreenProps<'ProductEdit'>): ReactElement => {
       saved?.targetRateKgPerHa,
     ),
   });
-  const dirty = details.dirty || target.dirty || kind !== savedKind;
+  const population = useForm({
+    targetSeedsPerHa: numberInput(
+      RULES.targetSeedsPerHa,
+      seedsPer(areaUnitOf(units)),
+      saved?.targetSeedsPerHa,
+    ),
+  });
+  const dirty =
+    details.dirty || target.dirty || population.dirty || kind !== savedKind;
 
   const save = async (): Promise<boolean> => {
     const [values, rate] = [details.check(), target.check()];
-    if (values && rate && dirty) {
-      await database.put('products', {id, kind, ...values, ...rate});
+    const count = kind === 'seed' ? population.check() : {};
+    if (values && rate && count && dirty) {
+      await database.put('products', {id, kind, ...values, ...rate, ...count});
     }
-    return Boolean(values && rate);
+    return Boolean(values && rate && count);
   };
 
   return (
@@ -107,6 +122,13 @@ const ProductEdit = ({route}: ScreenProps<'ProductEdit'>): ReactElement => {
         }
         {...target.field('targetRateKgPerHa')}
       />
+      {kind === 'seed' && (
+        <NumberField
+          label="Target population"
+          hint="Optional. It replaces the target rate for lots that have a seed size."
+          {...population.field('targetSeedsPerHa')}
+        />
+      )}
     </FormPage>
   );
 };

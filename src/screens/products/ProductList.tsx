@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useSettings} from '../../contexts';
-import {formatTyped, plainWeightUnit, rateUnitOf} from '../../core/units';
+import {formatTyped, plainWeightUnit, targetWords} from '../../core/units';
 import CatalogList from '../catalog/CatalogList';
 import {capitalised} from '../../components/options';
 import type {ScreenProps} from '../routes';
@@ -17,8 +17,7 @@ const ProductList = ({
       emptyMessage="Add each seed and fertilizer that you put on, with its target rate."
       detailOf={product => [
         capitalised(product.kind),
-        product.targetRateKgPerHa !== null &&
-          `Target ${formatTyped(product.targetRateKgPerHa, rateUnitOf(units, product)).text}`,
+        targetWords(product, units) ?? false,
         product.bushelWeightKg !== null &&
           `${formatTyped(product.bushelWeightKg, plainWeightUnit(units)).text}/bu`,
       ]}

@@ -11,7 +11,7 @@ import {
   formatCount,
   formatTyped,
   formatWeight,
-  rateUnitOf,
+  targetWords,
   type Units,
 } from '../../core/units';
 import {MIN_FILL_KG} from '../../core/weighing/StopWatcher';
@@ -82,9 +82,7 @@ export function tankSteps(
   const choices = products.map(product => ({
     id: product.id,
     name: product.name,
-    detail: product.targetRateKgPerHa
-      ? `Target ${formatTyped(product.targetRateKgPerHa, rateUnitOf(units, product)).text}`
-      : 'No target rate',
+    detail: targetWords(product, units) ?? 'No target rate',
   }));
   return tankLabels.slice(0, tankCount).map((label, tankIndex) => {
     const {productId, endKg} = last[tankIndex] ?? {};
