@@ -7,6 +7,8 @@ export interface Backend {
   now(): EpochMs;
   /** Hears of each fault of the server's own. */
   log?(line: string): void;
+  /** How much one account may store. */
+  quotaMb?: number;
   /** scrypt's N for new passwords, where the default is too slow to test with. */
   passwordCost?: number;
 }

@@ -12,6 +12,7 @@ export interface ServerOptions extends StoreLocation {
   port: number;
   host?: string;
   trustProxy?: string;
+  quotaMb?: number;
   /** Adds routes or hooks on the same origin, before the server listens. */
   extend?(app: FastifyInstance): unknown;
 }
@@ -24,9 +25,14 @@ interface RunningServer {
 export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
-  const {port, host = '127.0.0.1', extend} = options;
+  const {port, host = '127.0.0.1', quotaMb, extend} = options;
   const app = buildApp(
-    {store: await openStore(options), now: Date.now, log: console.error},
+    {
+      store: await openStore(options),
+      now: Date.now,
+      log: console.error,
+      quotaMb,
+    },
     options.trustProxy,
   );
   try {

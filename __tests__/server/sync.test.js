@@ -130,6 +130,91 @@ describe.each(ENGINES)('sync on %s', engine => {
     expect(await stored()).toEqual([]);
   });
 
+  describe('large records', () => {
+    const loads = many(
+      1000,
+      lotId => ({tankIndex: 0, lotId, addedKg: 1}),
+      'l'.repeat(90),
+    );
+    const large = id =>
+      session(id, {measured: {fieldId: 'f', tanks: [], loads}});
+    const stale = id => session(id, {}, NOW - 1);
+
+    test('come in pages of about 1 MiB, and none is skipped', async () => {
+      await client.push([...many(20, large), field('f'), sample('w')]);
+      const page = await client.pull();
+      expect(JSON.stringify(page).length).toBeLessThan(1.3e6);
+      expect(idsOf(await client.pullAll())).toEqual([
+        'f',
+        ...many(20, id => id),
+        'w',
+      ]);
+    });
+
+    test('cannot be had back by the hundred for small stale copies', async () => {
+      await client.push(many(25, large, 'a'));
+      await client.push(many(25, large, 'b'));
+      const all = [...many(25, stale, 'a'), ...many(25, stale, 'b')];
+      for (const page of [all, Array(1000).fill(stale('a0'))]) {
+        expect(await client.push(page)).toMatchObject({
+          status: 413,
+          message: expect.stringContaining('Send fewer'),
+        });
+      }
+      expect((await client.push(all.slice(0, 10))).winners).toHaveLength(10);
+    });
+  });
+
+  test('a full account is refused each record and can still pull, and others are not', async () => {
+    server.backend.quotaMb = 0.1;
+    await client.push(many(100, sample));
+    await client.push(many(100, id => sample(id, {kg: 800}, NOW + 1)));
+    // As the first release left it.
+    await server.backend.store
+      .updateTable('pushes')
+      .set({storedBytes: null})
+      .execute();
+    expect((await client.push(many(100, sample, 'b'))).refused).toEqual([]);
+    expect((await client.push(many(200, sample, 'c'))).refused).toEqual([]);
+
+    expect((await client.push([field('f')])).refused).toEqual([
+      {index: 0, message: expect.stringContaining('full at 0.1 MB')},
+    ]);
+    expect(await stored()).toHaveLength(400);
+    const other = await server.signUp('neighbour@example.com');
+    expect((await other.push([field('f')])).refused).toEqual([]);
+  });
+
+  test('edits to different parts both survive in either order, and sending one again undoes neither', async () => {
+    const edit = (id, part, value, atMs) => ({
+      ...field(id, {[part]: value}, atMs),
+      stamps: {'*': NOW, [part]: atMs},
+    });
+    const rename = id => edit(id, 'name', 'Home', NOW + 1);
+    const resize = id => edit(id, 'areaHa', 70, NOW + 2);
+    for (const entry of [
+      rename('a'),
+      resize('a'),
+      resize('b'),
+      rename('b'),
+      resize('a'),
+    ]) {
+      await client.push([entry]);
+    }
+    expect(await stored()).toEqual(
+      ['a', 'b'].map(id => field(id, {name: 'Home', areaHa: 70}, NOW + 2)),
+    );
+  });
+
+  test('a column that a push leaves out is kept, and null clears it', async () => {
+    const pinned = {lat: 41, lon: -93};
+    await client.push([field('f', pinned)]);
+    await client.push([field('f', {lat: undefined, lon: undefined}, NOW + 1)]);
+    expect(await stored()).toEqual([field('f', pinned, NOW + 1)]);
+    await client.push([field('f', {}, NOW + 2)]);
+    expect(await stored()).toEqual([field('f', {}, NOW + 2)]);
+  });
+
   test("no account reads or overwrites another's records, even with the same ids and cursor", async () => {
     const other = await server.signUp('neighbour@example.com');
     const {cursor} = await client.push([field('f'), field('mine')]);

@@ -19,7 +19,10 @@ const NO_DEVICE_YET = {
   updatedAt: null,
 };
 
-const sharingBody = z.object({enabled: z.boolean()});
+const sharingBody = z.object({
+  enabled: z.boolean(),
+  shareCode: columnRule(TABLES.settings.shareCode),
+});
 
 const liveBody = objectRule({
   deviceName: TABLES.equipment.name,
@@ -49,15 +52,18 @@ export function sharingRoutes(app: FastifyInstance, backend: Backend): void {
     '/sharing',
     signedIn(backend),
     async ({caller: {userId}, body}): Promise<SharingReply> => {
-      const {enabled} = parseRequest(sharingBody, body);
+      const {enabled, shareCode} = parseRequest(sharingBody, body);
       return store.transaction().execute(async transaction => {
         await lockAccount(transaction, userId);
-        if (!enabled) {
-          await revokeShareCode(transaction, userId);
+        if (enabled) {
+          return {shareCode: await issueShareCode(transaction, userId)};
         }
-        return {
-          shareCode: enabled ? await issueShareCode(transaction, userId) : null,
-        };
+        const current = await shareCodeOf(transaction, userId);
+        if (shareCode && shareCode !== current) {
+          return {shareCode: current};
+        }
+        await revokeShareCode(transaction, userId);
+        return {shareCode: null};
       });
     },
   );

@@ -6,7 +6,12 @@ import {FIRST_TABLES} from './plainClients';
 
 const LANE = {others: 0, sessions: 1, samples: 2, laterTables: 3};
 /** A pull empties each lane before the next: a session comes after its fills and weights, and samples last. */
-const PULL_ORDER = [LANE.others, LANE.sessions, LANE.laterTables, LANE.samples];
+export const PULL_ORDER = [
+  LANE.others,
+  LANE.sessions,
+  LANE.laterTables,
+  LANE.samples,
+];
 
 export function laneOf(table: TableName): number {
   if (table === 'sessions' || table === 'samples') {

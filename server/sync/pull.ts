@@ -1,15 +1,17 @@
 import type {SelectQueryBuilder} from 'kysely';
-import type {PullReply} from '../../src/core/sync/wire';
+import {PAGE_BYTES, type PullReply} from '../../src/core/sync/wire';
 import type {Backend} from '../Backend';
 import type {Schema, Store} from '../store/schema';
 import {
   findHead,
+  laneOf,
   lanesBehind,
   takesAll,
   writeCursor,
   type Cursor,
 } from './cursor';
 import {entryJson} from './plainClients';
+import {SIZE} from './storedRecords';
 
 interface PullRequest {
   cursor: Cursor;
@@ -45,6 +47,17 @@ async function countUnread(
   return total;
 }
 
+/** How many of a lane's next records a page has bytes for. Only their sizes are read. */
+async function countFitting(
+  inOrder: ReturnType<typeof unread>,
+  room: number,
+  freeBytes: number,
+): Promise<number> {
+  const sizes = await inOrder.select(SIZE.as('bytes')).limit(room).execute();
+  let left = freeBytes;
+  return sizes.filter(({bytes}) => (left -= bytes) + bytes > 0).length;
+}
+
 /** A `PullReply` as JSON. The stored text goes into it unparsed. */
 export function pull(
   backend: Backend,
@@ -58,17 +71,24 @@ export function pull(
     const head = await findHead(store, userId, cursor);
     const next = {...cursor, head, read: [...cursor.read]};
     const records: string[] = [];
+    let freeBytes = PAGE_BYTES;
     let more = false;
 
     for (const lane of lanesBehind(cursor, head)) {
-      const room = limit - records.length;
-      const rows = await unread(store, userId, cursor, lane)
+      const inOrder = unread(store, userId, cursor, lane).orderBy('seq');
+      const free = limit - records.length;
+      // A sample is always small.
+      const room =
+        lane === laneOf('samples')
+          ? free
+          : await countFitting(inOrder, free, freeBytes);
+      const rows = await inOrder
         .select(['tableName', 'seq', 'json', 'stamps'])
-        .orderBy('seq')
         .limit(room + 1)
         .execute();
       for (const row of rows.slice(0, room)) {
         records.push(entryJson(row, takesAll(cursor)));
+        freeBytes -= row.json.length;
       }
       more = rows.length > room;
       next.read[lane] = more ? rows[room].seq - 1 : head.seq;

@@ -14,8 +14,14 @@ import {
 } from './cursor';
 import {merge, wholeJson} from './merge';
 import {entryJson, withLaterFlags} from './plainClients';
+import {bytesOf, ROW_BYTES, storedBytesOf, whyFull} from './quota';
 import {readEntry} from './readEntry';
-import {readRecords, writeRecords, type Stored} from './storedRecords';
+import {
+  checkCompared,
+  readRecords,
+  writeRecords,
+  type Stored,
+} from './storedRecords';
 
 const keyOf = (table: TableName, id: string): string => `${table}/${id}`;
 
@@ -27,16 +33,8 @@ function sessionIdOf({table, record, claim}: WireEntry): string | undefined {
   return table === 'sessions' ? record.id : undefined;
 }
 
-/** How the sender's hold on the session compares with the stored one. Null if there are not two phones' holds. */
-function precedenceOf(
-  entry: WireEntry,
-  stored: Map<string, Stored>,
-): number | null {
-  const sessionId = sessionIdOf(entry);
-  const session = sessionId && stored.get(keyOf('sessions', sessionId));
-  if (!session) {
-    return null;
-  }
+/** How the sender's hold on a session compares with the stored one. Null if they are one phone's. */
+function precedenceOf(entry: WireEntry, session: Stored): number | null {
   const held = claimOf(JSON.parse(session.json));
   const claim =
     entry.table === 'sessions'
@@ -45,65 +43,82 @@ function precedenceOf(
   return claim.deviceId === held.deviceId ? null : compareClaims(claim, held);
 }
 
-/** What to write, and what to tell the client that it must take in place of its own. */
+/** What to write, how much that adds, and what the client must take in place of its own. */
 function mergePage(
   entries: WireEntry[],
   rows: Stored[],
-  all: boolean,
   now: EpochMs,
-): {changed: Stored[]; winners: WireEntry[]} {
+  all: boolean,
+): {changed: Stored[]; addedBytes: number; winners: Stored[]} {
   const stored = new Map(rows.map(row => [keyOf(row.tableName, row.id), row]));
   const changed = new Map<string, Stored>();
-  const winners = new Map<string, WireEntry>();
+  const winners = new Map<string, Stored>();
+  let comparedBytes = 0;
+  let addedBytes = 0;
   for (const sent of entries) {
     const {table, record} = sent;
     const key = keyOf(table, record.id);
     const held = changed.get(key) ?? stored.get(key);
+    const sessionId = sessionIdOf(sent);
+    const session = sessionId && stored.get(keyOf('sessions', sessionId));
+    comparedBytes += Math.max(
+      held?.json.length ?? 0,
+      session ? session.json.length : 0,
+    );
+    checkCompared(comparedBytes);
     const entry = all || !held ? sent : withLaterFlags(sent, held.json);
     const json = wholeJson(entry);
+    const precedence = session ? precedenceOf(entry, session) : null;
     const kept = {
-      ...merge(entry, json, held, precedenceOf(entry, stored), now),
       tableName: table,
       id: record.id,
+      ...merge(entry, json, held, precedence, now),
     };
     if (kept.json !== held?.json || kept.stamps !== held.stamps) {
       changed.set(key, kept);
+      addedBytes += bytesOf(kept) - (held ? bytesOf(held) : 0);
     }
     if (kept.json === json) {
       winners.delete(key);
     } else {
-      winners.set(key, JSON.parse(entryJson(kept, all)));
+      winners.set(key, kept);
     }
   }
-  return {changed: [...changed.values()], winners: [...winners.values()]};
+  return {
+    changed: [...changed.values()],
+    addedBytes,
+    winners: [...winners.values()],
+  };
 }
 
+/** A `PushReply` as JSON. */
 export async function push(
   backend: Backend,
   userId: string,
   cursor: Cursor,
   inputs: unknown[],
-): Promise<PushReply> {
-  const checked = inputs.map(readEntry);
-  const entries = checked.filter(entry => typeof entry !== 'string');
-  const refused = checked.flatMap((message, index) =>
-    typeof message === 'string' ? [{index, message}] : [],
-  );
-  const ids = [
-    ...entries.map(entry => entry.record.id),
-    ...entries.map(sessionIdOf).filter(id => id !== undefined),
-  ];
+): Promise<string> {
+  const all = takesAll(cursor);
+  const read = inputs.map(readEntry);
 
   return backend.store.transaction().execute(async store => {
     // With one writer at a time `seq` is the commit order, so no pull can pass a record yet to commit.
     await lockAccount(store, userId);
     const before = await findHead(store, userId, cursor);
-    const rows = await readRecords(store, userId, ids);
-    const {changed, winners} = mergePage(
+    const storedBytes = await storedBytesOf(store, userId, before);
+    // Each record is refused, and not the call, so that a phone goes on to pull.
+    const full = whyFull(backend, storedBytes);
+    const checked = read.map(entry => full ?? entry);
+    const entries = checked.filter(entry => typeof entry !== 'string');
+    const rows = await readRecords(store, userId, [
+      ...entries.map(entry => entry.record.id),
+      ...entries.map(sessionIdOf).filter(id => id !== undefined),
+    ]);
+    const {changed, addedBytes, winners} = mergePage(
       entries,
       rows,
-      takesAll(cursor),
       backend.now(),
+      all,
     );
     const head = await writeRecords(
       store,
@@ -111,13 +126,16 @@ export async function push(
       before,
       changed,
       rows.length > 0,
+      storedBytes + addedBytes + ROW_BYTES,
     );
     const next = afterOwnPush(cursor, before, head);
-    return {
+    const rest: Omit<PushReply, 'winners'> = {
       cursor: writeCursor(next),
-      refused,
-      winners,
+      refused: checked.flatMap((message, index) =>
+        typeof message === 'string' ? [{index, message}] : [],
+      ),
       more: lanesBehind(next, head).length > 0,
     };
+    return `{"winners":[${winners.map(row => entryJson(row, all))}],${JSON.stringify(rest).slice(1)}`;
   });
 }

@@ -1,14 +1,18 @@
 import type {FastifyInstance} from 'fastify';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {z} from 'zod';
 import {MAX_PAGE_RECORDS} from '../../src/core/sync/wire';
 import {signedIn} from '../accounts/tokens';
 import type {Backend} from '../Backend';
 import {parseRequest, Refusal} from '../Refusal';
+import {Turns} from '../Turns';
 import {readCursor} from './cursor';
 import {pull} from './pull';
 import {push} from './push';
 
 const PUSH_LIMIT_BYTES = 4 * 1024 * 1024;
+/** A phone makes one at a time. */
+const MAX_WAITING_CALLS = 50;
 
 const pushBody = z.object({
   records: z.array(z.unknown()),
@@ -28,30 +32,64 @@ const pullQuery = pushQuery.extend({
   count: z.stringbool().default(false),
 });
 
-export function syncRoutes(app: FastifyInstance, backend: Backend): void {
-  app.post(
-    '/sync/push',
-    {...signedIn(backend), bodyLimit: PUSH_LIMIT_BYTES},
-    async ({caller, query, body}) => {
-      const {records, cursor} = parseRequest(pushBody, body);
-      if (records.length > MAX_PAGE_RECORDS) {
-        throw new Refusal(
-          413,
-          `A push can hold at most ${MAX_PAGE_RECORDS} records.`,
-        );
-      }
-      const {all} = parseRequest(pushQuery, query);
-      return push(backend, caller.userId, readCursor(cursor, all), records);
-    },
-  );
+function parseJson(body: unknown): unknown {
+  try {
+    return JSON.parse(String(body));
+  } catch {
+    throw new Refusal(400, 'The body is not valid JSON.');
+  }
+}
 
-  app.get('/sync/pull', signedIn(backend), async ({caller, query}, reply) => {
-    const {since, limit, count, all} = parseRequest(pullQuery, query);
-    reply.type('application/json');
-    return pull(backend, caller.userId, {
-      cursor: readCursor(since, all),
-      limit,
-      countRemaining: count,
-    });
+export function syncRoutes(app: FastifyInstance, backend: Backend): void {
+  const turns = new Turns(MAX_WAITING_CALLS, 'backup calls');
+  // The pause lets other accounts' calls in between two of a flood.
+  const inTurn = (userId: string, work: () => Promise<string>) =>
+    turns.take(userId, () => nextTurn().then(work));
+
+  app.register(async sync => {
+    // A push waits for its turn as bytes, which take no heap.
+    sync.addContentTypeParser(
+      'application/json',
+      {parseAs: 'buffer'},
+      (_request, bytes, done) => done(null, bytes),
+    );
+
+    sync.post(
+      '/sync/push',
+      {...signedIn(backend), bodyLimit: PUSH_LIMIT_BYTES},
+      ({caller: {userId}, query, body}, reply) =>
+        inTurn(userId, async () => {
+          const {all} = parseRequest(pushQuery, query);
+          const {records, cursor} = parseRequest(pushBody, parseJson(body));
+          if (records.length > MAX_PAGE_RECORDS) {
+            throw new Refusal(
+              413,
+              `A push can hold at most ${MAX_PAGE_RECORDS} records.`,
+            );
+          }
+          const json = await push(
+            backend,
+            userId,
+            readCursor(cursor, all),
+            records,
+          );
+          reply.type('application/json');
+          return json;
+        }),
+    );
+
+    sync.get(
+      '/sync/pull',
+      signedIn(backend),
+      async ({caller: {userId}, query}, reply) => {
+        const {since, limit, count, all} = parseRequest(pullQuery, query);
+        const cursor = readCursor(since, all);
+        const json = await inTurn(userId, () =>
+          pull(backend, userId, {cursor, limit, countRemaining: count}),
+        );
+        reply.type('application/json');
+        return json;
+      },
+    );
   });
 }

@@ -1,11 +1,26 @@
 import {sql} from 'kysely';
 import {randomBytes} from 'node:crypto';
 import type {TableName} from '../../src/core/records/types';
+import {Refusal} from '../Refusal';
 import type {Store} from '../store/schema';
 import {laneOf, type Head} from './cursor';
 import type {Version} from './merge';
 
 export type Stored = Version & {tableName: TableName; id: string};
+
+/** Neither database reads the text to tell this. */
+export const SIZE = sql<number>`octet_length(json)`;
+const MAX_COMPARED_MIB = 6;
+
+/** Bounds the stored text that one push may have read, compared and sent back. */
+export function checkCompared(bytes: number): void {
+  if (bytes > MAX_COMPARED_MIB * 1024 * 1024) {
+    throw new Refusal(
+      413,
+      `The stored copies of these records come to over ${MAX_COMPARED_MIB} MiB. Send fewer at a time.`,
+    );
+  }
+}
 
 /** The account's records with these ids, in any table. */
 export async function readRecords(
@@ -13,12 +28,20 @@ export async function readRecords(
   userId: string,
   ids: string[],
 ): Promise<Stored[]> {
-  return ids.length
-    ? store
-        .selectFrom('records')
+  if (!ids.length) {
+    return [];
+  }
+  const withIds = store
+    .selectFrom('records')
+    .where('userId', '=', userId)
+    .where('id', 'in', ids);
+  const {bytes} = await withIds
+    .select(({fn}) => fn.sum<number | null>(SIZE).as('bytes'))
+    .executeTakeFirstOrThrow();
+  checkCompared(bytes ?? 0);
+  return bytes
+    ? withIds
         .select(['tableName', 'id', 'updatedAt', 'json', 'stamps', 'restamped'])
-        .where('userId', '=', userId)
-        .where('id', 'in', ids)
         .execute()
     : [];
 }
@@ -30,6 +53,7 @@ export async function writeRecords(
   before: Head,
   records: Stored[],
   replacing: boolean,
+  storedBytes: number,
 ): Promise<Head> {
   if (!records.length) {
     return before;
@@ -63,7 +87,7 @@ export async function writeRecords(
   };
   await store
     .insertInto('pushes')
-    .values({userId, ...head})
+    .values({userId, ...head, storedBytes})
     .execute();
   return head;
 }

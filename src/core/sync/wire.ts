@@ -4,6 +4,8 @@ import type {Claim} from './claim';
 import type {Stamps} from './parts';
 
 export const MAX_PAGE_RECORDS = 1000;
+/** A page ends with the record that takes it past this. */
+export const PAGE_BYTES = 1024 * 1024;
 
 /** Written all day. They start no backup of their own, and travel after everything else. */
 export const BULK_TABLES: TableName[] = ['samples'];
