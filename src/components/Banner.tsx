@@ -4,7 +4,7 @@ import AppText from './AppText';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import {CAB_TARGET, RADIUS, useColors} from './theme';
+import {CAB_TARGET, RADIUS, TARGET, useColors} from './theme';
 import Touchable from './Touchable';
 import type {Action} from './useAction';
 
@@ -15,13 +15,15 @@ const TONES = {
   error: {fill: 'errorContainer', ink: 'error', icon: 'alert-circle'},
 } as const;
 
-interface Props {
+export interface BannerProps {
   tone?: keyof typeof TONES;
   title?: string;
   message?: string;
   icon?: IconName;
   actions?: {label: string; onPress: Action}[];
   onDismiss?: Action;
+  /** For a small cab screen: the actions stand beside the title where they fit, in place of the icon and message. */
+  tight?: boolean;
   testID?: string;
 }
 
@@ -32,26 +34,33 @@ const Banner = ({
   icon,
   actions = [],
   onDismiss,
+  tight,
   testID,
-}: Props): ReactElement => {
+}: BannerProps): ReactElement => {
   const colors = useColors();
   const {fill, ink} = TONES[tone];
+  const terse = tight && actions.length > 0;
+  const small = tight && {maxFontSizeMultiplier: 1};
   return (
     <View
       role="alert"
       aria-live="polite"
       testID={testID}
-      style={[styles.banner, {backgroundColor: colors[fill]}]}>
-      <View style={styles.line}>
-        <Icon name={icon ?? TONES[tone].icon} color={colors[ink]} />
+      style={[
+        styles.banner,
+        tight && styles.tight,
+        {backgroundColor: colors[fill]},
+      ]}>
+      <View style={[styles.line, tight && styles.tightLine]}>
+        {!terse && <Icon name={icon ?? TONES[tone].icon} color={colors[ink]} />}
         <View style={styles.words}>
           {!!title && (
-            <AppText variant="strong" color={ink}>
+            <AppText variant="strong" color={ink} {...small}>
               {title}
             </AppText>
           )}
-          {!!message && (
-            <AppText color={ink} style={styles.message}>
+          {!!message && !(terse && title) && (
+            <AppText color={ink} style={styles.message} {...small}>
               {message}
             </AppText>
           )}
@@ -68,13 +77,21 @@ const Banner = ({
         )}
       </View>
       {actions.length > 0 && (
-        <View style={styles.actions}>
+        <View
+          style={[
+            styles.actions,
+            tight && [styles.tightActions, {flexBasis: 128 * actions.length}],
+          ]}>
           {actions.map(({label, onPress}) => (
             <Touchable
               key={label}
               onPress={onPress}
-              style={[styles.action, {borderColor: colors[ink]}]}>
-              <AppText variant="strong" color={ink} centered>
+              style={[
+                styles.action,
+                tight && styles.tightAction,
+                {borderColor: colors[ink]},
+              ]}>
+              <AppText variant="strong" color={ink} centered {...small}>
                 {label}
               </AppText>
             </Touchable>
@@ -87,6 +104,10 @@ const Banner = ({
 
 const styles = StyleSheet.create({
   banner: {borderRadius: RADIUS, padding: 12, gap: 10},
+  tight: {flexDirection: 'row', flexWrap: 'wrap', padding: 6, gap: 4},
+  tightLine: {flexGrow: 1, flexBasis: 140, paddingLeft: 4},
+  tightActions: {flexGrow: 1},
+  tightAction: {minHeight: TARGET},
   line: {flexDirection: 'row', alignItems: 'center', gap: 10},
   words: {flex: 1, gap: 2},
   message: {fontSize: 15},

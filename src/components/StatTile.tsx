@@ -1,9 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from './AppText';
 import Card from './Card';
+import type {IconName} from './glyphs';
+import Icon from './Icon';
+import {useColors} from './theme';
 
 interface Props {
+  icon: IconName;
   value: string;
   label: string;
   testID?: string;
@@ -13,7 +17,7 @@ interface Props {
 const ROOMY_LENGTH = 9;
 
 /** A value over its label. Put two in a Row. */
-const StatTile = ({value, label, testID}: Props): ReactElement => (
+const StatTile = ({icon, value, label, testID}: Props): ReactElement => (
   <Card
     color="surface"
     accessible
@@ -27,9 +31,16 @@ const StatTile = ({value, label, testID}: Props): ReactElement => (
       style={value.length > ROOMY_LENGTH && styles.long}>
       {value}
     </AppText>
-    <AppText variant="caption" centered>
-      {label}
-    </AppText>
+    <View style={styles.label}>
+      <Icon name={icon} size={18} color={useColors().primary} />
+      <AppText
+        variant="caption"
+        centered
+        maxFontSizeMultiplier={1.15}
+        style={styles.words}>
+        {label}
+      </AppText>
+    </View>
   </Card>
 );
 
@@ -41,6 +52,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: 12,
   },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+  },
+  words: {flexShrink: 1},
   long: {fontSize: 21},
 });
 

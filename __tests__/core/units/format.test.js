@@ -47,14 +47,13 @@ test('bushels fall back to kilograms, with a note, when there is no bushel weigh
     text: '254 kg',
     note,
   });
-  expect(formatWeight(254, bushels, null)).toMatchObject({
-    text: '254 kg',
-    note,
-  });
-  expect(formatRate(100, bushels, urea)).toMatchObject({
-    text: '40.5 kg/ac',
-    note,
-  });
+});
+
+test('where bushels cannot apply, and in any rate, a user of acres gets pounds', () => {
+  const fertilizer = {...urea, kind: 'fertilizer'};
+  expect(formatWeight(254, bushels, fertilizer).text).toBe('560 lb');
+  expect(formatWeight(254, bushels, null).text).toBe('560 lb');
+  expect(formatRate(100, bushels, urea).text).toBe('89.2 lb/ac');
 });
 
 test('only one product adds up in bushels', () => {

@@ -14,10 +14,11 @@ const Ring = ({size, share, color}: Props): ReactElement => {
   const {ringTrack} = useColors();
   const whole = {width: size, height: size};
   const half = {width: size / 2, height: size};
+  const stroke = Math.min(10, Math.round(size / 10));
   const circle = {
     ...whole,
     borderRadius: size / 2,
-    borderWidth: Math.min(10, Math.round(size / 10)),
+    borderWidth: stroke,
   };
   const arc = (side: 'right' | 'left', turnDeg: number): ReactElement => (
     <View style={[styles.window, half, styles[side]]}>
@@ -36,12 +37,32 @@ const Ring = ({size, share, color}: Props): ReactElement => {
       </View>
     </View>
   );
+  const roundEnd = (turnDeg: number): ReactElement => (
+    <View
+      style={[
+        styles.layer,
+        styles.top,
+        whole,
+        {transform: [{rotate: `${turnDeg}deg`}]},
+      ]}>
+      <View
+        style={{
+          width: stroke,
+          height: stroke,
+          borderRadius: stroke / 2,
+          backgroundColor: color,
+        }}
+      />
+    </View>
+  );
   const sweepDeg = 360 * Math.min(share, 1);
   return (
     <View aria-hidden style={[styles.layer, whole]}>
       <View style={[circle, {borderColor: ringTrack}]} />
       {sweepDeg > 0 && arc('right', Math.min(sweepDeg, 180))}
       {sweepDeg > 180 && arc('left', sweepDeg - 180)}
+      {sweepDeg > 0 && roundEnd(0)}
+      {sweepDeg > 0 && roundEnd(sweepDeg)}
     </View>
   );
 };
@@ -49,6 +70,7 @@ const Ring = ({size, share, color}: Props): ReactElement => {
 const styles = StyleSheet.create({
   layer: {position: 'absolute'},
   window: {position: 'absolute', overflow: 'hidden'},
+  top: {alignItems: 'center'},
   left: {left: 0},
   right: {right: 0},
 });

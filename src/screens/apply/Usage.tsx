@@ -75,8 +75,13 @@ const Usage = ({index, product, half, named}: Props): ReactElement | null => {
   ) : (
     <>
       <Row>
-        <Tile testID="used" value={used} label={`${verb} this session`} />
-        {range && <Tile value={range} label="Until empty" />}
+        <Tile
+          icon="weight"
+          testID="used"
+          value={used}
+          label={`${verb} this session`}
+        />
+        {range && <Tile icon="land-fields" value={range} label="Until empty" />}
       </Row>
       {toLoad && (
         <CabText variant="caption" centered>
