@@ -1,46 +1,92 @@
-import type {Travel} from './Odometer';
+import {Norms} from './Norms';
+import {Route, type Leg} from './Route';
+import {FIRST_STORIES, tell, type Story} from './stories';
 
-/** A few seconds under way. A stop shows as a gap in time between two legs. */
-export interface Leg {
-  /** Its end. */
-  atS: number;
-  seconds: number;
-  travel: Travel | null;
-  /** The mean gross reading of all tanks together. Null while the scale was silent. */
-  grossKg: number | null;
-  /** The standard error of that mean, from bounce alone. */
-  errorKg: number;
-  /** Its weight compares with the leg before: no fill, silence or sudden step lies between. */
-  joined: boolean;
-  applying: boolean;
-}
+export type {Leg};
 
-const ROAD_MPS = 5.5;
-/** A leg that steers this much in each width driven is all turn. */
-const TURN_DEG_PER_WIDTH = 100;
-const STRAIGHT_DEG = 25;
+/** Sets the scale of turns where the width is not known. */
 const USUAL_WIDTH_M = 12;
+/** A turn has shown by the time that this many more legs have come. */
+const LEARNING_LAG = 6;
+/** What is learnt later is applied to this many legs back, and no more often than this. */
+const HINDSIGHT = {legs: 500, everyLegs: 50, rateChange: 1.2};
 
 /** Finds the driving in which product went out. */
 export class WorkFinder {
   /** For each leg added, the metres of it that were worked. Later legs may revise earlier entries. */
   readonly workedM: number[] = [];
   private sumM = 0;
+  private readonly route: Route;
+  private readonly norms = new Norms();
+  /** For each stretch of the route: the stories that end there, and the one that `workedM` follows. */
+  private readonly told: {stories: Story[]; chosen: number}[] = [];
+  private review = {at: 0, from: Infinity, kgPerM: 0};
 
-  constructor(private readonly widthM: number | null) {}
+  constructor(widthM: number | null) {
+    this.route = new Route(widthM ?? USUAL_WIDTH_M);
+  }
 
   get totalM(): number {
     return this.sumM;
   }
 
-  add({travel, seconds}: Leg): void {
-    let metres = 0;
-    if (travel && travel.metres < ROAD_MPS * seconds) {
-      const deg = Math.abs(travel.turnedDeg);
-      const turnM = (deg / TURN_DEG_PER_WIDTH) * (this.widthM ?? USUAL_WIDTH_M);
-      metres = Math.max(0, travel.metres - (deg > STRAIGHT_DEG ? turnM : 0));
+  add(leg: Leg): void {
+    const {route, norms, told} = this;
+    const {index} = route.add(leg);
+    const {stretches} = route;
+    this.workedM.push(0);
+    told.splice(0, told.length + 1 - stretches.length);
+    norms.learn(stretches, stretches.length - 1 - LEARNING_LAG);
+    const from = Math.min(route.changedFrom, this.reviewFrom(index));
+    const first = Math.max(
+      from - stretches[0].index,
+      stretches[0].index ? 1 : 0,
+    );
+    for (let at = first; at < stretches.length; at++) {
+      const stories = told[at - 1]?.stories ?? FIRST_STORIES;
+      told[at] = {
+        stories: tell(stories, stretches[at - 1], stretches[at], norms),
+        chosen: -1,
+      };
     }
-    this.workedM.push(metres);
-    this.sumM += metres;
+    this.choose();
+  }
+
+  /** A first pass shows only when the second lies beside it, and the rate only after both. */
+  private reviewFrom(index: number): number {
+    const {review} = this;
+    const {kgPerM} = this.norms;
+    review.from = Math.min(review.from, this.route.passFrom);
+    if (index - review.at < Math.min(HINDSIGHT.everyLegs, review.at / 4)) {
+      return Infinity;
+    }
+    const changed =
+      Math.max(kgPerM / review.kgPerM, review.kgPerM / kgPerM) >
+      HINDSIGHT.rateChange;
+    this.review = {
+      at: index,
+      from: Infinity,
+      kgPerM: changed ? kgPerM : review.kgPerM,
+    };
+    return Math.max(changed ? 0 : review.from, index - HINDSIGHT.legs);
+  }
+
+  /** Follows the likeliest story back until it meets the one that was followed before. */
+  private choose(): void {
+    const {told} = this;
+    const costs = told[told.length - 1].stories.map(({cost}) => cost);
+    let chosen = costs.indexOf(Math.min(...costs));
+    for (
+      let at = told.length - 1;
+      at >= 0 && told[at].chosen !== chosen;
+      at--
+    ) {
+      const stretch = this.route.stretches[at];
+      const {workedM, from} = told[at].stories[chosen];
+      this.sumM += workedM - stretch.workedM;
+      this.workedM[stretch.index] = stretch.workedM = workedM;
+      told[at].chosen = chosen;
+      chosen = from;
+    }
   }
 }

@@ -1,0 +1,128 @@
+import {stepBetween, type LatLon, type Place} from './FixFilter';
+import {keepNewest} from './history';
+import {Neighbours} from './Neighbours';
+import type {Travel} from './Odometer';
+import {Turns} from './Turns';
+
+/** A few seconds under way. A stop shows as a gap in time between two legs. */
+export interface Leg {
+  /** Its end. */
+  atS: number;
+  seconds: number;
+  travel: Travel | null;
+  /** The mean gross reading of all tanks together. Null while the scale was silent. */
+  grossKg: number | null;
+  /** The standard error of that mean, from bounce alone. */
+  errorKg: number;
+  /** Its weight compares with the leg before: no fill, silence or sudden step lies between. */
+  joined: boolean;
+  applying: boolean;
+}
+
+/** A leg, with what its place on the route says about it. `x` and `y` are its middle. */
+export interface Stretch extends Place {
+  leg: Leg;
+  /** Counts all the legs before it. */
+  index: number;
+  metres: number;
+  mps: number;
+  turnedDeg: number;
+  /** Its direction, of length 1; or 0 where that is not known. */
+  course: Place;
+  /** The part of it that lies in a headland turn. */
+  turnShare: number;
+  /** At a turn, a corner, a stop or a change of speed, where work is likely to start or end. */
+  atBreak: boolean;
+  /** It runs alongside another stretch, as passes do and roads do not. */
+  beside: boolean;
+  /** It lies on ground that had been worked. */
+  covered: boolean;
+  workedM: number;
+}
+
+/** Nearly three hours, and more than most fields. */
+const KEPT_STRETCHES = 2000;
+const CORNER_DEG = 30;
+const SPEED_CHANGE = 1.3;
+/** Legs are timed to about a second. */
+const STOP_S = 2;
+
+/** The shape of the driving: its turns, and which stretches lie side by side. */
+export class Route {
+  readonly stretches: Stretch[] = [];
+  /** The index of the earliest stretch that the last leg changed the turns or the length of, and the earliest that it showed to be a pass. */
+  changedFrom = 0;
+  passFrom = Infinity;
+  private readonly turns: Turns;
+  private readonly neighbours: Neighbours;
+  private end: (Place & {at: LatLon}) | null = null;
+
+  constructor(widthM: number) {
+    this.turns = new Turns(this.stretches, widthM);
+    this.neighbours = new Neighbours(widthM);
+  }
+
+  add(leg: Leg): Stretch {
+    const {stretches} = this;
+    keepNewest(stretches, KEPT_STRETCHES);
+    const before: Stretch | undefined = stretches[stretches.length - 1];
+    const stretch: Stretch = {
+      leg,
+      index: before ? before.index + 1 : 0,
+      x: 0,
+      y: 0,
+      metres: 0,
+      mps: 0,
+      turnedDeg: leg.travel?.turnedDeg ?? 0,
+      course: {x: 0, y: 0},
+      turnShare: 0,
+      atBreak: false,
+      beside: false,
+      covered: false,
+      workedM: 0,
+    };
+    stretches.push(stretch);
+    this.changedFrom = stretch.index;
+    this.passFrom = Infinity;
+    if (leg.travel) {
+      this.share(leg.travel.metres);
+      this.place(stretch, leg.travel);
+      this.changedFrom = Math.min(this.changedFrom, this.turns.follow(stretch));
+      this.passFrom = this.neighbours.add(stretch);
+    }
+    stretch.atBreak ||= !before || breaks(before, stretch);
+    return stretch;
+  }
+
+  /** The way made across a gap in location comes with the leg that ends it, and belongs to all the legs in it. */
+  private share(metres: number): void {
+    let first = this.stretches.length - 1;
+    while (this.end && this.stretches[first - 1]?.leg.travel === null) {
+      first--;
+    }
+    const sharing = this.stretches.slice(first);
+    const seconds = sharing.reduce((sum, {leg}) => sum + leg.seconds, 0);
+    for (const stretch of sharing) {
+      stretch.mps = seconds ? metres / seconds : 0;
+      stretch.metres = stretch.mps * stretch.leg.seconds;
+    }
+    this.changedFrom = sharing[0].index;
+  }
+
+  private place(stretch: Stretch, at: LatLon): void {
+    const from = this.end ?? {x: 0, y: 0, at};
+    const {x, y} = stepBetween(from.at, at);
+    const chordM = Math.hypot(x, y) || Infinity;
+    stretch.x = from.x + x / 2;
+    stretch.y = from.y + y / 2;
+    stretch.course = {x: x / chordM, y: y / chordM};
+    this.end = {x: from.x + x, y: from.y + y, at};
+  }
+}
+
+const breaks = (before: Stretch, {leg, mps, turnedDeg}: Stretch): boolean =>
+  !leg.joined ||
+  leg.applying !== before.leg.applying ||
+  leg.atS - leg.seconds - before.leg.atS > STOP_S ||
+  Math.abs(turnedDeg + before.turnedDeg) > CORNER_DEG ||
+  Math.max(mps / before.mps, before.mps / mps) > SPEED_CHANGE;

@@ -1,0 +1,118 @@
+import type {Stretch} from './Route';
+
+/** Half way between a field's corner, which is worked, and a U-turn. */
+const REVERSAL_DEG = 135;
+/** A reversal that takes longer than this is a curve. One that skips two passes fits in it. */
+const LONGEST_TURN = {widths: 4, leastM: 40};
+/** Circling that goes on is marked this far back only. */
+const LONGEST_STRETCHES = 40;
+/** Two turns this close are one manoeuvre, such as backing into a corner. */
+const SHUNT_M = 20;
+/** Steering that belongs to a turn is clear of a heading's noise, and a fair part of the turn's sharpest. */
+const STEERING = {leastDeg: 25, sharpness: 0.3};
+/** An implement is lifted and lowered within this many widths of the steering. */
+const HEADLAND_WIDTHS = 1.5;
+
+const sharpnessOf = ({turnedDeg, metres}: Stretch): number =>
+  Math.abs(turnedDeg) / Math.max(1, metres);
+
+/** Marks the headland turns among a route's stretches. Curves and single corners are not turns. */
+export class Turns {
+  /** The latest turn: the indexes of its first and last steering, and its most degrees in a metre. */
+  private turn = {first: -Infinity, last: -Infinity, sharpest: 0};
+  private sinceTurnM = Infinity;
+
+  constructor(
+    private readonly stretches: Stretch[],
+    private readonly widthM: number,
+  ) {}
+
+  /** Takes in the newest stretch. Returns the index of the earliest that it changed. */
+  follow(newest: Stretch): number {
+    const {index} = newest;
+    newest.atBreak = this.sinceTurnM < HEADLAND_WIDTHS * this.widthM;
+    this.sinceTurnM += newest.metres;
+    // Steering passes through straight ahead in a bulb turn, so one stretch may lie between.
+    if (index - this.turn.last <= 2 && this.steers(index)) {
+      this.turn.first = Math.max(this.turn.first, index - LONGEST_STRETCHES);
+      this.turn.last = index;
+    } else if (!this.findReversal(index) && index > this.turn.last + 1) {
+      return index;
+    }
+    if (this.turn.last === index) {
+      this.sinceTurnM = 0;
+    }
+    return this.mark();
+  }
+
+  private at(index: number): Stretch | undefined {
+    return this.stretches[index - this.stretches[0].index];
+  }
+
+  private steers(index: number): boolean {
+    const stretch = this.at(index);
+    return (
+      stretch !== undefined &&
+      Math.abs(stretch.turnedDeg) >= STEERING.leastDeg &&
+      sharpnessOf(stretch) >= STEERING.sharpness * this.turn.sharpest
+    );
+  }
+
+  /** Starts a turn if a reversal ends with this stretch. */
+  private findReversal(last: number): boolean {
+    const before = this.turn;
+    const {leastM, widths} = LONGEST_TURN;
+    let leftM = Math.max(leastM, widths * this.widthM) + this.at(last)!.metres;
+    let [first, deg, sharpest] = [last + 1, 0, 0];
+    while (Math.abs(deg) < REVERSAL_DEG) {
+      const stretch = this.at(--first);
+      if (!stretch || first <= before.last || leftM < 0) {
+        return false;
+      }
+      deg += stretch.turnedDeg;
+      leftM -= stretch.metres;
+      sharpest = Math.max(sharpest, sharpnessOf(stretch));
+    }
+    this.turn = {first, last, sharpest};
+    while (
+      first > before.last + 1 &&
+      (this.steers(first - 1) || this.steers(first - 2))
+    ) {
+      first--;
+    }
+    const shunts = this.backFrom(first, SHUNT_M) <= before.last;
+    this.turn.first = shunts ? before.last - 1 : first;
+    return true;
+  }
+
+  /** The index of the stretch that lies `metres` before another, or of the oldest. */
+  private backFrom(index: number, metres: number): number {
+    while (metres > 0 && this.at(index - 1)) {
+      metres -= this.at(--index)!.metres;
+    }
+    return index;
+  }
+
+  private mark(): number {
+    const {first, last, sharpest} = this.turn;
+    const from = this.backFrom(first, HEADLAND_WIDTHS * this.widthM);
+    for (let index = from; index <= last + 1; index++) {
+      const stretch = this.at(index);
+      if (!stretch) {
+        continue;
+      }
+      stretch.atBreak = true;
+      // Steering starts and ends part of the way through a stretch.
+      const inside = index > first && index < last;
+      const end = this.at(index <= first ? first : last) ?? stretch;
+      if (
+        inside ||
+        (index >= first - 1 && stretch.turnedDeg * end.turnedDeg > 0)
+      ) {
+        const share = inside ? 1 : Math.min(1, sharpnessOf(stretch) / sharpest);
+        stretch.turnShare = Math.max(stretch.turnShare, share);
+      }
+    }
+    return from;
+  }
+}
