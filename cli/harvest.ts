@@ -1,65 +1,31 @@
 import {readFile, stat} from 'node:fs/promises';
 import {parseArgs} from 'node:util';
+import {sumOf} from '../src/core/collections';
 import {numberInput} from '../src/core/forms';
-import {nameKey} from '../src/core/harvest/cells';
-import type {LeftOutRow} from '../src/core/harvest/entries';
-import {FILE_UNITS} from '../src/core/harvest/fileUnits';
-import {
-  guessColumns,
-  NO_COLUMN,
-  type Columns,
-} from '../src/core/harvest/headings';
-import {totalsByName} from '../src/core/harvest/plan';
-import type {Answers, Question} from '../src/core/harvest/questions';
+import {nameKey} from '../src/core/forms/search';
+import type {Ask, Question} from '../src/core/harvest/questions';
 import {readHarvest} from '../src/core/harvest/readHarvest';
-import {openSheet} from '../src/core/harvest/sheet';
+import {checkSize, readSheet} from '../src/core/harvest/sheet';
 import {TABLES} from '../src/core/records/tables';
 import {KG} from '../src/core/units';
 
-/** The option that answers each question, and what it takes. */
-const OPTIONS = {
-  field: ['field-column', 'HEADING'],
-  weight: ['weight-column', 'HEADING'],
-  date: ['date-column', 'HEADING|none'],
-  unit: ['unit', Object.keys(FILE_UNITS).join('|')],
-  ton: ['ton', 't|short-ton'],
-  decimalMark: ['decimal-mark', 'point|comma'],
-  dateOrder: ['date-order', 'day-first|month-first'],
-  bushelWeightsKg: ['bushel-weight', '[CROP=]56lb'],
-  skipUnreadable: ['skip-unreadable'],
+/** The option for each kind of question, and what it takes. */
+const OPTIONS: Record<string, string> = {
+  'field-column': 'HEADING',
+  'weight-column': 'HEADING',
+  'date-column': 'HEADING|none',
+  unit: 'lb|kg|t|short-ton|bu',
+  ton: 't|short-ton',
+  'decimal-mark': 'point|comma',
+  'date-order': 'day-first|month-first',
+  'bushel-weight': '[CROP=]56lb',
+  'skip-unreadable': '',
 };
-type Kind = keyof typeof OPTIONS;
-type Given = (kind: Kind) => string[];
-
 const MAX_ROWS_LISTED = 20;
 /** The totals are the same whatever season the undated loads are from. */
 const ANY_SEASON = 2000;
 
-const usageOf = (kind: string): string =>
-  `--${OPTIONS[kind as Kind].join(' ')}`;
-
-const describeRow = ({row, reason}: LeftOutRow): string =>
-  `Line ${row.line} ${reason}.`;
-
-function columnsFrom(given: Given, headings: string[]): Columns {
-  const columns = guessColumns(headings);
-  for (const kind of ['field', 'weight', 'date'] as const) {
-    const [heading] = given(kind);
-    if (heading) {
-      columns[kind] = headings.map(nameKey).indexOf(nameKey(heading));
-    }
-    const mayLack = kind === 'date' && (heading ?? 'none') === 'none';
-    if (columns[kind] === NO_COLUMN && !mayLack) {
-      const fault = heading
-        ? `There is no column "${heading}".`
-        : `Which column has the ${kind}s?`;
-      throw new Error(
-        `${fault} The columns are: ${headings.join(', ')}.\nAnswer with ${usageOf(kind)}`,
-      );
-    }
-  }
-  return columns;
-}
+const usageOf = (kind: string): string => `--${kind} ${OPTIONS[kind]}`.trim();
 
 function bushelWeight(option: string): [cropKey: string, kg: number] {
   const [weight, crop = ''] = option.split('=').reverse();
@@ -72,35 +38,51 @@ function bushelWeight(option: string): [cropKey: string, kg: number] {
   return [nameKey(crop), kg.value];
 }
 
-function answersFrom(given: Given): Answers {
-  const chosen = (['unit', 'ton', 'decimalMark', 'dateOrder'] as const).map(
-    kind => {
-      const [name, choices] = OPTIONS[kind];
-      const [value] = given(kind);
-      if (value !== undefined && !choices.split('|').includes(value)) {
-        throw new Error(`--${name} must be one of ${choices}.`);
-      }
-      return [kind, value];
-    },
+function unanswered(
+  {kind, text, options, rows = []}: Question,
+  fault = text,
+): never {
+  const choices = options.map(({value, label}) =>
+    typeof value === 'string' ? `${value}: ${label}` : label,
   );
-  return {
-    ...Object.fromEntries(chosen),
-    bushelWeightsKg: new Map(given('bushelWeightsKg').map(bushelWeight)),
-    skipUnreadable: given('skipUnreadable').length > 0,
-    season: ANY_SEASON,
-  };
+  const details = rows
+    .slice(0, MAX_ROWS_LISTED)
+    .map(({row, reason}) => `Line ${row.line} ${reason}.`);
+  const listed = /bushel|skip/.test(kind) ? details : choices;
+  throw new Error(
+    `${[fault, ...listed].join('\n  ')}\nAnswer with ${usageOf(kind)}`,
+  );
 }
 
-function describeQuestion(question: Question): string {
-  const rows =
-    'rows' in question ? question.rows.slice(0, MAX_ROWS_LISTED) : [];
-  const choices = 'choices' in question ? question.choices : [];
-  return [
-    question.text,
-    ...rows.map(row => `  ${describeRow(row)}`),
-    ...choices.map(({value, label}) => `  ${value}: ${label}`),
-    `Answer with ${usageOf(question.kind)}`,
-  ].join('\n');
+function answering(given: Record<string, unknown[] | undefined>): Ask {
+  const bushelsKg = new Map(
+    given['bushel-weight']?.map(String).map(bushelWeight),
+  );
+  for (const kind of ['unit', 'ton', 'decimal-mark', 'date-order']) {
+    if (
+      given[kind] &&
+      !OPTIONS[kind].split('|').includes(`${given[kind][0]}`)
+    ) {
+      throw new Error(`--${kind} must be one of ${OPTIONS[kind]}.`);
+    }
+  }
+  const answerTo = (question: Question): unknown => {
+    const {kind, options, crop} = question;
+    const [value] = given[kind] ?? [];
+    if (crop !== undefined) {
+      return bushelsKg.get(nameKey(crop)) ?? bushelsKg.get('');
+    }
+    return value && kind.endsWith('column')
+      ? (
+          options.find(({label}) => nameKey(label) === nameKey(`${value}`)) ??
+          unanswered(question, `There is no column "${value}".`)
+        ).value
+      : kind === 'season'
+        ? ANY_SEASON
+        : value;
+  };
+  return question =>
+    (answerTo(question) ?? question.guess ?? unanswered(question)) as never;
 }
 
 /** Prints each field's total on stdout, and each row that was left out on stderr. */
@@ -109,7 +91,7 @@ export async function run(args: string[]): Promise<void> {
     args,
     allowPositionals: true,
     options: Object.fromEntries(
-      Object.values(OPTIONS).map(([name, takes]) => [
+      Object.entries(OPTIONS).map(([name, takes]) => [
         name,
         {type: takes ? 'string' : 'boolean', multiple: true} as const,
       ]),
@@ -121,24 +103,16 @@ export async function run(args: string[]): Promise<void> {
       ['Usage: harvest FILE [OPTION]...', ...options].join('\n  '),
     );
   }
-  const given: Given = kind => values[OPTIONS[kind][0]]?.map(String) ?? [];
   const [path] = positionals;
-  const sheet = await openSheet({
-    name: path,
-    sizeBytes: (await stat(path)).size,
-    readText: () => readFile(path, 'utf8'),
-  });
-  const columns = columnsFrom(given, sheet.headings);
-  const harvest = readHarvest(sheet, columns, answersFrom(given), ANY_SEASON);
-  if ('kind' in harvest) {
-    throw new Error(describeQuestion(harvest));
+  checkSize((await stat(path)).size);
+  const sheet = readSheet(await readFile(path, 'utf8'));
+  const {names, leftOut} = readHarvest(sheet, ANY_SEASON, answering(values));
+  for (const {row, reason} of leftOut) {
+    console.error(`Left out: Line ${row.line} ${reason}.`);
   }
-  for (const row of harvest.leftOut) {
-    console.error(`Left out: ${describeRow(row)}`);
-  }
-  const fields = totalsByName(harvest.loads).map(({name, weightKg}) => ({
+  const fields = names.map(({name, loads}) => ({
     name,
-    weightKg: Number(weightKg.toFixed(3)),
+    weightKg: Number(sumOf(loads, load => load.weightKg).toFixed(3)),
   }));
   console.log(JSON.stringify({fields}));
 }

@@ -32,8 +32,7 @@ test('Check 12: an imported harvest with a matching field name is shown beside i
   expect(
     app.screen.getByLabelText('Field for NORTH 160: North 160'),
   ).toBeOnTheScreen();
-  await app.press('Next');
-  expect(app.screen.getByText('Add 2 loads?')).toBeOnTheScreen();
+  expect(app.screen.getByText('Save 2 loads?')).toBeOnTheScreen();
   await app.press('Save');
 
   const card = within(app.screen.getByTestId('field-field-2026'));

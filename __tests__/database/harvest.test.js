@@ -1,16 +1,16 @@
 import fc from 'fast-check';
-import {guessColumns} from '../../src/core/harvest/headings';
-import {matchFields, totalsByName} from '../../src/core/harvest/plan';
-import {readHarvest} from '../../src/core/harvest/readHarvest';
-import {readSheet} from '../../src/core/harvest/sheet';
+import {planImport} from '../../src/core/harvest/plan';
+import {hashOf} from '../../src/core/harvest/savedLoads';
 import {NO_FILTER} from '../../src/core/reports/report';
+import {deleteFromCatalog} from '../../src/database/catalog';
 import {
   listImports,
-  previewImport,
   removeImport,
+  savedLoads,
   saveImport,
 } from '../../src/database/harvest';
 import {harvestComparison} from '../../src/database/reports';
+import {read} from '../core/harvest/cartFiles';
 import {openDatabase, openDriver} from '../support/database';
 import {saveBasics, saveRecord, saveSession} from './savedRecords';
 
@@ -25,42 +25,60 @@ async function openPhone(options) {
   return database;
 }
 
-async function importText(
-  database,
-  text,
-  {importId = 'import', chosen = [], answers = {}} = {},
-) {
-  const sheet = readSheet(text);
-  const {loads} = readHarvest(sheet, guessColumns(sheet.headings), {
-    season: 2026,
-    ...answers,
-  });
-  const found = matchFields(totalsByName(loads), await database.list('fields'));
-  const plan = await previewImport(
-    database,
-    loads,
-    new Map([...found, ...chosen]),
+let importCount = 0;
+
+/** As the import's last page does it. Gives what that page says of each name's loads. */
+async function importText(database, text, options = {}) {
+  const {
+    importId = `import-${importCount++}`,
+    chosen,
+    answers,
+    otherCart,
+  } = options;
+  const plan = planImport(
+    read(text, answers),
+    {
+      fields: await database.list('fields'),
+      saved: await savedLoads(database, 2025, 2026),
+    },
+    {importId, file: hashOf(text), matches: new Map(chosen), otherCart},
   );
-  await saveImport(database, plan.loads, {
-    importId,
-    fileName: `${importId}.csv`,
-    importedAt: 1000,
-  });
-  return plan;
+  if (plan.newsCount > 0) {
+    await saveImport(database, plan.loads, `${importId}.csv`, 1000);
+  }
+  return {
+    ...plan,
+    ...Object.fromEntries(plan.names.flatMap(name => name.counts)),
+  };
 }
 
-const harvestedKg = async database =>
-  (await database.list('harvestRecords')).reduce(
-    (sum, load) => sum + load.weightKg,
-    0,
+async function kgByField(database) {
+  const {items} = await harvestComparison(database, NO_FILTER);
+  return Object.fromEntries(
+    items.map(({fieldId, crops}) => [fieldId, crops[0].weightKg]),
   );
+}
+
+const harvestedKg = async database => (await kgByField(database)).field ?? 0;
+
+/** Gives each phone the other's records, as a backup would. */
+async function exchange(...phones) {
+  const records = await Promise.all(
+    phones.map(phone => phone.list('harvestRecords')),
+  );
+  for (const [index, phone] of phones.entries()) {
+    await phone.save(
+      records[1 - index].map(record => ({table: 'harvestRecords', record})),
+    );
+  }
+}
 
 test('identical loads in one file all count, and the file again adds nothing', async () => {
   const database = await openPhone();
   const text = `Field,Date,kg\n${'North 160,2026-10-19,20000\n'.repeat(400)}`;
-  await importText(database, text);
-  const again = await importText(database, text, {importId: 'renamed'});
-  expect(again.names).toMatchObject([{loadCount: 0, repeatCount: 400}]);
+  await importText(database, text, {importId: 'import'});
+  const again = await importText(database, text);
+  expect(again).toMatchObject({'already imported': 400, newsCount: 0});
   expect(await harvestedKg(database)).toBe(400 * 20000);
   expect(await listImports(database)).toEqual([
     {
@@ -84,16 +102,153 @@ test('the file re-saved and re-sorted by a spreadsheet adds nothing', async () =
   expect(await harvestedKg(database)).toBe(41000);
 });
 
-test('the file with its questions answered the other way adds nothing', async () => {
+test('the file with its questions answered another way is corrected, and counts once', async () => {
   const database = await openPhone();
-  const text = 'Field;Date;Net\nNorth 160;10/03/2026;12340';
+  const text = 'Field;Date;Net\nNorth 160;10/03/2026;22046,2';
   await importText(database, text, {
-    answers: {dateOrder: 'month-first', unit: 'kg'},
+    answers: {'date-order': 'month-first', unit: 'kg'},
   });
-  await importText(database, text, {
-    answers: {dateOrder: 'day-first', unit: 'lb'},
+  const again = await importText(database, text, {
+    answers: {'date-order': 'day-first', unit: 'lb'},
   });
-  expect(await harvestedKg(database)).toBe(12340);
+  expect(again.corrected).toBe(1);
+  expect(await harvestedKg(database)).toBeCloseTo(10000);
+});
+
+test('11 October and 10 November are two days', async () => {
+  const database = await openPhone();
+  for (const day of ['2026-10-11', '2026-11-10']) {
+    await importText(database, `${HEADINGS}North 160,${day},14:05,20000`);
+  }
+  expect(await harvestedKg(database)).toBe(40000);
+});
+
+describe('a name that is matched to another field', () => {
+  async function misfiled() {
+    const database = await openPhone();
+    await saveRecord(database, 'fields', {id: 'south', name: 'South'});
+    await importText(database, HEADINGS + MONDAY);
+    return database;
+  }
+  const chosen = [['North 160', 'south']];
+
+  test.each([
+    ['the same file', MONDAY, 41000],
+    ['a later export', MONDAY + TUESDAY, 60000],
+  ])(
+    'in %s moves its loads, until that import is removed',
+    async (_, rows, kg) => {
+      const database = await misfiled();
+      const plan = await importText(database, HEADINGS + rows, {
+        chosen,
+        importId: 'move',
+      });
+      expect(plan['moved from another field']).toBe(2);
+      expect(await kgByField(database)).toEqual({south: kg});
+      await removeImport(database, 'move', 2000);
+      expect(await kgByField(database)).toEqual({field: 41000});
+    },
+  );
+
+  test('leaves the loads that the file does not hold, and is remembered next season', async () => {
+    const database = await misfiled();
+    await importText(database, HEADINGS + TUESDAY, {chosen});
+    expect(await kgByField(database)).toEqual({field: 41000, south: 19000});
+    const next = await importText(
+      database,
+      HEADINGS + TUESDAY.replace('2026', '2027'),
+    );
+    expect(next.names).toMatchObject([{fieldId: 'south'}]);
+  });
+
+  test('can be moved back by the first file', async () => {
+    const database = await misfiled();
+    await importText(database, HEADINGS + MONDAY + TUESDAY, {chosen});
+    await importText(database, HEADINGS + MONDAY, {
+      chosen: [['North 160', 'field']],
+    });
+    expect(await kgByField(database)).toEqual({field: 41000, south: 19000});
+  });
+});
+
+test('different exports of one harvest on two offline phones count once', async () => {
+  const phones = [await openPhone(), await openPhone()];
+  await importText(phones[0], HEADINGS + MONDAY);
+  await importText(
+    phones[1],
+    'Field,Date,lb\nNorth 160,10/19/26,44100\nNorth 160,10/19/26,46300\nNorth 160,10/20/26,41880',
+  );
+  await exchange(...phones);
+  for (const phone of phones) {
+    expect(await harvestedKg(phone)).toBeCloseTo(60000, -2);
+  }
+});
+
+test("loads that the user called another cart's stay so, when either cart's next export comes", async () => {
+  const database = await openPhone();
+  const cart = (...weights) =>
+    ['Field,Date,kg', ...weights.map(kg => `North 160,2026-10-19,${kg}`)].join(
+      '\n',
+    );
+  await importText(database, cart(100, 200));
+  await importText(database, cart(200, 100), {otherCart: true});
+  expect((await importText(database, cart(200, 100))).newsCount).toBe(0);
+  await importText(database, cart(100, 200, 400));
+  expect(await harvestedKg(database)).toBe(1000);
+});
+
+test("the first release's loads all count as they did, and a new import knows them", async () => {
+  const database = await openPhone();
+  const north = hashOf('north160');
+  // The second is the first's lookalike, which the user added as another load.
+  for (const [importId, id, weightKg] of [
+    ['red', `20261019_845__20000_${north}_1`, 20000],
+    ['blue', `20261019_845__20000_${north}_2`, 20000],
+    ['red', `20261019_890__21000_${north}_1`, 21000],
+  ]) {
+    const harvestedAt = new Date(2026, 9, 19, 12).getTime();
+    await database.put('harvestRecords', {
+      id,
+      importId,
+      weightKg,
+      harvestedAt,
+      fieldId: 'field',
+      crop: '',
+      importedFrom: 'old.csv',
+    });
+  }
+  expect(await harvestedKg(database)).toBe(61000);
+  const plan = await importText(database, HEADINGS + MONDAY + TUESDAY);
+  expect(plan).toMatchObject({
+    'already imported': 2,
+    'to add': 1,
+    byWeightCount: 0,
+  });
+  expect(await harvestedKg(database)).toBe(80000);
+});
+
+test('a field that has a harvest cannot be deleted', async () => {
+  const database = await openPhone();
+  await importText(database, HEADINGS + MONDAY);
+  await expect(
+    deleteFromCatalog(
+      database,
+      'fields',
+      await database.get('fields', 'field'),
+    ),
+  ).rejects.toThrow(
+    'North 160 cannot be deleted: it has 2 loads in a harvest import.',
+  );
+});
+
+test('removing an early export leaves the loads that a later one holds', async () => {
+  const database = await openPhone();
+  const early =
+    'Field,Date,kg\nNorth 160,2026-10-19,10000\nNorth 160,2026-10-19,10100';
+  await importText(database, early, {importId: 'early'});
+  await importText(database, `${early}\nNorth 160,2026-10-20,10200`);
+  await removeImport(database, 'early', 2000);
+  expect(await harvestedKg(database)).toBe(30300);
 });
 
 test('a later export adds only its new loads, even if the cart has renamed the field', async () => {
@@ -102,7 +257,7 @@ test('a later export adds only its new loads, even if the cart has renamed the f
   const later = (HEADINGS + MONDAY + TUESDAY).replace(/North 160/g, 'N160');
   await importText(database, later, {
     importId: 'later',
-    chosen: [['n160', 'field']],
+    chosen: [['N160', 'field']],
   });
   expect(await harvestedKg(database)).toBe(60000);
 });
@@ -172,9 +327,10 @@ describe('a later export of the same loads in another form', () => {
             importId: 'later',
           });
           const again = await importText(database, exportOf(weightsKg, first));
-          expect(again.loads).toEqual([]);
-          expect(await database.list('harvestRecords')).toHaveLength(
-            weightsKg.length,
+          expect(again.newsCount).toBe(0);
+          const allKg = weightsKg.reduce((sum, kg) => sum + kg);
+          expect(Math.abs((await harvestedKg(database)) - allKg)).toBeLessThan(
+            20 * weightsKg.length,
           );
         },
       ),
@@ -186,14 +342,14 @@ describe('a later export of the same loads in another form', () => {
     const load = 'Field,Date,Time,kg,Ticket\nNorth 160,2026-10-19,14:05,20000';
     await importText(database, `${load},202610190001`);
     const plan = await importText(database, `${load},2.0261E+11`);
-    expect(plan).toMatchObject({loads: [], lookalikeCount: 0});
+    expect(plan).toMatchObject({newsCount: 0, byWeightCount: 0});
   });
 
   test('with other weights is added, but not without a warning', async () => {
     const database = await openPhone();
     await importText(database, HEADINGS + MONDAY);
     const dry = (HEADINGS + MONDAY + TUESDAY).replace(/000\n/g, '400\n');
-    expect((await importText(database, dry)).besideCount).toBe(2);
+    expect((await importText(database, dry)).besideOthers).toBe(true);
   });
 });
 
@@ -217,8 +373,8 @@ test('a skipped name can be brought in later, and a name that fits two fields is
   const text = `${HEADINGS}${MONDAY}Home,2026-10-20,10:00,500`;
   await importText(database, text);
   expect(await harvestedKg(database)).toBe(41000);
-  await importText(database, text, {chosen: [['home', 'b']]});
-  expect(await harvestedKg(database)).toBe(41500);
+  await importText(database, text, {chosen: [['Home', 'b']]});
+  expect(await kgByField(database)).toEqual({field: 41000, b: 500});
 });
 
 test('removing an import takes out its loads alone, and they can be imported again', async () => {
@@ -242,10 +398,7 @@ test('removing an import takes out its loads alone, and they can be imported aga
   ).toEqual([{lastSyncedAt: 7}, {lastSyncedAt: 7}]);
 
   await importText(database, HEADINGS + MONDAY);
-  expect(await database.get('harvestRecords', id)).toMatchObject({
-    deleted: false,
-    updatedAt: 1002,
-  });
+  expect(await harvestedKg(database)).toBe(60000);
 });
 
 test('a failed save keeps none of the file', async () => {

@@ -73,9 +73,14 @@ async function reasonToKeep(
     table === 'products'
       ? await countOf(database, 'lots', 'productId = ?', id)
       : 0;
+  const harvested =
+    table === 'fields'
+      ? await countOf(database, 'harvestRecords', 'fieldId = ?', id)
+      : 0;
   const uses = [
     lots && formatCount(lots, 'inventory lot'),
     sessions && formatCount(sessions, 'session'),
+    harvested && `${formatCount(harvested, 'load')} in a harvest import`,
   ].filter(Boolean);
   return uses.length ? `it has ${uses.join(' and ')}` : null;
 }

@@ -1,15 +1,15 @@
+import {groupBy, sumOf} from '../core/collections';
+import {tally} from '../core/harvest/repeats';
 import {
-  planImport,
-  type FieldMatches,
-  type ImportPlan,
-  type NewLoad,
+  withOrigin,
+  type LoadRecord,
   type SavedLoad,
-} from '../core/harvest/plan';
-import type {Load} from '../core/harvest/readHarvest';
-import type {SqlValue, Statement} from '../core/ports/storage';
+} from '../core/harvest/savedLoads';
+import type {Statement} from '../core/ports/storage';
 import {TABLES} from '../core/records/tables';
 import type {EpochMs} from '../core/records/types';
-import {seasonOf} from '../core/reports/report';
+import type {CropHarvest} from '../core/reports/fieldTotals';
+import type {ReportFilter} from '../core/reports/report';
 import type {Database} from './Database';
 
 export interface HarvestImport {
@@ -39,59 +39,81 @@ const commit = (database: Database, statements: Statement[]): Promise<void> =>
     origin: 'edit',
   });
 
-/** What importing the loads would add, given what is here already. */
-export async function previewImport(
+/** Every import's loads of these seasons, repeats included, in the order of saving. */
+export async function savedLoads(
   database: Database,
-  loads: Load[],
-  matches: FieldMatches,
-  lookalikesAreNew = false,
-): Promise<ImportPlan> {
-  const years = [...new Set(loads.map(load => load.harvestedAt))].map(seasonOf);
-  // An id begins with its load's year. The + keeps the search on the ids.
-  const saved = await database.select<SavedLoad>(
-    'SELECT id, fieldId, weightKg, importId FROM harvestRecords WHERE id > ? AND id < ? AND +deleted = 0',
-    [String(Math.min(...years)), String(Math.max(...years) + 1)],
+  from: number,
+  to = from,
+): Promise<SavedLoad[]> {
+  const records = await database.select<LoadRecord>(
+    `SELECT id, updatedAt, importId, fieldId, crop, weightKg, harvestedAt FROM harvestRecords
+     WHERE deleted = 0 AND harvestedAt >= ? AND harvestedAt < ? ORDER BY updatedAt, id`,
+    [+new Date(from, 0), +new Date(to + 1, 0)],
   );
-  return planImport(loads, matches, saved, lookalikesAreNew);
+  return records.map(withOrigin);
 }
 
-/** Stamps and marks as `Database.save` does, but many loads to a statement: a file may hold 100,000. */
-export function saveImport(
+/** One season's crops, field by field, the earliest first. */
+export async function cropsOf(
   database: Database,
-  loads: NewLoad[],
-  {
-    importId,
-    fileName,
-    importedAt,
-  }: {importId: string; fileName: string; importedAt: EpochMs},
+  filter: ReportFilter & {season: number},
+): Promise<CropHarvest[]> {
+  const {loads} = tally(await savedLoads(database, filter.season));
+  const wanted = [...loads.values()].filter(
+    ({fieldId}) => fieldId === (filter.fieldId ?? fieldId),
+  );
+  return [
+    ...groupBy(wanted, load => load.fieldId + load.crop.toLowerCase()).values(),
+  ]
+    .sort(([a], [b]) => a.harvestedAt - b.harvestedAt)
+    .map(group => ({
+      fieldId: group[0].fieldId,
+      crop: group[0].crop,
+      weightKg: sumOf(group, load => load.weightKg),
+    }));
+}
+
+/** Many loads go in a statement, as a file may hold 100,000. Their stamp passes every earlier import's, whatever the clock says. */
+export async function saveImport(
+  database: Database,
+  loads: LoadRecord[],
+  fileName: string,
+  now: EpochMs,
 ): Promise<void> {
+  const [{importId}] = loads;
   const name = fileName.slice(-TABLES.harvestRecords.importedFrom.maxLength);
+  const [{latest}] = await database.select<{latest: number}>(
+    'SELECT MAX(updatedAt) AS latest FROM harvestRecords',
+  );
   const statements: Statement[] = [];
   for (let from = 0; from < loads.length; from += LOADS_PER_STATEMENT) {
     const batch = loads.slice(from, from + LOADS_PER_STATEMENT);
-    const params: SqlValue[] = [];
-    for (const {id, fieldId, crop, weightKg, harvestedAt} of batch) {
-      params.push(id, fieldId, crop, weightKg, harvestedAt);
-    }
     statements.push([
-      `INSERT OR REPLACE INTO harvestRecords
-         (importedFrom, importId, updatedAt, deleted, id, fieldId, crop, weightKg, harvestedAt)
-       WITH loads (loadId, fieldId, crop, weightKg, harvestedAt)
-         AS (VALUES ${Array(batch.length).fill('(?, ?, ?, ?, ?)').join(', ')})
-       SELECT ?, ?, MAX(?, IFNULL((SELECT updatedAt + 1 FROM harvestRecords WHERE id = loadId), 0)), 0, *
-       FROM loads`,
-      [...params, name, importId, Math.round(importedAt)],
+      `INSERT INTO harvestRecords (importedFrom, importId, updatedAt, deleted, id, fieldId, crop, weightKg, harvestedAt)
+       SELECT ?, ?, ?, 0, * FROM (VALUES ${batch.map(() => '(?, ?, ?, ?, ?)').join()})`,
+      [
+        name,
+        importId,
+        Math.max(Math.round(now), latest + 1),
+        ...batch.flatMap(load => [
+          load.id,
+          load.fieldId,
+          load.crop,
+          load.weightKg,
+          load.harvestedAt,
+        ]),
+      ],
     ]);
   }
-  return commit(database, [...statements, markDirty(importId)]);
+  await commit(database, [...statements, markDirty(importId)]);
 }
 
-export function removeImport(
+export const removeImport = (
   database: Database,
   importId: string,
   now: EpochMs,
-): Promise<void> {
-  return commit(database, [
+): Promise<void> =>
+  commit(database, [
     markDirty(importId),
     [
       `UPDATE harvestRecords SET deleted = 1, updatedAt = MAX(?, updatedAt + 1)
@@ -99,13 +121,11 @@ export function removeImport(
       [Math.round(now), importId],
     ],
   ]);
-}
 
 /** The latest harvest first. */
-export function listImports(database: Database): Promise<HarvestImport[]> {
-  return database.select(
+export const listImports = (database: Database): Promise<HarvestImport[]> =>
+  database.select(
     `SELECT importId, importedFrom AS fileName, MIN(harvestedAt) AS "from", MAX(harvestedAt) AS "to",
        COUNT(*) AS loadCount, TOTAL(weightKg) AS weightKg
      FROM harvestRecords WHERE deleted = 0 GROUP BY importId ORDER BY "to" DESC`,
   );
-}

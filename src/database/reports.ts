@@ -1,13 +1,13 @@
 import type {Records} from '../core/records/types';
 import {
   fieldsOfSeason,
-  type CropHarvest,
   type FieldInput,
   type FieldSeason,
 } from '../core/reports/fieldTotals';
 import type {Catalog, ReportFilter} from '../core/reports/report';
 import {listByName} from './catalog';
 import type {Database} from './Database';
+import {cropsOf} from './harvest';
 import {chosenSeasons} from './reportChoices';
 import {inSeason, TANK_FILLS, where} from './reportFilter';
 import {fromRows, type Row} from './rows';
@@ -66,24 +66,6 @@ function inputsOf(
        WHERE sessions.deleted = 0 AND state = 'finished' ${clause} LIMIT -1)
      GROUP BY fieldId, productId HAVING MAX(wanted * startedAt) > 0`,
     [filter.equipmentId ?? '', ...params],
-  );
-}
-
-/** One season's crops, field by field. Adding up each day first follows the index. */
-function cropsOf(
-  database: Database,
-  filter: ReportFilter,
-): Promise<CropHarvest[]> {
-  const [clause, params] = where([
-    ...inSeason('harvestedAt', filter.season),
-    ['fieldId = ?', filter.fieldId],
-  ]);
-  return database.select(
-    `SELECT fieldId, crop, MIN(harvestedAt) AS firstAt, TOTAL(dayKg) AS weightKg
-     FROM (SELECT harvestedAt, fieldId, crop, TOTAL(weightKg) AS dayKg FROM harvestRecords
-       WHERE deleted = 0 ${clause} GROUP BY harvestedAt, fieldId, crop)
-     GROUP BY fieldId, crop COLLATE NOCASE ORDER BY firstAt`,
-    params,
   );
 }
 

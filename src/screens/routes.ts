@@ -5,7 +5,8 @@ export type TabParams = {
   Apply: undefined;
   Display: undefined;
   Inventory: undefined;
-  Reports: undefined;
+  /** Opens on this season, with no other filter. */
+  Reports: {season: number} | undefined;
   Settings: undefined;
 };
 

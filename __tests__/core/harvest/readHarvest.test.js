@@ -1,15 +1,7 @@
 // Every file here is invented: no grain cart maker's export was available.
 import {describeDays} from '../../../src/core/harvest/dates';
-import {guessColumns, NO_COLUMN} from '../../../src/core/harvest/headings';
-import {totalsByName} from '../../../src/core/harvest/plan';
-import {readHarvest} from '../../../src/core/harvest/readHarvest';
-import {openSheet, readSheet} from '../../../src/core/harvest/sheet';
-
-function read(text, {columns, ...answers} = {}) {
-  const sheet = readSheet(text);
-  const chosen = {...guessColumns(sheet.headings), ...columns};
-  return readHarvest(sheet, chosen, {season: 2026, ...answers}, 2027);
-}
+import {checkSize, readSheet} from '../../../src/core/harvest/sheet';
+import {read} from './cartFiles';
 
 const describeLeftOut = ({row, reason}) => `Line ${row.line} ${reason}.`;
 
@@ -17,9 +9,9 @@ function totals(text, answers) {
   const harvest = read(text, answers);
   expect(harvest.text).toBeUndefined();
   return Object.fromEntries(
-    totalsByName(harvest.loads).map(({name, weightKg}) => [
+    harvest.names.map(({name, loads}) => [
       name,
-      Number(weightKg.toFixed(1)),
+      Number(loads.reduce((sum, load) => sum + load.weightKg, 0).toFixed(1)),
     ]),
   );
 }
@@ -60,6 +52,16 @@ describe('the same loads, however they are saved', () => {
         'Field,Test weight,Yield (kg/ha),Bushels,Weight (kg)\nNorth,56,9,472,12000.5\nNorth,56,9,531,13500\nSouth,56,9,35,900',
       'names in any case or spacing':
         'FIELD,NET KG\nNorth,12000.5\n nOr th ,13500\nSouth,9.0E+02',
+      'every unload below zero':
+        'Field,Net kg\nNorth,-12000.5\nNorth,"-13,500"\nSouth,−900\nTotal,26400.5',
+      "a ledger's minus signs":
+        'Field,Net kg\nNorth,(12000.5)\nNorth,13500-\nSouth,-900 kg\n,-26400.5',
+      'start and end weights':
+        'Field,Start time,End time,Start weight (kg),End weight (kg)\nNorth,9:00,9:02,12300.5,300\nNorth,9:30,9:33,13500,0\nSouth,11:00,11:01,1000,100',
+      'weights before and after a fill':
+        'Field,kg after,kg before\nNorth,12300.5,300\nNorth,13500,0\nSouth,1000,100',
+      'start, end and net':
+        'Field,Start kg,End kg,Final net kg\nNorth,5,1,12000.5\nNorth,5,1,13500\nSouth,5,1,900',
       German: 'Schlag;Netto (t)\nNorth;12,0005\nNorth;13,500\nSouth;0,9',
     }),
   )('%s', (_, text) => {
@@ -97,7 +99,7 @@ describe('rows that are not loads', () => {
   test.each([
     ['South,N/A,', 'has "N/A" where a weight should be'],
     ['South,,2026-10-03', 'has no weight'],
-    ['South,-40,', 'has a weight below zero (-40)'],
+    ['South,-40,', 'has a net weight below zero (-40)'],
     [',75,2026-10-03', 'has no field name'],
     ['South,12,340,2026-10-03', 'has more cells than there are headings'],
     ['South,12 sacks,', 'is in "sacks", which is not lb, kg, t or bu'],
@@ -106,14 +108,22 @@ describe('rows that are not loads', () => {
   ])('%j is left out only if the user agrees', (row, reason) => {
     const text = `Field,Net kg,Date\nNorth,100,2026-10-03\n${row}`;
     expect(read(text).rows.map(describeLeftOut)).toEqual([`Line 3 ${reason}.`]);
-    expect(totals(text, {skipUnreadable: true})).toEqual({North: 100});
+    expect(totals(text, {'skip-unreadable': true})).toEqual({North: 100});
   });
 
   test("a second table is not read under the first one's headings", () => {
     const text =
       'Field,Net kg\nNorth,100\nTruck,Net lb\nRed,220\nField,Net kg\nNorth,5';
     expect(read(text).rows.map(({row}) => row.line)).toEqual([3, 4]);
-    expect(totals(text, {skipUnreadable: true})).toEqual({North: 105});
+    expect(totals(text, {'skip-unreadable': true})).toEqual({North: 105});
+  });
+
+  test('a fill among unloads below zero is not added to them, nor taken from them', () => {
+    const text = 'Field,Net kg\nNorth,-100\nNorth,300\nNorth,-200';
+    expect(read(text).rows.map(describeLeftOut)).toEqual([
+      'Line 3 has a net weight above zero, unlike the others (300).',
+    ]);
+    expect(totals(text, {'skip-unreadable': true})).toEqual({North: 300});
   });
 
   test("two farms' fields of one name stay apart", () => {
@@ -126,10 +136,12 @@ describe('rows that are not loads', () => {
     });
   });
 
-  test('unquoted thousands on every row are not read as small loads', () => {
-    expect(read('Field,Net kg,Notes\nNorth,12,340,').rows).toHaveLength(1);
-    expect(read('Field,Net kg\nNorth,12,340\nSouth,11,020').rows).toHaveLength(
-      2,
+  test.each([
+    'Field,Net kg,Notes\nNorth,12,340,',
+    'Field,Net kg\nNorth,12,340\nSouth,11,020',
+  ])('unquoted thousands on every row are not read as small loads', text => {
+    expect(() => read(text)).toThrow(
+      'No row can be read as a load. Line 2 has more cells than there are headings.',
     );
   });
 });
@@ -139,11 +151,11 @@ describe('questions', () => {
     ['unit', 'Field,Net\nNorth,2204.62', 'lb', 1000],
     ['unit', 'Field,Weight (1000 kg)\nNorth,2', 't', 2000],
     ['ton', 'Field,Tons\nNorth,10', 'short-ton', 9071.9],
-    ['decimalMark', 'Field;Net kg\nNorth;12,340', 'point', 12340],
-    ['decimalMark', 'Field,Net kg\nNorth,12.340', 'comma', 12340],
-    ['decimalMark', 'Field,Net t\nNorth,"12,340"', 'comma', 12340],
-    ['bushelWeightsKg', 'Field,Bushels\nNorth,10', new Map([['', 25.4]]), 254],
-    ['dateOrder', 'Field,kg,Date\nNorth,100,03/10/2026', 'day-first', 100],
+    ['decimal-mark', 'Field;Net kg\nNorth;12,340', 'point', 12340],
+    ['decimal-mark', 'Field,Net kg\nNorth,12.340', 'comma', 12340],
+    ['decimal-mark', 'Field,Net t\nNorth,"12,340"', 'comma', 12340],
+    ['bushel-weight', 'Field,Bushels\nNorth,10', 25.4, 254],
+    ['date-order', 'Field,kg,Date\nNorth,100,03/10/2026', 'day-first', 100],
   ])('asks for %s in %j', (kind, text, answer, kg) => {
     expect(read(text).kind).toBe(kind);
     expect(totals(text, {[kind]: answer})).toEqual({North: kg});
@@ -152,10 +164,11 @@ describe('questions', () => {
   test.each([
     ['weight', 'Field,Wet kg,Dry kg\nNorth,100,90', 2, 90],
     ['weight', 'Field,Gross kg\nNorth,100', 1, 100],
+    ['weight', 'Field,Start kg,End time\nNorth,100,9:05', 1, 100],
     ['field', 'Where,Net kg\nNorth,100', 0, 100],
   ])('does not guess the %s column of %j', (name, text, column, kg) => {
-    expect(guessColumns(readSheet(text).headings)[name]).toBe(NO_COLUMN);
-    expect(totals(text, {columns: {[name]: column}})).toEqual({North: kg});
+    expect(read(text).kind).toBe(`${name}-column`);
+    expect(totals(text, {[`${name}-column`]: column})).toEqual({North: kg});
   });
 
   test.each([
@@ -176,16 +189,17 @@ describe('questions', () => {
 
   test('asks for the bushel weight of each crop', () => {
     const text = 'Field,Crop,bu\nNorth,Corn,10\nSouth,Beans,10';
-    const bushelWeightsKg = new Map([['corn', 25.4]]);
-    expect(read(text, {bushelWeightsKg}).text).toBe(
+    expect(read(text, {Corn: 25.4}).text).toBe(
       'What does a bushel of Beans weigh?',
     );
-    bushelWeightsKg.set('beans', 27.2);
-    expect(totals(text, {bushelWeightsKg})).toEqual({North: 254, South: 272});
+    expect(totals(text, {Corn: 25.4, Beans: 27.2})).toEqual({
+      North: 254,
+      South: 272,
+    });
   });
 
   test('a file with no headings loses no load', () => {
-    const answers = {columns: {field: 0, weight: 1}, unit: 'kg'};
+    const answers = {'field-column': 0, 'weight-column': 1, unit: 'kg'};
     expect(totals('North,100\nSouth,50', answers)).toEqual({
       North: 100,
       South: 50,
@@ -197,7 +211,9 @@ describe('dates', () => {
   const days = (...dates) =>
     read(
       `Field;kg;Date\n${dates.map(date => `North;1;${date}`).join('\n')}`,
-    ).loads.map(({harvestedAt}) => describeDays(harvestedAt, harvestedAt));
+    ).names[0].loads.map(({harvestedAt}) =>
+      describeDays(harvestedAt, harvestedAt),
+    );
 
   test.each([
     '2026-10-03',
@@ -207,6 +223,8 @@ describe('dates', () => {
     '3 Oct 2026',
     '03-OCT-26',
     'Saturday, October 3rd, 2026 2:22 PM',
+    '03OC26',
+    '3oc26 3:41P',
     '20261003',
     '46298',
     '46298.5868',
@@ -225,6 +243,28 @@ describe('dates', () => {
       '10 Mar 2026',
       '14 Oct 2026',
     ]);
+  });
+
+  test("Digi-Star's two-letter months", () => {
+    expect(
+      days('27OC26', '03JL03', '27JA00', '13MR02', '01MY26', '30JN26'),
+    ).toEqual([
+      '27 Oct 2026',
+      '3 Jul 2003',
+      '27 Jan 2000',
+      '13 Mar 2002',
+      '1 May 2026',
+      '30 Jun 2026',
+    ]);
+  });
+
+  test('dates with no year keep their days, in the season that the user names', () => {
+    expect(days('3 Oct', 'Oct 4', '10/5', '10/14 2:22 PM', '06.10.')).toEqual(
+      [3, 4, 5, 14, 6].map(day => `${day} Oct 2026`),
+    );
+    expect(read('Field,kg,Date\nNorth,1,3 Oct', {season: undefined}).kind).toBe(
+      'season',
+    );
   });
 
   test('a year alone, or no date, gives the season', () => {
@@ -255,11 +295,7 @@ describe('files that cannot be read', () => {
     );
   });
 
-  test('a file over 10 MB is refused unread', async () => {
-    const readText = jest.fn();
-    await expect(openSheet({sizeBytes: 10_000_001, readText})).rejects.toThrow(
-      'over 10 MB',
-    );
-    expect(readText).not.toHaveBeenCalled();
+  test('a file over 10 MB', () => {
+    expect(() => checkSize(10_000_001)).toThrow('over 10 MB');
   });
 });

@@ -12,10 +12,15 @@ async function choose(app, text, name = 'cart.csv') {
   await app.press('Choose file');
 }
 
-async function next(app, times) {
-  for (let page = 0; page < times; page++) {
-    await app.press('Next');
-  }
+async function answer(app, label, choice) {
+  await app.press(new RegExp(`^${label}:`));
+  await app.press(choice);
+}
+
+async function importFile(app, ...file) {
+  await choose(app, ...file);
+  await app.press('Next');
+  await app.press('Save');
 }
 
 test('asks what the file leaves open, and keeps skipped names and rows in sight', async () => {
@@ -24,28 +29,24 @@ test('asks what the file leaves open, and keeps skipped names and rows in sight'
     app,
     'Field;Amount\nN160;1,000\nNeighbour;5\nN160;n/a\nTotal;1,005',
   );
-  await next(app, 1);
 
   app.see('What unit is "Amount" in?');
   expect(app.screen.getByRole('button', {name: 'Next'})).toBeDisabled();
-  await app.press('Bushels (bu)');
-  await next(app, 1);
-  await app.press('1000');
-  await next(app, 1);
-  await app.type('Bushel weight', '25,4');
-  await next(app, 1);
-  await app.press('2025');
-  await next(app, 1);
+  await answer(app, 'Unit', 'Bushels (bu)');
+  await answer(app, 'Numbers', '1000');
+  await app.press('Bushel of this crop: Choose');
+  await app.type('Search', '56');
+  await app.press('56 lb (25.4 kg)');
+  await answer(app, 'Season', '2025');
   app.see(/has "n\/a" where a weight should be/);
-  await app.press('Leave out');
+  await answer(app, 'Unreadable rows', 'Leave out');
+  await app.press('Next');
 
-  expect(app.screen.getByRole('button', {name: 'Next'})).toBeDisabled();
-  await app.press('Field for N160: Choose a field');
-  await app.press('North 160');
+  expect(app.screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+  await answer(app, 'Field for N160', 'North 160');
   await app.press('Skip the rest');
-  await next(app, 1);
   for (const text of [
-    'Add 1 load?',
+    'Save 1 load?',
     '1 load skipped',
     'Line 4 is left out',
     'Line 5 is left out',
@@ -54,14 +55,14 @@ test('asks what the file leaves open, and keeps skipped names and rows in sight'
   }
   await app.press('Save');
   expect(app.screen.getByTestId('field-field-2025')).toHaveTextContent(
-    /Harvest25,400 kg/,
+    /Harvest25,401 kg/,
   );
 });
 
 test('a failed save is shown and can be tried again; the file again adds nothing; an import can be removed', async () => {
   const app = await openApp({seed: true, switches: {online: false}});
   await choose(app, CART);
-  await next(app, 2);
+  await app.press('Next');
   app.phone.parts.driver.failWrite();
   await app.press('Save');
   app.see(/disk is full/);
@@ -69,7 +70,7 @@ test('a failed save is shown and can be tried again; the file again adds nothing
   app.see('40,000 kg');
 
   await choose(app, CART, 'copy of cart.csv');
-  await next(app, 2);
+  await app.press('Next');
   app.see('2 loads already imported');
   await app.press('Done');
 
@@ -82,16 +83,14 @@ test('a failed save is shown and can be tried again; the file again adds nothing
 
 test("a second cart's load of the same weight can be added, though nothing tells it apart", async () => {
   const app = await openApp({seed: true});
-  await choose(app, CART);
-  await next(app, 2);
-  await app.press('Save');
+  await importFile(app, CART);
 
   await choose(
     app,
     'Field,Date,Net kg\nNorth 160,2026-10-19,20000',
     'blue.csv',
   );
-  await next(app, 2);
+  await app.press('Next');
   app.see('1 load matched by weight alone');
   app.see('Nothing to add');
   await app.press('Other loads');
@@ -103,11 +102,9 @@ test('the guessed columns and unit can be overruled', async () => {
   const app = await openApp({seed: true});
   await choose(app, 'Where,Date,Net kg\nNorth 160,2026-10-19,22046.2');
   expect(app.screen.getByRole('button', {name: 'Next'})).toBeDisabled();
-  await app.press('Field names: Choose a column');
-  await app.press('Where');
-  await app.press('Unit: Kilograms (kg)');
-  await app.press('Pounds (lb)');
-  await next(app, 2);
+  await answer(app, 'Field names', 'Where');
+  await answer(app, 'Unit', 'Pounds (lb)');
+  await app.press('Next');
   app.see('10,000 kg');
 });
 
@@ -119,38 +116,49 @@ test('a file in bushels is offered the bushel of its crop, and is compared in bu
     app,
     'Field,Date,Crop,Net bu\nNorth 160,10/03/2025,Soybeans,8000',
   );
-  await next(app, 1);
-  expect(app.screen.getByLabelText('Bushel weight')).toHaveDisplayValue('60');
-  await next(app, 1);
-  await app.press('3 Oct 2025');
-  await next(app, 2);
+  app.see('60 lb (27.2 kg)');
+  await answer(app, 'Date order', '3 Oct 2025');
+  await app.press('Next');
   await app.press('Save');
   app.see('8,000 bu', /^[\d.]+ bu\/ac$/, 'At 60 lb a bushel');
 });
 
-test('two phones that import one file offline end with its loads once', async () => {
+test('the season just imported is shown, whatever the filter was', async () => {
+  const app = await openApp({seed: true});
+  await importFile(app, CART);
+  await answer(app, 'Season', '2026');
+  await importFile(app, 'Field,Date,Net kg\nNorth 160,2024-10-19,7000');
+  expect(app.screen.getByTestId('field-field-2024')).toHaveTextContent(
+    /Harvest7,000 kg/,
+  );
+});
+
+test('two phones that import different exports offline end with each load once', async () => {
   const offline = {switches: {online: false}};
   const prepare = database => saveRecord(database, 'fields', {id: 'field'});
-  const importOn = async app => {
-    await choose(app, CART);
-    await next(app, 2);
-    await app.press('Save');
-  };
   const first = await openApp({prepare, ...offline});
-  await importOn(first);
+  await importFile(first, CART);
   const second = await openApp({rig: first.rig, prepare, ...offline});
-  await importOn(second);
+  await importFile(
+    second,
+    'Year;Field;Tonnes\n2026;North 160;20\n2026;North 160;20\n2026;North 160;5',
+  );
 
   for (const app of [first, second]) {
     await app.set({online: true});
   }
-  await second.advance(120);
-  for (const {database} of [first, second]) {
-    expect(
-      await database.select('SELECT * FROM syncMeta WHERE dirty = 1'),
-    ).toEqual([]);
-    expect(await database.list('harvestRecords')).toHaveLength(2);
+  await second.advance(240);
+  for (const {screen} of [first, second]) {
+    expect(screen.getByText('Show 2 imports')).toBeTruthy();
+    expect(screen.getByText('99,208 lb')).toBeTruthy();
   }
+});
+
+test('a file with no readable row says why', async () => {
+  const app = await openApp();
+  await choose(app, 'Field,Date,kg\nNorth,week 41,100');
+  app.see(/^No row can be read as a load. Line 2 has "week 41"/);
+  expect(app.screen.getByRole('button', {name: 'Next'})).toBeDisabled();
 });
 
 test('a spreadsheet is refused with what to do', async () => {

@@ -14,35 +14,34 @@ export function provenWay<Way extends string>(
 
 export type DecimalMark = 'point' | 'comma';
 
-export interface WrittenNumber extends Readings<DecimalMark> {
-  /** What follows the number, such as "lb". */
-  suffix: string;
-}
+/** `suffix` is what follows the number, such as "lb". */
+export type WrittenNumber = Readings<DecimalMark> & {suffix: string};
 
 /** Digits alone, or a spreadsheet's 1.25E+04. */
-const PLAIN = /^\d+(?:(?:[.,]\d+)?e[+-]?\d+)?$/i;
+const PLAIN = /^-?\d+(?:(?:[.,]\d+)?e[+-]?\d+)?$/i;
+/** A ledger's (40) and 40- are both -40. */
+const LEDGER_MINUS = /^\s*(?:\((\d.*)\)|(\d.*)-)\s*$/;
 
-/** Null for a cell that holds no number of zero or more. */
 export function readNumber(cell: string): WrittenNumber | null {
   if (PLAIN.test(cell)) {
     const value = Number(cell.replace(',', '.'));
     return {point: value, comma: value, suffix: ''};
   }
-  const {digits, suffix} = splitAmount(cell.normalize('NFKC'));
-  const [larger, smaller = larger] = numberReadings(digits);
-  if (!(larger >= 0) || suffix.startsWith('-')) {
-    return null;
-  }
+  const {digits, suffix} = splitAmount(
+    cell.normalize('NFKC').replace(LEDGER_MINUS, '-$1$2'),
+  );
+  const [large, small] = numberReadings(digits);
   const marks = digits.replace(/[^.,]/g, '');
-  if (smaller < larger) {
-    return marks === '.'
-      ? {point: smaller, comma: larger, suffix}
-      : {point: larger, comma: smaller, suffix};
+  if (small !== undefined) {
+    const [point, comma] = marks === '.' ? [small, large] : [large, small];
+    return {point, comma, suffix};
   }
   // The last mark is the decimal one, unless it comes twice.
   const decimal = /(^|[^.])\.$|,,$/.test(marks) ? 'point' : 'comma';
   const proves = marks ? decimal : undefined;
-  return {point: larger, comma: larger, suffix, proves};
+  return large === undefined
+    ? null
+    : {point: large, comma: large, suffix, proves};
 }
 
 /** False for a blank, or a rule such as "-----". */
@@ -52,18 +51,6 @@ export const hasContent = (cell: string): boolean => /[^\s\-=_*+]/.test(cell);
 export const tidyName = (cell: string): string =>
   cell.normalize('NFC').replace(/\s+/g, ' ').trim();
 
-/** The same for names that differ in case, spacing or a final full stop. "1 12" and "11 2" stay apart. */
-export const nameKey = (name: string): string =>
-  name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/[–—]/g, '-')
-    .replace(/(\d)\s+(?=\d)/g, '$1_')
-    .replace(/[\s\u200B\uFEFF]/g, '')
-    .replace(/\.$/, '');
-
 /** "NetWeight_lb" and "Net weight (lb)" both become "net weight lb". */
 export const wordsOf = (heading: string): string =>
   heading
@@ -72,18 +59,3 @@ export const wordsOf = (heading: string): string =>
     .toLowerCase()
     .replace(/[\s_\-.,:;()[\]*]+/g, ' ')
     .trim();
-
-/** Names, dates and units repeat down a file, so each is read once. */
-export function remembering<Value, Key = string>(
-  read: (key: Key) => Value,
-): (key: Key) => Value {
-  const seen = new Map<Key, Value>();
-  return key => {
-    let value = seen.get(key);
-    if (value === undefined) {
-      value = read(key);
-      seen.set(key, value);
-    }
-    return value;
-  };
-}

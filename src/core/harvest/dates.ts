@@ -6,9 +6,11 @@ export type DateOrder = 'day-first' | 'month-first';
 export type WrittenDay = Readings<DateOrder>;
 
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/i;
-const TWO_SMALL_NUMBERS = /^(\d{1,2})\W+\d{1,2}\W/;
+const TWO_SMALL_NUMBERS = /^(\d{1,2})\W+\d{1,2}\b/;
 const TIME = /(\d{1,2}):(\d\d)[\d:.\s]*([ap]?)/i;
 const SPREADSHEET_DAY_OF_1970 = 25569;
+/** Digi-Star scales write 27 October 2026 as 27OC26. */
+const DIGI_STAR_MONTHS = 'JA FE MR AP MY JN JL AU SE OC NO DE'.split(' ');
 
 /** A load known only by its season is filed in the middle of it, at midnight. One with a date is filed at noon. */
 export const undatedIn = (season: number): EpochMs =>
@@ -25,51 +27,44 @@ export function describeDays(from: EpochMs, to: EpochMs): string {
   return [...new Set(days)].join(' to ');
 }
 
-/** Spells out a spreadsheet's day number, 20261003, or seconds or milliseconds since 1970. */
-function spellOut(digits: string): string {
-  const value = Number(digits);
-  if (digits.length === 5) {
-    return formatDate(+new Date(1970, 0, 1 + value - SPREADSHEET_DAY_OF_1970));
-  }
-  return digits.length === 10 || digits.length === 13
-    ? formatDate(Number(digits.padEnd(13, '0')))
-    : digits.replace(/^(....)(..)(..)$/, '$1-$2-$3');
-}
+/** Spells out 27OC26, 20261003, a spreadsheet's day number, or seconds or milliseconds since 1970. */
+const spellOut = (text: string): string =>
+  text
+    .replace(/^(\d\d?)([A-Z]{2})(\d\d)$/, (_, day, month, year) =>
+      [`20${year}`, DIGI_STAR_MONTHS.indexOf(month) + 1, day].join('-'),
+    )
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
+    .replace(/^(\d{5})(?:[.,]\d+)?$/, (_, day) =>
+      formatDate(+new Date(1970, 0, day - SPREADSHEET_DAY_OF_1970 + 1)),
+    )
+    .replace(/^(\d{10})(?:\d{3}|[.,]\d+)?$/, (_, s) => formatDate(s * 1000));
 
-const certain = (at: EpochMs, proves?: DateOrder): WrittenDay => ({
-  'day-first': at,
-  'month-first': at,
-  proves,
-});
-
-/** Reads a date that has no time of day in it. Null if it is none, or has no year. */
-export function readDay(cell: string): WrittenDay | null {
-  const text = cell.normalize('NFKC').trim().replace(WEEKDAY, '');
-  const digits = /^(\d+)(?:[.,]\d+)?$/.exec(text)?.[1];
-  if (/^(19[7-9]|2[01]\d)\d$/.test(digits ?? '')) {
-    return certain(undatedIn(Number(digits)));
-  }
-  const days = dateReadings(digits ? spellOut(digits) : text, NaN);
+/** Reads a date that has no time of day in it. One with no year is in `season`, or is null without that. */
+export function readDay(cell: string, season = NaN): WrittenDay | null {
+  const text = cell.normalize('NFKC').trim().replace(WEEKDAY, '').toUpperCase();
+  const days = /^(19[7-9]|2[01]\d)\d$/.test(text)
+    ? [undatedIn(Number(text))]
+    : dateReadings(spellOut(text), undatedIn(season));
   const first = Number(TWO_SMALL_NUMBERS.exec(text)?.[1]);
   const dayFirst = days.find(at => new Date(at).getDate() === first);
   const monthFirst = days.find(at => new Date(at).getMonth() + 1 === first);
   // Nobody who writes 03.10.2026 means March.
-  if (dayFirst && text.includes('.')) {
-    return certain(dayFirst);
-  }
-  if (dayFirst && monthFirst) {
-    return {'day-first': dayFirst, 'month-first': monthFirst};
-  }
+  const dotted = dayFirst && text.includes('.');
   const order = dayFirst ? 'day-first' : 'month-first';
-  return days.length > 0 ? certain(days[0], first ? order : undefined) : null;
+  const oneWay = !dayFirst !== !monthFirst && !dotted;
+  return days.length === 0
+    ? null
+    : {
+        'day-first': dayFirst ?? days[0],
+        'month-first': (dotted ? dayFirst : monthFirst) ?? days[0],
+        proves: oneWay ? order : undefined,
+      };
 }
 
 /** Splits "2026-10-03T14:22:10" or "10/3/2026 2:22 PM" into its date and its time. */
-export function splitDateTime(cell: string): {date: string; time: string} {
+export function splitDateTime(cell: string): [date: string, time: string] {
   const at = cell.search(/T?\d{1,2}:/);
-  return at < 0
-    ? {date: cell, time: ''}
-    : {date: cell.slice(0, at), time: cell.slice(at)};
+  return at < 0 ? [cell, ''] : [cell.slice(0, at), cell.slice(at)];
 }
 
 /** Minutes since midnight, or '' for no time. A spreadsheet drops the seconds on saving. */

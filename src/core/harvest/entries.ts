@@ -1,66 +1,49 @@
+import {remembering} from '../collections';
 import type {CsvRow} from '../csv/readCsv';
-import {
-  hasContent,
-  nameKey,
-  readNumber,
-  remembering,
-  tidyName,
-  type WrittenNumber,
-} from './cells';
-import {readDay, splitDateTime, type WrittenDay} from './dates';
-import {unitNamed, type WrittenUnit} from './fileUnits';
-import {namesWeight, NO_COLUMN, type AllColumns} from './headings';
+import {nameKey} from '../forms/search';
+import {hasContent, readNumber, tidyName, type WrittenNumber} from './cells';
+import {readDay, splitDateTime} from './dates';
+import {unitNamed, type FileUnit} from './fileUnits';
+import {namesWeight, NO_COLUMN, type Columns} from './headings';
+import type {LeftOutRow} from './questions';
 import type {Sheet} from './sheet';
-import {isSummary, SUMMARY_LABEL, totalsFinder} from './totalsRows';
 
 /** A load as it is written, with no choice between readings made yet. */
 export interface Entry {
   row: CsvRow;
-  field: {name: string; key: string};
+  name: string;
   weight: WrittenNumber;
-  tare: WrittenNumber | null;
-  unit: WrittenUnit | null;
-  day: WrittenDay | null;
+  empty: WrittenNumber | null;
+  unit?: FileUnit;
+  date: string;
   time: string;
 }
 
-export interface LeftOutRow {
-  row: CsvRow;
-  reason: string;
-  /** It may be a load, so the user has to agree to leaving it out. */
-  unreadable: boolean;
-}
-
 const TOTALS_ROW = 'is a totals row';
-const SPLIT_NUMBER = /^\d+,\d+(\.\d+)?$/;
-const SPLIT_THOUSANDS = /^\d{1,3},\d{3}(\.\d+)?$/;
+const SUMMARY_LABEL =
+  /^\s*(?:(?:grand|sub|field)[ -]?)?(?:total[es]?|totaal|sum|summe|gesamt|all fields|average|avg|mean|count|number of loads)[\s:.]*$/i;
+const TOTAL_WORD = /\b(?:grand |sub-?)?totals?\b(?: for\b)?:?/i;
+const SPLIT_NUMBER = /^-?\d+,\d+(\.\d+)?$/;
+const SPLIT_THOUSANDS = /^-?\d{1,3},\d{3}(\.\d+)?$/;
+/** A total of unrounded loads differs a little from the sum of the rounded ones. */
+const ROUNDING_SHARE = 0.001;
+const LEAP_YEAR = 2000;
 
 /** Empty for a column that the file or the row does not have. */
 export const cellOf = ({cells}: CsvRow, column: number): string =>
-  column === NO_COLUMN ? '' : (cells[column] ?? '');
+  column === NO_COLUMN ? '' : (cells[column]?.trim() ?? '');
 
-function weightFault(written: string): string {
-  if (!written) {
-    return 'has no weight';
-  }
-  return /^[-−(]\s*\d|\d-$/.test(written)
-    ? `has a weight below zero (${written})`
-    : `has "${written}" where a weight should be`;
-}
+const isSummary = ({cells}: CsvRow): boolean =>
+  cells.some(cell => SUMMARY_LABEL.test(cell));
 
 /** Makes a function that gives a row's entry, or what is wrong with the row. */
 function rowReader(
   {rows, headings}: Sheet,
-  columns: AllColumns,
+  columns: Columns,
 ): (row: CsvRow) => Entry | string {
-  const fieldOf = remembering(cell => ({
-    name: tidyName(cell),
-    key: nameKey(cell),
-    summary: SUMMARY_LABEL.test(cell),
-  }));
-  const numberOf = remembering(readNumber);
+  const [nameOf, numberOf] = [remembering(tidyName), remembering(readNumber)];
   const unitOf = remembering(unitNamed);
-  const dayOf = remembering(readDay);
+  const isDate = remembering(date => !!readDay(date, LEAP_YEAR));
   const widths = rows.slice(0, 99).map(row => row.cells.length);
   const usualWidth = widths.sort((a, b) => a - b)[
     Math.ceil(widths.length / 2) - 1
@@ -75,70 +58,99 @@ function rowReader(
       ));
 
   return row => {
+    const written = cellOf(row, columns.weight);
+    const weight = numberOf(written);
+    const empty = numberOf(cellOf(row, columns.empty));
+    const name = nameOf(cellOf(row, columns.field));
+    const [date, time] = splitDateTime(cellOf(row, columns.date));
+    const unitText = weight?.suffix || cellOf(row, columns.unit);
+    const unit = unitText ? unitOf(unitText) : undefined;
     if (isShifted(row)) {
       return 'has more cells than there are headings';
     }
-    const weight = numberOf(cellOf(row, columns.weight));
     if (!weight) {
-      return weightFault(cellOf(row, columns.weight).trim());
+      return written
+        ? `has "${written}" where a weight should be`
+        : 'has no weight';
     }
-    const field = fieldOf(cellOf(row, columns.field));
-    const {date, time} = splitDateTime(cellOf(row, columns.date));
-    const day = dayOf(date);
     if (
-      field.summary ||
-      (!field.key && isSummary(row)) ||
-      (!day && SUMMARY_LABEL.test(row.cells[0]))
+      name
+        ? SUMMARY_LABEL.test(name) ||
+          (!isDate(date) && SUMMARY_LABEL.test(row.cells[0]))
+        : isSummary(row)
     ) {
       return TOTALS_ROW;
     }
-    const tare = numberOf(cellOf(row, columns.tare));
-    if (!tare && columns.tare !== NO_COLUMN) {
-      return 'has no tare to take from its gross weight';
+    if (!empty && columns.empty !== NO_COLUMN) {
+      return `has no weight under "${headings[columns.empty]}"`;
     }
-    const unitText = weight.suffix || cellOf(row, columns.unit).trim();
-    const unit = unitOf(unitText);
     if (unitText && !unit) {
       return `is in "${unitText}", which is not lb, kg, t or bu`;
     }
-    if (!day && date.trim()) {
-      return `has "${cellOf(row, columns.date).trim()}" where a date should be`;
-    }
-    return {row, field, weight, tare, unit, day, time};
+    return date && !isDate(date)
+      ? `has "${cellOf(row, columns.date)}" where a date should be`
+      : {row, name, weight, empty, unit, date, time};
   };
 }
 
-/** Why a row that could not be read is not a load at all, if it is not. */
-function whyHarmless(
-  row: CsvRow,
-  weight: string,
-  width: number,
-): string | null {
-  const {cells} = row;
-  const alone = cells.filter(cell => cell.trim()).length === 1;
-  const isNote =
-    /^\s*(#|\/\/) /.test(cells[0]) ||
-    (alone && !weight.trim() && (cells.length === 1 || width > 2));
-  if (isSummary(row)) {
-    return TOTALS_ROW;
-  }
-  return isNote ? 'is a note with no weight' : null;
+/**
+ * Fed a file's entries in order, tells the totals that a plain label does not give away: "North total", a sum
+ * with no name, or a field's undated sum under its dated loads. A field that is called "Total Acres" stays a field.
+ */
+function totalsFinder(fileIsDated: boolean): (entry: Entry) => boolean {
+  const keyOf = remembering(name => nameKey(name.replace(TOTAL_WORD, '')));
+  const nothing = (): number[] => [0, 0];
+  const sumFor = remembering(nothing);
+  let [whole, stretch] = [nothing(), nothing()];
+
+  return ({name, weight, date, row}) => {
+    const readings = [Math.abs(weight.point), Math.abs(weight.comma)];
+    const isSum = (sums: number[]): boolean =>
+      sums.some(
+        (sum, way) => Math.abs(readings[way] - sum) < sum * ROUNDING_SHARE,
+      );
+    const ofField = sumFor(keyOf(name));
+    const lacksDate = fileIsDated && !date;
+    const isTotal =
+      name && !TOTAL_WORD.test(name)
+        ? lacksDate && isSum(ofField)
+        : (row.cells.some(cell => TOTAL_WORD.test(cell)) &&
+            (lacksDate || !name || ofField[0] > 0)) ||
+          (!date && (isSum(stretch) || isSum(whole)));
+    if (isTotal) {
+      stretch = nothing();
+    } else {
+      for (const sums of TOTAL_WORD.test(name)
+        ? [whole, stretch]
+        : [whole, stretch, ofField]) {
+        sums[0] += readings[0];
+        sums[1] += readings[1];
+      }
+    }
+    return isTotal;
+  };
 }
+
+const isNote = ({cells}: CsvRow, weight: string, width: number): boolean =>
+  /^\s*(#|\/\/) /.test(cells[0]) ||
+  (cells.filter(cell => cell.trim()).length === 1 &&
+    !weight &&
+    (cells.length === 1 || width > 2));
 
 const startsTable = ({cells}: CsvRow): boolean =>
   !/\d/.test(cells.join()) &&
   cells.filter(cell => cell.trim()).length > 1 &&
   cells.some(cell => !unitNamed(cell) && namesWeight(cell));
 
-/** Tells loads from everything else in the table. Only rows with nothing in them go unreported. */
+/** Tells loads from rows that are none, and from rows that may be loads but cannot be read. Only empty rows go unreported. */
 export function readEntries(
   sheet: Sheet,
-  columns: AllColumns,
-): {entries: Entry[]; leftOut: LeftOutRow[]} {
+  columns: Columns,
+): {entries: Entry[]; others: LeftOutRow[]; unreadable: LeftOutRow[]} {
   const {rows, headings} = sheet;
   const readings = rows.map(rowReader(sheet, columns));
   const isTotal = totalsFinder(
-    readings.some(entry => typeof entry !== 'string' && entry.day),
+    readings.some(entry => typeof entry !== 'string' && entry.date),
   );
   const repeatsHeadings = (row: CsvRow): boolean =>
     [columns.field, columns.weight].every(column => {
@@ -147,31 +159,35 @@ export function readEntries(
     });
 
   const entries: Entry[] = [];
-  const leftOut: LeftOutRow[] = [];
+  const [others, unreadable]: LeftOutRow[][] = [[], []];
   // A summary under the loads, or a second export, may have other columns or units.
   let inOtherTable = false;
   rows.forEach((row, index) => {
     const entry = readings[index];
     if (typeof entry !== 'string' && !inOtherTable) {
       if (isTotal(entry)) {
-        leftOut.push({row, reason: TOTALS_ROW, unreadable: false});
-      } else if (entry.field.key) {
+        others.push({row, reason: TOTALS_ROW});
+      } else if (entry.name) {
         entries.push(entry);
       } else {
-        leftOut.push({row, reason: 'has no field name', unreadable: true});
+        unreadable.push({row, reason: 'has no field name'});
       }
     } else if (repeatsHeadings(row)) {
       inOtherTable = false;
-      leftOut.push({row, reason: 'repeats the headings', unreadable: false});
+      others.push({row, reason: 'repeats the headings'});
     } else if (row.cells.some(hasContent)) {
       inOtherTable ||= startsTable(row);
-      const weight = cellOf(row, columns.weight);
-      const reason = whyHarmless(row, weight, headings.length);
-      const fault = inOtherTable
-        ? 'belongs to a table with other headings'
-        : String(entry);
-      leftOut.push({row, reason: reason ?? fault, unreadable: !reason});
+      if (isSummary(row)) {
+        others.push({row, reason: TOTALS_ROW});
+      } else if (isNote(row, cellOf(row, columns.weight), headings.length)) {
+        others.push({row, reason: 'is a note with no weight'});
+      } else {
+        const reason = inOtherTable
+          ? 'belongs to a table with other headings'
+          : String(entry);
+        unreadable.push({row, reason});
+      }
     }
   });
-  return {entries, leftOut};
+  return {entries, others, unreadable};
 }

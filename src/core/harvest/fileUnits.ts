@@ -15,32 +15,28 @@ export const FILE_UNITS = {
     kg: 2000 / LB_PER_KG,
     spelling: '(?:short|us) tons?',
   },
+  // 1,000 kg on one farm and 2,000 lb on the next, so it has to be asked about.
+  ton: {name: 'Tons', kg: null, spelling: 'tons?|tn'},
   bu: {name: 'Bushels (bu)', kg: null, spelling: 'bu|bushels?'},
 };
 
 export type FileUnit = keyof typeof FILE_UNITS;
 
-/** A bare "ton" is 1,000 kg on one farm and 2,000 lb on the next, so it has to be asked about. */
-export type WrittenUnit = FileUnit | 'ton';
-
 function unitBetween(
   before: string,
   after: string,
-): (text: string) => WrittenUnit | null {
-  const patterns = Object.entries({
-    ...FILE_UNITS,
-    ton: {spelling: 'tons?|tn'},
-  }).map(([unit, {spelling}]) => ({
-    unit: unit as WrittenUnit,
+): (text: string) => FileUnit | undefined {
+  const patterns = Object.entries(FILE_UNITS).map(([unit, {spelling}]) => ({
+    unit: unit as FileUnit,
     pattern: new RegExp(`${before}(?:${spelling})${after}`, 'i'),
   }));
-  return text => patterns.find(({pattern}) => pattern.test(text))?.unit ?? null;
+  return text => patterns.find(({pattern}) => pattern.test(text))?.unit;
 }
 
 const unitAmong = unitBetween('(?:^| )', '(?: |$)');
 
 /** The unit named among the words of a heading. The "56 lb" of "bu at 56 lb" is not it. */
-export const unitIn = (words: string): WrittenUnit | null =>
+export const unitIn = (words: string): FileUnit | undefined =>
   unitAmong(words.replace(/\d\d ?(lbs?|kg)\b(\/bu\w*)?/, ''));
 
 /** The unit that is the whole of a cell: "lbs." or "(kg)". */
@@ -62,17 +58,17 @@ const BUSHEL_STATED = new RegExp(
 );
 
 /** Reads "56 lb", or "56" under "Bushel weight (lb)". */
-export function bushelKgIn(cell: string, heading = ''): number | null {
+export function bushelKgIn(cell: string, heading = ''): number | undefined {
   const {point: amount = 0, suffix = ''} = readNumber(cell) ?? {};
   const unit = unitNamed(suffix) ?? unitIn(wordsOf(heading.replace('/', ' ')));
   const inPounds = unit === 'lb' || amount >= SURELY_POUNDS;
   const kg = unit === 'kg' ? amount : inPounds ? amount / LB_PER_KG : 0;
-  return kg >= min && kg <= max ? kg : null;
+  return kg >= min && kg <= max ? kg : undefined;
 }
 
 /** From words such as "Bushels (56 lb)", if they give just one bushel weight. */
-export function statedBushelKg(text: string): number | null {
+export function statedBushelKg(text: string): number | undefined {
   const match = BUSHEL_STATED.exec(text);
   const alone = text.match(new RegExp(AMOUNT, 'gi'))?.length === 1;
-  return match && alone ? bushelKgIn(match[1] ?? match[2]) : null;
+  return match && alone ? bushelKgIn(match[1] ?? match[2]) : undefined;
 }

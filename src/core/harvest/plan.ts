@@ -1,175 +1,122 @@
-import type {EpochMs, Field, HarvestRecord} from '../records/types';
-import {nameKey, remembering} from './cells';
-import {isUndated} from './dates';
-import type {Load} from './readHarvest';
-import {findRepeats, groupBy, type Repeats} from './repeats';
+import {groupBy, sumOf} from '../collections';
+import {nameKey} from '../forms/search';
+import type {Field} from '../records/types';
+import type {Harvest} from './readHarvest';
+import {lineKey, tally} from './repeats';
+import {hashOf, idOf, type SavedLoad} from './savedLoads';
 
-/** The loads under one of a file's field names. */
-export interface NameTotal {
-  name: string;
-  key: string;
-  loadCount: number;
-  weightKg: number;
-}
-
-/** The field for each name's key; null skips that name. */
+/** The field that the user chose for a name in the file; null skips that name. */
 export type FieldMatches = Map<string, string | null>;
 
-export type NewLoad = Pick<
-  HarvestRecord,
-  'id' | 'fieldId' | 'crop' | 'weightKg' | 'harvestedAt'
->;
+export interface PlannedName {
+  name: string;
+  /** Undefined until the user has chosen. */
+  fieldId?: string | null;
+  weightKg: number;
+  /** What saving does with its loads, in words, and to how many. */
+  counts: [outcome: string, count: number][];
+}
 
-export type SavedLoad = Pick<
-  HarvestRecord,
-  'id' | 'fieldId' | 'weightKg' | 'importId'
->;
-
-/** Loads that an earlier import holds are in `repeatCount` alone. */
-export type PlannedName = NameTotal & {repeatCount: number};
-
-export interface ImportPlan extends Omit<Repeats<Load>, 'repeats'> {
+export interface ImportPlan {
+  /** Those that are not simply a field's name come first. */
   names: PlannedName[];
-  loads: NewLoad[];
+  /** Every load that has a field, repeats included. */
+  loads: SavedLoad[];
+  /** How many of them are added, moved or corrected. */
+  newsCount: number;
+  byWeightCount: number;
+  otherCart: boolean;
+  besideOthers: boolean;
 }
 
-export const totalsByName = (loads: Load[]): NameTotal[] =>
-  [...groupBy(loads, load => load.field.key)].map(([key, group]) => ({
-    name: group[0].field.name,
-    key,
-    loadCount: group.length,
-    weightKg: group.reduce((sum, load) => sum + load.weightKg, 0),
-  }));
+const REPEATED = 'already imported';
 
-/** A name that fits no field, or two, is left for the user. */
-export function matchFields(names: NameTotal[], fields: Field[]): FieldMatches {
-  const byKey = groupBy(fields, field => nameKey(field.name));
-  return new Map(
-    names
-      .filter(({key}) => byKey.get(key)?.length === 1)
-      .map(({key}) => [key, byKey.get(key)![0].id]),
-  );
-}
+/** What importing a file would do. Until the user says otherwise, a name goes where it last went, or else to its one namesake. */
+export function planImport(
+  harvest: Harvest,
+  {fields, saved}: {fields: Field[]; saved: SavedLoad[]},
+  {
+    importId,
+    file,
+    matches,
+    ...chosen
+  }: {
+    importId: string;
+    file: string;
+    matches: FieldMatches;
+    otherCart?: boolean;
+  },
+): ImportPlan {
+  const prefix = hashOf(importId);
+  const byName = groupBy(fields, field => nameKey(field.name));
+  const lastWent = new Map(saved.map(load => [load.name, load.fieldId]));
+  const otherCart =
+    chosen.otherCart ??
+    saved.some(load => load.file === file && load.otherCart);
 
-/** A prime that keeps every step of the hash within a double's exact integers. */
-const HASH_MODULUS = 2 ** 36 - 5;
-
-const hashOf = (text: string): string =>
-  [...text]
-    .reduce(
-      (hash, char) => (hash * 65_599 + char.charCodeAt(0)) % HASH_MODULUS,
-      0,
-    )
-    .toString(32);
-
-/** The same for 3 April and 4 March, so that a file read in the other order is still the same file. */
-function dayKey(at: EpochMs): string {
-  const date = new Date(at);
-  const [month, day] = [date.getMonth() + 1, date.getDate()];
-  const rest = isUndated(at)
-    ? 0
-    : Math.min(month * 100 + day, day * 100 + month);
-  return String(date.getFullYear() * 10000 + rest);
-}
-
-/**
- * A load's id is what the file says about it: day_minute_ticket_amount_name_nth. Two phones that import one file
- * thus write the same records, and a later file can be held against them.
- */
-function idMaker(saved: SavedLoad[]): (load: Load) => string {
-  const [dayOf, nameOf] = [remembering(dayKey), remembering(hashOf)];
-  const taken = new Set(saved.map(({id}) => id));
-  const lastNths = new Map<string, number>();
-  return ({harvestedAt, minute, ticket, amount, field}) => {
-    const stem = `${dayOf(harvestedAt)}_${minute}_${ticket}_${amount}_${nameOf(field.key)}_`;
-    let nth = (lastNths.get(stem) ?? 0) + 1;
-    while (taken.size > 0 && taken.has(stem + nth)) {
-      nth++;
-    }
-    lastNths.set(stem, nth);
-    return stem + nth;
-  };
-}
-
-/** An earlier load is looked for wherever its name goes now, or else in its field: the cart may have renamed that. */
-function repeatsByField(
-  loads: Load[],
-  matches: FieldMatches,
-  saved: SavedLoad[],
-  lookalikesAreNew: boolean,
-): Repeats<{load: Load}>[] {
-  const dayOf = remembering(dayKey);
-  const placeOf = (key: string): string => matches.get(key) ?? key;
-  const places = new Map(
-    [...matches.keys()].map(key => [hashOf(key), placeOf(key)]),
-  );
-  const earlier = saved.map(({id, fieldId, weightKg, importId}) => {
-    const parts = id.split('_');
-    const place = places.get(parts[4]) ?? fieldId;
+  const named = harvest.names.map(({name: written, loads}) => {
+    const name = hashOf(nameKey(written));
+    const [namesake, rival] = byName.get(nameKey(written)) ?? [];
+    const usual =
+      fields.find(({id}) => id === lastWent.get(name)) ??
+      (rival ? undefined : namesake);
+    const fieldId = matches.has(written) ? matches.get(written) : usual?.id;
+    const drafts = fieldId
+      ? loads.map(load => {
+          const origin = {...load, name, file, otherCart};
+          const id = idOf(prefix, origin);
+          return Object.assign(origin, {
+            id,
+            importId,
+            fieldId,
+            updatedAt: Infinity,
+          });
+        })
+      : [];
     return {
-      day: parts[0],
-      minute: parts[1],
-      ticket: parts[2],
-      amount: +parts[3],
-      weightKg,
-      place,
-      importId,
+      written,
+      fieldId,
+      loads,
+      drafts,
+      plain: !!usual && usual === namesake,
     };
   });
-  const held = groupBy(earlier, load => load.place);
-  const inFile = [...groupBy(loads, load => placeOf(load.field.key))];
-  return inFile
-    .filter(([place]) => held.has(place))
-    .map(([place, group]) => {
-      const known = group.map(load => {
-        const {harvestedAt, minute, ticket, amount, weightKg} = load;
-        return {
-          day: dayOf(harvestedAt),
-          minute,
-          ticket,
-          amount,
-          weightKg,
-          load,
-        };
-      });
-      return findRepeats(known, held.get(place)!, lookalikesAreNew);
-    });
-}
+  const loads = named.flatMap(({drafts}) => drafts);
+  const [before, after] = [tally(saved), tally([...saved, ...loads])];
 
-/** What importing the loads would add to those that are saved. */
-export function planImport(
-  loads: Load[],
-  matches: FieldMatches,
-  saved: SavedLoad[],
-  lookalikesAreNew: boolean,
-): ImportPlan {
-  const found = repeatsByField(loads, matches, saved, lookalikesAreNew);
-  const repeats = new Set(
-    found.flatMap(each => each.repeats.map(({load}) => load)),
-  );
-  const fresh = loads.filter(load => !repeats.has(load));
-  const added = new Map(totalsByName(fresh).map(total => [total.key, total]));
-  const idOf = idMaker(saved);
+  const outcomeOf = (draft: SavedLoad): string => {
+    const own = lineKey(draft);
+    const key = after.repeats.get(own) ?? own;
+    const [was, now] = [before.loads.get(key), after.loads.get(key)!];
+    if (was?.fieldId !== now.fieldId) {
+      return was ? 'moved from another field' : 'to add';
+    }
+    return was.weightKg === now.weightKg &&
+      was.harvestedAt === now.harvestedAt &&
+      (key === own || !before.loads.has(own))
+      ? REPEATED
+      : 'corrected';
+  };
+  const names = named
+    .sort((a, b) => Number(a.plain) - Number(b.plain))
+    .map((each): PlannedName => ({
+      name: each.written,
+      fieldId: each.fieldId,
+      weightKg: sumOf(each.loads, load => load.weightKg),
+      counts: each.fieldId
+        ? [...groupBy(each.drafts, outcomeOf)].map(([outcome, group]) => [
+            outcome,
+            group.length,
+          ])
+        : [[each.fieldId === null ? 'skipped' : 'to match', each.loads.length]],
+    }));
   return {
-    names: totalsByName(loads).map(total => {
-      const {loadCount = 0, weightKg = 0} = added.get(total.key) ?? {};
-      return {
-        ...total,
-        loadCount,
-        weightKg,
-        repeatCount: total.loadCount - loadCount,
-      };
-    }),
-    loads: fresh
-      .filter(load => matches.get(load.field.key))
-      .map(load => ({
-        id: idOf(load),
-        fieldId: matches.get(load.field.key)!,
-        crop: load.crop,
-        weightKg: load.weightKg,
-        harvestedAt: load.harvestedAt,
-      })),
-    lookalikeCount: found.reduce((sum, each) => sum + each.lookalikeCount, 0),
-    besideCount: found.reduce((sum, each) => sum + each.besideCount, 0),
+    names,
+    loads,
+    newsCount: loads.filter(load => outcomeOf(load) !== REPEATED).length,
+    byWeightCount: loads.filter(load => after.byWeight.has(lineKey(load)))
+      .length,
+    otherCart,
+    besideOthers: after.beside.has(file),
   };
 }

@@ -1,99 +1,120 @@
-import {formatDate} from '../units';
+import type {CsvRow} from '../csv/readCsv';
+import {formatDate, formatNumber, LB_PER_KG} from '../units';
 import type {DecimalMark} from './cells';
 import type {DateOrder, WrittenDay} from './dates';
-import type {LeftOutRow} from './entries';
 import {FILE_UNITS, type FileUnit} from './fileUnits';
+import {NO_COLUMN} from './headings';
 
-/** What the user has said about a file. Each is needed only where the file leaves it open. */
-export interface Answers {
-  /** For weights that have no unit in their own row. */
-  unit?: FileUnit;
-  ton?: FileUnit;
-  decimalMark?: DecimalMark;
-  dateOrder?: DateOrder;
-  /** For loads that have no date. */
-  season?: number;
-  /** By the crop's `nameKey`; the entry under '' serves every other crop. */
-  bushelWeightsKg?: Map<string, number>;
-  skipUnreadable?: boolean;
+export interface LeftOutRow {
+  row: CsvRow;
+  reason: string;
 }
 
-export interface ChoiceQuestion {
-  kind: 'unit' | 'ton' | 'decimalMark' | 'dateOrder' | 'season';
+/** One thing that has to be settled to read a file. `kind` is also the command's option. */
+export interface Question<Value = unknown> {
+  kind: string;
+  label: string;
   text: string;
-  choices: {value: string | number; label: string; detail?: string}[];
+  options: {value: Value; label: string}[];
+  /** What the file itself says, where that is safe to go by. */
+  guess?: Value;
+  crop?: string;
+  rows?: LeftOutRow[];
 }
 
-export type Question =
-  | ChoiceQuestion
-  | {kind: 'bushelWeightsKg'; text: string; crop: string; cropKey: string}
-  | {kind: 'skipUnreadable'; text: string; rows: LeftOutRow[]};
+/** Gives the answer, or throws if there is none yet. */
+export type Ask = <Value>(question: Question<Value>) => Value;
 
-export const UNIT_CHOICES = Object.entries(FILE_UNITS).map(
-  ([value, {name}]) => ({value: value as FileUnit, label: name}),
-);
+const range = (from: number, count: number): number[] =>
+  Array.from({length: count}, (_, step) => from + step);
 
-export const askUnit = (heading: string): Question => ({
-  kind: 'unit',
-  text: `What unit is "${heading}" in?`,
-  choices: UNIT_CHOICES,
+export const whichColumn = (
+  name: 'field' | 'weight' | 'date',
+  headings: string[],
+): Question<number> => ({
+  kind: `${name}-column`,
+  label: {field: 'Field names', weight: 'Weights', date: 'Dates'}[name],
+  text: `Which column has the ${name}s?`,
+  options: [
+    ...headings.map((label, value) => ({value, label})),
+    ...(name === 'date' ? [{value: NO_COLUMN, label: 'None'}] : []),
+  ],
 });
 
-export const ASK_TON: Question = {
+export const whichUnit = (heading: string): Question<FileUnit> => ({
+  kind: 'unit',
+  label: 'Unit',
+  text: `What unit is "${heading}" in?`,
+  options: Object.entries(FILE_UNITS).map(([value, {name}]) => ({
+    value: value as FileUnit,
+    label: name,
+  })),
+});
+
+export const WHICH_TON: Question<FileUnit> = {
   kind: 'ton',
+  label: 'Tons',
   text: 'Which tons are these weights in?',
-  choices: UNIT_CHOICES.filter(({label}) => /ton/i.test(label)),
+  options: whichUnit('').options.filter(({label}) => label.includes(',000')),
 };
 
-export function askDecimalMark(line: number, written: string): Question {
-  const [whole, rest] = written.match(/\d+/g)!;
-  return {
-    kind: 'decimalMark',
-    text: `Line ${line} has "${written}". Which number is that?`,
-    choices: ['point', 'comma'].map(value => ({
-      value,
-      label: written.includes(value === 'point' ? '.' : ',')
-        ? `${whole} and ${rest}/1000`
-        : whole + rest,
-      detail: `The decimal mark is a ${value}`,
-    })),
-  };
-}
+/** The answer is in kg. Every trade bushel is a whole number of pounds, from grass seed's 14 up. */
+export const whichBushel = (crop: string): Question<number> => ({
+  kind: 'bushel-weight',
+  label: `Bushel of ${crop || 'this crop'}`,
+  text: `What does a bushel of ${crop || 'this crop'} weigh?`,
+  crop,
+  options: range(14, 57).map(lb => ({
+    value: lb / LB_PER_KG,
+    label: `${lb} lb (${formatNumber(lb / LB_PER_KG, 1)} kg)`,
+  })),
+});
 
-export const askDateOrder = (
+export const whichMark = (
+  line: number,
+  written: string,
+): Question<DecimalMark> => ({
+  kind: 'decimal-mark',
+  label: 'Numbers',
+  text: `Line ${line} has "${written}". Which number is that?`,
+  options: (['point', 'comma'] as const).map(value => ({
+    value,
+    label: written.includes(value === 'point' ? '.' : ',')
+      ? written.replace(/[.,](\d+)/, ' and $1/1000')
+      : written.replace(/[.,]/, ''),
+  })),
+});
+
+export const whichOrder = (
   line: number,
   written: string,
   day: WrittenDay,
-): Question => ({
-  kind: 'dateOrder',
+): Question<DateOrder> => ({
+  kind: 'date-order',
+  label: 'Date order',
   text: `Line ${line} is dated "${written}". Which day is that?`,
-  choices: (['day-first', 'month-first'] as const).map(value => ({
+  options: (['day-first', 'month-first'] as const).map(value => ({
     value,
     label: formatDate(day[value]),
   })),
 });
 
-export const askSeason = (thisSeason: number): Question => ({
+export const whichSeason = (thisSeason: number): Question<number> => ({
   kind: 'season',
-  text: 'Which season are the undated loads from?',
-  choices: Array.from({length: 10}, (_, back) => ({
-    value: thisSeason - back,
-    label: String(thisSeason - back),
-  })),
+  label: 'Season',
+  text: 'Which season are the loads with no year from?',
+  options: range(thisSeason - 9, 10)
+    .reverse()
+    .map(value => ({value, label: String(value)})),
 });
 
-export const askBushelWeight = (crop: string, cropKey: string): Question => ({
-  kind: 'bushelWeightsKg',
-  text: `What does a bushel of ${crop || 'this crop'} weigh?`,
-  crop,
-  cropKey,
-});
-
-export const askSkipUnreadable = (rows: LeftOutRow[]): Question => ({
-  kind: 'skipUnreadable',
+export const whetherToSkip = (rows: LeftOutRow[]): Question<true> => ({
+  kind: 'skip-unreadable',
+  label: 'Unreadable rows',
   text:
     rows.length === 1
       ? 'One row cannot be read. Import without it?'
       : `${rows.length} rows cannot be read. Import without them?`,
+  options: [{value: true, label: 'Leave out'}],
   rows,
 });

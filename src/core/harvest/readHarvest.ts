@@ -1,37 +1,22 @@
+import {groupBy, remembering, sumOf} from '../collections';
+import {nameKey} from '../forms/search';
 import {TABLES} from '../records/tables';
 import type {EpochMs} from '../records/types';
-import {
-  nameKey,
-  provenWay,
-  readNumber,
-  remembering,
-  tidyName,
-  type DecimalMark,
-} from './cells';
-import {readMinute, undatedIn} from './dates';
-import {cellOf, readEntries, type Entry, type LeftOutRow} from './entries';
+import {provenWay, readNumber, tidyName, type DecimalMark} from './cells';
+import {readDay, readMinute, type DateOrder} from './dates';
+import {cellOf, readEntries, type Entry} from './entries';
 import {
   bushelKgIn,
   FILE_UNITS,
   statedBushelKg,
   type FileUnit,
 } from './fileUnits';
-import {allColumns, statedUnit, type Columns} from './headings';
-import {
-  ASK_TON,
-  askBushelWeight,
-  askDateOrder,
-  askDecimalMark,
-  askSeason,
-  askSkipUnreadable,
-  askUnit,
-  type Answers,
-  type Question,
-} from './questions';
+import {findColumns, statedUnit, type Columns} from './headings';
+import * as questions from './questions';
 import type {Sheet} from './sheet';
 
 export interface Load {
-  field: Entry['field'];
+  line: number;
   crop: string;
   weightKg: number;
   harvestedAt: EpochMs;
@@ -43,9 +28,13 @@ export interface Load {
 }
 
 export interface Harvest {
-  loads: Load[];
-  leftOut: LeftOutRow[];
-  /** The weight column's heading, and the tare's if that is taken off. */
+  /** The loads under each of the file's field names. */
+  names: {name: string; loads: Load[]}[];
+  leftOut: questions.LeftOutRow[];
+  /** The days of the first and last loads. */
+  from: EpochMs;
+  to: EpochMs;
+  /** The weight column's heading, and that of any weight taken from it. */
   weightsFrom: string;
 }
 
@@ -56,21 +45,24 @@ const readTicket = (cell: string): string =>
   /E\+/.test(cell) ? '' : cell.replace(/^[\W0]+|[\W_]/g, '').slice(-20);
 
 /** Where two farms each have a "North", the names become "North (Hill)" and "North (River)". */
-function tellFarmsApart(entries: Entry[], column: number): void {
+function byName<Each extends {entry: Entry}>(
+  loads: Each[],
+  farmColumn: number,
+): {name: string; loads: Each[]}[] {
   const keyOf = remembering(nameKey);
-  const farmsOf = remembering(() => new Set<string>());
-  for (const {field, row} of entries) {
-    const farm = keyOf(cellOf(row, column));
-    if (farm) {
-      farmsOf(field.key).add(farm);
-    }
-  }
-  for (const entry of entries.filter(
-    ({field}) => farmsOf(field.key).size > 1,
-  )) {
-    const name = `${entry.field.name} (${cellOf(entry.row, column).trim() || 'no farm'})`;
-    entry.field = {name, key: keyOf(name)};
-  }
+  const farmOf = ({entry}: Each): string => cellOf(entry.row, farmColumn);
+  return [...groupBy(loads, ({entry}) => keyOf(entry.name)).values()].flatMap(
+    named => {
+      const {name} = named[0].entry;
+      const farms = groupBy(named, load => keyOf(farmOf(load)));
+      return farms.size - Number(farms.has('')) > 1
+        ? [...farms.values()].map(each => ({
+            name: `${name} (${farmOf(each[0]) || 'no farm'})`,
+            loads: each,
+          }))
+        : {name, loads: named};
+    },
+  );
 }
 
 /**
@@ -91,97 +83,150 @@ function likelyMark(
   return unit === 'bu' || hasDecimals === inTons ? mark : undefined;
 }
 
-/** The file's loads, or the next question that has to be answered to read them. */
+/** Makes a function that gives an entry's signed net weight in its unit, and the size of that unit. */
+function weigher(
+  sheet: Sheet,
+  columns: Columns,
+  entries: Entry[],
+  ask: questions.Ask,
+): (entry: Entry) => [amount: number, unitKg: number] {
+  const {headings, titles} = sheet;
+  const heading = headings[columns.weight];
+  const bushelKgOf = remembering((crop: string) =>
+    remembering(cell =>
+      ask({
+        ...questions.whichBushel(tidyName(crop)),
+        guess: cell
+          ? bushelKgIn(cell, headings[columns.bushelWeight])
+          : statedBushelKg(`${heading} | ${titles}`),
+      }),
+    ),
+  );
+  let usualUnit: FileUnit, ton: FileUnit, mark: DecimalMark;
+
+  return ({row, weight, empty, unit: own}) => {
+    const written =
+      own ??
+      (usualUnit ??= ask({
+        ...questions.whichUnit(heading),
+        guess: statedUnit(headings, titles, columns.weight),
+      }));
+    const unit =
+      written === 'ton' ? (ton ??= ask(questions.WHICH_TON)) : written;
+    const unsure = weight.point !== weight.comma;
+    if (!mark && (unsure || empty?.point !== empty?.comma)) {
+      const cell = cellOf(row, unsure ? columns.weight : columns.empty);
+      const proven = provenWay<DecimalMark>(
+        entries.flatMap(each => [each.weight, each.empty]),
+      );
+      mark = ask({
+        ...questions.whichMark(row.line, cell),
+        guess: proven ?? likelyMark(sheet, cell, unit),
+      });
+    }
+    const net = weight[mark ?? 'point'] - (empty?.[mark ?? 'point'] ?? 0);
+    return [
+      Math.round(net * 1e6) / 1e6,
+      FILE_UNITS[unit].kg ??
+        bushelKgOf(cellOf(row, columns.crop))(
+          cellOf(row, columns.bushelWeight),
+        ),
+    ];
+  };
+}
+
+/** Makes a function that gives an entry's day. */
+function dater(
+  entries: Entry[],
+  thisSeason: number,
+  ask: questions.Ask,
+): (entry: Entry) => EpochMs {
+  let season: number, order: DateOrder;
+  const dayOf = remembering(
+    date =>
+      readDay(date) ??
+      readDay(date, (season ??= ask(questions.whichSeason(thisSeason)))) ??
+      readDay(String(season))!,
+  );
+  const guess = provenWay(entries.map(({date}) => dayOf(date)));
+  return ({row, date}) => {
+    const day = dayOf(date);
+    return day['day-first'] === day['month-first']
+      ? day['day-first']
+      : day[
+          (order ??= ask({
+            ...questions.whichOrder(row.line, date.trim(), day),
+            guess,
+          }))
+        ];
+  };
+}
+
+/** The file's loads. Everything that could be read another way goes through `ask`. */
 export function readHarvest(
   sheet: Sheet,
-  chosen: Columns,
-  answers: Answers,
   thisSeason: number,
-): Harvest | Question {
+  ask: questions.Ask,
+): Harvest {
   const {headings} = sheet;
-  const columns = allColumns(headings, chosen);
-  const {entries, leftOut} = readEntries(sheet, columns);
-  tellFarmsApart(entries, columns.farm);
-
-  const usualUnit = answers.unit ?? statedUnit(sheet, columns.weight);
-  const order = answers.dateOrder ?? provenWay(entries.map(({day}) => day));
-  let mark =
-    answers.decimalMark ??
-    provenWay<DecimalMark>(entries.map(({weight}) => weight));
-  const minuteOf = remembering(readMinute);
-  const cropOf = remembering(cell => ({
-    name: tidyName(cell).slice(0, RULES.crop.maxLength),
-    key: nameKey(cell),
-  }));
-  const bushelKgOf = remembering(cell =>
-    cell
-      ? bushelKgIn(cell, headings[columns.bushelWeight])
-      : statedBushelKg(`${headings[columns.weight]} | ${sheet.titles}`),
+  const columns = findColumns(headings, (name, guess) =>
+    ask({...questions.whichColumn(name, headings), guess}),
   );
-  const undated = answers.season && undatedIn(answers.season);
+  const {entries, others, unreadable} = readEntries(sheet, columns);
+  const weights = entries.map(weigher(sheet, columns, entries, ask));
+  const dayOf = dater(entries, thisSeason, ask);
+  const minuteOf = remembering(readMinute);
+  const cropOf = remembering(cell =>
+    tidyName(cell).slice(0, RULES.crop.maxLength),
+  );
+  // Some carts write each unload as the fall in their own weight.
+  const sign = sumOf(weights, ([amount]) => Math.sign(amount)) < 0 ? -1 : 1;
 
-  const loads: Load[] = [];
-  for (const {row, field, weight, tare, day, time, unit: own} of entries) {
-    const written = own ?? usualUnit;
-    const unit = written === 'ton' ? answers.ton : written;
-    if (!unit) {
-      return written ? ASK_TON : askUnit(headings[columns.weight]);
-    }
-    const unsure = weight.point !== weight.comma;
-    if (!mark && (unsure || tare?.point !== tare?.comma)) {
-      const cell = cellOf(row, unsure ? columns.weight : columns.tare).trim();
-      mark = likelyMark(sheet, cell, unit);
-      if (!mark) {
-        return askDecimalMark(row.line, cell);
-      }
-    }
-    const crop = cropOf(cellOf(row, columns.crop));
-    const kgPerUnit =
-      FILE_UNITS[unit].kg ??
-      answers.bushelWeightsKg?.get(crop.key) ??
-      answers.bushelWeightsKg?.get('') ??
-      bushelKgOf(cellOf(row, columns.bushelWeight));
-    if (!kgPerUnit) {
-      return askBushelWeight(crop.name, crop.key);
-    }
-    if (!order && day && day['day-first'] !== day['month-first']) {
-      return askDateOrder(row.line, cellOf(row, columns.date).trim(), day);
-    }
-    const harvestedAt = day?.[order ?? 'day-first'] ?? undated;
-    if (!harvestedAt) {
-      return askSeason(thisSeason);
-    }
-
-    const net = weight[mark ?? 'point'] - (tare?.[mark ?? 'point'] ?? 0);
-    const amount = Math.round(net * 1e6) / 1e6;
-    const weightKg = amount * kgPerUnit;
-    if (weightKg >= 0 && weightKg <= RULES.weightKg.max) {
-      const minute = minuteOf(time || cellOf(row, columns.time));
-      const ticket = readTicket(cellOf(row, columns.ticket));
-      loads.push({
-        field,
-        crop: crop.name,
-        weightKg,
-        harvestedAt,
-        amount,
-        minute,
-        ticket,
-      });
-    } else {
+  const loads = entries.flatMap((entry, index) => {
+    const {row} = entry;
+    const amount = weights[index][0] * sign + 0;
+    const weightKg = amount * weights[index][1];
+    if (weightKg < 0 || weightKg > RULES.weightKg.max) {
+      const side = sign < 0 ? 'above zero, unlike the others' : 'below zero';
       const reason =
-        net < 0
-          ? 'has a tare above its gross weight'
+        weightKg < 0
+          ? `has a net weight ${side} (${weights[index][0]})`
           : 'is too heavy to be a load';
-      leftOut.push({row, reason, unreadable: true});
+      unreadable.push({row, reason});
+      return [];
     }
-  }
+    return {
+      entry,
+      line: row.line,
+      crop: cropOf(cellOf(row, columns.crop)),
+      weightKg,
+      harvestedAt: dayOf(entry),
+      amount,
+      minute: minuteOf(entry.time || cellOf(row, columns.time)),
+      ticket: readTicket(cellOf(row, columns.ticket)),
+    };
+  });
 
-  leftOut.sort((a, b) => a.row.line - b.row.line);
-  const unreadable = leftOut.filter(each => each.unreadable);
-  if (unreadable.length > 0 && !answers.skipUnreadable) {
-    return askSkipUnreadable(unreadable);
+  const inOrder = (rows: questions.LeftOutRow[]): questions.LeftOutRow[] =>
+    rows.sort((a, b) => a.row.line - b.row.line);
+  const leftOut = inOrder([...others, ...unreadable]);
+  if (loads.length === 0) {
+    const [{row, reason}] = inOrder(unreadable.length ? unreadable : others);
+    throw new Error(
+      `No row can be read as a load. Line ${row.line} ${reason}.`,
+    );
   }
-  const tare = headings[columns.tare];
-  const weightsFrom = `"${headings[columns.weight]}"${tare ? ` less "${tare}"` : ''}`;
-  return {loads, leftOut, weightsFrom};
+  if (unreadable.length > 0) {
+    ask(questions.whetherToSkip(inOrder(unreadable)));
+  }
+  const days = [...new Set(loads.map(load => load.harvestedAt))];
+  return {
+    from: Math.min(...days),
+    to: Math.max(...days),
+    names: byName(loads, columns.farm),
+    leftOut,
+    weightsFrom: [columns.weight, columns.empty]
+      .flatMap(column => (headings[column] ? `"${headings[column]}"` : []))
+      .join(' less '),
+  };
 }

@@ -1,74 +1,85 @@
-import type {Load} from './readHarvest';
+import {groupBy, remembering} from '../collections';
+import {seasonOf} from '../reports/report';
+import {isUndated} from './dates';
+import type {SavedLoad} from './savedLoads';
 
-/** What a load is known by. `day` is the year and four digits, which are 0000 for an undated load. */
-type Known = Pick<Load, 'weightKg' | 'amount' | 'minute' | 'ticket'> & {
-  day: string;
-};
-type KeyOf = (load: Known) => string;
-
-export interface Repeats<Each> {
-  repeats: Each[];
-  /** How many loads match earlier ones with no time or ticket to confirm it. */
-  lookalikeCount: number;
-  /** How many new loads may be earlier ones with other weights, as they are of the same day. */
-  besideCount: number;
-}
+type KeyOf = (load: SavedLoad) => string;
+type Pairs = Map<SavedLoad, SavedLoad>;
 
 /** A cart counts in steps of up to 50 lb or 20 kg, and rounds a load to those of the unit that it shows. */
 const OTHER_UNIT_KG = 22;
+/** Of the tolerance, so that the nearest weights are paired first. */
+const SHARES = [0.001, 0.1, 0.25, 0.5, 1];
 
-export function groupBy<Each>(
-  items: Each[],
-  keyOf: (item: Each) => string,
-): Map<string, Each[]> {
-  const groups = new Map<string, Each[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  }
-  return groups;
-}
-
-/** The size in kg of a file's unit, and of its last digit. */
-function precisionOf(loads: Known[]): {unitKg: number; digitKg: number} {
-  const {weightKg, amount} = loads[loads.length - 1];
-  const digit = [1, 0.1, 0.01].find(size =>
-    loads.every(load => (load.amount / size + 1e-6) % 1 < 2e-6),
-  );
-  const unitKg = weightKg / amount || 1;
-  return {unitKg, digitKg: unitKg * (digit ?? 0.001)};
-}
+const calendarOf = remembering((at: number) => ({
+  season: String(seasonOf(at)),
+  day: isUndated(at) ? '' : new Date(at).toDateString(),
+}));
 
 /** How far apart two files can put the weight of one load. */
-function roundingKg(loads: Known[], earlier: Known[]): number {
-  const [a, b] = [precisionOf(loads), precisionOf(earlier)];
-  const sameUnit = Math.abs(a.unitKg - b.unitKg) < 1e-6;
-  return sameUnit
+function roundingKg(...files: SavedLoad[][]): number {
+  const [a, b] = files.map(loads => {
+    const {weightKg, amount} = loads[loads.length - 1];
+    const unitKg = weightKg / amount || 1;
+    const digit = [1, 0.1, 0.01].find(size =>
+      loads.every(load => (load.amount / size + 1e-6) % 1 < 2e-6),
+    );
+    return {unitKg, digitKg: unitKg * (digit ?? 0.001)};
+  });
+  return Math.abs(a.unitKg - b.unitKg) < 1e-6
     ? Math.max(a.digitKg, b.digitKg) * 0.501
     : a.digitKg + b.digitKg + OTHER_UNIT_KG;
 }
 
-/** What a file and an earlier import both give, and so can be compared by. */
-interface Comparison {
-  earlier: Known[];
-  dayOf: KeyOf;
-  /** The day with the time, and with the ticket. */
-  marks: KeyOf[];
-  widestKg: number;
-  /** Higher where a match is less likely to be chance. */
-  strictness: number;
+/** Pairs loads with earlier ones that share a key and are near enough in weight. Both lists come lightest first. */
+function pairUp(
+  loads: SavedLoad[],
+  earlier: SavedLoad[],
+  keys: KeyOf[],
+  widestKg: number,
+): Pairs {
+  const pairs: Pairs = new Map();
+  for (const share of SHARES) {
+    for (const keyOf of keys) {
+      const [nearKg, taken] = [share * widestKg, new Set(pairs.values())];
+      const queues = groupBy(
+        earlier.filter(load => !taken.has(load)).reverse(),
+        keyOf,
+      );
+      for (const load of loads.filter(
+        each => queues.size && !pairs.has(each),
+      )) {
+        const queue = queues.get(keyOf(load)) ?? [];
+        while (queue[queue.length - 1]?.weightKg < load.weightKg - nearKg) {
+          queue.pop();
+        }
+        if (queue[queue.length - 1]?.weightKg <= load.weightKg + nearKg) {
+          pairs.set(load, queue.pop()!);
+        }
+      }
+    }
+  }
+  return pairs;
 }
 
-function comparisonOf(loads: Known[], earlier: Known[]): Comparison {
-  const bothHave = (test: (load: Known) => unknown): boolean =>
-    loads.some(test) && earlier.some(test);
-  const dated = bothHave(({day}) => !day.endsWith('0000'));
-  const dayOf: KeyOf = ({day}) => (dated ? day : day.slice(0, 4));
+/** What one import put on one field in one season, less its repeats. */
+interface Batch {
+  /** Lightest first. */
+  loads: SavedLoad[];
+  /** Its field and its names in the file, and those of the imports that repeat it. */
+  places: Set<string>;
+}
+
+/** What two batches both give, and so can be compared by. */
+function comparing(
+  loads: SavedLoad[],
+  {loads: earlier}: Batch,
+): {dayOf: KeyOf; marks: KeyOf[]; widestKg: number; strictness: number} {
+  const bothHave = (keyOf: KeyOf): boolean =>
+    loads.some(keyOf) && earlier.some(keyOf);
+  const dated = bothHave(load => calendarOf(load.harvestedAt).day);
+  const dayOf: KeyOf = load =>
+    calendarOf(load.harvestedAt)[dated ? 'day' : 'season'];
   const marks = (['minute', 'ticket'] as const)
     .filter(mark => bothHave(load => load[mark]))
     .map(
@@ -77,96 +88,105 @@ function comparisonOf(loads: Known[], earlier: Known[]): Comparison {
           `${dayOf(load)} ${load[mark]}`,
     );
   const widestKg = roundingKg(loads, earlier);
-  const strictness = 2 * marks.length + Number(dated) + 1 / (1 + widestKg);
-  return {earlier, dayOf, marks, widestKg, strictness};
-}
-
-/** Pairs loads with earlier ones of the same key and a near enough weight. Both lists come lightest first. */
-function pairUp<Each extends Known>(
-  loads: Each[],
-  earlier: Known[],
-  keyOf: KeyOf,
-  toleranceKg: number,
-): Map<Each, Known> {
-  const waiting = groupBy([...earlier].reverse(), keyOf);
-  const pairs = new Map<Each, Known>();
-  for (const load of loads) {
-    const queue = waiting.get(keyOf(load)) ?? [];
-    while (queue[queue.length - 1]?.weightKg < load.weightKg - toleranceKg) {
-      queue.pop();
-    }
-    if (queue[queue.length - 1]?.weightKg <= load.weightKg + toleranceKg) {
-      pairs.set(load, queue.pop()!);
-    }
-  }
-  return pairs;
-}
-
-/** The loads that have a twin among the earlier ones. The nearest weights are paired first. */
-function twinsOf<Each extends Known>(
-  loads: Each[],
-  {earlier, dayOf, marks, widestKg}: Comparison,
-): Each[] {
-  const keys = marks.length > 0 ? marks : [dayOf];
-  let [open, unpaired] = [loads, earlier];
-  const twins: Each[] = [];
-  const take = (keyOf: KeyOf, toleranceKg: number): void => {
-    const pairs = pairUp(open, unpaired, keyOf, toleranceKg);
-    const paired = new Set(pairs.values());
-    pairs.forEach((_, load) => twins.push(load));
-    open = open.filter(load => !pairs.has(load));
-    unpaired = unpaired.filter(load => !paired.has(load));
+  return {
+    dayOf,
+    marks,
+    widestKg,
+    strictness: 2 * marks.length + +dated + 1 / (1 + widestKg),
   };
-  // Equal figures are one weight, even if the unit was answered differently this time.
-  keys.forEach(keyOf =>
-    take(load => `${keyOf(load)} ${load.amount}`, Infinity),
-  );
-  for (
-    let share = 1 / 32;
-    share <= 1 && open.length && unpaired.length;
-    share *= 2
-  ) {
-    keys.forEach(keyOf => take(keyOf, share * widestKg));
-  }
-  return twins;
+}
+
+/** The same for one line of one file, however often it is imported into a season. */
+export const lineKey: KeyOf = ({id, file, line, harvestedAt}) =>
+  file ? `${file} ${line} ${calendarOf(harvestedAt).season}` : id;
+
+export interface Tally {
+  /** Each load once, by its `lineKey`, on the field that its latest import chose. */
+  loads: Map<string, SavedLoad>;
+  /** The line that each repeated one repeats. */
+  repeats: Map<string, string>;
+  /** Lines that match earlier ones with no time or ticket to confirm it. */
+  byWeight: Set<string>;
+  /** Files whose loads may be earlier ones with other weights, as they are of the same days. */
+  beside: Set<string | undefined>;
 }
 
 /**
- * Finds which of a field's loads its earlier imports hold. A repeat has the same day and weight, and the same
- * time or ticket, as far as both files give these.
+ * Works out which loads count, from every import's loads in the order of saving. A repeat has the field or
+ * name, the day and the weight of an earlier load, and its time or ticket, as far as both files give these.
  */
-export function findRepeats<Each extends Known>(
-  unsorted: Each[],
-  saved: (Known & {importId: string})[],
-  lookalikesAreNew: boolean,
-): Repeats<Each> {
-  const lightestFirst = (a: Known, b: Known): number => a.weightKg - b.weightKg;
-  const loads = unsorted.sort(lightestFirst);
-  const repeats = new Set<Each>();
-  let [lookalikeCount, besideCount] = [0, 0];
+export function tally(saved: SavedLoad[]): Tally {
+  const loads = new Map<string, SavedLoad>();
+  const result: Tally = {
+    loads,
+    repeats: new Map(),
+    byWeight: new Set(),
+    beside: new Set(),
+  };
+  // A file that is imported again keeps its turn, and takes the newer answers.
+  for (const load of [
+    ...saved.filter(({file}) => !file),
+    ...saved.filter(({file}) => file),
+  ]) {
+    const key = lineKey(load);
+    loads.set(key, {...load, importId: (loads.get(key) ?? load).importId});
+  }
 
-  // The strictest goes first, so that a rough match takes no load from an exact one.
-  const comparisons = [
-    ...groupBy(saved.sort(lightestFirst), load => load.importId).values(),
-  ]
-    .map(earlier => comparisonOf(loads, earlier))
-    .sort((a, b) => b.strictness - a.strictness);
-  for (const comparison of comparisons) {
-    const {earlier, dayOf, marks} = comparison;
-    const byWeight = marks.length === 0;
-    const sameDays = pairUp(loads, earlier, dayOf, Infinity).size;
-    const open = loads.filter(load => !repeats.has(load));
-    let found = sameDays > 0 ? twinsOf(open, comparison) : [];
-    // A second export matches nearly throughout. A second cart matches here and there, by chance.
-    if (byWeight && found.length <= sameDays / 2) {
-      found = [];
+  const batches: Batch[] = [];
+  for (const own of groupBy(
+    loads.values(),
+    load => load.importId + load.fieldId + calendarOf(load.harvestedAt).season,
+  ).values()) {
+    const {file, fieldId, otherCart} = own.sort(
+      (a, b) => a.weightKg - b.weightKg,
+    )[0];
+    const places = [fieldId, ...new Set(own.flatMap(({name}) => name ?? []))];
+    // The strictest goes first, so that a rough match takes no load from an exact one.
+    const rivals = (file ? batches : [])
+      .filter(
+        batch =>
+          batch.loads[0].file !== file &&
+          places.some(place => batch.places.has(place)),
+      )
+      .map(batch => ({batch, ...comparing(own, batch)}))
+      .sort((a, b) => b.strictness - a.strictness);
+    let [fresh, unmatched] = [own, 0];
+    for (const {batch, dayOf, marks, widestKg} of rivals) {
+      const sameDays = pairUp(own, batch.loads, [dayOf], Infinity).size;
+      const pairs = pairUp(
+        fresh,
+        batch.loads,
+        marks.length ? marks : [dayOf],
+        widestKg,
+      );
+      // A second export matches nearly throughout. A second cart matches here and there, by chance.
+      if (!marks.length && pairs.size <= sameDays / 2) {
+        pairs.clear();
+      }
+      unmatched += sameDays - pairs.size;
+      pairs.forEach((first, load) => {
+        if (!marks.length) {
+          result.byWeight.add(lineKey(load));
+        }
+        if (marks.length || !otherCart) {
+          result.repeats.set(lineKey(load), lineKey(first));
+          loads.delete(lineKey(load));
+          if (load.updatedAt > first.updatedAt) {
+            Object.assign(first, {fieldId, updatedAt: load.updatedAt});
+          }
+        }
+      });
+      fresh = fresh.filter(load => loads.has(lineKey(load)));
+      if (pairs.size > 0) {
+        places.forEach(place => batch.places.add(place));
+      }
     }
-    besideCount += sameDays - found.length;
-    lookalikeCount += byWeight ? found.length : 0;
-    if (!(byWeight && lookalikesAreNew)) {
-      found.forEach(load => repeats.add(load));
+    if (fresh.length > 0) {
+      batches.push({loads: fresh, places: new Set(places)});
+      if (unmatched > 0) {
+        result.beside.add(file);
+      }
     }
   }
-  besideCount = Math.min(besideCount, loads.length - repeats.size);
-  return {repeats: [...repeats], lookalikeCount, besideCount};
+  return result;
 }

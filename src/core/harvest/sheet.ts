@@ -1,5 +1,4 @@
 import {readCsv, splitLines, type CsvRow} from '../csv/readCsv';
-import type {PickedFile} from '../ports/storage';
 import {hasContent, readNumber, tidyName} from './cells';
 import {unitNamed} from './fileUnits';
 import {namesField, namesWeight} from './headings';
@@ -18,17 +17,12 @@ export interface Sheet {
   rows: CsvRow[];
   /** All the text above the headings. */
   titles: string;
-  /** A row of the table, to show what each column holds. */
-  examples: string[];
 }
 
 const filled = ({cells}: CsvRow): string[] => cells.filter(hasContent);
 
 const hasNumber = ({cells}: CsvRow): boolean =>
   cells.some(cell => readNumber(cell)?.suffix === '');
-
-const hasDigits = ({cells}: CsvRow): boolean =>
-  cells.some(cell => readNumber(cell) !== null);
 
 const isHeadingRow = (row: CsvRow): boolean =>
   !hasNumber(row) &&
@@ -38,7 +32,7 @@ const isHeadingRow = (row: CsvRow): boolean =>
 
 /** "Gross, Tare, Net" under "Weight", or a row of units. */
 const continuesHeadings = (row: CsvRow, above: CsvRow): boolean =>
-  !hasDigits(row) &&
+  !row.cells.some(readNumber) &&
   row.cells.join().toLowerCase() !== above.cells.join().toLowerCase() &&
   row.cells.some((cell, index) =>
     unitNamed(cell)
@@ -119,8 +113,7 @@ export function readSheet(text: string): Sheet {
       'This file has no table of loads. It needs a column of field names and a column of weights.',
     );
   }
-  const first = all[start];
-  const second = all[start + 1];
+  const [first, second] = all.slice(start, start + 2);
   const headingRows = hasNumber(first)
     ? []
     : second && continuesHeadings(second, first)
@@ -130,7 +123,6 @@ export function readSheet(text: string): Sheet {
   if (!rows.some(row => filled(row).length > 0)) {
     throw new Error('This file has headings but no loads under them.');
   }
-  const titles = top.slice(0, start).flatMap(row => row.cells);
   return {
     separator,
     headings: first.cells.map(
@@ -139,17 +131,18 @@ export function readSheet(text: string): Sheet {
         `Column ${index + 1}`,
     ),
     rows,
-    titles: titles.join(' '),
-    examples: rows.find(hasDigits)?.cells ?? [],
+    titles: top
+      .slice(0, start)
+      .flatMap(row => row.cells)
+      .join(' '),
   };
 }
 
-/** Refuses a file that is too large before reading any of it. */
-export async function openSheet(file: PickedFile): Promise<Sheet> {
-  if (file.sizeBytes > MAX_FILE_MB * 1_000_000) {
+/** For use before any of the file is read. */
+export function checkSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_FILE_MB * 1_000_000) {
     throw new Error(
       `This file is over ${MAX_FILE_MB} MB. Export a shorter period, or split the file, and import each part.`,
     );
   }
-  return readSheet(await file.readText());
 }

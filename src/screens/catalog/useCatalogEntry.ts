@@ -3,7 +3,7 @@ import type {DeleteProps} from '../../components/DeleteButton';
 import type {PendingQuery} from '../../components/Pending';
 import {useFarm, useStored} from '../../contexts';
 import {textInput, withCheck, type Input} from '../../core/forms';
-import {nameKey} from '../../core/harvest/cells';
+import {nameKey} from '../../core/forms/search';
 import {TABLES} from '../../core/records/tables';
 import type {Records} from '../../core/records/types';
 import {

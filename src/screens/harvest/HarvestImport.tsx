@@ -1,32 +1,37 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import StepPage from '../../components/StepPage';
 import {useFarm} from '../../contexts';
-import {MAX_FILE_MB, openSheet, type Sheet} from '../../core/harvest/sheet';
-import FileSteps from './FileSteps';
+import {hashOf} from '../../core/harvest/savedLoads';
+import {checkSize, MAX_FILE_MB, readSheet} from '../../core/harvest/sheet';
+import type {ScreenProps} from '../routes';
+import type {CartFile} from './MatchStep';
+import ReadingStep from './ReadingStep';
 
-const HarvestImport = (): ReactElement => {
-  const navigation = useNavigation();
+const HarvestImport = ({
+  navigation,
+}: ScreenProps<'HarvestImport'>): ReactElement => {
   const {devices} = useFarm();
-  const [file, setFile] = useState<{name: string; sheet: Sheet} | null>(null);
+  const [file, setFile] = useState<CartFile | null>(null);
   const frame = {title: 'Import harvest', onClose: navigation.goBack};
 
   const pick = async (): Promise<void> => {
     const picked = await devices.files.pick();
     if (picked) {
-      setFile({name: picked.name, sheet: await openSheet(picked)});
+      checkSize(picked.sizeBytes);
+      const text = await picked.readText();
+      setFile({name: picked.name, sheet: readSheet(text), hash: hashOf(text)});
     }
   };
 
   return file ? (
-    <FileSteps frame={{...frame, onBack: () => setFile(null)}} {...file} />
+    <ReadingStep {...frame} onBack={() => setFile(null)} file={file} />
   ) : (
     <StepPage
       {...frame}
       onBack={navigation.goBack}
       question="Which file?"
-      hint={`Choose the CSV from your grain cart scale, up to ${MAX_FILE_MB} MB. Loads that are already here are not added again.`}>
+      hint={`Choose the CSV from your grain cart scale, up to ${MAX_FILE_MB} MB. Loads that are already here are not counted again.`}>
       <ActionButton icon="file-delimited" label="Choose file" onPress={pick} />
     </StepPage>
   );

@@ -18,11 +18,10 @@ const ImportCard = ({
   const {database, devices} = useFarm();
   const units = useSettings();
   const [asking, setAsking] = useState(false);
-  const loads = formatCount(loadCount, 'load');
   return (
     <ListCard
       title={fileName}
-      detail={`${describeDays(from, to)}\n${loads} · ${formatIn(weightKg, plainWeightUnit(units)).text}`}
+      detail={`${describeDays(from, to)}\n${formatCount(loadCount, 'load')} · ${formatIn(weightKg, plainWeightUnit(units)).text}`}
       right={
         <IconButton
           icon="delete-outline"
@@ -35,7 +34,7 @@ const ImportCard = ({
         <ConfirmDialog
           danger
           title="Remove this import?"
-          message={`This takes out the ${loads} added from ${fileName}. You can import the file again.`}
+          message={`Its loads stop counting, apart from those that another import holds too. You can import ${fileName} again.`}
           confirmLabel="Remove"
           onCancel={() => setAsking(false)}
           onConfirm={async () => {

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import ListCard from '../../components/ListCard';
-import type {LeftOutRow} from '../../core/harvest/entries';
+import type {LeftOutRow} from '../../core/harvest/questions';
 
-const LeftOutCard = ({row, reason, unreadable}: LeftOutRow): ReactElement => (
+const LeftOutCard = ({row, reason}: LeftOutRow): ReactElement => (
   <ListCard
-    icon={unreadable ? 'alert' : 'minus'}
+    icon="minus"
     title={`Line ${row.line} is left out`}
     detail={`It ${reason}.\n${row.cells.filter(Boolean).join(' | ')}`}
   />

@@ -1,117 +1,187 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Labelled from '../../components/Labelled';
+import List from '../../components/List';
 import ListCard from '../../components/ListCard';
 import {optionsByName} from '../../components/options';
 import Pending from '../../components/Pending';
 import Picker from '../../components/Picker';
 import Row from '../../components/Row';
-import List from '../../components/List';
+import Segmented from '../../components/Segmented';
 import StepPage from '../../components/StepPage';
-import {useStored} from '../../contexts';
+import {useFarm, useSettings, useStored} from '../../contexts';
+import {describeDays} from '../../core/harvest/dates';
 import {
-  matchFields,
-  totalsByName,
+  planImport,
   type FieldMatches,
+  type PlannedName,
 } from '../../core/harvest/plan';
 import type {Harvest} from '../../core/harvest/readHarvest';
-import {formatCount} from '../../core/units';
+import type {Sheet} from '../../core/harvest/sheet';
+import {seasonOf} from '../../core/reports/report';
+import {formatCount, formatIn, plainWeightUnit} from '../../core/units';
 import {listByName} from '../../database/catalog';
-import PreviewStep from './PreviewStep';
-import type {StepFrame} from './stepFrame';
+import {savedLoads, saveImport} from '../../database/harvest';
+import LeftOutCard from './LeftOutCard';
 
-interface Props {
-  frame: StepFrame;
-  fileName: string;
-  harvest: Harvest;
+export interface CartFile {
+  name: string;
+  sheet: Sheet;
+  hash: string;
 }
 
-/** Matches the file's names to fields, then leads on to the preview. */
-const MatchStep = ({frame, fileName, harvest}: Props): ReactElement => {
-  const navigation = useNavigation();
-  const [chosen, setChosen] = useState<FieldMatches>(new Map());
-  const [previewing, setPreviewing] = useState(false);
-  const query = useStored('fieldsToMatch', ['fields'], database =>
-    listByName(database, 'fields'),
-  );
-  const fields = query.data ?? [];
-  const names = useMemo(() => totalsByName(harvest.loads), [harvest]);
-  const found = matchFields(names, fields);
-  const matches = new Map([...found, ...chosen]);
-  const open = names.filter(({key}) => !matches.has(key));
+export interface StepProps {
+  title: string;
+  onClose: () => void;
+  onBack: () => void;
+  file: CartFile;
+}
 
-  if (previewing) {
+const LOOKALIKE_OPTIONS = [
+  {value: false, label: 'Same loads'},
+  {value: true, label: 'Other loads'},
+];
+
+/** Matches the file's names to fields, shows what saving will do, and saves. */
+const MatchStep = ({
+  file,
+  harvest,
+  ...frame
+}: StepProps & {harvest: Harvest}): ReactElement => {
+  const navigation = useNavigation();
+  const {database, devices} = useFarm();
+  const unit = plainWeightUnit(useSettings());
+  const [importId] = useState(devices.newId);
+  const [matches, setMatches] = useState<FieldMatches>(new Map());
+  const [otherCart, setOtherCart] = useState<boolean>();
+  const {from, to} = harvest;
+  const query = useStored('harvestToMatch', ['fields'], async () => ({
+    fields: await listByName(database, 'fields'),
+    // Last season's matches are remembered too.
+    saved: await savedLoads(database, seasonOf(from) - 1, seasonOf(to)),
+  }));
+  const {data} = query;
+  const plan = useMemo(
+    () =>
+      data &&
+      planImport(harvest, data, {
+        importId,
+        file: file.hash,
+        matches,
+        otherCart,
+      }),
+    [harvest, data, importId, file, matches, otherCart],
+  );
+  if (!data || !plan) {
     return (
-      <PreviewStep
-        frame={{...frame, onBack: () => setPreviewing(false)}}
-        fileName={fileName}
-        harvest={harvest}
-        matches={matches}
-        fields={fields}
-      />
+      <StepPage {...frame} question="Checking the loads">
+        <Pending query={query} />
+      </StepPage>
     );
   }
 
+  const open = plan.names.filter(({fieldId}) => fieldId === undefined);
   const options = [
     {value: null, label: 'Skip these loads'},
-    ...optionsByName(fields),
+    ...optionsByName(data.fields),
   ];
-  const skipOpen = (): void =>
-    setChosen(
-      new Map([...chosen, ...open.map(({key}) => [key, null] as const)]),
+  const match = (names: PlannedName[], fieldId: string | null): void =>
+    setMatches(
+      new Map([...matches, ...names.map(({name}) => [name, fieldId] as const)]),
     );
+  const finish = async (): Promise<void> => {
+    // The page stays on screen while it slides away, where a second tap must do nothing.
+    if (plan.newsCount > 0 && navigation.isFocused()) {
+      await saveImport(database, plan.loads, file.name, devices.clock.wallMs());
+    }
+    navigation.navigate(
+      'Tabs',
+      {screen: 'Reports', params: {season: seasonOf(to)}},
+      {pop: true},
+    );
+  };
+
+  const header = (
+    <>
+      {open.length > 0 && (
+        <Row>
+          <ActionButton
+            kind="outline"
+            label="Add a field"
+            onPress={() => navigation.navigate('FieldEdit', {})}
+          />
+          <ActionButton
+            kind="outline"
+            label="Skip the rest"
+            onPress={() => match(open, null)}
+          />
+        </Row>
+      )}
+      {plan.byWeightCount > 0 && (
+        <Labelled
+          label={`${formatCount(plan.byWeightCount, 'load')} matched by weight alone`}
+          hint="There is no time or ticket to compare with the earlier import.">
+          <Segmented
+            label="Loads matched by weight"
+            options={LOOKALIKE_OPTIONS}
+            value={plan.otherCart}
+            onChange={setOtherCart}
+          />
+        </Labelled>
+      )}
+      {plan.besideOthers && (
+        <Banner
+          tone="warning"
+          message="An earlier import has other loads for the same field and days. If these are the same grain, such as dry weights for wet, remove that import first."
+        />
+      )}
+    </>
+  );
+  const nameCard = (planned: PlannedName): ReactElement => (
+    <ListCard
+      icon={open.includes(planned) ? 'help-circle-outline' : undefined}
+      title={planned.name}
+      detail={planned.counts
+        .map(([outcome, count]) => `${formatCount(count, 'load')} ${outcome}`)
+        .join(' · ')}
+      right={
+        <AppText variant="strong">
+          {formatIn(planned.weightKg, unit).text}
+        </AppText>
+      }>
+      <Picker
+        label={`Field for ${planned.name}`}
+        prompt="Choose a field"
+        options={options}
+        value={planned.fieldId}
+        onChange={id => match([planned], id)}
+      />
+    </ListCard>
+  );
+
+  const summary = plan.newsCount
+    ? `Save ${formatCount(plan.newsCount, 'load')}?`
+    : 'Nothing to add';
   return (
     <StepPage
       {...frame}
       scroll={false}
-      question="Which field is each name?"
-      hint={
-        query.data && open.length > 0
-          ? `${formatCount(open.length, 'name')} still to match or skip`
-          : undefined
-      }
-      nextDisabled={!query.data || open.length > 0}
-      onNext={() => setPreviewing(true)}>
-      {query.data ? (
-        <List
-          items={[
-            ...names.filter(({key}) => !found.has(key)),
-            ...names.filter(({key}) => found.has(key)),
-          ]}
-          header={
-            open.length > 0 && (
-              <Row>
-                <ActionButton
-                  kind="outline"
-                  label="Add a field"
-                  onPress={() => navigation.navigate('FieldEdit', {})}
-                />
-                <ActionButton
-                  kind="outline"
-                  label="Skip the rest"
-                  onPress={skipOpen}
-                />
-              </Row>
-            )
-          }
-          renderItem={({name, key, loadCount}) => (
-            <ListCard
-              icon={matches.has(key) ? undefined : 'help-circle-outline'}
-              title={name}
-              detail={formatCount(loadCount, 'load')}>
-              <Picker
-                label={`Field for ${name}`}
-                prompt="Choose a field"
-                options={options}
-                value={matches.get(key)}
-                onChange={id => setChosen(new Map(chosen).set(key, id))}
-              />
-            </ListCard>
-          )}
-        />
-      ) : (
-        <Pending query={query} />
-      )}
+      question={open.length ? 'Which field is each name?' : summary}
+      hint={`${describeDays(from, to)}\nWeights from ${harvest.weightsFrom}`}
+      nextLabel={plan.newsCount || open.length ? 'Save' : 'Done'}
+      nextIcon="check"
+      nextDisabled={open.length > 0}
+      onNext={finish}>
+      <List
+        header={header}
+        items={[...plan.names, ...harvest.leftOut]}
+        renderItem={item =>
+          'row' in item ? <LeftOutCard {...item} /> : nameCard(item)
+        }
+      />
     </StepPage>
   );
 };

@@ -1,4 +1,5 @@
-import {useState, type ReactElement} from 'react';
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import {useEffect, useState, type ReactElement} from 'react';
 import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import Segmented from '../../components/Segmented';
@@ -7,6 +8,7 @@ import {NO_FILTER, type ReportFilter} from '../../core/reports/report';
 import {filterChoices} from '../../database/reportChoices';
 import {readCatalog} from '../../database/reports';
 import HarvestView from '../harvest/HarvestView';
+import type {TabParams} from '../routes';
 import FieldsView from './FieldsView';
 import Filters from './Filters';
 import SessionsView from './SessionsView';
@@ -23,9 +25,12 @@ const VIEW_OPTIONS = (Object.keys(VIEWS) as ViewName[]).map(name => ({
   label: name,
 }));
 
-const ReportsTab = (): ReactElement => {
+const ReportsTab = ({
+  route: {params},
+}: BottomTabScreenProps<TabParams, 'Reports'>): ReactElement => {
   const [viewName, setViewName] = useState<ViewName>('Sessions');
   const [chosen, setChosen] = useState<Partial<ReportFilter>>({});
+  useEffect(() => params && setChosen(params), [params]);
   const query = useStored(
     'reportChoices',
     ['fields', 'products', 'equipment', 'lots', 'sessions', 'harvestRecords'],
