@@ -1,14 +1,25 @@
 import type {Stretch} from './Route';
 
-/** In widths, across the course: nearer is the same ground, and further is no neighbour. */
-const APART = {least: 0.5, most: 1.6};
+/** Where a stretch lies: away from all others, near one, alongside one as a pass does, or across ground already worked. */
+export type Ground = 'alone' | 'near' | 'beside' | 'covered';
+const RANK = {alone: 0, near: 1, beside: 2, covered: 3};
+
+function raise(stretch: Stretch, ground: Ground): boolean {
+  const raised = RANK[ground] > RANK[stretch.ground];
+  if (raised) {
+    stretch.ground = ground;
+  }
+  return raised;
+}
+
+/** In widths, across the course: nearer is the same ground, and further is no neighbour. A narrow machine's reach allows for the receiver's wander. */
+const APART = {least: 0.5, most: 1.6, leastReachM: 14};
 /** The cosine of 25°. */
 const PARALLEL = 0.9;
 /** The last few stretches are the same pass. */
 const SAME_PASS_STRETCHES = 6;
 /** Keeps a yard that is crossed all day from slowing the search. */
 const CELL_STRETCHES = 24;
-const LEAST_CELL_M = 40;
 const CELLS_IN_A_ROW = 2 ** 15;
 
 /** Finds the earlier stretches that a new one runs beside or over. */
@@ -17,11 +28,12 @@ export class Neighbours {
   private readonly cellM: number;
 
   constructor(private readonly widthM: number) {
-    this.cellM = Math.max(LEAST_CELL_M, 2 * APART.most * widthM);
+    this.cellM = 2 * Math.max(APART.leastReachM, APART.most * widthM);
   }
 
-  /** Returns the index of the earliest stretch that had no neighbour until now. */
+  /** Returns the index of the earliest stretch whose ground it changes. */
   add(stretch: Stretch): number {
+    stretch.ground = 'alone';
     const x = stretch.x / this.cellM;
     const y = stretch.y / this.cellM;
     const corner = Math.round(x) * CELLS_IN_A_ROW + Math.round(y);
@@ -47,22 +59,23 @@ export class Neighbours {
       const {course} = other;
       const x = stretch.x - other.x;
       const y = stretch.y - other.y;
-      const alongM = Math.abs(x * course.x + y * course.y);
+      const widths = Math.abs(x * course.y - y * course.x) / widthM;
       if (
-        alongM > Math.max(other.metres, stretch.metres) ||
-        other.turnShare ||
+        2 * widths * widthM > this.cellM ||
+        Math.abs(x * course.x + y * course.y) >
+          Math.max(other.metres, stretch.metres) ||
         stretch.index - other.index <= SAME_PASS_STRETCHES
       ) {
         continue;
       }
-      const widths = Math.abs(x * course.y - y * course.x) / widthM;
       const cosine = course.x * stretch.course.x + course.y * stretch.course.y;
-      if (Math.abs(cosine) < PARALLEL) {
-        stretch.covered ||= widths < 0.5 && other.workedM > 0;
-      } else if (widths > APART.least && widths < APART.most) {
-        earliest = other.beside ? earliest : Math.min(earliest, other.index);
-        stretch.beside = other.beside = true;
+      const parallel = Math.abs(cosine) > PARALLEL && !other.turnShare;
+      const ground = parallel && widths > APART.least ? 'beside' : 'near';
+      if (raise(other, ground)) {
+        earliest = Math.min(earliest, other.index);
       }
+      const crosses = !parallel && widths < APART.least && other.workedM > 0;
+      raise(stretch, crosses && !other.turnShare ? 'covered' : ground);
     }
     return earliest;
   }

@@ -1,124 +1,141 @@
 import type {Stretch} from './Route';
 
-/** Keeps the noise's yardstick above zero on a scale that reads nothing for an empty tank. */
+/** Noise grows with the load. The allowance is for a scale that reads nothing with the tank empty. */
 export const loadOf = (grossKg: number): number => Math.abs(grossKg) + 300;
-
-/** Tilt changes much over this distance. */
-export const TILT_LENGTH_M = 100;
-/** The work that the usual rate and speed are taken over. */
-const MEMORY_M = 5000;
-/** How much a stretch counts towards them if it is not surely a pass. */
-const WEIGHT = {worked: 0.1, idle: 0.02};
-/** Light corn, and the lightest canola. The first holds until this many metres of passes have been seen. */
-const LEAST_KG_PER_M = {first: 0.025, ever: 0.003, afterM: 500};
-/** Work keeps within these shares of its usual speed, which is known after so many metres. */
-const PACE = {fast: 1.4, slow: 0.7, afterM: 200, firstFastMps: 5.5};
-/** Bows over so many stretches each way show a part of the tilt's variance. Some is assumed on any ground. */
-const TILT = {stretches: 4, perBow: 2.5, leastBounces: 0.05};
-/** Noise is measured over so many stretches, and one pothole counts for no more than so many variances. */
-const NOISE = {memory: 150, cap: 12};
-
-/** The mean of a noisy variance, in which no single reading counts for much. */
-class Variance {
-  private count = 3;
-
-  constructor(public value: number) {}
-
-  add(reading: number): void {
-    this.count = Math.min(this.count + 1, NOISE.memory);
-    this.value +=
-      (Math.min(reading, NOISE.cap * this.value) - this.value) / this.count;
-  }
-}
-
-/** How far a stretch's weight lies off the line between its neighbours `reach` away, as a variance of one weight. Null across a turn or a break in the weights. */
-function bowAt(stretches: Stretch[], at: number, reach: number): number | null {
-  if (at < 2 * reach) {
-    return null;
-  }
-  const middle = at - reach;
-  let [beforeM, afterM] = [0, 0];
-  for (let each = middle - reach + 1; each <= at; each++) {
-    const {leg, metres, turnShare} = stretches[each];
-    const before = stretches[each - 1];
-    if (!weighs(before, stretches[each]) || turnShare || before.turnShare) {
-      return null;
-    }
-    const stepM = (metres + before.metres) / 2 || leg.seconds;
-    beforeM += each <= middle ? stepM : 0;
-    afterM += each <= middle ? 0 : stepM;
-  }
-  const kg = (each: number): number => stretches[each].leg.grossKg!;
-  const share = beforeM / (beforeM + afterM);
-  const offKg = kg(middle) - (1 - share) * kg(middle - reach) - share * kg(at);
-  return (offKg / loadOf(kg(at))) ** 2 / (1 + share ** 2 + (1 - share) ** 2);
-}
 
 /** Whether the weights of two stretches in a row compare. */
 export const weighs = (before: Stretch, {leg}: Stretch): boolean =>
   leg.joined && leg.grossKg !== null && before.leg.grossKg !== null;
 
-/** What is usual for this machine on this ground. Variances are shares of the load, squared. */
+/** The work that the usual rate and speed are taken over. */
+const MEMORY_M = 5000;
+/** The metres of passes that show the working speed, and the rate. */
+const KNOWN_M = {pace: 150, rate: 1200};
+/** What a stretch counts for in the rate if it is not surely a pass. */
+const WEIGHT = {worked: 0.1, idle: 0.02};
+/** No less is assumed before the rate is known, or after: canola at a light rate. */
+const LEAST_KG_PER_M = {first: 0.015, ever: 0.003};
+/** Work keeps within these shares of its usual speed. */
+const PACE = {fast: 1.4, slow: 0.7};
+/** Only spreaders work faster than this, and they put out more than this. */
+const PLANTING = {mps: 5.5, kgPerM: 0.1};
+/** Bows over so many stretches each way show a part of the tilt's variance. Some is assumed on any ground. */
+const TILT = {stretches: 4, perBow: 2, leastBounces: 0.05};
+/** Noise is measured over so many stretches, and one pothole counts for no more than so many variances. */
+const NOISE = {memory: 80, cap: 12};
+
+/** How far the weights bow away from a straight line, as a variance in shares of the load. */
+class Bow {
+  variance = 0.0025 ** 2;
+  private count = 3;
+
+  constructor(private readonly reach: number) {}
+
+  /** Holds the middle of the stretches that end at `last` against both ends, unless a turn or a break lies among them. */
+  add(stretches: Stretch[], last: number): void {
+    const middle = last - this.reach;
+    const first = middle - this.reach;
+    let [beforeM, allM] = [0, 0];
+    for (let at = first + 1; at <= last; at++) {
+      const before = stretches[at - 1];
+      const stretch = stretches[at];
+      if (
+        !before ||
+        !weighs(before, stretch) ||
+        stretch.turnShare ||
+        before.turnShare
+      ) {
+        return;
+      }
+      allM += before.metres + stretch.metres;
+      beforeM = at <= middle ? allM : beforeM;
+    }
+    const kgAt = (at: number): number => stretches[at].leg.grossKg!;
+    const share = allM ? beforeM / allM : 0.5;
+    const offKg = kgAt(middle) - (1 - share) * kgAt(first) - share * kgAt(last);
+    const reading =
+      (offKg / loadOf(kgAt(last))) ** 2 / (1 + share ** 2 + (1 - share) ** 2);
+    this.count = Math.min(this.count + 1, NOISE.memory);
+    this.variance +=
+      (Math.min(reading + 1e-10, NOISE.cap * this.variance) - this.variance) /
+      this.count;
+  }
+}
+
+/** An amount for each metre, over the last few kilometres. */
+class PerMetre {
+  metres = 0;
+  private amount = 0;
+
+  get value(): number {
+    return this.metres && this.amount / this.metres;
+  }
+
+  add(amount: number, metres: number): void {
+    const kept = Math.exp(-metres / MEMORY_M);
+    this.amount = kept * this.amount + amount;
+    this.metres = kept * this.metres + metres;
+  }
+}
+
+/** What is usual for this machine on this ground. Variances are in shares of the load. */
 export class Norms {
   kgPerM = LEAST_KG_PER_M.first;
-  fastMps = PACE.firstFastMps;
+  /** Enough passes have been seen to know the rate. */
+  known = false;
+  fastMps = PLANTING.mps;
   slowMps = 0;
-  tiltVariance = 0.002 ** 2;
-  private readonly shortBow = new Variance(0.002 ** 2);
-  private readonly longBow = new Variance(0.003 ** 2);
-  private work = {kg: 0, metres: 0, seconds: 0};
+  private readonly shortBow = new Bow(1);
+  private readonly longBow = new Bow(TILT.stretches);
+  private readonly fall = new PerMetre();
+  private readonly time = new PerMetre();
 
   get bounceVariance(): number {
-    return this.shortBow.value;
+    return this.shortBow.variance;
+  }
+
+  get tiltVariance(): number {
+    const bounce = this.bounceVariance;
+    return (
+      TILT.perBow *
+      Math.max(TILT.leastBounces * bounce, this.longBow.variance - bounce)
+    );
   }
 
   /** Learns from a stretch that is old enough for its turns to be known. */
   learn(stretches: Stretch[], at: number): void {
-    const [before, stretch] = [stretches[at - 1], stretches[at]];
-    if (!before || !weighs(before, stretch)) {
+    const before = stretches[at - 1];
+    if (!before) {
       return;
     }
-    const {shortBow, longBow} = this;
-    const [short, long] = [
-      bowAt(stretches, at, 1),
-      bowAt(stretches, at, TILT.stretches),
-    ];
-    if (short !== null) {
-      shortBow.add(short);
+    this.shortBow.add(stretches, at);
+    this.longBow.add(stretches, at);
+    const {fall, time} = this;
+    const {leg, ground, turnShare, workedM, metres, mps} = stretches[at];
+    if (turnShare || before.turnShare || !metres) {
+      return;
     }
-    if (long !== null) {
-      longBow.add(long);
+    const isPass = ground === 'beside' && (workedM > 0 || mps < this.fastMps);
+    if (isPass) {
+      time.add(leg.seconds, metres);
     }
-    this.tiltVariance =
-      TILT.perBow *
-      Math.max(
-        TILT.leastBounces * shortBow.value,
-        longBow.value - shortBow.value,
+    if (weighs(before, stretches[at])) {
+      const weight = isPass ? 1 : workedM ? WEIGHT.worked : WEIGHT.idle;
+      fall.add(
+        weight * (before.leg.grossKg! - leg.grossKg!),
+        (weight * (before.metres + metres)) / 2,
       );
-    if (!stretch.turnShare && !before.turnShare && stretch.metres) {
-      this.learnWork(before, stretch);
     }
-  }
-
-  private learnWork(before: Stretch, stretch: Stretch): void {
-    const {leg, beside, workedM, mps} = stretch;
-    const isPass = beside && (workedM > 0 || mps < this.fastMps);
-    const weight = isPass ? 1 : workedM ? WEIGHT.worked : WEIGHT.idle;
-    const metres = (weight * (before.metres + stretch.metres)) / 2;
-    const kept = Math.exp(-metres / MEMORY_M);
-    const {work} = this;
-    work.kg = kept * work.kg + weight * (before.leg.grossKg! - leg.grossKg!);
-    work.metres = kept * work.metres + metres;
-    work.seconds =
-      kept * work.seconds + (weight * (before.leg.seconds + leg.seconds)) / 2;
-    if (work.metres > PACE.afterM) {
-      this.fastMps = (PACE.fast * work.metres) / work.seconds;
-      this.slowMps = (PACE.slow * work.metres) / work.seconds;
-    }
-    const {first, ever, afterM} = LEAST_KG_PER_M;
+    this.known = time.metres > KNOWN_M.rate;
     this.kgPerM = Math.max(
-      work.kg / work.metres,
-      work.metres < afterM ? first : ever,
+      fall.value,
+      this.known ? LEAST_KG_PER_M.ever : LEAST_KG_PER_M.first,
     );
+    if (time.metres > KNOWN_M.pace) {
+      this.fastMps = PACE.fast / time.value;
+      this.slowMps = PACE.slow / time.value;
+    } else {
+      this.fastMps = this.kgPerM > PLANTING.kgPerM ? Infinity : PLANTING.mps;
+    }
   }
 }

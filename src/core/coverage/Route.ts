@@ -1,6 +1,6 @@
 import {stepBetween, type LatLon, type Place} from './FixFilter';
 import {keepNewest} from './history';
-import {Neighbours} from './Neighbours';
+import {Neighbours, type Ground} from './Neighbours';
 import type {Travel} from './Odometer';
 import {Turns} from './Turns';
 
@@ -9,7 +9,9 @@ export interface Leg {
   /** Its end. */
   atS: number;
   seconds: number;
-  travel: Travel | null;
+  /** Null while location was missing. Its position is null where none is kept. */
+  travel:
+    (Omit<Travel, keyof LatLon> & Record<keyof LatLon, number | null>) | null;
   /** The mean gross reading of all tanks together. Null while the scale was silent. */
   grossKg: number | null;
   /** The standard error of that mean, from bounce alone. */
@@ -33,10 +35,7 @@ export interface Stretch extends Place {
   turnShare: number;
   /** At a turn, a corner, a stop or a change of speed, where work is likely to start or end. */
   atBreak: boolean;
-  /** It runs alongside another stretch, as passes do and roads do not. */
-  beside: boolean;
-  /** It lies on ground that had been worked. */
-  covered: boolean;
+  ground: Ground;
   workedM: number;
 }
 
@@ -55,7 +54,7 @@ export class Route {
   passFrom = Infinity;
   private readonly turns: Turns;
   private readonly neighbours: Neighbours;
-  private end: (Place & {at: LatLon}) | null = null;
+  private end: (Place & {at: LatLon; index: number}) | null = null;
 
   constructor(widthM: number) {
     this.turns = new Turns(this.stretches, widthM);
@@ -77,8 +76,7 @@ export class Route {
       course: {x: 0, y: 0},
       turnShare: 0,
       atBreak: false,
-      beside: false,
-      covered: false,
+      ground: 'near',
       workedM: 0,
     };
     stretches.push(stretch);
@@ -86,9 +84,11 @@ export class Route {
     this.passFrom = Infinity;
     if (leg.travel) {
       this.share(leg.travel.metres);
-      this.place(stretch, leg.travel);
       this.changedFrom = Math.min(this.changedFrom, this.turns.follow(stretch));
-      this.passFrom = this.neighbours.add(stretch);
+      const {lat, lon} = leg.travel;
+      if (lat !== null && lon !== null) {
+        this.place(stretch, {lat, lon});
+      }
     }
     stretch.atBreak ||= !before || breaks(before, stretch);
     return stretch;
@@ -110,13 +110,16 @@ export class Route {
   }
 
   private place(stretch: Stretch, at: LatLon): void {
-    const from = this.end ?? {x: 0, y: 0, at};
+    const from = this.end ?? {x: 0, y: 0, at, index: NaN};
     const {x, y} = stepBetween(from.at, at);
-    const chordM = Math.hypot(x, y) || Infinity;
-    stretch.x = from.x + x / 2;
-    stretch.y = from.y + y / 2;
-    stretch.course = {x: x / chordM, y: y / chordM};
-    this.end = {x: from.x + x, y: from.y + y, at};
+    const chordM = Math.hypot(x, y);
+    this.end = {x: from.x + x, y: from.y + y, at, index: stretch.index};
+    if (chordM && from.index === stretch.index - 1) {
+      stretch.x = from.x + x / 2;
+      stretch.y = from.y + y / 2;
+      stretch.course = {x: x / chordM, y: y / chordM};
+      this.passFrom = this.neighbours.add(stretch);
+    }
   }
 }
 

@@ -7,7 +7,7 @@ const LONGEST_TURN = {widths: 4, leastM: 40};
 /** Circling that goes on is marked this far back only. */
 const LONGEST_STRETCHES = 40;
 /** Two turns this close are one manoeuvre, such as backing into a corner. */
-const SHUNT_M = 20;
+const SHUNT_M = 30;
 /** Steering that belongs to a turn is clear of a heading's noise, and a fair part of the turn's sharpest. */
 const STEERING = {leastDeg: 25, sharpness: 0.3};
 /** An implement is lifted and lowered within this many widths of the steering. */

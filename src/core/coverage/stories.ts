@@ -1,4 +1,4 @@
-import {loadOf, TILT_LENGTH_M, weighs, type Norms} from './Norms';
+import {loadOf, weighs, type Norms} from './Norms';
 import type {Stretch} from './Route';
 
 /**
@@ -27,27 +27,31 @@ export interface Story {
 }
 
 /** The costs of starting or ending work, and of taking up the other habit in turns. */
-const SWITCH = {atBreak: 3, elsewhere: 8, habit: 5};
+const SWITCH = {atBreak: 2.4, elsewhere: 8, habit: 5};
 /** Most implements are lifted to turn, and all the more if the machine slows. For a stretch of turn. */
-const THROUGH_TURNS = {first: 1.5, atSpeed: 0.03, slowed: 0.25};
+const THROUGH_TURNS = {first: 1.5, atSpeed: -0.05, slowed: 0.25};
 /** Slower machines are planters and drills, which cannot turn in the ground. */
 const SPREADING_MPS = 2.8;
 /** What 100 m of work costs more than 100 m of mere driving, by what the route shows. */
 const LEAN = {
-  beside: -1,
-  covered: 2,
-  applying: -0.1,
-  paused: 0.3,
+  alone: 0.6,
+  near: 0,
+  beside: -0.8,
+  covered: 4,
+  applying: -0.2,
+  paused: 0.1,
   fast: 4,
   slow: 3,
 };
 /** The rate strays from the usual by about this share, for about this far. */
-const RATE = {share: 0.2, lengthM: 400};
+const RATE = {share: 0.18, lengthM: 250};
 /** A miss of more than this many variances is a step in the weight, and the line takes a new level. */
 const STEP_VARIANCES = 25;
+/** Tilt changes much over this distance. */
+const TILT_LENGTH_M = 80;
 /** What the weight may wander by in a stretch: of itself, and as a share of what goes out. */
 const CREEP_KG2 = 0.01;
-const TIMING_SHARE = 0.15;
+const TIMING_SHARE = 0.1;
 
 const blank = (working: boolean, throughTurns: boolean): Story => ({
   working,
@@ -73,18 +77,12 @@ export const FIRST_STORIES = [
   blank(true, true),
 ];
 
-function leanOf({leg, beside, covered, mps}: Stretch, norms: Norms): number {
-  const place = covered
-    ? LEAN.covered
-    : beside
-      ? LEAN.beside
-      : leg.applying
-        ? LEAN.applying
-        : LEAN.paused;
-  return (
-    place +
-    (mps > norms.fastMps ? LEAN.fast : mps < norms.slowMps ? LEAN.slow : 0)
-  );
+function leanOf({leg, ground, mps}: Stretch, norms: Norms): number {
+  const pace =
+    mps > norms.fastMps ? LEAN.fast : mps < norms.slowMps ? LEAN.slow : 0;
+  // A first pass is alone too.
+  const place = ground === 'alone' && !norms.known ? 0 : LEAN[ground];
+  return pace + place + (leg.applying ? LEAN.applying : LEAN.paused);
 }
 
 /** Carries the stories over one more stretch. Each ending keeps the better of going on as before and of starting or ending work. */
