@@ -23,6 +23,7 @@ test('a wrong code is refused beside its field, and a code added twice makes one
   await viewer.type('Share code', code);
   await viewer.press('Save');
   await addDevice(viewer, code, 'North crew');
+  await addDevice(viewer, code);
   expect(await viewer.database.list('favourites')).toMatchObject([
     {label: 'North crew'},
   ]);
@@ -66,6 +67,15 @@ test('a card with no name of its own follows the equipment that is being shared'
   );
   await viewer.advance(5);
   expect([shows('Air drill'), shows(equipment.name)]).toEqual([true, false]);
+});
+
+test('a revoked card keeps its name through a restart', async () => {
+  await addDevice(viewer, code);
+  await viewer.advance(5);
+  await cab.act(() => cab.farm.sharing.turnOff());
+  await viewer.relaunch();
+  await viewer.openTab('Display');
+  viewer.see('No longer shared', 'Corn planter');
 });
 
 test('polling stops on another tab and behind a locked screen', async () => {

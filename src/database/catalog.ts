@@ -104,13 +104,14 @@ export async function deleteFromCatalog<T extends CatalogTable>(
   record: Records[T],
 ): Promise<void> {
   await checkDeletable(database, table, record);
-  await database.put(table, {...record, deleted: true});
+  await database.put(table, {...record, deleted: true}, record);
 }
 
 /** Saves all but the paired scale, which only pairing changes. */
 export async function saveEquipment(
   database: Database,
   details: Omit<Draft<Equipment>, 'scaleId'>,
+  shown?: Equipment | null,
 ): Promise<void> {
   if (new Set(details.tankLabels.map(fold)).size < details.tankLabels.length) {
     throw new Error('Give the two tanks different labels.');
@@ -125,8 +126,12 @@ export async function saveEquipment(
       `The number of tanks cannot change while ${saved.name} has an open session. Finish that field first.`,
     );
   }
-  await database.put('equipment', {
-    ...details,
-    scaleId: saved?.scaleId ?? null,
-  });
+  await database.put(
+    'equipment',
+    {
+      ...details,
+      scaleId: (shown ?? saved)?.scaleId ?? null,
+    },
+    shown,
+  );
 }

@@ -38,8 +38,9 @@ function edit(table: TableName, held: Noted, change: Change, now: EpochMs) {
   const {record, changed} = applyEdit(
     table,
     held.record,
-    {deleted: false, ...(change.from ?? held.record)},
-    {deleted: false, ...change.record},
+    change.from ?? held.record,
+    // An editor says nothing of deletion, and so never undoes one.
+    change.from ? change.record : {deleted: false, ...change.record},
   );
   const updatedAt = Math.max(Math.round(now), held.record.updatedAt + 1);
   const stamps = {[OTHER_PARTS]: held.record.updatedAt, ...held.stamps};

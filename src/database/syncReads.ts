@@ -1,7 +1,7 @@
 import {TABLE_NAMES} from '../core/records/tables';
 import type {EpochMs, Session, TableName} from '../core/records/types';
 import {claimOf, type Claim} from '../core/sync/claim';
-import type {WireEntry} from '../core/sync/wire';
+import {PAGE_BYTES, type WireEntry} from '../core/sync/wire';
 import type {Database} from './Database';
 import {entryOf, readNoted, withNotes, type Noted} from './recordNotes';
 import type {Row} from './rows';
@@ -12,6 +12,12 @@ export interface Outgoing {
   id: string;
   updatedAt: EpochMs;
   entry: WireEntry;
+}
+
+export interface Page {
+  records: Outgoing[];
+  /** More may be waiting. */
+  full: boolean;
 }
 
 export type WaitingCounts = {[T in TableName]?: number};
@@ -100,7 +106,7 @@ async function tablesOfNextPage(
 export async function nextRecords(
   database: Database,
   limit: number,
-): Promise<Outgoing[]> {
+): Promise<Page> {
   let page: Outgoing[] = [];
   // Backwards, so that a session saved between two reads is never sent without its fills and weights.
   for (const table of (await tablesOfNextPage(database, limit)).reverse()) {
@@ -109,14 +115,23 @@ export async function nextRecords(
       : dirtyRecords(database, table, limit));
     page = records.concat(page).slice(0, limit);
   }
-  return page;
+  let bytes = 0;
+  const fitting = page.findIndex(
+    ({entry}) => (bytes += JSON.stringify(entry).length) > PAGE_BYTES,
+  );
+  return fitting < 0
+    ? {records: page, full: page.length === limit}
+    : {records: page.slice(0, fitting + 1), full: true};
 }
 
-export const nextSamples = (
+export async function nextSamples(
   database: Database,
   limit: number,
   afterId: string,
-): Promise<Outgoing[]> => dirtyRecords(database, 'samples', limit, afterId);
+): Promise<Page> {
+  const records = await dirtyRecords(database, 'samples', limit, afterId);
+  return {records, full: records.length === limit};
+}
 
 async function countWhere(
   database: Database,

@@ -5,6 +5,7 @@ import {
 import type {ReactElement} from 'react';
 import FloatingTabBar from '../components/FloatingTabBar';
 import type {IconName} from '../components/glyphs';
+import {useFarm} from '../contexts';
 import ApplyTab from './apply/ApplyTab';
 import DisplayTab from './display/DisplayTab';
 import InventoryTab from './inventory/InventoryTab';
@@ -26,14 +27,21 @@ const tabBar = (props: BottomTabBarProps): ReactElement => (
   <FloatingTabBar {...props} icons={ICONS} />
 );
 
-const TabNavigator = (): ReactElement => (
-  <Tab.Navigator tabBar={tabBar} screenOptions={{headerShown: false}}>
-    <Tab.Screen name="Apply" component={ApplyTab} />
-    <Tab.Screen name="Display" component={DisplayTab} />
-    <Tab.Screen name="Inventory" component={InventoryTab} />
-    <Tab.Screen name="Reports" component={ReportsTab} />
-    <Tab.Screen name="Settings" component={SettingsTab} />
-  </Tab.Navigator>
-);
+const TabNavigator = (): ReactElement => {
+  const {backup} = useFarm();
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      // Another phone may have changed what the tab shows.
+      screenListeners={{focus: () => backup.resume()}}
+      screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Apply" component={ApplyTab} />
+      <Tab.Screen name="Display" component={DisplayTab} />
+      <Tab.Screen name="Inventory" component={InventoryTab} />
+      <Tab.Screen name="Reports" component={ReportsTab} />
+      <Tab.Screen name="Settings" component={SettingsTab} />
+    </Tab.Navigator>
+  );
+};
 
 export default TabNavigator;

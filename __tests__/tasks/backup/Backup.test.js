@@ -173,6 +173,35 @@ test('a new phone restores everything, sessions first, with progress', async () 
   expect(fresh.state()).toMatchObject({waiting: 0, restoring: null});
 });
 
+test('an interrupted restore keeps its progress, through a relaunch too', async () => {
+  const cab = await launch();
+  await cab.save(many(2500, sample));
+  await cab.backup.backUpNow();
+  calls.after('/sync/pull', () => (rig.server.failure = 'error'));
+  const first = await launch();
+  const progress = {received: 1000, total: 2500};
+  expect(first.state().restoring).toEqual(progress);
+  first.phone.kill();
+  const second = await launch(first.phone);
+  expect(second.state().restoring).toEqual(progress);
+  rig.server.failure = null;
+  await rig.advance(3);
+  expect(second.states.map(state => state.restoring)).toContainEqual({
+    received: 2000,
+    total: 2500,
+  });
+  expect(second.state().restoring).toBeNull();
+});
+
+test('large records go in pages that the server takes', async () => {
+  const cab = await launch();
+  const pauses = many(500, n => ({fromS: Number(n) / 7, toS: 1e6 / 7}), '');
+  await cab.save(many(200, id => session(id, {pauses})));
+  await rig.settle();
+  expect(cab.state().waiting).toBe(0);
+  expect(cab.states.filter(state => state.problem)).toEqual([]);
+});
+
 test('a record edited during its push stays dirty, and is sent again', async () => {
   const cab = await launch();
   calls.after('/sync/push', () => cab.save(field('f', {name: 'Edited'})));

@@ -80,6 +80,30 @@ test('turning off while offline stops at once, and revokes on reconnecting after
   expect(cab.sharing.store.getState().revoking).toBe(false);
 });
 
+test('turning off while offline leaves a newer code that another phone has made', async () => {
+  rig.phone.set({online: false});
+  await cab.sharing.turnOff();
+  await office.backup.backUpNow();
+  await rig.settle();
+  await office.sharing.turnOff();
+  await office.sharing.turnOn();
+  const newer = codeOn(office);
+  rig.phone.set({online: true});
+  await rig.advance(5);
+  expect(await fetchLive(office, code)).toBeNull();
+  expect([codeOn(cab), codeOn(office)]).toEqual([newer, newer]);
+  expect(await fetchLive(office, newer)).not.toBeNull();
+});
+
+test('a machine that has changed hands is listed once', async () => {
+  await rig.advance(3);
+  rig.phone.kill();
+  await office.backup.backUpNow();
+  await rig.advance(10);
+  expect(await fetchLive(office, code)).toMatchObject([{state: 'idle'}]);
+  expect((await fetchLive(office, code))[0].ageMs).toBeLessThan(3000);
+});
+
 test('a revocation that the server failed is tried again, and the next code is new', async () => {
   rig.server.failure = 'error';
   await cab.sharing.turnOff();

@@ -2,13 +2,16 @@ import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import Banner from '../../components/Banner';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import {useAccount, useFarm} from '../../contexts';
+import {useAccount, useAccountState, useFarm} from '../../contexts';
 import {formatCount} from '../../core/units';
 
 const SignOutDialog = ({onCancel}: {onCancel: () => void}): ReactElement => {
   const account = useAccount();
-  const {backup, recorder} = useFarm();
-  const waiting = useStore(backup.store, state => state.waiting);
+  const {backup, recorder, sharing} = useFarm();
+  const {waiting, online, problem} = useStore(backup.store);
+  const expired = useAccountState(state => state.expired);
+  const revoking = useStore(sharing.store, state => state.revoking);
+  const cutOff = !online || (problem !== null && !expired);
   const recording = useStore(recorder.store, ({state}) => state !== null);
   return (
     <ConfirmDialog
@@ -19,9 +22,27 @@ const SignOutDialog = ({onCancel}: {onCancel: () => void}): ReactElement => {
           : 'Everything is backed up. Your records also stay on this phone.'
       }
       confirmLabel="Sign out"
-      danger={recording || waiting > 0}
+      danger={recording || cutOff || waiting > 0}
       onCancel={onCancel}
       onConfirm={() => account.signOut()}>
+      {cutOff && (
+        <Banner
+          tone="warning"
+          title="The server cannot be reached"
+          message="You cannot sign in again, or weigh, until it can."
+        />
+      )}
+      {revoking && (
+        <Banner
+          tone="warning"
+          title="The old share code still works"
+          message={
+            expired
+              ? 'To cancel it, sign in again before you sign out.'
+              : 'It is cancelled once this app is open with a signal, signed in or not.'
+          }
+        />
+      )}
       {recording && (
         <Banner
           tone="warning"

@@ -66,7 +66,7 @@ const IdleApply = (): ReactElement => {
       }>
       <ApplyHeader title={equipment.name} subtitle="No field open" />
       {steps && <Banner icon="sprout" {...steps} />}
-      <OtherPhoneBanner equipment={equipment} />
+      <OtherPhoneBanner />
       <TankCards products={products} />
       <LinkBanner onTypeWeights={steps ? undefined : start} />
       <EquipmentSwitch selectedId={equipment.id} />

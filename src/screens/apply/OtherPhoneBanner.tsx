@@ -2,53 +2,44 @@ import {useState, type ReactElement} from 'react';
 import Banner from '../../components/Banner';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import {useFarm, useStored} from '../../contexts';
-import type {Equipment} from '../../core/records/types';
+import type {Session} from '../../core/records/types';
 import {fieldName} from '../../core/reports/report';
 import {openSessions} from '../../tasks/scale/selection';
+import {useCatalog} from '../session/useSessionNames';
 
-/** Says that another phone has this equipment's field open, and lets this one take it over. */
-const OtherPhoneBanner = ({
-  equipment,
-}: {
-  equipment: Equipment;
-}): ReactElement | null => {
+/** Says which fields other phones have open, and lets this one take any over. */
+const OtherPhoneBanner = (): ReactElement => {
   const {recorder} = useFarm();
-  const [asking, setAsking] = useState(false);
-  const open = useStored(
-    ['openElsewhere', equipment.id],
-    ['sessions', 'fields'],
-    async database => {
-      const session = (await openSessions(database)).find(
-        ({equipmentId}) => equipmentId === equipment.id,
-      );
-      return session
-        ? {
-            id: session.id,
-            fieldName: fieldName(
-              session.fieldId,
-              await database.get('fields', session.fieldId),
-            ),
-          }
-        : null;
-    },
-  ).data;
-  if (!open) {
-    return null;
-  }
+  const catalog = useCatalog().data;
+  const [askingId, setAskingId] = useState<string | null>(null);
+  const {data: open = []} = useStored(
+    'openElsewhere',
+    ['sessions'],
+    openSessions,
+  );
+  const asked = open.find(session => session.id === askingId);
+  const fieldOf = ({fieldId}: Session): string =>
+    fieldName(fieldId, catalog?.fields.get(fieldId));
   return (
     <>
-      <Banner
-        icon="cellphone-link"
-        title={`${open.fieldName} is open on another phone`}
-        actions={[{label: 'Take over', onPress: () => setAsking(true)}]}
-      />
-      {asking && (
+      {open.map(session => (
+        <Banner
+          key={session.id}
+          icon="cellphone-link"
+          title={`${fieldOf(session)} is open on another phone`}
+          message={catalog?.equipment.get(session.equipmentId)?.name}
+          actions={[
+            {label: 'Take over', onPress: () => setAskingId(session.id)},
+          ]}
+        />
+      ))}
+      {asked && (
         <ConfirmDialog
-          title={`Take over ${open.fieldName}?`}
+          title={`Take over ${fieldOf(asked)}?`}
           message="This phone carries on from what the other has backed up, and the other stops recording."
           confirmLabel="Take over"
-          onConfirm={() => recorder.takeOver(open.id)}
-          onCancel={() => setAsking(false)}
+          onConfirm={() => recorder.takeOver(asked.id)}
+          onCancel={() => setAskingId(null)}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import IconButton from '../../components/IconButton';
@@ -10,6 +10,7 @@ import {spacedShareCode} from '../../core/sync/live';
 import RemoteDevice from './RemoteDevice';
 import SwipeAway from './SwipeAway';
 import {useLiveDevices} from './useLiveDevices';
+import {useSoleName} from './useSoleName';
 
 interface Props {
   favourite: Favourite;
@@ -19,12 +20,7 @@ interface Props {
 const FavouriteCard = ({favourite, onRemove}: Props): ReactElement => {
   const {devices, error} = useLiveDevices(favourite.shareCode);
   const removal = useAction(onRemove);
-  // A card that is no longer shared goes on saying whose it was.
-  const [soleName, setSoleName] = useState('');
-  const name = devices?.length === 1 ? devices[0].deviceName : '';
-  if (devices && name !== soleName) {
-    setSoleName(name);
-  }
+  const soleName = useSoleName(favourite.shareCode, devices);
   const title = favourite.label || soleName || 'Shared weights';
   // The server lists the newest first, which would swap two working cabs at every poll.
   const byName = [...(devices ?? [])].sort((a, b) =>

@@ -71,15 +71,19 @@ export function useEquipmentForm({
       return false;
     }
     if (dirty) {
-      await saveEquipment(database, {
-        id,
-        ...values,
-        type,
-        tankCount,
-        feed,
-        tankLabels: tankValues.map(tank => tank.label),
-        capacitiesKg: tankValues.map(tank => tank.capacityKg),
-      });
+      await saveEquipment(
+        database,
+        {
+          id,
+          ...values,
+          type,
+          tankCount,
+          feed,
+          tankLabels: tankValues.map(tank => tank.label),
+          capacitiesKg: tankValues.map(tank => tank.capacityKg),
+        },
+        saved,
+      );
       // The editor stays open under the scale's pages, and must show what was saved.
       await reread();
       forms.forEach(form => form.reset());

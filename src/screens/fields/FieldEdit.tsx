@@ -35,7 +35,7 @@ const FieldEdit = ({route}: ScreenProps<'FieldEdit'>): ReactElement => {
       dirty={dirty}
       onSave={form.submit(async values => {
         if (dirty) {
-          await database.put('fields', {id, ...values, ...place});
+          await database.put('fields', {id, ...values, ...place}, saved);
         }
       })}>
       <TextField label="Name" autoCapitalize="words" {...form.field('name')} />

@@ -68,13 +68,22 @@ const LotForm = ({
     if (!values || !amount || !productId) {
       return false;
     }
-    await database.put('lots', {
-      id: first.id,
-      productId,
-      source,
-      ...values,
-      ...amount,
-    });
+    await database.put(
+      'lots',
+      {
+        id: first.id,
+        productId,
+        source,
+        ...values,
+        ...amount,
+      },
+      lot && {
+        ...lot,
+        productId: first.productId!,
+        source: first.source,
+        lotNumber: lot.lotNumber ?? '',
+      },
+    );
     return true;
   };
 
@@ -93,7 +102,7 @@ const LotForm = ({
           label: 'Delete lot',
           question: `Delete ${lotTitle(lot)}?`,
           message: 'It leaves the inventory. Its fills stay in your reports.',
-          onDelete: () => database.put('lots', {...lot, deleted: true}),
+          onDelete: () => database.put('lots', {...lot, deleted: true}, lot),
         }
       }>
       <Labelled

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import ChoiceCard from '../../components/ChoiceCard';
 import Row from '../../components/Row';
 import type {Action} from '../../components/useAction';
-import {useSettings} from '../../contexts';
+import {useFarm, useSettings} from '../../contexts';
 import {describeBalance, lotTitle} from '../../core/inventory/lots';
 import type {LotOption} from '../../core/loads/suggestion';
 import {formatWeight} from '../../core/units';
@@ -24,6 +24,9 @@ interface Props {
 
 const LotChoices = ({split, lots, unloading, onSplit}: Props): ReactElement => {
   const navigation = useNavigation();
+  const {backup} = useFarm();
+  // Another phone may have drawn on these lots.
+  useEffect(() => backup.resume(), [backup]);
   const units = useSettings();
   const products = useCatalog().data?.products;
   const {likely, lotId, viaTender, delivery, productId, pick} = split;

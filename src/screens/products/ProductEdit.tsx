@@ -74,7 +74,11 @@ const ProductEdit = ({route}: ScreenProps<'ProductEdit'>): ReactElement => {
     const [values, rate] = [details.check(), target.check()];
     const count = kind === 'seed' ? population.check() : {};
     if (values && rate && count && dirty) {
-      await database.put('products', {id, kind, ...values, ...rate, ...count});
+      await database.put(
+        'products',
+        {id, kind, ...values, ...rate, ...count},
+        saved,
+      );
     }
     return Boolean(values && rate && count);
   };

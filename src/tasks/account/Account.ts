@@ -13,6 +13,7 @@ import {
   type AuthRoute,
   type Credentials,
 } from './auth';
+import {Farewells} from './Farewells';
 import {deviceIdOf, recall, remember, type SignIn} from './remembered';
 import {followSettings, saveSettings, type Preferences} from './settings';
 
@@ -34,6 +35,7 @@ export const databaseFileName = (userId: string): string => `farm-${userId}.db`;
 export class Account {
   readonly store;
   readonly notices: Notices;
+  private readonly farewells: Farewells;
   /** The open farm's client reads its token from here, so a new token needs no reopening. */
   private held: {signIn: SignIn} | null = null;
   private turn: Promise<unknown> = Promise.resolve();
@@ -43,6 +45,7 @@ export class Account {
     defaultServerUrl: string,
   ) {
     this.notices = new Notices(devices.phone);
+    this.farewells = new Farewells(devices);
     this.store = createStore<AccountState>(() => ({
       phase: 'starting',
       problem: null,
@@ -56,6 +59,7 @@ export class Account {
 
   /** Opens the cached sign-in, if any, without asking the server. Does nothing if a farm is open. */
   start(): Promise<void> {
+    this.farewells.resume();
     return this.inTurn(() => this.open());
   }
 
@@ -102,9 +106,13 @@ export class Account {
     return this.inTurn(async () => {
       const {keyValue, network} = this.devices;
       const signIn = this.held?.signIn;
+      const sharing = this.store.getState().farm?.sharing.store.getState();
+      if (signIn && sharing?.revoking) {
+        await this.farewells.add({...signIn, shareCode: sharing.revokedCode});
+      }
       await remember(keyValue, 'signIn', null);
       await this.close();
-      if (signIn) {
+      if (signIn && !sharing?.revoking) {
         revoke(network, signIn);
       }
     });

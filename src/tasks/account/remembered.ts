@@ -9,6 +9,9 @@ export interface SignIn {
   user: User;
 }
 
+/** A signed-out token, kept only until it has cancelled this code. */
+export type Farewell = SignIn & {shareCode: string | null};
+
 /** What the key-value store holds for accounts. */
 interface Remembered {
   signIn: SignIn;
@@ -17,6 +20,7 @@ interface Remembered {
   /** A copy of the settings record, so that the first paint has the right theme. */
   settings: Settings;
   deviceId: string;
+  farewells: Farewell[];
 }
 
 export async function recall<Key extends keyof Remembered>(

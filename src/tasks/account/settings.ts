@@ -1,4 +1,4 @@
-import type {KeyValueStore} from '../../core/ports/storage';
+import type {KeyValueStore, Statement} from '../../core/ports/storage';
 import {DEFAULT_SETTINGS} from '../../core/records/settings';
 import type {Settings} from '../../core/records/types';
 import type {Database} from '../../database/Database';
@@ -6,21 +6,23 @@ import {remember} from './remembered';
 
 export type Preferences = Pick<Settings, 'weightUnit' | 'areaUnit' | 'theme'>;
 
-/** The defaults are never saved unasked: on a new phone they would win over the backed-up settings. */
 async function readSettings(database: Database): Promise<Settings> {
   return (
     (await database.get('settings', DEFAULT_SETTINGS.id)) ?? DEFAULT_SETTINGS
   );
 }
 
+/** Saves only the change, so that a new phone's defaults never replace the backed-up settings. */
 export async function saveSettings(
   database: Database,
-  change: Partial<Preferences>,
+  change: Partial<Settings>,
+  alongside: Statement[] = [],
 ): Promise<void> {
-  await database.put('settings', {
-    ...(await readSettings(database)),
-    ...change,
-  });
+  const from = await readSettings(database);
+  await database.save(
+    [{table: 'settings', record: {...from, ...change}, from}],
+    alongside,
+  );
 }
 
 /** Reports the settings now, and at each change on this phone or another, while the database is open. */

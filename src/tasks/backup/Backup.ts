@@ -2,11 +2,12 @@ import {createStore} from 'zustand/vanilla';
 import {messageOf} from '../../core/forms';
 import type {MonotonicMs, Stop} from '../../core/ports/common';
 import type {EpochMs} from '../../core/records/types';
+import {BULK_TABLES} from '../../core/sync/wire';
 import type {Commit} from '../../database/Database';
 import {localStateStatement} from '../../database/statements';
 import {RETRY_REFUSED} from '../../database/syncWrites';
 import type {Workspace} from '../Workspace';
-import {Exchange} from './Exchange';
+import {Exchange, RESTORING, type Restoring} from './Exchange';
 import {oneAtATime} from '../oneAtATime';
 import {Outbox, type Waiting} from './Outbox';
 
@@ -14,7 +15,7 @@ export interface BackupState extends Waiting {
   lastSuccessAt: EpochMs | null;
   online: boolean;
   /** Set while more than a page of records is coming from the server. */
-  restoring: {received: number; total: number} | null;
+  restoring: Restoring | null;
   /** Why the last attempt failed. */
   problem: string | null;
 }
@@ -47,8 +48,7 @@ export class Backup {
     this.outbox = new Outbox(workspace, this.store.setState);
     this.exchange = new Exchange(workspace, {
       onSamplesSent: count => this.outbox.takeSamples(count),
-      onReceived: (received, total) =>
-        this.store.setState({restoring: {received, total}}),
+      onReceived: restoring => this.store.setState({restoring}),
     });
   }
 
@@ -56,6 +56,7 @@ export class Backup {
     const {database, devices} = this.workspace;
     this.store.setState({
       lastSuccessAt: await database.localState<EpochMs>(LAST_SUCCESS),
+      restoring: await database.localState<Restoring>(RESTORING),
     });
     await this.outbox.load();
     this.stops = [
@@ -104,7 +105,7 @@ export class Backup {
     }
     void this.outbox.refresh();
     const urgent = tables.some(
-      table => table !== 'samples' && table !== 'syncMeta',
+      table => table !== 'syncMeta' && !BULK_TABLES.includes(table),
     );
     // Timers stall behind a locked screen, while samples still arrive.
     const due = this.workspace.devices.clock.monotonicMs() >= this.dueAtMs;
@@ -135,7 +136,7 @@ export class Backup {
       outcome = {problem: messageOf(error)};
     }
     await this.outbox.rebuild();
-    this.store.setState({...outcome, restoring: null});
+    this.store.setState(outcome);
     if (!this.stopped) {
       const delayMs = RETRY_MS[this.failures - 1] ?? ROUTINE_MS;
       this.dueAtMs = devices.clock.monotonicMs() + delayMs;

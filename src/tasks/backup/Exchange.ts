@@ -6,6 +6,7 @@ import {
   nextRecords,
   nextSamples,
   type Outgoing,
+  type Page,
 } from '../../database/syncReads';
 import {
   acknowledgeStatements,
@@ -18,16 +19,17 @@ import type {Workspace} from '../Workspace';
 import {PageCalls} from './PageCalls';
 
 const CURSOR = 'backup.cursor';
+export const RESTORING = 'backup.restoring';
 const SERVER_RESTORED = 409;
+
+export interface Restoring {
+  received: number;
+  total: number;
+}
 
 interface Progress {
   onSamplesSent(count: number): void;
-  onReceived(count: number, total: number): void;
-}
-
-interface Samples {
-  page: Outgoing[];
-  full: boolean;
+  onReceived(restoring: Restoring | null): void;
 }
 
 /** Unlike `Promise.all` it fails only once both have ended, so that neither runs on into the next backup. */
@@ -49,6 +51,7 @@ export class Exchange {
   private cursor = '';
   /** The server may have records that this phone has not. */
   private behind = true;
+  private restoring: Restoring | null = null;
   private saveReply: (() => Promise<void>) | null = null;
 
   constructor(
@@ -85,50 +88,48 @@ export class Exchange {
     this.cursor = cursor;
     this.behind = true;
     this.saveReply = null;
-    let received = 0;
-    let total: number | null = null;
+    this.restoring = await this.workspace.database.localState(RESTORING);
+    let counted = false;
     let samples = await this.readSamples('');
-    while (samples.page.length || this.behind) {
+    while (samples.records.length || this.behind) {
       await this.pushRecords();
-      if (samples.page.length) {
+      if (samples.records.length) {
         samples = await this.pushSamples(samples);
       }
       if (this.behind) {
-        const {records, more, remaining = 0} = await this.pull(total === null);
-        received += records.length;
-        if (more) {
-          total = Math.max(total ?? received + remaining, received + 1);
-          this.progress.onReceived(received, total);
-        }
+        await this.pull(!counted);
+        counted = true;
       }
     }
     await this.saveLastReply();
   }
 
-  /** Sends all that waits but samples. */
+  /** Sends all that waits but samples. What is saved during the last page waits for the next turn or run. */
   private async pushRecords(): Promise<void> {
     const {database} = this.workspace;
-    const page = await nextRecords(database, this.calls.pageRecords);
-    if (page.length) {
-      await this.push(page);
+    const {records, full} = await nextRecords(database, this.calls.pageRecords);
+    if (records.length) {
+      await this.push(records);
       await this.saveLastReply();
-      await this.pushRecords();
     }
+    return full ? this.pushRecords() : undefined;
   }
 
-  private async readSamples(afterId: string): Promise<Samples> {
-    const limit = this.calls.pageRecords;
-    const page = await nextSamples(this.workspace.database, limit, afterId);
-    return {page, full: page.length === limit};
+  private readSamples(afterId: string): Promise<Page> {
+    return nextSamples(
+      this.workspace.database,
+      this.calls.pageRecords,
+      afterId,
+    );
   }
 
-  /** Gives the page after this one. Samples taken during the last page wait for the next run. */
-  private pushSamples({page, full}: Samples): Promise<Samples> {
+  /** Gives the page after this one. */
+  private pushSamples({records, full}: Page): Promise<Page> {
     return bothEnded(
-      this.push(page),
+      this.push(records),
       full
-        ? this.readSamples(page[page.length - 1].id)
-        : Promise.resolve({page: [], full}),
+        ? this.readSamples(records[records.length - 1].id)
+        : Promise.resolve({records: [], full}),
     );
   }
 
@@ -156,16 +157,23 @@ export class Exchange {
     };
   }
 
-  private async pull(count: boolean): Promise<PullReply> {
+  private async pull(count: boolean): Promise<void> {
     const since = this.cursor;
-    const reply = await this.call<PullReply>(
+    const {records, cursor, more, remaining} = await this.call<PullReply>(
       'GET',
       `/sync/pull?all=true&since=${since}&limit=${this.calls.pageRecords}&count=${count}`,
     );
-    if (reply.cursor !== since) {
-      this.saveReply = () => this.save([], reply.records, reply.cursor);
+    const received = (this.restoring?.received ?? 0) + records.length;
+    const total = remaining
+      ? received + remaining
+      : Math.max(this.restoring?.total ?? 0, received + 1);
+    const restoring = more ? {received, total} : null;
+    this.restoring = restoring;
+    this.progress.onReceived(restoring);
+    if (cursor !== since) {
+      const progress = localStateStatement(RESTORING, restoring);
+      this.saveReply = () => this.save([progress], records, cursor);
     }
-    return reply;
   }
 
   private async call<Reply extends PushReply | PullReply>(

@@ -1,5 +1,6 @@
 import type {MonotonicMs} from '../../core/ports/common';
 import {TABLE_NAMES} from '../../core/records/tables';
+import {BULK_TABLES} from '../../core/sync/wire';
 import {
   ALL_BUT_SAMPLES,
   countWaiting,
@@ -85,7 +86,10 @@ export class Outbox {
     this.counts = counts;
     this.onChange({
       waiting: Object.values(counts).reduce((sum, count) => sum + count, 0),
-      waitingSamples: counts.samples ?? 0,
+      waitingSamples: BULK_TABLES.reduce(
+        (sum, table) => sum + (counts[table] ?? 0),
+        0,
+      ),
     });
   }
 }

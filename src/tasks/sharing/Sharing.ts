@@ -1,8 +1,8 @@
 import {createStore} from 'zustand/vanilla';
 import type {Stop} from '../../core/ports/common';
-import {DEFAULT_SETTINGS} from '../../core/records/settings';
 import type {SharingReply} from '../../core/sync/live';
 import {localStateStatement} from '../../database/statements';
+import {saveSettings} from '../account/settings';
 import {oneAtATime} from '../oneAtATime';
 import type {Recorder} from '../recording/Recorder';
 import type {ScaleFeed} from '../scale/ScaleFeed';
@@ -74,20 +74,19 @@ export class Sharing {
     } finally {
       this.turningOn = false;
     }
-    await this.saveChoice();
   }
 
   /** Stops publishing at once. The code is revoked as soon as the server can be reached. */
   async turnOff(): Promise<void> {
     const {shareCode, revokedCode} = this.store.getState();
     this.turningOn = false;
-    this.show({
+    const kept = this.keep({
       shareCode: null,
       revoking: true,
       revokedCode: shareCode ?? revokedCode,
     });
     this.ask();
-    await this.saveChoice();
+    await kept;
   }
 
   private ask(): void {
@@ -102,19 +101,27 @@ export class Sharing {
     if (this.stopped) {
       return;
     }
-    if (this.store.getState().revoking) {
-      await server.call('PUT', '/sharing', {enabled: false});
+    const before = this.store.getState();
+    if (before.revoking) {
+      // Named, so that a newer code made on another phone meanwhile is left alone.
+      const shareCode = before.revokedCode;
+      await server.call('PUT', '/sharing', {enabled: false, shareCode});
       await this.keep({revoking: false});
     }
-    const {shareCode} = await (this.turningOn
+    const {turningOn} = this;
+    const {shareCode} = await (turningOn
       ? server.call<SharingReply>('PUT', '/sharing', {enabled: true})
       : server.call<SharingReply>('GET', '/sharing'));
     const {revoking, revokedCode} = this.store.getState();
-    if (revoking || (shareCode && shareCode === revokedCode)) {
-      await this.keep({shareCode: null, revoking: true});
+    if (shareCode && (shareCode === revokedCode || (turningOn && revoking))) {
+      await this.keep({
+        shareCode: null,
+        revoking: true,
+        revokedCode: shareCode,
+      });
       return this.agreeWithServer();
     }
-    if (shareCode !== this.store.getState().shareCode) {
+    if (!revoking && shareCode !== this.store.getState().shareCode) {
       await this.keep({shareCode});
     }
   }
@@ -122,26 +129,13 @@ export class Sharing {
   private async keep(change: Partial<SharingState>): Promise<void> {
     if (!this.stopped) {
       this.show(change);
-      await this.workspace.database.commit(
-        [localStateStatement(SAVED_STATE, this.store.getState())],
-        {tables: [], origin: 'sync'},
+      const state = this.store.getState();
+      await saveSettings(
+        this.workspace.database,
+        {shareEnabled: state.shareCode !== null, shareCode: state.shareCode},
+        [localStateStatement(SAVED_STATE, state)],
       );
     }
-  }
-
-  private async saveChoice(): Promise<void> {
-    const {database} = this.workspace;
-    const settings = await database.get('settings', DEFAULT_SETTINGS.id);
-    const state = this.store.getState();
-    const record = {
-      ...(settings ?? DEFAULT_SETTINGS),
-      shareEnabled: state.shareCode !== null,
-      shareCode: state.shareCode,
-    };
-    await database.save(
-      [{table: 'settings', record}],
-      [localStateStatement(SAVED_STATE, state)],
-    );
   }
 
   /** Changes the state, and starts or stops publishing to match. */

@@ -4,6 +4,8 @@ import {hasStatus, isUnanswered} from '../ServerClient';
 import type {Workspace} from '../Workspace';
 
 const TIMEOUT_MS = 5000;
+/** A phone this far behind another on the same machine has handed it over. */
+const HANDED_OVER_MS = 5000;
 
 /** The devices that publish under a code, newest first. Null if the code is unknown or revoked. */
 export async function fetchLive(
@@ -17,7 +19,14 @@ export async function fetchLive(
       undefined,
       {timeoutMs: TIMEOUT_MS},
     );
-    return devices;
+    return devices.filter(
+      ({deviceName, ageMs}) =>
+        !devices.some(
+          other =>
+            other.deviceName === deviceName &&
+            other.ageMs < ageMs - HANDED_OVER_MS,
+        ),
+    );
   } catch (error) {
     if (hasStatus(error, 404)) {
       return null;
@@ -39,12 +48,13 @@ export async function addFavourite(
     throw error;
   });
   if (devices) {
+    const known = await workspace.database.get('favourites', shareCode);
     // The code is the id, so adding it twice, or on two phones, makes one card.
     await workspace.database.put('favourites', {
       id: shareCode,
       shareCode,
-      label,
-      addedAt: Math.round(workspace.devices.clock.wallMs()),
+      label: label || (known?.label ?? ''),
+      addedAt: known?.addedAt ?? Math.round(workspace.devices.clock.wallMs()),
     });
   }
   return devices !== null;
@@ -54,4 +64,9 @@ export const setRemoved = (
   {database}: Workspace,
   favourite: Favourite,
   deleted: boolean,
-): Promise<void> => database.put('favourites', {...favourite, deleted});
+): Promise<void> =>
+  database.put(
+    'favourites',
+    {...favourite, deleted},
+    {...favourite, deleted: !deleted},
+  );
