@@ -1,7 +1,7 @@
 import {groupBy, sumOf} from '../core/collections';
 import {tally} from '../core/harvest/repeats';
 import {
-  withOrigin,
+  unpack,
   type LoadRecord,
   type SavedLoad,
 } from '../core/harvest/savedLoads';
@@ -50,7 +50,7 @@ export async function savedLoads(
      WHERE deleted = 0 AND harvestedAt >= ? AND harvestedAt < ? ORDER BY updatedAt, id`,
     [+new Date(from, 0), +new Date(to + 1, 0)],
   );
-  return records.map(withOrigin);
+  return records.map(unpack);
 }
 
 /** One season's crops, field by field, the earliest first. */

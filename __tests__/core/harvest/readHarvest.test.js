@@ -126,6 +126,12 @@ describe('rows that are not loads', () => {
     expect(totals(text, {'skip-unreadable': true})).toEqual({North: 300});
   });
 
+  test('a tare above its gross weight is no load', () => {
+    expect(() => read('Field,Gross kg,Tare kg\nNorth,100,900')).toThrow(
+      'Line 2 has a net weight below zero (-800)',
+    );
+  });
+
   test("two farms' fields of one name stay apart", () => {
     expect(
       totals('Farm,Field,kg\nHill,North,1\nRiver,North,2\nRiver,South,3'),

@@ -82,6 +82,8 @@ export const namesField = (heading: string): boolean =>
 export const namesWeight = (heading: string): boolean =>
   weightRank(wordsOf(heading)) > 0;
 
+export const namesTare = (heading = ''): boolean => TARE.test(wordsOf(heading));
+
 /** Every column that shares the highest rank above zero. */
 function best(headings: string[], rank: (words: string) => number): number[] {
   const ranks = headings.map(rank);

@@ -2,8 +2,8 @@ import {groupBy, sumOf} from '../collections';
 import {nameKey} from '../forms/search';
 import type {Field} from '../records/types';
 import type {Harvest} from './readHarvest';
-import {lineKey, tally} from './repeats';
-import {hashOf, idOf, type SavedLoad} from './savedLoads';
+import {tally} from './repeats';
+import {hashOf, idOf, unpack, type SavedLoad} from './savedLoads';
 
 /** The field that the user chose for a name in the file; null skips that name. */
 export type FieldMatches = Map<string, string | null>;
@@ -62,16 +62,17 @@ export function planImport(
       (rival ? undefined : namesake);
     const fieldId = matches.has(written) ? matches.get(written) : usual?.id;
     const drafts = fieldId
-      ? loads.map(load => {
-          const origin = {...load, name, file, otherCart};
-          const id = idOf(prefix, origin);
-          return Object.assign(origin, {
-            id,
+      ? loads.map(load =>
+          unpack({
+            id: idOf(prefix, load, name, file, otherCart),
+            updatedAt: Infinity,
             importId,
             fieldId,
-            updatedAt: Infinity,
-          });
-        })
+            crop: load.crop,
+            weightKg: load.weightKg,
+            harvestedAt: load.harvestedAt,
+          }),
+        )
       : [];
     return {
       written,
@@ -84,8 +85,7 @@ export function planImport(
   const loads = named.flatMap(({drafts}) => drafts);
   const [before, after] = [tally(saved), tally([...saved, ...loads])];
 
-  const outcomeOf = (draft: SavedLoad): string => {
-    const own = lineKey(draft);
+  const outcomeOf = ({key: own}: SavedLoad): string => {
     const key = after.repeats.get(own) ?? own;
     const [was, now] = [before.loads.get(key), after.loads.get(key)!];
     if (was?.fieldId !== now.fieldId) {
@@ -113,9 +113,10 @@ export function planImport(
   return {
     names,
     loads,
-    newsCount: loads.filter(load => outcomeOf(load) !== REPEATED).length,
-    byWeightCount: loads.filter(load => after.byWeight.has(lineKey(load)))
-      .length,
+    newsCount:
+      loads.length -
+      sumOf(names, ({counts}) => new Map(counts).get(REPEATED) ?? 0),
+    byWeightCount: loads.filter(load => after.byWeight.has(load.key)).length,
     otherCart,
     besideOthers: after.beside.has(file),
   };

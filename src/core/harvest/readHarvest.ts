@@ -11,7 +11,7 @@ import {
   statedBushelKg,
   type FileUnit,
 } from './fileUnits';
-import {findColumns, statedUnit, type Columns} from './headings';
+import {findColumns, namesTare, statedUnit, type Columns} from './headings';
 import * as questions from './questions';
 import type {Sheet} from './sheet';
 
@@ -179,8 +179,9 @@ export function readHarvest(
   const cropOf = remembering(cell =>
     tidyName(cell).slice(0, RULES.crop.maxLength),
   );
-  // Some carts write each unload as the fall in their own weight.
-  const sign = sumOf(weights, ([amount]) => Math.sign(amount)) < 0 ? -1 : 1;
+  // Some carts write each unload as the fall in their own weight. A tare above its gross weight is a mistake.
+  const falls = sumOf(weights, ([amount]) => Math.sign(amount)) < 0;
+  const sign = falls && !namesTare(headings[columns.empty]) ? -1 : 1;
 
   const loads = entries.flatMap((entry, index) => {
     const {row} = entry;

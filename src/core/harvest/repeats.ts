@@ -1,20 +1,14 @@
-import {groupBy, remembering} from '../collections';
-import {seasonOf} from '../reports/report';
-import {isUndated} from './dates';
+import {groupBy} from '../collections';
 import type {SavedLoad} from './savedLoads';
 
 type KeyOf = (load: SavedLoad) => string;
+/** From an earlier load to its twin. */
 type Pairs = Map<SavedLoad, SavedLoad>;
 
 /** A cart counts in steps of up to 50 lb or 20 kg, and rounds a load to those of the unit that it shows. */
 const OTHER_UNIT_KG = 22;
 /** Of the tolerance, so that the nearest weights are paired first. */
 const SHARES = [0.001, 0.1, 0.25, 0.5, 1];
-
-const calendarOf = remembering((at: number) => ({
-  season: String(seasonOf(at)),
-  day: isUndated(at) ? '' : new Date(at).toDateString(),
-}));
 
 /** How far apart two files can put the weight of one load. */
 function roundingKg(...files: SavedLoad[][]): number {
@@ -41,22 +35,18 @@ function pairUp(
   const pairs: Pairs = new Map();
   for (const share of SHARES) {
     for (const keyOf of keys) {
-      const [nearKg, taken] = [share * widestKg, new Set(pairs.values())];
-      const queues = groupBy(
-        earlier.filter(load => !taken.has(load)).reverse(),
-        keyOf,
-      );
-      for (const load of loads.filter(
-        each => queues.size && !pairs.has(each),
-      )) {
+      const queues = groupBy([...earlier].reverse(), keyOf);
+      const nearKg = share * widestKg;
+      loads = loads.filter(load => {
         const queue = queues.get(keyOf(load)) ?? [];
         while (queue[queue.length - 1]?.weightKg < load.weightKg - nearKg) {
           queue.pop();
         }
-        if (queue[queue.length - 1]?.weightKg <= load.weightKg + nearKg) {
-          pairs.set(load, queue.pop()!);
-        }
-      }
+        const near =
+          queue[queue.length - 1]?.weightKg <= load.weightKg + nearKg;
+        return !(near && pairs.set(queue.pop()!, load));
+      });
+      earlier = earlier.filter(load => !pairs.has(load));
     }
   }
   return pairs;
@@ -70,45 +60,89 @@ interface Batch {
   places: Set<string>;
 }
 
-/** What two batches both give, and so can be compared by. */
+/** What some loads and a batch both give, and so can be compared by. */
 function comparing(
   loads: SavedLoad[],
-  {loads: earlier}: Batch,
-): {dayOf: KeyOf; marks: KeyOf[]; widestKg: number; strictness: number} {
-  const bothHave = (keyOf: KeyOf): boolean =>
-    loads.some(keyOf) && earlier.some(keyOf);
-  const dated = bothHave(load => calendarOf(load.harvestedAt).day);
-  const dayOf: KeyOf = load =>
-    calendarOf(load.harvestedAt)[dated ? 'day' : 'season'];
-  const marks = (['minute', 'ticket'] as const)
-    .filter(mark => bothHave(load => load[mark]))
-    .map(
-      (mark): KeyOf =>
-        load =>
-          `${dayOf(load)} ${load[mark]}`,
-    );
-  const widestKg = roundingKg(loads, earlier);
-  return {
-    dayOf,
-    marks,
-    widestKg,
-    strictness: 2 * marks.length + +dated + 1 / (1 + widestKg),
-  };
+  batch: Batch,
+): {
+  batch: Batch;
+  dayOf: KeyOf;
+  marks: KeyOf[];
+  widestKg: number;
+  strictness: number;
+} {
+  const bothHave = (part: keyof SavedLoad): boolean =>
+    [loads, batch.loads].every(each => each.some(load => load[part]));
+  const dated = bothHave('day');
+  const dayOf: KeyOf = load => (dated ? load.day : '');
+  const marks = (['minute', 'ticket'] as const).filter(bothHave).map(
+    (mark): KeyOf =>
+      load =>
+        dayOf(load) + load[mark],
+  );
+  const widestKg = roundingKg(loads, batch.loads);
+  const strictness = 2 * marks.length + Number(dated) + 1 / (1 + widestKg);
+  return {batch, dayOf, marks, widestKg, strictness};
 }
 
-/** The same for one line of one file, however often it is imported into a season. */
-export const lineKey: KeyOf = ({id, file, line, harvestedAt}) =>
-  file ? `${file} ${line} ${calendarOf(harvestedAt).season}` : id;
-
 export interface Tally {
-  /** Each load once, by its `lineKey`, on the field that its latest import chose. */
+  /** Each load once, by its key, on the field that its latest import chose. */
   loads: Map<string, SavedLoad>;
-  /** The line that each repeated one repeats. */
+  /** The key of the load that each repeat repeats. */
   repeats: Map<string, string>;
-  /** Lines that match earlier ones with no time or ticket to confirm it. */
+  /** Loads that match earlier ones with no time or ticket to confirm it. */
   byWeight: Set<string>;
   /** Files whose loads may be earlier ones with other weights, as they are of the same days. */
   beside: Set<string | undefined>;
+}
+
+/** Takes out of the tally those of a batch's loads that its rivals hold, and gives the rest. */
+function withoutRepeats(
+  own: Batch,
+  rivals: Batch[],
+  {loads, repeats, byWeight, beside}: Tally,
+): SavedLoad[] {
+  let [fresh, unmatched] = [own.loads, 0];
+  // The strictest goes first, so that a rough match takes no load from an exact one.
+  for (const {batch, dayOf, marks, widestKg} of rivals
+    .map(rival => comparing(own.loads, rival))
+    .sort((a, b) => b.strictness - a.strictness)) {
+    const days = groupBy(batch.loads, dayOf);
+    const sameDays = own.loads.filter(load =>
+      days.get(dayOf(load))?.pop(),
+    ).length;
+    const sure = marks.length > 0;
+    const pairs = pairUp(
+      sameDays ? fresh : [],
+      batch.loads,
+      sure ? marks : [dayOf],
+      widestKg,
+    );
+    // A second export matches nearly throughout. A second cart matches here and there, by chance.
+    if (pairs.size <= (sure ? 0 : sameDays / 2)) {
+      unmatched += sameDays;
+      continue;
+    }
+    unmatched += sameDays - pairs.size;
+    own.places.forEach(place => batch.places.add(place));
+    pairs.forEach(({key, fieldId, updatedAt, otherCart}, first) => {
+      if (!sure) {
+        byWeight.add(key);
+      }
+      if (sure || !otherCart) {
+        repeats.set(key, first.key);
+        loads.delete(key);
+        if (updatedAt > loads.get(first.key)!.updatedAt) {
+          loads.set(first.key, {...first, fieldId, updatedAt});
+        }
+      }
+    });
+    fresh = fresh.filter(load => loads.has(load.key));
+  }
+  if (unmatched > 0 && fresh.length > 0) {
+    beside.add(fresh[0].file);
+  }
+  return fresh;
 }
 
 /**
@@ -123,69 +157,32 @@ export function tally(saved: SavedLoad[]): Tally {
     byWeight: new Set(),
     beside: new Set(),
   };
-  // A file that is imported again keeps its turn, and takes the newer answers.
-  for (const load of [
-    ...saved.filter(({file}) => !file),
-    ...saved.filter(({file}) => file),
-  ]) {
-    const key = lineKey(load);
-    loads.set(key, {...load, importId: (loads.get(key) ?? load).importId});
+  const released = saved.filter(load => !load.file);
+  for (const load of released.concat(saved.filter(({file}) => file))) {
+    // A file that is imported again keeps its turn, and takes the newer answers.
+    const first = loads.get(load.key);
+    loads.set(load.key, first ? {...load, importId: first.importId} : load);
   }
 
   const batches: Batch[] = [];
   for (const own of groupBy(
     loads.values(),
-    load => load.importId + load.fieldId + calendarOf(load.harvestedAt).season,
+    load => load.importId + load.fieldId + load.season,
   ).values()) {
-    const {file, fieldId, otherCart} = own.sort(
+    const {file, fieldId, season} = own.sort(
       (a, b) => a.weightKg - b.weightKg,
     )[0];
-    const places = [fieldId, ...new Set(own.flatMap(({name}) => name ?? []))];
-    // The strictest goes first, so that a rough match takes no load from an exact one.
-    const rivals = (file ? batches : [])
-      .filter(
-        batch =>
-          batch.loads[0].file !== file &&
-          places.some(place => batch.places.has(place)),
-      )
-      .map(batch => ({batch, ...comparing(own, batch)}))
-      .sort((a, b) => b.strictness - a.strictness);
-    let [fresh, unmatched] = [own, 0];
-    for (const {batch, dayOf, marks, widestKg} of rivals) {
-      const sameDays = pairUp(own, batch.loads, [dayOf], Infinity).size;
-      const pairs = pairUp(
-        fresh,
-        batch.loads,
-        marks.length ? marks : [dayOf],
-        widestKg,
-      );
-      // A second export matches nearly throughout. A second cart matches here and there, by chance.
-      if (!marks.length && pairs.size <= sameDays / 2) {
-        pairs.clear();
-      }
-      unmatched += sameDays - pairs.size;
-      pairs.forEach((first, load) => {
-        if (!marks.length) {
-          result.byWeight.add(lineKey(load));
-        }
-        if (marks.length || !otherCart) {
-          result.repeats.set(lineKey(load), lineKey(first));
-          loads.delete(lineKey(load));
-          if (load.updatedAt > first.updatedAt) {
-            Object.assign(first, {fieldId, updatedAt: load.updatedAt});
-          }
-        }
-      });
-      fresh = fresh.filter(load => loads.has(lineKey(load)));
-      if (pairs.size > 0) {
-        places.forEach(place => batch.places.add(place));
-      }
-    }
+    const names = [...new Set(own.map(load => load.name ?? fieldId))];
+    const wanted = [fieldId, ...names].map(place => place + season);
+    const rivals = (file ? batches : []).filter(
+      batch =>
+        batch.loads[0].file !== file &&
+        wanted.some(place => batch.places.has(place)),
+    );
+    const places = new Set(wanted);
+    const fresh = withoutRepeats({loads: own, places}, rivals, result);
     if (fresh.length > 0) {
-      batches.push({loads: fresh, places: new Set(places)});
-      if (unmatched > 0) {
-        result.beside.add(file);
-      }
+      batches.push({loads: fresh, places});
     }
   }
   return result;

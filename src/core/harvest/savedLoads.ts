@@ -1,52 +1,63 @@
+import {remembering} from '../collections';
 import type {HarvestRecord} from '../records/types';
+import {seasonOf} from '../reports/report';
+import {isUndated} from './dates';
 import type {Load} from './readHarvest';
 
-/** A record as it is stored, less its file's name. */
 export type LoadRecord = Omit<HarvestRecord, 'importedFrom' | 'deleted'>;
 
-/** What a file says about a load. `name` and `file` are hashes of the field's name in it, and of its text. */
-export interface Origin extends Pick<
-  Load,
-  'minute' | 'ticket' | 'amount' | 'line'
-> {
+export interface SavedLoad extends LoadRecord, Omit<Load, 'line'> {
+  /** Hashes of the field's name in the file, and of the file's text. The first release saved no `file`, and no repeats. */
   name: string;
-  /** Missing from the first release's records, which were saved only if they were no repeats. */
   file?: string;
   /** The user said that loads which match earlier ones by weight alone are other loads. */
   otherCart: boolean;
+  season: number;
+  /** Empty for an undated load. */
+  day: string;
+  /** The same for one line of one file, however often it is imported into a season. */
+  key: string;
 }
-
-export type SavedLoad = LoadRecord & Origin;
 
 /** A prime that keeps every step of the hash within a double's exact integers. */
 const HASH_MODULUS = 2 ** 36 - 5;
 
 export function hashOf(text: string): string {
   let hash = 0;
-  for (const char of text) {
-    hash = (hash * 65_599 + char.charCodeAt(0)) % HASH_MODULUS;
+  for (let at = 0; at < text.length; at++) {
+    hash = (hash * 65_599 + text.charCodeAt(at)) % HASH_MODULUS;
   }
   return hash.toString(32);
 }
 
-/** A record's id holds its origin, so that every version of the app and the server passes that on. */
+/** A record's id holds what the file says about the load, so every version of the app and the server passes that on. */
 export const idOf = (
   prefix: string,
-  {minute, ticket, amount, name, line, file, otherCart}: Origin,
+  load: Load,
+  name: string,
+  file: string,
+  otherCart: boolean,
 ): string =>
-  [prefix, minute, ticket, amount, name, line, file, +otherCart].join('_');
+  `${prefix}_${load.minute}_${load.ticket}_${load.amount}_${name}_${load.line}_${file}_${+otherCart}`;
 
-export function withOrigin(record: LoadRecord): SavedLoad {
-  const [, minute, ticket, amount, name, line, file, other] =
-    record.id.split('_');
-  return {
-    ...record,
-    minute,
-    ticket,
-    amount: +amount,
-    name,
-    line: +line,
-    file,
-    otherCart: other === '1',
-  };
+const calendarOf = remembering((at: number) => ({
+  season: seasonOf(at),
+  day: isUndated(at) ? '' : new Date(at).toDateString(),
+}));
+
+/** Adds what the id holds to the record itself, as a season has thousands. */
+export function unpack(record: LoadRecord): SavedLoad {
+  const parts = record.id.split('_');
+  const {season, day} = calendarOf(record.harvestedAt);
+  return Object.assign(record, {
+    minute: parts[1],
+    ticket: parts[2],
+    amount: Number(parts[3]),
+    name: parts[4],
+    file: parts[6],
+    otherCart: parts[7] === '1',
+    season,
+    day,
+    key: parts[6] ? `${parts[6]} ${parts[5]} ${season}` : record.id,
+  });
 }

@@ -146,7 +146,7 @@ const MatchStep = ({
       title={planned.name}
       detail={planned.counts
         .map(([outcome, count]) => `${formatCount(count, 'load')} ${outcome}`)
-        .join(' · ')}
+        .join('\n')}
       right={
         <AppText variant="strong">
           {formatIn(planned.weightKg, unit).text}

@@ -69,6 +69,7 @@ const ReadingStep = ({file, ...frame}: StepProps): ReactElement => {
       {...frame}
       scroll={false}
       question="Is the file read right?"
+      hint={harvest ? undefined : 'See the end of the list to go on.'}
       nextDisabled={!harvest}
       onNext={() => setMatching(true)}>
       <List
