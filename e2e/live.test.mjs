@@ -4,6 +4,7 @@ import {startDemo} from './support/demo.mjs';
 import {startSampleField} from './support/sampleField.mjs';
 
 const SCREENS = {
+  tiny: {width: 320, height: 568},
   small: {width: 360, height: 640},
   usual: {width: 390, height: 844},
   tablet: {width: 1024, height: 600},

@@ -17,7 +17,8 @@ export async function startSampleField(phone, productNames, contentsKg) {
   await phone.advance(5);
   await phone.weigh(...contentsKg);
   await phone.advance(20);
-  for (let tank = 0; tank < productNames.length; tank++) {
+  // Two tanks of one product take one answer.
+  for (let asked = 0; asked < new Set(productNames).size; asked++) {
     await phone.press(/^(Confirm|Record anyway)$/);
     await phone.page.waitForTimeout(DIALOG_CHANGE_MS);
   }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from './AppText';
+import {useBannerPlace} from './BannerSlot';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -15,15 +16,13 @@ const TONES = {
   error: {fill: 'errorContainer', ink: 'error', icon: 'alert-circle'},
 } as const;
 
-export interface BannerProps {
+interface Props {
   tone?: keyof typeof TONES;
   title?: string;
   message?: string;
   icon?: IconName;
   actions?: {label: string; onPress: Action}[];
   onDismiss?: Action;
-  /** For a small cab screen: the actions stand beside the title where they fit, in place of the icon and message. */
-  tight?: boolean;
   testID?: string;
 }
 
@@ -34,11 +33,14 @@ const Banner = ({
   icon,
   actions = [],
   onDismiss,
-  tight,
   testID,
-}: BannerProps): ReactElement => {
+}: Props): ReactElement | null => {
   const colors = useColors();
   const {fill, ink} = TONES[tone];
+  const {shown, tight} = useBannerPlace();
+  if (!shown) {
+    return null;
+  }
   const terse = tight && actions.length > 0;
   const small = tight && {maxFontSizeMultiplier: 1};
   return (

@@ -53,7 +53,7 @@ const RoundControl = ({
         variant="strong"
         centered
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}>
+        maxFontSizeMultiplier={1.15}>
         {label}
       </AppText>
     </Touchable>

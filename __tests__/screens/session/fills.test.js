@@ -80,6 +80,7 @@ test('a tap that lands twice confirms one tank, not both', async () => {
   const app = await openField();
   await app.weigh(500, 400);
   await app.advance(10);
+  await app.press('One at a time');
   for (const timestamp of [1000, 1150]) {
     const touch = {nativeEvent: {pageX: 260, pageY: 560, timestamp}};
     await app.act(() => fireEvent.press(app.control('Confirm'), touch));

@@ -16,7 +16,7 @@ const TankCard = ({shape, ...face}: CardLayout & FaceProps): ReactElement => {
     <Card
       testID={`tank-card-${face.slot.index}`}
       accessible
-      color="surface"
+      color={face.slot.low ? 'amberBand' : 'surface'}
       style={[styles.card, shape === 'half' && styles.half]}>
       <Face {...face} />
     </Card>

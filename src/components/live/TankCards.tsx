@@ -21,6 +21,8 @@ interface Props {
   products?: (Product | null)[];
   /** Shown, and marked as typed, for a tank that has no live reading. */
   typedKg?: (number | null)[];
+  /** The tanks that are nearly empty. */
+  low?: number[];
   /** Smaller digits, and no growing into the page's spare height. */
   compact?: boolean;
 }
@@ -29,6 +31,7 @@ interface Props {
 const TankCards = ({
   products,
   typedKg = [],
+  low = [],
   compact = false,
 }: Props): ReactElement => {
   const units = useSettings();
@@ -51,6 +54,7 @@ const TankCards = ({
     productName: product?.name ?? null,
     capacityKg: equipment?.capacitiesKg[index] ?? null,
     typedKg: typedKg[index] ?? null,
+    low: low.includes(index),
     unit: plainUnit ?? productWeightUnit(units, product),
   }));
   const digitsEm = useDigitsEm(slots);

@@ -12,6 +12,7 @@ const MARKS = {
   typed: {words: 'Typed', icon: 'keyboard-outline', ink: 'text'},
   none: {words: 'No reading', icon: 'timer-sand', ink: 'secondaryText'},
   old: {words: 'Not live', icon: 'clock-outline', ink: 'onAmberBand'},
+  low: {words: 'Low', icon: 'alert', ink: 'onAmberBand'},
   unweighed: {words: 'Not weighed', icon: 'alert', ink: 'onAmberBand'},
   belowZero: {words: 'Below zero', icon: 'alert', ink: 'onAmberBand'},
   overCapacity: {words: 'Overfull', icon: 'alert', ink: 'onAmberBand'},
@@ -29,7 +30,7 @@ function markOf(state: LiveState, slot: TankSlot): keyof typeof MARKS {
   }
   return (
     tankWarning(figure.kg, slot.capacityKg) ??
-    (state.settled[slot.index] ? 'settled' : 'moving')
+    (slot.low ? 'low' : state.settled[slot.index] ? 'settled' : 'moving')
   );
 }
 

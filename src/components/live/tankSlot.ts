@@ -9,6 +9,8 @@ export interface TankSlot {
   productName: string | null;
   capacityKg: number | null;
   typedKg: number | null;
+  /** It will not last another round. */
+  low: boolean;
   unit: Unit;
 }
 

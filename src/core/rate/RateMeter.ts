@@ -9,7 +9,7 @@ import {IdleFinder} from './IdleFinder';
 import {Joiner} from './Joiner';
 import {minuteRate, type MinuteRate} from './minute';
 import {Slicer, type Slice} from './Slicer';
-import {addLead, findUneven, type Uneven} from './uneven';
+import {addLead, findUneven, firstShareOf, type Uneven} from './uneven';
 
 export type {Verdict};
 
@@ -22,6 +22,8 @@ export interface RateEstimate {
   steadyKgPerHa: number | null;
   /** Set when two tanks drain unevenly beyond doubt. */
   uneven: Uneven | null;
+  /** The first of two tanks' part of the drop. */
+  firstShare: number;
 }
 
 const NOTHING: RateEstimate = {
@@ -29,6 +31,7 @@ const NOTHING: RateEstimate = {
   band: null,
   steadyKgPerHa: null,
   uneven: null,
+  firstShare: 0.5,
 };
 /** Keeps the noise's yardstick above zero on a scale that reads nothing for an empty tank. */
 const LEAST_LOAD_KG = 300;
@@ -147,6 +150,10 @@ export class RateMeter {
         ? judgeBand(fit, targetKgPerHa, latest.band?.verdict)
         : null,
       steadyKgPerHa,
+      firstShare:
+        lead && steadyKgPerHa
+          ? firstShareOf(lead.fit.hypotheses, steadyKgPerHa)
+          : 0.5,
       uneven:
         lead && this.measuredKgPerHa
           ? findUneven(

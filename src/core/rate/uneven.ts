@@ -12,6 +12,8 @@ export interface Uneven {
 const UNEVEN_LEAD = 0.2;
 /** The warning is raised at the first chance, and stays down to the second. */
 const SURE = {raised: 0.995, kept: 0.8};
+/** How far, as a share of the total, one half's meters commonly run ahead of the other's. */
+const USUAL_LEAD = 0.08;
 const STEP_SIGMAS = 5;
 
 /**
@@ -27,6 +29,13 @@ export function addLead(lead: Drawdown, total: Sample, leadKg: number): void {
       total.usualKgPerHa * Math.abs(total.workedHa - before.workedHa) +
         STEP_SIGMAS * lead.fit.stepNoiseKg;
   lead.add({...total, kg: leadKg, joined});
+}
+
+/** The first tank's part of the drop. It stays near a half until the weights show otherwise. */
+export function firstShareOf(lead: Hypothesis[], totalKgPerHa: number): number {
+  const {r, rr} = likeliest(lead);
+  const trust = 1 / (1 + rr / (USUAL_LEAD * totalKgPerHa) ** 2);
+  return Math.max(0, Math.min(1, (1 + (trust * r) / totalKgPerHa) / 2));
 }
 
 /** `lead` is of the first tank's weight less the second's, and `totalKgPerHa` the rate of both. */

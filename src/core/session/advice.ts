@@ -1,15 +1,16 @@
 import type {RateEstimate} from '../rate/RateMeter';
-import {plannedColumns, type Plan, type TankPlan} from './plan';
+import type {Plan, TankPlan} from './plan';
 
 /** Down a half-mile field and back, with some in hand. */
 const ROUND_M = 1800;
 const USUAL_WIDTH_M = 12;
 /** A warning stays until the range is this many times what raised it, so that bounce does not blink it. */
 const CLEARED_AT = 1.5;
-/** Until much more than this has gone out, bounce hides which of two halves drains faster. */
-const EVEN_PRIOR_KG = 60;
 /** A half that has run dry uses nothing, which must not make its last grams seem to go far. */
 const MIN_FLOW_SHARE = 0.35;
+
+/** A machine that has yet to be loaded needs no warning. */
+const BARE_KG = 5;
 
 export interface TankLevel {
   /** Null until the tank has a weight. */
@@ -30,7 +31,9 @@ export interface Supply {
   tankIndexes: number[];
   /** The area that the whole machine can cover before it is empty. */
   rangeHa: number;
-  /** What more the rest of the field needs: 0 with enough on board, null once the field's area is covered. */
+  /** What the rest of the field needs of it; null once the field's area is covered. */
+  needKg: number | null;
+  /** That less what it holds; 0 with enough on board. */
   toLoadKg: number | null;
   /** It will not last another round, nor the field. */
   low: boolean;
@@ -67,24 +70,12 @@ export interface Advice {
 export const sum = (values: number[]): number =>
   values.reduce((total, value) => total + value, 0);
 
-/** Each half's part of the weight that is going out. Seeds are compared, as the halves may hold different lots. */
-function flowShares(
-  plans: TankPlan[],
-  levels: TankLevel[],
-  estimate: RateEstimate | null,
-): number[] {
-  const uneven = estimate?.uneven;
+/** Each half's part of the weight that is going out. The meter compares seeds, and the halves may hold different lots. */
+function flowShares(plans: TankPlan[], firstShare = 0.5): number[] {
   const counted = plans.every(plan => plan.seed);
-  const flows = plans.map((plan, index) => {
-    if (uneven) {
-      return index === uneven.fasterTank ? uneven.share : 1 - uneven.share;
-    }
-    const {usedKg} = levels[index];
-    const kg = usedKg + EVEN_PRIOR_KG / 2;
-    return counted
-      ? (kg * plannedColumns(plan, usedKg).seedsPerKg!) / plan.seed!.seedsPerKg
-      : kg;
-  });
+  const flows = [firstShare, 1 - firstShare].map(
+    (share, index) => share / (counted ? plans[index].seed!.seedsPerKg : 1),
+  );
   return flows.map(flow => Math.max(MIN_FLOW_SHARE, flow / sum(flows)));
 }
 
@@ -106,26 +97,28 @@ function suppliesOf(
     plans[0].toCoverHa -
     (coveredHa ?? sum(levels.map(tank => tank.usedKg)) / kgPerHa);
   const roundHa = (ROUND_M * (plan.widthM ?? USUAL_WIDTH_M)) / 10_000;
+  const loaded = sum(levels.map(tank => tank.heldKg! + tank.usedKg)) > BARE_KG;
   const supply = (own: number[], share: number, index: number): Supply => {
     const heldKg = sum(own.map(tank => Math.max(0, tanks[tank].heldKg!)));
     const rangeHa = heldKg / (share * kgPerHa);
     const neededHa = restHa > 0 ? Math.min(roundHa, restHa) : roundHa;
+    const needKg = restHa > 0 ? restHa * share * kgPerHa : null;
     return {
       tankIndexes: own,
       rangeHa,
-      toLoadKg:
-        restHa > 0 ? Math.max(0, restHa * share * kgPerHa - heldKg) : null,
-      low: rangeHa < neededHa * (before[index]?.low ? CLEARED_AT : 1),
+      needKg,
+      toLoadKg: needKg && Math.max(0, needKg - heldKg),
+      low: loaded && rangeHa < neededHa * (before[index]?.low ? CLEARED_AT : 1),
     };
   };
   return plans.length > 1 && plans[0].rowShare < 1
-    ? flowShares(plans, levels, estimate).map((share, index) =>
+    ? flowShares(plans, estimate?.firstShare).map((share, index) =>
         supply([tankIndexes[index]], share, index),
       )
     : [supply(tankIndexes, 1, 0)];
 }
 
-const shortest = (supplies: Supply[]): Supply | null =>
+export const shortest = (supplies: Supply[]): Supply | null =>
   supplies.reduce<Supply | null>(
     (first, each) => (first && first.rangeHa <= each.rangeHa ? first : each),
     null,

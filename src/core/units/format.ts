@@ -85,6 +85,21 @@ export const formatWeight = (
 export const formatArea = (ha: number, units: Units): Quantity =>
   formatIn(ha, areaUnitOf(units));
 
+/** An area that is a forecast or a running figure, so a tenth is given only while it is small. */
+export function roughArea(ha: number, units: Units): Quantity {
+  const unit = areaUnitOf(units);
+  const amount = toUnit(ha, unit);
+  return quantity(formatNumber(amount, amount < 10 ? 1 : 0), unit);
+}
+
+/** "31 of 41 ac" */
+export const progressWords = (
+  doneHa: number,
+  areaHa: number,
+  units: Units,
+): string =>
+  `${roughArea(doneHa, units).number} of ${roughArea(areaHa, units).text}`;
+
 export const formatRate = (
   kgPerHa: number,
   units: Units,

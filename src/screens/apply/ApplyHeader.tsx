@@ -8,7 +8,7 @@ const ApplyHeader = ({
   subtitle,
 }: {
   title: string;
-  subtitle: string;
+  subtitle: string | null;
 }): ReactElement => (
   <View style={styles.header}>
     <View style={styles.words}>
@@ -19,9 +19,11 @@ const ApplyHeader = ({
         numberOfLines={1}>
         {title}
       </CabText>
-      <CabText variant="caption" numberOfLines={1}>
-        {subtitle}
-      </CabText>
+      {!!subtitle && (
+        <CabText variant="caption" numberOfLines={1}>
+          {subtitle}
+        </CabText>
+      )}
     </View>
     <LinkStatus />
   </View>

@@ -1,20 +1,22 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import BannerSlot from '../../components/BannerSlot';
 import LinkBanner from '../../components/live/LinkBanner';
 import TankCards from '../../components/live/TankCards';
 import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import {useFarm} from '../../contexts';
+import FillFigures from '../loads/FillFigures';
 import LoadDialogs, {type LoadRequest} from '../loads/LoadDialogs';
 import OfferBanner from '../loads/OfferBanner';
 import {useCatalog, useSessionNames} from '../session/useSessionNames';
 import ApplyHeader from './ApplyHeader';
-import Panes from './Panes';
 import ProductFigures from './ProductFigures';
 import ResumeBanner from './ResumeBanner';
 import SessionControls from './SessionControls';
 import StateBar from './StateBar';
+import UnevenBanner from './UnevenBanner';
 import {useCabScreen} from './useCabScreen';
 import {useRecording} from './useRecording';
 import WeightsDialog from './WeightsDialog';
@@ -24,16 +26,28 @@ interface Props {
   session: {fieldId: string; equipmentId: string; productIds: string[]};
 }
 
-/** The cab screen. Each figure subscribes by itself, so this frame is drawn only when its layout changes. */
+/**
+ * The cab screen. Where it is too small the weights scroll, and the banner, the band and the amount used stay.
+ * Each figure subscribes by itself, so this frame is drawn only when its layout changes.
+ */
 const OpenSession = ({session}: Props): ReactElement => {
   const navigation = useNavigation();
   const {recorder} = useFarm();
-  const {wide, gap} = useCabScreen();
+  const {wide, short, tiny, gap} = useCabScreen();
   const catalog = useCatalog();
   const names = useSessionNames(session, session.productIds);
   const typedKg =
     useRecording(({view}) => view.tanks.map(tank => tank.typedKg)) ?? [];
   const finishing = useRecording(({view}) => view.finishing);
+  const low = useRecording(({view}) =>
+    view.products.flatMap(({supplies}) =>
+      supplies.flatMap(supply => (supply.low ? supply.tankIndexes : [])),
+    ),
+  );
+  const filling = useRecording(({view}) =>
+    view.offers.some(offer => !offer.settled),
+  );
+  const [bannerUp, setBannerUp] = useState(false);
   const [request, setRequest] = useState<LoadRequest | null>(null);
   const [typing, setTyping] = useState<'weights' | 'thenApply' | null>(null);
 
@@ -61,40 +75,54 @@ const OpenSession = ({session}: Props): ReactElement => {
   };
   return (
     <Page
+      scroll={false}
       wide={wide}
-      contentStyle={[styles.page, {gap, paddingTop: gap - 2}]}
+      contentStyle={[
+        styles.page,
+        short && styles.short,
+        wide && styles.row,
+        {gap: gap - 4, paddingTop: gap - 2},
+      ]}
       footer={<SessionControls onLoad={load} onApply={apply} />}>
-      <Panes
-        first={
-          <ApplyHeader title={names.fieldName} subtitle={names.equipmentName} />
-        }
-        second={<StateBar />}
-      />
-      <Panes
-        grows
-        first={
-          <TankCards
-            products={tanks.map(tank => tank.product)}
-            typedKg={typedKg}
+      <ScrollView
+        style={wide ? styles.pane : styles.over}
+        contentContainerStyle={[styles.weights, {gap}]}>
+        {!(tiny && bannerUp && !wide) && (
+          <ApplyHeader
+            title={names.fieldName}
+            subtitle={tiny || (short && bannerUp) ? null : names.equipmentName}
           />
-        }
-        second={
-          <>
-            <WriteFailureBanner />
-            <LinkBanner onTypeWeights={() => setTyping('weights')} />
-            <OfferBanner
-              settledOnly
-              tanks={tanks}
-              onPress={() => setRequest({kind: 'fill'})}
-            />
+        )}
+        <StateBar />
+        <TankCards
+          products={tanks.map(tank => tank.product)}
+          typedKg={typedKg}
+          low={filling ? [] : (low ?? [])}
+        />
+      </ScrollView>
+      <View style={[{gap}, styles.figures, wide && styles.pane]}>
+        <BannerSlot tight={short} onChange={setBannerUp}>
+          <WriteFailureBanner />
+          <LinkBanner onTypeWeights={() => setTyping('weights')} />
+          {!filling && (
             <ResumeBanner
               tanks={tanks}
               onUnloaded={() => setRequest({kind: 'unload'})}
             />
-            <ProductFigures names={names} />
-          </>
-        }
-      />
+          )}{' '}
+          <OfferBanner
+            settledOnly
+            tanks={tanks}
+            onPress={() => setRequest({kind: 'fill'})}
+          />
+          <UnevenBanner tanks={tanks} />
+        </BannerSlot>
+        {filling ? (
+          <FillFigures tanks={tanks} />
+        ) : (
+          <ProductFigures names={names} brief={bannerUp} />
+        )}
+      </View>
       <LoadDialogs
         tanks={tanks}
         request={request}
@@ -114,7 +142,14 @@ const OpenSession = ({session}: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  page: {paddingBottom: 4},
+  // The panes pad themselves, so that the scroll does not clip the cards' shadows.
+  page: {paddingBottom: 4, paddingHorizontal: 12},
+  short: {paddingHorizontal: 4},
+  row: {flexDirection: 'row'},
+  pane: {flex: 1, minWidth: 0},
+  over: {maxHeight: 420},
+  weights: {flexGrow: 1, paddingHorizontal: 4, paddingBottom: 4},
+  figures: {paddingHorizontal: 4},
 });
 
 export default OpenSession;

@@ -1,35 +1,34 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CARD_GAP} from '../../components/live/cardLayout';
-import {useLive} from '../../components/live/useLive';
-import {isInTouch} from '../../core/live/link';
 import type {SessionNames} from '../session/useSessionNames';
 import RateBand from './RateBand';
-import UnevenBanner from './UnevenBanner';
 import Usage from './Usage';
 import {useCabScreen} from './useCabScreen';
 import {useRecording} from './useRecording';
 
+interface Props {
+  names: SessionNames;
+  /** A banner needs the room of what can wait. */
+  brief: boolean;
+}
+
 /** Each product's rate and use. Two products have a column each, in the order of their tanks. */
-const ProductFigures = ({names}: {names: SessionNames}): ReactElement => {
+const ProductFigures = ({names, brief}: Props): ReactElement => {
   const productIds =
     useRecording(({view}) => view.products.map(each => each.productId)) ?? [];
   const delivery = useRecording(({view}) => view.session.delivery);
-  const inTouch = useLive(state => isInTouch(state.link));
   const {gap} = useCabScreen();
   const half = productIds.length > 1;
+  const labels = names.tanks.map(tank => tank.label);
   return (
     <View style={styles.columns}>
       {productIds.map((productId, index) => {
         const column = {index, half, product: names.productOf(productId)};
-        const band = !delivery && <RateBand {...column} />;
-        // With the scale away the band holds only the target, and the link's banner needs its place.
         return (
           <View key={productId} style={[styles.column, {gap}]}>
-            {inTouch && band}
-            {inTouch && !half && <UnevenBanner tanks={names.tanks} />}
-            <Usage {...column} named={!(inTouch && band)} />
-            {!inTouch && band}
+            {!delivery && <RateBand {...column} />}
+            <Usage {...column} labels={labels} brief={brief} />
           </View>
         );
       })}

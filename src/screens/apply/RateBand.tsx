@@ -8,9 +8,9 @@ import {useLive} from '../../components/live/useLive';
 import {useColors} from '../../components/theme';
 import Touchable from '../../components/Touchable';
 import {useFarm, useSettings} from '../../contexts';
+import {NO_FIGURE} from '../../core/live/figures';
 import {isInTouch} from '../../core/live/link';
 import type {Product} from '../../core/records/types';
-import {rateUnitOf} from '../../core/units';
 import {bandWords} from './bandWords';
 import {useCabScreen} from './useCabScreen';
 import {useRecording} from './useRecording';
@@ -35,49 +35,54 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
   const navigation = useNavigation();
   const {phone} = useFarm().devices;
   const equipmentId = useLive(state => state.equipment?.id);
-  const {short, large, gap} = useCabScreen();
-  const unit = rateUnitOf(useSettings(), product);
+  const {short, tiny, large, gap} = useCabScreen();
+  const units = useSettings();
   const inTouch = useLive(state => isInTouch(state.link));
-  const words = useRecording(status => bandWords(status, index, unit, inTouch));
+  const words = useRecording(status =>
+    bandWords(status, index, units, product, inTouch),
+  );
   if (!words) {
     return null;
   }
   const {fill, ink} = TONES[words.tone];
   const line = half ? undefined : styles.line;
   const cramped = short || (half && !large);
-  const fontSize = short ? 30 : cramped ? 36 : large ? 64 : 44;
+  const roomySize = short ? 30 : cramped ? 36 : large ? 64 : 44;
+  const fontSize = words.rate.length > 5 ? 0.75 * roomySize : roomySize;
   const text = {
     color: ink,
     variant: cramped ? 'caption' : 'body',
-    // Half a phone has no room for these lines to grow.
-    ...(half && cramped && {maxFontSizeMultiplier: 1}),
+    // A small phone, or half of one, has no room for these lines to grow.
+    ...(cramped && {maxFontSizeMultiplier: 1}),
   } as const;
   const band = (
     <Card
       testID="rate-band"
       color={fill}
       style={[styles.band, {paddingVertical: gap}]}>
-      {half && (
+      {half && !tiny && (
         <CabText {...text} numberOfLines={1}>
           {product?.name}
         </CabText>
       )}
       <View style={line}>
-        <View style={styles.rate}>
-          <CabText
-            color={ink}
-            variant="figure"
-            allowFontScaling={false}
-            style={{fontSize, lineHeight: fontSize + 2}}>
-            {words.rate}
-          </CabText>
-          <CabText {...text}>{unit.symbol}</CabText>
-        </View>
+        {!(half && short && words.rate === NO_FIGURE) && (
+          <View style={styles.rate}>
+            <CabText
+              color={ink}
+              variant="figure"
+              allowFontScaling={false}
+              style={{fontSize, lineHeight: fontSize + 2}}>
+              {words.rate}
+            </CabText>
+            <CabText {...text}>{words.unit}</CabText>
+          </View>
+        )}
         <View style={styles.verdict}>
           <Icon name={words.icon} size={20} color={colors[ink]} />
           <CabText
             {...text}
-            variant={cramped ? 'heading' : 'title'}
+            variant={half && tiny ? 'strong' : cramped ? 'heading' : 'title'}
             aria-live="polite">
             {words.verdict}
           </CabText>

@@ -49,7 +49,11 @@ const SessionControls = ({onLoad, onApply}: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  controls: {flexDirection: 'row', alignItems: 'flex-end'},
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    marginHorizontal: -12,
+  },
   place: {flex: 1},
 });
 

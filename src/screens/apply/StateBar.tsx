@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import CabText from '../../components/live/CabText';
 import {RADIUS, useColors} from '../../components/theme';
+import {useSettings} from '../../contexts';
+import {progressWords} from '../../core/units';
 import Stopwatch from './Stopwatch';
 import {useRecording} from './useRecording';
 
@@ -26,6 +28,13 @@ const StateBar = (): ReactElement => {
     LOOKS[
       state === 'applying' ? 'applying' : pausedBy ? 'interrupted' : 'waiting'
     ];
+  const units = useSettings();
+  const progress = useRecording(
+    ({view: {field, session}}) =>
+      !session.delivery &&
+      field.doneHa !== null &&
+      progressWords(field.doneHa, field.areaHa, units),
+  );
   return (
     <View
       testID="state-bar"
@@ -33,9 +42,18 @@ const StateBar = (): ReactElement => {
         styles.bar,
         {borderColor: colors[edge], backgroundColor: colors[fill]},
       ]}>
-      <CabText variant="heading" color={ink} aria-live="polite">
+      <CabText
+        variant="heading"
+        color={ink}
+        maxFontSizeMultiplier={1}
+        aria-live="polite">
         {pausedBy ? PAUSE_WORDS[pausedBy] : state?.toUpperCase()}
       </CabText>
+      {!pausedBy && progress && (
+        <CabText variant="strong" color={ink} maxFontSizeMultiplier={1}>
+          {progress}
+        </CabText>
+      )}
       <Stopwatch color={ink} />
     </View>
   );
@@ -44,6 +62,7 @@ const StateBar = (): ReactElement => {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: 10,
     paddingVertical: 2,

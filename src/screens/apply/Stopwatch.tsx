@@ -7,7 +7,11 @@ import {useRecording} from './useRecording';
 
 /** The time spent applying. */
 const Stopwatch = ({color}: {color: ColorName}): ReactElement => (
-  <CabText variant="heading" color={color} style={styles.time}>
+  <CabText
+    variant="heading"
+    color={color}
+    maxFontSizeMultiplier={1}
+    style={styles.time}>
     {useRecording(({view}) => formatStopwatch(view.applyingS))}
   </CabText>
 );

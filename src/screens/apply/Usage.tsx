@@ -5,20 +5,15 @@ import CabText from '../../components/live/CabText';
 import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import {useSettings} from '../../contexts';
-import {sum} from '../../core/session/advice';
-import {
-  areaUnitOf,
-  formatNumber,
-  formatWeight,
-  toUnit,
-  type Unit,
-} from '../../core/units';
 import type {ColumnProps} from './RateBand';
+import {usageWords} from './usageWords';
+import {useCabScreen} from './useCabScreen';
 import {useRecording} from './useRecording';
 
 interface Props extends ColumnProps {
-  /** No band stands over it to name the product. */
-  named: boolean;
+  labels: string[];
+  /** A banner needs the room of what can wait. */
+  brief: boolean;
 }
 
 /** Half a phone has no room for these lines to grow. */
@@ -26,80 +21,111 @@ const FINE = {variant: 'caption', maxFontSizeMultiplier: 1} as const;
 
 const Tile = memo(StatTile);
 
-/** A forecast, so a tenth is given only near the end. */
-function roughArea(ha: number, unit: Unit): string {
-  const amount = toUnit(ha, unit);
-  return `${formatNumber(amount, amount < 10 ? 1 : 0)} ${unit.symbol}`;
-}
-
 /** What has been used of one product, how far the rest will go, and what the field still needs. */
-const Usage = ({index, product, half, named}: Props): ReactElement | null => {
+const Usage = ({
+  index,
+  product,
+  half,
+  labels,
+  brief,
+}: Props): ReactElement | null => {
   const units = useSettings();
-  const words = useRecording(({view}) => {
-    const {usedKg, rangeHa, supplies} = view.products[index];
-    const toLoadKg =
-      supplies.length && supplies[0].toLoadKg !== null
-        ? sum(supplies.map(each => each.toLoadKg!))
-        : null;
-    const weight = (kg: number): string =>
-      formatWeight(kg, units, product).text;
-    return {
-      verb: view.session.delivery ? 'Delivered' : 'Used',
-      used: weight(usedKg),
-      range: rangeHa !== null && roughArea(rangeHa, areaUnitOf(units)),
-      toLoad:
-        toLoadKg !== null &&
-        (toLoadKg ? `Load ${weight(toLoadKg)} more` : 'Enough on board'),
-    };
-  });
+  const {short, tiny} = useCabScreen();
+  const words = useRecording(({view}) =>
+    usageWords(view, index, labels, units, product),
+  );
+  const banded = useRecording(({view}) => !view.session.delivery);
   if (!words) {
     return null;
   }
-  const {verb, used, range, toLoad} = words;
-  return half ? (
-    <Card accessible color="surface" style={styles.card}>
-      {named && (
-        <CabText variant="caption" numberOfLines={1}>
-          {product?.name}
-        </CabText>
-      )}
-      <View testID="used" style={styles.used}>
-        <CabText variant="title" maxFontSizeMultiplier={1}>
-          {used}
-        </CabText>
-        <CabText variant="caption">{verb.toLowerCase()}</CabText>
-      </View>
-      {range && <CabText {...FINE}>{`${range} until empty`}</CabText>}
-      {toLoad && <CabText {...FINE}>{toLoad}</CabText>}
-    </Card>
-  ) : (
+  const {verb, used, range, warning, toLoad} = words;
+  const needs = toLoad && !brief && !(half && tiny) && (
+    <CabText {...FINE} centered={!half}>
+      {half ? toLoad : `${toLoad} to finish the field`}
+    </CabText>
+  );
+  const color = warning ? 'amberBand' : 'surface';
+  if (half || short) {
+    return (
+      <Card accessible color={color} style={styles.card}>
+        {half && !banded && (
+          <CabText {...FINE} numberOfLines={1}>
+            {product?.name}
+          </CabText>
+        )}
+        <View style={[styles.line, styles.apart]}>
+          <View testID="used" style={styles.line}>
+            <CabText variant="title" maxFontSizeMultiplier={1}>
+              {used}
+            </CabText>
+            <CabText {...FINE}>{verb.toLowerCase()}</CabText>
+          </View>
+          {warning ? (
+            <CabText
+              {...FINE}
+              role="alert"
+              color="onAmberBand"
+              style={styles.bold}>
+              {warning}
+            </CabText>
+          ) : (
+            range &&
+            !(half && brief && short) && (
+              <CabText {...FINE}>
+                {range.tank
+                  ? `${range.tank} empty in ${range.area}`
+                  : `${range.area} until empty`}
+              </CabText>
+            )
+          )}
+        </View>
+        {needs}
+      </Card>
+    );
+  }
+  return (
     <>
       <Row>
         <Tile
-          icon="weight"
           testID="used"
+          icon="weight"
           value={used}
           label={`${verb} this session`}
         />
-        {range && <Tile icon="land-fields" value={range} label="Until empty" />}
+        {warning ? (
+          <Card color={color} style={[styles.card, styles.warning]}>
+            <CabText variant="title" role="alert" color="onAmberBand" centered>
+              {warning}
+            </CabText>
+          </Card>
+        ) : (
+          range && (
+            <Tile
+              icon="land-fields"
+              value={range.area}
+              label={
+                range.tank ? `Until ${range.tank} is empty` : 'Until empty'
+              }
+            />
+          )
+        )}
       </Row>
-      {toLoad && (
-        <CabText variant="caption" centered>
-          {`${toLoad} to finish the field`}
-        </CabText>
-      )}
+      {needs}
     </>
   );
 };
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, gap: 0, paddingHorizontal: 10, paddingVertical: 4},
-  used: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: 4,
   },
+  apart: {justifyContent: 'space-between'},
+  warning: {justifyContent: 'center'},
+  bold: {flexShrink: 1, fontWeight: 'bold'},
 });
 
 export default Usage;

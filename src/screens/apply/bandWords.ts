@@ -1,12 +1,16 @@
 import type {IconName} from '../../components/glyphs';
 import {NO_FIGURE} from '../../core/live/figures';
+import type {Product} from '../../core/records/types';
 import {percentOff} from '../../core/session/totals';
 import {
+  areaUnitOf,
   formatIn,
   formatNumber,
   formatTyped,
+  rateUnitOf,
+  seedsPer,
   toUnit,
-  type Unit,
+  type Units,
 } from '../../core/units';
 import {durationWords} from '../../core/units/durations';
 import type {RecordingStatus} from '../../tasks/recording/Recording';
@@ -14,6 +18,7 @@ import type {RecordingStatus} from '../../tasks/recording/Recording';
 interface BandWords {
   tone: 'green' | 'amber' | 'plain';
   rate: string;
+  unit: string;
   verdict: string;
   icon: IconName;
   target: string;
@@ -46,19 +51,32 @@ const VERDICT_ICONS = {
 export function bandWords(
   {view, location}: RecordingStatus,
   index: number,
-  unit: Unit,
+  units: Units,
+  product: Product | null,
   scaleInTouch: boolean,
 ): BandWords {
-  const {targetKgPerHa, estimate} = view.products[index];
+  const {targetKgPerHa, targetSeedsPerHa, seedsPerKg, estimate} =
+    view.products[index];
+  const unit =
+    targetSeedsPerHa && seedsPerKg
+      ? seedsPer(areaUnitOf(units), seedsPerKg)
+      : rateUnitOf(units, product);
   const show = (kgPerHa: number | undefined): string =>
     kgPerHa === undefined ? NO_FIGURE : formatIn(kgPerHa, unit).number;
   const roughly = (kgPerHa: number): string =>
     formatNumber(Number(toUnit(kgPerHa, unit).toPrecision(2)), 4);
   const target =
     targetKgPerHa === null
-      ? 'No target'
+      ? targetSeedsPerHa
+        ? 'No seed size'
+        : 'No target'
       : `Target ${formatTyped(targetKgPerHa, unit).number}`;
-  const plain = {tone: 'plain', rate: NO_FIGURE, target} as const;
+  const plain = {
+    tone: 'plain',
+    rate: NO_FIGURE,
+    unit: unit.symbol,
+    target,
+  } as const;
 
   const lack = !scaleInTouch
     ? 'noScale'
@@ -96,13 +114,13 @@ export function bandWords(
   }
   const on = band.verdict === 'on';
   return {
+    ...plain,
     tone: on ? 'green' : 'amber',
     rate: show(band.kgPerHa),
     verdict: on
       ? 'ON TARGET'
       : `${Math.abs(percentOff(band.kgPerHa, targetKgPerHa))}% ${band.verdict.toUpperCase()}`,
     icon: VERDICT_ICONS[band.verdict],
-    target,
     stretch: durationWords(band.windowS),
     aside,
   };

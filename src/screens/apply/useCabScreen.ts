@@ -1,14 +1,17 @@
 import {useWindowDimensions} from 'react-native';
 
 const ROOMY_HEIGHT = {upright: 740, wide: 560};
+const TINY_HEIGHT = 620;
 const LARGE_WIDTH = 720;
 
 interface CabScreen {
   /** The figures and controls take their smaller size, so that none needs a scroll. */
   short: boolean;
+  /** So short that the header gives its place to a banner. */
+  tiny: boolean;
   /** As broad as a tablet. */
   large: boolean;
-  /** Large and on its side: the weights stand beside the rates. */
+  /** On its side: the weights stand beside the rates. */
   wide: boolean;
   /** Between one instrument and the next. */
   gap: number;
@@ -16,8 +19,13 @@ interface CabScreen {
 
 export function useCabScreen(): CabScreen {
   const {width, height} = useWindowDimensions();
-  const large = width >= LARGE_WIDTH;
-  const wide = large && width > height;
+  const wide = width > height;
   const short = height < ROOMY_HEIGHT[wide ? 'wide' : 'upright'];
-  return {short, large, wide, gap: short ? 6 : 10};
+  return {
+    short,
+    tiny: short && height < TINY_HEIGHT,
+    large: width >= LARGE_WIDTH,
+    wide,
+    gap: short ? 6 : 10,
+  };
 }

@@ -8,7 +8,8 @@ import OfferDialog, {type OfferProps} from './OfferDialog';
 
 /** Asks what a jump across the scale's restart was. Until it is answered, the jump is in no total. */
 const JumpDialog = (props: OfferProps): ReactElement | null => {
-  const {offer, tank, onDecline, onLater} = props;
+  const {offer, tanks, onDecline, onLater} = props;
+  const tank = tanks[offer.tankIndex];
   const focused = useIsFocused();
   const [filled, setFilled] = useState(false);
   if (filled) {

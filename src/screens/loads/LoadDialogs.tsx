@@ -1,8 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useFarm} from '../../contexts';
+import {twinOf} from '../../core/loads/together';
 import {useRecording} from '../apply/useRecording';
 import type {TankNames} from '../session/useSessionNames';
+import FillingDialog from './FillingDialog';
 import JumpDialog from './JumpDialog';
 import LoadDialog, {type LoadMode} from './LoadDialog';
 import OfferDialog from './OfferDialog';
@@ -30,26 +32,38 @@ const LoadDialogs = ({
 }: Props): ReactElement | null => {
   const {recorder} = useFarm();
   const focused = useIsFocused();
-  const {offers = [], scaleLive} =
-    useRecording(({view}) => ({
-      offers: view.offers,
-      scaleLive: view.scaleLive,
-    })) ?? {};
+  const {
+    offers = [],
+    scaleLive,
+    oneProduct,
+  } = useRecording(({view}) => ({
+    offers: view.offers,
+    scaleLive: view.scaleLive,
+    oneProduct: view.products.length === 1,
+  })) ?? {};
   const [postponed, setPostponed] = useState<string[]>([]);
   const [shownKey, setShownKey] = useState<string | null>(null);
   const [mode, setMode] = useState<LoadMode | null>(null);
 
-  // Once up, an offer stays up while more bags go in, and a half-typed form is not pushed aside.
+  const [stopped, setStopped] = useState(false);
+  const [apart, setApart] = useState(false);
+  if (!offers.length && (apart || stopped)) {
+    setApart(false);
+    setStopped(false);
+  }
+
+  // The lot is asked only when nothing is flowing, and a half-typed form is not pushed aside.
+  const flowing = !stopped && offers.some(each => !each.settled);
+  const onStopped = flowing ? () => setStopped(true) : undefined;
   const waiting = request?.kind === 'fill' && (mode ?? 'weigh') === 'weigh';
   const offer =
     offers.find(each => offerKey(each) === shownKey) ??
-    offers.find(each =>
-      request
-        ? waiting
-        : focused &&
-          unasked &&
-          each.settled &&
-          !postponed.includes(offerKey(each)),
+    offers.find(
+      each =>
+        !flowing &&
+        (request
+          ? waiting
+          : focused && unasked && !postponed.includes(offerKey(each))),
     );
   const key = offer ? offerKey(offer) : null;
   if (key !== shownKey) {
@@ -64,22 +78,41 @@ const LoadDialogs = ({
     setPostponed(later);
     setShownKey(null);
     setMode(null);
+    setStopped(false);
     onDone();
   };
 
   if (offer) {
     const Question = offer.kind === 'jump' ? JumpDialog : OfferDialog;
+    const twin = oneProduct && !apart ? twinOf(offers, offer) : undefined;
+    const later = (): void => close(offers.map(offerKey));
     return (
       <Question
         key={key}
         offer={offer}
-        tank={tanks[offer.tankIndex]}
+        twin={twin}
+        tanks={tanks}
+        cover={
+          flowing &&
+          focused && (
+            <FillingDialog
+              tanks={tanks}
+              onStopped={onStopped}
+              onClose={later}
+            />
+          )
+        }
+        onApart={() => setApart(true)}
         onRecorded={() => close()}
         onDecline={verdict => {
           close();
-          return recorder.declineOffer(offer.tankIndex, offer.id, verdict);
+          return Promise.all(
+            [offer, ...(twin ? [twin] : [])].map(({tankIndex, id}) =>
+              recorder.declineOffer(tankIndex, id, verdict),
+            ),
+          );
         }}
-        onLater={() => close(offers.map(offerKey))}
+        onLater={later}
       />
     );
   }
@@ -90,6 +123,7 @@ const LoadDialogs = ({
         tanks={tanks}
         mode={mode}
         onMode={setMode}
+        onStopped={onStopped}
         onClose={() => close(postponed)}
       />
     )

@@ -8,7 +8,9 @@ import Row from '../../components/Row';
 import {useFarm} from '../../contexts';
 import {lotTitle} from '../../core/inventory/lots';
 import {overdrawsOf} from '../../core/loads/overdraws';
+import {dealParts} from '../../core/loads/together';
 import type {LoadEntry} from '../../core/session/entries';
+import type {OfferView} from '../../core/session/view';
 import {formatIn, type Unit} from '../../core/units';
 import SumLine from '../session/SumLine';
 import LotChoices from './LotChoices';
@@ -19,6 +21,10 @@ import {useLotSplit} from './useLotSplit';
 interface Props {
   title: string;
   entry: Omit<LoadEntry, 'parts' | 'overdraws'>;
+  /** The other tank's offer, whose amount is part of `kg`. */
+  twin?: OfferView;
+  /** Stands in for the form, which keeps what has been picked. */
+  cover?: ReactElement | false;
   unloading?: boolean;
   unit: Unit;
   /** Undefined until the amount and its questions are answered. */
@@ -37,6 +43,8 @@ interface Props {
 const LoadForm = ({
   title,
   entry,
+  twin,
+  cover,
   unloading = false,
   unit,
   kg,
@@ -54,16 +62,26 @@ const LoadForm = ({
   if (!useIsFocused()) {
     return null;
   }
+  if (cover) {
+    return cover;
+  }
   const {lots, earlier, parts, restKg} = split;
   const overdraws = overdrawsOf(lots ?? [], parts);
   const show = (amountKg: number): string => formatIn(amountKg, unit).text;
 
-  const record = (): Promise<void> => {
-    const written = recorder.recordLoad({
-      ...entry,
-      parts,
-      overdraws: overdraws.length > 0,
-    });
+  const record = (): Promise<unknown> => {
+    const [own, twins] = twin ? dealParts(parts, kg! - twin.kg) : [parts];
+    const overdrawn = {overdraws: overdraws.length > 0};
+    const written = Promise.all([
+      recorder.recordLoad({...entry, ...overdrawn, parts: own}),
+      twin &&
+        recorder.recordLoad({
+          ...overdrawn,
+          tankIndex: twin.tankIndex,
+          offerId: twin.id,
+          parts: twins,
+        }),
+    ]);
     onRecorded();
     return written;
   };

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import ActionButton, {type ButtonProps} from '../../components/ActionButton';
+import AppText from '../../components/AppText';
 import NumberField from '../../components/NumberField';
 import Row from '../../components/Row';
 import {useForm} from '../../components/useForm';
@@ -10,33 +11,50 @@ import type {OfferView} from '../../core/session/view';
 import type {TankNames} from '../session/useSessionNames';
 import LoadForm from './LoadForm';
 import OfferAmount from './OfferAmount';
-import {offerHint} from './offerWords';
+import {offerAmount, offerHint} from './offerWords';
+import {useFillFigures} from './useFillFigures';
 
 export interface OfferProps {
   offer: OfferView;
-  tank: TankNames;
+  /** The other tank's fill, which the same answer serves. */
+  twin?: OfferView;
+  tanks: TankNames[];
+  /** Shown in the question's place while more goes in. What has been picked is kept. */
+  cover: ReactElement | false;
+  onApart: () => void;
   onRecorded: () => void;
-  onDecline: (verdict: Verdict) => Promise<void>;
+  onDecline: (verdict: Verdict) => Promise<unknown>;
   onLater: () => void;
 }
 
 /** A rise that the scale saw. Its amount follows the scale until the operator types another. */
 const OfferDialog = ({
   offer,
-  tank: {label, product, unit},
+  twin,
+  tanks,
+  cover,
+  onApart,
   onRecorded,
   onDecline,
   onLater,
   refusal = {label: 'Not a fill', onPress: () => onDecline('notAFill')},
 }: OfferProps & {refusal?: ButtonProps}): ReactElement => {
+  const {label, product, unit} = tanks[offer.tankIndex];
+  const figures = useFillFigures(tanks);
   const [editing, setEditing] = useState(false);
   const form = useForm({
     kg: numberInput({...TYPED_LOAD, nullable: true}, unit),
   });
-  const kg = form.values.kg === null ? offer.kg : form.values.kg;
+  const fills = [offer, ...(twin ? [twin] : [])].sort(
+    (a, b) => a.tankIndex - b.tankIndex,
+  );
+  const seenKg = offer.kg + (twin?.kg ?? 0);
+  const kg = form.values.kg === null ? seenKg : form.values.kg;
   return (
     <LoadForm
-      title={`${label} filled`}
+      title={`${twin ? 'Both tanks' : label} filled`}
+      twin={twin}
+      cover={!editing && cover}
       entry={{tankIndex: offer.tankIndex, offerId: offer.id}}
       unit={unit}
       kg={kg}
@@ -46,10 +64,32 @@ const OfferDialog = ({
       onRecorded={onRecorded}
       onClose={onLater}>
       <OfferAmount
-        kg={kg ?? offer.kg}
+        kg={kg ?? seenKg}
         unit={unit}
         caption={[product?.name, offerHint(offer)].filter(Boolean).join(' · ')}
       />
+      <Row>
+        {fills.map(fill => {
+          const {holds, room, toFinish} = figures[fill.tankIndex];
+          return (
+            <AppText
+              key={fill.tankIndex}
+              variant="caption"
+              maxFontSizeMultiplier={1}
+              centered>
+              {[
+                twin &&
+                  `${tanks[fill.tankIndex].label} ${offerAmount(fill.kg, unit)}`,
+                holds && `Holds ${holds}`,
+                room && `room for ${room}`,
+                toFinish && `${toFinish} to finish`,
+              ]
+                .filter(Boolean)
+                .join(twin ? '\n' : ' · ')}
+            </AppText>
+          );
+        })}
+      </Row>
       {editing && (
         <NumberField label="Amount" autoFocus {...form.field('kg')} />
       )}
@@ -57,8 +97,11 @@ const OfferDialog = ({
         {!editing && (
           <ActionButton
             kind="link"
-            label="Change amount"
-            onPress={() => setEditing(true)}
+            label={twin ? 'One at a time' : 'Change amount'}
+            onPress={() => {
+              onApart();
+              setEditing(!twin);
+            }}
           />
         )}
         <ActionButton kind="link" label="Later" onPress={onLater} />

@@ -1,0 +1,49 @@
+import {useLive} from '../../components/live/useLive';
+import {tankFigure} from '../../core/live/figures';
+import {sum} from '../../core/session/advice';
+import {formatIn} from '../../core/units';
+import {useRecording} from '../apply/useRecording';
+import type {TankNames} from '../session/useSessionNames';
+
+interface FillWords {
+  holds: string | null;
+  /** Null with no capacity to go by. */
+  room: string | null;
+  /** Null with no rate to go by, or no field left. */
+  toFinish: string | null;
+  finishWords: string;
+}
+
+/** Each tank's figures for a fill. They go by the live weight, so that they count down with the auger. */
+export function useFillFigures(tanks: TankNames[]): FillWords[] {
+  const capacitiesKg = useLive(state => state.equipment?.capacitiesKg);
+  const heldKg = [useHeldKg(0), useHeldKg(1)];
+  const needs = useRecording(({view}) =>
+    view.products.flatMap(product =>
+      product.supplies.map(({tankIndexes, needKg}) => ({tankIndexes, needKg})),
+    ),
+  );
+  return tanks.map(({unit}, index) => {
+    const kg = heldKg[index];
+    const show = (amountKg: number | null | undefined): string | null =>
+      kg === null || typeof amountKg !== 'number'
+        ? null
+        : formatIn(Math.max(0, amountKg), unit).text;
+    const capacityKg = capacitiesKg?.[index];
+    const {tankIndexes = [], needKg} =
+      needs?.find(need => need.tankIndexes.includes(index)) ?? {};
+    const suppliedKg = sum(tankIndexes.map(each => heldKg[each] ?? 0));
+    return {
+      holds: show(kg),
+      room: show(capacityKg && capacityKg - (kg ?? 0)),
+      toFinish: show(needKg && needKg - suppliedKg),
+      finishWords:
+        tankIndexes.length > 1 ? 'to finish, in all' : 'more to finish',
+    };
+  });
+}
+
+function useHeldKg(index: number): number | null {
+  const typedKg = useRecording(({view}) => view.tanks[index]?.typedKg ?? null);
+  return useLive(state => tankFigure(state, index, typedKg)?.kg ?? null);
+}
