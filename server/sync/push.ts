@@ -13,6 +13,7 @@ import {
   type Cursor,
 } from './cursor';
 import {merge, wholeJson} from './merge';
+import {pacedMap} from './paced';
 import {entryJson, withLaterFlags} from './plainClients';
 import {bytesOf, ROW_BYTES, storedBytesOf, whyFull} from './quota';
 import {readEntry} from './readEntry';
@@ -44,18 +45,18 @@ function precedenceOf(entry: WireEntry, session: Stored): number | null {
 }
 
 /** What to write, how much that adds, and what the client must take in place of its own. */
-function mergePage(
+async function mergePage(
   entries: WireEntry[],
   rows: Stored[],
   now: EpochMs,
   all: boolean,
-): {changed: Stored[]; addedBytes: number; winners: Stored[]} {
+): Promise<{changed: Stored[]; addedBytes: number; winners: Stored[]}> {
   const stored = new Map(rows.map(row => [keyOf(row.tableName, row.id), row]));
   const changed = new Map<string, Stored>();
   const winners = new Map<string, Stored>();
   let comparedBytes = 0;
   let addedBytes = 0;
-  for (const sent of entries) {
+  await pacedMap(entries, sent => {
     const {table, record} = sent;
     const key = keyOf(table, record.id);
     const held = changed.get(key) ?? stored.get(key);
@@ -83,7 +84,7 @@ function mergePage(
     } else {
       winners.set(key, kept);
     }
-  }
+  });
   return {
     changed: [...changed.values()],
     addedBytes,
@@ -91,51 +92,58 @@ function mergePage(
   };
 }
 
-/** A `PushReply` as JSON. */
+/** A `PushReply` as JSON. Merging is slow, so it holds no lock, and starts again if another process wrote meanwhile. */
 export async function push(
   backend: Backend,
   userId: string,
   cursor: Cursor,
   inputs: unknown[],
 ): Promise<string> {
+  const {store} = backend;
   const all = takesAll(cursor);
-  const read = inputs.map(readEntry);
+  const before = await findHead(store, userId, cursor);
+  const storedBytes = await storedBytesOf(store, userId, before);
+  // Each record is refused, and not the call, so that a phone goes on to pull.
+  const full = whyFull(backend, storedBytes);
+  const checked = await pacedMap(inputs, input => full ?? readEntry(input));
+  const entries = checked.filter(entry => typeof entry !== 'string');
+  const rows = await readRecords(store, userId, [
+    ...entries.map(entry => entry.record.id),
+    ...entries.map(sessionIdOf).filter(id => id !== undefined),
+  ]);
+  const {changed, addedBytes, winners} = await mergePage(
+    entries,
+    rows,
+    backend.now(),
+    all,
+  );
 
-  return backend.store.transaction().execute(async store => {
+  const head = await store.transaction().execute(async transaction => {
     // With one writer at a time `seq` is the commit order, so no pull can pass a record yet to commit.
-    await lockAccount(store, userId);
-    const before = await findHead(store, userId, cursor);
-    const storedBytes = await storedBytesOf(store, userId, before);
-    // Each record is refused, and not the call, so that a phone goes on to pull.
-    const full = whyFull(backend, storedBytes);
-    const checked = read.map(entry => full ?? entry);
-    const entries = checked.filter(entry => typeof entry !== 'string');
-    const rows = await readRecords(store, userId, [
-      ...entries.map(entry => entry.record.id),
-      ...entries.map(sessionIdOf).filter(id => id !== undefined),
-    ]);
-    const {changed, addedBytes, winners} = mergePage(
-      entries,
-      rows,
-      backend.now(),
-      all,
-    );
-    const head = await writeRecords(
-      store,
-      userId,
-      before,
-      changed,
-      rows.length > 0,
-      storedBytes + addedBytes + ROW_BYTES,
-    );
-    const next = afterOwnPush(cursor, before, head);
-    const rest: Omit<PushReply, 'winners'> = {
-      cursor: writeCursor(next),
-      refused: checked.flatMap((message, index) =>
-        typeof message === 'string' ? [{index, message}] : [],
-      ),
-      more: lanesBehind(next, head).length > 0,
-    };
-    return `{"winners":[${winners.map(row => entryJson(row, all))}],${JSON.stringify(rest).slice(1)}`;
+    await lockAccount(transaction, userId);
+    const {seq} = await findHead(transaction, userId, cursor);
+    return seq === before.seq
+      ? writeRecords(
+          transaction,
+          userId,
+          before,
+          changed,
+          rows.length > 0,
+          storedBytes + addedBytes + ROW_BYTES,
+        )
+      : null;
   });
+  if (!head) {
+    return push(backend, userId, cursor, inputs);
+  }
+  const next = afterOwnPush(cursor, before, head);
+  const rest: Omit<PushReply, 'winners'> = {
+    cursor: writeCursor(next),
+    refused: checked.flatMap((message, index) =>
+      typeof message === 'string' ? [{index, message}] : [],
+    ),
+    more: lanesBehind(next, head).length > 0,
+  };
+  const taken = await pacedMap(winners, row => entryJson(row, all));
+  return `{"winners":[${taken}],${JSON.stringify(rest).slice(1)}`;
 }

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import {setImmediate as nextTurn} from 'node:timers/promises';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {z} from 'zod';
 import {MAX_PAGE_RECORDS} from '../../src/core/sync/wire';
 import {signedIn} from '../accounts/tokens';
@@ -13,6 +13,7 @@ import {push} from './push';
 const PUSH_LIMIT_BYTES = 4 * 1024 * 1024;
 /** A phone makes one at a time. */
 const MAX_WAITING_CALLS = 50;
+const MAX_REST_MS = 100;
 
 const pushBody = z.object({
   records: z.array(z.unknown()),
@@ -42,9 +43,15 @@ function parseJson(body: unknown): unknown {
 
 export function syncRoutes(app: FastifyInstance, backend: Backend): void {
   const turns = new Turns(MAX_WAITING_CALLS, 'backup calls');
-  // The pause lets other accounts' calls in between two of a flood.
-  const inTurn = (userId: string, work: () => Promise<string>) =>
-    turns.take(userId, () => nextTurn().then(work));
+  function inTurn(userId: string, work: () => Promise<string>) {
+    const cameAtMs = performance.now();
+    return turns.take(userId, async () => {
+      // A call that had to wait rests first, so that a flood leaves the server mostly free for others.
+      const restMs = Math.min(performance.now() - cameAtMs, MAX_REST_MS);
+      await (restMs > 1 && sleep(restMs));
+      return work();
+    });
+  }
 
   app.register(async sync => {
     // A push waits for its turn as bytes, which take no heap.
