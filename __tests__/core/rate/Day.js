@@ -1,6 +1,6 @@
 import {Machine} from '../../../demo/rig/Machine';
 import {PRESETS} from '../../../demo/rig/presets';
-import {Coverage} from '../../../src/core/coverage/Coverage';
+import {Odometer} from '../../../src/core/coverage/Odometer';
 import {RateMeter} from '../../../src/core/rate/RateMeter';
 
 /** A simulated machine at work, with a meter on its first product. */
@@ -22,13 +22,14 @@ export class Day {
       ...options,
     });
     this.machine.setWeights(tanks.map(tank => 0.7 * tank.capacityKg));
-    this.coverage = new Coverage(hasWidth ? widthM : null);
-    this.coverage.setApplying(0, true);
+    this.odometer = new Odometer();
     this.meter = new RateMeter(
-      this.coverage,
-      targetKgPerHa === undefined ? this.kgPerHa : targetKgPerHa,
+      this.odometer,
+      hasWidth ? widthM : null,
       own.length,
     );
+    this.meter.targetKgPerHa =
+      targetKgPerHa === undefined ? this.kgPerHa : targetKgPerHa;
     this.machine.drive();
   }
 
@@ -40,7 +41,7 @@ export class Day {
           this.deliver('frames', () => this.addFrame(atMs, frame));
         }
         if (fix) {
-          this.deliver('fixes', () => this.coverage.addFix(fix));
+          this.deliver('fixes', () => this.odometer.addFix(fix));
         }
       }
       return this.meter.estimate(this.machine.nowMs);

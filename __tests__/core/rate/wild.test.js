@@ -35,7 +35,6 @@ test('wild weights, frozen cells and gaps give numbers or nothing, and never thr
             minute?.plusMinusKgPerHa ?? 0,
             band?.kgPerHa ?? 0,
           ]);
-        figures.push(day.coverage.totals(nowMs).areaHa);
         expect(figures.every(Number.isFinite)).toBe(true);
         if (excluded) {
           day.meter.exclude(nowMs, day.machine.nowMs);

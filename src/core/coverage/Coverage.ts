@@ -2,6 +2,7 @@ import type {MonotonicMs} from '../ports/common';
 import type {Fix} from '../ports/location';
 import {FixFilter, GAP_MS} from './FixFilter';
 import type {Motion} from './DriveJudge';
+import {Odometer} from './Odometer';
 import {Track} from './Track';
 import {TurnFinder} from './TurnFinder';
 
@@ -48,6 +49,7 @@ const SLACK = {ms: 1, metres: 0.01};
 
 /** The area worked in one session, from location fixes. */
 export class Coverage {
+  readonly odometer = new Odometer();
   private readonly filter = new FixFilter();
   private readonly turns: TurnFinder;
   private track: Track | null = null;
@@ -66,6 +68,7 @@ export class Coverage {
 
   /** Every fix of the session, applying or not. */
   addFix(fix: Fix): void {
+    this.odometer.addFix(fix);
     const position = this.filter.add(fix);
     if (!position) {
       return;

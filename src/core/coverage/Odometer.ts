@@ -1,8 +1,8 @@
 import type {MonotonicMs} from '../ports/common';
 import type {Fix} from '../ports/location';
 import type {Motion} from './DriveJudge';
-import {FixFilter, GAP_MS, type Place, type Position} from './FixFilter';
-import {Track, type Stride} from './Track';
+import {FixFilter, GAP_MS} from './FixFilter';
+import {Track} from './Track';
 
 export type {Motion};
 
@@ -18,30 +18,30 @@ export interface Travel {
 /** The slowest receivers report every 5 s. */
 const FIX_INTERVAL_MS = 6000;
 
+/** Less than this is rounding. */
+const SLACK_MS = 1;
+
 /** How far a machine drives and steers, from location fixes. */
 export class Odometer {
   private readonly filter = new FixFilter();
   private track: Track | null = null;
-  private position: Position | null = null;
-  /** The driving since the heading was last taken. */
-  private chord: Place = {x: 0, y: 0};
-  private headingDeg: number | null = null;
-  private turnedDeg = 0;
-  private pace = {atMs: -Infinity, mps: 0};
-  private takenM = 0;
+  private taken = {metres: 0, deg: 0};
+
+  /** When the last usable fix was measured. */
+  get locatedMs(): MonotonicMs {
+    return this.track?.newest.atMs ?? -Infinity;
+  }
+
+  /** `between` is final up to this time. */
+  get settledMs(): MonotonicMs {
+    return this.track?.countedMs ?? -Infinity;
+  }
 
   addFix(fix: Fix): void {
     const position = this.filter.add(fix);
-    if (!position) {
-      return;
-    }
-    this.position = position;
-    const stride = this.track?.add(position);
-    this.track ??= new Track(position);
-    if (stride) {
-      const {atMs} = position;
-      this.pace = {atMs, mps: (1000 * stride.metres) / (atMs - this.pace.atMs)};
-      this.steer(stride, position.wanderM);
+    if (position) {
+      this.track?.add(position);
+      this.track ??= new Track(position);
     }
   }
 
@@ -54,33 +54,45 @@ export class Odometer {
 
   /** The driving since the last that was taken. Null while location is missing; what is proved across the gap comes with the next. */
   take(atMs: MonotonicMs): Travel | null {
-    const {track, position, pace, turnedDeg} = this;
-    if (!track || !position || atMs - position.atMs > GAP_MS) {
+    const {track, taken} = this;
+    if (!track || atMs - this.locatedMs > GAP_MS) {
       return null;
     }
+    const {motion, lat, lon, turnedDeg} = track.newest;
     // The pace is held since the last stride, or equal spans would get unequal numbers of strides.
-    const sinceMs = Math.max(0, Math.min(FIX_INTERVAL_MS, atMs - pace.atMs));
-    const aheadM =
-      track.newest.motion === 'moving' ? (pace.mps * sinceMs) / 1000 : 0;
+    const sinceMs = Math.max(
+      0,
+      Math.min(FIX_INTERVAL_MS, atMs - track.countedMs),
+    );
+    const aheadM = motion === 'moving' ? (track.paceMps * sinceMs) / 1000 : 0;
     const metres = Math.max(
       0,
-      track.sumAt('drivenM', atMs) + aheadM - this.takenM,
+      track.sumAt('drivenM', atMs) + aheadM - taken.metres,
     );
-    this.takenM += metres;
-    this.turnedDeg = 0;
-    return {metres, turnedDeg, lat: position.lat, lon: position.lon};
+    this.taken = {metres: taken.metres + metres, deg: turnedDeg};
+    return {metres, turnedDeg: turnedDeg - taken.deg, lat, lon};
   }
 
-  private steer(stride: Stride, wanderM: number): void {
-    const [x, y] = [this.chord.x + stride.x, this.chord.y + stride.y];
-    if (Math.hypot(x, y) < wanderM) {
-      this.chord = {x, y};
-      return;
+  /** The driving in a span of the last hour, and whether the machine rolled throughout. Null if location had a gap in it. */
+  between(
+    fromMs: MonotonicMs,
+    toMs: MonotonicMs,
+  ): (Travel & {rolling: boolean}) | null {
+    const {track} = this;
+    if (
+      !track ||
+      fromMs < track.oldest.atMs ||
+      track.sumOver('gapMs', fromMs, toMs) > SLACK_MS
+    ) {
+      return null;
     }
-    const headingDeg = (Math.atan2(x, y) * 180) / Math.PI;
-    this.turnedDeg +=
-      ((headingDeg - (this.headingDeg ?? headingDeg) + 540) % 360) - 180;
-    this.headingDeg = headingDeg;
-    this.chord = {x: 0, y: 0};
+    return {
+      metres: track.sumOver('drivenM', fromMs, toMs),
+      turnedDeg: track.sumOver('turnedDeg', fromMs, toMs),
+      lat: track.sumAt('lat', toMs),
+      lon: track.sumAt('lon', toMs),
+      rolling:
+        track.sumOver('rollingMs', fromMs, toMs) >= toMs - fromMs - SLACK_MS,
+    };
   }
 }

@@ -33,7 +33,9 @@ export interface Stretch extends Place {
   course: Place;
   /** The part of it that lies in a headland turn. */
   turnShare: number;
-  /** At a turn, a corner, a stop or a change of speed, where work is likely to start or end. */
+  /** In a turn or close to one. */
+  inHeadland: boolean;
+  /** At a corner, a stop or a change of speed. */
   atBreak: boolean;
   ground: Ground;
   workedM: number;
@@ -52,7 +54,7 @@ export class Route {
   /** The index of the earliest stretch that the last leg changed the turns or the length of, and the earliest that it showed to be a pass. */
   changedFrom = 0;
   passFrom = Infinity;
-  private readonly turns: Turns;
+  readonly turns: Turns;
   private readonly neighbours: Neighbours;
   private end: (Place & {at: LatLon; index: number}) | null = null;
 
@@ -75,6 +77,7 @@ export class Route {
       turnedDeg: leg.travel?.turnedDeg ?? 0,
       course: {x: 0, y: 0},
       turnShare: 0,
+      inHeadland: false,
       atBreak: false,
       ground: 'near',
       workedM: 0,
@@ -90,7 +93,7 @@ export class Route {
         this.place(stretch, {lat, lon});
       }
     }
-    stretch.atBreak ||= !before || breaks(before, stretch);
+    stretch.atBreak = !before || breaks(before, stretch);
     return stretch;
   }
 

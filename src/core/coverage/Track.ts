@@ -13,7 +13,10 @@ export interface Stride extends Place {
 interface Mark {
   atMs: MonotonicMs;
   motion: Motion;
+  lat: number;
+  lon: number;
   drivenM: number;
+  turnedDeg: number;
   /** Time in which the machine rolled, with no stop and no gap. */
   rollingMs: number;
   /** Time in gaps, and the part of it that could not be bridged. */
@@ -43,6 +46,8 @@ const strideOf = (from: Place, to: Place, metres: number): Stride => ({
 
 /** The odometer: distance driven and motion, fix by fix. */
 export class Track {
+  /** Over the last stride. */
+  paceMps = 0;
   private readonly marks: Mark[];
   private judge: DriveJudge;
   private last: Position;
@@ -50,10 +55,14 @@ export class Track {
   private anchor: Position;
   private earlier: Position | null = null;
   private stopped = true;
+  /** The driving since the heading was last taken. */
+  private chord: Place = {x: 0, y: 0};
+  private headingDeg: number | null = null;
 
   constructor(first: Position) {
-    const sums = {drivenM: 0, rollingMs: 0, gapMs: 0, lostMs: 0};
-    this.marks = [{atMs: first.atMs, motion: 'unknown', ...sums}];
+    const {atMs, lat, lon} = first;
+    const sums = {drivenM: 0, turnedDeg: 0, rollingMs: 0, gapMs: 0, lostMs: 0};
+    this.marks = [{atMs, lat, lon, motion: 'unknown', ...sums}];
     this.judge = new DriveJudge(first);
     this.last = first;
     this.anchor = first;
@@ -67,12 +76,28 @@ export class Track {
     return this.marks[this.marks.length - 1];
   }
 
+  /** The sums are final up to this time. */
+  get countedMs(): MonotonicMs {
+    return this.anchor.atMs;
+  }
+
   /** Returns the driving that this position proves, if any. */
   add(now: Position): Stride | null {
-    const {drivenM, rollingMs, gapMs, lostMs} = this.newest;
+    const {drivenM, turnedDeg, rollingMs, gapMs, lostMs} = this.newest;
+    const {atMs, lat, lon} = now;
     const inGap = now.atMs - this.last.atMs > GAP_MS;
     const motion = inGap ? 'unknown' : this.judge.add(now);
-    const mark = {atMs: now.atMs, motion, drivenM, rollingMs, gapMs, lostMs};
+    const mark = {
+      atMs,
+      lat,
+      lon,
+      motion,
+      drivenM,
+      turnedDeg,
+      rollingMs,
+      gapMs,
+      lostMs,
+    };
     this.marks.push(mark);
     keepNewest(this.marks, KEPT_MARKS);
     const stride = inGap
@@ -80,6 +105,8 @@ export class Track {
       : (this.strideBySpeed(now) ?? this.strideByPosition(now));
     if (stride) {
       mark.drivenM += stride.metres;
+      mark.turnedDeg += this.steer(stride, now.wanderM);
+      this.paceMps = (1000 * stride.metres) / (atMs - this.anchor.atMs);
       this.anchor = now;
       this.stopped = false;
     } else if (motion === 'standing' && !this.stopped) {
@@ -113,6 +140,20 @@ export class Track {
   timeAt(drivenM: number): MonotonicMs {
     const index = lastIndexUpTo(this.marks, mark => mark.drivenM, drivenM);
     return Math.min(this.marks[Math.max(0, index)].atMs, this.anchor.atMs);
+  }
+
+  /** The change of heading, which is taken over no less than the receiver's wander. */
+  private steer(stride: Stride, wanderM: number): number {
+    const [x, y] = [this.chord.x + stride.x, this.chord.y + stride.y];
+    if (Math.hypot(x, y) < wanderM) {
+      this.chord = {x, y};
+      return 0;
+    }
+    const headingDeg = (Math.atan2(x, y) * 180) / Math.PI;
+    const turnedDeg = headingDeg - (this.headingDeg ?? headingDeg);
+    this.headingDeg = headingDeg;
+    this.chord = {x: 0, y: 0};
+    return ((turnedDeg + 540) % 360) - 180;
   }
 
   /** The receiver's speed comes from the Doppler shift and does not wander, so it is the better measure. */

@@ -2,6 +2,8 @@ import type {Stretch} from './Route';
 
 /** Half way between a field's corner, which is worked, and a U-turn. */
 const REVERSAL_DEG = 135;
+/** This much steering may be the start of a turn. */
+const BEGUN_DEG = 35;
 /** A reversal that takes longer than this is a curve. One that skips two passes fits in it. */
 const LONGEST_TURN = {widths: 4, leastM: 40};
 /** Circling that goes on is marked this far back only. */
@@ -27,10 +29,32 @@ export class Turns {
     private readonly widthM: number,
   ) {}
 
+  /** The index of the first stretch that may yet prove to be in a turn: the newest, or the one before steering that is still recent. */
+  get unsettledFrom(): number {
+    const newest = this.stretches[this.stretches.length - 1].index;
+    let from = newest;
+    const reach = Math.max(
+      this.turn.last + 1,
+      this.backFrom(newest, this.longestM),
+    );
+    for (let index = newest, deg = 0; index >= reach; index--) {
+      const {turnedDeg} = this.at(index)!;
+      deg += turnedDeg;
+      if (Math.abs(deg) > BEGUN_DEG && Math.abs(turnedDeg) > BEGUN_DEG / 2) {
+        from = index - 1;
+      }
+    }
+    return from;
+  }
+
+  private get longestM(): number {
+    return Math.max(LONGEST_TURN.leastM, LONGEST_TURN.widths * this.widthM);
+  }
+
   /** Takes in the newest stretch. Returns the index of the earliest that it changed. */
   follow(newest: Stretch): number {
     const {index} = newest;
-    newest.atBreak = this.sinceTurnM < HEADLAND_WIDTHS * this.widthM;
+    newest.inHeadland = this.sinceTurnM < HEADLAND_WIDTHS * this.widthM;
     this.sinceTurnM += newest.metres;
     // Steering passes through straight ahead in a bulb turn, so one stretch may lie between.
     if (index - this.turn.last <= 2 && this.steers(index)) {
@@ -61,8 +85,7 @@ export class Turns {
   /** Starts a turn if a reversal ends with this stretch. */
   private findReversal(last: number): boolean {
     const before = this.turn;
-    const {leastM, widths} = LONGEST_TURN;
-    let leftM = Math.max(leastM, widths * this.widthM) + this.at(last)!.metres;
+    let leftM = this.longestM + this.at(last)!.metres;
     let [first, deg, sharpest] = [last + 1, 0, 0];
     while (Math.abs(deg) < REVERSAL_DEG) {
       const stretch = this.at(--first);
@@ -101,7 +124,7 @@ export class Turns {
       if (!stretch) {
         continue;
       }
-      stretch.atBreak = true;
+      stretch.inHeadland = true;
       // Steering starts and ends part of the way through a stretch.
       const inside = index > first && index < last;
       const end = this.at(index <= first ? first : last) ?? stretch;

@@ -1,8 +1,8 @@
 import {Norms} from './Norms';
-import {Route, type Leg} from './Route';
+import {Route, type Leg, type Stretch} from './Route';
 import {FIRST_STORIES, tell, type Story} from './stories';
 
-export type {Leg};
+export type {Leg, Stretch};
 
 /** Sets the scale of turns where the width is not known. */
 const USUAL_WIDTH_M = 12;
@@ -17,7 +17,7 @@ export class WorkFinder {
   readonly workedM: number[] = [];
   private sumM = 0;
   private readonly route: Route;
-  private readonly norms = new Norms();
+  readonly norms = new Norms();
   /** For each stretch of the route: the stories that end there, and the one that `workedM` follows. */
   private readonly told: {stories: Story[]; chosen: number}[] = [];
   private review = {at: 0, from: Infinity, kgPerM: 0};
@@ -30,14 +30,20 @@ export class WorkFinder {
     return this.sumM;
   }
 
-  add(leg: Leg): void {
+  /** The index of the first stretch that may yet prove to be in a turn. */
+  get unsettledFrom(): number {
+    return this.route.turns.unsettledFrom;
+  }
+
+  /** Returns what is known of the leg, which later legs add to. */
+  add(leg: Leg): Stretch {
     const {route, norms, told} = this;
-    const {index} = route.add(leg);
+    const stretch = route.add(leg);
     const {stretches} = route;
     this.workedM.push(0);
     told.splice(0, told.length + 1 - stretches.length);
     norms.learn(stretches, stretches.length - 1 - LEARNING_LAG);
-    const from = Math.min(route.changedFrom, this.reviewFrom(index));
+    const from = Math.min(route.changedFrom, this.reviewFrom(stretch.index));
     const first = Math.max(
       from - stretches[0].index,
       stretches[0].index ? 1 : 0,
@@ -50,6 +56,7 @@ export class WorkFinder {
       };
     }
     this.choose();
+    return stretch;
   }
 
   /** A first pass shows only when the second lies beside it, and the rate only after both. */

@@ -112,7 +112,8 @@ export function tell(
     (stretch.mps < Math.max(SPREADING_MPS, norms.slowMps)
       ? THROUGH_TURNS.slowed
       : THROUGH_TURNS.atSpeed);
-  const switchCost = stretch.atBreak ? SWITCH.atBreak : SWITCH.elsewhere;
+  const switchCost =
+    stretch.atBreak || stretch.inHeadland ? SWITCH.atBreak : SWITCH.elsewhere;
 
   return FIRST_STORIES.map(({working, throughTurns}, ending) => {
     const workedM = working ? (throughTurns ? metres : straightM) : 0;

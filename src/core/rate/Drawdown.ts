@@ -2,10 +2,8 @@ import {keepNewest, lastIndexUpTo} from '../coverage/history';
 import type {MonotonicMs} from '../ports/common';
 import {noFit, refit, type Fit, type Sample} from './fit';
 import type {Ground} from './grounds';
+import {RECALLED_SLICES} from './Passes';
 import {SLICE_MS} from './Slicer';
-
-/** Samples can be taken back for two minutes. */
-const KEPT_SLICES = 120_000 / SLICE_MS;
 
 const isSound = ({hypotheses}: Fit): boolean =>
   hypotheses.every(
@@ -35,7 +33,7 @@ export class Drawdown {
       return;
     }
     this.entries.push({sample, fit});
-    keepNewest(this.entries, KEPT_SLICES);
+    keepNewest(this.entries, RECALLED_SLICES);
   }
 
   /** Forgets the samples that touch a span, and all that they taught. */

@@ -1,14 +1,15 @@
-import type {Coverage} from '../coverage/Coverage';
+import type {Odometer} from '../coverage/Odometer';
 import type {MonotonicMs} from '../ports/common';
+import {loadOf} from '../coverage/Norms';
 import type {Point} from '../weighing/readings';
 import {judgeBand, type Band, type Verdict} from './band';
 import {Drawdown} from './Drawdown';
+import type {Sample} from './fit';
 import {GROUNDS, LEAD_GROUND} from './grounds';
 import {likeliest} from './hypothesis';
-import {IdleFinder} from './IdleFinder';
-import {Joiner} from './Joiner';
 import {minuteRate, type MinuteRate} from './minute';
-import {Slicer, type Slice} from './Slicer';
+import {Passes, type Gap, type PassSlice} from './Passes';
+import {Slicer} from './Slicer';
 import {addLead, findUneven, firstShareOf, type Uneven} from './uneven';
 
 export type {Verdict};
@@ -33,34 +34,42 @@ const NOTHING: RateEstimate = {
   uneven: null,
   firstShare: 0.5,
 };
-/** Keeps the noise's yardstick above zero on a scale that reads nothing for an empty tank. */
-const LEAST_LOAD_KG = 300;
 /** A refill cannot be planned by a rate that is less certain than this, or rests on less work. */
 const STEADY = {errorShare: 0.1, slices: 10};
 /** With no location for this long, a colour would vouch for work that was not measured. */
 const STALE_MS = 60_000;
+/** After this much driving with nothing going out, the figures of the last pass no longer stand. */
+const LIFTED_SLICES = 8;
+/** However rough the ground, a step of this much across a stop is not taken for noise. */
+const HALF_A_BAG_KG = 10;
+/** Across a stop or a turn a step is likely; between two slices of work, potholes must not pass for one. */
+const STEP_SIGMAS = {acrossBreak: 4, atWork: 6};
+/** A meter stuck open puts out no more than this many times the usual rate. */
+const MAX_RATE_RATIO = 4;
+/** It is not known just where an implement was lifted and lowered: by this share of the way between two passes, up to so many widths. */
+const LIFT_DOUBT = {share: 0.3, widths: 3};
+const M2_PER_HA = 10_000;
 
 /** The application rate of one product, from its tanks' weights and the area worked. */
 export class RateMeter {
+  targetKgPerHa: number | null = null;
   private readonly slicer: Slicer;
+  private readonly passes: Passes;
   private readonly total = new Drawdown(GROUNDS);
   /** The first tank's weight less the second's. */
   private readonly lead: Drawdown | null;
-  private readonly joiner = new Joiner(this.total);
-  private readonly idle = new IdleFinder();
   private latest = NOTHING;
-  /** The last `steadyKgPerHa` that was known, and the highest. */
+  /** The last `steadyKgPerHa` that was known. */
   private measuredKgPerHa = 0;
-  private highestKgPerHa = 0;
 
   constructor(
-    private readonly coverage: Coverage,
-    public targetKgPerHa: number | null,
+    private readonly odometer: Odometer,
+    private readonly widthM: number | null,
     tankCount: number,
   ) {
     this.slicer = new Slicer(tankCount);
+    this.passes = new Passes(odometer, widthM);
     this.lead = tankCount === 2 ? new Drawdown([LEAD_GROUND]) : null;
-    coverage.heedIdle(this.idle.spans);
   }
 
   /** A glitch-filtered gross weight, given only while applying. */
@@ -70,64 +79,97 @@ export class RateMeter {
 
   /** The weight rose or jumped in this span, which may lie up to two minutes back. */
   exclude(fromMs: MonotonicMs, toMs: MonotonicMs): void {
+    this.passes.exclude(fromMs, toMs);
+    this.forget(fromMs, toMs);
+  }
+
+  estimate(nowMs: MonotonicMs): RateEstimate {
+    const {odometer, slicer, passes, widthM} = this;
+    if (!widthM) {
+      return NOTHING;
+    }
+    for (const slice of slicer.take(Math.min(nowMs, odometer.settledMs))) {
+      passes.add(slice).forEach(each => this.add(each, widthM));
+      const recalled = passes.recall();
+      if (recalled) {
+        this.forget(recalled.fromMs, Infinity);
+      }
+    }
+    if (slicer.newestMs - odometer.locatedMs > STALE_MS) {
+      return {...this.latest, band: null};
+    }
+    return passes.liftedSlices < LIFTED_SLICES
+      ? this.latest
+      : {...this.latest, band: null};
+  }
+
+  private forget(fromMs: MonotonicMs, toMs: MonotonicMs): void {
     const {fit} = this.total;
     this.total.remove(fromMs, toMs);
     this.lead?.remove(fromMs, toMs);
-    this.joiner.exclude(fromMs, toMs);
     if (this.total.fit !== fit) {
       this.judge();
     }
   }
 
-  estimate(nowMs: MonotonicMs): RateEstimate {
-    const {coverage, slicer} = this;
-    slicer
-      .take(Math.min(nowMs, coverage.settledMs))
-      .forEach(slice => this.add(slice));
-    return slicer.newestMs - coverage.locatedMs > STALE_MS
-      ? {...this.latest, band: null}
-      : this.latest;
-  }
-
-  private add(slice: Slice): void {
-    const {total, lead, idle, measuredKgPerHa} = this;
-    const usualKgPerHa = Math.max(this.targetKgPerHa ?? 0, measuredKgPerHa);
-    const passage = this.coverage.passage(slice.fromMs, slice.toMs);
-    const work = this.joiner.judge(
-      slice,
-      passage,
-      this.latest.steadyKgPerHa ?? usualKgPerHa,
+  private add(
+    {slice, metres, drivenM, workedM, gap}: PassSlice,
+    widthM: number,
+  ): void {
+    const {total, lead} = this;
+    const haPerM = widthM / M2_PER_HA;
+    const usualKgPerHa = Math.max(
+      this.targetKgPerHa ?? 0,
+      this.measuredKgPerHa,
     );
-    if (!work || !passage.ha) {
-      idle.endPass();
-      return;
-    }
-    const {toMs, totalKg, tanksKg, varianceKg2} = slice;
-    // Written out, as a spread here slows every slice.
-    const {ha, metres, workedHa, drivenM} = passage;
+    const before = total.newest;
+    const skippedM =
+      before && gap !== 'none'
+        ? Math.min(
+            drivenM - before.drivenM - metres,
+            LIFT_DOUBT.widths * widthM,
+          )
+        : 0;
     const sample = {
-      ha,
+      toMs: slice.toMs,
+      ha: metres * haPerM,
       metres,
-      workedHa,
+      workedHa: workedM * haPerM,
       drivenM,
-      toMs,
-      kg: totalKg,
-      scatterKg2: varianceKg2,
-      loadKg: Math.abs(totalKg) + LEAST_LOAD_KG,
+      doubtHa: LIFT_DOUBT.share * skippedM * haPerM,
+      kg: slice.totalKg,
+      scatterKg2: slice.varianceKg2,
+      loadKg: loadOf(slice.totalKg),
       usualKgPerHa,
-      joined: work.joined,
+      joined: false,
     };
+    sample.joined =
+      before !== undefined &&
+      gap !== 'break' &&
+      !this.steps(before, sample, gap);
     total.add(sample);
     if (lead) {
-      addLead(lead, sample, tanksKg[0] - tanksKg[1]);
+      addLead(lead, sample, slice.tanksKg[0] - slice.tanksKg[1]);
     }
-    // The lower of the two, as a target may be mistyped and a hill may pass for a high rate.
-    const workingKgPerHa = Math.min(
-      this.highestKgPerHa,
-      this.targetKgPerHa ?? Infinity,
-    );
-    idle.add(sample, workingKgPerHa, total.fit.lineNoiseKg2);
     this.judge();
+  }
+
+  /** Whether the weight has moved by more than work and noise explain. */
+  private steps(before: Sample, sample: Sample, gap: Gap): boolean {
+    const dropKg = before.kg - sample.kg;
+    const usualKg =
+      (this.latest.steadyKgPerHa ?? sample.usualKgPerHa) *
+      (sample.workedHa - before.workedHa);
+    const noiseKg = this.total.fit.stepNoiseKg;
+    if (gap === 'none') {
+      const limitKg = STEP_SIGMAS.atWork * noiseKg;
+      return dropKg < -limitKg || dropKg > MAX_RATE_RATIO * usualKg + limitKg;
+    }
+    const mostKg = gap === 'stop' ? HALF_A_BAG_KG : Infinity;
+    return (
+      Math.abs(dropKg - usualKg) >
+      Math.min(mostKg, STEP_SIGMAS.acrossBreak * noiseKg)
+    );
   }
 
   private judge(): void {
@@ -143,7 +185,6 @@ export class RateMeter {
         ? r
         : null;
     this.measuredKgPerHa = steadyKgPerHa ?? this.measuredKgPerHa;
-    this.highestKgPerHa = Math.max(this.highestKgPerHa, this.measuredKgPerHa);
     this.latest = {
       minute: minuteRate(fit.hypotheses),
       band: targetKgPerHa

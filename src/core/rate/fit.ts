@@ -1,4 +1,3 @@
-import type {Passage} from '../coverage/Coverage';
 import type {MonotonicMs} from '../ports/common';
 import {firstBelief, revise, type Belief} from './belief';
 import {bounceOf, FIRST_BOUNCE, withSample, type Bounce} from './bounce';
@@ -6,8 +5,15 @@ import type {Ground} from './grounds';
 import type {Hypothesis} from './hypothesis';
 
 /** One slice of work. */
-export interface Sample extends Omit<Passage, 'kind'> {
+export interface Sample {
   toMs: MonotonicMs;
+  ha: number;
+  metres: number;
+  /** From the start to its middle. */
+  workedHa: number;
+  drivenM: number;
+  /** The standard error of the area worked since the sample before. */
+  doubtHa: number;
   kg: number;
   /** The variance of `kg`, from the scatter of the slice's points. */
   scatterKg2: number;
@@ -70,6 +76,7 @@ export function refit(old: Fit, before: Sample, sample: Sample): Fit {
     kg,
     loadKg,
     joined,
+    doubtKg2: (usualKgPerHa * sample.doubtHa) ** 2,
     bounceKg2:
       bounceOf(bounce, sample) + (TIMING_SHARE * usualKgPerHa * sample.ha) ** 2,
     driftVariance: (DRIFT_SHARE * usualKgPerHa) ** 2,

@@ -36,6 +36,8 @@ export interface Step {
   kg: number;
   loadKg: number;
   joined: boolean;
+  /** The variances of what went out unseen since the slice before, and of the reading. */
+  doubtKg2: number;
   bounceKg2: number;
   /** What the rate's variance gains with no change, and with one. */
   driftVariance: number;
@@ -83,7 +85,7 @@ export const blank = (chance: number, variance: number): Hypothesis => ({
 /** Moves a hypothesis on by a step, corrects it by the step's weight, and scales its chance by how well it foresaw that. */
 export function follow(
   old: Hypothesis,
-  {ha, kg, loadKg, joined, bounceKg2, driftVariance}: Step,
+  {ha, kg, loadKg, joined, doubtKg2, bounceKg2, driftVariance}: Step,
   {tt: a, tc: b, cc: d, variance}: Roll,
   gain: number,
 ): Hypothesis {
@@ -92,7 +94,7 @@ export function follow(
   // A new level is unknown, and owes nothing to the other states.
   const w = joined ? old.w - ha * old.r : kg - loadKg * t;
   const wr = joined ? old.wr - ha * old.rr : 0;
-  const ww = joined ? old.ww - ha * (old.wr + wr) : loadKg * loadKg;
+  const ww = joined ? old.ww - ha * (old.wr + wr) + doubtKg2 : loadKg * loadKg;
   const wt0 = joined ? old.wt - ha * old.rt : 0;
   const wc0 = joined ? old.wc - ha * old.rc : 0;
   const wt = a * wt0 + b * wc0;

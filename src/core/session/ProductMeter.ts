@@ -1,4 +1,4 @@
-import type {Coverage} from '../coverage/Coverage';
+import type {Odometer} from '../coverage/Odometer';
 import type {MonotonicMs} from '../ports/common';
 import {RateMeter, type RateEstimate} from '../rate/RateMeter';
 import type {Point} from '../weighing/readings';
@@ -35,11 +35,12 @@ export class ProductMeter {
   private estimate: RateEstimate | null = null;
 
   constructor(
-    coverage: Coverage,
+    odometer: Odometer,
+    readonly widthM: number | null,
     readonly productId: string,
     readonly tankIndexes: number[],
   ) {
-    this.meter = new RateMeter(coverage, null, tankIndexes.length);
+    this.meter = new RateMeter(odometer, widthM, tankIndexes.length);
     this.tanks = tankIndexes.map(() => ({gain: 1, offsetKg: 0, lastKg: 0}));
   }
 

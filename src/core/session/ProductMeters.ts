@@ -1,4 +1,4 @@
-import type {Coverage} from '../coverage/Coverage';
+import type {Odometer} from '../coverage/Odometer';
 import type {MonotonicMs} from '../ports/common';
 import type {Point} from '../weighing/readings';
 import {SILENCE_MS} from '../weighing/ScaleReader';
@@ -17,13 +17,13 @@ export class ProductMeters {
   private refreshedSecond = -Infinity;
 
   constructor(
-    private readonly coverage: Coverage,
+    private readonly odometer: Odometer,
     public plan: Plan,
   ) {
     this.replan(plan);
   }
 
-  /** A product that stays in its tanks keeps the rate measured so far. */
+  /** A product that stays in its tanks keeps the rate measured so far, unless the width changes. */
   replan(plan: Plan): void {
     this.plan = plan;
     const productIds = plan.tanks.map(tank => tank.productId);
@@ -34,9 +34,11 @@ export class ProductMeters {
       const meter =
         this.meters.find(
           old =>
+            old.widthM === plan.widthM &&
             old.productId === productId &&
             old.tankIndexes.join() === tankIndexes.join(),
-        ) ?? new ProductMeter(this.coverage, productId, tankIndexes);
+        ) ??
+        new ProductMeter(this.odometer, plan.widthM, productId, tankIndexes);
       meter.replan(tankIndexes.map(index => plan.tanks[index]));
       return meter;
     });

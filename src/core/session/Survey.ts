@@ -20,7 +20,7 @@ export class Survey {
       areaHa: session.measuredAreaHa ?? 0,
       partial: session.flags.includes('partialArea'),
     });
-    this.meters = new ProductMeters(this.coverage, {
+    this.meters = new ProductMeters(this.coverage.odometer, {
       widthM,
       fieldHa: 0,
       tanks: tanks.map(({assignment: tank}) =>
@@ -82,6 +82,6 @@ export class Survey {
       partial: partial || unmeasured,
     });
     this.coverage.setApplying(nowMs, session.state === 'applying');
-    this.meters = new ProductMeters(this.coverage, plan);
+    this.meters = new ProductMeters(this.coverage.odometer, plan);
   }
 }
