@@ -15,6 +15,7 @@ module.exports = {
   // A later entry replaces an earlier one, so each layer lists all that it may not import.
   overrides: [
     forbid(['src/**'], [...TOOLING, ...DEVICES]),
+    forbid(['src/components/**'], [...TOOLING, ...DEVICES, '**/screens/**']),
     forbid(['src/devices/**'], [...TOOLING, ...UI, '**/tasks/**']),
     forbid(['src/tasks/**'], [...TOOLING, ...DEVICES, ...UI, 'react-native']),
     forbid(['src/database/**'], [...TOOLING, ...DEVICES, ...UI, '**/tasks/**']),
@@ -25,8 +26,8 @@ module.exports = {
           'error',
           {
             selector:
-              'ImportDeclaration[source.value=/^[^.]|(database|tasks|devices|contexts|components|screens|server|demo|cli)\\u002F/]',
-            message: 'core imports nothing outside itself.',
+              'ImportDeclaration[source.value=/^(?!date-fns\\u002F)[^.]|(database|tasks|devices|contexts|components|screens|server|demo|cli)\\u002F/]',
+            message: 'core imports only itself and date-fns.',
           },
         ],
         'no-restricted-properties': [

@@ -1,3 +1,4 @@
+import '@testing-library/react-native';
 import {setUpPhone} from './doubles/phone';
 
 jest.mock('../../src/App', () => 'App');
@@ -39,9 +40,16 @@ test.each([
 ])(
   '%s with the key %j gets a map of the pin that takes no touches',
   (os, key) => {
-    const {props} = launch(os, key).mapView({lat: 42, lon: -93});
-    expect(props.pointerEvents).toBe('none');
-    expect(props.children.props.children.props.coordinate).toEqual({
+    const {mapView: FieldMap} = launch(os, key);
+    const {render} = require('@testing-library/react-native/pure');
+    const map = render(
+      require('react').createElement(FieldMap, {lat: 42, lon: -93}),
+    );
+    expect(map.getByLabelText("Map of the field's pin")).toHaveProp(
+      'pointerEvents',
+      'none',
+    );
+    expect(map.UNSAFE_getByType('Marker')).toHaveProp('coordinate', {
       latitude: 42,
       longitude: -93,
     });

@@ -8,6 +8,12 @@ import {CAB_TARGET, RADIUS, TARGET, useColors, type ColorName} from './theme';
 import Touchable from './Touchable';
 import type {Action} from './useAction';
 
+interface Look {
+  ink: ColorName;
+  fill?: ColorName;
+  edge?: ColorName;
+}
+
 const KINDS = {
   primary: {ink: 'onPrimary', fill: 'primary', edge: 'primary'},
   outline: {ink: 'primary', edge: 'primary'},
@@ -21,6 +27,8 @@ export interface ButtonProps {
   onPress: Action;
   kind?: keyof typeof KINDS;
   icon?: IconName;
+  /** For an outline on a coloured ground. */
+  color?: ColorName;
   /** A promise from `onPress` shows this by itself. */
   busy?: boolean;
   disabled?: boolean;
@@ -33,17 +41,16 @@ const ActionButton = ({
   onPress,
   kind = 'primary',
   icon,
+  color,
   busy,
   disabled,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement => {
   const colors = useColors();
-  const {
-    ink,
-    fill,
-    edge,
-  }: {ink: ColorName; fill?: ColorName; edge?: ColorName} = KINDS[kind];
+  const {ink, fill, edge}: Look = color
+    ? {ink: color, edge: color}
+    : KINDS[kind];
   return (
     <Touchable
       aria-label={accessibilityLabel}

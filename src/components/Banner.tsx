@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import ActionButton from './ActionButton';
 import AppText from './AppText';
 import {useBannerPlace} from './BannerSlot';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import {CAB_TARGET, RADIUS, TARGET, useColors} from './theme';
-import Touchable from './Touchable';
+import {RADIUS, TARGET, useColors} from './theme';
 import type {Action} from './useAction';
 
 const TONES = {
@@ -84,19 +84,13 @@ const Banner = ({
             styles.actions,
             tight && [styles.tightActions, {flexBasis: 128 * actions.length}],
           ]}>
-          {actions.map(({label, onPress}) => (
-            <Touchable
-              key={label}
-              onPress={onPress}
-              style={[
-                styles.action,
-                tight && styles.tightAction,
-                {borderColor: colors[ink]},
-              ]}>
-              <AppText variant="strong" color={ink} centered {...small}>
-                {label}
-              </AppText>
-            </Touchable>
+          {actions.map(action => (
+            <ActionButton
+              key={action.label}
+              {...action}
+              color={ink}
+              style={styles.action}
+            />
           ))}
         </View>
       )}
@@ -115,15 +109,7 @@ const styles = StyleSheet.create({
   message: {fontSize: 15},
   dismiss: {margin: -10, marginLeft: -4},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  action: {
-    flexGrow: 1,
-    flexBasis: 120,
-    minHeight: CAB_TARGET,
-    justifyContent: 'center',
-    paddingHorizontal: 6,
-    borderRadius: 8,
-    borderWidth: 2,
-  },
+  action: {flexGrow: 1, flexBasis: 120, paddingHorizontal: 6},
 });
 
 export default Banner;

@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {IconButton as PaperIconButton} from 'react-native-paper';
 import type {IconName} from './glyphs';
-import Icon from './Icon';
 import {TARGET, useColors, type ColorName} from './theme';
-import Touchable from './Touchable';
-import type {Action} from './useAction';
+import {useAction, type Action} from './useAction';
 
 export interface IconButtonProps {
   icon: IconName;
@@ -18,37 +17,29 @@ export interface IconButtonProps {
 }
 
 const IconButton = ({
-  icon,
   label,
   onPress,
   color = 'primary',
   filled,
-  disabled,
+  ...button
 }: IconButtonProps): ReactElement => {
   const colors = useColors();
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      disabled={disabled}
-      style={[styles.target, filled && {backgroundColor: colors.primary}]}>
-      <Icon
-        name={icon}
-        size={26}
-        color={colors[filled ? 'onPrimary' : color]}
-      />
-    </Touchable>
+    <PaperIconButton
+      {...button}
+      accessibilityLabel={label}
+      onPress={useAction(onPress).press}
+      size={26}
+      iconColor={colors[filled ? 'onPrimary' : color]}
+      containerColor={filled ? colors.primary : undefined}
+      mode={filled ? 'contained' : undefined}
+      style={styles.target}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  target: {
-    width: TARGET,
-    height: TARGET,
-    borderRadius: TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  target: {width: TARGET, height: TARGET, borderRadius: TARGET / 2, margin: 0},
 });
 
 export default IconButton;

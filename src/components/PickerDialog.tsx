@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
 import ActionButton from './ActionButton';
-import ChoiceCard from './ChoiceCard';
 import Dialog from './Dialog';
 import List from './List';
+import ListCard from './ListCard';
 import type {OptionsProps} from './options';
 import {useSearch} from './useSearch';
 
@@ -31,7 +31,7 @@ const PickerDialog = <Value,>({
         items={found}
         keyOf={option => String(option.value)}
         renderItem={item => (
-          <ChoiceCard
+          <ListCard
             title={item.label}
             selected={item.value === value}
             onPress={async () => {

@@ -6,7 +6,6 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {isBounce} from './isBounce';
 import {useAction, type Action} from './useAction';
 
 interface Props extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
@@ -24,14 +23,14 @@ const Touchable = ({
   disabled,
   ...rest
 }: Props): ReactElement => {
-  const {run, busy} = useAction(onPress);
+  const {press, busy} = useAction(onPress);
   return (
     <Pressable
       role="button"
       aria-busy={busy}
       {...rest}
       disabled={disabled}
-      onPress={event => isBounce(event) || run()}
+      onPress={press}
       style={({pressed}) => [
         style,
         pressed && styles.pressed,

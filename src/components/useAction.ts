@@ -1,5 +1,7 @@
 import {createContext, useContext, useRef, useState} from 'react';
+import type {GestureResponderEvent} from 'react-native';
 import {messageOf} from '../core/forms';
+import {isBounce} from './isBounce';
 
 /** What a control does. It may return a promise, and may throw an error whose message is for the user. */
 export type Action = () => unknown;
@@ -13,8 +15,12 @@ export const FailureContext = createContext<(message: string | null) => void>(
   },
 );
 
-/** Runs an action one press at a time, and shows its failure on the enclosing page or dialog. */
-export function useAction(action: Action): {run: () => void; busy: boolean} {
+/** Runs an action one press at a time, and shows its failure on the enclosing page or dialog. `press` also ignores a bounce. */
+export function useAction(action: Action): {
+  run: () => void;
+  press: (event: GestureResponderEvent) => void;
+  busy: boolean;
+} {
   const showFailure = useContext(FailureContext);
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -40,5 +46,5 @@ export function useAction(action: Action): {run: () => void; busy: boolean} {
       void attempt();
     }
   };
-  return {run, busy};
+  return {run, press: event => isBounce(event) || run(), busy};
 }

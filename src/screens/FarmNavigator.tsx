@@ -36,32 +36,20 @@ const FarmNavigator = (): ReactElement => (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="EquipmentList" component={EquipmentList} />
-      <Stack.Screen
-        name="EquipmentEdit"
-        component={EquipmentEdit}
-        initialParams={{}}
-      />
+      <Stack.Screen name="EquipmentEdit" component={EquipmentEdit} />
       <Stack.Screen name="FieldList" component={FieldList} />
-      <Stack.Screen name="FieldEdit" component={FieldEdit} initialParams={{}} />
+      <Stack.Screen name="FieldEdit" component={FieldEdit} />
       <Stack.Screen name="ProductList" component={ProductList} />
-      <Stack.Screen
-        name="ProductEdit"
-        component={ProductEdit}
-        initialParams={{}}
-      />
+      <Stack.Screen name="ProductEdit" component={ProductEdit} />
       <Stack.Screen name="PairScale" component={PairScale} />
       <Stack.Screen name="TareScale" component={TareScale} />
       <Stack.Screen name="CalibrateScale" component={CalibrateScale} />
-      <Stack.Screen
-        name="SessionSetup"
-        component={SessionSetup}
-        initialParams={{}}
-      />
+      <Stack.Screen name="SessionSetup" component={SessionSetup} />
       <Stack.Screen name="FinishSummary" component={FinishSummary} />
       <Stack.Screen name="SessionDetail" component={SessionDetail} />
       <Stack.Screen name="SessionCorrection" component={SessionCorrection} />
       <Stack.Screen name="LotDetail" component={LotDetail} />
-      <Stack.Screen name="LotEdit" component={LotEdit} initialParams={{}} />
+      <Stack.Screen name="LotEdit" component={LotEdit} />
       <Stack.Screen name="HarvestImport" component={HarvestImport} />
       <Stack.Screen name="DeviceAdd" component={DeviceAdd} />
     </Stack.Navigator>

@@ -13,8 +13,7 @@ const SPREADSHEET_DAY_OF_1970 = 25569;
 const DIGI_STAR_MONTHS = 'JA FE MR AP MY JN JL AU SE OC NO DE'.split(' ');
 
 /** A load known only by its season is filed in the middle of it, at midnight. One with a date is filed at noon. */
-export const undatedIn = (season: number): EpochMs =>
-  new Date(season, 6, 1).getTime();
+const undatedIn = (season: number): EpochMs => new Date(season, 6, 1).getTime();
 
 export const isUndated = (at: EpochMs): boolean =>
   at === undatedIn(new Date(at).getFullYear());
@@ -27,6 +26,8 @@ export function describeDays(from: EpochMs, to: EpochMs): string {
   return [...new Set(days)].join(' to ');
 }
 
+const dayWords = (date: Date): string => date.toDateString().slice(4);
+
 /** Spells out 27OC26, 20261003, a spreadsheet's day number, or seconds or milliseconds since 1970. */
 const spellOut = (text: string): string =>
   text
@@ -35,9 +36,11 @@ const spellOut = (text: string): string =>
     )
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(/^(\d{5})(?:[.,]\d+)?$/, (_, day) =>
-      formatDate(+new Date(1970, 0, day - SPREADSHEET_DAY_OF_1970 + 1)),
+      dayWords(new Date(1970, 0, day - SPREADSHEET_DAY_OF_1970 + 1)),
     )
-    .replace(/^(\d{10})(?:\d{3}|[.,]\d+)?$/, (_, s) => formatDate(s * 1000));
+    .replace(/^(\d{10})(?:\d{3}|[.,]\d+)?$/, (_, s) =>
+      dayWords(new Date(s * 1000)),
+    );
 
 /** Reads a date that has no time of day in it. One with no year is in `season`, or is null without that. */
 export function readDay(cell: string, season = NaN): WrittenDay | null {

@@ -1,27 +1,14 @@
+import {format} from 'date-fns/format';
 import type {EpochMs} from '../records/types';
 
-export const MONTHS = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-];
+export const MONTHS = Array.from({length: 12}, (_, month) =>
+  format(new Date(2000, month), 'MMMM'),
+);
 const FIRST_YEAR = 1970;
 const LAST_YEAR = 2199;
 
 /** "12 Mar 2027", in the phone's time zone. */
-export function formatDate(at: EpochMs): string {
-  const date = new Date(at);
-  return `${date.getDate()} ${MONTHS[date.getMonth()].slice(0, 3)} ${date.getFullYear()}`;
-}
+export const formatDate = (at: EpochMs): string => format(at, 'd MMM yyyy');
 
 /** Noon, so that the day holds in a neighbouring time zone. Empty if there is no such day. */
 function noonOf(year: number, month: number, day: number): EpochMs[] {
