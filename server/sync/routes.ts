@@ -1,5 +1,8 @@
-import type {FastifyInstance} from 'fastify';
-import {setTimeout as sleep} from 'node:timers/promises';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 import {z} from 'zod';
 import {MAX_PAGE_RECORDS} from '../../src/core/sync/wire';
 import {signedIn} from '../accounts/tokens';
@@ -43,12 +46,18 @@ function parseJson(body: unknown): unknown {
 
 export function syncRoutes(app: FastifyInstance, backend: Backend): void {
   const turns = new Turns(MAX_WAITING_CALLS, 'backup calls');
-  function inTurn(userId: string, work: () => Promise<string>) {
+  function inTurn(
+    {caller, socket}: FastifyRequest,
+    work: () => Promise<string>,
+  ) {
     const cameAtMs = performance.now();
-    return turns.take(userId, async () => {
+    return turns.take(caller.userId, async () => {
+      if (socket.destroyed) {
+        throw new Refusal(408, 'The caller has hung up.');
+      }
       // A call that had to wait rests first, so that a flood leaves the server mostly free for others.
       const restMs = Math.min(performance.now() - cameAtMs, MAX_REST_MS);
-      await (restMs > 1 && sleep(restMs));
+      await (restMs > 1 ? sleep(restMs) : nextTurn());
       return work();
     });
   }
@@ -64,10 +73,13 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
     sync.post(
       '/sync/push',
       {...signedIn(backend), bodyLimit: PUSH_LIMIT_BYTES},
-      ({caller: {userId}, query, body}, reply) =>
-        inTurn(userId, async () => {
-          const {all} = parseRequest(pushQuery, query);
-          const {records, cursor} = parseRequest(pushBody, parseJson(body));
+      (request, reply) =>
+        inTurn(request, async () => {
+          const {all} = parseRequest(pushQuery, request.query);
+          const {records, cursor} = parseRequest(
+            pushBody,
+            parseJson(request.body),
+          );
           if (records.length > MAX_PAGE_RECORDS) {
             throw new Refusal(
               413,
@@ -76,7 +88,7 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
           }
           const json = await push(
             backend,
-            userId,
+            request.caller.userId,
             readCursor(cursor, all),
             records,
           );
@@ -85,18 +97,18 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
         }),
     );
 
-    sync.get(
-      '/sync/pull',
-      signedIn(backend),
-      async ({caller: {userId}, query}, reply) => {
-        const {since, limit, count, all} = parseRequest(pullQuery, query);
-        const cursor = readCursor(since, all);
-        const json = await inTurn(userId, () =>
-          pull(backend, userId, {cursor, limit, countRemaining: count}),
-        );
-        reply.type('application/json');
-        return json;
-      },
-    );
+    sync.get('/sync/pull', signedIn(backend), async (request, reply) => {
+      const {since, limit, count, all} = parseRequest(pullQuery, request.query);
+      const cursor = readCursor(since, all);
+      const json = await inTurn(request, () =>
+        pull(backend, request.caller.userId, {
+          cursor,
+          limit,
+          countRemaining: count,
+        }),
+      );
+      reply.type('application/json');
+      return json;
+    });
   });
 }
