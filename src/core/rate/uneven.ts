@@ -33,9 +33,12 @@ export function addLead(lead: Drawdown, total: Sample, leadKg: number): void {
 
 /** The first tank's part of the drop. It stays near a half until the weights show otherwise. */
 export function firstShareOf(lead: Hypothesis[], totalKgPerHa: number): number {
-  const {r, rr} = likeliest(lead);
-  const trust = 1 / (1 + rr / (USUAL_LEAD * totalKgPerHa) ** 2);
-  return Math.max(0, Math.min(1, (1 + (trust * r) / totalKgPerHa) / 2));
+  const usualVariance = (USUAL_LEAD * totalKgPerHa) ** 2;
+  const leadKgPerHa = lead.reduce(
+    (sum, {chance, r, rr}) => sum + (chance * r) / (1 + rr / usualVariance),
+    0,
+  );
+  return Math.max(0, Math.min(1, (1 + leadKgPerHa / totalKgPerHa) / 2));
 }
 
 /** `lead` is of the first tank's weight less the second's, and `totalKgPerHa` the rate of both. */

@@ -88,7 +88,7 @@ function suppliesOf(
   const levels = tankIndexes.map(index => tanks[index]);
   const plans = tankIndexes.map(index => plan.tanks[index]);
   const rowsKgPerHa =
-    estimate?.steadyKgPerHa ?? estimate?.band?.kgPerHa ?? targetKgPerHa;
+    estimate?.band?.kgPerHa ?? estimate?.steadyKgPerHa ?? targetKgPerHa;
   if (delivery || !rowsKgPerHa || levels.some(tank => tank.heldKg === null)) {
     return [];
   }
