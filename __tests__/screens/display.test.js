@@ -104,3 +104,24 @@ test('a short swipe removes nothing, the button does, and that can be undone', a
   await viewer.press('Undo');
   expect(shows('North crew')).toBe(true);
 });
+
+test("a tender's driver sees the products and how long the first tank will last, and no position", async () => {
+  await cab.weigh(800, 60);
+  const {recorder} = cab.farm;
+  await cab.act(() => recorder.begin({equipmentId: 'equipment', fieldId: 'field', productIds: ['product', 'product']}));
+  await cab.advance(5);
+  await cab.act(() => recorder.apply());
+  cab.machine.drive();
+  await cab.advance(150);
+  await addDevice(viewer, code);
+  await viewer.advance(5);
+  expect(viewer.screen.getAllByText('Corn 111')).toHaveLength(2);
+  expect(shows(/^Right empty in (4\.\d ha|1[01] ac), about 1[6-8] min$/)).toBe(
+    true,
+  );
+  const reply = await viewer.farm.server.call(
+    'GET',
+    `/live/${code.replace(' ', '')}`,
+  );
+  expect(JSON.stringify(reply)).not.toMatch(/"(lat|lon)"/);
+});

@@ -1,6 +1,13 @@
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
-import {list, text} from '../../src/core/records/columns';
+import {
+  flag,
+  list,
+  nullable,
+  number,
+  object,
+  text,
+} from '../../src/core/records/columns';
 import {MAX_TANKS, TABLES} from '../../src/core/records/tables';
 import type {LiveWeights, SharingReply} from '../../src/core/sync/live';
 import {signedIn} from '../accounts/tokens';
@@ -24,6 +31,9 @@ const sharingBody = z.object({
   shareCode: columnRule(TABLES.settings.shareCode),
 });
 
+const {name, kind} = TABLES.products;
+const forecast = number(0, Number.MAX_VALUE);
+
 const liveBody = objectRule({
   deviceName: TABLES.equipment.name,
   tanksKg: list(TABLES.samples.kg, 1, MAX_TANKS),
@@ -34,6 +44,15 @@ const liveBody = objectRule({
   bushelWeightsKg: columnRule(
     list(TABLES.products.bushelWeightKg, 1, MAX_TANKS),
   ).optional(),
+  products: columnRule(
+    list(nullable(object({name, kind})), 1, MAX_TANKS),
+  ).optional(),
+  untilEmpty: objectRule({
+    tankIndex: nullable(TABLES.samples.tankIndex),
+    areaHa: forecast,
+    minutes: nullable(forecast),
+    enough: flag,
+  }).nullish(),
 }) as z.ZodType as z.ZodType<LiveWeights & {deviceId: string}>;
 
 export function sharingRoutes(app: FastifyInstance, backend: Backend): void {

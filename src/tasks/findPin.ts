@@ -10,6 +10,7 @@ const PATIENCE_MS = 20_000;
 export function findPin(
   {location, clock}: Devices,
   onResult: (result: Fix | LocationProblem) => void,
+  goodAccuracyM = GOOD_ACCURACY_M,
 ): Stop {
   let best: Fix | null = null;
   let ended = false;
@@ -34,7 +35,7 @@ export function findPin(
           return;
         }
         best = best && best.accuracyM < fix.accuracyM ? best : fix;
-        if (best.accuracyM <= GOOD_ACCURACY_M) {
+        if (best.accuracyM <= goodAccuracyM) {
           end(best);
         }
       },

@@ -2,11 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSettings} from '../../contexts';
 import type {Product} from '../../core/records/types';
-import {
-  plainWeightUnit,
-  productWeightUnit,
-  totalWeightUnit,
-} from '../../core/units';
+import {productWeightUnit, totalWeightUnit} from '../../core/units';
 import {MAX_PAGE_WIDTH, PAGE_MARGIN} from '../theme';
 import CabText from './CabText';
 import {CARD_GAP, cardLayout} from './cardLayout';
@@ -29,7 +25,7 @@ interface Props {
 
 /** The weights of the selected equipment's tanks. */
 const TankCards = ({
-  products,
+  products = [],
   typedKg = [],
   low = [],
   compact = false,
@@ -42,9 +38,8 @@ const TankCards = ({
   const tankCount = equipment?.tankCount ?? 0;
   const tankProducts = Array.from(
     {length: tankCount},
-    (_, index) => products?.[index] ?? null,
+    (_, index) => products[index] ?? null,
   );
-  const plainUnit = products ? null : plainWeightUnit(units);
   const slots = tankProducts.map((product, index): TankSlot => ({
     index,
     label:
@@ -55,7 +50,7 @@ const TankCards = ({
     capacityKg: equipment?.capacitiesKg[index] ?? null,
     typedKg: typedKg[index] ?? null,
     low: low.includes(index),
-    unit: plainUnit ?? productWeightUnit(units, product),
+    unit: productWeightUnit(units, product),
   }));
   const digitsEm = useDigitsEm(slots);
   const layout = cardLayout({
@@ -84,10 +79,7 @@ const TankCards = ({
         ))}
       </View>
       {tankCount > 1 && (
-        <TotalRow
-          slots={slots}
-          unit={plainUnit ?? totalWeightUnit(units, tankProducts)}
-        />
+        <TotalRow slots={slots} unit={totalWeightUnit(units, tankProducts)} />
       )}
       {!!note && (
         <CabText variant="caption" centered>

@@ -124,6 +124,10 @@ export const shortest = (supplies: Supply[]): Supply | null =>
     null,
   );
 
+/** Whether it is worth naming: another will go clearly further. */
+export const standsOut = (first: Supply, supplies: Supply[]): boolean =>
+  supplies.some(each => each.rangeHa > 1.15 * first.rangeHa);
+
 /** How far the tanks will go, and what the field still needs. `before` is the advice that this replaces. */
 export function advise(
   plan: Plan,

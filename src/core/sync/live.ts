@@ -1,4 +1,5 @@
 import {SHARE_CODE_LENGTH} from '../records/tables';
+import type {Product} from '../records/types';
 
 /** Without 0, O, 1, I and L, which are taken for one another. */
 export const SHARE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -11,6 +12,15 @@ export interface LiveWeights {
   state: string;
   tankLabels?: string[];
   bushelWeightsKg?: (number | null)[];
+  products?: (Pick<Product, 'name' | 'kind'> | null)[];
+  /** Until the run ends. `tankIndex` is null where the tanks empty together, and `minutes` while not applying. */
+  untilEmpty?: {
+    tankIndex: number | null;
+    areaHa: number;
+    minutes: number | null;
+    /** It will last the field. */
+    enough: boolean;
+  } | null;
 }
 
 export interface LiveDevice extends LiveWeights {

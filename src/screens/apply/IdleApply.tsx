@@ -9,7 +9,7 @@ import {useLive} from '../../components/live/useLive';
 import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import {useFarm, useFocusedStore, useStored} from '../../contexts';
-import {lastSessionOf} from '../../database/sessions';
+import {productsOn} from '../../database/tankProducts';
 import {useCatalog} from '../session/useSessionNames';
 import ApplyHeader from './ApplyHeader';
 import EquipmentSwitch from './EquipmentSwitch';
@@ -27,10 +27,10 @@ const IdleApply = (): ReactElement => {
     useFarm().backup.store,
     state => state.lastSuccessAt === null,
   );
-  const last = useStored(
-    ['lastSession', equipment?.id],
-    ['sessions'],
-    async database => equipment && lastSessionOf(database, equipment.id),
+  const products = useStored(
+    ['productsOn', equipment?.id],
+    ['sessions', 'tankAssignments', 'products', 'equipment'],
+    async database => equipment && productsOn(database, equipment),
   ).data;
 
   if (!catalog || !equipment) {
@@ -52,10 +52,6 @@ const IdleApply = (): ReactElement => {
       </Page>
     );
   }
-  // The tanks are taken to hold what they held last, which gives them their bushel weights.
-  const products = (last?.tanks ?? []).map(
-    tank => catalog.products.get(tank.productId) ?? null,
-  );
   const start = (): void => navigation.navigate('SessionSetup', {});
   return (
     <Page
@@ -67,7 +63,7 @@ const IdleApply = (): ReactElement => {
       <ApplyHeader title={equipment.name} subtitle="No field open" />
       {steps && <Banner icon="sprout" {...steps} />}
       <OtherPhoneBanner />
-      <TankCards products={products} />
+      <TankCards products={products ?? []} />
       <LinkBanner onTypeWeights={steps ? undefined : start} />
       <EquipmentSwitch selectedId={equipment.id} />
     </Page>

@@ -1,10 +1,7 @@
 import type {Product} from '../../core/records/types';
-import {shortest, type Supply} from '../../core/session/advice';
+import {shortest, standsOut, type Supply} from '../../core/session/advice';
 import type {SessionView} from '../../core/session/view';
 import {formatWeight, roughArea, type Units} from '../../core/units';
-
-/** Halves that will run out within this of each other are as good as even. */
-const EVEN = 1.15;
 
 interface UsageWords {
   verb: string;
@@ -30,9 +27,7 @@ export function usageWords(
   const first = shortest(supplies);
   const range = first && {
     area: roughArea(first.rangeHa, units).text,
-    tank: supplies.some(each => each.rangeHa > EVEN * first.rangeHa)
-      ? labelOf(first)
-      : null,
+    tank: standsOut(first, supplies) ? labelOf(first) : null,
   };
   const named =
     range?.tank ?? (first && view.products.length > 1 ? labelOf(first) : null);

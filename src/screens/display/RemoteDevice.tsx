@@ -5,7 +5,8 @@ import Icon from '../../components/Icon';
 import {RADIUS, useColors} from '../../components/theme';
 import {useSettings} from '../../contexts';
 import {lastSeen, type LiveDevice} from '../../core/sync/live';
-import {formatWeight} from '../../core/units';
+import {formatWeight, roughArea, type Units} from '../../core/units';
+import {durationWords} from '../../core/units/durations';
 
 const STATE_WORDS = new Map([
   ['idle', 'No field open'],
@@ -13,6 +14,23 @@ const STATE_WORDS = new Map([
   ['applying', 'Applying'],
   ['paused', 'Paused'],
 ]);
+
+/** "Right empty in 1.6 ac, about 9 min". The time is left out once it is no longer live. */
+function forecastWords(
+  {untilEmpty, tankLabels, ageMs}: LiveDevice,
+  units: Units,
+): string | null {
+  if (!untilEmpty) {
+    return null;
+  }
+  const {tankIndex, areaHa, minutes, enough} = untilEmpty;
+  const label = tankIndex !== null && tankLabels?.[tankIndex];
+  const time =
+    minutes === null || lastSeen(ageMs)
+      ? ''
+      : `, about ${durationWords(60 * Math.floor(minutes))}`;
+  return `${label ? `${label} empty` : 'Empty'} in ${roughArea(areaHa, units).text}${time}${enough ? '. Enough for this field' : ''}`;
+}
 
 interface Props {
   device: LiveDevice;
@@ -22,15 +40,26 @@ interface Props {
 const RemoteDevice = ({device, named}: Props): ReactElement => {
   const colors = useColors();
   const units = useSettings();
-  const {deviceName, tanksKg, tankLabels, bushelWeightsKg, state} = device;
+  const {deviceName, tanksKg, tankLabels, bushelWeightsKg, products, state} =
+    device;
   const age = lastSeen(device.ageMs);
   const [ink, fill] = age
     ? (['onAmberBand', 'amberBand'] as const)
     : (['onGreenBand', 'greenBand'] as const);
   const weights = tanksKg.map((kg, tank) =>
-    formatWeight(kg, units, {bushelWeightKg: bushelWeightsKg?.[tank] ?? null}),
+    formatWeight(
+      kg,
+      units,
+      products?.[tank] === null
+        ? null
+        : {
+            ...products?.[tank],
+            bushelWeightKg: bushelWeightsKg?.[tank] ?? null,
+          },
+    ),
   );
   const note = weights.find(weight => weight.note)?.note;
+  const forecast = forecastWords(device, units);
   return (
     <View style={styles.device}>
       {named && <AppText variant="strong">{deviceName}</AppText>}
@@ -60,6 +89,11 @@ const RemoteDevice = ({device, named}: Props): ReactElement => {
               <AppText centered>
                 {label}, <AppText variant="strong">{weight.unit}</AppText>
               </AppText>
+              {!!products?.[tank] && (
+                <AppText variant="caption" numberOfLines={1}>
+                  {products[tank].name}
+                </AppText>
+              )}
               <AppText variant="hero" color={age ? 'secondaryText' : 'figure'}>
                 {weight.number}
               </AppText>
@@ -67,6 +101,11 @@ const RemoteDevice = ({device, named}: Props): ReactElement => {
           );
         })}
       </View>
+      {!!forecast && (
+        <AppText variant="heading" color={age ? 'secondaryText' : 'text'}>
+          {forecast}
+        </AppText>
+      )}
       {!!note && <AppText variant="caption">{note}</AppText>}
     </View>
   );

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import ActionButton, {type ButtonProps} from '../../components/ActionButton';
 import ChoiceCard from '../../components/ChoiceCard';
 import StepPage from '../../components/StepPage';
@@ -13,6 +13,8 @@ interface Props {
   choices: {id: string; name: string; detail: string}[];
   selectedId: string | undefined;
   add: ButtonProps;
+  /** Stands over the choices. */
+  header: ReactNode;
   last: boolean;
   onChoose: (id: string) => Promise<void>;
   onBack: () => void;
@@ -23,6 +25,7 @@ const ChoiceStep = ({
   choices,
   selectedId,
   add,
+  header,
   last,
   onChoose,
   ...page
@@ -39,7 +42,14 @@ const ChoiceStep = ({
       onNext={() => selected && onChoose(selected.id)}>
       <List
         items={[...found, null]}
-        header={box}
+        header={
+          (header || box) && (
+            <>
+              {header}
+              {box}
+            </>
+          )
+        }
         renderItem={choice =>
           choice ? (
             <ChoiceCard

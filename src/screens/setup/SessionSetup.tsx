@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import Page from '../../components/Page';
 import Pending from '../../components/Pending';
-import {useStored} from '../../contexts';
+import {useFarm, useStored} from '../../contexts';
 import {listByName} from '../../database/catalog';
+import {latestJobs, workedPlaces} from '../../database/fieldWork';
 import {readSession} from '../../database/sessions';
 import type {ScreenProps} from '../routes';
 import SetupFlow from './SetupFlow';
@@ -12,13 +13,19 @@ const SessionSetup = ({
   route,
 }: ScreenProps<'SessionSetup'>): ReactElement => {
   const {after} = route.params;
+  const {clock} = useFarm().devices;
   const query = useStored(
     ['setup', after?.sessionId],
-    ['equipment', 'fields', 'products'],
+    ['equipment', 'fields', 'products', 'sessions'],
     async database => ({
       equipment: await listByName(database, 'equipment'),
       fields: await listByName(database, 'fields'),
       products: await listByName(database, 'products'),
+      jobs: {
+        seed: await latestJobs(database, 'seed', clock.wallMs()),
+        fertilizer: await latestJobs(database, 'fertilizer', clock.wallMs()),
+      },
+      workedAt: await workedPlaces(database),
       after: after
         ? {
             ...(await readSession(database, after.sessionId)),

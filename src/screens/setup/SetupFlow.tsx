@@ -1,18 +1,33 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import Segmented from '../../components/Segmented';
 import {useFarm, useSettings, useStored} from '../../contexts';
-import type {Equipment, Field, Product} from '../../core/records/types';
+import type {LatLon} from '../../core/coverage/FixFilter';
+import type {
+  Equipment,
+  Field,
+  Product,
+  ProductKind,
+} from '../../core/records/types';
+import {fieldChoices, type FieldJob} from '../../core/session/fieldChoice';
 import type {SessionRecords} from '../../core/session/opening';
 import {lastSessionOf} from '../../database/sessions';
 import ChoiceStep from './ChoiceStep';
 import {equipmentStep, fieldStep, tankSteps} from './steps';
+import {useHere} from './useHere';
 
 const TITLES = {field: 'Next field', product: 'Change product'};
+const KEEPING = [
+  {value: true, label: 'Same products'},
+  {value: false, label: 'Other products'},
+];
 
 interface Props {
   equipment: Equipment[];
   fields: Field[];
   products: Product[];
+  jobs: Record<ProductKind, Map<string, FieldJob>>;
+  workedAt: Map<string, LatLon>;
   /** The saved session that this one carries on from, and the one thing to ask anew. */
   after: (SessionRecords & {change: keyof typeof TITLES}) | null;
   onStarted: () => void;
@@ -23,6 +38,8 @@ const SetupFlow = ({
   equipment,
   fields,
   products,
+  jobs,
+  workedAt,
   after,
   onStarted,
 }: Props): ReactElement => {
@@ -46,8 +63,16 @@ const SetupFlow = ({
   const tanks = machine
     ? tankSteps(machine, products, units, lastTanks, answers.tank0)
     : [];
-  const keepsProducts =
+  const [keeping, setKeeping] = useState(true);
+  const mayKeep =
     after?.change === 'field' && lastTanks.length === tanks.length;
+  const keepsProducts = mayKeep && keeping;
+  const here = useHere(
+    fields.length > 1 &&
+      (workedAt.size > 0 || fields.some(({lat}) => lat !== null)),
+  );
+  const kind = machine?.type === 'spreader' ? 'fertilizer' : 'seed';
+  const choices = fieldChoices(fields, jobs[kind], workedAt, here);
   const delivery = machine?.type === 'tender';
   const steps = [
     ...(!after && equipment.length !== 1
@@ -55,7 +80,13 @@ const SetupFlow = ({
       : []),
     ...(after?.change === 'product'
       ? []
-      : [fieldStep(fields, units, delivery, after?.session.fieldId)]),
+      : [
+          fieldStep(choices, units, {
+            delivery,
+            savedId: after?.session.fieldId,
+            nearestFirst: !!here?.prompt,
+          }),
+        ]),
     ...(keepsProducts ? [] : tanks),
   ];
   const at = Math.min(stepIndex, steps.length - 1);
@@ -75,7 +106,8 @@ const SetupFlow = ({
       equipmentId: machine.id,
       fieldId: all.field ?? after?.session.fieldId ?? '',
       productIds: tanks.map(
-        (tank, index) => all[tank.key] ?? lastTanks[index].productId,
+        (tank, index) =>
+          (!keepsProducts && all[tank.key]) || lastTanks[index].productId,
       ),
       carryOver: after !== null,
     });
@@ -92,6 +124,17 @@ const SetupFlow = ({
         label: add.label,
         onPress: () => navigation.navigate(add.route, {}),
       }}
+      header={
+        mayKeep &&
+        key === 'field' && (
+          <Segmented
+            label="Products"
+            options={KEEPING}
+            value={keeping}
+            onChange={setKeeping}
+          />
+        )
+      }
       last={lastStep}
       onChoose={choose}
       onBack={at ? () => setStepIndex(at - 1) : navigation.goBack}

@@ -1,16 +1,18 @@
-import {
-  NO_FIELD,
-  type Equipment,
-  type Field,
-  type Product,
-} from '../../core/records/types';
+import {format} from 'date-fns/format';
+import {NO_FIELD, type Equipment, type Product} from '../../core/records/types';
 import {NO_FIELD_NAME} from '../../core/reports/report';
+import {
+  likeliestFirst,
+  nearestOf,
+  type FieldChoice,
+} from '../../core/session/fieldChoice';
 import type {SessionRecords} from '../../core/session/opening';
 import {
   areaUnitOf,
   formatCount,
   formatTyped,
   formatWeight,
+  progressWords,
   targetWords,
   type Units,
 } from '../../core/units';
@@ -47,24 +49,48 @@ const ANY_FIELD = {
   detail: 'The machine that you fill records it',
 };
 
-export function fieldStep(
-  fields: Field[],
+const DONE_WORDS = {seed: 'Planted', fertilizer: 'Spread'};
+
+function fieldDetail(
+  {field, job, unfinished}: FieldChoice,
   units: Units,
-  delivery: boolean,
-  savedId: string | undefined,
+): string {
+  const area = formatTyped(field.areaHa, areaUnitOf(units)).text;
+  if (!job) {
+    return area;
+  }
+  return unfinished
+    ? progressWords(job.doneHa!, field.areaHa, units)
+    : `${DONE_WORDS[job.kind]} ${format(job.lastAt, 'd MMM')} · ${area}`;
+}
+
+interface FieldQuestion {
+  delivery: boolean;
+  /** The field that has just been saved. */
+  savedId: string | undefined;
+  nearestFirst: boolean;
+}
+
+export function fieldStep(
+  fields: FieldChoice[],
+  units: Units,
+  {delivery, savedId, nearestFirst}: FieldQuestion,
 ): Step {
-  const saved = fields.find(({id}) => id === savedId);
+  const saved = fields.find(({field}) => field.id === savedId)?.field;
+  const nearest = nearestOf(fields, savedId);
   return {
     key: 'field',
     question: delivery ? 'Deliver to which field?' : 'Which field?',
     hint: saved && `${saved.name} is saved.`,
     choices: [
       ...(delivery ? [ANY_FIELD] : []),
-      ...fields.map(({id, name, areaHa}) => ({
-        id,
-        name,
-        detail: formatTyped(areaHa, areaUnitOf(units)).text,
-      })),
+      ...likeliestFirst(fields, nearestFirst ? nearest : undefined).map(
+        choice => ({
+          id: choice.field.id,
+          name: choice.field.name,
+          detail: `${choice === nearest ? 'Nearest · ' : ''}${fieldDetail(choice, units)}`,
+        }),
+      ),
     ],
     add: {label: 'Add a field', route: 'FieldEdit'},
     suggestedId: delivery ? NO_FIELD : undefined,

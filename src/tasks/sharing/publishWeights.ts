@@ -1,7 +1,9 @@
 import {STALE_AFTER_MS} from '../../core/live/link';
 import type {Stop} from '../../core/ports/common';
+import type {Equipment} from '../../core/records/types';
+import {untilEmpty} from '../../core/session/untilEmpty';
 import {LIVE_INTERVAL_MS, type SharingReply} from '../../core/sync/live';
-import {bushelWeightsOn} from '../../database/bushelWeights';
+import {productsOn} from '../../database/tankProducts';
 import type {Recorder} from '../recording/Recorder';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import {ServerError} from '../ServerClient';
@@ -33,25 +35,26 @@ export function publishWeights(
     scale.store.getState().link === 'connected' &&
     clock.monotonicMs() - measuredAtMs <= STALE_AFTER_MS;
 
-  async function send(equipmentId: string): Promise<void> {
-    const products = await bushelWeightsOn(database, equipmentId);
+  async function send(asked: Equipment): Promise<void> {
+    const products = await productsOn(database, asked);
     const {equipment, tanksKg: shownKg} = scale.store.getState();
     const tanksKg = shownKg.slice(0, [...shownKg, null].indexOf(null));
-    if (!isLive() || equipment?.id !== equipmentId || !tanksKg.length) {
+    if (!isLive() || equipment?.id !== asked.id || !tanksKg.length) {
       return;
     }
     nextAtMs = clock.monotonicMs() + LIVE_INTERVAL_MS;
+    const {state, status} = recorder.store.getState();
     const weights = {
       deviceId,
       deviceName: equipment.name,
       tanksKg,
-      state: recorder.store.getState().state ?? 'idle',
+      state: state ?? 'idle',
       tankLabels: equipment.tankLabels,
-      bushelWeightsKg: tanksKg.map(
-        (_, tank) =>
-          products.find(({tankIndex}) => tankIndex === tank)?.bushelWeightKg ??
-          null,
+      bushelWeightsKg: products.map(each => each?.bushelWeightKg ?? null),
+      products: products.map(
+        each => each && {name: each.name, kind: each.kind},
       ),
+      untilEmpty: status && untilEmpty(status.view),
     };
     const reply = await server.call<SharingReply>('PUT', '/live', weights, {
       timeoutMs: TIMEOUT_MS,
@@ -67,7 +70,7 @@ export function publishWeights(
     }
     busy = true;
     try {
-      await send(equipment.id);
+      await send(equipment);
     } catch (error) {
       // With no answer there is nothing to do: a newer weight follows in two seconds.
       const status = error instanceof ServerError ? error.status : null;
