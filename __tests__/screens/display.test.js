@@ -108,7 +108,13 @@ test('a short swipe removes nothing, the button does, and that can be undone', a
 test("a tender's driver sees the products and how long the first tank will last, and no position", async () => {
   await cab.weigh(800, 60);
   const {recorder} = cab.farm;
-  await cab.act(() => recorder.begin({equipmentId: 'equipment', fieldId: 'field', productIds: ['product', 'product']}));
+  await cab.act(() =>
+    recorder.begin({
+      equipmentId: 'equipment',
+      fieldId: 'field',
+      productIds: ['product', 'product'],
+    }),
+  );
   await cab.advance(5);
   await cab.act(() => recorder.apply());
   cab.machine.drive();
