@@ -27,6 +27,11 @@ const COMMANDS: Record<string, Command> = {
     summary: 'Run a recorded day through the session rules',
     load: () => import('./replay'),
   },
+  decode: {
+    operand: 'FILE',
+    summary: "Read the weights in a raw capture of an indicator's bytes",
+    load: () => import('./decode'),
+  },
   harvest: {
     operand: 'FILE',
     summary: "Total a grain cart's CSV as the harvest import would",

@@ -5,11 +5,14 @@ import {openRig} from '../support/rig';
 /** Links the phone to the scale and lists all that it hears. */
 function listen({phone, machine}) {
   const heard = {events: [], frames: []};
-  heard.stop = phone.devices.bluetooth.link(machine.spec.serial, {
-    onConnected: () => heard.events.push('connected'),
-    onDisconnected: () => heard.events.push('disconnected'),
-    onBytes: bytes => heard.frames.push(decodeFrame(bytes)),
-  });
+  heard.stop = phone.devices.bluetooth.link(
+    {id: machine.spec.serial},
+    {
+      onConnected: () => heard.events.push('connected'),
+      onDisconnected: () => heard.events.push('disconnected'),
+      onBytes: bytes => heard.frames.push(decodeFrame(bytes)),
+    },
+  );
   return heard;
 }
 
@@ -52,7 +55,7 @@ test('a scan hears the scale only while it and Bluetooth are on', async () => {
   rig.phone.devices.bluetooth.scan(found);
   await rig.advance(1);
   expect(found).toHaveBeenLastCalledWith(
-    expect.objectContaining({serial: 'PT-1001', name: 'Planter scale'}),
+    expect.objectContaining({id: 'PT-1001', name: 'Planter scale'}),
   );
   found.mockClear();
   rig.phone.set({bluetooth: 'off'});

@@ -1,3 +1,4 @@
+import {ADAPTERS} from '../../src/core/indicators/adapters';
 import {setUpBlePlx} from './doubles/blePlx';
 import {setUpPhone} from './doubles/phone';
 
@@ -11,9 +12,10 @@ function setUp(os, apiLevel) {
     PhoneBluetooth,
   } = require('../../src/devices/bluetooth/PhoneBluetooth');
   const bluetooth = new PhoneBluetooth();
-  const link = () => {
+  const link = (address = {kind: 'scale', id: SERIAL}) => {
     const heard = [];
-    const stop = bluetooth.link(SERIAL, {
+    const stop = bluetooth.link(address, {
+      onRefused: () => heard.push('refused'),
       onConnected: () => heard.push('up'),
       onDisconnected: () => heard.push('down'),
       onBytes: bytes => heard.push([...bytes]),
@@ -48,19 +50,72 @@ describe.each(['android', 'ios'])('on %s', os => {
   });
 
   test('a scan lists scales by name and signal, once their serial number is heard', async () => {
-    radio.addScale('PT-0003', {advertised: null});
+    radio.addScale('PT-0003', {advertised: null, name: null});
     const found = new Map();
     const stop = bluetooth.scan(
-      nearby => found.set(nearby.serial, nearby),
+      nearby => found.set(nearby.id, nearby),
       jest.fn(),
     );
     await phone.advance(1000);
     stop();
     expect([...found.values()]).toEqual([
-      {serial: 'PT-0002', name: 'PT-0002', rssiDbm: -60},
-      {serial: SERIAL, name: 'Planter', rssiDbm: -60},
+      {kind: 'scale', id: 'PT-0002', name: 'PT-0002', rssiDbm: -60},
+      {kind: 'scale', id: SERIAL, name: 'Planter', rssiDbm: -60},
     ]);
     expect(radio.scanning).toBe(false);
+  });
+
+  test.each(ADAPTERS)(
+    'an adapter on $service is listed, linked by its id and heard',
+    async channel => {
+      const adapter = radio.addAdapter(channel, {
+        serviceUUIDs: [channel.service],
+      });
+      const twin = radio.addAdapter(channel);
+      const found = new Map();
+      const stop = bluetooth.scan(
+        ({id, kind}) => found.set(id, kind),
+        jest.fn(),
+      );
+      await phone.advance(1000);
+      stop();
+      expect([found.get(adapter.id), found.get(twin.id)]).toEqual([
+        'adapter',
+        'unknown',
+      ]);
+
+      const {heard} = link({kind: 'adapter', id: twin.id});
+      await phone.advance(1000);
+      twin.send(2, 49);
+      expect([heard, adapter.connections]).toEqual([['up', [2, 49]], 0]);
+      expect(twin.monitor).toMatchObject(channel);
+    },
+  );
+
+  test('an adapter that is sought while a scale is sought is found, and comes back with no search', async () => {
+    scale.on = false;
+    const {stop} = link();
+    await phone.advance(1000);
+    const adapter = radio.addAdapter(ADAPTERS[1]);
+    const {heard} = link({kind: 'adapter', id: adapter.id});
+    await phone.advance(1000);
+    stop();
+    const starts = radio.scanStartsMs.length;
+    adapter.switchOff();
+    await phone.advance(5 * MINUTE_MS);
+    adapter.on = true;
+    await phone.advance(2000);
+    expect([heard, radio.scanStartsMs.length]).toEqual([
+      ['up', 'down', 'up'],
+      starts,
+    ]);
+  });
+
+  test('a device with no serial service is refused', async () => {
+    const {id} = radio.addAdapter({service: 'heart rate'});
+    const {heard} = link({kind: 'unknown', id});
+    await phone.advance(1000);
+    expect(heard).toEqual(['refused']);
   });
 
   test('a link finds its own scale, stops scanning and hands over the bytes', async () => {
@@ -120,7 +175,7 @@ describe.each(['android', 'ios'])('on %s', os => {
   test("a device that advertises another scale's serial number is not listened to", async () => {
     scale.serial = 'PT-0009';
     const {heard} = await linked();
-    expect([scale.connections > 0, heard]).toEqual([true, []]);
+    expect([scale.connections > 0, heard]).toEqual([true, ['refused']]);
   });
 
   test('two listeners share one connection, and a scan still lists the connected scale', async () => {
@@ -137,7 +192,8 @@ describe.each(['android', 'ios'])('on %s', os => {
       1,
     ]);
     expect(onFound).toHaveBeenCalledWith({
-      serial: SERIAL,
+      kind: 'scale',
+      id: SERIAL,
       name: 'Planter',
       rssiDbm: -60,
     });

@@ -1,5 +1,7 @@
 import {equipmentFor, taredScaleFor} from '../../demo/sample/machineRecords';
 import {DEFAULT_SETTINGS} from '../../src/core/records/settings';
+import {localStateStatement} from '../../src/database/statements';
+import {SELECTED_EQUIPMENT} from '../../src/tasks/scale/selection';
 import {START_MS} from './rig';
 
 /**
@@ -12,42 +14,45 @@ export function seedRecords(database, {spec}, changes = {}) {
     record: {...record, ...altered},
   });
   const ratesKgPerHa = spec.tanks.map(tank => tank.rateKgPerHa);
-  return database.save([
-    change(
-      'settings',
-      {...DEFAULT_SETTINGS, weightUnit: 'kg', areaUnit: 'ha'},
-      changes.settings,
-    ),
-    change('scales', taredScaleFor(spec), changes.scale),
-    change('equipment', equipmentFor(spec, 'equipment'), changes.equipment),
-    change(
-      'fields',
-      {id: 'field', name: 'North 160', areaHa: 64, lat: null, lon: null},
-      changes.field,
-    ),
-    change(
-      'products',
-      {
-        id: 'product',
-        name: 'Corn 111',
-        kind: 'seed',
-        bushelWeightKg: 25.4,
-        targetRateKgPerHa: ratesKgPerHa.reduce((a, b) => a + b) || null,
-      },
-      changes.product,
-    ),
-    change(
-      'lots',
-      {
-        id: 'lot',
-        productId: 'product',
-        source: 'vendor',
-        sourceName: 'Co-op',
-        purchasedKg: 5000,
-        purchasedAt: START_MS - 39 * 86_400_000,
-        notes: '',
-      },
-      changes.lot,
-    ),
-  ]);
+  return database.save(
+    [
+      change(
+        'settings',
+        {...DEFAULT_SETTINGS, weightUnit: 'kg', areaUnit: 'ha'},
+        changes.settings,
+      ),
+      change('scales', taredScaleFor(spec), changes.scale),
+      change('equipment', equipmentFor(spec, 'equipment'), changes.equipment),
+      change(
+        'fields',
+        {id: 'field', name: 'North 160', areaHa: 64, lat: null, lon: null},
+        changes.field,
+      ),
+      change(
+        'products',
+        {
+          id: 'product',
+          name: 'Corn 111',
+          kind: 'seed',
+          bushelWeightKg: 25.4,
+          targetRateKgPerHa: ratesKgPerHa.reduce((a, b) => a + b) || null,
+        },
+        changes.product,
+      ),
+      change(
+        'lots',
+        {
+          id: 'lot',
+          productId: 'product',
+          source: 'vendor',
+          sourceName: 'Co-op',
+          purchasedKg: 5000,
+          purchasedAt: START_MS - 39 * 86_400_000,
+          notes: '',
+        },
+        changes.lot,
+      ),
+    ],
+    [localStateStatement(SELECTED_EQUIPMENT, 'equipment')],
+  );
 }

@@ -118,7 +118,7 @@ export class Launch {
         watchStatus: listener => this.watch('bluetooth', listener),
         openSettings: async () => phone.note('bluetoothSettings'),
         scan: onFound => radio.scan(onFound),
-        link: (serial, listener) => radio.link(serial, listener),
+        link: ({id}, listener) => radio.link(id, listener),
       },
       location: {watch: this.watchLocation},
       network: {

@@ -1,7 +1,7 @@
 import type {Frame} from '../../src/core/frames';
 import type {Fix} from '../../src/core/ports/location';
-import type {EquipmentType} from '../../src/core/records/types';
 import {Gps} from './Gps';
+import {Indicator} from './Indicator';
 import {
   CALM_CONDITIONS,
   FIELD_CONDITIONS,
@@ -9,6 +9,7 @@ import {
   STEP_MS,
   STEP_S,
   type MachineSpec,
+  type Preset,
 } from './presets';
 import {Random} from './Random';
 import {ScaleHead} from './ScaleHead';
@@ -20,7 +21,7 @@ const M2_PER_HA = 10_000;
 export const BAG = {kg: 18, kgPerS: 9, waitS: 5};
 
 interface MachineOptions extends Partial<MachineSpec> {
-  preset?: EquipmentType;
+  preset?: Preset;
   seed?: number;
   /** Level ground, no bounce, no glitches and an exact GPS. */
   calm?: boolean;
@@ -30,6 +31,8 @@ interface MachineOptions extends Partial<MachineSpec> {
 export interface Tick {
   atMs: number;
   frame: Frame | null;
+  /** What an indicator sent for that frame. */
+  line: Uint8Array | null;
   fix: Fix | null;
 }
 
@@ -47,6 +50,7 @@ export class Machine {
   readonly tanks: Tank[];
   readonly tractor = new Tractor();
   readonly scale = new ScaleHead();
+  readonly indicator = new Indicator();
   nowMs = 0;
   /** 1.2 meters 20% over each tank's rate. */
   meter = 1;
@@ -73,10 +77,11 @@ export class Machine {
   /** Takes a machine that has been through JSON. */
   static restore(saved: Machine): Machine {
     const machine = new Machine(saved.spec);
-    const {tanks, tractor, scale, gps, random, ...plain} = saved;
+    const {tanks, tractor, scale, indicator, gps, random, ...plain} = saved;
     machine.tanks.forEach((tank, index) => Object.assign(tank, tanks[index]));
     Object.assign(machine.tractor, tractor);
     Object.assign(machine.scale, scale);
+    Object.assign(machine.indicator, indicator);
     Object.assign(machine.gps, gps);
     Object.assign(machine.random, random);
     return Object.assign(machine, plain);
@@ -182,9 +187,11 @@ export class Machine {
       const riderKg = rider?.tank === index ? rider.kg : 0;
       return (emptyKg + tank.contentKg + riderKg) * tilt;
     });
+    const frame = this.scale.step(grossKg, tractor.speedMps, spec, random);
     return {
       atMs,
-      frame: this.scale.step(grossKg, tractor.speedMps, spec, random),
+      frame,
+      line: frame && spec.indicator ? this.indicator.show(frame, spec) : null,
       fix:
         atMs % FIX_INTERVAL_MS
           ? null

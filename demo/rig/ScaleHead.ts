@@ -55,7 +55,7 @@ export class ScaleHead {
         this.zeroShiftKg
       );
     });
-    if (random.chance(spec.glitchChance)) {
+    if (random.chance(spec.glitchChance) && !spec.indicator) {
       raw[Math.floor(random.between(0, raw.length))] +=
         Math.sign(random.normal()) *
         random.between(GLITCH_KG.low, GLITCH_KG.high);

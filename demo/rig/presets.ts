@@ -1,4 +1,5 @@
 import type {EquipmentType} from '../../src/core/records/types';
+import type {LINES} from './indicatorLines';
 
 export const STEP_MS = 100;
 export const STEP_S = STEP_MS / 1000;
@@ -15,8 +16,11 @@ interface TankSpec {
 export interface Build {
   type: EquipmentType;
   name: string;
+  /** The scale's serial number, or the Bluetooth id of an indicator's adapter. */
   serial: string;
   scaleName: string;
+  /** The weights go to an indicator, and not to a scale that speaks the app's protocol. */
+  indicator?: {format: keyof typeof LINES; stepLb: number};
   tanks: TankSpec[];
   widthM: number;
   speedMps: number;
@@ -80,7 +84,9 @@ const tank = (
   rateKgPerHa: number,
 ): TankSpec => ({label, capacityKg, emptyKg, rateKgPerHa});
 
-export const PRESETS: Record<EquipmentType, Build> = {
+export type Preset = EquipmentType | 'indicator';
+
+export const PRESETS: Record<Preset, Build> = {
   planter: {
     type: 'planter',
     name: 'Corn planter',
@@ -120,5 +126,16 @@ export const PRESETS: Record<EquipmentType, Build> = {
     widthM: 3,
     speedMps: 6,
     augerKgPerS: 40,
+  },
+  indicator: {
+    type: 'planter',
+    name: 'Bean planter',
+    serial: 'C4:64:E3:10:5A:7B',
+    scaleName: 'HMSoft',
+    indicator: {format: 'Digi-Star several scales', stepLb: 5},
+    tanks: [tank('Left', 1100, 260, 35), tank('Right', 1100, 255, 35)],
+    widthM: 12.192,
+    speedMps: 2.5,
+    augerKgPerS: 20,
   },
 };

@@ -7,6 +7,8 @@ export interface Switches {
   bluetooth: BluetoothStatus;
   /** The link stays up, and no frame gets through. */
   silent: boolean;
+  /** Ends an adapter's Bluetooth id on this phone, as each iPhone knows a device by an id of its own. */
+  idSuffix: string;
   location: 'allowed' | LocationProblem;
   online: boolean;
   /** The app is in the background, and its timers stall. */
@@ -22,6 +24,7 @@ export type SwitchStore = StoreApi<Switches>;
 export const ALL_WELL: Switches = {
   bluetooth: 'ready',
   silent: false,
+  idSuffix: '',
   location: 'allowed',
   online: true,
   locked: false,

@@ -17,6 +17,22 @@ export function equipmentFor(spec: MachineSpec, id: string): Draft<Equipment> {
 
 /** Its scale, as a tare with empty tanks would leave it. */
 export function taredScaleFor(spec: MachineSpec): Draft<Scale> {
+  const tanks = spec.tanks.map((_, tank) => tank);
+  const asIndicator: Partial<Scale> | undefined = spec.indicator && {
+    tareOffsetsKg: [0, 0],
+    adapterIds: [spec.serial],
+    indicator: {
+      format: spec.indicator.format,
+      scaleOfTank: tanks,
+      keys: tanks.map(() => ({
+        unit: 'lb',
+        net: false,
+        offsetKg: 0,
+        former: [],
+      })),
+      notedAt: 0,
+    },
+  };
   return {
     id: spec.serial,
     name: spec.scaleName,
@@ -25,5 +41,6 @@ export function taredScaleFor(spec: MachineSpec): Draft<Scale> {
     ),
     calibrationFactors: [1, 1],
     lastSeenAt: null,
+    ...asIndicator,
   };
 }

@@ -1,6 +1,5 @@
-import {EQUIPMENT_TYPES} from '../../src/core/records/types';
 import {Machine} from '../rig/Machine';
-import {STEP_MS} from '../rig/presets';
+import {PRESETS, STEP_MS, type Preset} from '../rig/presets';
 import {Rig} from '../rig/Rig';
 import type {SimulatedPhone} from '../rig/SimulatedPhone';
 import type {Switches} from '../rig/switches';
@@ -38,8 +37,11 @@ export class Demo {
   constructor() {
     const saved: SavedRig | null = JSON.parse(local.get(SAVED_KEY) ?? 'null');
     this.rig = new Rig(
-      saved?.machines.map(Machine.restore) ??
-        EQUIPMENT_TYPES.map((preset, seed) => new Machine({preset, seed})),
+      (Object.keys(PRESETS) as Preset[]).map((preset, seed) =>
+        saved?.machines[seed]
+          ? Machine.restore(saved.machines[seed])
+          : new Machine({preset, seed}),
+      ),
       Math.max(saved?.wallMs ?? 0, Date.now()),
     );
     this.rig.machine = this.rig.machines[saved?.riding ?? 0];

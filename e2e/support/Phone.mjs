@@ -33,7 +33,10 @@ export class Phone {
         const {machines} = demo.rig;
         machines.forEach(machine => (machine.calm = chosen.calm));
         demo.ride(
-          machines.find(({spec}) => spec.type === chosen.preset) ?? machines[0],
+          machines.find(
+            ({spec}) =>
+              (spec.indicator ? 'indicator' : spec.type) === chosen.preset,
+          ) ?? machines[0],
         );
       },
       {preset, calm},

@@ -36,8 +36,8 @@ test('a scale that speaks another protocol says so', async () => {
   const app = await openLoaded({switches: {silent: true}});
   const [{listener}] = app.phone.launch.radio.links;
   listener.onBytes(Uint8Array.of(9, 9, 9));
-  await app.advance(1);
-  app.see('Planter scale cannot be read');
+  await app.advance(2);
+  app.see('Planter scale gives no weight', /Update the app or the scale/);
 });
 
 test('stale, then lost: the last weight carries its age, and the link mends itself', async () => {

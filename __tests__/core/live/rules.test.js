@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {calibrated, netKgOf, tared} from '../../../src/core/live/calibration';
+import {adjusted, netKgOf, undone} from '../../../src/core/live/calibration';
 import {
   digitsOf,
   splitPercent,
@@ -93,68 +93,116 @@ test.each([
   [[null, null], null, null],
   [[0, -40], 2, {kind: 'belowZero', tankIndex: 1}],
   [[1040, 0], 2, {kind: 'overCapacity', tankIndex: 0}],
+  [[500], 2, {kind: 'spareTank', tankIndex: 0}],
   [[500, null], 1, {kind: 'unweighed', tankIndex: 1}],
 ])(
   'tanks of 1000 kg that read %j on a scale for %s',
   (tanksKg, scaleTanks, warning) => {
-    expect(scaleWarning(tanksKg, [1000, 1000], scaleTanks)).toEqual(warning);
+    expect(scaleWarning(null, tanksKg, [1000, 1000], scaleTanks)).toEqual(
+      warning,
+    );
   },
 );
 
-test('a calibration gives the known weight, and moves neither the zero nor the other tank', () => {
+const say = (scale, tankIndex, raw, claim) => {
+  const grossKg = raw * scale.calibrationFactors[tankIndex];
+  return adjusted(
+    {scale, tankIndex, grossKg, capacityKg: 1000, at: 1},
+    claim,
+    KG,
+  );
+};
+const reads = (scale, tankIndex, raw) =>
+  netKgOf(scale, tankIndex, raw * scale.calibrationFactors[tankIndex]);
+
+test('a zero set on any contents and either kind of calibration give true weights, and undo', () => {
   const between = (min, max) => fc.double({min, max, noNaN: true});
+  const rig = fc.record({
+    emptyRaw: between(100, 5000),
+    before: between(0.6, 1.9),
+    gain: between(0.6, 1.9),
+    wiring: fc.constantFrom(1, -1),
+    heldKg: fc.constantFrom(0, 37, 460),
+    fillKg: between(51, 30_000),
+    byTicket: fc.boolean(),
+  });
   fc.assert(
     fc.property(
-      between(-500, 5000),
-      between(0.6, 1.9),
-      between(0.6, 1.9),
-      between(50, 30_000),
-      (emptyRaw, before, after, knownKg) => {
+      rig,
+      ({emptyRaw, before, gain, wiring, heldKg, fillKg, byTicket}) => {
+        const rawOf = kg => (emptyRaw + kg / gain) * wiring;
         const fresh = {
           tareOffsetsKg: [7, 0],
           calibrationFactors: [1.5, before],
         };
-        const loadedRaw = emptyRaw + knownKg / after;
-        const scale = calibrated(
-          tared(fresh, 1, emptyRaw * before),
-          1,
-          loadedRaw * before,
-          knownKg,
-          KG,
+        const zeroed = say(fresh, 1, rawOf(heldKg), {
+          kind: 'holds',
+          kg: heldKg,
+        }).scale;
+        fc.pre(zeroed.tareOffsetsKg[1] !== 0);
+        const full = rawOf(heldKg + fillKg);
+        const claim = byTicket
+          ? {
+              kind: 'ticket',
+              kg: fillKg,
+              weighedKg: reads(zeroed, 1, full) - heldKg,
+            }
+          : {kind: 'weighs', kg: heldKg + fillKg};
+        const {scale} = say(zeroed, 1, full, claim);
+        expect(reads(scale, 1, full)).toBeCloseTo(heldKg + fillKg, 4);
+        expect(reads(scale, 1, rawOf(0))).toBeCloseTo(0, 4);
+        expect(reads(scale, 0, 100)).toBe(reads(fresh, 0, 100));
+        expect(reads(undone(scale, 1, 2), 1, full)).toBeCloseTo(
+          reads(zeroed, 1, full),
+          4,
         );
-        const factor = scale.calibrationFactors[1];
-        expect(netKgOf(scale, 1, loadedRaw * factor)).toBeCloseTo(knownKg, 4);
-        expect(netKgOf(scale, 1, emptyRaw * factor)).toBeCloseTo(0, 4);
-        expect([scale.tareOffsetsKg[0], scale.calibrationFactors[0]]).toEqual([
-          7, 1.5,
-        ]);
       },
     ),
     {seed: 1},
   );
 });
 
+const TARED = {tareOffsetsKg: [200, 0], calibrationFactors: [1, 1]};
+
 test.each([
-  ['a light weight', 20, 20, '20 kg is too light'],
-  ['an empty tank', 0, 500, 'reads 0 kg, too far from 500 kg'],
-  ['a tank below zero', -500, 500, 'reads -500 kg'],
-  ['pounds taken for kilograms', 500, 1102, 'Check the unit'],
-  ['kilograms taken for pounds', 500, 227, 'Check the unit'],
-])('calibration refuses %s', (_, netKg, knownKg, reason) => {
-  const scale = {tareOffsetsKg: [200, 0], calibrationFactors: [1, 1]};
-  expect(() => calibrated(scale, 0, 200 + netKg, knownKg, KG)).toThrow(reason);
+  ['a light weight', 0, 220, 20, '20 kg is too light'],
+  ['an empty tank', 0, 200, 500, 'made it 0 kg, too far from 500 kg'],
+  ['a tank that was never tared', 1, 1880, 1000, 'never been tared'],
+  ['pounds taken for kilograms', 0, 700, 1102, 'Check the unit'],
+  ['kilograms taken for pounds', 0, 700, 227, 'Check the unit'],
+])('calibration refuses %s', (_, tank, raw, kg, reason) => {
+  expect(() => say(TARED, tank, raw, {kind: 'weighs', kg})).toThrow(reason);
+});
+
+test.each([
+  ['weighs', 1200, 1040, null],
+  ['weighs', 1100, 455, expect.stringContaining('49% less')],
+  ['weighs', -300, 500, expect.stringContaining('wired in reverse')],
+  ['holds', 230, 0, null],
+  ['holds', 700, 0, expect.stringContaining('reads 500 kg now')],
+])(
+  'a change is put to the operator only if it is over 5%: %s, raw %d, %d kg',
+  (kind, raw, kg, warning) => {
+    expect(say(TARED, 0, raw, {kind, kg}).warning).toEqual(warning);
+  },
+);
+
+test('an undo leaves a zero that has moved since', () => {
+  const {scale} = say(TARED, 0, 230, {kind: 'holds', kg: 0});
+  const moved = {...scale, tareOffsetsKg: [270, 0]};
+  expect(undone(moved, 0, 2).tareOffsetsKg).toEqual([240, 0]);
 });
 
 test('nearby scales are listed strongest first, hold their places, and leave when silent', () => {
   const nearby = new NearbyScales();
-  const hear = (serial, rssiDbm, atMs = 0) =>
-    nearby.hear({serial, name: serial, rssiDbm}, atMs);
-  const serials = nowMs => nearby.list(nowMs).map(({serial}) => serial);
+  const hear = (id, rssiDbm, atMs = 0) =>
+    nearby.hear({id, name: id, rssiDbm}, atMs);
+  const ids = nowMs => nearby.list(nowMs).map(({id}) => id);
   hear('A', -90);
   hear('B', -55);
   hear('C', -50);
-  expect(serials(0)).toEqual(['B', 'C', 'A']);
+  expect(ids(0)).toEqual(['B', 'C', 'A']);
   hear('B', -75, 10_000);
-  expect(serials(10_000)).toEqual(['B', 'C', 'A']);
-  expect(serials(20_000)).toEqual(['B']);
+  expect(ids(10_000)).toEqual(['B', 'C', 'A']);
+  expect(ids(20_000)).toEqual(['B']);
 });

@@ -78,7 +78,11 @@ export function setUpBlePlx(phone, os) {
         phone.nowMs - scale.pending?.sinceMs >= 30_000
       ) {
         drop(scale, CODE.connectionFailed);
-      } else if (advertising && scanWorks()) {
+      } else if (
+        advertising &&
+        scanWorks() &&
+        (!radio.filter || scale.serial)
+      ) {
         const serviceData = scale.advertised
           ? {[SCALE_SERVICE_UUID]: base64(scale.advertised)}
           : null;
@@ -90,6 +94,7 @@ export function setUpBlePlx(phone, os) {
             name: null,
             rssi: -60,
             serviceData,
+            serviceUUIDs: scale.serviceUUIDs,
           },
         ]);
       }
@@ -123,6 +128,8 @@ export function setUpBlePlx(phone, os) {
     radio.scales.push(scale);
     return scale;
   };
+  radio.addAdapter = ({service}, more) =>
+    radio.addScale(null, {name: 'HMSoft', service, ...more});
   radio.setState = state => {
     radio.state = state;
     radio.scanning = false;
@@ -140,7 +147,8 @@ export function setUpBlePlx(phone, os) {
     removeListeners() {},
     createClient: () => radio.clients++,
     state: async () => radio.state,
-    async startDeviceScan() {
+    async startDeviceScan(filter) {
+      radio.filter = filter;
       radio.scanStartsMs.push(phone.nowMs);
       radio.scanning = !radio.scanError && radio.state === 'PoweredOn';
       if (radio.scanError) {
@@ -170,18 +178,23 @@ export function setUpBlePlx(phone, os) {
       connected(id).discovered = true;
       return {id};
     },
-    servicesForDevice: async () => [],
+    servicesForDevice: async id => [{uuid: connected(id, true).service}],
     readCharacteristicForDevice: async id => ({
       value: base64(connected(id, true).serial),
     }),
     monitorCharacteristicForDevice: (
       id,
-      _service,
-      _characteristic,
+      service,
+      characteristic,
       transactionId,
     ) =>
       new Promise((_, reject) => {
-        connected(id, true).monitor = {transactionId, reject};
+        connected(id, true).monitor = {
+          service,
+          characteristic,
+          transactionId,
+          reject,
+        };
       }),
     cancelTransaction(transactionId) {
       radio.scales

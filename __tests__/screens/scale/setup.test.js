@@ -113,13 +113,104 @@ test('calibration refuses a weight in the wrong unit, and takes the right one', 
   });
   await pressOnEquipment(app, 'Calibrate');
   await app.press(app.screen.getByRole('radio', {name: /Right/}));
+  await app.press('All that is in Right weighs…');
   await app.type('Known weight', '2205');
   await app.press('Calibrate');
-  app.see(/The tank reads 960 kg, too far from 2,205 kg/);
+  app.see(/The scale made it 960 kg, too far from 2,205 kg/);
 
   await app.type('Known weight', '2205 lb');
   await app.press('Calibrate');
   await app.advance(5);
   app.see('It read 960 kg, and now reads 1,000 kg.');
   expect(weightsShown(app)).toEqual(['0', '1,000']);
+  await app.press('Undo');
+  await app.advance(5);
+  await app.press('Back');
+  app.see('Right: tare 199 kg, factor 1.000');
+});
+
+test('a tank that was never tared says so, cannot be calibrated, and is set by what it holds', async () => {
+  const app = await openApp({
+    seed: UNTARED,
+    machine: {preset: 'spreader'},
+    weights: [300],
+  });
+  app.see('Not tared', 'Hopper has not been tared');
+  await pressOnEquipment(app, 'Calibrate');
+  app.see('Tare Hopper first');
+  await app.press('Tare');
+  await app.press('No, it holds this much now…');
+  await app.type('It holds', '300');
+  await app.press('Set');
+  app.see('It read 1,180 kg, and now reads 300 kg.');
+  await app.weigh(0);
+  expect(weightsShown(app)).toEqual(['0']);
+});
+
+test('a tare that would zero a load asks first, and can be undone', async () => {
+  const app = await openApp({seed: true, weights: [500, 0]});
+  await pressOnEquipment(app, 'Tare');
+  await app.press('Yes, tare it');
+  app.see(/It reads 500 kg now, and would read 0 kg/);
+  expect(await taresOf(app)).toEqual([212, 207]);
+  await app.press('Change it');
+  expect(weightsShown(app)).toEqual(['0', '0']);
+  await app.press('Undo');
+  app.see('Is Left empty?');
+  expect(weightsShown(app)).toEqual(['500', '0']);
+});
+
+test("a fill's ticket calibrates a tank that was not empty, once", async () => {
+  const load = (id, addedKg) => ({
+    table: 'loadEvents',
+    record: {
+      id,
+      sessionId: 'session',
+      tankIndex: 0,
+      lotId: null,
+      addedKg,
+      viaTender: false,
+      at: 5,
+    },
+  });
+  const app = await openApp({
+    seed: true,
+    machine: {preset: 'spreader', gain: 1.04},
+    weights: [1960],
+    prepare: database =>
+      database.save([
+        {
+          table: 'sessions',
+          record: {
+            ...sessionOn('equipment', 'phone'),
+            state: 'finished',
+            finishedAt: 9,
+          },
+        },
+        load('one lot', 640),
+        load('another', 400),
+      ]),
+  });
+  await pressOnEquipment(app, 'Calibrate');
+  await app.press('The ticket for that fill says…');
+  app.see('The scale made that fill 1,040 kg.');
+  await app.type('Ticket weight', '1000');
+  await app.press('Calibrate');
+  await app.advance(5);
+  expect(weightsShown(app)).toEqual(['1,960']);
+  await app.press('Back');
+  expect(app.screen.queryByText(/The ticket for that fill/)).toBeNull();
+});
+
+test('a scale is unpaired after a question', async () => {
+  const app = await openApp({seed: true});
+  await pressOnEquipment(app, 'Unpair');
+  await app.press('Unpair');
+  app.see('Without a scale, you type the weights.');
+  expect(app.phone.launch.radio.wantedSerials).toEqual([]);
+});
+
+test('a one-tank machine on a two-tank scale says so', async () => {
+  const equipment = {tankCount: 1, tankLabels: ['Tank'], capacitiesKg: [null]};
+  (await openApp({seed: {equipment}})).see('This scale weighs two tanks');
 });

@@ -11,7 +11,7 @@ async function openLoaded(options) {
   return {rig, site, ...site};
 }
 
-test('it links to the only equipment by itself, and gives net weights', async () => {
+test('it links to the chosen equipment by itself, and gives net weights', async () => {
   const {live} = await openLoaded();
   expect(live()).toMatchObject({
     link: 'connected',
@@ -48,7 +48,9 @@ test('a link that is up but silent goes stale, then lost, and comes back', async
 });
 
 test('the age is right on returning to the foreground, before any timer has run', async () => {
-  const {rig, live} = await openLoaded();
+  const {rig, live, database, deviceId} = await openLoaded();
+  await database.put('sessions', sessionOn('equipment', deviceId));
+  await rig.advance(0);
   rig.phone.lock();
   await rig.advance(60);
   rig.phone.set({locked: false});
@@ -56,7 +58,11 @@ test('the age is right on returning to the foreground, before any timer has run'
 });
 
 test('a burst reaches listeners whole and in order, and the store only as it catches up', async () => {
-  const {rig, scale, live} = await openLoaded({frameHz: 10});
+  const {rig, scale, live, database, deviceId} = await openLoaded({
+    frameHz: 10,
+  });
+  await database.put('sessions', sessionOn('equipment', deviceId));
+  await rig.advance(0);
   rig.phone.lock();
   rig.machine.fill(0, 300, 5);
   await rig.advance(300);
@@ -101,10 +107,7 @@ test('a new tare shows at once, and a new factor never mixes with the old', asyn
 test('the selection outlasts later edits and a relaunch, but not its deletion', async () => {
   const {rig, site, live} = await openLoaded();
   await addEquipment(site);
-  expect(live().equipment.id).toBe('other');
-  expect(rig.phone.launch.radio.wantedSerials).toEqual([]);
-  await site.scale.select('equipment');
-  await rig.advance(1);
+  expect(live().equipment.id).toBe('equipment');
   await edit(site, 'equipment', 'other', {name: 'Renamed'});
 
   rig.phone.kill();
@@ -115,6 +118,29 @@ test('the selection outlasts later edits and a relaunch, but not its deletion', 
   });
   await edit(next, 'equipment', 'equipment', {deleted: true});
   expect(next.live().equipment.id).toBe('other');
+});
+
+test('with no field open it lets go in a pocket, and links again in front', async () => {
+  const {rig, live} = await openLoaded();
+  rig.phone.lock();
+  await rig.advance(60);
+  expect(rig.phone.launch.radio.wantedSerials).toEqual([]);
+  rig.phone.unlock();
+  expect(live().link).toBe('searching');
+  await rig.advance(2);
+  expect(live().link).toBe('connected');
+});
+
+test('a phone links to no machine until one is chosen on it, whatever is added or edited', async () => {
+  const {rig, site, live} = await openLoaded();
+  await site.scale.select(null);
+  await addEquipment(site, {scaleId: SERIAL});
+  await edit(site, 'equipment', 'equipment', {name: 'Renamed'});
+  expect(live()).toMatchObject({
+    link: 'unchosen',
+    equipment: {id: 'equipment'},
+  });
+  expect(rig.phone.launch.radio.wantedSerials).toEqual([]);
 });
 
 test("it stays on the equipment of this phone's open session", async () => {

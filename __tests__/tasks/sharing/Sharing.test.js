@@ -27,7 +27,15 @@ beforeEach(async () => {
   await rig.advance(1);
 });
 
+const openField = () =>
+  cab.recorder.begin({
+    equipmentId: 'equipment',
+    fieldId: 'field',
+    productIds: ['product', 'product'],
+  });
+
 test('the shown weights are published every 2 s, behind a locked screen too', async () => {
+  await openField();
   await rig.advance(10);
   rig.phone.set({locked: true});
   await rig.advance(10);
@@ -41,12 +49,13 @@ test('the shown weights are published every 2 s, behind a locked screen too', as
       deviceName: equipment.name,
       tankLabels: equipment.tankLabels,
       tanksKg: tanksKg.map(kg => expect.closeTo(kg, -1)),
-      state: 'idle',
+      state: 'loading',
     },
   ]);
 });
 
 test('an old weight is never published, from a silent scale or a backlog', async () => {
+  await openField();
   rig.phone.set({silent: true});
   await rig.advance(3);
   const count = published().length;
@@ -99,6 +108,7 @@ test('a machine that has changed hands is listed once', async () => {
   await rig.advance(3);
   rig.phone.kill();
   await office.backup.backUpNow();
+  await office.scale.select('equipment');
   await rig.advance(10);
   expect(await fetchLive(office, code)).toMatchObject([{state: 'idle'}]);
   expect((await fetchLive(office, code))[0].ageMs).toBeLessThan(3000);

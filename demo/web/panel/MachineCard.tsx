@@ -15,7 +15,9 @@ const MachineCard = ({demo}: {demo: Demo}): ReactElement => {
       <Choices<Machine>
         label="Machine"
         options={demo.rig.machines.map(each => [
-          each.spec.type[0].toUpperCase() + each.spec.type.slice(1),
+          each.spec.indicator
+            ? 'Indicator'
+            : each.spec.type[0].toUpperCase() + each.spec.type.slice(1),
           each,
         ])}
         value={machine}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Machine} from '../../rig/Machine';
 import type {SimulatedPhone} from '../../rig/SimulatedPhone';
+import IndicatorKeys from './IndicatorKeys';
 import Toggle from './Toggle';
 
 const ZERO_JUMP_KG = 40;
@@ -20,6 +21,7 @@ const ScaleCard = ({machine, phone}: Props): ReactElement => {
           {spec.scaleName}, {spec.serial}
         </small>
       </div>
+      {spec.indicator && <IndicatorKeys machine={machine} />}
       <div className="switches">
         <Toggle
           label="Scale on"

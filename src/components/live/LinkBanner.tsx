@@ -18,14 +18,13 @@ interface Props {
 /** What is wrong with the link or its readings, and the way out. A short silence only dims the cards. */
 const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
   const navigation = useNavigation();
-  const sessionState = useStore(useFarm().recorder.store, ({state}) => state);
+  const farm = useFarm();
+  const sessionState = useStore(farm.recorder.store, ({state}) => state);
   const equipment = useLive(state => state.equipment);
   const scaleName = useLive(state => state.scale?.name);
   const link = useLive(state => state.link);
-  const garbled = useLive(
-    state =>
-      state.link === 'searching' && state.linkUp && state.droppedFrames > 0,
-  );
+  const trouble = useLive(state => state.trouble);
+  const isIndicator = useLive(state => !!state.scale?.indicator);
   if (!equipment) {
     return null;
   }
@@ -37,8 +36,9 @@ const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
   const setUp = (
     label: string,
     screen: 'PairScale' | 'TareScale',
+    midField = false,
   ): typeof typing =>
-    sessionState || inSetup
+    (sessionState && !midField) || inSetup
       ? []
       : [
           {
@@ -47,9 +47,23 @@ const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
               navigation.navigate(screen, {equipmentId: equipment.id}),
           },
         ];
+  const repairing = isIndicator
+    ? setUp('Find adapter', 'PairScale', true)
+    : setUp('Pair another', 'PairScale');
 
   if (isBluetoothProblem(link)) {
     return <BluetoothBanner problem={link} actions={typing} />;
+  }
+  if (trouble) {
+    return (
+      <Banner
+        testID="link-banner"
+        tone="warning"
+        title={`${scaleName} gives no weight`}
+        message={trouble}
+        actions={[...repairing, ...typing]}
+      />
+    );
   }
   switch (link) {
     case 'unpaired':
@@ -61,20 +75,26 @@ const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
           actions={[...setUp('Pair scale', 'PairScale'), ...typing]}
         />
       );
+    case 'unchosen':
+      return (
+        <Banner
+          testID="link-banner"
+          icon="link-variant-off"
+          title={`Are you on ${equipment.name}?`}
+          message="Its scale talks to one phone at a time, so connect only from its cab."
+          actions={[
+            {label: 'Connect', onPress: () => farm.scale.select(equipment.id)},
+          ]}
+        />
+      );
     case 'searching':
       return (
         <Banner
           testID="link-banner"
           icon="bluetooth-settings"
-          title={
-            garbled ? `${scaleName} cannot be read` : `Looking for ${scaleName}`
-          }
-          message={
-            garbled
-              ? 'It sends readings that this app does not know. Update the app or the scale.'
-              : 'Check that it is on, and that no other phone is connected to it.'
-          }
-          actions={[...setUp('Pair another', 'PairScale'), ...typing]}
+          title={`Looking for ${scaleName}`}
+          message={`Check that it is on, and that no other phone is connected to it.${isIndicator ? ' A phone that has not used it before must find it first.' : ''}`}
+          actions={[...repairing, ...typing]}
         />
       );
     case 'lost':
@@ -92,6 +112,7 @@ const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
       return (
         <ReadingBanner
           quiet={sessionState === 'applying'}
+          inSetup={inSetup}
           equipment={equipment}
           typing={typing}
           taring={setUp('Tare', 'TareScale')}

@@ -11,6 +11,7 @@ const MARKS: Record<LinkState, MarkLook> = {
   connected: {words: 'Connected', icon: 'bluetooth-connect', ink: CALM},
   searching: {words: 'Searching', icon: 'bluetooth-settings', ink: CALM},
   unpaired: {words: 'No scale', icon: 'link-variant-off', ink: CALM},
+  unchosen: {words: 'Not linked', icon: 'link-variant-off', ink: CALM},
   stale: {words: 'No signal', icon: 'clock-outline', ink: AMBER},
   lost: {words: 'Lost', icon: 'signal-off', ink: AMBER},
   off: {words: 'Bluetooth off', icon: 'bluetooth-off', ink: AMBER},

@@ -12,6 +12,7 @@ interface Props {
   equipment: Equipment;
   /** While applying, the rate needs the room. */
   quiet: boolean;
+  inSetup?: boolean;
   typing: Ways;
   taring: Ways;
 }
@@ -20,16 +21,17 @@ interface Props {
 const ReadingBanner = ({
   equipment,
   quiet,
+  inSetup,
   typing,
   taring,
 }: Props): ReactElement | null => {
   const warning = useLive(
-    useShallow(({tanksKg, scaleTankCount}) =>
-      scaleWarning(tanksKg, equipment.capacitiesKg, scaleTankCount),
+    useShallow(({scale, tanksKg, scaleTankCount}) =>
+      scaleWarning(scale, tanksKg, equipment.capacitiesKg, scaleTankCount),
     ),
   );
   const [dismissed, setDismissed] = useState<string[]>([]);
-  if (!warning || quiet) {
+  if (!warning || quiet || (inSetup && warning.kind === 'untared')) {
     return null;
   }
   const label = equipment.tankLabels[warning.tankIndex];
@@ -39,9 +41,20 @@ const ReadingBanner = ({
       message: `Type the weight of ${label}, or set the equipment to one tank.`,
       actions: typing,
     },
+    spareTank: {
+      title: 'This scale weighs two tanks',
+      message:
+        'Only its first is counted. If the machine has two, set the equipment to two tanks.',
+    },
+    untared: {
+      title: `${label} has not been tared`,
+      message: 'Its weight includes the tank itself.',
+      actions: taring,
+    },
     belowZero: {
       title: `${label} reads far below zero`,
-      message: 'Check that nothing props it up. Tare it when it is empty.',
+      message:
+        'Check that nothing props it up. If it falls as it fills, calibrate it.',
       actions: taring,
     },
     overCapacity: {

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {hasZero} from '../../core/live/calibration';
 import {ageWords} from '../../core/live/link';
 import {tankWarning} from '../../core/live/warnings';
 import type {LiveState} from '../../tasks/scale/liveState';
@@ -14,6 +15,7 @@ const MARKS = {
   old: {words: 'Not live', icon: 'clock-outline', ink: 'onAmberBand'},
   low: {words: 'Low', icon: 'alert', ink: 'onAmberBand'},
   unweighed: {words: 'Not weighed', icon: 'alert', ink: 'onAmberBand'},
+  untared: {words: 'Not tared', icon: 'alert', ink: 'onAmberBand'},
   belowZero: {words: 'Below zero', icon: 'alert', ink: 'onAmberBand'},
   overCapacity: {words: 'Overfull', icon: 'alert', ink: 'onAmberBand'},
 } as const;
@@ -27,6 +29,9 @@ function markOf(state: LiveState, slot: TankSlot): keyof typeof MARKS {
   }
   if (figure.source !== 'live') {
     return figure.source;
+  }
+  if (state.scale && !hasZero(state.scale, slot.index)) {
+    return 'untared';
   }
   return (
     tankWarning(figure.kg, slot.capacityKg) ??

@@ -1,8 +1,10 @@
 import type {MonotonicMs} from '../ports/common';
 import type {TimedFrame} from '../weighing/readings';
 import {SILENCE_MS} from '../weighing/ScaleReader';
-import type {Display, IndicatorUnit} from './formats';
-import {KeyFollower, type Keys, type TimedShown} from './KeyFollower';
+import {diagnose, SAMPLE_BYTES} from './diagnose';
+import type {Display} from './formats';
+import {KeyFollower, type TimedShown} from './KeyFollower';
+import type {IndicatorUnit, Keys} from './keys';
 import {LineDecoder} from './LineDecoder';
 
 /** All that must outlive a link. It is plain JSON, and stays the same object until a key or the format changes. */
@@ -19,11 +21,13 @@ export interface IndicatorState {
 /** Turns an indicator's bytes into the frames of any scale, with its keys taken out of the weight. */
 export class IndicatorReader {
   state: IndicatorState;
-  readonly lines: LineDecoder;
+  private readonly lines: LineDecoder;
   /** The last line that was understood, as the indicator showed it. */
   display: Display | null = null;
   private followers: KeyFollower[];
   private waiting: TimedShown[][] = [];
+  /** The last bytes since there was a weight. */
+  private unread: number[] = [];
   private heardAtMs = -Infinity;
 
   constructor({
@@ -55,8 +59,23 @@ export class IndicatorReader {
         this.release(frames);
       }
     }
+    this.unread = frames.length
+      ? []
+      : [...this.unread, ...bytes.slice(-SAMPLE_BYTES)].slice(-SAMPLE_BYTES);
     this.noteState();
     return frames;
+  }
+
+  /** What has been heard since the last weight, and why that gave none. */
+  get trouble(): string {
+    const {unread, display, state} = this;
+    if (display?.held) {
+      return 'The indicator is holding a weight. Turn its lock-on off.';
+    }
+    return diagnose(
+      unread,
+      display && !display.scales.every(Boolean) ? state.format : null,
+    );
   }
 
   private release(frames: TimedFrame[]): void {

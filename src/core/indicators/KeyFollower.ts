@@ -1,20 +1,8 @@
 import type {MonotonicMs} from '../ports/common';
 import {SILENCE_MS} from '../weighing/ScaleReader';
 import {MAX_STEP_KG, StepFinder} from '../weighing/StepFinder';
-import {KG_PER, type IndicatorUnit, type Shown} from './formats';
-
-/** The weight is what the display shows, in `unit`, plus `offsetKg`. */
-interface Setting {
-  unit: IndicatorUnit;
-  net: boolean;
-  offsetKg: number;
-}
-
-/** What the keys have done to one scale's display. */
-export interface Keys extends Setting {
-  /** The last few settings, newest first. The net/gross key goes back to one of them. */
-  former: Omit<Setting, 'unit'>[];
-}
+import {KG_PER, type Shown} from './formats';
+import {FORMER_SETTINGS, type Keys, type Setting} from './keys';
 
 export interface FollowedWeight {
   kg: number;
@@ -28,7 +16,6 @@ export interface TimedShown extends Shown {
   atMs: MonotonicMs;
 }
 
-const FORMER_SETTINGS = 3;
 const RECENT_MOVES = 10;
 /** Nobody empties a parked tank in less, so a zero after so short a silence is the indicator's own. */
 const POWER_CYCLE_MS = 30_000;

@@ -98,6 +98,11 @@ export class LineDecoder {
     return displays;
   }
 
+  /** The one line of a stream that has no second to bear it out. */
+  get onlyLine(): TimedDisplay[] {
+    return this.doubtful && !this.usual ? [this.doubtful.display] : [];
+  }
+
   /** Bytes are missing from here, so the line in hand must not be joined to the next. */
   interrupt(): void {
     [this.codes, this.first] = [[], true];

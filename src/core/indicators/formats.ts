@@ -1,9 +1,8 @@
 /* eslint-disable no-bitwise, no-control-regex -- wire formats */
 import {LB_PER_KG} from '../units';
+import type {IndicatorUnit} from './keys';
 
 export const KG_PER = {lb: 1 / LB_PER_KG, kg: 1, g: 0.001, t: 1000};
-
-export type IndicatorUnit = keyof typeof KG_PER;
 
 /** One scale's number, as the indicator shows it. */
 export interface Shown {
@@ -97,10 +96,18 @@ function readSeveralScales([, , text, check]: string[]): Display | null {
     : null;
 }
 
-function readToledo([, , a, b, digits]: string[]): Display {
+const TOLEDO = /\x02()([ -\x7f])([ -\x7f])[ -\x7f]([ \d]{6})[ \d]{6}$/;
+
+function readToledo(
+  [, , a, b, digits]: string[],
+  zerosSent: boolean,
+): Display | null {
   const has = (bit: number): boolean => (b.charCodeAt(0) & (1 << bit)) !== 0;
-  // The digits already end in the dummy zeros of a display in tens or hundreds.
-  const decimals = Math.max(0, (a.charCodeAt(0) & 7) - 2);
+  const point = (a.charCodeAt(0) & 7) - 2;
+  if (zerosSent && point < 0 && !digits.endsWith('0')) {
+    return null;
+  }
+  const decimals = zerosSent ? Math.max(0, point) : point;
   const scale = shown((has(1) ? '-' : '') + digits, has(4) ? 'k' : 'l', has(0));
   return one(
     scale && !has(2) ? {...scale, amount: scale.amount / 10 ** decimals} : null,
@@ -159,8 +166,14 @@ export const FORMATS: Format[] = [
   },
   {
     name: 'Toledo continuous',
-    pattern: /\x02()([ -\x7f])([ -\x7f])[ -\x7f]([ \d]{6})[ \d]{6}$/,
-    read: readToledo,
+    pattern: TOLEDO,
+    read: match => readToledo(match, true),
+  },
+  // Manuals differ on whether a display in tens sends its fixed last zero.
+  {
+    name: 'Toledo continuous, in tens',
+    pattern: TOLEDO,
+    read: match => readToledo(match, false),
   },
   {
     name: 'A&D style',

@@ -4,7 +4,13 @@ import {SCALE_LOST_MS} from '../session/LiveSession';
 export type BluetoothProblem = Exclude<BluetoothStatus, 'ready' | 'unknown'>;
 
 export type LinkState =
-  'unpaired' | 'searching' | 'connected' | 'stale' | 'lost' | BluetoothProblem;
+  | 'unpaired'
+  | 'unchosen'
+  | 'searching'
+  | 'connected'
+  | 'stale'
+  | 'lost'
+  | BluetoothProblem;
 
 export const isBluetoothProblem = (
   state: BluetoothStatus | LinkState,

@@ -17,19 +17,19 @@ export class NearbyScales {
   private readonly heard = new Map<string, HeardScale>();
 
   hear(scale: NearbyScale, atMs: MonotonicMs): void {
-    const formerDbm = this.heard.get(scale.serial)?.rssiDbm ?? scale.rssiDbm;
+    const formerDbm = this.heard.get(scale.id)?.rssiDbm ?? scale.rssiDbm;
     const rssiDbm = formerDbm + (scale.rssiDbm - formerDbm) / 5;
-    this.heard.set(scale.serial, {...scale, rssiDbm, heardAtMs: atMs});
+    this.heard.set(scale.id, {...scale, rssiDbm, heardAtMs: atMs});
   }
 
-  /** By bars and then by serial, so that scales side by side do not trade places under a finger. */
+  /** By bars and then by id, so that scales side by side do not trade places under a finger. */
   list(nowMs: MonotonicMs): HeardScale[] {
     return [...this.heard.values()]
       .filter(({heardAtMs}) => nowMs - heardAtMs <= FORGET_AFTER_MS)
       .sort(
         (a, b) =>
           signalBars(b.rssiDbm) - signalBars(a.rssiDbm) ||
-          (a.serial < b.serial ? -1 : 1),
+          (a.id < b.id ? -1 : 1),
       );
   }
 }

@@ -24,6 +24,8 @@ const NOISE_MEMORY_MS = 8000;
 const RESOLUTION_HYSTERESIS = 2;
 /** A running engine can keep a scale from ever calling the weight stable. */
 const UNFLAGGED_REST_MS = 15_000;
+/** An indicator's damping has already smoothed the engine away. */
+const DAMPED_REST_MS = 5000;
 /** Small enough that a zero taken from it holds to ±1 kg. */
 const MAX_REFERENCE_ERROR_KG = 0.25;
 
@@ -34,11 +36,18 @@ interface Estimate {
   settled: boolean;
 }
 
+/** It reads in steps, or has held one figure so long that it must. */
+const isStepped = ({stepKg, noiseKg, level}: TankReading): boolean =>
+  stepKg > 0 || (noiseKg === 0 && level?.stable === false);
+
 /** All tanks ride on one frame, so a light one that rides smoothly is not at rest while the other shakes. */
 const isAtRest = ({atMs, tanks}: Reading, {level}: TankReading): boolean =>
   !!level?.stable ||
   tanks.every(
-    tank => tank.level && atMs - tank.level.sinceMs >= UNFLAGGED_REST_MS,
+    tank =>
+      tank.level &&
+      atMs - tank.level.sinceMs >=
+        (isStepped(tank) ? DAMPED_REST_MS : UNFLAGGED_REST_MS),
   );
 
 /** The mean of the level while the tank is at rest, else the median. */
@@ -46,6 +55,7 @@ function estimate(
   /** Null unless the machine is at rest. */
   level: Level | null,
   medianKg: number,
+  stepKg: number,
   noiseKg: number,
   atMs: MonotonicMs,
   intervalMs: number,
@@ -57,10 +67,11 @@ function estimate(
     level !== null &&
     // A slow trickle leaves the mean of a long stretch behind the median.
     Math.abs(level.grossKg - medianKg) <=
-      2 * (LEAST_SLACK_KG + SLACK_ERRORS * medianErrorKg);
+      stepKg + 2 * (LEAST_SLACK_KG + SLACK_ERRORS * medianErrorKg);
   return settled
     ? {
-        grossKg: level.grossKg,
+        // On the flat of a step, show just what the indicator does.
+        grossKg: stepKg && !noiseKg ? medianKg : level.grossKg,
         errorKg: errorOver(atMs - level.sinceMs),
         settled,
       }
@@ -89,7 +100,8 @@ function follow(
   const {grossKg, errorKg, settled} = estimate(
     isAtRest(reading, tank) ? tank.level : null,
     tank.medianGrossKg,
-    Math.max(usualNoiseKg, tank.noiseKg),
+    tank.stepKg,
+    tank.stepKg ? tank.noiseKg : Math.max(usualNoiseKg, tank.noiseKg),
     reading.atMs,
     intervalMs,
   );
@@ -102,7 +114,9 @@ function follow(
     wantedKg < heldResolutionKg / RESOLUTION_HYSTERESIS;
   // A reading that the filter holds back may be the first of a real change.
   const certain =
-    settled && errorKg <= MAX_REFERENCE_ERROR_KG && tank.points.length > 0;
+    settled &&
+    errorKg <= MAX_REFERENCE_ERROR_KG + tank.stepKg / 4 &&
+    tank.points.length > 0;
   return {
     grossKg: Math.min(Math.max(heldKg, grossKg - slackKg), grossKg + slackKg),
     resolutionKg: outgrown ? wantedKg : heldResolutionKg,

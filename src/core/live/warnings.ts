@@ -1,3 +1,6 @@
+import type {Scale} from '../records/types';
+import {hasZero} from './calibration';
+
 type TankWarning = 'belowZero' | 'overCapacity';
 
 const MARGIN_KG = 20;
@@ -17,21 +20,31 @@ export function tankWarning(
     : null;
 }
 
+interface ScaleWarning {
+  kind: TankWarning | 'unweighed' | 'untared' | 'spareTank';
+  tankIndex: number;
+}
+
 /** The first tank that has something wrong with it. */
 export function scaleWarning(
+  scale: Scale | null,
   tanksKg: (number | null)[],
   capacitiesKg: (number | null)[],
   scaleTankCount: number | null,
-): {kind: TankWarning | 'unweighed'; tankIndex: number} | null {
-  if (scaleTankCount !== null && scaleTankCount < tanksKg.length) {
-    return {kind: 'unweighed', tankIndex: scaleTankCount};
+): ScaleWarning | null {
+  const weighed = scaleTankCount ?? tanksKg.length;
+  if (weighed < tanksKg.length) {
+    return {kind: 'unweighed', tankIndex: weighed};
   }
   for (const [tankIndex, kg] of tanksKg.entries()) {
     const kind =
-      kg !== null && tankWarning(kg, capacitiesKg[tankIndex] ?? null);
+      kg !== null &&
+      (scale && !hasZero(scale, tankIndex)
+        ? 'untared'
+        : tankWarning(kg, capacitiesKg[tankIndex] ?? null));
     if (kind) {
       return {kind, tankIndex};
     }
   }
-  return null;
+  return weighed > tanksKg.length ? {kind: 'spareTank', tankIndex: 0} : null;
 }

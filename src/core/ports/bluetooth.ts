@@ -3,8 +3,16 @@ import type {Stop} from './common';
 export type BluetoothStatus =
   'unknown' | 'ready' | 'off' | 'denied' | 'unsupported';
 
-export interface NearbyScale {
-  serial: string;
+/**
+ * A scale that speaks the app's protocol goes by its serial number. A serial adapter has none, and goes by
+ * its Bluetooth id, which differs from iPhone to iPhone. An 'unknown' device may be an adapter that does not say so.
+ */
+export interface Address {
+  kind: 'scale' | 'adapter' | 'unknown';
+  id: string;
+}
+
+export interface NearbyScale extends Address {
   name: string;
   rssiDbm: number;
 }
@@ -13,6 +21,8 @@ export interface LinkListener {
   onConnected(): void;
   onBytes(bytes: Uint8Array): void;
   onDisconnected(): void;
+  /** The device answered, and is not what was asked for. */
+  onRefused?(): void;
 }
 
 export interface Bluetooth {
@@ -26,5 +36,5 @@ export interface Bluetooth {
     onError: (error: Error) => void,
   ): Stop;
   /** Finds the scale, connects, and reconnects by itself until stopped. */
-  link(serial: string, listener: LinkListener): Stop;
+  link(address: Address, listener: LinkListener): Stop;
 }

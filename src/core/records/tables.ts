@@ -1,3 +1,4 @@
+import {FORMER_SETTINGS, INDICATOR_UNITS} from '../indicators/keys';
 import {
   choice,
   flag,
@@ -53,6 +54,26 @@ const tank = {
   endKg: nullable(signedKg),
 };
 const load = {tankIndex, lotId: nullable(id), addedKg: signedKg};
+/** Negative for a load cell that is wired in reverse. */
+const factor = number(-1000, 1000);
+const epochMs = number(0, 1e15);
+const tankSetup = object({
+  heldKg: amountKg,
+  factorSince: epochMs,
+  undo: nullable(object({heldKg: amountKg, factor, tareMovedKg: signedKg})),
+});
+const setting = {net: flag, offsetKg: signedKg};
+const keys = object({
+  ...setting,
+  unit: choice(INDICATOR_UNITS),
+  former: list(object(setting), 0, FORMER_SETTINGS),
+});
+const indicator = object({
+  format: name,
+  scaleOfTank: list(integer(0, 2), 1, MAX_TANKS),
+  keys: list(keys, 1, MAX_TANKS),
+  notedAt: epochMs,
+});
 
 /** In backup order: a session's fills and weights go before the session, and samples go last. */
 export const TABLES = {
@@ -68,8 +89,11 @@ export const TABLES = {
     ...synced,
     name,
     tareOffsetsKg: list(signedKg, MAX_TANKS, MAX_TANKS),
-    calibrationFactors: list(number(0.001, 1000), MAX_TANKS, MAX_TANKS),
+    calibrationFactors: list(factor, MAX_TANKS, MAX_TANKS),
     lastSeenAt: nullable(time),
+    tankSetups: nullable(list(nullable(tankSetup), MAX_TANKS, MAX_TANKS)),
+    indicator: nullable(indicator),
+    adapterIds: nullable(list(id, 0, 12)),
   },
   equipment: {
     ...synced,

@@ -1,3 +1,5 @@
+import type {Keys} from '../indicators/keys';
+
 /** Wall time in milliseconds since 1970. It travels as ISO 8601. */
 export type EpochMs = number;
 
@@ -77,13 +79,33 @@ export interface Equipment extends Synced {
   scaleId: string | null;
 }
 
-/** Its id is the scale's serial number, which is the same on every phone. */
+export interface TankSetup {
+  /** What the tank held when its zero was set. */
+  heldKg: number;
+  factorSince: EpochMs;
+  /** What takes back the last tare or calibration. */
+  undo: {heldKg: number; factor: number; tareMovedKg: number} | null;
+}
+
+export interface IndicatorSetup {
+  format: string;
+  /** Which of the scales in its line weighs each tank. */
+  scaleOfTank: number[];
+  keys: Keys[];
+  notedAt: EpochMs;
+}
+
+/** Its id is the same on every phone: the scale's serial number, or one made up for an indicator. */
 export interface Scale extends Synced {
   name: string;
   /** A tank weighs (raw − tare) × factor. Both lists always have two entries. */
   tareOffsetsKg: number[];
   calibrationFactors: number[];
   lastSeenAt: EpochMs | null;
+  tankSetups?: (TankSetup | null)[] | null;
+  indicator?: IndicatorSetup | null;
+  /** The Bluetooth ids by which phones know the indicator's adapter. */
+  adapterIds?: string[] | null;
 }
 
 export interface Field extends Synced {

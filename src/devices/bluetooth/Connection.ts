@@ -1,19 +1,18 @@
 import type {BleManager, Subscription} from 'react-native-ble-plx';
-import {
-  decodeSerial,
-  FRAME_CHARACTERISTIC_UUID,
-  SCALE_SERVICE_UUID,
-  SERIAL_CHARACTERISTIC_UUID,
-} from '../../core/frames/gatt';
+import type {Address} from '../../core/ports/bluetooth';
 import type {Stop} from '../../core/ports/common';
 import {after} from '../clock';
 import {fromBase64} from './base64';
+import {findChannel, type Channel} from './findChannel';
+
+/** Only a link that has 'dropped' gave any bytes. */
+type Ending = 'failed' | 'refused' | 'dropped';
 
 interface ConnectionEvents {
   onConnected(): void;
   onBytes(bytes: Uint8Array): void;
   /** It failed, dropped or fell silent. Not called after `close`. */
-  onEnded(gaveFrames: boolean): void;
+  onEnded(ending: Ending): void;
 }
 
 /**
@@ -27,14 +26,14 @@ const MAX_SILENT_CHECKS = 3;
 export class Connection {
   private closing: Promise<void> | null = null;
   private subscriptions: Subscription[] = [];
-  private gaveFrames = false;
+  private ending: Ending = 'failed';
   private silentChecks = 0;
   private stopChecking: Stop | undefined;
 
   constructor(
     private readonly manager: BleManager,
     private readonly deviceId: string,
-    private readonly serial: string,
+    private readonly address: Address,
     private readonly events: ConnectionEvents,
   ) {}
 
@@ -70,31 +69,27 @@ export class Connection {
     );
     this.checkForSilence();
     await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
-    const {value} = await manager.readCharacteristicForDevice(
-      deviceId,
-      SCALE_SERVICE_UUID,
-      SERIAL_CHARACTERISTIC_UUID,
-    );
-    if (this.closing || decodeSerial(fromBase64(value)) !== this.serial) {
-      return this.end();
+    const channel = await findChannel(manager, deviceId, this.address);
+    if (this.closing || !channel) {
+      return this.end('refused');
     }
-    this.monitor();
+    this.monitor(channel);
     this.events.onConnected();
   }
 
-  private monitor(): void {
+  private monitor({service, characteristic}: Channel): void {
     this.subscriptions.push(
       this.manager.monitorCharacteristicForDevice(
         this.deviceId,
-        SCALE_SERVICE_UUID,
-        FRAME_CHARACTERISTIC_UUID,
-        (error, characteristic) => {
+        service,
+        characteristic,
+        (error, notified) => {
           if (error) {
             this.end();
           } else if (!this.closing) {
-            this.gaveFrames = true;
+            this.ending = 'dropped';
             this.silentChecks = 0;
-            this.events.onBytes(fromBase64(characteristic?.value));
+            this.events.onBytes(fromBase64(notified?.value));
           }
         },
       ),
@@ -109,10 +104,10 @@ export class Connection {
     );
   }
 
-  private end(): void {
+  private end(ending = this.ending): void {
     if (!this.closing) {
       void this.close();
-      this.events.onEnded(this.gaveFrames);
+      this.events.onEnded(ending);
     }
   }
 

@@ -1,4 +1,4 @@
-import type {LinkListener} from '../../core/ports/bluetooth';
+import type {Address, LinkListener} from '../../core/ports/bluetooth';
 import type {Stop} from '../../core/ports/common';
 import {after} from '../clock';
 import {Shared} from '../Shared';
@@ -12,7 +12,7 @@ const RETRY_MS = 1000;
 export class Link {
   /** How the scale was found, for as long as it is connected. */
   connectedAs: Sighting | null = null;
-  private knownId: string | null = null;
+  private known: Sighting | null = null;
   private stopStep: Stop | undefined;
   private formerClosed: Promise<void> | undefined;
   private readonly listeners = new Shared<LinkListener>(() => {
@@ -26,7 +26,7 @@ export class Link {
   });
 
   constructor(
-    private readonly serial: string,
+    private readonly address: Address,
     private readonly radio: Radio,
     private readonly scanner: Scanner,
   ) {}
@@ -51,13 +51,19 @@ export class Link {
   }
 
   private search(): void {
+    const {kind, id} = this.address;
+    // No search finds an adapter behind a locked screen, but a connect does.
+    if (kind !== 'scale' && this.known) {
+      return this.connect(this.known);
+    }
     this.step(() =>
       this.scanner.listen({
+        unfiltered: kind !== 'scale',
         onSighting: sighting => {
           if (
-            sighting.serial === null
-              ? sighting.deviceId === this.knownId
-              : sighting.serial === this.serial
+            sighting.id === id ||
+            (sighting.kind !== 'scale' &&
+              sighting.deviceId === this.known?.deviceId)
           ) {
             this.connect(sighting);
           }
@@ -67,23 +73,27 @@ export class Link {
   }
 
   private connect(sighting: Sighting): void {
+    const {address, listeners} = this;
     const connection = new Connection(
       this.radio.manager,
       sighting.deviceId,
-      this.serial,
+      address,
       {
         onConnected: () => {
-          this.connectedAs = {...sighting, serial: this.serial};
-          this.knownId = sighting.deviceId;
-          this.listeners.tell(listener => listener.onConnected());
+          this.connectedAs = this.known = {...sighting, ...address};
+          listeners.tell(listener => listener.onConnected());
         },
-        onBytes: bytes =>
-          this.listeners.tell(listener => listener.onBytes(bytes)),
-        // A link that worked is asked for again at once, which needs no scan and no timer.
-        onEnded: gaveFrames =>
-          gaveFrames
-            ? this.connect(sighting)
-            : this.step(() => after(RETRY_MS, () => this.search())),
+        onBytes: bytes => listeners.tell(listener => listener.onBytes(bytes)),
+        onEnded: ending => {
+          // A link that worked is asked for again at once, which needs no scan and no timer.
+          if (ending === 'dropped') {
+            return this.connect(sighting);
+          }
+          this.step(() => after(RETRY_MS, () => this.search()));
+          if (ending === 'refused') {
+            listeners.tell(listener => listener.onRefused?.());
+          }
+        },
       },
     );
     this.step(() => {

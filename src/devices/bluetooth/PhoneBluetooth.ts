@@ -1,14 +1,18 @@
 import {Linking, Platform} from 'react-native';
 import type {
+  Address,
   Bluetooth,
   BluetoothStatus,
   LinkListener,
   NearbyScale,
 } from '../../core/ports/bluetooth';
 import type {Stop} from '../../core/ports/common';
+import {after} from '../clock';
 import {Link} from './Link';
 import {Radio} from './Radio';
 import {Scanner, type Sighting} from './Scanner';
+
+const RELIST_MS = 5000;
 
 export class PhoneBluetooth implements Bluetooth {
   private readonly radio = new Radio();
@@ -30,22 +34,40 @@ export class PhoneBluetooth implements Bluetooth {
     onFound: (scale: NearbyScale) => void,
     onError: (error: Error) => void,
   ): Stop {
-    const onSighting = ({serial, name, rssiDbm}: Sighting): void => {
-      if (serial) {
-        onFound({serial, name: name ?? serial, rssiDbm});
+    const onSighting = ({kind, id, name, rssiDbm}: Sighting): void => {
+      if (kind !== 'unknown' || name) {
+        onFound({
+          kind,
+          id,
+          name: name ?? (kind === 'scale' ? id : 'Serial adapter'),
+          rssiDbm,
+        });
       }
     };
     // A scale that this phone is connected to has stopped advertising.
-    this.links.forEach(
-      link => link.connectedAs && onSighting(link.connectedAs),
-    );
-    return this.scanner.listen({onSighting, onError});
+    let stopTimer: Stop;
+    const listConnected = (): void => {
+      stopTimer = after(RELIST_MS, listConnected);
+      this.links.forEach(
+        link => link.connectedAs && onSighting(link.connectedAs),
+      );
+    };
+    listConnected();
+    const stopScan = this.scanner.listen({
+      unfiltered: true,
+      onSighting,
+      onError,
+    });
+    return () => {
+      stopTimer();
+      stopScan();
+    };
   }
 
-  link(serial: string, listener: LinkListener): Stop {
+  link(address: Address, listener: LinkListener): Stop {
     const link =
-      this.links.get(serial) ?? new Link(serial, this.radio, this.scanner);
-    this.links.set(serial, link);
+      this.links.get(address.id) ?? new Link(address, this.radio, this.scanner);
+    this.links.set(address.id, link);
     return link.join(listener);
   }
 }

@@ -5,22 +5,25 @@ import {
   type Device,
 } from 'react-native-ble-plx';
 import {decodeSerial, SCALE_SERVICE_UUID} from '../../core/frames/gatt';
+import {ADAPTERS} from '../../core/indicators/adapters';
+import type {Address} from '../../core/ports/bluetooth';
 import type {Stop} from '../../core/ports/common';
 import {after, clock} from '../clock';
 import {Shared} from '../Shared';
 import {fromBase64} from './base64';
 import type {Radio} from './Radio';
 
-export interface Sighting {
-  /** The phone's own name for the scale, which differs from iPhone to iPhone. */
+/** A scale's kind is 'unknown' until its scan response has been heard. */
+export interface Sighting extends Address {
+  /** The phone's own name for the device, which differs from iPhone to iPhone. */
   deviceId: string;
-  /** Null until the scale's scan response has been heard. */
-  serial: string | null;
   name: string | null;
   rssiDbm: number;
 }
 
 interface ScanListener {
+  /** Some adapters do not advertise their service. Neither system scans behind a locked screen without a filter. */
+  unfiltered: boolean;
   onSighting(sighting: Sighting): void;
   onError?(error: Error): void;
 }
@@ -34,9 +37,17 @@ const RETRY_MS = 8000;
 /** iOS reports 127 when it has no reading. */
 const FAINTEST_DBM = -100;
 
+function addressOf({id, serviceData, serviceUUIDs}: Device): Address {
+  const serial = decodeSerial(fromBase64(serviceData?.[SCALE_SERVICE_UUID]));
+  const adapter = ADAPTERS.some(({service}) => serviceUUIDs?.includes(service));
+  return serial
+    ? {kind: 'scale', id: serial}
+    : {kind: adapter ? 'adapter' : 'unknown', id};
+}
+
 const toSighting = (device: Device): Sighting => ({
+  ...addressOf(device),
   deviceId: device.id,
-  serial: decodeSerial(fromBase64(device.serviceData?.[SCALE_SERVICE_UUID])),
   name: device.localName ?? device.name,
   rssiDbm: device.rssi !== null && device.rssi < 0 ? device.rssi : FAINTEST_DBM,
 });
@@ -52,6 +63,8 @@ const explain = (error: BleError): Error =>
 export class Scanner {
   private startsMs: number[] = [];
   private scanning = false;
+  private readonly unfiltered = new Set<ScanListener>();
+  private filtering = true;
   private stopTimer: Stop | undefined;
   private readonly listeners = new Shared<ScanListener>(() => {
     const stopWatching = this.radio.watch(status =>
@@ -67,7 +80,22 @@ export class Scanner {
 
   /** Waits quietly while Bluetooth is not ready. */
   listen(listener: ScanListener): Stop {
-    return this.listeners.join(listener);
+    if (listener.unfiltered) {
+      this.unfiltered.add(listener);
+    }
+    const leave = this.listeners.join(listener);
+    this.refilter();
+    return () => {
+      this.unfiltered.delete(listener);
+      leave();
+      this.refilter();
+    };
+  }
+
+  private refilter(): void {
+    if (this.scanning && this.filtering !== !this.unfiltered.size) {
+      this.restart();
+    }
   }
 
   private restart(): void {
@@ -82,11 +110,11 @@ export class Scanner {
     }
     this.startsMs.push(nowMs);
     this.scanning = true;
+    this.filtering = !this.unfiltered.size;
     this.restartAfter(RENEW_MS);
     this.radio.manager
       .startDeviceScan(
-        // Neither system scans behind a locked screen without a filter.
-        [SCALE_SERVICE_UUID],
+        this.filtering ? [SCALE_SERVICE_UUID] : null,
         {allowDuplicates: true, scanMode: ScanMode.Balanced},
         (error, device) => {
           if (error) {

@@ -11,7 +11,7 @@ import {feedOf} from '../../core/session/plan';
 import {optionsOf} from '../../components/options';
 import {useCatalogEntry} from '../catalog/useCatalogEntry';
 import type {ScreenProps} from '../routes';
-import EquipmentScale from './EquipmentScale';
+import EquipmentScale from '../scale/EquipmentScale';
 import {useEquipmentForm} from './useEquipmentForm';
 
 const TANK_COUNTS = [
@@ -87,7 +87,7 @@ const EquipmentEdit = ({
         </Labelled>
       )}
       <EquipmentScale
-        scaleId={entry.saved?.scaleId ?? null}
+        equipment={entry.saved ?? null}
         onOpen={async page => {
           if (!(await save())) {
             throw new Error(NOT_SAVED);

@@ -1,31 +1,32 @@
 import {useState, type ReactElement} from 'react';
 import ChoiceCard from '../../components/ChoiceCard';
 import StepPage from '../../components/StepPage';
+import type {Claim} from '../../core/live/calibration';
 import type {Equipment} from '../../core/records/types';
-import KnownWeightStep from './KnownWeightStep';
+import AmountStep from './AmountStep';
+import CalibrateBasis from './CalibrateBasis';
 import LiveReadings from './LiveReadings';
+import UndoButton from './UndoButton';
 import {useWeighedTanks} from './useWeighedTanks';
 
 interface Props {
   equipment: Equipment;
   onClose: () => void;
+  onTare: () => void;
 }
 
-/** Which tank, if there are two; then its known weight; then the result. */
-const CalibrateFlow = ({equipment, onClose}: Props): ReactElement => {
+/** Which tank, if there are two; what is known of it; how much; and then the result. */
+const CalibrateFlow = ({equipment, onClose, onTare}: Props): ReactElement => {
   const labels = useWeighedTanks(equipment);
   const [chosen, setChosen] = useState<number | null>(null);
+  const [claim, setClaim] = useState<Claim | null>(null);
   const [result, setResult] = useState<string | null>(null);
   const asksTank = labels.length > 1;
   const tankIndex = asksTank ? chosen : 0;
 
   if (tankIndex === null) {
     return (
-      <StepPage
-        title="Calibrate"
-        question="Which tank holds a known weight?"
-        hint="Tare it empty first, then load a weighed amount."
-        onBack={onClose}>
+      <StepPage title="Calibrate" question="Which tank?" onBack={onClose}>
         {labels.map((label, index) => (
           <ChoiceCard
             key={index}
@@ -37,29 +38,48 @@ const CalibrateFlow = ({equipment, onClose}: Props): ReactElement => {
       </StepPage>
     );
   }
-  if (result === null) {
+  if (claim === null) {
     return (
-      <KnownWeightStep
+      <CalibrateBasis
         equipment={equipment}
         tankIndex={tankIndex}
         onBack={asksTank ? () => setChosen(null) : onClose}
+        onTare={onTare}
+        onChoose={setClaim}
+      />
+    );
+  }
+  if (result === null) {
+    return (
+      <AmountStep
+        equipment={equipment}
+        tankIndex={tankIndex}
+        claim={claim}
+        onBack={() => setClaim(null)}
         onDone={setResult}
       />
     );
   }
+  const startAgain = (): void => {
+    setResult(null);
+    setClaim(null);
+    setChosen(null);
+  };
   return (
     <StepPage
       title="Calibrate"
       question={`${labels[tankIndex]} is calibrated`}
       hint={result}
-      onBack={() => {
-        setResult(null);
-        setChosen(null);
-      }}
+      onBack={startAgain}
       onNext={onClose}
       nextLabel="Done"
       nextIcon="check">
       <LiveReadings />
+      <UndoButton
+        equipment={equipment}
+        tankIndex={tankIndex}
+        onUndone={startAgain}
+      />
     </StepPage>
   );
 };

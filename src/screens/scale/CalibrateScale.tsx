@@ -9,7 +9,11 @@ const CalibrateScale = ({
 }: ScreenProps<'CalibrateScale'>): ReactElement => (
   <SetupGate linked title="Calibrate" equipmentId={route.params.equipmentId}>
     {equipment => (
-      <CalibrateFlow equipment={equipment} onClose={navigation.goBack} />
+      <CalibrateFlow
+        equipment={equipment}
+        onClose={navigation.goBack}
+        onTare={() => navigation.replace('TareScale', route.params)}
+      />
     )}
   </SetupGate>
 );

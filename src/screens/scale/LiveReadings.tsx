@@ -14,7 +14,6 @@ const LiveReadings = ({onStopWaiting}: Props): ReactElement => {
   const connected = useLive(state => state.link === 'connected');
   return (
     <>
-      <TankCards compact />
       {onStopWaiting && (
         <Banner
           icon="timer-sand"
@@ -23,6 +22,7 @@ const LiveReadings = ({onStopWaiting}: Props): ReactElement => {
           actions={[{label: 'Stop waiting', onPress: onStopWaiting}]}
         />
       )}
+      <TankCards compact />
       {!(onStopWaiting && connected) && <LinkBanner inSetup />}
     </>
   );

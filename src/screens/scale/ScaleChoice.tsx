@@ -1,84 +1,79 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
+import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import ChoiceCard from '../../components/ChoiceCard';
 import BluetoothBanner from '../../components/live/BluetoothBanner';
-import {useLive} from '../../components/live/useLive';
 import StepPage from '../../components/StepPage';
 import {GAP} from '../../components/theme';
-import {useFarm, useStored} from '../../contexts';
+import {useStored} from '../../contexts';
 import {isBluetoothProblem} from '../../core/live/link';
 import {signalBars} from '../../core/live/nearby';
+import type {NearbyScale} from '../../core/ports/bluetooth';
 import type {Equipment} from '../../core/records/types';
-import {pairScale} from '../../tasks/scale/scaleSetup';
+import {scaleUsers} from '../../tasks/scale/pairing';
 import {useScan} from './useScan';
 
 interface Props {
   equipment: Equipment;
   onBack: () => void;
-  onPaired: () => void;
+  onChoose: (device: NearbyScale) => Promise<void>;
 }
 
 const SIGNALS = ['Weak signal', 'Fair signal', 'Strong signal'];
 
-const ScaleChoice = ({equipment, onBack, onPaired}: Props): ReactElement => {
-  const farm = useFarm();
+const ScaleChoice = ({equipment, onBack, onChoose}: Props): ReactElement => {
   const {status, scales, failure, retry} = useScan();
-  const connected = useLive(state => (state.linkUp ? state.scale : null));
-  const {data: all = []} = useStored(
-    'equipmentScales',
-    ['equipment'],
-    database => database.list('equipment'),
+  const {data: users = []} = useStored(
+    'scaleUsers',
+    ['equipment', 'scales'],
+    scaleUsers,
   );
-  const [chosenSerial, setChosenSerial] = useState<string | null>(null);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [showAll, setShowAll] = useState(false);
 
-  const offers = scales.map(({serial, name, rssiDbm}) => ({
-    serial,
-    name,
-    signal: SIGNALS[signalBars(rssiDbm) - 1],
-  }));
-  // A scale stops advertising once it is connected, so the scan misses the one that this phone is on.
-  if (connected && !scales.some(({serial}) => serial === connected.id)) {
-    offers.unshift({
-      serial: connected.id,
-      name: connected.name,
-      signal: 'Connected',
-    });
-  }
-  const chosen = offers.find(({serial}) => serial === chosenSerial);
-  const usedBy = (serial: string): string => {
-    const names = all
-      .filter(other => other.scaleId === serial && other.id !== equipment.id)
-      .map(other => other.name);
-    return names.length ? `\nAlready used by ${names.join(', ')}` : '';
+  const offers = scales.filter(({kind}) => showAll || kind !== 'unknown');
+  const chosen = offers.find(({id}) => id === chosenId);
+  const detailOf = ({kind, id, rssiDbm}: NearbyScale): string => {
+    const names = users
+      .filter(user => user.deviceIds.includes(id) && user.id !== equipment.id)
+      .map(user => user.name);
+    const label =
+      kind === 'scale'
+        ? id
+        : `${kind === 'adapter' ? 'Adapter' : 'Device'} …${id.slice(-5)}`;
+    const used = names.length ? `\nAlready used by ${names.join(', ')}` : '';
+    return `${label} · ${SIGNALS[signalBars(rssiDbm) - 1]}${used}`;
   };
 
   return (
     <StepPage
       title="Pair scale"
       question={`Which scale is on ${equipment.name}?`}
-      hint="Match the serial number to the label on the scale."
+      hint="Choose the scale by its serial number, or the Bluetooth adapter on your indicator."
       onBack={onBack}
       nextLabel="Pair"
       nextIcon="link-variant"
       nextDisabled={!chosen}
-      onNext={async () => {
-        if (chosen) {
-          await pairScale(farm, equipment.id, chosen);
-          onPaired();
-        }
-      }}>
-      {offers.map(({serial, name, signal}) => (
+      onNext={() => chosen && onChoose(chosen)}>
+      {offers.map(offer => (
         <ChoiceCard
-          key={serial}
-          title={name}
-          detail={`${serial} · ${signal}${usedBy(serial)}`}
-          selected={serial === chosenSerial}
-          onPress={() => setChosenSerial(serial)}
+          key={offer.id}
+          title={offer.name}
+          detail={detailOf(offer)}
+          selected={offer === chosen}
+          onPress={() => setChosenId(offer.id)}
         />
       ))}
+      {offers.length < scales.length && (
+        <ActionButton
+          kind="link"
+          label="My adapter is not listed"
+          onPress={() => setShowAll(true)}
+        />
+      )}
       {isBluetoothProblem(status) ? (
         <BluetoothBanner problem={status} />
       ) : failure !== null ? (

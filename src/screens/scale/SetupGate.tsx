@@ -5,7 +5,7 @@ import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import {useFarm, useStored} from '../../contexts';
 import type {Equipment} from '../../core/records/types';
-import {whyScaleIsBusy} from '../../tasks/scale/scaleSetup';
+import {whyNotSelectable, whyScaleIsBusy} from '../../tasks/scale/selection';
 
 interface Props {
   title: string;
@@ -28,11 +28,19 @@ const SetupGate = ({
     ['scaleSetup', equipmentId, linked],
     ['equipment', 'sessions'],
     async database => {
-      const refusal = await whyScaleIsBusy(farm, equipmentId);
+      const equipment = await database.get('equipment', equipmentId);
+      const scale =
+        equipment?.scaleId && (await database.get('scales', equipment.scaleId));
+      // A phone that takes a field over may first have to find the adapter.
+      const finding = !linked && scale && scale.indicator && !equipment.deleted;
+      const refusal = await (finding ? whyNotSelectable : whyScaleIsBusy)(
+        farm,
+        equipmentId,
+      );
       if (linked && !refusal) {
         await farm.scale.select(equipmentId);
       }
-      return {refusal, equipment: await database.get('equipment', equipmentId)};
+      return {refusal, equipment};
     },
   );
   const {refusal, equipment} = query.data ?? {};

@@ -3,6 +3,7 @@ import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import {useLive} from '../../components/live/useLive';
 import StepPage from '../../components/StepPage';
+import {hasZero} from '../../core/live/calibration';
 import type {Equipment} from '../../core/records/types';
 import {formatCount} from '../../core/units';
 import LiveReadings from './LiveReadings';
@@ -21,11 +22,8 @@ const TareFlow = ({equipment, onClose, onCalibrate}: Props): ReactElement => {
   const tankCount = useWeighedTanks(equipment).length;
   const untared = useLive(({scale}) =>
     equipment.tankLabels
-      .filter((_, tank) => tank < tankCount && !scale?.tareOffsetsKg[tank])
+      .filter((_, tank) => tank < tankCount && !(scale && hasZero(scale, tank)))
       .join(' and '),
-  );
-  const spareTank = useLive(
-    ({scaleTankCount}) => (scaleTankCount ?? 0) > equipment.tankCount,
   );
   const dropped = useLive(state => state.droppedFrames);
 
@@ -48,10 +46,8 @@ const TareFlow = ({equipment, onClose, onCalibrate}: Props): ReactElement => {
       question={untared ? `No zero yet for ${untared}` : 'The scale is ready'}
       hint={
         untared
-          ? 'Until it is tared empty, its weight includes the tank itself. Amounts applied are still right.'
-          : spareTank
-            ? 'This scale weighs two tanks. Only its first is counted.'
-            : undefined
+          ? 'Until it is tared, its weight includes the tank itself. Amounts applied are still right.'
+          : undefined
       }
       onClose={onClose}
       onBack={() => setStep(tankCount - 1)}

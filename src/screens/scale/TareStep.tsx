@@ -2,11 +2,11 @@ import {useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import {useLive} from '../../components/live/useLive';
 import StepPage from '../../components/StepPage';
-import {useFarm} from '../../contexts';
+import {hasZero} from '../../core/live/calibration';
 import type {Equipment} from '../../core/records/types';
-import {tareTank} from '../../tasks/scale/scaleSetup';
-import LiveReadings from './LiveReadings';
-import {useSettling} from './useSettling';
+import AmountStep from './AmountStep';
+import UndoButton from './UndoButton';
+import {useAdjusting} from './useAdjusting';
 
 interface Props {
   equipment: Equipment;
@@ -17,6 +17,8 @@ interface Props {
   onDone: () => void;
 }
 
+const EMPTY = {kind: 'holds', kg: 0} as const;
+
 const TareStep = ({
   equipment,
   tankIndex,
@@ -25,35 +27,64 @@ const TareStep = ({
   onClose,
   onDone,
 }: Props): ReactElement => {
-  const farm = useFarm();
-  const {waiting, run, cancel} = useSettling();
-  const hasZero = useLive(({scale}) => !!scale?.tareOffsetsKg[tankIndex]);
   // The step stays after its tare, or a double tap would go on to tare the next tank.
-  const [tared, setTared] = useState(false);
-  const tare = async (): Promise<void> => {
-    const job = {equipmentId: equipment.id, tankIndex};
-    setTared(!!(await run(signal => tareTank(farm, {...job, signal}))));
-  };
+  const [outcome, setOutcome] = useState<string | null>(null);
+  const [typing, setTyping] = useState(false);
+  const {waiting, adjust, readings} = useAdjusting(
+    equipment,
+    tankIndex,
+    setOutcome,
+  );
+  const zeroed = useLive(({scale}) => !!scale && hasZero(scale, tankIndex));
   const label = equipment.tankLabels[tankIndex];
-  const askingHint = hasZero
-    ? 'It already has a zero. Skip to keep it.'
-    : 'Until it is tared, it reads its own weight too.';
+  const asking = !waiting && !outcome;
+  if (typing) {
+    return (
+      <AmountStep
+        equipment={equipment}
+        tankIndex={tankIndex}
+        claim={EMPTY}
+        onBack={() => setTyping(false)}
+        onDone={words => {
+          setOutcome(words);
+          setTyping(false);
+        }}
+      />
+    );
+  }
   return (
     <StepPage
       title="Tare"
       step={{at: tankIndex + 1, of: tankCount}}
-      question={tared ? `${label} is tared` : `Is ${label} empty?`}
-      hint={tared ? 'Its new zero is saved.' : askingHint}
+      question={outcome ? `${label} is tared` : `Is ${label} empty?`}
+      hint={
+        outcome ??
+        (zeroed ? 'It already has a zero. Skip to keep it.' : undefined)
+      }
       onClose={onClose}
       onBack={onBack}
       onNext={onDone}
-      nextLabel={tared ? 'Next' : 'Skip'}>
-      <LiveReadings onStopWaiting={waiting ? cancel : undefined} />
-      {!waiting && !tared && (
-        <ActionButton
-          icon="numeric-0-circle"
-          label="Yes, tare it"
-          onPress={tare}
+      nextLabel={outcome ? 'Next' : 'Skip'}>
+      {asking && (
+        <>
+          <ActionButton
+            icon="numeric-0-circle"
+            label="Yes, tare it"
+            onPress={() => adjust(EMPTY)}
+          />
+          <ActionButton
+            kind="outline"
+            label="No, it holds this much now…"
+            onPress={() => setTyping(true)}
+          />
+        </>
+      )}
+      {readings}
+      {!!outcome && (
+        <UndoButton
+          equipment={equipment}
+          tankIndex={tankIndex}
+          onUndone={() => setOutcome(null)}
         />
       )}
     </StepPage>

@@ -1,8 +1,9 @@
 import {createStore} from 'zustand/vanilla';
 import type {Stop} from '../../core/ports/common';
-import type {Equipment, Scale} from '../../core/records/types';
+import {same} from '../../core/sync/parts';
 import type {Reading} from '../../core/weighing/readings';
 import {localStateStatement} from '../../database/statements';
+import {oneAtATime} from '../oneAtATime';
 import type {Workspace} from '../Workspace';
 import {liveState, reuseUnchanged, type LiveState} from './liveState';
 import {ScaleLink} from './ScaleLink';
@@ -11,6 +12,7 @@ import {
   refuseFor,
   whyNotSelectable,
   SELECTED_EQUIPMENT,
+  type Selection,
 } from './selection';
 
 const FOLLOWED_TABLES = ['equipment', 'scales', 'sessions'];
@@ -18,20 +20,25 @@ const FOLLOWED_TABLES = ['equipment', 'scales', 'sessions'];
 const BACKLOG_MS = 100;
 const LAST_SEEN_EVERY_MS = 60_000;
 const REREAD_EVERY_MS = 1000;
+const NOTHING: Selection = {equipment: null, scale: null, claim: null};
 
 const keepIfSame = <Value>(old: Value, next: Value): Value =>
-  JSON.stringify(old) === JSON.stringify(next) ? old : next;
+  same(old, next) ? old : next;
 
-/** Keeps this phone linked to the scale of the equipment that it is on. */
+export type Site = Workspace & {scale: ScaleFeed};
+
+/** Links this phone to the scale of the equipment that it is on, while it has a field open or the app is in front. */
 export class ScaleFeed {
-  readonly store = createStore<LiveState>(() => liveState(null, null, null));
+  readonly store = createStore<LiveState>(() => liveState(NOTHING, null));
   private readonly listeners = new Set<(reading: Reading) => void>();
-  private equipment: Equipment | null = null;
-  private scale: Scale | null = null;
+  private readonly byteListeners = new Set<(bytes: Uint8Array) => void>();
+  private readonly reading = oneAtATime(() => this.read());
+  private selection = NOTHING;
   private link: ScaleLink | null = null;
   private stops: Stop[] = [];
+  private foreground = true;
   private readFailed = false;
-  private loading: Promise<void> = Promise.resolve();
+  private editedHere = false;
   private publishedAtMs = -Infinity;
   private seenAtMs = -Infinity;
 
@@ -40,8 +47,9 @@ export class ScaleFeed {
   async start(): Promise<void> {
     const {database, devices} = this.workspace;
     this.stops = [
-      database.subscribe(({tables}) => {
+      database.subscribe(({tables, origin}) => {
         if (tables.some(table => FOLLOWED_TABLES.includes(table))) {
+          this.editedHere ||= origin === 'edit' && tables.includes('scales');
           void this.refresh();
         }
       }),
@@ -50,14 +58,19 @@ export class ScaleFeed {
           void this.refresh();
         }
       }),
+      devices.phone.watchForeground(foreground => {
+        this.foreground = foreground;
+        this.follow(this.selection);
+      }),
     ];
     await this.refresh();
   }
 
   async stop(): Promise<void> {
     this.stops.forEach(stop => stop());
-    await this.loading;
-    this.follow(null, null);
+    this.link?.letGo();
+    await this.reading.idle();
+    this.follow(NOTHING);
   }
 
   /**
@@ -73,24 +86,21 @@ export class ScaleFeed {
     await this.refresh();
   }
 
-  /** Resolves once the store holds what the database holds now. Reads run in turn, so the newest lands last. */
+  /** Resolves once the store holds what the database holds now. */
   refresh(): Promise<void> {
-    const loaded = this.loading.then(async () => {
-      this.readFailed = false;
-      const {equipment, scale} = await loadSelection(this.workspace);
-      this.follow(equipment, scale);
-    });
-    // A failed read leaves the link as it is until the clock has it read again.
-    this.loading = loaded.catch(() => {
-      this.readFailed = true;
-    });
-    return loaded;
+    return this.reading.request();
   }
 
   /** Every reading of the selected equipment's scale, in order, those of a burst included. */
   onReading(listener: (reading: Reading) => void): Stop {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  /** All that the scale sends, before it is read. */
+  onBytes(listener: (bytes: Uint8Array) => void): Stop {
+    this.byteListeners.add(listener);
+    return () => this.byteListeners.delete(listener);
   }
 
   /** The tank's gross weight if it is live and still enough to tare or calibrate on. */
@@ -101,27 +111,61 @@ export class ScaleFeed {
       : null;
   }
 
-  private follow(equipment: Equipment | null, scale: Scale | null): void {
-    this.equipment = keepIfSame(this.equipment, equipment);
-    this.scale = keepIfSame(this.scale, scale);
-    if (scale && scale.id === this.link?.serial) {
-      this.link.setFactors(scale.calibrationFactors);
+  /** A failure leaves the link as it is until the clock has this run again. */
+  private async read(): Promise<void> {
+    const {editedHere, selection: former} = this;
+    [this.readFailed, this.editedHere] = [false, false];
+    try {
+      this.follow(await loadSelection(this.workspace, former.equipment));
+      const {scale} = this.selection;
+      const source = this.link?.indicator;
+      // A tare means something only under the keys that it was made with, so the two are backed up together.
+      if (
+        editedHere &&
+        scale?.id === former.scale?.id &&
+        !same(scale?.tareOffsetsKg, former.scale?.tareOffsetsKg)
+      ) {
+        source?.note();
+      }
+      if (scale && source && source.setup.notedAt > scale.indicator!.notedAt) {
+        await this.workspace.database.put(
+          'scales',
+          {...scale, indicator: source.setup},
+          scale,
+        );
+      }
+    } catch (error) {
+      this.readFailed = true;
+      throw error;
+    }
+  }
+
+  private follow({equipment, scale, claim}: Selection): void {
+    this.selection = {
+      equipment: keepIfSame(this.selection.equipment, equipment),
+      scale: keepIfSame(this.selection.scale, scale),
+      claim,
+    };
+    if (scale && claim && this.link?.isFor(scale)) {
+      this.link.follow(scale);
     } else {
-      const former = this.link;
+      this.link?.letGo();
       this.link =
         scale &&
-        new ScaleLink(
-          scale.id,
-          scale.calibrationFactors,
-          this.workspace.devices,
-          {
-            onReading: reading => this.receive(reading),
-            onChange: () => this.publish(),
-          },
-        );
+        claim &&
+        new ScaleLink(scale, this.workspace.devices, {
+          onBytes: bytes =>
+            this.byteListeners.forEach(listener => listener(bytes)),
+          onReading: reading => this.receive(reading),
+          onChange: () => this.publish(),
+          onKey: () => this.refresh(),
+        });
       this.seenAtMs = -Infinity;
-      former?.stop();
-      this.link?.start();
+    }
+    if (claim === 'recording' || this.foreground) {
+      this.link?.hold();
+    } else {
+      this.link?.letGo();
     }
     this.publish();
   }
@@ -141,17 +185,17 @@ export class ScaleFeed {
   }
 
   private publish(): void {
-    const next = liveState(this.equipment, this.scale, this.link);
+    const next = liveState(this.selection, this.link);
     this.store.setState(old => reuseUnchanged(old, next), true);
   }
 
-  /**
-   * Not stamped and not marked for backup: the later stamp wins for the whole record, so a stamp
-   * here would carry this phone's old tare over a newer one made elsewhere.
-   */
+  /** Not marked for backup, or a linked phone would send the record every minute. */
   private noteLastSeen(): void {
     const {database, devices} = this.workspace;
-    const params = [Math.round(devices.clock.wallMs()), this.scale?.id ?? null];
+    const params = [
+      Math.round(devices.clock.wallMs()),
+      this.selection.scale?.id ?? null,
+    ];
     database
       .save([], [['UPDATE scales SET lastSeenAt = ? WHERE id = ?', params]])
       // No amount depends on it, and it is written again in a minute.

@@ -2,6 +2,7 @@ import {netKgOf} from '../../core/live/calibration';
 import type {LinkState} from '../../core/live/link';
 import type {Equipment, Scale} from '../../core/records/types';
 import type {ScaleLink} from './ScaleLink';
+import type {Selection} from './selection';
 
 export interface LiveState {
   /** The equipment that this phone is on; kept across launches and kept fresh from the database. */
@@ -22,14 +23,15 @@ export interface LiveState {
   /** How many tanks the scale weighs; null before its first frame. */
   scaleTankCount: number | null;
   droppedFrames: number;
+  /** Why a link that is up gives no weight. */
+  trouble: string | null;
 }
 
 export function liveState(
-  equipment: Equipment | null,
-  scale: Scale | null,
+  {equipment, scale}: Selection,
   link: ScaleLink | null,
 ): LiveState {
-  const state = link?.state ?? 'unpaired';
+  const state = link?.state ?? (scale ? 'unchosen' : 'unpaired');
   const ageMs = state === 'connected' ? null : (link?.ageMs ?? null);
   const shown = Array.from(
     {length: equipment?.tankCount ?? 0},
@@ -47,10 +49,8 @@ export function liveState(
     resolutionsKg: shown.map(weight => weight?.resolutionKg ?? 0),
     settled: shown.map(weight => state === 'connected' && !!weight?.settled),
     scaleTankCount: link?.latest?.tanks.length ?? null,
-    droppedFrames: Object.values(link?.sequencer.dropped ?? {}).reduce(
-      (sum, count) => sum + count,
-      0,
-    ),
+    droppedFrames: link?.droppedFrames ?? 0,
+    trouble: link?.trouble ?? null,
   };
 }
 

@@ -1,0 +1,75 @@
+import type {ReactElement} from 'react';
+import ChoiceCard from '../../components/ChoiceCard';
+import {useLive} from '../../components/live/useLive';
+import StepPage from '../../components/StepPage';
+import {useSettings, useStored} from '../../contexts';
+import {hasZero, type Claim} from '../../core/live/calibration';
+import type {Equipment} from '../../core/records/types';
+import {formatDate, formatIn, plainWeightUnit} from '../../core/units';
+import {lastWeighedFill} from '../../tasks/scale/adjusting';
+
+interface Props {
+  equipment: Equipment;
+  tankIndex: number;
+  onBack: () => void;
+  onTare: () => void;
+  onChoose: (claim: Claim) => void;
+}
+
+/** Asks what the known weight is the weight of, since a fill's ticket taken for the whole tank would spoil the scale. */
+const CalibrateBasis = ({
+  equipment,
+  tankIndex,
+  onBack,
+  onTare,
+  onChoose,
+}: Props): ReactElement => {
+  const unit = plainWeightUnit(useSettings());
+  const zeroed = useLive(({scale}) => !!scale && hasZero(scale, tankIndex));
+  const {data: fill} = useStored(
+    ['lastWeighedFill', equipment.id, tankIndex],
+    ['loadEvents', 'scales'],
+    database => lastWeighedFill(database, equipment, tankIndex),
+  );
+  const label = equipment.tankLabels[tankIndex];
+  if (!zeroed) {
+    return (
+      <StepPage
+        title="Calibrate"
+        question={`Tare ${label} first`}
+        hint="Until then its weight includes the tank itself, and calibrating would spoil every total."
+        onBack={onBack}
+        onNext={onTare}
+        nextLabel="Tare"
+      />
+    );
+  }
+  return (
+    <StepPage
+      title="Calibrate"
+      question="Which weight do you know?"
+      hint={
+        fill === null
+          ? 'To go by the ticket for one fill, record that fill in a field first.'
+          : undefined
+      }
+      onBack={onBack}>
+      {fill && (
+        <ChoiceCard
+          title="The ticket for that fill says…"
+          detail={`${formatIn(fill.kg, unit).text} went into ${label} on ${formatDate(fill.at)}, by the scale`}
+          selected={false}
+          onPress={() => onChoose({kind: 'ticket', kg: 0, weighedKg: fill.kg})}
+        />
+      )}
+      <ChoiceCard
+        title={`All that is in ${label} weighs…`}
+        detail="It was empty before a weighed load went in"
+        selected={false}
+        onPress={() => onChoose({kind: 'weighs', kg: 0})}
+      />
+    </StepPage>
+  );
+};
+
+export default CalibrateBasis;

@@ -1,0 +1,125 @@
+import {useState, type ReactElement} from 'react';
+import {ActivityIndicator} from 'react-native-paper';
+import ActionButton from '../../components/ActionButton';
+import Banner from '../../components/Banner';
+import ChoiceCard from '../../components/ChoiceCard';
+import StepPage from '../../components/StepPage';
+import {useFarm} from '../../contexts';
+import type {IndicatorUnit} from '../../core/indicators/keys';
+import type {NearbyScale} from '../../core/ports/bluetooth';
+import type {Equipment} from '../../core/records/types';
+import {formatNumber} from '../../core/units';
+import {pairAdapter} from '../../tasks/scale/pairing';
+import {useAdapter} from './useAdapter';
+
+interface Props {
+  equipment: Equipment;
+  adapter: NearbyScale;
+  onBack: () => void;
+  /** `found`: it is the indicator that the equipment had already. */
+  onPaired: (found: boolean) => void;
+}
+
+const UNITS = {lb: 'Pounds', kg: 'Kilograms'};
+
+/** Has the operator vouch for an adapter, since nothing that it sends says whose it is. */
+const IndicatorCheck = ({
+  equipment,
+  adapter,
+  onBack,
+  onPaired,
+}: Props): ReactElement => {
+  const farm = useFarm();
+  const {line, trouble} = useAdapter(adapter);
+  const [unit, setUnit] = useState<IndicatorUnit | null>(null);
+  const [chosen, setChosen] = useState<number[]>([]);
+  const page = {title: 'Pair scale', onBack};
+
+  if (!line) {
+    return (
+      <StepPage {...page} question={`Listening to ${adapter.name}`}>
+        {trouble && (
+          <Banner tone="warning" title="No weight yet" message={trouble} />
+        )}
+        <ActivityIndicator aria-label="Listening" />
+      </StepPage>
+    );
+  }
+  const {format, scales} = line;
+  const shownUnit = scales[0].unit ?? unit;
+  if (!shownUnit) {
+    return (
+      <StepPage
+        {...page}
+        question="Which unit is the indicator in?"
+        hint="It does not send one. Look at its display.">
+        {(['lb', 'kg'] as const).map(each => (
+          <ChoiceCard
+            key={each}
+            title={UNITS[each]}
+            selected={false}
+            onPress={() => setUnit(each)}
+          />
+        ))}
+      </StepPage>
+    );
+  }
+
+  const weightOf = (at: number): string =>
+    `${formatNumber(scales[at].amount, 3)}\u00a0${scales[at].unit ?? shownUnit}`;
+  const scaleOfTank =
+    scales.length > 1 ? chosen.filter(at => at < scales.length) : [0];
+  const startAgain = (): void => {
+    setUnit(null);
+    setChosen([]);
+  };
+  const onStepBack = unit || chosen.length ? startAgain : onBack;
+  if (scaleOfTank.length < Math.min(equipment.tankCount, scales.length)) {
+    return (
+      <StepPage
+        {...page}
+        onBack={onStepBack}
+        question={`Which scale weighs ${equipment.tankLabels[scaleOfTank.length]}?`}
+        hint="Lean on the tank and see which one moves.">
+        {scales.map(
+          (_, at) =>
+            !chosen.includes(at) && (
+              <ChoiceCard
+                key={at}
+                title={`Scale ${'ABC'[at]}`}
+                detail={weightOf(at)}
+                selected={false}
+                onPress={() => setChosen([...scaleOfTank, at])}
+              />
+            ),
+        )}
+      </StepPage>
+    );
+  }
+
+  const pair = async (): Promise<void> =>
+    onPaired(
+      await pairAdapter(farm, equipment.id, adapter, {
+        format,
+        unit: shownUnit,
+        scaleOfTank,
+        scales,
+      }),
+    );
+  return (
+    <StepPage
+      {...page}
+      onBack={onStepBack}
+      question={`Does the indicator show ${scaleOfTank.map(weightOf).join(' and ')}?`}
+      hint={`Lean on ${equipment.name} to be sure that this is its weight, and not another machine's. Format: ${format}.`}>
+      <ActionButton icon="check" label="Yes, pair it" onPress={pair} />
+      <ActionButton
+        kind="outline"
+        label="No, choose another"
+        onPress={onBack}
+      />
+    </StepPage>
+  );
+};
+
+export default IndicatorCheck;

@@ -1,0 +1,71 @@
+import {IndicatorReader} from '../../core/indicators/IndicatorReader';
+import type {MonotonicMs} from '../../core/ports/common';
+import type {Clock} from '../../core/ports/devices';
+import type {IndicatorSetup} from '../../core/records/types';
+import type {TimedFrame} from '../../core/weighing/readings';
+
+/** Reads a paired indicator, and keeps what its keys have done in step with the scale's record. */
+export class IndicatorSource {
+  private reader: IndicatorReader;
+  private rekeyed = false;
+
+  constructor(
+    /** As it should be on record. The later `notedAt` stands. */
+    public setup: IndicatorSetup,
+    private readonly clock: Clock,
+    private readonly onKey: () => void,
+  ) {
+    this.reader = new IndicatorReader(setup);
+  }
+
+  get trouble(): string | null {
+    const {format} = this.reader.state;
+    return format === this.setup.format
+      ? this.reader.trouble
+      : `It now sends ${format}, not ${this.setup.format}, so it may be another machine's. Pair it again if it is this one's.`;
+  }
+
+  accept(bytes: Uint8Array, atMs: MonotonicMs): TimedFrame[] {
+    const {reader, setup} = this;
+    const before = reader.state;
+    const frames = reader.accept(bytes, atMs);
+    if (reader.state.format !== setup.format) {
+      return [];
+    }
+    // A change that was only seen, and not followed, must not displace a key that another phone did follow.
+    const followed =
+      reader.state !== before &&
+      reader.state.keys.some(
+        ({offsetKg, unit}, tank) =>
+          offsetKg !== setup.keys[tank].offsetKg ||
+          (unit !== setup.keys[tank].unit && !reader.display?.scales[0]?.unit),
+      );
+    if (followed) {
+      this.note();
+      this.onKey();
+    }
+    if (this.rekeyed && frames.length) {
+      frames[0].restarted = true;
+      this.rekeyed = false;
+    }
+    return frames;
+  }
+
+  /** Makes the keys, as this phone has them, the latest word. */
+  note(): void {
+    const {setup} = this;
+    const notedAt = Math.max(
+      Math.round(this.clock.wallMs()),
+      setup.notedAt + 1,
+    );
+    this.setup = {...setup, keys: this.reader.state.keys, notedAt};
+  }
+
+  /** Takes on what another phone has followed since. */
+  follow(setup: IndicatorSetup): void {
+    if (setup.notedAt > this.setup.notedAt) {
+      this.rekeyed = this.reader.display !== null;
+      [this.setup, this.reader] = [setup, new IndicatorReader(setup)];
+    }
+  }
+}
