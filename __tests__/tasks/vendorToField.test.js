@@ -84,15 +84,17 @@ test('a purchase goes from vendor to tender to planter to two fields, and every 
   const [{remainingKg}] = await lotBalances(database);
   const onBoardKg = 200 + rig.machine.truth.contentKg[0];
   expect(north.totalKg).toBeCloseTo(900, 0);
-  expect(north.deliveredKg).toBe(1800);
+  expect(north.deliveredKg).toBe(0);
   expect(south.totalKg).toBeCloseTo(550, 0);
   expect(remainingKg).toBe(3250);
   expect(north.totalKg + south.totalKg + onBoardKg + remainingKg).toBeCloseTo(
     PURCHASED_KG,
     0,
   );
-  expect((await lotHistory(database, 'lot')).fieldNames).toEqual([
-    'North 160',
-    'South 80',
-  ]);
+  expect((await lotHistory(database, 'lot')).places).toEqual({
+    onTendersKg: 200,
+    inMachinesKg: expect.closeTo(100, 0),
+    appliedKg: expect.closeTo(1450, 0),
+    spiltKg: expect.closeTo(0, 0),
+  });
 });

@@ -56,13 +56,28 @@ test('warns once when a lot falls under 10%, and again only after it has recover
   await fill(100);
   expect(workspace.notices).toEqual([
     {
-      title: 'Corn 111 is running low',
-      body: expect.stringMatching(/^Co-op, 1\d March: 480 kg left\.$/),
+      title: expect.stringMatching(/^Lot running low: Co-op, 1\d March$/),
+      body: 'Corn 111: 480 kg left.',
     },
   ]);
   await fill(-1000);
   await fill(1000);
   expect(workspace.notices).toHaveLength(2);
+});
+
+test('names the one lot of several that runs out, and calls no crumb an overdraw', async () => {
+  for (const lotNumber of ['A1', 'B2', 'C3']) {
+    await saveRecord(workspace.database, 'lots', {id: lotNumber, lotNumber});
+  }
+  await saveRecord(workspace.database, 'loadEvents', {
+    id: 'last',
+    lotId: 'B2',
+    addedKg: 5000.1,
+  });
+  await rig.settle();
+  expect(workspace.notices).toEqual([
+    {title: 'Lot used up: Co-op, 12 March · B2', body: 'Corn 111: 0 kg left.'},
+  ]);
 });
 
 test('does not warn again after a relaunch', async () => {

@@ -1,54 +1,58 @@
-import {
-  onTenderKg,
-  type LotOption,
-  type TankHistory,
-  type Tendered,
-} from '../core/loads/suggestion';
-import type {EpochMs} from '../core/records/types';
+import {totalKg} from '../core/inventory/layers';
+import {parcelsAt, sourceGuessed} from '../core/inventory/parcels';
+import {tankKey} from '../core/inventory/trace';
+import type {LoadSources} from '../core/loads/suggestion';
+import type {EpochMs, LoadEvent, Session} from '../core/records/types';
 import type {Database} from './Database';
 import {lotBalances} from './lots';
+import {readHoldings} from './lotTrace';
 
-const OF_PRODUCT = 'lotId IN (SELECT id FROM lots WHERE productId = ?)';
+/** The second tank is filled from the same place as the first. */
+const SAME_SOURCE_MS = 15 * 60_000;
 
-/** A product's lots, each with what is in stock and what is on a tender. */
-export async function lotOptions(
-  database: Database,
-  productId: string,
-  now: EpochMs,
-): Promise<LotOption[]> {
-  const tendered = await database.select<Tendered & {lotId: string}>(
-    `SELECT lotId,
-       TOTAL(CASE WHEN delivery = 1 AND viaTender = 0 THEN addedKg END) AS drawnKg,
-       TOTAL(CASE WHEN delivery = 0 AND viaTender = 1 THEN addedKg END) AS handedOnKg,
-       MAX(CASE WHEN delivery = 1 THEN at END) AS drawnAt
-     FROM loadEvents JOIN sessions ON sessions.id = sessionId
-     WHERE loadEvents.deleted = 0 AND ${OF_PRODUCT} GROUP BY lotId`,
-    [productId],
-  );
-  const kgByLot = new Map(
-    tendered.map(row => [row.lotId, onTenderKg(row, now)]),
-  );
-  return (await lotBalances(database, productId)).map(balance => ({
-    ...balance,
-    onTenderKg: kgByLot.get(balance.lot.id) ?? 0,
-  }));
-}
-
-export async function lastFillOf(
-  database: Database,
-  equipmentId: string,
-  productId: string,
-  now: EpochMs,
-): Promise<TankHistory['lastFill']> {
-  const [fill] = await database.list(
-    'loadEvents',
-    `addedKg > 0 AND ${OF_PRODUCT}
-     AND (SELECT equipmentId FROM sessions WHERE id = sessionId) = ?
-     ORDER BY at DESC, id DESC LIMIT 1`,
-    [productId, equipmentId],
-  );
-  return fill ? {...fill, ageMs: now - fill.at} : null;
+export interface LoadedTank extends Pick<Session, 'equipmentId' | 'delivery'> {
+  tankIndex: number;
+  /** The product that is being moved, then any other that may be. */
+  productIds: string[];
 }
 
 export const hasTender = async (database: Database): Promise<boolean> =>
   (await database.list('equipment', "type = 'tender'")).length > 0;
+
+/** Where a tank's next fill could come from, or its unload go. */
+export async function loadSources(
+  database: Database,
+  tank: LoadedTank,
+  now: EpochMs,
+): Promise<LoadSources> {
+  const {tanks, parcels} = await readHoldings(database);
+  const key = tankKey(tank);
+  const held =
+    tanks[key] ?? parcels.filter(each => each.tank === key && !each.goneAt);
+  const waiting = parcelsAt(parcels, now, tank.delivery);
+  const [last] = await database.select<LoadEvent & {handedKg: number}>(
+    `SELECT lotId, viaTender, guessed, at,
+       (SELECT TOTAL(handedKg) FROM lotMoves WHERE lotId = fill.lotId AND sessionId = fill.sessionId) AS handedKg
+     FROM loadEvents fill WHERE deleted = 0 AND addedKg > 0 AND lotId IN (SELECT id FROM lots WHERE productId = ?)
+       AND (SELECT equipmentId FROM sessions WHERE id = sessionId) = ? ORDER BY at DESC, id DESC LIMIT 1`,
+    [tank.productIds[0], tank.equipmentId],
+  );
+  const said =
+    last &&
+    now - last.at < SAME_SOURCE_MS &&
+    !sourceGuessed(last) &&
+    !(last.viaTender && last.handedKg > 0);
+  const balances = await Promise.all(
+    tank.productIds.map(id => lotBalances(database, id)),
+  );
+  return {
+    lots: balances.flat().map(balance => ({
+      ...balance,
+      onTenderKg: totalKg(waiting, balance.lot.id),
+      heldKg: Math.min(totalKg(held, balance.lot.id), balance.loadedKg),
+    })),
+    recentLotIds: [...held.map(layer => layer.lotId).reverse(), last?.lotId],
+    saidViaTender: said ? Boolean(last.viaTender) : null,
+    tendered: await hasTender(database),
+  };
+}

@@ -1,26 +1,27 @@
 import {
   balanceOf,
+  OVERDRAW_TOLERANCE_KG,
+  placesOf,
   stockByProduct,
+  type LotPlaces,
   type LotBalance,
   type ProductStock,
 } from '../core/inventory/lots';
+import type {LotMove} from '../core/inventory/trace';
 import type {SqlValue} from '../core/ports/storage';
-import type {EpochMs, Product, SessionState} from '../core/records/types';
+import type {EpochMs, LotSource, Product, Session} from '../core/records/types';
+import {UNTOUCHED_KG} from '../core/session/totals';
 import {listByName} from './catalog';
 import type {Database} from './Database';
+import {readHoldings, updateTrace} from './lotTrace';
 import {fromRows, type Row} from './rows';
 
-export interface LotFill {
-  id: string;
-  sessionId: string;
-  addedKg: number;
-  viaTender: 0 | 1;
-  at: EpochMs;
-  /** These are null until a restore has brought the session. */
-  state: SessionState | null;
-  delivery: 0 | 1 | null;
-  fieldName: string | null;
-  equipmentName: string | null;
+/** What became of a lot in one session. */
+export interface LotUse
+  extends
+    Pick<LotMove, 'drawnKg' | 'handedKg' | 'appliedKg'>,
+    Pick<Session, 'id' | 'startedAt' | 'state' | 'fieldId' | 'equipmentId'> {
+  delivery: 0 | 1;
 }
 
 export interface SavedLot {
@@ -31,20 +32,22 @@ export interface SavedLot {
 }
 
 interface LotHistory extends SavedLot {
+  places: LotPlaces;
   /** Newest first. */
-  fills: LotFill[];
-  fieldNames: string[];
+  uses: LotUse[];
+  appliedKgByField: Map<string, number>;
 }
 
-/** Fills count whatever became of their session: the product did leave the yard. */
-const LOADED_KG = `(SELECT TOTAL(addedKg) FROM loadEvents
-  WHERE lotId = lots.id AND deleted = 0 AND viaTender = 0)`;
+/** Fills count whatever became of their session. The trace then moves those that the tenders' weights gainsay. */
+const LOADED_KG = `((SELECT TOTAL(addedKg) FROM loadEvents WHERE lotId = lots.id AND deleted = 0 AND viaTender = 0)
+  + (SELECT TOTAL(drawnKg - recordedKg) FROM lotMoves WHERE lotId = lots.id))`;
 
 async function balancesWhere(
   database: Database,
   clause: string,
   params: SqlValue[],
 ): Promise<LotBalance[]> {
+  await updateTrace(database);
   const rows = await database.select<Row>(
     `SELECT *, ${LOADED_KG} AS loadedKg FROM lots WHERE ${clause} ORDER BY purchasedAt, id`,
     params,
@@ -104,25 +107,56 @@ export async function lotHistory(
   lotId: string,
 ): Promise<LotHistory> {
   const saved = await readLot(database, lotId);
-  const fills = await database.select<LotFill>(
-    `SELECT fill.id, sessionId, addedKg, viaTender, at, state, delivery,
-       (SELECT name FROM fields WHERE id = fieldId) AS fieldName,
-       (SELECT name FROM equipment WHERE id = equipmentId) AS equipmentName
-     FROM loadEvents fill LEFT JOIN sessions ON sessions.id = sessionId
-     WHERE lotId = ? AND fill.deleted = 0 ORDER BY at DESC`,
+  const uses = await database.select<LotUse>(
+    `SELECT id, sessions.startedAt, state, fieldId, equipmentId, delivery,
+       TOTAL(drawnKg) AS drawnKg, TOTAL(handedKg) AS handedKg, TOTAL(appliedKg) AS appliedKg
+     FROM lotMoves CROSS JOIN sessions ON id = sessionId WHERE lotId = ?
+     GROUP BY id ORDER BY 2 DESC`,
     [lotId],
   );
-  // A tank carries its lot on to the next field without a new fill.
-  const fields = await database.select<{name: string}>(
-    `SELECT name FROM fields WHERE id IN (
-       SELECT fieldId FROM sessions WHERE deleted = 0 AND state != 'discarded' AND id IN (
-         SELECT sessionId FROM loadEvents WHERE lotId = ? AND deleted = 0 AND addedKg > 0
-         UNION SELECT sessionId FROM tankAssignments WHERE lotId = ? AND deleted = 0))
-     ORDER BY name COLLATE NOCASE`,
-    [lotId, lotId],
-  );
-  return {...saved, fills, fieldNames: fields.map(field => field.name)};
+  const appliedKg = uses.reduce((sum, use) => sum + use.appliedKg, 0);
+  const appliedKgByField = new Map<string, number>();
+  for (const {fieldId, appliedKg: kg} of uses) {
+    if (kg > UNTOUCHED_KG) {
+      appliedKgByField.set(fieldId, kg + (appliedKgByField.get(fieldId) ?? 0));
+    }
+  }
+  return {
+    ...saved,
+    places: placesOf(saved.balance, await readHoldings(database), appliedKg),
+    uses: uses.filter(
+      use => use.drawnKg || use.handedKg || use.appliedKg > UNTOUCHED_KG,
+    ),
+    appliedKgByField,
+  };
 }
+
+/** Of the sessions begun between these times, those that took the last of a lot which is overdrawn now. */
+export async function overdrawingSessionIds(
+  database: Database,
+  from: EpochMs,
+  to = from,
+): Promise<Set<string>> {
+  await updateTrace(database);
+  // The LIMIT has each lot's sum worked out once.
+  const rows = await database.select<{sessionId: string}>(
+    `SELECT sessionId FROM (SELECT id, ${LOADED_KG} - purchasedKg - ${OVERDRAW_TOLERANCE_KG} AS overKg FROM lots
+       WHERE id IN (SELECT lotId FROM lotMoves WHERE startedAt BETWEEN ? AND ?) LIMIT -1)
+     CROSS JOIN lotMoves move WHERE overKg > 0 AND lotId = id AND startedAt BETWEEN ? AND ? AND drawnKg > 0
+       AND overKg > (SELECT TOTAL(MAX(0, drawnKg)) FROM lotMoves WHERE lotId = id AND startedAt > move.startedAt)`,
+    [from, to, from, to],
+  );
+  return new Set(rows.map(row => row.sessionId));
+}
+
+/** The vendors and places in the yard that lots have come from, the latest first. */
+export const lotSources = (
+  database: Database,
+): Promise<{source: LotSource; sourceName: string}[]> =>
+  database.select(
+    `SELECT source, sourceName, MAX(updatedAt) FROM lots WHERE deleted = 0 AND sourceName != ''
+     GROUP BY source, sourceName COLLATE NOCASE ORDER BY 3 DESC`,
+  );
 
 /** The lots that were edited or drawn from after the given time, on any phone. */
 export async function lotsChangedSince(

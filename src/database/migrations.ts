@@ -3,6 +3,14 @@ import type {SqlDriver, Statement} from '../core/ports/storage';
 const SYNCED =
   'id TEXT PRIMARY KEY NOT NULL, updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL';
 
+/** Notes the start of the earliest session that has changed, for `lotTrace.ts`. */
+const staleTriggers = (table: string, id: string, start: string): string[] =>
+  ['INSERT', 'UPDATE'].map(
+    write => `CREATE TRIGGER ${table}_${write} BEFORE ${write} ON ${table} BEGIN
+      UPDATE traceState SET changes = changes + 1,
+        staleAt = MIN(staleAt, ${start}, IFNULL((SELECT startedAt FROM sessions WHERE id = ${id}), staleAt)); END`,
+  );
+
 /** Entry N takes a database from format N to N + 1. A released entry is never edited. */
 const MIGRATIONS: string[][] = [
   [
@@ -60,6 +68,17 @@ const MIGRATIONS: string[][] = [
     'ALTER TABLE scales ADD COLUMN tankSetups TEXT',
     'ALTER TABLE scales ADD COLUMN indicator TEXT',
     'ALTER TABLE scales ADD COLUMN adapterIds TEXT',
+    'ALTER TABLE loadEvents ADD COLUMN guessed TEXT',
+    `CREATE TABLE lotMoves (lotId TEXT, startedAt INTEGER, sessionId TEXT, tankIndex INTEGER,
+      drawnKg REAL, recordedKg REAL, handedKg REAL, appliedKg REAL,
+      PRIMARY KEY (lotId, startedAt, sessionId, tankIndex)) WITHOUT ROWID`,
+    'CREATE INDEX movesByStart ON lotMoves (startedAt)',
+    'CREATE TABLE holdings (closedAt INTEGER PRIMARY KEY, json TEXT NOT NULL)',
+    'CREATE TABLE traceState (changes INTEGER NOT NULL, staleAt INTEGER NOT NULL)',
+    'INSERT INTO traceState SELECT 0, IFNULL(MIN(startedAt), 9e15) FROM sessions',
+    ...staleTriggers('sessions', 'NEW.id', 'NEW.startedAt'),
+    ...staleTriggers('tankAssignments', 'NEW.sessionId', 'staleAt'),
+    ...staleTriggers('loadEvents', 'NEW.sessionId', 'staleAt'),
     'ALTER TABLE lots ADD COLUMN seedsPerKg REAL',
     'ALTER TABLE products ADD COLUMN targetSeedsPerHa REAL',
     'ALTER TABLE equipment ADD COLUMN feed TEXT',

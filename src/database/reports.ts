@@ -1,15 +1,18 @@
+import {groupBy, sumOf} from '../core/collections';
 import type {Records} from '../core/records/types';
 import {
   fieldsOfSeason,
-  type FieldInput,
+  type Pass,
   type FieldSeason,
 } from '../core/reports/fieldTotals';
 import type {Catalog, ReportFilter} from '../core/reports/report';
 import {listByName} from './catalog';
 import type {Database} from './Database';
 import {cropsOf} from './harvest';
+import {updateTrace} from './lotTrace';
 import {chosenSeasons} from './reportChoices';
-import {inSeason, TANK_FILLS, where} from './reportFilter';
+import {inSeason, where} from './reportFilter';
+import {reportRows} from './reportRows';
 import {fromRows, type Row} from './rows';
 
 export async function readCatalog(database: Database): Promise<Catalog> {
@@ -43,29 +46,32 @@ export async function unsyncedSessionIds(
   return new Set(rows.map(row => row.id));
 }
 
-/**
- * One season's products, field by field. `kg` is `tankTotal` in SQL, so that the tanks need not all be fetched.
- * Equipment that the filter leaves out adds nothing, but still keeps a tender from counting.
- */
-function inputsOf(
+/** One season's passes, newest first. A tender's is what no machine recorded taking from it. */
+async function passesOf(
   database: Database,
   filter: ReportFilter,
-): Promise<FieldInput[]> {
-  const [clause, params] = where([
-    ...inSeason('startedAt', filter.season),
-    ['fieldId = ?', filter.fieldId],
-    ['productId = ?', filter.productId],
-  ]);
-  // The LIMIT has each tank's sum worked out once. The target comes from the row that gives the MAX.
-  return database.select(
-    `SELECT fieldId, productId, targetRateKgPerHa, SUM(delivery) = COUNT(*) AS byDelivery,
-       TOTAL(wanted * kg * (1 - delivery)) AS appliedKg, TOTAL(wanted * kg * delivery) AS deliveredKg
-     FROM (SELECT fieldId, productId, targetRateKgPerHa, startedAt, delivery, ? IN ('', equipmentId) AS wanted,
-         MAX(0, startKg + (SELECT TOTAL(addedKg) ${TANK_FILLS}) - endKg) AS kg
-       FROM sessions JOIN tankAssignments tank ON tank.sessionId = sessions.id AND tank.deleted = 0
-       WHERE sessions.deleted = 0 AND state = 'finished' ${clause} LIMIT -1)
-     GROUP BY fieldId, productId HAVING MAX(wanted * startedAt) > 0`,
-    [filter.equipmentId ?? '', ...params],
+): Promise<Pass[]> {
+  await updateTrace(database);
+  const [clause, params] = where(inSeason('startedAt', filter.season));
+  const untaken = groupBy(
+    await database.select<{sessionId: string; productId: string; kg: number}>(
+      `SELECT sessionId, productId, appliedKg AS kg FROM lotMoves JOIN tankAssignments USING (sessionId, tankIndex)
+       WHERE deleted = 0 AND sessionId IN (SELECT id FROM sessions WHERE state = 'finished' AND delivery = 1 ${clause})
+       ${clause}`,
+      [...params, ...params],
+    ),
+    move => move.sessionId + move.productId,
+  );
+  const all = {...filter, equipmentId: null};
+  return (await reportRows(database, all, 'finished')).flatMap(row =>
+    row.totals.products.flatMap(total => {
+      const {id, delivery} = row.session;
+      const kg = delivery
+        ? sumOf(untaken.get(id + total.productId) ?? [], move => move.kg)
+        : total.appliedKg;
+      const wanted = !filter.productId || total.productId === filter.productId;
+      return wanted && kg > 0 && total.areaHa !== 0 ? {row, total, kg} : [];
+    }),
   );
 }
 
@@ -84,7 +90,7 @@ async function fieldSeasons(
   fromSeason: number | null,
   withCrops: boolean,
 ): Promise<Part> {
-  const fieldIds = (await listByName(database, 'fields')).map(({id}) => id);
+  const fields = await listByName(database, 'fields');
   const seasons = await chosenSeasons(database, filter);
   const items: FieldSeason[] = [];
   const newest = fromSeason ?? Infinity;
@@ -92,9 +98,9 @@ async function fieldSeasons(
     if (items.length >= FIELDS_PER_PART) {
       return {items, next: season};
     }
-    const inputs = await inputsOf(database, {...filter, season});
+    const passes = await passesOf(database, {...filter, season});
     const crops = withCrops ? await cropsOf(database, {...filter, season}) : [];
-    items.push(...fieldsOfSeason(season, fieldIds, inputs, crops));
+    items.push(...fieldsOfSeason({...filter, season}, fields, passes, crops));
   }
   return {items, next: null};
 }

@@ -1,102 +1,40 @@
-import type {SqlValue} from '../core/ports/storage';
-import type {Session} from '../core/records/types';
-import type {
-  ReportFilter,
-  ReportRow,
-  ReportTank,
-  SavedState,
+import {groupBy} from '../core/collections';
+import {
+  seasonStart,
+  type FlaggedRow,
+  type ReportFilter,
+  type ReportRow,
+  type SavedState,
 } from '../core/reports/report';
 import {REPORT_HEAD, reportLines} from '../core/reports/reportCsv';
 import {shownFlags} from '../core/session/flags';
-import {sessionTotals, type TankWeights} from '../core/session/totals';
+import {UNTOUCHED_KG} from '../core/session/totals';
 import type {Database} from './Database';
+import {overdrawingSessionIds} from './lots';
 import {chosenSeasons} from './reportChoices';
-import {inSeason, TANK_FILLS, where} from './reportFilter';
+import {chosenSessions, reportRows} from './reportRows';
 import {readCatalog} from './reports';
 
 export const SESSIONS_PER_PAGE = 200;
 
-type SessionRow = ReportRow['session'] &
-  Pick<Session, 'measuredAreaHa' | 'typedAreaHa'> & {
-    flags: string;
-    measured: string | null;
-    fieldAreaHa: number | null;
-  };
-
-type TankRow = TankWeights & {
-  sessionId: string;
-  lotId: string | null;
-  fillLotIds: string | null;
-};
-
-function chosenSessions(
-  filter: ReportFilter,
-  state: SavedState,
-): [sql: string, params: SqlValue[]] {
-  const [clause, params] = where([
-    ['state = ?', state],
-    ...inSeason('startedAt', filter.season),
-    ['fieldId = ?', filter.fieldId],
-    ['equipmentId = ?', filter.equipmentId],
-    [
-      `EXISTS (SELECT 1 FROM tankAssignments
-         WHERE sessionId = sessions.id AND deleted = 0 AND productId = ?)`,
-      filter.productId,
-    ],
-  ]);
-  return [`FROM sessions WHERE deleted = 0 ${clause}`, params];
-}
-
-/** Saved sessions with their totals, newest first. */
-async function reportRows(
+async function withFlags(
   database: Database,
-  filter: ReportFilter,
-  state: SavedState,
-  limit = '',
-): Promise<ReportRow[]> {
-  const [from, params] = chosenSessions(filter, state);
-  const chosen = `${from} ORDER BY startedAt DESC, rowid DESC ${limit}`;
-  const sessions = await database.select<SessionRow>(
-    `SELECT id, fieldId, equipmentId, delivery, startedAt, finishedAt, measuredAreaHa, typedAreaHa, flags,
-       measured, (SELECT areaHa FROM fields WHERE id = fieldId) AS fieldAreaHa ${chosen}`,
-    params,
+  rows: ReportRow[],
+): Promise<FlaggedRow[]> {
+  const overdrawing = await overdrawingSessionIds(
+    database,
+    rows[rows.length - 1]?.session.startedAt ?? 0,
+    rows[0]?.session.startedAt ?? 0,
   );
-  const tankRows = await database.select<TankRow>(
-    `SELECT sessionId, tankIndex, lotId, productId, startKg, endKg, unmeteredKg, targetRateKgPerHa, rowShare, seedsPerKg,
-       (SELECT TOTAL(addedKg) ${TANK_FILLS}) AS addedKg,
-       (SELECT GROUP_CONCAT(lotId) ${TANK_FILLS}) AS fillLotIds
-     FROM tankAssignments tank WHERE deleted = 0 AND sessionId IN (SELECT id ${chosen})
-     ORDER BY sessionId, tankIndex`,
-    params,
-  );
-  const tanksOf = new Map(sessions.map(({id}) => [id, [] as ReportTank[]]));
-  for (const tank of tankRows) {
-    const lotIds = new Set(tank.fillLotIds?.split(','));
-    if (tank.lotId) {
-      lotIds.add(tank.lotId);
-    }
-    tanksOf.get(tank.sessionId)?.push({...tank, lotIds: [...lotIds]});
-  }
-  return sessions.map(row => {
-    const session = {
-      ...row,
-      delivery: Boolean(row.delivery),
-      flags: JSON.parse(row.flags),
-      measured: row.measured && JSON.parse(row.measured),
-    };
-    const tanks = tanksOf.get(row.id)!;
-    const totals = sessionTotals(session, tanks, row.fieldAreaHa ?? NaN);
-    return {
-      session,
-      tanks,
-      totals,
-      flags: shownFlags(session, totals.negative),
-    };
+  return rows.map(row => {
+    const {session, totals} = row;
+    const overdrawn = overdrawing.has(session.id);
+    return {...row, flags: shownFlags(session, totals.negative, overdrawn)};
   });
 }
 
 interface SessionPage {
-  rows: ReportRow[];
+  rows: FlaggedRow[];
   /** How many sessions pass the filter. */
   counts: Record<SavedState, number>;
   /** Those shown, which differ from those asked for when the sessions have gone. */
@@ -127,7 +65,10 @@ export async function sessionTable(
   const page = wantedPage * SESSIONS_PER_PAGE < counts[state] ? wantedPage : 0;
   const limit = `LIMIT ${SESSIONS_PER_PAGE} OFFSET ${page * SESSIONS_PER_PAGE}`;
   return {
-    rows: await reportRows(database, filter, state, limit),
+    rows: await withFlags(
+      database,
+      await reportRows(database, filter, state, limit),
+    ),
     counts,
     state,
     page,
@@ -143,7 +84,20 @@ export async function exportReport(
   let csv = REPORT_HEAD;
   for (const season of await chosenSeasons(database, filter)) {
     const rows = await reportRows(database, {...filter, season}, 'finished');
-    csv += reportLines(rows, catalog);
+    const flagged = await withFlags(database, rows);
+    const moves = await database.select<{tank: string; lotId: string}>(
+      `SELECT sessionId || tankIndex AS tank, lotId FROM lotMoves WHERE startedAt BETWEEN ? AND ?
+         AND lotId != '' AND (drawnKg != 0 OR handedKg != 0 OR appliedKg > ${UNTOUCHED_KG})`,
+      [seasonStart(season), seasonStart(season + 1)],
+    );
+    const movesOf = groupBy(moves, move => move.tank);
+    csv += reportLines(flagged, {
+      catalog,
+      productId: filter.productId,
+      lotIdsOf: (sessionId, {tankIndex, lotId}) =>
+        movesOf.get(sessionId + tankIndex)?.map(move => move.lotId) ??
+        (lotId ? [lotId] : []),
+    });
   }
   return csv;
 }

@@ -13,7 +13,7 @@ const MAX_VARIABLES = 990;
 const ROWS_PER_TRANSACTION = 5000;
 
 /** One statement for each run of rows that fits. `sql` is handed the VALUES list, which it must use last. */
-function overRows(
+export function overRows(
   rows: SqlValue[][],
   sql: (values: string) => string,
   leading: SqlValue[] = [],

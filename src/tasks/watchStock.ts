@@ -11,6 +11,7 @@ import {formatWeight} from '../core/units';
 import type {Database} from '../database/Database';
 import {lotBalances, lotsChangedSince} from '../database/lots';
 import {localStateStatement} from '../database/statements';
+import {oneAtATime} from './oneAtATime';
 import type {Workspace} from './Workspace';
 
 const KNOWN_LOW = 'lowLots';
@@ -36,19 +37,16 @@ async function noticeOf(
     balance,
     kg => formatWeight(kg, units, product).text,
   );
+  const plight = balance.remainingKg > 0 ? 'running low' : 'used up';
   return [
-    `${nameOf(product)} is running low`,
-    `${lotTitle(balance.lot)}: ${left}.`,
+    `Lot ${plight}: ${lotTitle(balance.lot)}`,
+    `${nameOf(product)}: ${left}.`,
   ];
 }
 
 /** Warns once each time that a lot falls below 10%. */
 export function watchStock({database, devices, notifier}: Workspace): Stop {
-  let queue = Promise.resolve();
-  let waiting = false;
-
-  const check = async (): Promise<void> => {
-    waiting = false;
+  const checking = oneAtATime(async () => {
     const known = new Set(await database.localState<string[]>(KNOWN_LOW));
     const low = (await lotBalances(database)).filter(isLow);
     const crossed = low.filter(({lot}) => !known.has(lot.id));
@@ -66,16 +64,12 @@ export function watchStock({database, devices, notifier}: Workspace): Stop {
     if (notice) {
       notifier.notify(...notice);
     }
-  };
+  });
 
   return database.subscribe(({tables}) => {
-    if (
-      !waiting &&
-      (tables.includes('lots') || tables.includes('loadEvents'))
-    ) {
-      waiting = true;
+    if (tables.includes('lots') || tables.includes('loadEvents')) {
       // A check that fails has marked nothing as known, so the next one makes up for it.
-      queue = queue.then(check).catch(() => {});
+      checking.request().catch(() => {});
     }
   });
 }

@@ -47,7 +47,7 @@ async function openReports({extraFields = 0, ...options} = {}) {
       for (let n = 0; n < extraFields; n++) {
         const id = `extra ${n}`;
         await saveRecord(database, 'fields', {id, name: id});
-        await saveSession(database, {id, fieldId: id, tanks: [{startKg: 1}]});
+        await saveSession(database, {id, fieldId: id, tanks: [{startKg: 2}]});
       }
     },
   });
@@ -87,11 +87,14 @@ test('filters narrow the table and the export', async () => {
   expect(exportedRows(app.files.saved[0].text)).toHaveLength(1);
 });
 
-test("a field's rate is all its sessions over its area, and products are never added together", async () => {
+test("a field's rate is over the area that its sessions covered, under the season's totals", async () => {
   const app = await openReports({seed: {settings: {weightUnit: 'bu'}}});
   await app.press('Fields');
   expect(app.screen.getByTestId('field-field-2026')).toHaveTextContent(
-    /Corn 11150 bu0.781 bu\/hatarget 0.7874Urea6,400 kg100 kg\/haNo bushel weight/,
+    /Corn 11150 bu0.781 bu\/hatarget 0.787420 Apr · over 64 haUrea6,400 kg100 kg\/ha.*No bushel weight/,
+  );
+  expect(app.screen.getByTestId('season-2026')).toHaveTextContent(
+    /Corn 11150 bu.*Urea6,400 kg/,
   );
 });
 
@@ -114,7 +117,9 @@ test('a large farm reaches its older records by a link at the end of each view',
 
   // Only the first few rows are mounted, so the rest are read from the list itself.
   const seasons = () =>
-    app.screen.UNSAFE_getByType(FlatList).props.data.map(row => row.season);
+    app.screen
+      .UNSAFE_getByType(FlatList)
+      .props.data.flatMap(row => row.season ?? []);
   const latest = Array(extraFields + 1).fill(2026);
   for (const view of ['Fields', 'Harvest']) {
     await app.press(view);

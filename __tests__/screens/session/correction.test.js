@@ -1,3 +1,5 @@
+import {saveSession} from '../../database/savedRecords';
+import {START_MS} from '../../support/rig';
 import {
   adding,
   applied,
@@ -63,10 +65,12 @@ test('a corrected field and area move the amount in reports, and change the rate
   expect(app.screen.queryByText('North 160')).toBeNull();
 });
 
-test('a corrected product brings its target, and its lot is drawn in place of the first', async () => {
+test('a corrected product brings its target, and says that its lot is drawn in place of the first', async () => {
   const app = await correct();
   await pick(app, 'Hopper product', 'Urea');
-  await pick(app, 'Hopper fill 1 lot', /Bin/);
+  app.see(
+    /800 kg of Corn 111 goes back to Co-op.*\s800 kg of Urea comes out of Bin/,
+  );
   await app.press('Save');
   expect(applied(app)).toHaveTextContent(/^600 kg.*Urea applied/);
   expect(await stock(app)).toEqual({lot: 5000, shed: 300, bin: 3200});
@@ -75,7 +79,16 @@ test('a corrected product brings its target, and its lot is drawn in place of th
   ]);
 });
 
-test('a corrected lot that has too little is overdrawn only after a question', async () => {
+test('a product that is changed back leaves the stock as it was', async () => {
+  const app = await correct();
+  await pick(app, 'Hopper product', 'Urea');
+  await pick(app, 'Hopper product', 'Corn 111');
+  expect(app.screen.queryByText('Stock will change')).toBeNull();
+  await app.press('Save');
+  expect(app.screen.queryByText('Corrected')).toBeNull();
+});
+
+test('a corrected lot that has too little is overdrawn only after a question, and until it is corrected again', async () => {
   const app = await correct();
   await pick(app, 'Hopper fill 1 lot', /Shed/);
   await app.press('Save');
@@ -87,14 +100,32 @@ test('a corrected lot that has too little is overdrawn only after a question', a
   await app.press('Record anyway');
   app.see('Lot overdrawn');
   expect(await stock(app)).toMatchObject({lot: 5000, shed: -500});
+
+  await app.press('Correct');
+  await pick(app, 'Hopper fill 1 lot', /Co-op/);
+  await app.press('Save');
+  expect(app.screen.queryByText('Lot overdrawn')).toBeNull();
 });
 
 test('a fill that really came from the tender goes back on its lot', async () => {
   const app = await correct();
+  await app.press('From stock');
+  await app.press('Save');
+  await app.act(() =>
+    saveSession(app.database, {
+      id: 'run',
+      equipmentId: 'tender',
+      delivery: true,
+      startedAt: START_MS - 60_000,
+      tanks: [{fills: [800]}],
+    }),
+  );
+  expect(await stock(app)).toMatchObject({lot: 3400});
+  await app.press('Correct');
   await app.press('From the tender');
   await app.press('Save');
   expect(applied(app)).toHaveTextContent(/^600 kg/);
-  expect(await stock(app)).toMatchObject({lot: 5000});
+  expect(await stock(app)).toMatchObject({lot: 4200});
 });
 
 test('a missed unload and a missed fill are added, and a fill of 0 is removed', async () => {

@@ -182,7 +182,7 @@ test('with no lot, one is added from the form, and the typed amount is still the
   expect(Object.values(await stock(app))).toEqual([600]);
 });
 
-test('leftovers go back to their lot at the weight that the scale saw, and a spill to none', async () => {
+test('leftovers go to a lot that did not give them only after a question, and a spill to none', async () => {
   const app = await applyField();
   await app.press('Pause');
   await app.advance(10);
@@ -190,7 +190,12 @@ test('leftovers go back to their lot at the weight that the scale saw, and a spi
   await app.press('No, it was unloaded');
   expect(choice(app, 'Right')).toBeChecked();
   expect(app.screen.getByLabelText('Amount')).toHaveDisplayValue('600');
+  // The tank began with this in it, so no lot is suggested.
+  expect(choice(app, /spilled/)).toBeChecked();
+  await app.press(choice(app, /Co-op/));
   await app.press('Record');
+  app.see(/^600 kg more than Co-op.* gave this tank\.$/);
+  await app.press('Record anyway');
 
   await pour(app, 0, -100);
   await app.press('Load');
@@ -227,13 +232,13 @@ test('a spill recorded at a later stop asks whether it is out, and leaves the to
 
 test('lots that cannot be read say so, and can be read again', async () => {
   const app = await openField();
-  const select = app.database.select.bind(app.database);
+  const list = app.database.list.bind(app.database);
   const failing = jest
-    .spyOn(app.database, 'select')
-    .mockImplementation((sql, params) =>
-      sql.includes('handedOnKg')
+    .spyOn(app.database, 'list')
+    .mockImplementation((table, ...rest) =>
+      table === 'equipment'
         ? Promise.reject(new Error('The disk is busy.'))
-        : select(sql, params),
+        : list(table, ...rest),
     );
   await pour(app, 0, 300);
   app.see('The disk is busy.');

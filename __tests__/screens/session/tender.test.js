@@ -1,4 +1,5 @@
 import {saveSession} from '../../database/savedRecords';
+import {openApp} from '../../support/app';
 import {START_MS} from '../../support/rig';
 import {
   adding,
@@ -25,7 +26,7 @@ const withFilledTender =
       id: 'run',
       equipmentId: 'tender',
       delivery: true,
-      startedAt: START_MS,
+      startedAt: START_MS - 3 * 3_600_000,
       tanks: [
         {endKg: 300, fills: [{lotId: 'shed', addedKg: 300, viaTender: false}]},
       ],
@@ -63,6 +64,23 @@ test('a tender draws what it loads, delivers it, and returns its leftovers', asy
   expect(await stock(app)).toEqual({lot: 3600});
 });
 
+test('a tender is loaded in the yard with no field named', async () => {
+  const app = await openApp({seed: true, machine: {preset: 'tender'}});
+  await app.press('Start a field');
+  expect(choice(app, /No field/)).toBeChecked();
+  await app.press('Next');
+  for (let tank = 0; tank < app.machine.tanks.length; tank++) {
+    await app.press(choice(app, /Corn 111/));
+  }
+  await app.advance(10);
+  await pour(app, 0, 2000);
+  await app.press('Confirm');
+  await finish(app);
+  await app.press('Save');
+  app.see('No field');
+  expect(await stock(app)).toEqual({lot: 3000});
+});
+
 test('a tender goes on to the next field in four taps, with what it still holds', async () => {
   const app = await openField({
     machine: {preset: 'tender'},
@@ -91,6 +109,12 @@ test("the tender's lot is suggested while it has some on board, and is not drawn
     expect.objectContaining({lotId: 'shed', viaTender: true}),
   );
   expect(await stock(app)).toEqual({lot: 5000, shed: 0});
+
+  // The tender is empty now.
+  await pour(app, 1, 300);
+  expect(choice(app, 'From stock')).toBeChecked();
+  await app.press('Confirm');
+  expect(await stock(app)).toEqual({lot: 4700, shed: 0});
 });
 
 test("a drill's fertilizer comes from stock though its seed came from the tender", async () => {

@@ -1,9 +1,11 @@
-import type {InventoryLot, LotSource, Product} from '../records/types';
+import type {EpochMs, InventoryLot, LotSource, Product} from '../records/types';
 import {formatDate, MONTHS} from '../units';
+import {totalKg} from './layers';
+import type {Holdings} from './trace';
 
 export interface LotBalance {
   lot: InventoryLot;
-  /** Fills less unloads. */
+  /** What has left stock, less what went back. */
   loadedKg: number;
   /** Never below zero: what was loaded beyond the purchase is `overdrawnKg`. */
   remainingKg: number;
@@ -11,8 +13,12 @@ export interface LotBalance {
 }
 
 const LOW_STOCK_SHARE = 0.1;
+const YEAR_MS = 366 * 86_400_000;
 
-/** Sums of converted pounds leave dust that would show an emptied lot as overdrawn. */
+/** Under this, an overdraw is the scale's own error. */
+export const OVERDRAW_TOLERANCE_KG = 0.5;
+
+/** Sums of converted pounds leave dust. */
 const toWholeGrams = (kg: number): number => Math.round(kg * 1000) / 1000;
 
 export function balanceOf(lot: InventoryLot, loadedKg: number): LotBalance {
@@ -21,12 +27,23 @@ export function balanceOf(lot: InventoryLot, loadedKg: number): LotBalance {
     lot,
     loadedKg,
     remainingKg: Math.max(0, leftKg),
-    overdrawnKg: Math.max(0, -leftKg),
+    overdrawnKg: -leftKg > OVERDRAW_TOLERANCE_KG ? -leftKg : 0,
   };
 }
 
 export const isLow = ({lot, remainingKg}: LotBalance): boolean =>
   remainingKg < toWholeGrams(lot.purchasedKg * LOW_STOCK_SHARE);
+
+/** The lots that have enough for a fill, then those that have any. Ties keep their order. */
+export function lotsInStock<Lot extends LotBalance>(
+  lots: Lot[],
+  kg: number,
+): Lot[] {
+  const stocked = lots.filter(lot => lot.remainingKg > 0);
+  return [
+    ...new Set([...stocked.filter(lot => lot.remainingKg >= kg), ...stocked]),
+  ];
+}
 
 export const SOURCE_NAMES: Record<LotSource, string> = {
   yard: 'Yard',
@@ -41,10 +58,18 @@ export const describePurchase = ({source, purchasedAt}: InventoryLot): string =>
   `${SOURCE_NAMES[source]} · ${formatDate(purchasedAt)}`;
 
 /** "Co-op, 12 March" */
-export function lotTitle(lot: InventoryLot): string {
+export function lotOrigin(lot: InventoryLot): string {
   const day = new Date(lot.purchasedAt);
   return `${lotSource(lot)}, ${day.getDate()} ${MONTHS[day.getMonth()]}`;
 }
+
+/** "Co-op", or "Co-op · B4471" */
+export const lotName = (lot: InventoryLot, source = lotSource(lot)): string =>
+  lot.lotNumber ? `${source} · ${lot.lotNumber}` : source;
+
+/** "Co-op, 12 March · B4471" */
+export const lotTitle = (lot: InventoryLot): string =>
+  lotName(lot, lotOrigin(lot));
 
 /** "3,800 lb left", or "0 left, 140 kg overdrawn". */
 export function describeBalance(
@@ -68,6 +93,44 @@ export function purchaseObjection(
     ? `${showWeight(loadedKg)} has been loaded from this lot, so it cannot be less than that.`
     : null;
 }
+
+/** Seed is ordered up to a year before it is planted. */
+export const dateObjection = (at: EpochMs, now: EpochMs): string | null =>
+  at > now + YEAR_MS ? 'That is over a year from now. Check the year.' : null;
+
+/** Where what has left a lot's stock is. */
+export interface LotPlaces {
+  onTendersKg: number;
+  inMachinesKg: number;
+  appliedKg: number;
+  /** The rest. Below zero when the lot was given back more than it gave. */
+  spiltKg: number;
+}
+
+export function placesOf(
+  {lot, loadedKg}: LotBalance,
+  {tanks, parcels}: Holdings,
+  appliedKg: number,
+): LotPlaces {
+  const onBoard = parcels.filter(parcel => parcel.goneAt === null);
+  const onTendersKg = totalKg(onBoard, lot.id);
+  const inMachinesKg = totalKg(Object.values(tanks).flat(), lot.id);
+  const spiltKg = loadedKg - onTendersKg - inMachinesKg - appliedKg;
+  return {onTendersKg, inMachinesKg, appliedKg, spiltKg: toWholeGrams(spiltKg)};
+}
+
+/** Lines that add up to the purchase. */
+export const describePlaces = (
+  {remainingKg, overdrawnKg}: LotBalance,
+  {onTendersKg, inMachinesKg, appliedKg, spiltKg}: LotPlaces,
+): [label: string, kg: number][] => [
+  ['In stock', remainingKg],
+  ['On tenders', onTendersKg],
+  ['In machines', inMachinesKg],
+  ['Applied', appliedKg],
+  [spiltKg < 0 ? 'Came from elsewhere' : 'Spilt or unrecorded', spiltKg],
+  ['Overdrawn', -overdrawnKg],
+];
 
 export interface ProductStock {
   product: Product;

@@ -1,33 +1,37 @@
-import type {LotBalance} from '../inventory/lots';
+import {scalesDifferKg} from '../inventory/layers';
+import {OVERDRAW_TOLERANCE_KG, type LotBalance} from '../inventory/lots';
 import type {InventoryLot, LoadEvent} from '../records/types';
-
-/** Under this, an overdraw is the scale's own error. */
-const TOLERANCE_KG = 0.5;
 
 type Draw = Pick<LoadEvent, 'lotId' | 'addedKg' | 'viaTender'>;
 
 export interface Overdraw {
   lot: InventoryLot;
-  /** What would be taken beyond what is left. */
+  /** What would be taken beyond what is left. Negative for what would go back without having come out. */
   kg: number;
 }
 
-const drawnKg = (draws: Draw[], lotId: string): number =>
+/** What the loads take out of a lot's stock. */
+export const drawnKg = (draws: Draw[], lotId: string): number =>
   draws.reduce(
     (sum, draw) =>
       sum + (draw.lotId === lotId && !draw.viaTender ? draw.addedKg : 0),
     0,
   );
 
-/** The lots that have too little for these loads. `replaced` are loads in the balances that these take the place of. */
+/**
+ * The lots that have too little for these loads, or gave too little for these unloads. `replaced` are loads in the
+ * balances that these take the place of.
+ */
 export const overdrawsOf = (
-  balances: LotBalance[],
+  balances: (LotBalance & {returnableKg?: number})[],
   loads: Draw[],
   replaced: Draw[] = [],
 ): Overdraw[] =>
-  balances
-    .map(({lot, remainingKg}) => ({
-      lot,
-      kg: drawnKg(loads, lot.id) - drawnKg(replaced, lot.id) - remainingKg,
-    }))
-    .filter(({kg}) => kg > TOLERANCE_KG);
+  balances.flatMap(({lot, remainingKg, loadedKg, returnableKg = loadedKg}) => {
+    const kg = drawnKg(loads, lot.id) - drawnKg(replaced, lot.id);
+    if (kg - remainingKg > OVERDRAW_TOLERANCE_KG) {
+      return [{lot, kg: kg - remainingKg}];
+    }
+    const foreignKg = -kg - Math.max(0, returnableKg);
+    return foreignKg > scalesDifferKg(-kg) ? [{lot, kg: -foreignKg}] : [];
+  });

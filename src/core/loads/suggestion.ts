@@ -1,92 +1,88 @@
-import type {LotBalance} from '../inventory/lots';
-import type {EpochMs, LoadEvent} from '../records/types';
+import {SWEEPINGS_KG} from '../inventory/layers';
+import {lotsInStock, type LotBalance} from '../inventory/lots';
+import type {LoadEvent} from '../records/types';
 import type {SessionView} from '../session/view';
-import {MIN_FILL_KG} from '../weighing/StopWatcher';
-
-const SAME_STOP_MS = 15 * 60_000;
-const SAME_DAY_MS = 12 * 3_600_000;
-/** After this, what a tender has not handed on has most likely gone into a machine with no app. */
-const TENDER_HOLDS_MS = 14 * 86_400_000;
-/** Two scales weigh the same seed this differently. */
-const SCALES_DIFFER_SHARE = 0.01;
-
-/** What tenders have drawn from a lot, and what other machines have taken from them. */
-export interface Tendered {
-  drawnKg: number;
-  handedOnKg: number;
-  drawnAt: EpochMs | null;
-}
 
 export interface LotOption extends LotBalance {
+  /** What a fill could take from a tender or, for a tender, of machines' leftovers. */
   onTenderKg: number;
+  /** What the tank can have of it. */
+  heldKg: number;
 }
 
-export interface TankHistory {
-  /** The product that is being moved. */
-  productId: string;
-  /** The lot that the tank holds. */
-  lotId: string | null;
-  /** The machine's latest fill of that product, into either tank. */
-  lastFill: (Pick<LoadEvent, 'lotId' | 'viaTender'> & {ageMs: number}) | null;
+export interface LoadSources {
+  lots: LotOption[];
+  /** The lots in the tank from the top down, then that of the machine's last fill. */
+  recentLotIds: (string | null)[];
+  /** Where the operator has just said that the last fill came from, unless the tender's records can tell. */
+  saidViaTender: boolean | null;
+  /** The farm has a tender. */
+  tendered: boolean;
 }
 
-export function onTenderKg(
-  {drawnKg, handedOnKg, drawnAt}: Tendered,
-  now: EpochMs,
-): number {
-  const kg = drawnKg - handedOnKg;
-  const recent = drawnAt !== null && now - drawnAt < TENDER_HOLDS_MS;
-  return recent && kg > Math.max(MIN_FILL_KG, SCALES_DIFFER_SHARE * drawnKg)
-    ? kg
-    : 0;
-}
-
-/** The tender's phone may be out of signal, so the day's last fill tells too. */
-export function likelyViaTender(
-  option: LotOption | undefined,
-  {lastFill}: TankHistory,
-): boolean {
-  if (lastFill && lastFill.ageMs < SAME_STOP_MS) {
-    return lastFill.viaTender;
-  }
-  return (
-    !!option?.onTenderKg ||
-    (!!lastFill?.viaTender &&
-      lastFill.ageMs < SAME_DAY_MS &&
-      lastFill.lotId === option?.lot.id)
-  );
-}
+/** Whether the tenders hold most of a fill of these lots. */
+const tenderSupplies = (lots: LotOption[], kg: number): boolean =>
+  lots.reduce((sum, option) => sum + option.onTenderKg, 0) >
+  Math.max(SWEEPINGS_KG, kg / 2);
 
 /** The lots that could be meant, likeliest first. Ties keep their order, the oldest purchase first. */
-export function likelyLots(
-  options: LotOption[],
-  tank: TankHistory,
-  {unloading, kg}: {unloading: boolean; kg: number},
+function likelyLots(
+  {lots, recentLotIds}: LoadSources,
+  kg: number,
+  unloading: boolean,
+  viaTender: boolean,
 ): LotOption[] {
-  const evidence = (option: LotOption): boolean[] => {
-    const {lot, remainingKg} = option;
-    const held = lot.id === tank.lotId;
-    const lastUsed = lot.id === tank.lastFill?.lotId;
-    const tendered = likelyViaTender(option, tank);
-    const supplied = remainingKg > 0 || option.onTenderKg > 0;
-    return unloading
-      ? [held, lastUsed, supplied && lot.productId === tank.productId, supplied]
-      : [
-          tendered && option.onTenderKg > 0 && held,
-          tendered && option.onTenderKg > 0,
-          tendered && lastUsed,
-          supplied && held,
-          supplied && lastUsed,
-          supplied && remainingKg >= kg,
-          supplied,
-          held,
-        ];
-  };
-  return options
-    .map((option, age) => ({option, age, rank: evidence(option).indexOf(true)}))
-    .filter(({rank}) => rank >= 0)
-    .sort((a, b) => a.rank - b.rank || a.age - b.age)
-    .map(({option}) => option);
+  const recentFirst = [
+    ...new Set([
+      ...recentLotIds.flatMap(id => lots.filter(({lot}) => lot.id === id)),
+      ...lots,
+    ]),
+  ];
+  const recent = recentFirst.filter(({lot}) => recentLotIds.includes(lot.id));
+  const ranks = unloading
+    ? [recentFirst.filter(lot => lot.heldKg > Math.min(SWEEPINGS_KG, kg / 2))]
+    : [
+        recentFirst.filter(lot => viaTender && tenderSupplies([lot], kg)),
+        recentFirst.filter(lot => viaTender && tenderSupplies([lot], 0)),
+        recent.filter(lot => viaTender || lot.remainingKg > kg / 2),
+        lotsInStock(lots, kg),
+        lots.filter(lot => lot.onTenderKg > 0),
+        recent,
+      ];
+  return [...new Set(ranks.flat())];
+}
+
+/** What the operator has chosen. The rest follows the suggestion. */
+export type SourcePicks = Partial<Pick<LoadEvent, 'lotId' | 'viaTender'>>;
+
+export interface Suggestion extends Pick<
+  LoadEvent,
+  'lotId' | 'viaTender' | 'guessed'
+> {
+  /** Likeliest first. */
+  likely: LotOption[];
+}
+
+/** Where a fill of `kg` comes from, or an unload goes. */
+export function suggestLoad(
+  sources: LoadSources,
+  kg: number,
+  unloading: boolean,
+  picks: SourcePicks = {},
+): Suggestion {
+  const lotGuessed = picks.lotId === undefined;
+  const said = picks.viaTender ?? (unloading ? null : sources.saidViaTender);
+  const meant = sources.lots.filter(
+    ({lot}) => lotGuessed || lot.id === picks.lotId,
+  );
+  const viaTender =
+    sources.tendered && (said ?? (!unloading && tenderSupplies(meant, kg)));
+  const likely = likelyLots(sources, kg, unloading, viaTender);
+  const {lotId = likely[0]?.lot.id ?? null} = picks;
+  if (said === null) {
+    return {lotId, viaTender, likely, guessed: lotGuessed ? 'both' : 'source'};
+  }
+  return {lotId, viaTender, likely, guessed: lotGuessed ? 'lot' : null};
 }
 
 /** The product before this one, for as long as it is what an unload would take out. */

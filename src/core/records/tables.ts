@@ -14,6 +14,7 @@ import {
 import {
   AREA_UNITS,
   EQUIPMENT_TYPES,
+  GUESSED_PARTS,
   LOT_SOURCES,
   PRODUCT_KINDS,
   ROW_FEEDS,
@@ -126,7 +127,14 @@ export const TABLES = {
     lotNumber: nullable(text(0, 40)),
     seedsPerKg,
   },
-  loadEvents: {...synced, sessionId: id, ...load, viaTender: flag, at: time},
+  loadEvents: {
+    ...synced,
+    sessionId: id,
+    ...load,
+    viaTender: flag,
+    guessed: nullable(choice(GUESSED_PARTS)),
+    at: time,
+  },
   tankAssignments: {
     ...synced,
     sessionId: id,

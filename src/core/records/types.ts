@@ -15,6 +15,7 @@ export const EQUIPMENT_TYPES = [
 export const ROW_FEEDS = ['halves', 'everyRow'] as const;
 export const PRODUCT_KINDS = ['seed', 'fertilizer'] as const;
 export const LOT_SOURCES = ['yard', 'vendor'] as const;
+export const GUESSED_PARTS = ['source', 'lot', 'both'] as const;
 export const SAMPLE_MODES = ['idle', 'applying'] as const;
 export const OPEN_STATES = ['loading', 'applying', 'paused'] as const;
 export const SESSION_STATES = [
@@ -205,6 +206,8 @@ export interface LoadEvent extends Synced {
   addedKg: number;
   /** Moved from or to a tender: the lot is kept for tracing, and its stock is not changed again. */
   viaTender: boolean;
+  /** What the operator left as suggested, and so the tenders' weights may overrule. */
+  guessed?: (typeof GUESSED_PARTS)[number] | null;
   at: EpochMs;
 }
 

@@ -1,18 +1,23 @@
-import type {Product} from '../records/types';
+import {groupBy, sumOf} from '../collections';
+import {SWEEPINGS_KG} from '../inventory/layers';
+import type {EpochMs, Field, Product} from '../records/types';
+import type {ProductTotal} from '../session/totals';
 import {STANDARD_BUSHELS} from '../units';
+import type {ReportFilter, ReportRow} from './report';
 
 /** What a field was given of one product in one season. */
-export interface FieldInput {
-  fieldId: string;
-  productId: string;
-  /** By planters, drills and spreaders. */
-  appliedKg: number;
-  /** What tenders brought. */
+export interface FieldInput extends Pick<
+  ProductTotal,
+  'productId' | 'areaHa' | 'rateKgPerHa' | 'targetRateKgPerHa'
+> {
+  /** What counts towards the field. */
+  totalKg: number;
+  /** What tenders brought that no machine recorded taking. */
   deliveredKg: number;
   /** Only tenders recorded this product here. */
-  byDelivery: 0 | 1;
-  /** That of the latest session. */
-  targetRateKgPerHa: number | null;
+  byDelivery: boolean;
+  firstAt: EpochMs;
+  lastAt: EpochMs;
 }
 
 export interface CropHarvest {
@@ -24,38 +29,104 @@ export interface CropHarvest {
 export interface FieldSeason {
   fieldId: string;
   season: number;
-  /** `totalKg` is what counts towards the field. */
-  inputs: (FieldInput & {totalKg: number})[];
+  inputs: FieldInput[];
   crops: CropHarvest[];
 }
 
-/** The fields that have inputs or crops, in the order of `fieldIds`. Any that a restore has yet to bring come last. */
+/** One session's part in a field's input. */
+export interface Pass {
+  row: ReportRow;
+  total: ProductTotal;
+  kg: number;
+}
+
+/** The rate over several areas together. */
+const overAll = (
+  parts: Pick<ProductTotal, 'areaHa' | 'rateKgPerHa'>[],
+): Pick<ProductTotal, 'areaHa' | 'rateKgPerHa'> => {
+  const areaHa = sumOf(parts, part => part.areaHa);
+  const kg = sumOf(parts, part => part.areaHa * part.rateKgPerHa);
+  return {areaHa, rateKgPerHa: kg / areaHa};
+};
+
+/**
+ * Adds up a product's passes over a field, newest first. The rate is over the area that they covered, up to the
+ * field's own. Equipment that is not `wanted` adds nothing, but still keeps a tender from counting.
+ */
+function inputOf(
+  passes: Pass[],
+  fieldAreaHa: number,
+  wanted: (pass: Pass) => boolean,
+): FieldInput {
+  const byDelivery = passes.every(({row}) => row.session.delivery);
+  const own = passes.filter(wanted);
+  const counted = own.filter(({row}) => row.session.delivery === byDelivery);
+  // A few kilograms with no area are a calibration or a false start, and did not cover the field.
+  const worked = counted.filter(
+    ({row, kg}) => kg > SWEEPINGS_KG || row.totals.area.basis !== 'field',
+  );
+  const dated = [worked, counted, own].find(some => some.length > 0)!;
+  const totalKg = sumOf(counted, pass => pass.kg);
+  const covered = overAll(dated.map(pass => pass.total));
+  const [{total, row}] = dated;
+  return {
+    productId: total.productId,
+    targetRateKgPerHa: total.targetRateKgPerHa,
+    totalKg,
+    byDelivery,
+    deliveredKg: sumOf(own, pass => (pass.row.session.delivery ? pass.kg : 0)),
+    ...(row.session.delivery || covered.areaHa >= fieldAreaHa
+      ? {areaHa: fieldAreaHa, rateKgPerHa: totalKg / fieldAreaHa}
+      : covered),
+    firstAt: dated[dated.length - 1].row.session.startedAt,
+    lastAt: row.session.finishedAt ?? row.session.startedAt,
+  };
+}
+
+/** The fields that have passes or crops, in the order given. Any that a restore has yet to bring come last. */
 export function fieldsOfSeason(
-  season: number,
-  fieldIds: string[],
-  inputs: FieldInput[],
+  {season, equipmentId}: ReportFilter & {season: number},
+  fields: Field[],
+  passes: Pass[],
   crops: CropHarvest[],
 ): FieldSeason[] {
-  const fields = new Map<string, FieldSeason | null>(
-    fieldIds.map(id => [id, null]),
-  );
-  const fieldOf = (fieldId: string): FieldSeason => {
-    const field = fields.get(fieldId) ?? {
+  const wanted = ({row}: Pass): boolean =>
+    !equipmentId || row.session.equipmentId === equipmentId;
+  const areasHa = new Map(fields.map(field => [field.id, field.areaHa]));
+  const passesOn = groupBy(passes, pass => pass.row.session.fieldId);
+  const cropsOn = groupBy(crops, crop => crop.fieldId);
+  const ids = [...areasHa.keys(), ...passesOn.keys(), ...cropsOn.keys()];
+  return [...new Set(ids)]
+    .map(fieldId => ({
       fieldId,
       season,
-      inputs: [],
-      crops: [],
-    };
-    fields.set(fieldId, field);
-    return field;
-  };
-  for (const input of inputs) {
-    const totalKg = input.byDelivery ? input.deliveredKg : input.appliedKg;
-    fieldOf(input.fieldId).inputs.push(Object.assign(input, {totalKg}));
-  }
-  crops.forEach(crop => fieldOf(crop.fieldId).crops.push(crop));
-  return [...fields.values()].filter(field => field !== null);
+      inputs: [
+        ...groupBy(
+          passesOn.get(fieldId) ?? [],
+          pass => pass.total.productId,
+        ).values(),
+      ]
+        .filter(own => own.some(wanted))
+        .map(own => inputOf(own, areasHa.get(fieldId) ?? NaN, wanted)),
+      crops: cropsOn.get(fieldId) ?? [],
+    }))
+    .filter(field => field.inputs.length + field.crops.length > 0);
 }
+
+/** Each product's total over these fields. */
+export const productTotals = (
+  fields: FieldSeason[],
+): Pick<FieldInput, 'productId' | 'totalKg' | 'areaHa' | 'rateKgPerHa'>[] =>
+  [
+    ...groupBy(
+      fields.flatMap(field => field.inputs).filter(input => input.totalKg > 0),
+      input => input.productId,
+    ),
+  ].map(([productId, inputs]) => ({
+    productId,
+    totalKg: sumOf(inputs, input => input.totalKg),
+    ...overAll(inputs),
+  }));
 
 /**
  * A harvest's bushel: the standard one of its crop, or else that of the seed. Another crop may have been sown

@@ -50,18 +50,26 @@ export interface Catalog {
 }
 
 export interface ReportTank extends TankWeights {
-  lotIds: string[];
+  lotId: string | null;
 }
 
 export interface ReportRow {
   session: Pick<
     Session,
-    'id' | 'fieldId' | 'equipmentId' | 'delivery' | 'startedAt' | 'finishedAt'
+    | 'id'
+    | 'fieldId'
+    | 'equipmentId'
+    | 'delivery'
+    | 'startedAt'
+    | 'finishedAt'
+    | 'flags'
+    | 'measured'
   >;
   tanks: ReportTank[];
   totals: SessionTotals;
-  flags: ShownFlag[];
 }
+
+export type FlaggedRow = ReportRow & {flags: ShownFlag[]};
 
 export const NOT_RESTORED = 'Not restored yet';
 

@@ -1,10 +1,19 @@
+import {sumOf} from '../collections';
 import {csvLines, writeCsv, type CsvValue} from '../csv/writeCsv';
-import {lotTitle} from '../inventory/lots';
-import type {EpochMs} from '../records/types';
+import {lotOrigin} from '../inventory/lots';
+import type {EpochMs, InventoryLot} from '../records/types';
 import {FLAG_WORDS} from '../session/flags';
 import type {AreaUsed} from '../session/totals';
 import {AC, LB, perArea, toUnit} from '../units';
-import {nameOf, seasonOf, type Catalog, type ReportRow} from './report';
+import {
+  fieldName,
+  nameOf,
+  seasonOf,
+  type Catalog,
+  type FlaggedRow,
+  type ReportRow,
+  type ReportTank,
+} from './report';
 
 const LB_PER_AC = perArea(LB, AC);
 
@@ -45,7 +54,15 @@ const HEADINGS = [
   'Flags',
   ...forBoth('Product', PRODUCT_HEADINGS),
   ...forBoth('Tank', TANK_HEADINGS),
+  ...forBoth('Tank', ['lot numbers']),
 ];
+
+interface Export {
+  catalog: Catalog;
+  /** The product filter. */
+  productId: string | null;
+  lotIdsOf(sessionId: string, tank: ReportTank): string[];
+}
 
 const AREA_BASES: Record<AreaUsed['basis'], string> = {
   measured: 'Measured',
@@ -94,20 +111,19 @@ function productCells(
 function tankCells(
   {tanks, totals}: ReportRow,
   tankIndex: number,
+  lots: InventoryLot[],
   catalog: Catalog,
 ): CsvValue[] {
   const index = tanks.findIndex(tank => tank.tankIndex === tankIndex);
   if (index < 0) {
     return blanks(TANK_HEADINGS);
   }
-  const {productId, lotIds, startKg, addedKg, endKg} = tanks[index];
-  const lots = lotIds.flatMap(id => {
-    const lot = catalog.lots.get(id);
-    return lot ? [`${lotTitle(lot)} ${seasonOf(lot.purchasedAt)}`] : [];
-  });
+  const {productId, startKg, addedKg, endKg} = tanks[index];
   return [
     nameOf(catalog.products.get(productId)),
-    lots.join(' + '),
+    lots
+      .map(lot => `${lotOrigin(lot)} ${seasonOf(lot.purchasedAt)}`)
+      .join(' + '),
     rounded(startKg),
     rounded(addedKg),
     rounded(endKg),
@@ -115,16 +131,26 @@ function tankCells(
   ];
 }
 
-function sessionCells(row: ReportRow, catalog: Catalog): CsvValue[] {
-  const {session, totals, flags} = row;
+function sessionCells(
+  row: FlaggedRow,
+  {catalog, productId, lotIdsOf}: Export,
+): CsvValue[] {
+  const {session, tanks, totals, flags} = row;
   const {areaHa, basis} = totals.area;
-  const weights = kgAndLb(
-    totals.tanks.reduce((sum, tank) => sum + tank.appliedKg, 0),
+  const products = totals.products.filter(
+    product => !productId || product.productId === productId,
+  );
+  const weights = kgAndLb(sumOf(products, product => product.appliedKg));
+  const lots = [0, 1].map(index =>
+    tanks
+      .filter(tank => tank.tankIndex === index)
+      .flatMap(tank => lotIdsOf(session.id, tank))
+      .flatMap(id => catalog.lots.get(id) ?? []),
   );
   return [
-    nameOf(catalog.fields.get(session.fieldId)),
-    totals.products
-      .map(({productId}) => nameOf(catalog.products.get(productId)))
+    fieldName(session.fieldId, catalog.fields.get(session.fieldId)),
+    products
+      .map(product => nameOf(catalog.products.get(product.productId)))
       .join(' + '),
     // Apart, so that adding up a column counts no kilogram twice.
     ...(session.delivery ? [null, null, ...weights] : [...weights, null, null]),
@@ -141,16 +167,16 @@ function sessionCells(row: ReportRow, catalog: Catalog): CsvValue[] {
     flags.map(flag => FLAG_WORDS[flag].label).join(', '),
     ...productCells(row, 0, catalog),
     ...productCells(row, 1, catalog),
-    ...tankCells(row, 0, catalog),
-    ...tankCells(row, 1, catalog),
+    ...lots.flatMap((own, index) => tankCells(row, index, own, catalog)),
+    ...lots.map(own => own.flatMap(lot => lot.lotNumber || []).join(' + ')),
   ];
 }
 
 export const REPORT_HEAD = writeCsv([HEADINGS]);
 
 /** One line for each session. */
-export const reportLines = (rows: ReportRow[], catalog: Catalog): string =>
-  csvLines(rows.map(row => sessionCells(row, catalog)));
+export const reportLines = (rows: FlaggedRow[], source: Export): string =>
+  csvLines(rows.map(row => sessionCells(row, source)));
 
 export const reportFileName = (now: EpochMs): string =>
   `planter-tracker-${localDateTime(now).slice(0, 10)}.csv`;

@@ -1,3 +1,5 @@
+import {sumOf} from '../collections';
+import {lotsInStock, type LotBalance} from '../inventory/lots';
 import type {MeasuredValues, Product} from '../records/types';
 import type {SessionRecords} from './opening';
 
@@ -25,7 +27,7 @@ const fingerprint = (records: SessionRecords): string =>
   JSON.stringify([
     measuredValues(records),
     records.session.typedAreaHa,
-    records.loads.map(load => load.viaTender),
+    records.loads.map(load => [load.viaTender, load.guessed ?? null]),
   ]);
 
 /** The edited records, with the values from before their first correction. Null when nothing differs. */
@@ -44,27 +46,67 @@ export function corrected(
       };
 }
 
-/** Another product brings its own target, and leaves the lots of the old one. */
+/**
+ * Another product brings its own target, and the tank's loads move to the likeliest of its lots. Spills stay, and so
+ * do unloads of a product that the tank held before.
+ */
 export function withProduct(
   records: SessionRecords,
   tankIndex: number,
   {id, targetRateKgPerHa}: Product,
+  balances: LotBalance[],
 ): SessionRecords {
-  if (records.tanks[tankIndex].productId === id) {
-    return records;
-  }
+  const lotsOf = (productId: string): LotBalance[] =>
+    balances.filter(({lot}) => lot.productId === productId);
+  const oldLots = lotsOf(records.tanks[tankIndex].productId);
+  const moved = records.loads.filter(
+    load =>
+      load.tankIndex === tankIndex &&
+      (load.addedKg >= 0 || oldLots.some(({lot}) => lot.id === load.lotId)),
+  );
+  const [likely] = lotsInStock(
+    lotsOf(id),
+    sumOf(moved, load => load.addedKg),
+  );
+  const lotId = likely?.lot.id ?? null;
+  const seeds = {
+    seedsPerKg: likely?.lot.seedsPerKg ?? null,
+    endSeedsPerKg: null,
+  };
   return {
     ...records,
     tanks: records.tanks.map(tank =>
       tank.tankIndex === tankIndex
-        ? {...tank, productId: id, lotId: null, targetRateKgPerHa}
+        ? {...tank, productId: id, lotId, targetRateKgPerHa, ...seeds}
         : tank,
     ),
     loads: records.loads.map(load =>
-      load.tankIndex === tankIndex ? {...load, lotId: null} : load,
+      moved.includes(load) ? {...load, lotId} : load,
     ),
   };
 }
+
+/** Gives a tank of the edited records its saved product and lots again. */
+export const withSavedProduct = (
+  edited: SessionRecords,
+  tankIndex: number,
+  saved: SessionRecords,
+): SessionRecords => ({
+  ...edited,
+  tanks: edited.tanks.map((tank, index) =>
+    index === tankIndex ? saved.tanks[index] : tank,
+  ),
+  loads: edited.loads.map(load =>
+    load.tankIndex === tankIndex
+      ? {
+          ...load,
+          lotId: (
+            saved.loads.find(({id}) => id === load.id) ?? saved.tanks[tankIndex]
+          ).lotId,
+        }
+      : load,
+  ),
+});
 
 /** Adds an empty fill, for one that was missed. */
 export function withLoad(

@@ -13,7 +13,7 @@ export const TYPED_LOAD = {min: 0.01, max: MAX_TANK_KG};
 /** One lot's share of a fill or an unload. Its id is made with the form, so a second tap adds nothing. */
 export type LoadPart = Pick<
   LoadEvent,
-  'id' | 'lotId' | 'addedKg' | 'viaTender'
+  'id' | 'lotId' | 'addedKg' | 'viaTender' | 'guessed'
 >;
 
 export interface LoadEntry {

@@ -57,13 +57,16 @@ export const FLAG_WORDS: Record<ShownFlag, {label: string; meaning: string}> = {
   },
 };
 
+/** An overdraw can be mended from outside the session, so a stored flag for it is passed over. */
 export function shownFlags(
   {flags, measured}: Pick<Session, 'flags' | 'measured'>,
   negative: boolean,
+  overdrawn = false,
 ): ShownFlag[] {
   return [
     ...(negative ? (['negative'] as const) : []),
-    ...flags,
+    ...flags.filter(flag => flag !== 'overdrawn'),
+    ...(overdrawn ? (['overdrawn'] as const) : []),
     ...(measured ? (['corrected'] as const) : []),
   ];
 }

@@ -6,9 +6,10 @@ import ListCard from '../../components/ListCard';
 import ListPage from '../../components/ListPage';
 import {GAP} from '../../components/theme';
 import {useSettings, useStored} from '../../contexts';
-import {describePurchase, lotSource} from '../../core/inventory/lots';
+import {describePurchase, lotName} from '../../core/inventory/lots';
 import {formatWeight} from '../../core/units';
 import {readStock} from '../../database/lots';
+import {TRACED_TABLES} from '../../database/lotTrace';
 import LotFigures from './LotFigures';
 
 const InventoryTab = (): ReactElement => {
@@ -16,7 +17,7 @@ const InventoryTab = (): ReactElement => {
   const units = useSettings();
   const query = useStored(
     'stock',
-    ['products', 'lots', 'loadEvents'],
+    [...TRACED_TABLES, 'products', 'lots'],
     readStock,
   );
   const add = (): void => navigation.navigate('LotEdit', {});
@@ -44,7 +45,7 @@ const InventoryTab = (): ReactElement => {
           )}
           <ListCard
             testID={`lot-${balance.lot.id}`}
-            title={lotSource(balance.lot)}
+            title={lotName(balance.lot)}
             detail={describePurchase(balance.lot)}
             onPress={() =>
               navigation.navigate('LotDetail', {id: balance.lot.id})

@@ -1,14 +1,23 @@
-import type {ReactElement} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import ListPage from '../../components/ListPage';
-import {useStored} from '../../contexts';
-import {describePurchase, lotSource} from '../../core/inventory/lots';
+import {useSettings, useStored} from '../../contexts';
+import {
+  describePlaces,
+  describePurchase,
+  lotName,
+} from '../../core/inventory/lots';
+import {nameOf} from '../../core/reports/report';
+import {productWeightUnit} from '../../core/units';
 import {lotHistory} from '../../database/lots';
+import {TRACED_TABLES} from '../../database/lotTrace';
+import {readCatalog} from '../../database/reports';
 import type {ScreenProps} from '../routes';
-import FillCard from './FillCard';
+import Amounts from './Amounts';
 import LotFigures from './LotFigures';
+import UseCard from './UseCard';
 
 const LotDetail = ({
   navigation,
@@ -17,16 +26,26 @@ const LotDetail = ({
   const {id} = route.params;
   const query = useStored(
     ['lot', id],
-    ['lots', 'products', 'loadEvents', 'tankAssignments', 'sessions', 'fields'],
-    database => lotHistory(database, id),
+    [...TRACED_TABLES, 'lots', 'products', 'fields', 'equipment'],
+    async database => ({
+      ...(await lotHistory(database, id)),
+      catalog: await readCatalog(database),
+    }),
   );
-  const {balance, product = null, fills, fieldNames = []} = query.data ?? {};
-  const lot = balance?.lot;
+  const {data} = query;
+  const lot = data?.balance.lot;
+  const unit = productWeightUnit(useSettings(), data?.product);
+  const gone = useIsFocused() && lot?.deleted;
+  useEffect(() => {
+    if (gone) {
+      navigation.goBack();
+    }
+  }, [gone, navigation]);
 
   return (
     <ListPage
-      title={product?.name ?? 'Lot'}
-      subtitle={lot && lotSource(lot)}
+      title={data?.product?.name ?? 'Lot'}
+      subtitle={lot && lotName(lot)}
       onBack={navigation.goBack}
       action={
         lot?.deleted === false
@@ -38,37 +57,46 @@ const LotDetail = ({
           : undefined
       }
       query={query}
-      items={fills}
-      keyOf={fill => fill.id}
-      renderItem={fill => <FillCard fill={fill} product={product} />}
+      items={data?.uses}
+      keyOf={use => use.id}
+      renderItem={use => (
+        <UseCard use={use} catalog={data!.catalog} unit={unit} />
+      )}
       empty={{
         icon: 'tray-arrow-down',
         title: 'No fills yet',
         message: 'Choose this lot when you load a tank on the Apply tab.',
       }}
       header={
-        balance && (
+        data && (
           <>
-            {balance.lot.deleted && (
-              <Banner message="This lot has been deleted. Its fills stay in your reports." />
-            )}
             <Card color="surface">
-              <LotFigures balance={balance} product={product} />
+              <LotFigures balance={data.balance} product={data.product} />
               <AppText variant="caption">
-                {describePurchase(balance.lot)}
+                {describePurchase(data.balance.lot)}
               </AppText>
-              {!!balance.lot.notes && <AppText>{balance.lot.notes}</AppText>}
+              {!!lot?.notes && <AppText>{lot.notes}</AppText>}
             </Card>
-            {fieldNames.length > 0 && (
-              <Card color="surface">
-                <AppText variant="strong">Went to</AppText>
-                <AppText>{fieldNames.join(', ')}</AppText>
+            {data.uses.length > 0 && (
+              <Card color="surface" testID="lot-places">
+                <AppText variant="strong">Where it is</AppText>
+                <Amounts
+                  unit={unit}
+                  lines={describePlaces(data.balance, data.places)}
+                />
               </Card>
             )}
-            {!!fills?.length && (
-              <AppText variant="heading" role="heading">
-                Fills
-              </AppText>
+            {data.appliedKgByField.size > 0 && (
+              <Card color="surface" testID="lot-fields">
+                <AppText variant="strong">Applied to</AppText>
+                <Amounts
+                  unit={unit}
+                  lines={[...data.appliedKgByField].map(([fieldId, kg]) => [
+                    nameOf(data.catalog.fields.get(fieldId)),
+                    kg,
+                  ])}
+                />
+              </Card>
             )}
           </>
         )

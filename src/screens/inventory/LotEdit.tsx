@@ -4,7 +4,7 @@ import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import {useStored} from '../../contexts';
 import {listByName} from '../../database/catalog';
-import {readLot} from '../../database/lots';
+import {lotSources, readLot} from '../../database/lots';
 import type {ScreenProps} from '../routes';
 import LotForm from './LotForm';
 
@@ -15,6 +15,7 @@ const LotEdit = ({navigation, route}: ScreenProps<'LotEdit'>): ReactElement => {
     ['products', 'lots', 'loadEvents'],
     async database => ({
       products: await listByName(database, 'products'),
+      sources: await lotSources(database),
       saved: id ? await readLot(database, id) : null,
     }),
   );

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
+import Chips from '../../components/Chips';
 import DateField from '../../components/DateField';
 import FormPage from '../../components/FormPage';
 import Labelled from '../../components/Labelled';
@@ -9,10 +10,15 @@ import Segmented from '../../components/Segmented';
 import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
 import {useFarm} from '../../contexts';
-import {dateInput, textInput} from '../../core/forms';
-import {lotTitle, SOURCE_NAMES} from '../../core/inventory/lots';
+import {dateInput, textInput, withCheck} from '../../core/forms';
+import {fold} from '../../core/forms/search';
+import {dateObjection, lotTitle, SOURCE_NAMES} from '../../core/inventory/lots';
 import {TABLES} from '../../core/records/tables';
-import {LOT_SOURCES, type Product} from '../../core/records/types';
+import {
+  LOT_SOURCES,
+  type InventoryLot,
+  type Product,
+} from '../../core/records/types';
 import type {SavedLot} from '../../database/lots';
 import {usePurchase} from './usePurchase';
 
@@ -22,9 +28,12 @@ interface Props {
   /** Null for a new lot. */
   saved: SavedLot | null;
   presetProductId?: string;
+  /** Those of other lots, the latest first. */
+  sources: Pick<InventoryLot, 'source' | 'sourceName'>[];
 }
 
 const RULES = TABLES.lots;
+const NAMES_OFFERED = 4;
 const SOURCES = LOT_SOURCES.map(value => ({value, label: SOURCE_NAMES[value]}));
 
 const LotForm = ({
@@ -32,6 +41,7 @@ const LotForm = ({
   products,
   saved,
   presetProductId,
+  sources,
 }: Props): ReactElement => {
   const {database, devices} = useFarm();
   const lot = saved?.balance.lot;
@@ -53,14 +63,20 @@ const LotForm = ({
   const purchase = usePurchase(product, saved);
   const form = useForm({
     sourceName: textInput(RULES.sourceName, lot?.sourceName),
-    purchasedAt: dateInput(
-      first.now,
-      lot?.purchasedAt ?? Math.round(first.now),
+    purchasedAt: withCheck(
+      dateInput(first.now, lot?.purchasedAt ?? Math.round(first.now)),
+      at => dateObjection(at, first.now),
     ),
     lotNumber: textInput(RULES.lotNumber, lot?.lotNumber ?? ''),
     notes: textInput(RULES.notes, lot?.notes),
   });
   const used = !!saved?.used;
+  const sourceName = form.field('sourceName');
+  const remembered = sources
+    .filter(each => each.source === source)
+    .map(each => ({value: each.sourceName, label: each.sourceName}))
+    .filter(({value}) => fold(value).includes(fold(sourceName.value ?? '')))
+    .slice(0, NAMES_OFFERED);
 
   const save = async (): Promise<boolean> => {
     setTriedSaving(true);
@@ -135,8 +151,17 @@ const LotForm = ({
       <TextField
         label={source === 'vendor' ? 'Vendor name' : 'Place in the yard'}
         autoCapitalize="words"
-        {...form.field('sourceName')}
+        {...sourceName}
       />
+      {remembered.some(({value}) => value !== sourceName.value) && (
+        <Chips
+          label="Used before"
+          across={2}
+          options={remembered}
+          value={sourceName.value}
+          onChange={sourceName.onChangeText}
+        />
+      )}
       <TextField
         label="Lot number"
         autoCapitalize="characters"

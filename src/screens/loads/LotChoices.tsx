@@ -31,11 +31,12 @@ const LotChoices = ({split, lots, unloading, onSplit}: Props): ReactElement => {
   const products = useCatalog().data?.products;
   const {likely, lotId, viaTender, delivery, productId, pick} = split;
   const [showAll, setShowAll] = useState(false);
-  const others = lots.filter(option => !likely.includes(option)).reverse();
+  const likelyIds = likely.map(({lot}) => lot.id);
+  const others = lots.filter(({lot}) => !likelyIds.includes(lot.id)).reverse();
   const shown = [...likely, ...others].filter(
     ({lot}, place) =>
       showAll ||
-      place < Math.min(LOTS_AT_FIRST, likely.length) ||
+      place < Math.min(LOTS_AT_FIRST, likely.length || 1) ||
       lot.id === lotId,
   );
   const detailOf = (option: LotOption): string => {
@@ -69,7 +70,7 @@ const LotChoices = ({split, lots, unloading, onSplit}: Props): ReactElement => {
         />
       ))}
       <ChoiceCard
-        title={unloading ? 'No lot (spilled)' : 'No lot'}
+        title={unloading ? 'No lot (spilled or not in stock)' : 'No lot'}
         selected={lotId === null}
         onPress={() => pick({lotId: null})}
       />

@@ -16,13 +16,14 @@ interface Props {
 const OverdrawDialog = ({overdraws, ...answers}: Props): ReactElement => {
   const units = useSettings();
   const products = useCatalog().data?.products;
-  const lines = overdraws.map(
-    ({lot, kg}) =>
-      `${formatWeight(kg, units, products?.get(lot.productId)).text} more than ${lotTitle(lot)} has left.`,
-  );
+  const lines = overdraws.map(({lot, kg}) => {
+    const product = products?.get(lot.productId);
+    const amount = formatWeight(Math.abs(kg), units, product).text;
+    return `${amount} more than ${lotTitle(lot)} ${kg > 0 ? 'has left' : 'gave this tank'}.`;
+  });
   return (
     <ConfirmDialog
-      title="Overdraw the lot?"
+      title={overdraws[0].kg > 0 ? 'Overdraw the lot?' : 'Add it to this lot?'}
       message={lines.join('\n')}
       cancelLabel="Go back"
       confirmLabel="Record anyway"

@@ -1,20 +1,20 @@
 import {useState} from 'react';
 import type {PendingQuery} from '../../components/Pending';
 import {useFarm, useStored} from '../../contexts';
+import {sumOf} from '../../core/collections';
 import {
   leftoverProductId,
-  likelyLots,
-  likelyViaTender,
+  suggestLoad,
+  type SourcePicks,
+  type LoadSources,
   type LotOption,
 } from '../../core/loads/suggestion';
 import type {LoadPart} from '../../core/session/entries';
-import {hasTender, lastFillOf, lotOptions} from '../../database/loadSources';
+import {loadSources} from '../../database/loadSources';
+import {TRACED_TABLES} from '../../database/lotTrace';
 import {useRecording} from '../apply/useRecording';
 
-interface Picks {
-  /** These two follow the suggestion until the operator picks. */
-  lotId?: string | null;
-  viaTender?: boolean;
+interface Picks extends SourcePicks {
   /** The shares already given to other lots. The chosen lot takes the rest. */
   earlier: LoadPart[];
 }
@@ -36,6 +36,13 @@ export interface LotSplit extends Required<Picks> {
   splitOff(kg: number): void;
 }
 
+const UNREAD: LoadSources = {
+  lots: [],
+  recentLotIds: [],
+  saidViaTender: null,
+  tendered: false,
+};
+
 /** Which lots a tank's fill comes from, or its unload goes to. */
 export function useLotSplit(
   tankIndex: number,
@@ -44,29 +51,23 @@ export function useLotSplit(
 ): LotSplit {
   const {devices} = useFarm();
   const tank = useRecording(({view}) => {
-    const {productId, lotId} = view.tanks[tankIndex].assignment;
+    const {productId} = view.tanks[tankIndex].assignment;
     const {equipmentId, delivery} = view.session;
     const leftoverId = unloading && leftoverProductId(view, tankIndex);
     const productIds = leftoverId ? [leftoverId, productId] : [productId];
-    return {productIds, lotId, equipmentId, delivery};
+    return {productIds, equipmentId, delivery};
   });
   const {productIds = [], equipmentId = '', delivery = false} = tank ?? {};
   const [productId = ''] = productIds;
-  const query = useStored(
-    ['lotChoices', equipmentId, productIds],
-    ['lots', 'loadEvents', 'sessions', 'equipment'],
-    async database => {
-      const now = devices.clock.wallMs();
-      const lots = productIds.map(id => lotOptions(database, id, now));
-      return {
-        lots: (await Promise.all(lots)).flat(),
-        lastFill: await lastFillOf(database, equipmentId, productId, now),
-        tendered: await hasTender(database),
-      };
-    },
-  );
-  const {lots, lastFill = null, tendered = false} = query.data ?? {};
   const [entryId] = useState(() => devices.newId());
+  const loaded = {equipmentId, delivery, tankIndex, productIds};
+  const query = useStored(
+    ['loadSources', loaded, entryId],
+    [...TRACED_TABLES, 'lots', 'equipment'],
+    database => loadSources(database, loaded, devices.clock.wallMs()),
+  );
+  const sources = query.data ?? UNREAD;
+  const {lots, tendered} = sources;
   // A lot picked for one tank must not follow the form to the other, or from a fill to an unload.
   const [picksByUse, setPicksByUse] = useState<Record<string, Picks>>({});
   const use = `${tankIndex} ${unloading}`;
@@ -76,34 +77,34 @@ export function useLotSplit(
 
   const {earlier} = picks;
   const restKg = earlier.reduce((rest, {addedKg}) => rest - addedKg, kg);
-  const history = {productId, lotId: tank?.lotId ?? null, lastFill};
-  const likely = likelyLots(lots ?? [], history, {
+  const unshared = lots.filter(
+    ({lot}) => !earlier.some(part => part.lotId === lot.id),
+  );
+  const {likely, ...source} = suggestLoad(
+    {...sources, lots: unshared},
+    restKg,
     unloading,
-    kg: restKg,
-  }).filter(({lot}) => !earlier.some(part => part.lotId === lot.id));
-  const {lotId = likely[0]?.lot.id ?? null} = picks;
-  const chosen = lots?.find(({lot}) => lot.id === lotId);
-  const {
-    viaTender = tendered &&
-      !delivery &&
-      !unloading &&
-      likelyViaTender(chosen, history),
-  } = picks;
+    picks,
+  );
   const part = (addedKg: number): LoadPart => ({
     id: `${entryId}.${earlier.length}`,
-    lotId,
     addedKg,
-    viaTender,
+    ...source,
   });
+  // A guessed unload goes back to whichever lots the tank holds.
+  const heldKg = sumOf(lots, option => option.heldKg);
   return {
     query,
     productId,
     delivery,
     tendered,
-    lots,
+    lots: query.data?.lots.map(option => ({
+      ...option,
+      returnableKg: picks.lotId === undefined ? heldKg : option.heldKg,
+    })),
     likely,
-    lotId,
-    viaTender,
+    lotId: source.lotId,
+    viaTender: source.viaTender,
     earlier,
     pick,
     splitOff: shareKg =>

@@ -1,9 +1,15 @@
+import {format} from 'date-fns/format';
 import type {ReactElement, ReactNode} from 'react';
 import ListCard from '../../components/ListCard';
 import {useSettings} from '../../contexts';
 import type {FieldSeason} from '../../core/reports/fieldTotals';
 import {nameOf, type Catalog} from '../../core/reports/report';
-import {areaUnitOf, formatTyped, formatWeight} from '../../core/units';
+import {
+  areaUnitOf,
+  formatArea,
+  formatTyped,
+  formatWeight,
+} from '../../core/units';
 import AmountRow from './AmountRow';
 
 interface Props {
@@ -13,7 +19,9 @@ interface Props {
   children?: ReactNode;
 }
 
-/** What a field was given in a season, with each product's rate over the whole field. */
+const dayOf = (at: number): string => format(at, 'd MMM');
+
+/** What a field was given in a season, with the dates and the area of each product. */
 const FieldCard = ({
   totals: {fieldId, season, inputs},
   catalog,
@@ -28,25 +36,31 @@ const FieldCard = ({
     <ListCard
       testID={`field-${fieldId}-${season}`}
       title={nameOf(field)}
-      detail={`${season}${field ? ` · rates over all ${formatTyped(field.areaHa, areaUnitOf(units)).text}` : ''}`}>
+      detail={`${season}${field ? ` · ${formatTyped(field.areaHa, areaUnitOf(units)).text}` : ''}`}>
       {rows.map(({input, product}) => {
-        const delivered = formatWeight(input.deliveredKg, units, product).text;
+        const {totalKg, areaHa, deliveredKg} = input;
+        const delivered = formatWeight(deliveredKg, units, product).text;
+        const days = new Set([input.firstAt, input.lastAt].map(dayOf));
+        const remarks = [
+          [...days].join(' to '),
+          input.byDelivery
+            ? 'as delivered by tender'
+            : totalKg > 0 &&
+              !isNaN(areaHa) &&
+              `over ${formatArea(areaHa, units).text}`,
+          !input.byDelivery &&
+            deliveredKg > 0 &&
+            `${delivered} delivered by tender, not added`,
+        ];
         return (
           <AmountRow
             name={nameOf(product)}
             key={input.productId}
             product={product}
-            kg={input.totalKg}
-            rateKgPerHa={
-              field && input.totalKg > 0 ? input.totalKg / field.areaHa : NaN
-            }
+            kg={totalKg}
+            rateKgPerHa={totalKg > 0 ? input.rateKgPerHa : NaN}
             targetRateKgPerHa={input.targetRateKgPerHa}
-            remark={
-              input.byDelivery
-                ? 'As delivered by tender'
-                : input.deliveredKg > 0 &&
-                  `${delivered} delivered by tender, not added`
-            }
+            remark={remarks.filter(Boolean).join(' · ')}
           />
         );
       })}

@@ -7,7 +7,7 @@ import {
   fieldName,
   nameOf,
   type Catalog,
-  type ReportRow,
+  type FlaggedRow,
 } from '../../core/reports/report';
 import {FLAG_WORDS} from '../../core/session/flags';
 import type {AreaUsed} from '../../core/session/totals';
@@ -15,7 +15,7 @@ import {formatArea, formatDate} from '../../core/units';
 import AmountRow from './AmountRow';
 
 interface Props {
-  row: ReportRow;
+  row: FlaggedRow;
   catalog: Catalog;
   discarded: boolean;
   unsynced: boolean;

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import type {EmptyStateProps} from '../../components/EmptyState';
 import type {MoreLink} from '../../components/ListPage';
 import type {Catalog, ReportFilter} from '../../core/reports/report';
+import {TRACED_TABLES} from '../../database/lotTrace';
 
 /** What the Reports tab hands to each of its views. */
 export interface ViewProps {
@@ -12,12 +13,7 @@ export interface ViewProps {
   header: ReactNode;
 }
 
-export const SESSION_TABLES = [
-  'sessions',
-  'tankAssignments',
-  'loadEvents',
-  'fields',
-] as const;
+export const SESSION_TABLES = [...TRACED_TABLES, 'fields', 'lots'] as const;
 
 export const NO_SESSIONS: EmptyStateProps = {
   icon: 'chart-bar',

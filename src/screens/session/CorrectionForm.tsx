@@ -7,7 +7,8 @@ import {optionsByName} from '../../components/options';
 import Picker from '../../components/Picker';
 import {useFarm} from '../../contexts';
 import {overdrawsOf, type Overdraw} from '../../core/loads/overdraws';
-import type {Field} from '../../core/records/types';
+import {NO_FIELD, type Field} from '../../core/records/types';
+import {NO_FIELD_NAME} from '../../core/reports/report';
 import {saveCorrection} from '../../database/sessions';
 import OverdrawDialog from '../loads/OverdrawDialog';
 import TankCorrection, {type TankChoices} from './TankCorrection';
@@ -25,7 +26,7 @@ interface Question {
 
 const CorrectionForm = ({choices, records, names}: Props): ReactElement => {
   const {database} = useFarm();
-  const correction = useCorrection({records, names});
+  const correction = useCorrection({records, names}, choices.lots);
   const {draft, form} = correction;
   const [question, setQuestion] = useState<Question | null>(null);
 
@@ -43,8 +44,6 @@ const CorrectionForm = ({choices, records, names}: Props): ReactElement => {
       if (!agreed) {
         throw new Error('Not saved yet. Change the lot or the amount.');
       }
-      const {flags} = edited.session;
-      edited.session.flags = [...new Set([...flags, 'overdrawn' as const])];
     }
     return saveCorrection(database, edited);
   };
@@ -57,7 +56,12 @@ const CorrectionForm = ({choices, records, names}: Props): ReactElement => {
         <Picker
           label="Field"
           prompt={names.fieldName}
-          options={optionsByName(choices.fields)}
+          options={optionsByName([
+            ...(draft.session.delivery
+              ? [{id: NO_FIELD, name: NO_FIELD_NAME}]
+              : []),
+            ...choices.fields,
+          ])}
           value={draft.session.fieldId}
           onChange={correction.setField}
         />
@@ -75,6 +79,7 @@ const CorrectionForm = ({choices, records, names}: Props): ReactElement => {
           tankIndex={tankIndex}
           correction={correction}
           names={names}
+          savedLoads={records.loads}
           choices={choices}
         />
       ))}

@@ -20,7 +20,7 @@ const SessionCorrection = ({
     async database => ({
       fields: await listByName(database, 'fields'),
       products: await listByName(database, 'products'),
-      lots: (await lotBalances(database)).reverse(),
+      lots: await lotBalances(database),
       tendered: await hasTender(database),
     }),
   );

@@ -8,6 +8,7 @@ import {FLAG_WORDS, shownFlags} from '../../core/session/flags';
 import type {SessionRecords} from '../../core/session/opening';
 import {sessionTotals, withAddedKg} from '../../core/session/totals';
 import {areaUnitOf, formatIn, formatTyped} from '../../core/units';
+import {useOverdrawing} from '../inventory/useOverdrawing';
 import ProductTiles from './ProductTiles';
 import SumLine from './SumLine';
 import type {SummaryEdit} from './SummaryEditDialog';
@@ -44,7 +45,7 @@ const SessionFigures = ({
   );
   const leavesOut =
     area.basis === 'measured' && tanks.some(tank => tank.unmeteredKg > 0);
-  const flags = shownFlags(session, false);
+  const flags = shownFlags(session, false, useOverdrawing(session));
   return (
     <>
       {negative && (

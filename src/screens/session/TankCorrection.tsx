@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/ActionButton';
+import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Labelled from '../../components/Labelled';
 import NumberField from '../../components/NumberField';
@@ -8,8 +9,13 @@ import {optionsByName} from '../../components/options';
 import Picker from '../../components/Picker';
 import Row from '../../components/Row';
 import {GAP, useColors} from '../../components/theme';
+import {useSettings} from '../../contexts';
 import {lotTitle, type LotBalance} from '../../core/inventory/lots';
+import {drawnKg} from '../../core/loads/overdraws';
 import type {Product} from '../../core/records/types';
+import {nameOf} from '../../core/reports/report';
+import type {SessionRecords} from '../../core/session/opening';
+import {formatWeight} from '../../core/units';
 import TenderChoice from '../loads/TenderChoice';
 import type {Correction} from './useCorrection';
 import type {SessionNames} from './useSessionNames';
@@ -26,6 +32,7 @@ interface Props {
   correction: Correction;
   names: SessionNames;
   choices: TankChoices;
+  savedLoads: SessionRecords['loads'];
 }
 
 const TankCorrection = ({
@@ -33,8 +40,10 @@ const TankCorrection = ({
   correction,
   names,
   choices: {products, lots, tendered},
+  savedLoads,
 }: Props): ReactElement => {
   const {outline} = useColors();
+  const units = useSettings();
   const {draft, form, isUnload, setSource, addLoad} = correction;
   const {productId, lotId} = draft.tanks[tankIndex];
   const {label} = names.tanks[tankIndex];
@@ -42,9 +51,18 @@ const TankCorrection = ({
   const lotOptions = [
     ...lots
       .filter(({lot}) => lot.productId === productId)
-      .map(({lot}) => ({value: lot.id, label: lotTitle(lot)})),
+      .map(({lot}) => ({value: lot.id, label: lotTitle(lot)}))
+      .reverse(),
     {value: null, label: 'No lot'},
   ];
+  const saved = savedLoads.filter(load => load.tankIndex === tankIndex);
+  const moves = lots.flatMap(({lot}) => {
+    const kg = drawnKg(loads, lot.id) - drawnKg(saved, lot.id);
+    const product = names.productOf(lot.productId);
+    return kg === 0
+      ? []
+      : `${formatWeight(Math.abs(kg), units, product).text} of ${nameOf(product)} ${kg > 0 ? 'comes out of' : 'goes back to'} ${lotTitle(lot)}.`;
+  });
   return (
     <Card style={styles.card}>
       <Labelled label={`${label} product`}>
@@ -56,6 +74,9 @@ const TankCorrection = ({
           onChange={id => correction.setProduct(tankIndex, id)}
         />
       </Labelled>
+      {moves.length > 0 && (
+        <Banner title="Stock will change" message={moves.join('\n')} />
+      )}
       {loads.every(load => isUnload(load.id)) && (
         <Labelled label={`${label} lot`}>
           <Picker

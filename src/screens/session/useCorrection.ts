@@ -2,9 +2,14 @@ import {useState} from 'react';
 import {useForm, type Form} from '../../components/useForm';
 import {useFarm, useSettings} from '../../contexts';
 import {numberInput, type Input} from '../../core/forms';
+import type {LotBalance} from '../../core/inventory/lots';
 import {TABLES} from '../../core/records/tables';
 import type {LoadEvent} from '../../core/records/types';
-import {withLoad, withProduct} from '../../core/session/correction';
+import {
+  withLoad,
+  withProduct,
+  withSavedProduct,
+} from '../../core/session/correction';
 import {TYPED_WEIGHT} from '../../core/session/entries';
 import type {SessionRecords} from '../../core/session/opening';
 import {areaUnitOf, productWeightUnit} from '../../core/units';
@@ -39,7 +44,10 @@ const withTankLot = (
   ),
 });
 
-export function useCorrection({records, names}: LoadedSession): Correction {
+export function useCorrection(
+  {records, names}: LoadedSession,
+  lots: LotBalance[],
+): Correction {
   const {devices} = useFarm();
   const units = useSettings();
   const [first] = useState(records);
@@ -79,7 +87,13 @@ export function useCorrection({records, names}: LoadedSession): Correction {
     setField: fieldId => setDraft({...draft, session: {...session, fieldId}}),
     setProduct: (tankIndex, id) => {
       const product = names.productOf(id);
-      setDraft(product ? withProduct(draft, tankIndex, product) : draft);
+      if (product && id !== tanks[tankIndex].productId) {
+        setDraft(
+          id === first.tanks[tankIndex].productId
+            ? withSavedProduct(draft, tankIndex, first)
+            : withProduct(draft, tankIndex, product, lots),
+        );
+      }
     },
     setTankLot: (tankIndex, lotId) =>
       setDraft(withTankLot(draft, tankIndex, lotId)),
@@ -87,7 +101,7 @@ export function useCorrection({records, names}: LoadedSession): Correction {
       const next = {
         ...draft,
         loads: loads.map(load =>
-          load.id === id ? {...load, ...source} : load,
+          load.id === id ? {...load, guessed: null, ...source} : load,
         ),
       };
       // A tank holds the lot of its last fill.

@@ -1,0 +1,171 @@
+import {groupBy, sumOf} from '../collections';
+import type {EpochMs, LoadEvent} from '../records/types';
+import {DUST_KG, scalesDifferKg, takeFrom, totalKg, type Layer} from './layers';
+
+/** After this, what is still on a tender's books has most likely gone into a machine with no app. */
+export const TENDER_HOLDS_MS = 14 * 86_400_000;
+/** Two phones' records of one hand-over can be this far apart. */
+export const SAME_STOP_MS = 3_600_000;
+/** A fill may be typed in at the end of the day. */
+export const SAME_DAY_MS = 12 * 3_600_000;
+
+/** Product on a tender, which a machine's fill may have come from. */
+export interface Parcel extends Layer {
+  productId: string;
+  /** The tender's tank. Null for a machine's leftovers that no tender has weighed yet. */
+  tank: string | null;
+  /** When it was last known to be on board. */
+  fromAt: EpochMs;
+  /** When the tender was weighed without it. */
+  goneAt: EpochMs | null;
+}
+
+export interface Fill extends Pick<
+  LoadEvent,
+  'lotId' | 'viaTender' | 'guessed' | 'at'
+> {
+  productId: string;
+  /** What has come out of parcels, and what has not. */
+  taken: Layer[];
+  restKg: number;
+}
+
+export const sourceGuessed = ({guessed}: Pick<Fill, 'guessed'>): boolean =>
+  guessed === 'source' || guessed === 'both';
+
+export const lotGuessed = ({guessed}: Pick<Fill, 'guessed'>): boolean =>
+  guessed === 'lot' || guessed === 'both';
+
+/** A fill left at "From stock" may be the tender's all the same, since that phone may have been out of signal. */
+function mayTake(fill: Fill, parcel: Parcel): boolean {
+  return (
+    parcel.productId === fill.productId &&
+    (fill.viaTender ||
+      (sourceGuessed(fill) &&
+        fill.at - parcel.fromAt < TENDER_HOLDS_MS &&
+        (lotGuessed(fill) || parcel.lotId === fill.lotId)))
+  );
+}
+
+/**
+ * Moves what it can from the parcels into the fill, and gives that. Unless they are `weighed`, only parcels that make
+ * up most of the fill overrule a guess, and a tender's sweepings never do.
+ */
+export function claim(
+  fill: Fill,
+  parcels: Parcel[],
+  weighed: boolean,
+): Parcel[] {
+  const usable = parcels.filter(parcel => mayTake(fill, parcel));
+  const marginKg = scalesDifferKg(totalKg(fill.taken) + fill.restKg);
+  const leastKg = Math.min(weighed ? marginKg : Infinity, fill.restKg / 2);
+  if (totalKg(usable) <= (fill.viaTender ? DUST_KG : leastKg)) {
+    return [];
+  }
+  // A tender empties from the bottom, so a guessed lot tells only which tender it was.
+  const named = usable.filter(parcel => parcel.lotId === fill.lotId);
+  const first = lotGuessed(fill)
+    ? usable.filter(parcel => parcel.tank === named[0]?.tank)
+    : named;
+  const taken = takeFrom([...first, ...usable], fill.restKg);
+  fill.taken.push(...taken);
+  fill.restKg -= totalKg(taken);
+  if (fill.restKg <= marginKg) {
+    fill.taken.push({lotId: null, kg: fill.restKg});
+    fill.restKg = 0;
+  }
+  return taken;
+}
+
+/** Offers each fill the parcels that were on board at its time, give or take `slackMs`. Both come in order of time. */
+function sweep(fills: Fill[], parcels: Parcel[], slackMs: number): void {
+  let next = 0;
+  let near: Parcel[] = [];
+  for (const fill of fills) {
+    while (next < parcels.length && parcels[next].fromAt <= fill.at + slackMs) {
+      near.push(parcels[next++]);
+    }
+    if (fill.restKg > 0 && near.length > 0) {
+      near = near.filter(
+        ({kg, goneAt}) =>
+          kg > DUST_KG && fill.at <= (goneAt ?? Infinity) + slackMs,
+      );
+      claim(fill, near, parcels[0].goneAt !== null);
+    }
+  }
+}
+
+/** Bounds the search below. */
+const MAX_CHOICES = 1000;
+
+/** The few fills that come closest to `kg` together. */
+function closestTo(kg: number, fills: Fill[]): Fill[] {
+  const choices = [{kg: 0, fills: [] as Fill[]}];
+  for (const fill of fills) {
+    for (const choice of choices.slice(
+      0,
+      Math.ceil(MAX_CHOICES / fills.length),
+    )) {
+      if (choice.kg < kg) {
+        choices.push({
+          kg: choice.kg + fill.restKg,
+          fills: [...choice.fills, fill],
+        });
+      }
+    }
+  }
+  const miss = (choice: (typeof choices)[0]): number =>
+    Math.abs(choice.kg - kg) +
+    sumOf(choice.fills, fill => (fill.viaTender ? 2 : 1));
+  return choices.reduce((a, b) => (miss(b) < miss(a) ? b : a)).fills;
+}
+
+/** Where the fills between two weighings of a tender come to more than left it, the guesses that explain the excess. */
+const doubtfulFills = (fills: Fill[], gone: Parcel[]): Fill[] =>
+  [...groupBy(gone, parcel => parcel.goneAt!)].flatMap(([goneAt, run]) => {
+    const during = fills.filter(({at}) => at >= run[0].fromAt && at <= goneAt);
+    const excessKg = sumOf(during, fill => fill.restKg) - totalKg(run);
+    return closestTo(excessKg, during.filter(sourceGuessed));
+  });
+
+/** Shares one product's parcels out among machines' fills of it, the firmest evidence first. */
+export function shareOut(allFills: Fill[], parcels: Parcel[]): void {
+  const fills = allFills
+    .filter(fill => fill.viaTender || sourceGuessed(fill))
+    .sort((a, b) => a.at - b.at);
+  parcels.sort((a, b) => a.fromAt - b.fromAt);
+  const gone = parcels.filter(parcel => parcel.goneAt !== null);
+  const onBoard = parcels.filter(parcel => parcel.goneAt === null);
+  const doubtful = new Set(doubtfulFills(fills, gone));
+  sweep(
+    fills.filter(fill => !doubtful.has(fill)),
+    gone,
+    0,
+  );
+  sweep(fills, gone, 0);
+  sweep(fills, gone, SAME_STOP_MS);
+  sweep(
+    fills.filter(fill => fill.viaTender),
+    onBoard,
+    0,
+  );
+  sweep(fills, onBoard, 0);
+  sweep(
+    fills.filter(fill => !sourceGuessed(fill)),
+    gone,
+    SAME_DAY_MS,
+  );
+}
+
+/** What a fill at this time could come from: for a tender, machines' leftovers; for a machine, any tender. */
+export const parcelsAt = (
+  parcels: Parcel[],
+  at: EpochMs,
+  forTender: boolean,
+): Parcel[] =>
+  parcels.filter(
+    ({tank, fromAt, goneAt}) =>
+      (!forTender || tank === null) &&
+      at - fromAt < TENDER_HOLDS_MS &&
+      at <= (goneAt ?? Infinity) + SAME_STOP_MS,
+  );
