@@ -22,3 +22,7 @@ export const inSeason = (
   [`${column} >= ?`, season && seasonStart(season)],
   [`${column} <= ?`, season && endOfYear(seasonStart(season)).getTime()],
 ];
+
+/** The fills and unloads of the tank assignment that a query calls `tank`. */
+export const TANK_FILLS = `FROM loadEvents
+  WHERE sessionId = tank.sessionId AND tankIndex = tank.tankIndex AND deleted = 0`;

@@ -9,7 +9,7 @@ import type {
 } from '../core/reports/report';
 import {sessionTotals} from '../core/session/totals';
 import type {Database} from './Database';
-import {inSeason, where} from './reportFilter';
+import {inSeason, TANK_FILLS, where} from './reportFilter';
 
 type SessionRow = Omit<ReportRow['session'], 'flags' | 'measured'> &
   Pick<Session, 'measuredAreaHa' | 'typedAreaHa'> & {
@@ -52,8 +52,7 @@ export async function reportRows(
   );
   const tankRows = await database.select<ReportTank & {sessionId: string}>(
     `SELECT sessionId, tankIndex, lotId, productId, startKg, endKg, unmeteredKg, targetRateKgPerHa, rowShare, seedsPerKg,
-       (SELECT TOTAL(addedKg) FROM loadEvents
-         WHERE sessionId = tank.sessionId AND tankIndex = tank.tankIndex AND deleted = 0) AS addedKg
+       (SELECT TOTAL(addedKg) ${TANK_FILLS}) AS addedKg
      FROM tankAssignments tank WHERE deleted = 0 AND sessionId IN (SELECT id ${chosen})
      ORDER BY sessionId, tankIndex`,
     params,
