@@ -111,7 +111,8 @@ async function retrace(database: Database): Promise<void> {
       ],
     );
   }
-  await database.save([], statements);
+  // A full disk must not keep a fill from being answered. The last trace serves, and the next read tries again.
+  await database.save([], statements).catch(() => {});
 }
 
 const latest = new WeakMap<Database, Promise<void>>();
