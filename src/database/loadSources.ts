@@ -33,8 +33,9 @@ export async function loadSources(
   const [last] = await database.select<LoadEvent & {handedKg: number}>(
     `SELECT lotId, viaTender, guessed, at,
        (SELECT TOTAL(handedKg) FROM lotMoves WHERE lotId = fill.lotId AND sessionId = fill.sessionId) AS handedKg
-     FROM loadEvents fill WHERE deleted = 0 AND addedKg > 0 AND lotId IN (SELECT id FROM lots WHERE productId = ?)
-       AND (SELECT equipmentId FROM sessions WHERE id = sessionId) = ? ORDER BY at DESC, id DESC LIMIT 1`,
+     FROM loadEvents fill WHERE deleted = 0 AND addedKg > 0 AND (SELECT productId FROM lots WHERE id = lotId) = ?
+       AND sessionId IN (SELECT id FROM sessions WHERE equipmentId = ? ORDER BY startedAt DESC LIMIT 2)
+     ORDER BY at DESC, id DESC LIMIT 1`,
     [tank.productIds[0], tank.equipmentId],
   );
   const said =

@@ -2,6 +2,7 @@ import {
   spellsOf,
   traceLots,
   type Holdings,
+  type LotMove,
   type TankRecord,
   type TracedLoad,
 } from '../core/inventory/trace';
@@ -75,6 +76,40 @@ async function holdingsBy(
     : {closedAt: -NEVER, holdings: {tanks: {}, parcels: []}};
 }
 
+const rowOf = (move: LotMove): SqlValue[] => [
+  move.lotId ?? '',
+  move.startedAt,
+  move.sessionId,
+  move.tankIndex,
+  move.drawnKg,
+  move.recordedKg,
+  move.handedKg,
+  move.appliedKg,
+];
+
+/** Stores the moves since the given time, rewriting only from the first session whose moves have changed. */
+async function moveStatements(
+  database: Database,
+  since: EpochMs,
+  moves: LotMove[],
+): Promise<Statement[]> {
+  const stored = await database.select<LotMove>(
+    'SELECT * FROM lotMoves WHERE startedAt >= ? ORDER BY startedAt',
+    [since],
+  );
+  const outdated = new Map(stored.map(move => [rowOf(move).join(), move]));
+  const added = moves.find(move => !outdated.delete(rowOf(move).join()));
+  const [removed] = outdated.values();
+  const from = Math.min(added?.startedAt ?? NEVER, removed?.startedAt ?? NEVER);
+  return [
+    ['DELETE FROM lotMoves WHERE startedAt >= ?', [from]],
+    ...overRows(
+      moves.filter(move => move.startedAt >= from).map(rowOf),
+      values => `INSERT OR REPLACE INTO lotMoves ${values}`,
+    ),
+  ];
+}
+
 async function retrace(database: Database): Promise<void> {
   const [{changes, staleAt}] = await database.select<{
     changes: number;
@@ -85,32 +120,20 @@ async function retrace(database: Database): Promise<void> {
   }
   let {closedAt: since, holdings} = await holdingsBy(database, staleAt);
   const statements: Statement[] = [
-    ['DELETE FROM lotMoves WHERE startedAt >= ?', [since]],
     ['DELETE FROM holdings WHERE closedAt > ?', [since]],
     // A change made meanwhile leaves it stale.
     [`UPDATE traceState SET staleAt = ${NEVER} WHERE changes = ?`, [changes]],
   ];
-  for (const spell of spellsOf(await tankRecords(database, since))) {
+  const moves = spellsOf(await tankRecords(database, since)).flatMap(spell => {
     const traced = traceLots(spell.records, holdings);
     holdings = traced.holdings;
-    const rows = traced.moves.map(({record, ...move}): SqlValue[] => [
-      move.lotId ?? '',
-      record.startedAt,
-      record.sessionId,
-      record.tankIndex,
-      move.drawnKg,
-      move.recordedKg,
-      move.handedKg,
-      move.appliedKg,
+    statements.push([
+      'INSERT INTO holdings VALUES (?, ?)',
+      [spell.closedAt, JSON.stringify(holdings)],
     ]);
-    statements.push(
-      ...overRows(rows, values => `INSERT OR REPLACE INTO lotMoves ${values}`),
-      [
-        'INSERT INTO holdings VALUES (?, ?)',
-        [spell.closedAt, JSON.stringify(holdings)],
-      ],
-    );
-  }
+    return traced.moves;
+  });
+  statements.push(...(await moveStatements(database, since, moves)));
   // A full disk must not keep a fill from being answered. The last trace serves, and the next read tries again.
   await database.save([], statements).catch(() => {});
 }

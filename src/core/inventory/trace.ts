@@ -41,8 +41,10 @@ export interface TankRecord
 }
 
 /** What became of one lot in one tank and session. */
-export interface LotMove {
-  record: TankRecord;
+export interface LotMove extends Pick<
+  TankRecord,
+  'sessionId' | 'tankIndex' | 'startedAt'
+> {
   lotId: string | null;
   /** Out of stock, less what went back. */
   drawnKg: number;
@@ -74,7 +76,9 @@ function moveOf({record, moves}: Tank, lotId: string | null): LotMove {
   let move = moves.find(each => each.lotId === lotId);
   if (!move) {
     move = {
-      record,
+      sessionId: record.sessionId,
+      tankIndex: record.tankIndex,
+      startedAt: record.startedAt,
       lotId,
       drawnKg: 0,
       recordedKg: 0,
@@ -329,7 +333,7 @@ export function traceLots(
   return {moves: tanks.flatMap(tank => tank.moves), holdings};
 }
 
-/** Splits the records where the farm stood idle for so long that nothing after can bear on anything before. */
+/** Splits the records where the farm stood idle for two weeks. What was worked out before then stands. */
 export function spellsOf(
   records: TankRecord[],
 ): {records: TankRecord[]; closedAt: EpochMs}[] {
