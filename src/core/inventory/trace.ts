@@ -62,7 +62,7 @@ export interface Holdings {
   parcels: Parcel[];
 }
 
-type Amount = Exclude<keyof LotMove, 'record' | 'lotId'>;
+type Amount = 'drawnKg' | 'handedKg' | 'appliedKg';
 type Load = TracedLoad & Fill;
 type Tank = {record: TankRecord; loads: Load[]; moves: LotMove[]};
 
