@@ -30,6 +30,7 @@ export function taredScaleFor(spec: MachineSpec): Draft<Scale> {
         offsetKg: 0,
         former: [],
       })),
+      step: null,
       notedAt: 0,
     },
   };

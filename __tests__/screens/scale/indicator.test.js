@@ -51,6 +51,22 @@ test('with several scales in a line, the user says which is which tank', async (
   expect(weightsShown(app)).toEqual(['900', '100']);
 });
 
+test('lb/kg, pressed at zero on an indicator that sends no unit, is noticed and put right', async () => {
+  const machine = {...onOneScale('Digi-Star scoreboard'), frameHz: 5};
+  const app = await openApp({seed: POUNDS, machine});
+  await app.advance(app.machine.fill(0, 2000 * LB, 20) + 10);
+  app.machine.indicator.press('ZERO');
+  await app.advance(3);
+  app.machine.indicator.press('LB/KG');
+  await app.advance(app.machine.unload(0, 100, 20) + 10);
+  await listenTo(app, 'Check the unit');
+  await app.press('Kilograms');
+  await app.press('Yes, pair it');
+  await app.advance(10);
+  expect(weightsShown(app)).toEqual(['1,780']);
+  expect(app.screen.queryByText(/Was lb\/kg pressed/)).toBeNull();
+});
+
 test('an adapter that sends nothing says what to check', async () => {
   const app = await openApp({
     seed: UNPAIRED,

@@ -24,6 +24,7 @@ const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
   const scaleName = useLive(state => state.scale?.name);
   const link = useLive(state => state.link);
   const trouble = useLive(state => state.trouble);
+  const unitInDoubt = useLive(state => state.unitInDoubt);
   const isIndicator = useLive(state => !!state.scale?.indicator);
   if (!equipment) {
     return null;
@@ -62,6 +63,17 @@ const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
         title={`${scaleName} gives no weight`}
         message={trouble}
         actions={[...repairing, ...typing]}
+      />
+    );
+  }
+  if (unitInDoubt && link === 'connected') {
+    return (
+      <Banner
+        testID="link-banner"
+        tone="warning"
+        title="Was lb/kg pressed on the indicator?"
+        message="Its steps have changed, so these weights may be wrong. Press it again, or check the unit."
+        actions={setUp('Check the unit', 'PairScale', true)}
       />
     );
   }

@@ -1,8 +1,14 @@
 import type {MonotonicMs} from '../ports/common';
 import {SILENCE_MS} from '../weighing/ScaleReader';
-import {MAX_STEP_KG, StepFinder} from '../weighing/StepFinder';
+import {MAX_STEP_KG} from '../weighing/StepFinder';
 import {KG_PER, type Shown} from './formats';
-import {FORMER_SETTINGS, type Keys, type Setting} from './keys';
+import {
+  FORMER_SETTINGS,
+  stepOf,
+  type IndicatorUnit,
+  type Keys,
+  type Setting,
+} from './keys';
 
 export interface FollowedWeight {
   kg: number;
@@ -20,19 +26,29 @@ const RECENT_MOVES = 10;
 /** Nobody empties a parked tank in less, so a zero after so short a silence is the indicator's own. */
 const POWER_CYCLE_MS = 30_000;
 /** A key moves the display at once and leaves it there. A load is damped, and goes on arriving. */
-const PROOF = {ms: 900, lines: 10, share: 0.1};
+const PROOF = {ms: 900, lines: 60, share: 0.1};
+const SWING_MS = 4800;
 /** Without a zero to go by, a jump of fewer steps might be a bag. */
 const MIN_UNMARKED_STEPS = 5;
+const HEAVIEST_PERSON_KG = 150;
+const FINEST_STEP_KG = 1;
 const FAR_BELOW_EMPTY_KG = -20;
 
 const kgUnder = ({unit, offsetKg}: Setting, shown: Shown): number =>
   shown.amount * KG_PER[shown.unit ?? unit] + offsetKg;
 
+const coarsestStepKg = (amount: number, unit: IndicatorUnit): number =>
+  Math.min(
+    MAX_STEP_KG,
+    Math.max(FINEST_STEP_KG, stepOf([amount]) * KG_PER[unit]),
+  );
+
 /** Keeps one scale's weight continuous through ZERO, TARE, net or gross, and lb or kg. */
 export class KeyFollower {
   private last: {atMs: MonotonicMs; kg: number} | null = null;
   private moves: number[] = [];
-  private readonly steps = new StepFinder();
+  /** The display's step is no larger than this. */
+  private stepKg = 0;
 
   /** `resumed`: the keys are from an earlier link, and others may have been pressed since. */
   constructor(
@@ -43,129 +59,168 @@ export class KeyFollower {
   /** The keys as they stand at the first of these lines, or null until more lines can tell. */
   judge([line, ...later]: TimedShown[]): Keys | null {
     const {keys, last} = this;
-    const gapMs = line.atMs - (last?.atMs ?? -Infinity);
     const [unit, net] = [line.unit ?? keys.unit, line.net ?? keys.net];
     const marked =
       unit === keys.unit && net === keys.net ? keys : {...keys, unit, net};
-    if (!last || gapMs > SILENCE_MS) {
-      if (net !== keys.net) {
-        const gross = !net && keys.former.find(setting => !setting.net);
-        return {...marked, ...gross, former: []};
-      }
-      const parked = this.slackKg <= 1.5 * this.stepKg;
-      if (!last || gapMs > POWER_CYCLE_MS || line.amount !== 0 || !parked) {
-        return marked;
-      }
+    const gapMs = line.atMs - (last?.atMs ?? -Infinity);
+    const powerCycled =
+      gapMs <= POWER_CYCLE_MS &&
+      line.amount === 0 &&
+      this.usualMoveKg <= this.stepKg;
+    if (!last || (gapMs > SILENCE_MS && !powerCycled)) {
+      // Only the way back to gross is known. Any other change is left for the operator to explain.
+      const gross = !net && keys.former.find(setting => !setting.net);
+      return net === keys.net ? marked : {...marked, ...gross, former: []};
     }
     if (net !== keys.net) {
-      const offsetKg = last.kg - kgUnder({...marked, offsetKg: 0}, line);
-      const again = this.formerSetting(marked, line, last.kg);
-      return this.changed({unit, net, offsetKg: again?.offsetKg ?? offsetKg});
+      const again =
+        line.amount !== 0 && this.formerSetting(marked, line, this.slackKg);
+      return this.changed(again || this.continuing(marked, line));
     }
-    const jumpKg = Math.abs(kgUnder(marked, line) - last.kg);
-    const guess = this.explain(marked, line, last.kg, jumpKg);
-    if (!guess) {
-      return marked;
-    }
-    const strayKg = Math.max(
-      (2 * this.slackKg) / 3 + 0.01,
-      PROOF.share * jumpKg,
-    );
-    const atKg = kgUnder(guess, line);
-    if (later.some(next => Math.abs(kgUnder(guess, next) - atKg) > strayKg)) {
-      return marked;
-    }
-    const proven =
-      later.length >= PROOF.lines ||
-      later.some(next => next.atMs - line.atMs >= PROOF.ms);
-    return proven ? this.changed(guess) : null;
+    const jumpKg = Math.abs(this.jumpUnder(marked, line));
+    const guess = this.explain(marked, line, jumpKg);
+    const proven = guess ? this.proves(guess, line, later, jumpKg) : false;
+    return proven === null ? null : proven ? this.changed(guess!) : marked;
   }
 
   /** Takes the line under the keys that `judge` gave for it. */
   take(line: TimedShown, keys: Keys): FollowedWeight {
     const {last} = this;
     const kg = kgUnder(keys, line);
-    const unheard = last ? line.atMs - last.atMs > SILENCE_MS : this.resumed;
-    const followed = keys.offsetKg !== this.keys.offsetKg;
-    const zeroed = unheard && !followed && line.amount === 0;
+    const silent = last ? line.atMs - last.atMs > SILENCE_MS : this.resumed;
+    const unheard = silent && keys.offsetKg === this.keys.offsetKg;
+    const zeroed = unheard && line.amount === 0;
+    const countsDown = kg < FAR_BELOW_EMPTY_KG && (last?.kg ?? 0) >= 0;
     const restarted =
-      zeroed ||
-      (unheard &&
-        !followed &&
-        (keys.net !== this.keys.net ||
-          (kg < FAR_BELOW_EMPTY_KG && (last?.kg ?? 0) >= 0)));
-    if (last && !unheard) {
-      this.moves = [
-        Math.abs(kg - last.kg),
-        ...this.moves.slice(0, RECENT_MOVES - 1),
-      ];
+      zeroed || (unheard && (keys.net !== this.keys.net || countsDown));
+    if (!last) {
+      this.stepKg = coarsestStepKg(line.amount, line.unit ?? keys.unit);
+    } else if (!silent && keys === this.keys) {
+      const moveKg = Math.abs(kg - last.kg);
+      this.moves = [moveKg, ...this.moves.slice(0, RECENT_MOVES - 1)];
+      this.stepKg = Math.max(
+        FINEST_STEP_KG,
+        Math.min(this.stepKg, moveKg || Infinity),
+      );
     }
-    this.steps.add(kg);
     [this.keys, this.last] = [keys, {atMs: line.atMs, kg}];
     return {kg, restarted, zeroed};
   }
 
-  private get stepKg(): number {
-    return this.steps.isKnown ? Math.max(this.steps.stepKg, 1) : MAX_STEP_KG;
+  /** From one line to the next. One damaged line makes two wild moves, and a machine that has stopped makes none. */
+  private get usualMoveKg(): number {
+    const [, , thirdKg = 0] = [...this.moves].sort((a, b) => b - a);
+    return Math.min(
+      thirdKg,
+      2 * Math.max(0, ...this.moves.slice(0, RECENT_MOVES / 2)),
+    );
   }
 
-  /** How far the display moves by itself from one line to the next. One damaged line makes two wild moves. */
+  /** How far the display may move by itself. */
   private get slackKg(): number {
-    const [, , usualKg = 0] = [...this.moves].sort((a, b) => b - a);
-    return Math.max(1.5 * this.stepKg, 3 * usualKg);
+    return Math.max(1.6 * this.stepKg, 3 * this.usualMoveKg);
+  }
+
+  private jumpUnder(setting: Setting, line: Shown): number {
+    return kgUnder(setting, line) - this.last!.kg;
+  }
+
+  private continuing(setting: Setting, line: Shown): Setting {
+    return {
+      ...setting,
+      offsetKg: setting.offsetKg - this.jumpUnder(setting, line),
+    };
+  }
+
+  private formerSetting(
+    keys: Keys,
+    line: Shown,
+    withinKg: number,
+  ): Setting | undefined {
+    const missKg = (setting: Setting): number =>
+      Math.abs(this.jumpUnder(setting, line));
+    return keys.former
+      .map(setting => ({...setting, unit: keys.unit}))
+      .filter(
+        setting => setting.net === keys.net && missKg(setting) <= withinKg,
+      )
+      .sort((a, b) => missKg(a) - missKg(b))[0];
   }
 
   /** The setting that would leave the weight where it was, if this jump has the look of a key. */
-  private explain(
-    keys: Keys,
-    line: TimedShown,
-    lastKg: number,
-    jumpKg: number,
-  ): Setting | null {
+  private explain(keys: Keys, line: Shown, jumpKg: number): Setting | null {
     // The tail of a change that was already under way is no key.
-    if (jumpKg <= 3 * (this.moves[0] ?? 0) || jumpKg <= 1.5 * this.stepKg) {
+    if (jumpKg <= 1.6 * this.stepKg || jumpKg <= 3 * (this.moves[0] ?? 0)) {
       return null;
     }
     const {slackKg} = this;
-    const shownKg = Math.abs(kgUnder({...keys, offsetKg: 0}, line));
-    const large =
-      jumpKg >= Math.max(MIN_UNMARKED_STEPS * this.stepKg, 2 * slackKg);
-    const fromZero = {...keys, offsetKg: lastKg};
-    if (shownKg === 0 && jumpKg > slackKg) {
+    const fromZero = {...keys, offsetKg: this.last!.kg};
+    if (line.amount === 0 && jumpKg > 2 * this.usualMoveKg) {
       return fromZero;
     }
-    if (!large) {
+    if (jumpKg < Math.max(MIN_UNMARKED_STEPS * this.stepKg, 2 * slackKg)) {
       return null;
     }
     const converted: Setting = {
       ...keys,
       unit: keys.unit === 'lb' ? 'kg' : 'lb',
     };
+    const roundingKg = Math.max(slackKg, 2.2 * this.stepKg);
     if (
       line.unit === null &&
-      Math.abs(kgUnder(converted, line) - lastKg) <= slackKg
+      Math.abs(this.jumpUnder(converted, line)) <= roundingKg
     ) {
       return converted;
     }
-    const again = line.net === null && this.formerSetting(keys, line, lastKg);
+    const again =
+      line.net === null &&
+      this.formerSetting(keys, line, Math.max(slackKg, PROOF.share * jumpKg));
+    if (again) {
+      return Math.abs(this.jumpUnder(again, line)) <= slackKg
+        ? again
+        : this.continuing(keys, line);
+    }
     // Under way, the display has left zero again by the time that its next line is sent.
-    const nearZero = shownKg <= Math.min(slackKg, PROOF.share * jumpKg);
-    return again || (nearZero ? fromZero : null);
+    const nearZero =
+      Math.abs(this.jumpUnder(fromZero, line)) <=
+      Math.min(2 * slackKg, 2 * PROOF.share * jumpKg);
+    return nearZero ? fromZero : null;
   }
 
-  private formerSetting(
-    keys: Keys,
-    line: Shown,
-    lastKg: number,
-  ): Setting | undefined {
-    return keys.former
-      .map(setting => ({...setting, unit: keys.unit}))
-      .find(
-        setting =>
-          setting.net === keys.net &&
-          Math.abs(kgUnder(setting, line) - lastKg) <=
-            (this.steps.isKnown ? this.slackKg : 0.01),
-      );
+  /** Whether the display stays where the key put it; null until that can be told. */
+  private proves(
+    guess: Setting,
+    line: TimedShown,
+    later: TimedShown[],
+    jumpKg: number,
+  ): boolean | null {
+    const strayKg = Math.max(
+      1.2 * this.stepKg,
+      Math.min(this.slackKg, jumpKg / 4),
+      PROOF.share * jumpKg,
+    );
+    const offKg = (next: Shown): number =>
+      Math.abs(kgUnder(guess, next) - kgUnder(guess, line));
+    const strays = later.filter(next => offKg(next) > strayKg);
+    const newestMs = (later[later.length - 1] ?? line).atMs;
+    const outOfTime =
+      newestMs - line.atMs > SWING_MS || later.length >= PROOF.lines;
+    // A real EZ2000 swings far below zero just after it shows zero, and takes seconds to come back.
+    const maySwing =
+      line.amount === 0 &&
+      jumpKg >= Math.max(MIN_UNMARKED_STEPS * this.stepKg, 2 * this.slackKg) &&
+      strays.every(next => next.amount < 0) &&
+      (!outOfTime || offKg(later[later.length - 1]) <= strayKg);
+    if (
+      strays.length &&
+      (!maySwing || Math.abs(this.jumpUnder(this.keys, later[0])) <= strayKg)
+    ) {
+      return false;
+    }
+    const proofMs = jumpKg > HEAVIEST_PERSON_KG ? PROOF.ms : 2 * PROOF.ms;
+    return (
+      outOfTime || newestMs - (strays.pop() ?? line).atMs >= proofMs || null
+    );
   }
 
   private changed({unit, net, offsetKg}: Setting): Keys {

@@ -136,7 +136,10 @@ export class LineDecoder {
     this.unread = [...this.unread.slice(1 - KEPT_LINES), line];
     for (const format of FORMATS.filter(each => parse(each, line))) {
       const fitting = this.unread.flatMap(each => parse(format, each) ?? []);
-      if (fitting.length >= PROOF_LINES) {
+      const inARow = this.unread
+        .slice(-PROOF_LINES)
+        .every(each => parse(format, each));
+      if (fitting.length >= PROOF_LINES && (inARow || !format.bare)) {
         [this.format, this.unread] = [format, []];
         [this.usual, this.padded, this.doubtful] = [null, false, null];
         return fitting;

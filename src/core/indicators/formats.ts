@@ -29,6 +29,8 @@ export interface Format {
   pattern: RegExp;
   /** Lines end with ETX, not with CR or LF. */
   endsWithEtx?: true;
+  /** It also fits the weights on a printed ticket, so only an unbroken run of lines proves it. */
+  bare?: true;
   /** Null for a line that proves to be damaged. */
   read(match: string[]): Display | null;
 }
@@ -192,11 +194,13 @@ export const FORMATS: Format[] = [
   },
   {
     name: 'Number and unit',
+    bare: true,
     pattern: /^\x02?( *[+-]? *\d+(?:\.\d*|,\d\d?)?) *(lbs?|kg|g|t) *$/i,
     read: ([, digits, unit]) => one(shown(digits, unit, null)),
   },
   {
     name: 'Ohaus style',
+    bare: true,
     pattern: /^( *[+-]? *[\d.]+) +(lb|kg|g|t)(?: *(\?))? *(G|B|N|NET)? *$/i,
     read: ([, digits, unit, motion, tag = 'G']) =>
       one(shown(digits, unit, isNet(tag)), !motion),

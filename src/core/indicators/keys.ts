@@ -1,7 +1,16 @@
 export const INDICATOR_UNITS = ['lb', 'kg', 'g', 't'] as const;
-export const FORMER_SETTINGS = 3;
+export const FORMER_SETTINGS = 6;
+const STEPS = [100, 50, 20, 10, 5, 2, 1, 0.5, 0.2];
 
 export type IndicatorUnit = (typeof INDICATOR_UNITS)[number];
+
+/** The largest of a display's steps that all these amounts lie on. */
+export const stepOf = (amounts: number[]): number =>
+  STEPS.find(step =>
+    amounts.every(
+      amount => Math.abs(amount / step - Math.round(amount / step)) < 1e-6,
+    ),
+  ) ?? 0.1;
 
 /** The weight is what the display shows, in `unit`, plus `offsetKg`. */
 export interface Setting {

@@ -73,6 +73,7 @@ const indicator = object({
   format: name,
   scaleOfTank: list(integer(0, 2), 1, MAX_TANKS),
   keys: list(keys, 1, MAX_TANKS),
+  step: nullable(number(0.1, 100)),
   notedAt: epochMs,
 });
 

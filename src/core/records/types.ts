@@ -93,6 +93,8 @@ export interface IndicatorSetup {
   /** Which of the scales in its line weighs each tank. */
   scaleOfTank: number[];
   keys: Keys[];
+  /** The display's step, once it is known, for a format that sends no unit. */
+  step: number | null;
   notedAt: EpochMs;
 }
 

@@ -1,4 +1,5 @@
 import {IndicatorReader} from '../../core/indicators/IndicatorReader';
+import {UnitWatch} from '../../core/indicators/UnitWatch';
 import type {MonotonicMs} from '../../core/ports/common';
 import type {Clock} from '../../core/ports/devices';
 import type {IndicatorSetup} from '../../core/records/types';
@@ -7,6 +8,7 @@ import type {TimedFrame} from '../../core/weighing/readings';
 /** Reads a paired indicator, and keeps what its keys have done in step with the scale's record. */
 export class IndicatorSource {
   private reader: IndicatorReader;
+  private units: UnitWatch;
   private rekeyed = false;
 
   constructor(
@@ -16,6 +18,11 @@ export class IndicatorSource {
     private readonly onKey: () => void,
   ) {
     this.reader = new IndicatorReader(setup);
+    this.units = new UnitWatch(setup.step);
+  }
+
+  get unitInDoubt(): boolean {
+    return this.units.doubtful;
   }
 
   get trouble(): string | null {
@@ -27,20 +34,25 @@ export class IndicatorSource {
 
   accept(bytes: Uint8Array, atMs: MonotonicMs): TimedFrame[] {
     const {reader, setup} = this;
-    const before = reader.state;
     const frames = reader.accept(bytes, atMs);
     if (reader.state.format !== setup.format) {
       return [];
     }
+    const {keys} = reader.state;
+    const {scales, stable} = reader.display ?? {};
+    const unitless = scales?.[0]?.unit === null ? scales[0] : null;
+    const converted = !!unitless && keys[0].unit !== setup.keys[0].unit;
+    if (converted) {
+      this.units = new UnitWatch(null);
+    } else if (unitless && stable && frames.length) {
+      this.units.add(unitless.amount);
+    }
     // A change that was only seen, and not followed, must not displace a key that another phone did follow.
-    const followed =
-      reader.state !== before &&
-      reader.state.keys.some(
-        ({offsetKg, unit}, tank) =>
-          offsetKg !== setup.keys[tank].offsetKg ||
-          (unit !== setup.keys[tank].unit && !reader.display?.scales[0]?.unit),
-      );
-    if (followed) {
+    if (
+      converted ||
+      this.units.step !== setup.step ||
+      keys.some(({offsetKg}, tank) => offsetKg !== setup.keys[tank].offsetKg)
+    ) {
       this.note();
       this.onKey();
     }
@@ -58,7 +70,12 @@ export class IndicatorSource {
       Math.round(this.clock.wallMs()),
       setup.notedAt + 1,
     );
-    this.setup = {...setup, keys: this.reader.state.keys, notedAt};
+    this.setup = {
+      ...setup,
+      keys: this.reader.state.keys,
+      step: this.units.step,
+      notedAt,
+    };
   }
 
   /** Takes on what another phone has followed since. */
@@ -66,6 +83,7 @@ export class IndicatorSource {
     if (setup.notedAt > this.setup.notedAt) {
       this.rekeyed = this.reader.display !== null;
       [this.setup, this.reader] = [setup, new IndicatorReader(setup)];
+      this.units = new UnitWatch(setup.step);
     }
   }
 }

@@ -25,6 +25,8 @@ export interface LiveState {
   droppedFrames: number;
   /** Why a link that is up gives no weight. */
   trouble: string | null;
+  /** An indicator that sends no unit seems to have been put in the other one. */
+  unitInDoubt: boolean;
 }
 
 export function liveState(
@@ -51,6 +53,7 @@ export function liveState(
     scaleTankCount: link?.latest?.tanks.length ?? null,
     droppedFrames: link?.droppedFrames ?? 0,
     trouble: link?.trouble ?? null,
+    unitInDoubt: link?.indicator?.unitInDoubt ?? false,
   };
 }
 

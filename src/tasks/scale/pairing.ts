@@ -156,9 +156,11 @@ export async function pairAdapter(
       TABLES.scales.adapterIds.maxLength,
     ),
     indicator:
-      found && same(keys, former.keys)
+      found &&
+      same(keys, former.keys) &&
+      !site.scale.store.getState().unitInDoubt
         ? former
-        : {format, scaleOfTank, keys, notedAt},
+        : {format, scaleOfTank, keys, step: null, notedAt},
   };
   await assign(site, equipmentId, scale.id, [
     ...(await takeFromOthers(site, adapter.id, scale.id)),
