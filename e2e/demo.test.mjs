@@ -199,7 +199,7 @@ test('a port that is taken is named, with what to do', async t => {
   const {port} = new URL(demo.url);
   const folder = mkdtempSync(join(tmpdir(), 'planter-e2e-'));
   t.after(() => rmSync(folder, {recursive: true}));
-  const second = spawnDemo({PORT: port, DATA_DIR: folder});
+  const second = spawnDemo({PORT: port, DATA_DIR: folder, DEMO_SITE: ''});
   const [message, [code]] = await Promise.all([
     text(second.stderr),
     once(second, 'exit'),

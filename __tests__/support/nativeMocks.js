@@ -3,6 +3,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// React asks for the time and a stack with every element. The preset's mock would keep each call, and Jest's stacks are 100 deep.
+// React asks for the time with every element, and the preset's mock would keep each call.
 performance.now = Date.now;
-Error.stackTraceLimit = 10;
+// It also takes a stack trace for each, for its warnings, until this count passes a limit.
+Object.defineProperty(
+  require('react')
+    .__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  {get: () => Infinity, set() {}},
+);

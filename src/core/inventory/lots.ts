@@ -1,5 +1,6 @@
+import {format} from 'date-fns/format';
 import type {EpochMs, InventoryLot, LotSource, Product} from '../records/types';
-import {formatDate, MONTHS} from '../units';
+import {formatDate} from '../units';
 import {totalKg} from './layers';
 import type {Holdings} from './trace';
 
@@ -59,8 +60,7 @@ export const describePurchase = ({source, purchasedAt}: InventoryLot): string =>
 
 /** "Co-op, 12 March" */
 export function lotOrigin(lot: InventoryLot): string {
-  const day = new Date(lot.purchasedAt);
-  return `${lotSource(lot)}, ${day.getDate()} ${MONTHS[day.getMonth()]}`;
+  return `${lotSource(lot)}, ${format(lot.purchasedAt, 'd MMMM')}`;
 }
 
 /** "Co-op", or "Co-op · B4471" */

@@ -1,7 +1,7 @@
 import {format} from 'date-fns/format';
 import type {EpochMs} from '../records/types';
 
-export const MONTHS = Array.from({length: 12}, (_, month) =>
+const MONTHS = Array.from({length: 12}, (_, month) =>
   format(new Date(2000, month), 'MMMM'),
 );
 const FIRST_YEAR = 1970;
