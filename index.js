@@ -1,5 +1,10 @@
 import {AppRegistry, Platform} from 'react-native';
-import {androidMapsKey, defaultServerUrl, name} from './app.json';
+import {
+  androidMapsKey,
+  defaultServerUrl,
+  name,
+  privacyPolicyUrl,
+} from './app.json';
 import App from './src/App';
 import FieldMap from './src/devices/FieldMap';
 import {phoneDevices} from './src/devices/phoneDevices';
@@ -11,6 +16,7 @@ const PhoneApp = () => (
   <App
     devices={phoneDevices}
     defaultServerUrl={defaultServerUrl}
+    privacyPolicyUrl={privacyPolicyUrl}
     mapView={mapView}
   />
 );

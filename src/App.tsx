@@ -16,6 +16,7 @@ interface Props {
   devices: Devices;
   /** Offered on the sign-in screen until another address has been used. */
   defaultServerUrl: string;
+  privacyPolicyUrl?: string;
   /** Without it, a field's pin is shown as coordinates. */
   mapView?: MapView;
 }
@@ -23,15 +24,20 @@ interface Props {
 // Android can destroy the screen and keep the process. Weighing must carry on, so the account outlives App.
 const accounts = new WeakMap<Devices, Account>();
 
-function accountOn(devices: Devices, defaultServerUrl: string): Account {
+function accountOn({
+  devices,
+  defaultServerUrl,
+  privacyPolicyUrl,
+}: Props): Account {
   const account =
-    accounts.get(devices) ?? new Account(devices, defaultServerUrl);
+    accounts.get(devices) ??
+    new Account(devices, defaultServerUrl, privacyPolicyUrl);
   accounts.set(devices, account);
   return account;
 }
 
-const App = ({devices, defaultServerUrl, mapView}: Props): ReactElement => {
-  const account = accountOn(devices, defaultServerUrl);
+const App = (props: Props): ReactElement => {
+  const account = accountOn(props);
   useEffect(() => {
     void account.start();
   }, [account]);
@@ -40,7 +46,7 @@ const App = ({devices, defaultServerUrl, mapView}: Props): ReactElement => {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <AccountContext.Provider value={account}>
-          <MapViewContext.Provider value={mapView}>
+          <MapViewContext.Provider value={props.mapView}>
             <ThemeProvider>
               <ErrorBoundary>
                 <AccountGate>

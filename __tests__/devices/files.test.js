@@ -9,6 +9,7 @@ import {files} from '../../src/devices/files';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/app data/cache',
+  mkdir: jest.fn(),
   readFile: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
@@ -84,13 +85,13 @@ test('a file is saved and shared from the caches folder, whatever its name holds
   saveDocuments.mockResolvedValue([{error: null}]);
   Share.open.mockResolvedValue({success: true});
   const name = '../North #2.csv';
-  const url = 'file:///app%20data/cache/..-North-2.csv';
+  const url = 'file:///app%20data/cache/exports/..-North-2.csv';
   expect([
     await files.saveCsv(name, 'a,b'),
     await files.shareCsv(name, 'a,b'),
   ]).toEqual([true, true]);
   expect(writeFile).toHaveBeenCalledWith(
-    '/app data/cache/..-North-2.csv',
+    '/app data/cache/exports/..-North-2.csv',
     'a,b',
     'utf8',
   );

@@ -33,12 +33,13 @@ test('changes are reported once each, one missed in the background too, and no o
   expect(global.fetch).not.toHaveBeenCalled();
 });
 
-test('a release build sends nothing over plain http', async () => {
-  const {network} = setUp();
+test('a release build sends nothing over plain http, and signing in says why', async () => {
   global.__DEV__ = false;
-  await expect(network.fetch('http://farm.example/auth/login')).rejects.toThrow(
-    'https://',
-  );
+  const {network} = setUp();
+  const {requestSignIn} = require('../../src/tasks/account/auth');
+  await expect(
+    requestSignIn(network, 'login', {serverUrl: 'http://farm.example'}),
+  ).rejects.toThrow('must begin with https://');
   expect(global.fetch).not.toHaveBeenCalled();
   expect(await network.fetch('https://farm.example/health')).toBe('reply');
 });

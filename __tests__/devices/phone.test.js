@@ -35,3 +35,27 @@ test('monotonic time starts with the app and follows the native clock', async ()
   await advance(1500);
   expect(clock.monotonicMs()).toBe(1500);
 });
+
+test.each([
+  ['ios', 18, []],
+  ['android', 32, []],
+  ['android', 33, [['POST_NOTIFICATIONS']]],
+])(
+  'on %s %d an alert always sounds, and goes on the screen once that is locked',
+  async (os, version, asked) => {
+    const device = setUpPhone(os, version);
+    const {phone} = require('../../src/devices/phone');
+    const {Notices} = require('../../src/tasks/notices/Notices');
+    const notices = new Notices(phone);
+    phone.stayAwake();
+    await device.advance(1);
+    notices.notify('Low stock', 'Corn 111');
+    await device.setAppState('background');
+    notices.notify('Scale lost', 'Paused');
+    expect(device).toMatchObject({
+      asked,
+      alarms: 2,
+      notices: [['Scale lost', 'Paused']],
+    });
+  },
+);

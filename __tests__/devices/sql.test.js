@@ -3,11 +3,15 @@ import {setUpPhone} from './doubles/phone';
 
 /** The library's own JavaScript on a double of its native half: one connection a file, and plain errors. */
 async function setUp() {
-  const engine = await memoryEngine();
+  const [engine, empty] = [await memoryEngine(), await memoryEngine()];
+  let deleted = false;
   const {NativeModules} = setUpPhone('android');
   const execute = ({sql, params}) => {
     try {
-      return {type: 'success', result: {rows: engine.prepare(sql).run(params)}};
+      return {
+        type: 'success',
+        result: {rows: (deleted ? empty : engine).prepare(sql).run(params)},
+      };
     } catch (error) {
       return {type: 'error', result: {message: error.message}};
     }
@@ -15,15 +19,19 @@ async function setUp() {
   NativeModules.SQLite = {
     open: ({name}, done, fail) =>
       setImmediate(name === 'locked.db' ? fail : done),
+    delete: ({path}, done, fail) => {
+      deleted = path === 'farm.db';
+      setImmediate(() => (deleted ? done() : fail("couldn't delete database")));
+    },
     backgroundExecuteSqlBatch: ({executes}, done) =>
       setImmediate(() => done(executes.map(execute))),
   };
-  const {openSql} = require('../../src/devices/sql');
+  const {openSql, deleteSql} = require('../../src/devices/sql');
   const driver = await openSql('farm.db');
   await driver.batch([
     ['CREATE TABLE fills (id TEXT PRIMARY KEY, kg REAL)', []],
   ]);
-  return {openSql, driver};
+  return {openSql, deleteSql, driver};
 }
 
 const insert = (id, kg) => ['INSERT INTO fills VALUES (?, ?)', [id, kg]];
@@ -69,4 +77,14 @@ test('closing waits for writes, refuses later calls, and spares a driver opened 
   expect(saved).toHaveBeenCalled();
   await expect(driver.select(...ALL)).rejects.toThrow('closed');
   expect(await (await reopened).select(...ALL)).toHaveLength(1);
+});
+
+test('a deleted database opens again empty, and a failure to delete says why', async () => {
+  const {driver, openSql, deleteSql} = await setUp();
+  await expect(deleteSql('other.db')).rejects.toThrow("couldn't delete");
+  await driver.close();
+  await deleteSql('farm.db');
+  await expect((await openSql('farm.db')).select(...ALL)).rejects.toThrow(
+    'no such table',
+  );
 });

@@ -1,3 +1,5 @@
+import {Linking} from 'react-native';
+import {memoryEngine} from '../../demo/sql/memoryEngine';
 import {recall} from '../../src/tasks/account/remembered';
 import {openApp} from '../support/app';
 
@@ -151,4 +153,86 @@ test('signing out warns of an open field, which is still open at the next sign-i
   await fillIn(app, app.server.user.email, app.server.password);
   await app.press('Sign in');
   expect(app.farm.recorder.store.getState().state).toBe('loading');
+});
+
+test('deleting the account offers an export, needs the password, and leaves nothing on the phone', async () => {
+  const app = await openApp({seed: true});
+  const {user, password} = app.server;
+  await app.openTab('Settings');
+  await app.press('Delete account');
+  await app.press('Export CSV');
+  expect(app.files.saved).toHaveLength(1);
+  await app.type('Password', 'not the password');
+  await app.press('Delete');
+  app.see(/do not match/);
+
+  await app.type('Password', password);
+  await app.press('Delete');
+  app.see('Your account and its records have been deleted.');
+  const {engines, keyValue} = app.phone.parts;
+  expect(engines.size).toBe(0);
+  expect([...keyValue.values.keys()]).toEqual(['deviceId']);
+  await fillIn(app, user.email, password);
+  await app.press('Sign in');
+  app.see(/do not match/);
+});
+
+test('a changed password keeps this phone signed in, and is the one for next time', async () => {
+  const app = await openApp();
+  await app.openTab('Settings');
+  await app.press('Change password');
+  await app.type('Current password', 'not the password');
+  await app.type('New password', 'oats and barley');
+  await app.press('Change');
+  app.see("That is not this account's password.");
+  await app.type('Current password', app.server.password);
+  await app.press('Change');
+  await app.press('Acres');
+  app.see('Your password has been changed.');
+  expect(app.account.store.getState().expired).toBe(false);
+
+  await app.press('Sign out');
+  await app.press('Sign out');
+  await app.press('Forgot your password?');
+  app.see(/^Ask whoever runs your server/);
+  await fillIn(app, app.server.user.email, 'oats and barley');
+  await app.press('Sign in');
+  expect(isHome(app)).toBe(true);
+});
+
+test("a release build takes only https addresses, and links the build's privacy policy", async () => {
+  const app = await openApp({signedIn: false});
+  app.phone.devices.network.httpsOnly = true;
+  app.account.privacyPolicyUrl = 'https://farm.example/privacy';
+  await app.press('New here? Sign up');
+  await app.press('Privacy policy');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://farm.example/privacy');
+  await app.press('Change server');
+  await app.type('Server address', '192.168.1.20:3000');
+  app.see('https://192.168.1.20:3000');
+  await app.type('Server address', 'http://192.168.1.20');
+  await app.press('Create account');
+  app.see(/must begin with https/);
+});
+
+test('a damaged database is kept, and the farm can start again from its backup', async () => {
+  const app = await openApp({seed: true});
+  const {engines} = app.phone.parts;
+  const [fileName] = engines.keys();
+  await app.kill();
+  const damaged = await memoryEngine(new Uint8Array(4096).fill(7));
+  engines.get(fileName).close();
+  engines.set(fileName, damaged);
+  await app.launch();
+  await app.press('Start from the backup');
+  await app.press('Start');
+  await app.advance(5);
+  await app.relaunch();
+  expect(await app.database.list('fields')).toMatchObject([
+    {name: 'North 160'},
+  ]);
+  expect(engines.get(fileName)).toBe(damaged);
+
+  await app.act(() => app.account.deleteAccount(app.server.password));
+  expect(engines.size).toBe(0);
 });

@@ -1,7 +1,8 @@
 import {act, fireEvent, render} from '@testing-library/react-native';
 import App from '../../src/App';
 import {Database} from '../../src/database/Database';
-import {Account, databaseFileName} from '../../src/tasks/account/Account';
+import {Account} from '../../src/tasks/account/Account';
+import {databaseFileName} from '../../src/tasks/account/farmFiles';
 import {remember} from '../../src/tasks/account/remembered';
 import {afterThisTest} from './cleanups';
 import {openRig} from './rig';

@@ -44,6 +44,11 @@ export function memoryParts() {
     },
     /** The database that was opened last. */
     driver: null,
+    engines,
+    async erase(fileName) {
+      engines.get(fileName).close();
+      engines.delete(fileName);
+    },
     async openSql(fileName) {
       if (!engines.has(fileName)) {
         engines.set(fileName, await memoryEngine());

@@ -56,3 +56,10 @@ test('a refusal that comes at once still ends the watch', () => {
   expect(run.results).toEqual(['denied']);
   expect(run.stopWatch).toHaveBeenCalled();
 });
+
+test('a fix that may be over 100 m out is no pin', () => {
+  const run = search();
+  [fixOf(3000), fixOf(101)].forEach(run.onFix);
+  run.giveUp();
+  expect(run.results).toEqual(['unavailable']);
+});

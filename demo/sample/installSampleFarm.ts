@@ -1,7 +1,7 @@
 import type {Network} from '../../src/core/ports/devices';
 import {Database} from '../../src/database/Database';
 import {localStateStatement} from '../../src/database/statements';
-import {databaseFileName} from '../../src/tasks/account/Account';
+import {databaseFileName} from '../../src/tasks/account/farmFiles';
 import {requestSignIn} from '../../src/tasks/account/auth';
 import {remember, type SignIn} from '../../src/tasks/account/remembered';
 import {SELECTED_EQUIPMENT} from '../../src/tasks/scale/selection';

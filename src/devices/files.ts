@@ -1,5 +1,7 @@
 import {
   CachesDirectoryPath,
+  exists,
+  mkdir,
   readFile,
   unlink,
   writeFile,
@@ -15,6 +17,14 @@ import Share from 'react-native-share';
 import type {Files} from '../core/ports/storage';
 
 const CSV_TYPE = 'text/csv';
+/** The share sheet may read from the caches folder only. */
+const EXPORTS = `${CachesDirectoryPath}/exports`;
+
+export async function deleteExports(): Promise<void> {
+  if (await exists(EXPORTS)) {
+    await unlink(EXPORTS);
+  }
+}
 
 async function unlessCancelled<Result>(
   choice: Promise<Result>,
@@ -32,10 +42,11 @@ async function unlessCancelled<Result>(
   }
 }
 
-/** The share sheet may read from the caches folder only. Gives the file's URI. */
+/** Gives the file's URI. */
 async function writeToCache(fileName: string, text: string): Promise<string> {
   const safeName = fileName.replace(/[^\w.-]+/g, '-');
-  const path = `${CachesDirectoryPath}/${safeName}`;
+  const path = `${EXPORTS}/${safeName}`;
+  await mkdir(EXPORTS);
   await writeFile(path, text, 'utf8');
   return `file://${encodeURI(path)}`;
 }

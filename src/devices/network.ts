@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
+import {HTTPS_ONLY} from '../core/forms/credentials';
 import type {Network} from '../core/ports/devices';
-import {onReturn} from './phone';
+import {onReturn} from './onReturn';
 
 // Left on, the library polls an address of Google's.
 NetInfo.configure({reachabilityShouldRun: () => false});
@@ -22,10 +23,11 @@ export const network: Network = {
     };
   },
 
+  // Android refuses http by itself, but iOS would send the password in the clear on a local network.
+  httpsOnly: !__DEV__,
   async fetch(input, init) {
-    // Android refuses this by itself, but iOS would send the password in the clear on a local network.
-    if (!__DEV__ && !/^https:/i.test(String(input))) {
-      throw new Error("The server's address must begin with https://.");
+    if (network.httpsOnly && !/^https:/i.test(String(input))) {
+      throw new URIError(HTTPS_ONLY);
     }
     return fetch(input, init);
   },

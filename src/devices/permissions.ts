@@ -1,10 +1,11 @@
 import {PermissionsAndroid, Platform, type Permission} from 'react-native';
 import type {Stop} from '../core/ports/common';
-import {onReturn} from './phone';
+import {onReturn} from './onReturn';
 
 type Need = 'bluetooth' | 'location';
 
 const ANDROID_12 = 31;
+const ANDROID_13 = 33;
 
 /** Android 12 ignores a request for the precise location that lacks the approximate one. */
 const LOCATION: Permission[] = [
@@ -19,14 +20,10 @@ const NEARBY_DEVICES: Permission[] = [
 /** Android shows one permission dialog at a time, and refuses a request made under another. */
 let queue: Promise<unknown> = Promise.resolve();
 
-function isGranted(need: Need, ask: boolean): Promise<boolean> {
+function isGranted(permissions: Permission[], ask: boolean): Promise<boolean> {
   if (Platform.OS !== 'android') {
     return Promise.resolve(true);
   }
-  const permissions =
-    need === 'bluetooth' && Platform.Version >= ANDROID_12
-      ? NEARBY_DEVICES
-      : LOCATION;
   const granted = queue
     .then(async () => {
       if (ask) {
@@ -43,6 +40,12 @@ function isGranted(need: Need, ask: boolean): Promise<boolean> {
   return granted;
 }
 
+export function askToPostNotices(): void {
+  if (Number(Platform.Version) >= ANDROID_13) {
+    void isGranted(['android.permission.POST_NOTIFICATIONS'], true);
+  }
+}
+
 /**
  * Asks once, and looks again whenever the user comes back to the app.
  * On iOS the answer is always yes: there each library asks, and reports a refusal, by itself.
@@ -51,9 +54,13 @@ export function watchPermission(
   need: Need,
   listener: (granted: boolean) => void,
 ): Stop {
+  const permissions =
+    need === 'bluetooth' && Number(Platform.Version) >= ANDROID_12
+      ? NEARBY_DEVICES
+      : LOCATION;
   let stopped = false;
   const look = async (ask: boolean): Promise<void> => {
-    const granted = await isGranted(need, ask);
+    const granted = await isGranted(permissions, ask);
     if (!stopped) {
       listener(granted);
     }

@@ -1,23 +1,14 @@
-import {AppState, Linking, Vibration} from 'react-native';
-import type {Stop} from '../core/ports/common';
+import {AppState, Linking} from 'react-native';
 import type {Phone} from '../core/ports/devices';
 import {nativePhone} from './nativePhone';
+import {askToPostNotices} from './permissions';
 import {Shared} from './Shared';
 
 const awake = new Shared<null>(() => {
   nativePhone.setAwake(true);
+  askToPostNotices();
   return () => nativePhone.setAwake(false);
 });
-
-/** Settings may have been changed while the user was away. */
-export function onReturn(listener: () => void): Stop {
-  const subscription = AppState.addEventListener('change', state => {
-    if (state === 'active') {
-      listener();
-    }
-  });
-  return () => subscription.remove();
-}
 
 export const phone: Phone = {
   watchForeground(listener) {
@@ -33,6 +24,11 @@ export const phone: Phone = {
     return () => subscription.remove();
   },
   stayAwake: () => awake.join(null),
-  buzz: () => Vibration.vibrate(),
+  buzz(title, body) {
+    nativePhone.soundAlarm();
+    if (AppState.currentState === 'background') {
+      nativePhone.postNotice(title, body);
+    }
+  },
   openAppSettings: () => Linking.openSettings(),
 };

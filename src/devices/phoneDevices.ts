@@ -1,13 +1,13 @@
 import type {Devices} from '../core/ports/devices';
 import {PhoneBluetooth} from './bluetooth/PhoneBluetooth';
 import {clock} from './clock';
-import {files} from './files';
+import {deleteExports, files} from './files';
 import {keyValue} from './keyValue';
 import {PhoneLocation} from './location/PhoneLocation';
 import {nativePhone} from './nativePhone';
 import {network} from './network';
 import {phone} from './phone';
-import {openSql} from './sql';
+import {deleteSql, openSql} from './sql';
 
 export const phoneDevices: Devices = {
   bluetooth: new PhoneBluetooth(),
@@ -18,5 +18,6 @@ export const phoneDevices: Devices = {
   clock,
   phone,
   openSql,
+  erase: fileName => deleteSql(fileName).then(deleteExports),
   newId: () => nativePhone.randomUuid(),
 };

@@ -4,7 +4,7 @@ import SQLite, {
 } from 'react-native-sqlite-storage';
 import type {SqlDriver, SqlValue, Statement} from '../core/ports/storage';
 
-type Fail = (error: {message: string}) => void;
+type Fail = (error: {message: string} | string) => void;
 
 /** The library's own types lack `sqlBatch`, and give `executeSql` the wrong callbacks. */
 interface Connection {
@@ -17,19 +17,20 @@ interface Connection {
   sqlBatch(statements: Statement[], done: () => void, fail: Fail): void;
 }
 
-/** The library fails with plain objects. */
+/** The library fails with plain objects, or with text. */
 function promised<Result>(
   call: (done: (result: Result) => void, fail: Fail) => void,
 ): Promise<Result> {
   return new Promise((resolve, reject) =>
-    call(resolve, error => reject(new Error(error.message))),
+    call(resolve, error =>
+      reject(new Error(typeof error === 'string' ? error : error.message)),
+    ),
   );
 }
 
 /**
  * The library has one connection a file, and a statement sent after it is closed waits for ever.
- * A screen that Android rebuilds opens the file again while the old one is closing it, so
- * connections stay open for the life of the process.
+ * So connections stay open until the process ends or the file is deleted.
  */
 export async function openSql(fileName: string): Promise<SqlDriver> {
   const connection = (await promised<SQLiteDatabase>((done, fail) =>
@@ -68,3 +69,8 @@ export async function openSql(fileName: string): Promise<SqlDriver> {
     },
   };
 }
+
+export const deleteSql = (fileName: string): Promise<void> =>
+  promised((done, fail) =>
+    SQLite.deleteDatabase({name: fileName, location: 'default'}, done, fail),
+  );

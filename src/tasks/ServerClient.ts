@@ -32,7 +32,7 @@ export const isUnanswered = (error: unknown): boolean =>
 export const hasStatus = (error: unknown, status: number): boolean =>
   error instanceof ServerError && error.status === status;
 
-export interface ServerAccess {
+interface ServerAccess {
   url: string;
   token: string | null;
 }
@@ -49,10 +49,11 @@ export class ServerClient {
   constructor(
     private readonly network: Network,
     private readonly access: () => ServerAccess,
+    private readonly onExpired?: () => void,
   ) {}
 
   async call<Reply>(
-    method: 'GET' | 'POST' | 'PUT',
+    method: 'GET' | 'POST' | 'PUT' | 'DELETE',
     path: string,
     body?: object,
     {timeoutMs = 15_000, retries = 1}: CallOptions = {},
@@ -76,6 +77,12 @@ export class ServerClient {
     const timer = setTimeout(() => abort.abort(), timeoutMs);
     try {
       return await call.mutate();
+    } catch (error) {
+      // A slow refusal of the old token says nothing about the new one.
+      if (hasStatus(error, 401) && token === this.access().token) {
+        this.onExpired?.();
+      }
+      throw error;
     } finally {
       clearTimeout(timer);
       call.reset();

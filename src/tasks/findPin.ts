@@ -3,10 +3,12 @@ import type {Devices} from '../core/ports/devices';
 import type {Fix, LocationProblem} from '../core/ports/location';
 
 const GOOD_ACCURACY_M = 30;
+/** Any worse may be in the neighbour's field. */
+const WORST_ACCURACY_M = 100;
 const MAX_FIX_AGE_MS = 15_000;
 const PATIENCE_MS = 20_000;
 
-/** Reports once: the first good fix, else the best within a short wait, else what is wrong. */
+/** Reports once: the first good fix, else the best usable one within a short wait, else what is wrong. */
 export function findPin(
   {location, clock}: Devices,
   onResult: (result: Fix | LocationProblem) => void,
@@ -31,7 +33,10 @@ export function findPin(
     location.watch(
       fix => {
         // A cached fix may be from the yard.
-        if (clock.monotonicMs() - fix.atMs > MAX_FIX_AGE_MS) {
+        if (
+          clock.monotonicMs() - fix.atMs > MAX_FIX_AGE_MS ||
+          fix.accuracyM > WORST_ACCURACY_M
+        ) {
           return;
         }
         best = best && best.accuracyM < fix.accuracyM ? best : fix;

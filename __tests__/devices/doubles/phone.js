@@ -29,6 +29,8 @@ export function setUpPhone(os, apiLevel = 34) {
   const phone = {
     nowMs: 5_000_000,
     awake: [],
+    alarms: 0,
+    notices: [],
     granted: new Set(),
     asked: [],
     /** The user's answer to a permission dialog. */
@@ -78,6 +80,17 @@ export function setUpPhone(os, apiLevel = 34) {
   };
   NativeModules.PlanterPhone = {
     setAwake: awake => phone.awake.push(awake),
+    soundAlarm: () => phone.alarms++,
+    postNotice: (title, body) => {
+      const allowed =
+        os === 'ios'
+          ? phone.awake.includes(true)
+          : apiLevel < 33 || phone.granted.has('POST_NOTIFICATIONS');
+      // Without leave, both systems drop a notice and say nothing.
+      if (allowed) {
+        phone.notices.push([title, body]);
+      }
+    },
     elapsedMs: () => phone.nowMs,
     delay: ms => new Promise(resolve => phone.at(ms, resolve)),
   };

@@ -191,3 +191,31 @@ test('a database that will not open says why, and can be tried again', async () 
   await account.start();
   expect(stateOf(account).phase).toBe('open');
 });
+
+test('an account whose deletion went through unanswered is still erased here', async () => {
+  const account = await signedIn();
+  const {fetch} = rig.server;
+  let lost = false;
+  rig.server.fetch = async (url, init) => {
+    const reply = await fetch(url, init);
+    if (init.method === 'DELETE' && !lost) {
+      lost = true;
+      throw new TypeError('Network request failed');
+    }
+    return reply;
+  };
+  await account.deleteAccount(credentials.password);
+  expect(lost).toBe(true);
+  expect(stateOf(account).phase).toBe('signedOut');
+  expect(rig.phone.parts.engines.size).toBe(0);
+});
+
+test('a deletion that the server never hears of leaves everything', async () => {
+  const account = await signedIn();
+  await stateOf(account).farm.database.put('fields', FIELD);
+  rig.server.failure = 'unreachable';
+  await expect(account.deleteAccount(credentials.password)).rejects.toThrow(
+    'No answer',
+  );
+  expect(await fieldsOf(account)).toMatchObject([FIELD]);
+});

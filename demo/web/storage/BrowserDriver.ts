@@ -36,6 +36,11 @@ export class BrowserDriver extends StrictDriver {
     return driver;
   }
 
+  static async erase(fileName: string): Promise<void> {
+    local.keys(`journal/${fileName}/`).forEach(local.remove);
+    await snapshots.remove(fileName);
+  }
+
   async batch(statements: Statement[]): Promise<void> {
     this.transact(statements);
     const entry = JSON.stringify(statements);

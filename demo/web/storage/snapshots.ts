@@ -31,5 +31,7 @@ export const snapshots = {
     ask(store => store.get(fileName)),
   put: (fileName: string, snapshot: Snapshot): Promise<unknown> =>
     ask(store => store.put(snapshot, fileName)),
+  remove: (fileName: string): Promise<void> =>
+    ask(store => store.delete(fileName)),
   clear: (): Promise<void> => ask(store => store.clear()),
 };

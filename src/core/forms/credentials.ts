@@ -2,6 +2,8 @@ import {accept, refuse, type Checked, type Input} from './inputs';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
+export const HTTPS_ONLY = "The server's address must begin with https://.";
+
 const plainInput = (
   read: (text: string) => Checked<string>,
   stored: string | null = null,
@@ -34,19 +36,24 @@ const ADDRESS =
 const LOCAL_HOST =
   /^(localhost|\[::1\]|[\w.-]+\.local|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))\.[\d.]+)$/;
 
-/** An address typed without a scheme gets https, unless it is on the farm's own network. */
-export const serverUrlInput = (stored: string): Input<string> =>
+/** An address typed without a scheme gets https, unless it is on the farm's own network and the build allows http. */
+export const serverUrlInput = (
+  stored: string,
+  httpsOnly = false,
+): Input<string> =>
   plainInput(text => {
     const [, scheme, typedHost, port, path = ''] =
       ADDRESS.exec(text.trim()) ?? [];
     if (!typedHost || Number(port) > 65_535) {
-      return refuse(
-        'Enter an address, such as farm.example.com or 192.168.1.20:3000.',
-      );
+      return refuse('Enter an address, such as farm.example.com.');
     }
     const host = typedHost.toLowerCase();
     const protocol =
-      scheme?.toLowerCase() ?? (LOCAL_HOST.test(host) ? 'http' : 'https');
+      scheme?.toLowerCase() ??
+      (!httpsOnly && LOCAL_HOST.test(host) ? 'http' : 'https');
+    if (httpsOnly && protocol === 'http') {
+      return refuse(HTTPS_ONLY);
+    }
     return accept(
       `${protocol}://${host}${port ? `:${port}` : ''}${path.replace(/\/+$/, '')}`,
     );

@@ -15,6 +15,8 @@ export interface Clock {
 export interface Network {
   /** Reports the state now and at each change. */
   watchOnline(listener: (online: boolean) => void): Stop;
+  /** `fetch` then refuses any other address with a URIError. */
+  httpsOnly?: boolean;
   fetch: typeof fetch;
 }
 
@@ -23,7 +25,8 @@ export interface Phone {
   watchForeground(listener: (foreground: boolean) => void): Stop;
   /** Keeps the screen on, and the app running behind a locked one, until stopped. */
   stayAwake(): Stop;
-  buzz(): void;
+  /** Sounds and vibrates as an alarm does. With the app out of sight, the words go on the lock screen. */
+  buzz(title: string, body: string): void;
   openAppSettings(): Promise<void>;
 }
 
@@ -41,5 +44,7 @@ export interface Devices {
   clock: Clock;
   phone: Phone;
   openSql(fileName: string): Promise<SqlDriver>;
+  /** Deletes a closed database, and the app's copies of what was exported. */
+  erase(fileName: string): Promise<void>;
   newId(): string;
 }

@@ -2,15 +2,14 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import DialogHost from '../../components/DialogHost';
-import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
-import {useAccount, useAccountState} from '../../contexts';
+import {useAccountState} from '../../contexts';
 import FarmProvider from '../../contexts/FarmProvider';
+import OpenFailure from './OpenFailure';
 import SignInScreen from './SignInScreen';
 
 /** Shows its children once an account's records are open. */
 const AccountGate = ({children}: {children: ReactNode}): ReactElement => {
-  const account = useAccount();
   const {phase, farm, problem} = useAccountState(state => state);
   if (farm) {
     return (
@@ -19,37 +18,20 @@ const AccountGate = ({children}: {children: ReactNode}): ReactElement => {
       </FarmProvider>
     );
   }
-  if (phase === 'signedOut') {
-    return (
-      <DialogHost>
-        <SignInScreen />
-      </DialogHost>
-    );
-  }
   return (
-    <Page>
-      {phase === 'starting' ? (
-        <ActivityIndicator
-          size="large"
-          aria-label="Loading"
-          style={styles.spinner}
-        />
-      ) : (
-        <EmptyState
-          icon="alert-circle-outline"
-          title="Your records could not be opened"
-          message={`${problem}\n\nNothing has been deleted.`}
-          actions={[
-            {label: 'Try again', onPress: () => account.start()},
-            {
-              label: 'Sign out',
-              kind: 'outline',
-              onPress: () => account.signOut(),
-            },
-          ]}
-        />
+    <DialogHost>
+      {phase === 'starting' && (
+        <Page>
+          <ActivityIndicator
+            size="large"
+            aria-label="Loading"
+            style={styles.spinner}
+          />
+        </Page>
       )}
-    </Page>
+      {phase === 'signedOut' && <SignInScreen />}
+      {phase === 'failed' && <OpenFailure problem={problem!} />}
+    </DialogHost>
   );
 };
 

@@ -2,7 +2,9 @@ import {useState, type ReactElement} from 'react';
 import IconButton from '../../components/IconButton';
 import TextField, {type FieldProps} from '../../components/TextField';
 
-const PasswordField = (props: Omit<FieldProps, 'label'>): ReactElement => {
+const PasswordField = (
+  props: Omit<FieldProps, 'label'> & {label?: string},
+): ReactElement => {
   const [shown, setShown] = useState(false);
   return (
     <TextField

@@ -3,6 +3,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import {useForm} from '../../components/useForm';
 import {useAccount, useAccountState} from '../../contexts';
 import {passwordInput} from '../../core/forms';
+import ForgottenPassword from './ForgottenPassword';
 import PasswordField from './PasswordField';
 
 interface Props {
@@ -27,6 +28,7 @@ const SignInAgain = ({onClose, onSignedIn}: Props): ReactElement => {
         onSignedIn?.();
       })}>
       <PasswordField autoFocus {...form.field('password')} />
+      <ForgottenPassword />
     </ConfirmDialog>
   );
 };

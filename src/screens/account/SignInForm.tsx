@@ -15,7 +15,9 @@ import {
   passwordInput,
   serverUrlInput,
 } from '../../core/forms';
+import ForgottenPassword from './ForgottenPassword';
 import PasswordField from './PasswordField';
+import PrivacyLink from './PrivacyLink';
 
 const SignInForm = ({refusal}: {refusal: ReactNode}): ReactElement => {
   const account = useAccount();
@@ -26,7 +28,7 @@ const SignInForm = ({refusal}: {refusal: ReactNode}): ReactElement => {
   const form = useForm({
     email: emailInput,
     password: isNew ? newPasswordInput : passwordInput,
-    serverUrl: serverUrlInput(lastServerUrl),
+    serverUrl: serverUrlInput(lastServerUrl, account.devices.network.httpsOnly),
   });
   const {run, busy} = useAction(
     form.submit(credentials =>
@@ -81,6 +83,7 @@ const SignInForm = ({refusal}: {refusal: ReactNode}): ReactElement => {
           label={isNew ? 'I already have an account' : 'New here? Sign up'}
           onPress={() => setIsNew(!isNew)}
         />
+        {isNew ? <PrivacyLink /> : <ForgottenPassword />}
         {!changingServer && !!lastServerUrl && (
           <Touchable
             aria-label="Change server"

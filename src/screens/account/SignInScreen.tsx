@@ -1,14 +1,17 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
 import Failures from '../../components/Failures';
 import Icon from '../../components/Icon';
 import Page from '../../components/Page';
 import {useColors} from '../../components/theme';
+import {useAccountState} from '../../contexts';
 import SignInForm from './SignInForm';
 
 const SignInScreen = (): ReactElement => {
   const colors = useColors();
+  const deletionNote = useAccountState(state => state.deletionNote);
   return (
     <Page contentStyle={styles.page}>
       <View style={styles.brand}>
@@ -22,6 +25,7 @@ const SignInScreen = (): ReactElement => {
           Know what went on every field.
         </AppText>
       </View>
+      {deletionNote && <Banner message={deletionNote} />}
       <Failures>{refusal => <SignInForm refusal={refusal} />}</Failures>
     </Page>
   );

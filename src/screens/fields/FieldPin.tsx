@@ -76,7 +76,7 @@ const FieldPin = ({place: {lat, lon}, onChange}: Props): ReactElement => {
       {search === 'unavailable' && (
         <Banner
           tone="warning"
-          message="The phone could not find its position. Check that location is on, and try again under open sky."
+          message="The phone could not find its position closely enough. Check that precise location is on, and try again under open sky."
         />
       )}
       <ActionButton

@@ -5,7 +5,7 @@ import Page from '../../components/Page';
 import Segmented from '../../components/Segmented';
 import {useAccount, useAccountState, useSettings} from '../../contexts';
 import {THEME_CHOICES, WEIGHT_UNITS} from '../../core/records/types';
-import SignOutButton from '../account/SignOutButton';
+import AccountSection from '../account/AccountSection';
 import {optionsOf} from '../../components/options';
 import BackupSection from './BackupSection';
 import SharingSection from './SharingSection';
@@ -64,7 +64,7 @@ const SettingsTab = (): ReactElement => {
       </ListCard>
       <SharingSection />
       <BackupSection />
-      <SignOutButton />
+      <AccountSection />
     </Page>
   );
 };

@@ -6,14 +6,16 @@ import type {Settings, User} from '../../core/records/types';
 import {Database} from '../../database/Database';
 import {Notices} from '../notices/Notices';
 import {openFarm, type Farm} from '../openFarm';
+import {ServerClient} from '../ServerClient';
 import {
+  requestDeletion,
   requestSignIn,
   revoke,
-  SignedInClient,
   type AuthRoute,
   type Credentials,
 } from './auth';
 import {Farewells} from './Farewells';
+import {currentFileName, eraseFarm, setAside} from './farmFiles';
 import {deviceIdOf, recall, remember, type SignIn} from './remembered';
 import {followSettings, saveSettings, type Preferences} from './settings';
 
@@ -21,6 +23,8 @@ export interface AccountState {
   phase: 'starting' | 'signedOut' | 'open' | 'failed';
   /** Why the records did not open. */
   problem: string | null;
+  /** How the deletion of an account ended, for the sign-in screen. */
+  deletionNote: string | null;
   farm: Farm | null;
   user: User | null;
   serverUrl: string;
@@ -28,8 +32,6 @@ export interface AccountState {
   expired: boolean;
   settings: Settings;
 }
-
-export const databaseFileName = (userId: string): string => `farm-${userId}.db`;
 
 /** Who is signed in on this phone, and their open farm. */
 export class Account {
@@ -41,14 +43,16 @@ export class Account {
   private turn: Promise<unknown> = Promise.resolve();
 
   constructor(
-    private readonly devices: Devices,
+    readonly devices: Devices,
     defaultServerUrl: string,
+    readonly privacyPolicyUrl = '',
   ) {
     this.notices = new Notices(devices.phone);
     this.farewells = new Farewells(devices);
     this.store = createStore<AccountState>(() => ({
       phase: 'starting',
       problem: null,
+      deletionNote: null,
       farm: null,
       user: null,
       serverUrl: defaultServerUrl,
@@ -118,6 +122,37 @@ export class Account {
     });
   }
 
+  /** Removes the account from the server, and then its records from this phone. */
+  async deleteAccount(password: string): Promise<void> {
+    await this.signInAgain(password);
+    const {devices, held} = this;
+    if (!held) {
+      return;
+    }
+    await requestDeletion(devices.network, held.signIn, password);
+    await this.inTurn(async () => {
+      let deletionNote = 'Your account and its records have been deleted.';
+      try {
+        await this.close();
+        await eraseFarm(devices, held.signIn.user.id);
+      } catch (error) {
+        deletionNote = `Your account has been deleted, but not this phone's copy (${messageOf(error)}). Uninstall the app to remove it.`;
+      }
+      await remember(devices.keyValue, 'signIn', null);
+      this.store.setState({deletionNote});
+    });
+  }
+
+  /** For records that will not open: an empty database takes their place, and the backup fills it. */
+  startFromBackup(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.held && !this.store.getState().farm) {
+        await setAside(this.devices, this.held.signIn.user.id);
+        await this.open();
+      }
+    });
+  }
+
   changeSettings(change: Partial<Preferences>): Promise<void> {
     return this.inTurn(async () => {
       const {farm} = this.store.getState();
@@ -161,12 +196,14 @@ export class Account {
     const {devices} = this;
     const userId = held.signIn.user.id;
     const deviceId = await deviceIdOf(devices);
-    const server = new SignedInClient(
+    const server = new ServerClient(
       devices.network,
       () => ({url: held.signIn.serverUrl, token: held.signIn.token}),
       () => this.held === held && this.expire(),
     );
-    const driver = await devices.openSql(databaseFileName(userId));
+    const driver = await devices.openSql(
+      await currentFileName(devices, userId),
+    );
     try {
       const database = await Database.open(driver, () =>
         devices.clock.wallMs(),
@@ -205,6 +242,7 @@ export class Account {
       phase: 'signedOut',
       farm: null,
       user: null,
+      deletionNote: null,
       expired: false,
     });
     await farm?.close();

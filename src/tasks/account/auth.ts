@@ -1,10 +1,5 @@
 import type {Network} from '../../core/ports/devices';
-import {
-  hasStatus,
-  isUnanswered,
-  ServerClient,
-  type ServerAccess,
-} from '../ServerClient';
+import {hasStatus, isUnanswered, ServerClient} from '../ServerClient';
 import type {SignIn} from './remembered';
 
 export interface Credentials {
@@ -18,16 +13,18 @@ export type AuthRoute = 'login' | 'signup';
 /** The user's id names a file on the phone. */
 const SAFE_ID = /^[\w-]{1,100}$/;
 
+const clientOf = (
+  network: Network,
+  url: string,
+  token: string | null,
+): ServerClient => new ServerClient(network, () => ({url, token}));
+
 export async function requestSignIn(
   network: Network,
   route: AuthRoute,
   {serverUrl, email, password}: Credentials,
 ): Promise<SignIn> {
-  const server = new ServerClient(network, () => ({
-    url: serverUrl,
-    token: null,
-  }));
-  const reply = await server
+  const reply = await clientOf(network, serverUrl, null)
     .call<Partial<SignIn> | null>('POST', `/auth/${route}`, {email, password})
     .catch(error => {
       throw isUnanswered(error)
@@ -50,32 +47,23 @@ export async function requestSignIn(
 
 /** Nothing waits on this: out of signal, the token is forgotten here and lapses on the server. */
 export function revoke(network: Network, {serverUrl, token}: SignIn): void {
-  new ServerClient(network, () => ({url: serverUrl, token}))
+  clientOf(network, serverUrl, token)
     .call('POST', '/auth/logout')
     .catch(() => {});
 }
 
-/** A client that tells its account when the server no longer takes the token. */
-export class SignedInClient extends ServerClient {
-  constructor(
-    network: Network,
-    private readonly current: () => ServerAccess,
-    private readonly onExpired: () => void,
-  ) {
-    super(network, current);
-  }
-
-  async call<Reply>(
-    ...request: Parameters<ServerClient['call']>
-  ): Promise<Reply> {
-    const {token} = this.current();
-    try {
-      return await super.call<Reply>(...request);
-    } catch (error) {
-      // A slow refusal of the old token says nothing about the new one.
-      if (hasStatus(error, 401) && token === this.current().token) {
-        this.onExpired();
-      }
+/** The token must be fresh: its refusal then means that a first try, whose reply was lost, went through. */
+export async function requestDeletion(
+  network: Network,
+  {serverUrl, token}: SignIn,
+  password: string,
+): Promise<void> {
+  try {
+    await clientOf(network, serverUrl, token).call('DELETE', '/account', {
+      password,
+    });
+  } catch (error) {
+    if (!hasStatus(error, 401)) {
       throw error;
     }
   }

@@ -21,6 +21,8 @@ interface Remembered {
   settings: Settings;
   deviceId: string;
   farewells: Farewell[];
+  /** How many damaged databases an account has left behind. */
+  [key: `setAside.${string}`]: number;
 }
 
 export async function recall<Key extends keyof Remembered>(

@@ -29,7 +29,7 @@ export class Notices implements Notifier {
         MAX_WAITING,
       ),
     });
-    this.phone.buzz();
+    this.phone.buzz(title, body);
   }
 
   dismiss(id: number): void {

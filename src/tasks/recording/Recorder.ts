@@ -217,7 +217,9 @@ export class Recorder {
   private recordingOf(live: LiveSession): Recording {
     const {notifier, devices} = this.workspace;
     const notify: Notifier['notify'] = (title, body) =>
-      this.shown ? devices.phone.buzz() : notifier.notify(title, body);
+      this.shown
+        ? devices.phone.buzz(title, body)
+        : notifier.notify(title, body);
     return new Recording(
       {...this.workspace, notifier: {notify}},
       this.scale,
