@@ -1,3 +1,4 @@
+import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {Refusal} from './Refusal';
 
 const RETRY_AFTER_S = 10;
@@ -15,21 +16,25 @@ export class Turns {
     private readonly what: string,
   ) {}
 
+  refusal(): Refusal {
+    return new Refusal(
+      429,
+      `Too many ${this.what} at once. Try again in a moment.`,
+      RETRY_AFTER_S,
+    );
+  }
+
   async take<Result>(
     key: string,
     work: () => Promise<Result>,
   ): Promise<Result> {
     const line = this.lines.get(key) ?? {length: 0, last: Promise.resolve()};
     if (line.length >= this.maxLength) {
-      throw new Refusal(
-        429,
-        `Too many ${this.what} at once. Try again in a moment.`,
-        RETRY_AFTER_S,
-      );
+      throw this.refusal();
     }
     line.length++;
     this.lines.set(key, line);
-    const done = line.last.then(work);
+    const done = line.last.then(() => letOthersRun()).then(work);
     line.last = done
       .catch(() => {})
       .then(() => --line.length || this.lines.delete(key));

@@ -1,4 +1,3 @@
-import {once} from 'events';
 import {sql} from 'kysely';
 import {connect} from 'net';
 import {spawnServer} from '../../bench/support/serverProcess';
@@ -132,17 +131,26 @@ describe.each(ENGINES)('limits on %s', engine => {
     expect(reply.statusCode).toBe(415);
   });
 
-  test('SIGTERM ends the server although an upload has stalled', async () => {
+  test('an account holds 50 uploads open at most, and SIGTERM does not wait for them', async () => {
     const server = await spawnServer(envFor(await newLocation(engine)));
     afterThisTest(() => server.stop('SIGKILL'));
-    const {token} = await clientOf(fetch, server.url).signUp();
-    const upload = connect(new URL(server.url).port, '127.0.0.1');
-    upload.write(
-      `POST /sync/push HTTP/1.1\r\nHost: farm\r\nAuthorization: Bearer ${token}\r\n` +
-        'Content-Type: application/json\r\nContent-Length: 100\r\nExpect: 100-continue\r\n\r\n',
-    );
-    await once(upload, 'data');
-    await Promise.all([server.stop(), once(upload, 'close')]);
+    const client = await clientOf(fetch, server.url).signUp();
+    const uploads = many(60, () => {
+      const upload = connect(new URL(server.url).port, '127.0.0.1');
+      upload.write(
+        `POST /sync/push HTTP/1.1\r\nHost: farm\r\nAuthorization: Bearer ${client.token}\r\n` +
+          'Content-Type: application/json\r\nContent-Length: 100\r\n\r\n{',
+      );
+      return upload.on('error', () => {});
+    });
+    const pullUntil = async status => {
+      while ((await client.pull()).status !== status) {}
+    };
+    await pullUntil(429);
+    uploads.splice(0, 20).forEach(upload => upload.destroy());
+    await pullUntil(200);
+
+    await server.stop();
     expect(server.output()).toMatch(/^Planter Tracker server listening.*\n$/);
   });
 });

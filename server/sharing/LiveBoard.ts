@@ -41,7 +41,7 @@ interface Batch {
 export class LiveBoard {
   private filling: Batch | null = null;
   private writing: Promise<unknown> = Promise.resolve();
-  private readonly newcomers = new Turns(MAX_DEVICES, 'new devices');
+  private readonly turns = new Turns(MAX_DEVICES, 'live weights');
 
   constructor(private readonly backend: Backend) {}
 
@@ -51,43 +51,43 @@ export class LiveBoard {
     deviceId: string,
     weights: LiveWeights,
   ): Promise<string> {
-    const {store, now} = this.backend;
-    const {code, known} = await this.admit(userId, deviceId);
-    if (known) {
-      await this.post(code, deviceId, weights);
-      return code;
-    }
-    // One at a time, or devices that come together would all find room.
-    await this.newcomers.take(userId, async () => {
-      await this.admit(userId, deviceId);
-      await store
-        .deleteFrom('liveWeights')
-        .where('code', '=', code)
-        .where('updatedAt', '<', now() - RETIRED_AFTER_MS)
-        .execute();
-      await this.post(code, deviceId, weights);
-    });
+    // One at a time, or new devices that come together would all find room.
+    const {code, written} = await this.turns.take(userId, () =>
+      this.admit(userId, deviceId, weights),
+    );
+    await written;
     return code;
   }
 
   private async admit(
     userId: string,
     deviceId: string,
-  ): Promise<{code: string; known: boolean}> {
-    const rows = await devicesByUser(this.backend.store, userId);
+    weights: LiveWeights,
+  ): Promise<{code: string; written?: Promise<void>}> {
+    const {store, now} = this.backend;
+    const rows = await devicesByUser(store, userId);
     if (!rows.length) {
       throw new Refusal(403, 'Sharing is off. Turn it on in Settings.');
     }
-    const sinceMs = this.backend.now() - RETIRED_AFTER_MS;
+    const [{code}] = rows;
+    const sinceMs = now() - RETIRED_AFTER_MS;
     const crew = rows.filter(({updatedAt}) => (updatedAt ?? 0) >= sinceMs);
-    const known = crew.some(row => row.deviceId === deviceId);
-    if (!known && crew.length >= MAX_DEVICES) {
+    if (crew.some(row => row.deviceId === deviceId)) {
+      return {code, written: this.post(code, deviceId, weights)};
+    }
+    if (crew.length >= MAX_DEVICES) {
       throw new Refusal(
         429,
         `An account can share from at most ${MAX_DEVICES} devices in a day. Turning sharing off and on starts afresh.`,
       );
     }
-    return {code: rows[0].code, known};
+    await store
+      .deleteFrom('liveWeights')
+      .where('code', '=', code)
+      .where('updatedAt', '<', sinceMs)
+      .execute();
+    await this.post(code, deviceId, weights);
+    return {code};
   }
 
   /** Weights that arrive together share one commit, as a disk cannot be synced for each. */

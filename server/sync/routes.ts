@@ -1,4 +1,5 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {finished} from 'node:stream';
 import {
   setImmediate as nextTurn,
   setTimeout as sleep,
@@ -61,6 +62,8 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
       return work();
     });
   }
+  /** Counted before their bodies are read, as a stalled one holds what it has sent. */
+  const openCalls = new Map<string, Set<object>>();
 
   app.register(async sync => {
     // A push waits for its turn as bytes, which take no heap.
@@ -69,6 +72,18 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
       {parseAs: 'buffer'},
       (_request, bytes, done) => done(null, bytes),
     );
+
+    sync.addHook('preParsing', async ({caller: {userId}}, {raw}) => {
+      const open = openCalls.get(userId) ?? new Set();
+      if (open.size >= MAX_WAITING_CALLS) {
+        throw turns.refusal();
+      }
+      openCalls.set(userId, open.add(raw));
+      finished(
+        raw,
+        () => open.delete(raw) && !open.size && openCalls.delete(userId),
+      );
+    });
 
     sync.post(
       '/sync/push',
