@@ -27,6 +27,7 @@ export class Turns {
   async take<Result>(
     key: string,
     work: () => Promise<Result>,
+    socket?: {destroyed: boolean},
   ): Promise<Result> {
     const line = this.lines.get(key) ?? {length: 0, last: Promise.resolve()};
     if (line.length >= this.maxLength) {
@@ -34,7 +35,13 @@ export class Turns {
     }
     line.length++;
     this.lines.set(key, line);
-    const done = line.last.then(() => letOthersRun()).then(work);
+    const done = line.last.then(async () => {
+      await letOthersRun();
+      if (socket?.destroyed) {
+        throw new Refusal(408, 'The caller has hung up.');
+      }
+      return work();
+    });
     line.last = done
       .catch(() => {})
       .then(() => --line.length || this.lines.delete(key));

@@ -34,12 +34,11 @@ export function accountRoutes(app: FastifyInstance, backend: Backend): void {
   const inTurn =
     <Reply>(handle: (request: FormRequest) => Promise<Reply>) =>
     (request: FormRequest): Promise<Reply> =>
-      turns.take(`${request.routeOptions.url} ${addressOf(request)}`, () => {
-        if (request.socket.destroyed) {
-          throw new Refusal(408, 'The caller has hung up.');
-        }
-        return handle(request);
-      });
+      turns.take(
+        `${request.routeOptions.url} ${addressOf(request)}`,
+        () => handle(request),
+        request.socket,
+      );
 
   /** Not a 401 when it is wrong, which would tell the app that its sign-in has expired. */
   const withOwnPassword = async (

@@ -1,9 +1,6 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {finished} from 'node:stream';
-import {
-  setImmediate as nextTurn,
-  setTimeout as sleep,
-} from 'node:timers/promises';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {z} from 'zod';
 import {MAX_PAGE_RECORDS} from '../../src/core/sync/wire';
 import {signedIn} from '../accounts/tokens';
@@ -52,15 +49,16 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
     work: () => Promise<string>,
   ) {
     const cameAtMs = performance.now();
-    return turns.take(caller.userId, async () => {
-      if (socket.destroyed) {
-        throw new Refusal(408, 'The caller has hung up.');
-      }
-      // A call that had to wait rests first, so that a flood leaves the server mostly free for others.
-      const restMs = Math.min(performance.now() - cameAtMs, MAX_REST_MS);
-      await (restMs > 1 ? sleep(restMs) : nextTurn());
-      return work();
-    });
+    return turns.take(
+      caller.userId,
+      async () => {
+        // A call that had to wait rests first, so that a flood leaves the server mostly free for others.
+        const restMs = Math.min(performance.now() - cameAtMs, MAX_REST_MS);
+        await (restMs > 1 && sleep(restMs));
+        return work();
+      },
+      socket,
+    );
   }
   /** Counted before their bodies are read, as a stalled one holds what it has sent. */
   const openCalls = new Map<string, Set<object>>();
