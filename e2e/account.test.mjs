@@ -42,6 +42,19 @@ test('a new account keeps its field and units through an offline relaunch and a 
   await enter('Sign in');
   await openFields();
   await phone.see('64.5 ha');
+
+  await phone.page.reload();
+  await phone.openTab('Settings');
+  await phone.press('Delete account');
+  await phone.page.keyboard.press('Escape');
+  await phone.press('Delete account');
+  await phone.type('Password', 'long enough');
+  await phone.press('Delete');
+  await phone.see('have been deleted');
+  assert.doesNotMatch(
+    await phone.page.evaluate(() => JSON.stringify({...localStorage})),
+    /River flat|new@example/,
+  );
   await phone.close();
 });
 
