@@ -1,14 +1,16 @@
-import {readFile, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import {exists, readFile, unlink, writeFile} from '@dr.pogodin/react-native-fs';
 import {
   keepLocalCopy,
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
+import SQLite from 'react-native-sqlite-storage';
 import {files} from '../../src/devices/files';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/app data/cache',
+  exists: jest.fn(),
   mkdir: jest.fn(),
   readFile: jest.fn(),
   unlink: jest.fn(),
@@ -22,6 +24,7 @@ jest.mock('@react-native-documents/picker', () => ({
   saveDocuments: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
+jest.mock('react-native-sqlite-storage', () => ({deleteDatabase: jest.fn()}));
 
 const CANCELLED = {code: 'OPERATION_CANCELED'};
 
@@ -97,4 +100,12 @@ test('a file is saved and shared from the caches folder, whatever its name holds
   );
   expect(saveDocuments.mock.calls[0][0].sourceUris).toEqual([url]);
   expect(Share.open.mock.calls[0][0]).toMatchObject({url, type: 'text/csv'});
+});
+
+test('erasing a database takes the copies of its exports too', async () => {
+  SQLite.deleteDatabase.mockImplementation((_, done) => done());
+  exists.mockResolvedValue(true);
+  await files.erase('farm.db');
+  expect(SQLite.deleteDatabase.mock.calls[0][0].name).toBe('farm.db');
+  expect(unlink).toHaveBeenCalledWith('/app data/cache/exports');
 });

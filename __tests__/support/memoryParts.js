@@ -2,13 +2,17 @@ import {memoryEngine} from '../../demo/sql/memoryEngine';
 import {StrictDriver} from '../../demo/sql/StrictDriver';
 import {afterThisTest} from './cleanups';
 
-function memoryFiles() {
+function memoryFiles(engines) {
   const keep = list => async (name, text) => list.push({name, text}) > 0;
   const files = {
     /** What the next pick gives, as `{name, text}`; null is a cancel. */
     toPick: null,
     saved: [],
     shared: [],
+    async erase(fileName) {
+      engines.get(fileName).close();
+      engines.delete(fileName);
+    },
     pick: async () => {
       const file = files.toPick;
       return (
@@ -31,7 +35,7 @@ export function memoryParts() {
   const engines = new Map();
   afterThisTest(() => engines.forEach(engine => engine.close()));
   const parts = {
-    files: memoryFiles(),
+    files: memoryFiles(engines),
     keyValue: {
       values,
       get: async key => values.get(key) ?? null,
@@ -45,10 +49,6 @@ export function memoryParts() {
     /** The database that was opened last. */
     driver: null,
     engines,
-    async erase(fileName) {
-      engines.get(fileName).close();
-      engines.delete(fileName);
-    },
     async openSql(fileName) {
       if (!engines.has(fileName)) {
         engines.set(fileName, await memoryEngine());

@@ -111,7 +111,7 @@ export class Launch {
 
   private makeDevices(): Devices {
     const {phone, radio} = this;
-    const {keyValue, openSql, erase, files, fetch} = phone.parts;
+    const {keyValue, openSql, files, fetch} = phone.parts;
     const switches = phone.switches.getState;
     return {
       bluetooth: {
@@ -157,7 +157,6 @@ export class Launch {
           close: () => this.whileAlive(() => driver.close()),
         };
       },
-      erase: fileName => this.whileAlive(() => erase(fileName)),
       files,
       newId: () => phone.newId(),
     };

@@ -6,10 +6,7 @@ import {Random} from './Random';
 import {ALL_WELL, type Switches, type SwitchStore} from './switches';
 
 /** What is not simulated: tests keep these in memory, and the demo uses the browser's. */
-export type PhoneParts = Pick<
-  Devices,
-  'keyValue' | 'openSql' | 'erase' | 'files'
-> & {
+export type PhoneParts = Pick<Devices, 'keyValue' | 'openSql' | 'files'> & {
   fetch: typeof fetch;
   /** Seeds the phone's ids, so each phone needs its own. */
   seed: number;

@@ -49,7 +49,6 @@ export class Demo {
     this.phone = this.rig.addPhone({
       keyValue,
       openSql: BrowserDriver.open,
-      erase: BrowserDriver.erase,
       files: browserFiles,
       fetch: (...request) => fetch(...request),
       seed: Math.random(),

@@ -1,4 +1,5 @@
 import type {Files, PickedFile} from '../../src/core/ports/storage';
+import {BrowserDriver} from './storage/BrowserDriver';
 
 async function download(fileName: string, text: string): Promise<boolean> {
   const link = document.createElement('a');
@@ -21,6 +22,7 @@ const picked = (file: File): PickedFile => ({
 
 /** A browser has no share sheet to rely on, so sharing downloads too. */
 export const browserFiles: Files = {
+  erase: BrowserDriver.erase,
   pick: () =>
     new Promise(resolve => {
       const input = document.createElement('input');

@@ -15,16 +15,11 @@ import {
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import type {Files} from '../core/ports/storage';
+import {deleteSql} from './sql';
 
 const CSV_TYPE = 'text/csv';
 /** The share sheet may read from the caches folder only. */
 const EXPORTS = `${CachesDirectoryPath}/exports`;
-
-export async function deleteExports(): Promise<void> {
-  if (await exists(EXPORTS)) {
-    await unlink(EXPORTS);
-  }
-}
 
 async function unlessCancelled<Result>(
   choice: Promise<Result>,
@@ -105,5 +100,12 @@ export const files: Files = {
       failOnCancel: false,
     });
     return success;
+  },
+
+  async erase(databaseName) {
+    await deleteSql(databaseName);
+    if (await exists(EXPORTS)) {
+      await unlink(EXPORTS);
+    }
   },
 };

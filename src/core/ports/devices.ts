@@ -44,7 +44,5 @@ export interface Devices {
   clock: Clock;
   phone: Phone;
   openSql(fileName: string): Promise<SqlDriver>;
-  /** Deletes a closed database, and the app's copies of what was exported. */
-  erase(fileName: string): Promise<void>;
   newId(): string;
 }

@@ -30,4 +30,6 @@ export interface Files {
   saveCsv(fileName: string, text: string): Promise<boolean>;
   /** Opens the share sheet. False when the user cancels. */
   shareCsv(fileName: string, text: string): Promise<boolean>;
+  /** Deletes a closed database, and the app's copies of what was exported. */
+  erase(databaseName: string): Promise<void>;
 }

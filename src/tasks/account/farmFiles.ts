@@ -34,7 +34,7 @@ export async function eraseFarm(
   userId: string,
 ): Promise<void> {
   for (let file = await countSetAside(devices, userId); file >= 0; file--) {
-    await devices.erase(databaseFileName(userId, file));
+    await devices.files.erase(databaseFileName(userId, file));
   }
   for (const key of ['settings', `outbox.${userId}`, `setAside.${userId}`]) {
     await devices.keyValue.remove(key);
