@@ -9,6 +9,7 @@ const SCREENS = {
   usual: {width: 390, height: 844},
   tablet: {width: 1024, height: 600},
 };
+const ROOMY = ['small', 'usual', 'tablet'];
 const CONTROLS = ['Load', /^(Apply|Pause)$/, 'Finish field'];
 
 let demo;
@@ -19,16 +20,23 @@ after(() => demo.close());
 
 /** Runs in the page. Gives the figures that are cut off or need a scroll, and the weights that are under 48. */
 function faultsOf(nodes) {
+  const controlsTop = document
+    .querySelector('[aria-label="Pause"], [role=button][aria-label="Apply"]')
+    .getBoundingClientRect().top;
   return nodes
     .filter(node => {
       let page = node;
-      while (getComputedStyle(page).overflowY !== 'auto') {
+      while (
+        page !== document.documentElement &&
+        getComputedStyle(page).overflowY !== 'auto'
+      ) {
         page = page.parentElement;
       }
       const room = page.getBoundingClientRect();
       const {top, bottom, left, right} = node.getBoundingClientRect();
       return (
         top < room.top ||
+        bottom > controlsTop ||
         bottom > room.bottom ||
         left < room.left ||
         right > room.right ||
@@ -40,12 +48,15 @@ function faultsOf(nodes) {
     .map(node => node.textContent);
 }
 
-async function assertInSight(phone, name, count) {
-  const figures = phone.screen.getByTestId(
-    /^(link-status|state-bar|tank-weight-\d|total-row|rate-band|used)$/,
-  );
-  for (const [screen, size] of Object.entries(SCREENS)) {
-    await phone.page.setViewportSize(size);
+const EVERYTHING =
+  /^(link-status|state-bar|tank-weight-\d|total-row|rate-band|used)$/;
+/** What stays when there is no room for everything. */
+const PINNED = /^(link-banner|rate-band|used)$/;
+
+async function assertInSight(phone, name, ids, count, screens) {
+  const figures = phone.screen.getByTestId(ids);
+  for (const screen of screens) {
+    await phone.page.setViewportSize(SCREENS[screen]);
     await phone.screenshot(`live-${name}-${screen}`);
     assert.equal(await figures.count(), count);
     assert.deepEqual(await figures.evaluateAll(faultsOf), [], screen);
@@ -73,14 +84,28 @@ for (const [preset, products, count] of [
     await phone.machine('drive');
     await phone.advance(90);
     await phone.see('ON TARGET');
-    await assertInSight(phone, preset, count);
+    await assertInSight(phone, preset, EVERYTHING, count, ROOMY);
 
     await phone.weigh(59_000, 48_000);
     await phone.see(/^1\d\d,\d\d\d$/);
-    await assertInSight(phone, `${preset}-six-digits`, count);
+    await assertInSight(
+      phone,
+      `${preset}-six-digits`,
+      EVERYTHING,
+      count,
+      ROOMY,
+    );
     await phone.set({bluetooth: 'off'});
     await phone.see('Bluetooth is off');
     assert.deepEqual(await placesOfControls(phone), places);
+    const pinned = 1 + 2 * new Set(products).size;
+    await assertInSight(
+      phone,
+      `${preset}-banner`,
+      PINNED,
+      pinned,
+      Object.keys(SCREENS),
+    );
     await phone.close();
   });
 }

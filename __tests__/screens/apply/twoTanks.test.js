@@ -139,6 +139,7 @@ describe('seed planted by count', () => {
   test('stays on target when a heavier lot goes in on top, and the next field starts with the mix', async () => {
     const app = await openField(counted);
     expect(bands(app)[0]).toHaveTextContent(/No seed size/);
+    app.see(/^Load 76\d kg in Left and 76\d kg in Right/);
     await fillBoth(app, 100, /Co-op/);
     meterFor(app, perKg(44));
     await plant(app, 600);

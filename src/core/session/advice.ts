@@ -88,7 +88,10 @@ function suppliesOf(
   const levels = tankIndexes.map(index => tanks[index]);
   const plans = tankIndexes.map(index => plan.tanks[index]);
   const rowsKgPerHa =
-    estimate?.band?.kgPerHa ?? estimate?.steadyKgPerHa ?? targetKgPerHa;
+    estimate?.band?.kgPerHa ??
+    estimate?.steadyKgPerHa ??
+    targetKgPerHa ??
+    plans[0].roughKgPerHa;
   if (delivery || !rowsKgPerHa || levels.some(tank => tank.heldKg === null)) {
     return [];
   }

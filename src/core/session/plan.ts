@@ -12,6 +12,8 @@ export interface TankPlan {
   /** Where set, the weight's target follows the seed count. */
   targetSeedsPerHa: number | null;
   seed: SeedMix | null;
+  /** Its weight for the average lot. With no better target it sizes a fill, but is too rough for the band. */
+  roughKgPerHa?: number;
   /** What earlier sessions have left of the field. */
   toCoverHa: number;
 }

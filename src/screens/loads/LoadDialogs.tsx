@@ -1,14 +1,23 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import Segmented from '../../components/Segmented';
 import {useFarm} from '../../contexts';
 import {twinOf} from '../../core/loads/together';
 import {useRecording} from '../apply/useRecording';
 import type {TankNames} from '../session/useSessionNames';
 import FillingDialog from './FillingDialog';
 import JumpDialog from './JumpDialog';
-import LoadDialog, {type LoadMode} from './LoadDialog';
 import OfferDialog from './OfferDialog';
 import {offerKey} from './offerWords';
+import TypedLoadDialog from './TypedLoadDialog';
+
+const MODES = [
+  {value: 'weigh', label: 'Weigh'},
+  {value: 'type', label: 'Type'},
+  {value: 'unload', label: 'Unload'},
+] as const;
+
+type LoadMode = (typeof MODES)[number]['value'];
 
 export interface LoadRequest {
   kind: 'fill' | 'unload';
@@ -116,17 +125,20 @@ const LoadDialogs = ({
       />
     );
   }
-  return (
-    request &&
-    mode && (
-      <LoadDialog
-        tanks={tanks}
-        mode={mode}
-        onMode={setMode}
-        onStopped={onStopped}
-        onClose={() => close(postponed)}
-      />
-    )
+  if (!request || !mode) {
+    return null;
+  }
+  const form = {
+    tanks,
+    modes: (
+      <Segmented label="How" options={MODES} value={mode} onChange={setMode} />
+    ),
+    onClose: () => close(postponed),
+  };
+  return mode === 'weigh' ? (
+    <FillingDialog {...form} onStopped={onStopped} />
+  ) : (
+    <TypedLoadDialog {...form} unloading={mode === 'unload'} />
   );
 };
 

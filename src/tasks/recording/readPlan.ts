@@ -4,6 +4,7 @@ import type {
   Session,
   TankAssignment,
 } from '../../core/records/types';
+import {sum} from '../../core/session/advice';
 import {rowShareOf, type Plan} from '../../core/session/plan';
 import {mixSeed, type SeedFill, type SeedMix} from '../../core/session/seedMix';
 import type {Database} from '../../database/Database';
@@ -38,9 +39,9 @@ async function readSeedMix(
   database: Database,
   {session, tanks, loads}: Planned,
   tankIndex: number,
+  byLot: Map<string, number | null>,
 ): Promise<SeedMix | null> {
   const {productId, startKg} = tanks[tankIndex];
-  const byLot = await lotSeedCounts(database, productId);
   const counts = [...byLot.values()].filter(count => count !== null);
   if (!counts.length) {
     return null;
@@ -99,8 +100,10 @@ export async function readPlan(
     tanks: await Promise.all(
       products.map(async (product, tankIndex) => {
         const isSeed = product?.kind === 'seed';
+        const byLot = await lotSeedCounts(database, tanks[tankIndex].productId);
+        const counts = [...byLot.values()].filter(count => count !== null);
         const seed = isSeed
-          ? await readSeedMix(database, records, tankIndex)
+          ? await readSeedMix(database, records, tankIndex, byLot)
           : null;
         const targetSeedsPerHa = (isSeed && product.targetSeedsPerHa) || null;
         const doneHa = product
@@ -120,6 +123,9 @@ export async function readPlan(
               : (product?.targetRateKgPerHa ?? null),
           targetSeedsPerHa,
           seed,
+          roughKgPerHa:
+            ((targetSeedsPerHa ?? 0) * counts.length) / sum(counts) ||
+            undefined,
           toCoverHa: fieldHa - doneHa,
         };
       }),
