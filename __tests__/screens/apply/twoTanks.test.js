@@ -89,7 +89,7 @@ describe('the first tank to empty', () => {
   });
 });
 
-test('a hybrid in each side is on target over its own rows, in the cab, the summary and the CSV', async () => {
+test('a hybrid in each side is on target over its own rows, in the cab, the summary, reports and the CSV', async () => {
   const app = await openField({weights: [600, 600], prepare: adding(HYBRID)}, [
     'Corn 111',
     'Corn 105',
@@ -104,6 +104,10 @@ test('a hybrid in each side is on target over its own rows, in the cab, the summ
   }
   await app.press('Back');
   await app.openTab('Reports');
+  await app.press('Fields');
+  expect(
+    app.screen.getAllByText(/^2(3\.[6-9]|4(\.[1-4])?) kg\/ha$/),
+  ).toHaveLength(2);
   await app.press('Export CSV');
   const [row] = exportedRows(app.files.saved[0].text);
   for (const nth of [1, 2]) {

@@ -88,10 +88,7 @@ const OpenSession = ({session}: Props): ReactElement => {
         style={wide ? styles.pane : styles.over}
         contentContainerStyle={[styles.weights, {gap}]}>
         {!(tiny && bannerUp && !wide) && (
-          <ApplyHeader
-            title={names.fieldName}
-            subtitle={tiny || (short && bannerUp) ? null : names.equipmentName}
-          />
+          <ApplyHeader title={names.fieldName} subtitle={names.equipmentName} />
         )}
         <StateBar />
         <TankCards
