@@ -337,6 +337,47 @@ describe('a later export of the same loads in another form', () => {
       {seed: 1, numRuns: 60},
     ));
 
+  test('counts each load of the imports that are left once, whichever are removed', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.uniqueArray(fc.integer({min: 300, max: 400}), {
+          minLength: 30,
+          maxLength: 30,
+        }),
+        fc.uniqueArray(
+          fc.record({
+            form,
+            count: fc.integer({min: 1, max: 30}),
+            removed: fc.boolean(),
+          }),
+          {selector: ({count}) => count, maxLength: 5},
+        ),
+        async (steps, exports) => {
+          const database = await openPhone();
+          const weightsKg = steps.map(step => step * 60);
+          const keptCounts = [0];
+          for (const {form: shape, count, removed} of exports) {
+            const {newsCount} = await importText(
+              database,
+              exportOf(weightsKg.slice(0, count), shape),
+              {importId: `${count}`},
+            );
+            keptCounts.push(newsCount && !removed ? count : 0);
+          }
+          for (const {count} of exports.filter(({removed}) => removed)) {
+            await removeImport(database, `${count}`, 2000);
+          }
+          const heldKg = weightsKg
+            .slice(0, Math.max(...keptCounts))
+            .reduce((sum, kg) => sum + kg, 0);
+          expect(Math.abs((await harvestedKg(database)) - heldKg)).toBeLessThan(
+            30 * 13,
+          );
+        },
+      ),
+      {seed: 2, numRuns: 40},
+    ));
+
   test('is known by its time after a spreadsheet has spoilt its tickets', async () => {
     const database = await openPhone();
     const load = 'Field,Date,Time,kg,Ticket\nNorth 160,2026-10-19,14:05,20000';

@@ -123,6 +123,12 @@ test('a file in bushels is offered the bushel of its crop, and is compared in bu
   app.see('8,000 bu', /^[\d.]+ bu\/ac$/, 'At 60 lb a bushel');
 });
 
+test("a file's own bushel weight is shown", async () => {
+  const app = await openApp();
+  await choose(app, 'Field,Year,Bushels (55.5 lb/bu)\nNorth,2026,100');
+  app.see('55.5 lb (25.2 kg)');
+});
+
 test('the season just imported is shown, whatever the filter was', async () => {
   const app = await openApp({seed: true});
   await importFile(app, CART);

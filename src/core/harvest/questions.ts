@@ -59,16 +59,20 @@ export const WHICH_TON: Question<FileUnit> = {
 };
 
 /** The answer is in kg. Every trade bushel is a whole number of pounds, from grass seed's 14 up. */
-export const whichBushel = (crop: string): Question<number> => ({
-  kind: 'bushel-weight',
-  label: `Bushel of ${crop || 'this crop'}`,
-  text: `What does a bushel of ${crop || 'this crop'} weigh?`,
-  crop,
-  options: range(14, 57).map(lb => ({
-    value: lb / LB_PER_KG,
-    label: `${lb} lb (${formatNumber(lb / LB_PER_KG, 1)} kg)`,
-  })),
-});
+export function whichBushel(crop: string, guess?: number): Question<number> {
+  const trade = range(14, 57).map(lb => lb / LB_PER_KG);
+  return {
+    kind: 'bushel-weight',
+    label: `Bushel of ${crop || 'this crop'}`,
+    text: `What does a bushel of ${crop || 'this crop'} weigh?`,
+    crop,
+    guess,
+    options: [...new Set([guess ?? trade[0], ...trade])].map(value => ({
+      value,
+      label: `${formatNumber(value * LB_PER_KG, 1)} lb (${formatNumber(value, 1)} kg)`,
+    })),
+  };
+}
 
 export const whichMark = (
   line: number,

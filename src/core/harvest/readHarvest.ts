@@ -94,12 +94,14 @@ function weigher(
   const heading = headings[columns.weight];
   const bushelKgOf = remembering((crop: string) =>
     remembering(cell =>
-      ask({
-        ...questions.whichBushel(tidyName(crop)),
-        guess: cell
-          ? bushelKgIn(cell, headings[columns.bushelWeight])
-          : statedBushelKg(`${heading} | ${titles}`),
-      }),
+      ask(
+        questions.whichBushel(
+          tidyName(crop),
+          cell
+            ? bushelKgIn(cell, headings[columns.bushelWeight])
+            : statedBushelKg(`${heading} | ${titles}`),
+        ),
+      ),
     ),
   );
   let usualUnit: FileUnit, ton: FileUnit, mark: DecimalMark;
@@ -185,7 +187,7 @@ export function readHarvest(
 
   const loads = entries.flatMap((entry, index) => {
     const {row} = entry;
-    const amount = weights[index][0] * sign + 0;
+    const amount = weights[index][0] * sign;
     const weightKg = amount * weights[index][1];
     if (weightKg < 0 || weightKg > RULES.weightKg.max) {
       const side = sign < 0 ? 'above zero, unlike the others' : 'below zero';

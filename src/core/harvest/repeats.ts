@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy, remembering} from '../collections';
 import type {SavedLoad} from './savedLoads';
 
 type KeyOf = (load: SavedLoad) => string;
@@ -35,6 +35,9 @@ function pairUp(
   const pairs: Pairs = new Map();
   for (const share of SHARES) {
     for (const keyOf of keys) {
+      if (loads.length === 0 || earlier.length === 0) {
+        return pairs;
+      }
       const queues = groupBy([...earlier].reverse(), keyOf);
       const nearKg = share * widestKg;
       loads = loads.filter(load => {
@@ -52,27 +55,19 @@ function pairUp(
   return pairs;
 }
 
-/** What one import put on one field in one season, less its repeats. */
-interface Batch {
-  /** Lightest first. */
-  loads: SavedLoad[];
-  /** Its field and its names in the file, and those of the imports that repeat it. */
-  places: Set<string>;
-}
-
-/** What some loads and a batch both give, and so can be compared by. */
+/** What two lists of loads both give, and so can be compared by. */
 function comparing(
   loads: SavedLoad[],
-  batch: Batch,
+  earlier: SavedLoad[],
 ): {
-  batch: Batch;
+  earlier: SavedLoad[];
   dayOf: KeyOf;
   marks: KeyOf[];
   widestKg: number;
   strictness: number;
 } {
   const bothHave = (part: keyof SavedLoad): boolean =>
-    [loads, batch.loads].every(each => each.some(load => load[part]));
+    [loads, earlier].every(each => each.some(load => load[part]));
   const dated = bothHave('day');
   const dayOf: KeyOf = load => (dated ? load.day : '');
   const marks = (['minute', 'ticket'] as const).filter(bothHave).map(
@@ -80,9 +75,9 @@ function comparing(
       load =>
         dayOf(load) + load[mark],
   );
-  const widestKg = roundingKg(loads, batch.loads);
+  const widestKg = roundingKg(loads, earlier);
   const strictness = 2 * marks.length + Number(dated) + 1 / (1 + widestKg);
-  return {batch, dayOf, marks, widestKg, strictness};
+  return {earlier, dayOf, marks, widestKg, strictness};
 }
 
 export interface Tally {
@@ -96,43 +91,45 @@ export interface Tally {
   beside: Set<string | undefined>;
 }
 
-/** Takes out of the tally those of a batch's loads that its rivals hold, and gives the rest. */
-function withoutRepeats(
-  own: Batch,
-  rivals: Batch[],
+/** Takes out of the tally those of one import's loads on a field that earlier imports hold. */
+function dropRepeats(
+  own: SavedLoad[],
+  rivals: SavedLoad[][],
   {loads, repeats, byWeight, beside}: Tally,
-): SavedLoad[] {
-  let [fresh, unmatched] = [own.loads, 0];
+): void {
+  const firstOf: KeyOf = ({key}) => repeats.get(key) ?? key;
+  const found = new Set<string>();
+  let [fresh, unmatched] = [own, 0];
   // The strictest goes first, so that a rough match takes no load from an exact one.
-  for (const {batch, dayOf, marks, widestKg} of rivals
-    .map(rival => comparing(own.loads, rival))
+  for (const {earlier, dayOf, marks, widestKg} of rivals
+    .map(rival => comparing(own, rival))
     .sort((a, b) => b.strictness - a.strictness)) {
-    const days = groupBy(batch.loads, dayOf);
-    const sameDays = own.loads.filter(load =>
-      days.get(dayOf(load))?.pop(),
-    ).length;
+    const days = groupBy(earlier, dayOf);
+    const sameDays = own.filter(load => days.get(dayOf(load))?.pop()).length;
     const sure = marks.length > 0;
+    const open = earlier.filter(load => !found.has(firstOf(load)));
     const pairs = pairUp(
       sameDays ? fresh : [],
-      batch.loads,
+      open,
       sure ? marks : [dayOf],
       widestKg,
     );
+    const matched = pairs.size + earlier.length - open.length;
     // A second export matches nearly throughout. A second cart matches here and there, by chance.
-    if (pairs.size <= (sure ? 0 : sameDays / 2)) {
-      unmatched += sameDays;
-      continue;
+    if (!sure && matched <= sameDays / 2) {
+      pairs.clear();
     }
-    unmatched += sameDays - pairs.size;
-    own.places.forEach(place => batch.places.add(place));
-    pairs.forEach(({key, fieldId, updatedAt, otherCart}, first) => {
+    unmatched += Math.max(0, sameDays - matched);
+    pairs.forEach(({key, fieldId, updatedAt, otherCart}, twin) => {
+      const first = loads.get(firstOf(twin))!;
       if (!sure) {
         byWeight.add(key);
       }
       if (sure || !otherCart) {
+        found.add(first.key);
         repeats.set(key, first.key);
         loads.delete(key);
-        if (updatedAt > loads.get(first.key)!.updatedAt) {
+        if (updatedAt > first.updatedAt) {
           loads.set(first.key, {...first, fieldId, updatedAt});
         }
       }
@@ -142,7 +139,6 @@ function withoutRepeats(
   if (unmatched > 0 && fresh.length > 0) {
     beside.add(fresh[0].file);
   }
-  return fresh;
 }
 
 /**
@@ -164,7 +160,7 @@ export function tally(saved: SavedLoad[]): Tally {
     loads.set(load.key, first ? {...load, importId: first.importId} : load);
   }
 
-  const batches: Batch[] = [];
+  const batchesAt = remembering((): SavedLoad[][] => []);
   for (const own of groupBy(
     loads.values(),
     load => load.importId + load.fieldId + load.season,
@@ -172,18 +168,13 @@ export function tally(saved: SavedLoad[]): Tally {
     const {file, fieldId, season} = own.sort(
       (a, b) => a.weightKg - b.weightKg,
     )[0];
-    const names = [...new Set(own.map(load => load.name ?? fieldId))];
-    const wanted = [fieldId, ...names].map(place => place + season);
-    const rivals = (file ? batches : []).filter(
-      batch =>
-        batch.loads[0].file !== file &&
-        wanted.some(place => batch.places.has(place)),
+    const places = new Set([fieldId, ...own.map(load => load.name ?? fieldId)]);
+    const lists = [...places].map(place => batchesAt(place + season));
+    const rivals = [...new Set(lists.flat())].filter(
+      ([load]) => file && load.file !== file,
     );
-    const places = new Set(wanted);
-    const fresh = withoutRepeats({loads: own, places}, rivals, result);
-    if (fresh.length > 0) {
-      batches.push({loads: fresh, places});
-    }
+    dropRepeats(own, rivals, result);
+    lists.forEach(list => list.push(own));
   }
   return result;
 }
