@@ -1,7 +1,12 @@
 import {equipmentFor} from '../../../demo/sample/machineRecords';
+import {KG} from '../../../src/core/units';
 import {readSession, saveCorrection} from '../../../src/database/sessions';
 import {saveSettings} from '../../../src/tasks/account/settings';
-import {pairScale, tareTank} from '../../../src/tasks/scale/scaleSetup';
+import {
+  proposeAdjustment,
+  saveAdjustment,
+} from '../../../src/tasks/scale/adjusting';
+import {pairScale} from '../../../src/tasks/scale/pairing';
 import {session, tank} from '../../server/harness';
 import {openTestFarm} from '../../support/farm';
 import {openRig} from '../../support/rig';
@@ -49,7 +54,12 @@ describe.each(ORDERS)('with phone %i back in signal before %i', (...order) => {
     const {signal} = new AbortController();
     for (const [tankIndex, farm] of farms.entries()) {
       const job = {equipmentId: 'equipment', tankIndex, signal};
-      await Promise.all([tareTank(farm, job), rig.advance(20)]);
+      const claim = {kind: 'holds', kg: 0};
+      const [tare] = await Promise.all([
+        proposeAdjustment(farm, {...job, claim, unit: KG}),
+        rig.advance(20),
+      ]);
+      await saveAdjustment(farm, 'equipment', tare);
       rig.phones[tankIndex].set({bluetooth: 'off'});
     }
     await reconnect(order);
@@ -88,7 +98,11 @@ describe.each(ORDERS)('with phone %i back in signal before %i', (...order) => {
 
   test('a pairing survives a later change of width', async () => {
     await openCrew({equipment: {scaleId: null}});
-    await pairScale(farms[0], 'equipment', {serial: 'PT-9', name: 'Scale'});
+    await pairScale(farms[0], 'equipment', {
+      kind: 'scale',
+      id: 'PT-9',
+      name: 'Scale',
+    });
     await rig.advance(1);
     await edit(farms[1], 'equipment', 'equipment', {widthM: 9});
     await reconnect(order);
