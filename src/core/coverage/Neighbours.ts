@@ -52,6 +52,14 @@ export class Neighbours {
     return earliest;
   }
 
+  forgetBefore(index: number): void {
+    this.cells.forEach((cell, key) => {
+      if (cell[cell.length - 1].index < index) {
+        this.cells.delete(key);
+      }
+    });
+  }
+
   private search(key: number, stretch: Stretch): number {
     const {widthM} = this;
     let earliest = Infinity;

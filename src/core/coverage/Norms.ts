@@ -14,7 +14,7 @@ const KNOWN_M = {pace: 150, rate: 1200};
 /** What a stretch counts for in the rate if it is not surely a pass. */
 const WEIGHT = {worked: 0.1, idle: 0.02};
 /** No less is assumed before the rate is known, or after: canola at a light rate. */
-const LEAST_KG_PER_M = {first: 0.015, ever: 0.003};
+const LEAST_KG_PER_M = {first: 0.008, ever: 0.003};
 /** Work keeps within these shares of its usual speed. */
 const PACE = {fast: 1.4, slow: 0.7};
 /** Only spreaders work faster than this, and they put out more than this. */

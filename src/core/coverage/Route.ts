@@ -41,10 +41,12 @@ export interface Stretch extends Place {
   workedM: number;
 }
 
-/** Nearly three hours, and more than most fields. */
-const KEPT_STRETCHES = 2000;
-const CORNER_DEG = 30;
-const SPEED_CHANGE = 1.3;
+/** Over an hour. */
+const KEPT_STRETCHES = 1000;
+/** A speed over less than this is mostly noise, and is made up from the stretch before. */
+const PACE_M = 10;
+const CORNER_DEG = 40;
+const SPEED_CHANGE = 1.5;
 /** Legs are timed to about a second. */
 const STOP_S = 2;
 
@@ -65,7 +67,9 @@ export class Route {
 
   add(leg: Leg): Stretch {
     const {stretches} = this;
-    keepNewest(stretches, KEPT_STRETCHES);
+    if (keepNewest(stretches, KEPT_STRETCHES)) {
+      this.neighbours.forgetBefore(stretches[0].index);
+    }
     const before: Stretch | undefined = stretches[stretches.length - 1];
     const stretch: Stretch = {
       leg,
@@ -105,9 +109,12 @@ export class Route {
     }
     const sharing = this.stretches.slice(first);
     const seconds = sharing.reduce((sum, {leg}) => sum + leg.seconds, 0);
+    const beforeMps = this.stretches[first - 1]?.mps ?? 0;
+    const borrowedS = beforeMps && Math.max(0, PACE_M - metres) / beforeMps;
+    const mps = (metres + borrowedS * beforeMps) / (seconds + borrowedS) || 0;
     for (const stretch of sharing) {
-      stretch.mps = seconds ? metres / seconds : 0;
-      stretch.metres = stretch.mps * stretch.leg.seconds;
+      stretch.metres = seconds && (metres * stretch.leg.seconds) / seconds;
+      stretch.mps = mps;
     }
     this.changedFrom = sharing[0].index;
   }

@@ -6,17 +6,19 @@ const REVERSAL_DEG = 135;
 const BEGUN_DEG = 35;
 /** A reversal that takes longer than this is a curve. One that skips two passes fits in it. */
 const LONGEST_TURN = {widths: 4, leastM: 40};
+/** A radius of 6 m. A heading changes faster only when the machine backs up. */
+const FULL_LOCK_DEG_PER_M = 9.5;
 /** Circling that goes on is marked this far back only. */
 const LONGEST_STRETCHES = 40;
 /** Two turns this close are one manoeuvre, such as backing into a corner. */
 const SHUNT_M = 30;
 /** Steering that belongs to a turn is clear of a heading's noise, and a fair part of the turn's sharpest. */
-const STEERING = {leastDeg: 25, sharpness: 0.3};
+const STEERING = {leastDeg: 25, sharpness: 0.2};
 /** An implement is lifted and lowered within this many widths of the steering. */
 const HEADLAND_WIDTHS = 1.5;
 
 const sharpnessOf = ({turnedDeg, metres}: Stretch): number =>
-  Math.abs(turnedDeg) / Math.max(1, metres);
+  Math.min(FULL_LOCK_DEG_PER_M, Math.abs(turnedDeg) / Math.max(1, metres));
 
 /** Marks the headland turns among a route's stretches. Curves and single corners are not turns. */
 export class Turns {
@@ -117,7 +119,10 @@ export class Turns {
   }
 
   private mark(): number {
-    const {first, last, sharpest} = this.turn;
+    const {first, last} = this.turn;
+    // A turn that fills no stretch is sharper than any of them shows.
+    const uTurn = Math.min(FULL_LOCK_DEG_PER_M, 360 / Math.PI / this.widthM);
+    const sharpest = Math.max(this.turn.sharpest, last - first < 2 ? uTurn : 0);
     const from = this.backFrom(first, HEADLAND_WIDTHS * this.widthM);
     for (let index = from; index <= last + 1; index++) {
       const stretch = this.at(index);

@@ -11,6 +11,9 @@ const LEARNING_LAG = 6;
 /** What is learnt later is applied to this many legs back, and no more often than this. */
 const HINDSIGHT = {legs: 500, everyLegs: 50, rateChange: 1.2};
 
+/** Work that has stopped must start again, so a dip in the newest legs does not end it more cheaply than one in the middle. */
+const IDLE_END_COST = 2;
+
 /** Finds the driving in which product went out. */
 export class WorkFinder {
   /** For each leg added, the metres of it that were worked. Later legs may revise earlier entries. */
@@ -81,7 +84,9 @@ export class WorkFinder {
   /** Follows the likeliest story back until it meets the one that was followed before. */
   private choose(): void {
     const {told} = this;
-    const costs = told[told.length - 1].stories.map(({cost}) => cost);
+    const costs = told[told.length - 1].stories.map(
+      ({cost, working}) => cost + (working ? 0 : IDLE_END_COST),
+    );
     let chosen = costs.indexOf(Math.min(...costs));
     for (
       let at = told.length - 1;

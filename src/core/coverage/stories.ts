@@ -27,16 +27,16 @@ export interface Story {
 }
 
 /** The costs of starting or ending work, and of taking up the other habit in turns. */
-const SWITCH = {atBreak: 2.4, elsewhere: 8, habit: 5};
+const SWITCH = {atBreak: 2.4, elsewhere: 13, habit: 5};
 /** Most implements are lifted to turn, and all the more if the machine slows. For a stretch of turn. */
-const THROUGH_TURNS = {first: 1.5, atSpeed: -0.05, slowed: 0.25};
+const THROUGH_TURNS = {first: 1.5, atSpeed: 0.02, slowed: 0.25};
 /** Slower machines are planters and drills, which cannot turn in the ground. */
 const SPREADING_MPS = 2.8;
 /** What 100 m of work costs more than 100 m of mere driving, by what the route shows. */
 const LEAN = {
   alone: 0.6,
   near: 0,
-  beside: -0.8,
+  beside: -1.1,
   covered: 4,
   applying: -0.2,
   paused: 0.1,
