@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {startDemo} from './support/demo.mjs';
+import {setUpNewFarm} from './support/newcomer.mjs';
 
 const LB_PER_KG = 2.20462;
 
@@ -10,32 +11,13 @@ before(async () => {
 });
 after(() => demo.close());
 
-async function add(phone, what, entries) {
-  await phone.press(what);
-  for (const [label, text] of Object.entries(entries)) {
-    await phone.type(label, text);
-  }
-}
-
 test('a newcomer signs up, pairs a scale and saves the right amount for a first field', async () => {
   const phone = await demo.openPhone();
-  await phone.press('New here? Sign up');
-  await phone.type('Email', 'first@example.com');
-  await phone.type('Password', 'long enough');
-  await phone.press('Create account');
-  await phone.see('Add a field and a product to begin');
-
-  await add(phone, 'Add a field', {Name: 'North 160', Area: '160'});
-  await phone.press('Save');
-  await add(phone, 'Add a product', {Name: 'Corn', 'Target rate': '21.4'});
-  await phone.press('Save');
-  await add(phone, 'Add equipment', {Name: 'Planter', 'Working width': '60'});
-  await phone.press('2 tanks');
-  await phone.press('Save');
-
-  await phone.see('No scale is paired');
-  await phone.press('Pair scale');
-  await phone.advance(2);
+  await setUpNewFarm(phone, {
+    email: 'first@example.com',
+    targetRate: '21.4',
+    width: '60',
+  });
   await phone.press(/Planter scale/);
   await phone.press('Pair');
   await phone.advance(10);

@@ -79,7 +79,7 @@ test('cancelling is no error, and any other rejection is', async () => {
   expect([
     await files.pick(),
     await files.saveCsv('a.csv', ''),
-    await files.shareCsv('a.csv', ''),
+    await files.share('a.csv', ''),
   ]).toEqual([null, false, false]);
   await expect(files.pick()).rejects.toThrow('No file app');
 });
@@ -91,7 +91,7 @@ test('a file is saved and shared from the caches folder, whatever its name holds
   const url = 'file:///app%20data/cache/exports/..-North-2.csv';
   expect([
     await files.saveCsv(name, 'a,b'),
-    await files.shareCsv(name, 'a,b'),
+    await files.share(name, 'a,b'),
   ]).toEqual([true, true]);
   expect(writeFile).toHaveBeenCalledWith(
     '/app data/cache/exports/..-North-2.csv',

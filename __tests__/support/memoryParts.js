@@ -25,7 +25,7 @@ function memoryFiles(engines) {
     },
   };
   files.saveCsv = keep(files.saved);
-  files.shareCsv = keep(files.shared);
+  files.share = keep(files.shared);
   return files;
 }
 

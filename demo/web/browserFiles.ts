@@ -32,5 +32,5 @@ export const browserFiles: Files = {
       input.click();
     }),
   saveCsv: download,
-  shareCsv: download,
+  share: download,
 };

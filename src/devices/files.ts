@@ -92,11 +92,11 @@ export const files: Files = {
     return saved !== undefined;
   },
 
-  async shareCsv(fileName, text) {
+  async share(fileName, text) {
     const url = await writeToCache(fileName, text);
     const {success} = await Share.open({
       url,
-      type: CSV_TYPE,
+      type: fileName.endsWith('.csv') ? CSV_TYPE : 'text/plain',
       failOnCancel: false,
     });
     return success;

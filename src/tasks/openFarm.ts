@@ -3,6 +3,7 @@ import {watchHandovers} from './recording/handovers';
 import {Recorder} from './recording/Recorder';
 import {ScaleFeed} from './scale/ScaleFeed';
 import {Sharing} from './sharing/Sharing';
+import {Tracer} from './trace/Tracer';
 import {watchStock} from './watchStock';
 import type {Workspace} from './Workspace';
 
@@ -12,6 +13,7 @@ export interface Farm extends Workspace {
   recorder: Recorder;
   backup: Backup;
   sharing: Sharing;
+  tracer: Tracer;
   close(): Promise<void>;
 }
 
@@ -21,7 +23,8 @@ export async function openFarm(workspace: Workspace): Promise<Farm> {
   const recorder = new Recorder(workspace, scale);
   const backup = new Backup(workspace);
   const sharing = new Sharing(workspace, scale, recorder);
-  const tasks = [scale, recorder, backup, sharing];
+  const tracer = new Tracer(workspace, scale, recorder);
+  const tasks = [scale, recorder, backup, sharing, tracer];
   const stopTasks = async (): Promise<void> => {
     for (const task of [...tasks].reverse()) {
       await task.stop();
@@ -42,5 +45,5 @@ export async function openFarm(workspace: Workspace): Promise<Farm> {
     await stopTasks();
     await workspace.database.close();
   };
-  return {...workspace, scale, recorder, backup, sharing, close};
+  return {...workspace, scale, recorder, backup, sharing, tracer, close};
 }

@@ -29,7 +29,7 @@ export interface Files {
   /** Saves where the user chooses. False when the user cancels. */
   saveCsv(fileName: string, text: string): Promise<boolean>;
   /** Opens the share sheet. False when the user cancels. */
-  shareCsv(fileName: string, text: string): Promise<boolean>;
+  share(fileName: string, text: string): Promise<boolean>;
   /** Deletes a closed database, and the app's copies of what was exported. */
   erase(databaseName: string): Promise<void>;
 }

@@ -11,7 +11,7 @@ const ExportButtons = ({filter}: {filter: ReportFilter}): ReactElement => {
   const {database, devices} = useFarm();
   const [saved, setSaved] = useState(false);
 
-  const send = async (how: 'saveCsv' | 'shareCsv'): Promise<void> => {
+  const send = async (how: 'saveCsv' | 'share'): Promise<void> => {
     setSaved(false);
     const sent = await devices.files[how](
       reportFileName(devices.clock.wallMs()),
@@ -27,7 +27,7 @@ const ExportButtons = ({filter}: {filter: ReportFilter}): ReactElement => {
         <ActionButton
           kind="outline"
           label="Share"
-          onPress={() => send('shareCsv')}
+          onPress={() => send('share')}
         />
       </Row>
       {saved && (

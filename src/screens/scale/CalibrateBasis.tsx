@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import ChoiceCard from '../../components/ChoiceCard';
+import ListCard from '../../components/ListCard';
 import {useLive} from '../../components/live/useLive';
 import StepPage from '../../components/StepPage';
 import {useSettings, useStored} from '../../contexts';
@@ -55,14 +55,14 @@ const CalibrateBasis = ({
       }
       onBack={onBack}>
       {fill && (
-        <ChoiceCard
+        <ListCard
           title="The ticket for that fill says…"
           detail={`${formatIn(fill.kg, unit).text} went into ${label} on ${formatDate(fill.at)}, by the scale`}
           selected={false}
           onPress={() => onChoose({kind: 'ticket', kg: 0, weighedKg: fill.kg})}
         />
       )}
-      <ChoiceCard
+      <ListCard
         title={`All that is in ${label} weighs…`}
         detail="It was empty before a weighed load went in"
         selected={false}

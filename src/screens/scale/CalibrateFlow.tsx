@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import ChoiceCard from '../../components/ChoiceCard';
+import ListCard from '../../components/ListCard';
 import StepPage from '../../components/StepPage';
 import type {Claim} from '../../core/live/calibration';
 import type {Equipment} from '../../core/records/types';
@@ -28,7 +28,7 @@ const CalibrateFlow = ({equipment, onClose, onTare}: Props): ReactElement => {
     return (
       <StepPage title="Calibrate" question="Which tank?" onBack={onClose}>
         {labels.map((label, index) => (
-          <ChoiceCard
+          <ListCard
             key={index}
             title={label}
             selected={false}

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native-paper';
 import ActionButton from '../../components/ActionButton';
 import Banner from '../../components/Banner';
-import ChoiceCard from '../../components/ChoiceCard';
+import ListCard from '../../components/ListCard';
 import StepPage from '../../components/StepPage';
 import {useFarm} from '../../contexts';
 import type {IndicatorUnit} from '../../core/indicators/keys';
@@ -54,7 +54,7 @@ const IndicatorCheck = ({
         question="Which unit is the indicator in?"
         hint="It does not send one. Look at its display.">
         {(['lb', 'kg'] as const).map(each => (
-          <ChoiceCard
+          <ListCard
             key={each}
             title={UNITS[each]}
             selected={false}
@@ -84,7 +84,7 @@ const IndicatorCheck = ({
         {scales.map(
           (_, at) =>
             !chosen.includes(at) && (
-              <ChoiceCard
+              <ListCard
                 key={at}
                 title={`Scale ${'ABC'[at]}`}
                 detail={weightOf(at)}

@@ -4,7 +4,7 @@ import {ActivityIndicator} from 'react-native-paper';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
-import ChoiceCard from '../../components/ChoiceCard';
+import ListCard from '../../components/ListCard';
 import BluetoothBanner from '../../components/live/BluetoothBanner';
 import StepPage from '../../components/StepPage';
 import {GAP} from '../../components/theme';
@@ -59,7 +59,7 @@ const ScaleChoice = ({equipment, onBack, onChoose}: Props): ReactElement => {
       nextDisabled={!chosen}
       onNext={() => chosen && onChoose(chosen)}>
       {offers.map(offer => (
-        <ChoiceCard
+        <ListCard
           key={offer.id}
           title={offer.name}
           detail={detailOf(offer)}

@@ -8,6 +8,7 @@ import {THEME_CHOICES, WEIGHT_UNITS} from '../../core/records/types';
 import AccountSection from '../account/AccountSection';
 import {optionsOf} from '../../components/options';
 import BackupSection from './BackupSection';
+import RecordingSection from './RecordingSection';
 import SharingSection from './SharingSection';
 
 const WEIGHT_OPTIONS = WEIGHT_UNITS.map(value => ({value, label: value}));
@@ -64,6 +65,7 @@ const SettingsTab = (): ReactElement => {
       </ListCard>
       <SharingSection />
       <BackupSection />
+      <RecordingSection />
       <AccountSection />
     </Page>
   );

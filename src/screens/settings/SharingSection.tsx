@@ -1,19 +1,15 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {ActivityIndicator, Switch} from 'react-native-paper';
+import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import Icon from '../../components/Icon';
-import {TARGET, useColors} from '../../components/theme';
-import Touchable from '../../components/Touchable';
+import SwitchRow from '../../components/SwitchRow';
 import {useFarm} from '../../contexts';
 import {spacedShareCode} from '../../core/sync/live';
 
 const SharingSection = (): ReactElement => {
-  const colors = useColors();
   const {sharing} = useFarm();
   const {shareCode, revoking} = useStore(sharing.store);
   const [asking, setAsking] = useState(false);
@@ -21,28 +17,12 @@ const SharingSection = (): ReactElement => {
 
   return (
     <Card>
-      <Touchable
-        role="switch"
-        aria-label="Share live weights"
-        aria-checked={on}
+      <SwitchRow
+        label="Share live weights"
+        icon={on ? 'broadcast' : 'broadcast-off'}
+        on={on}
         onPress={() => (on ? setAsking(true) : sharing.turnOn())}
-        style={styles.line}>
-        {busy => (
-          <>
-            <Icon
-              name={on ? 'broadcast' : 'broadcast-off'}
-              color={colors.primary}
-            />
-            <AppText variant="strong" style={styles.label}>
-              Share live weights
-            </AppText>
-            {/* The whole row is the switch, as this one is too small for a glove. */}
-            <View aria-hidden style={styles.picture}>
-              {busy ? <ActivityIndicator /> : <Switch value={on} />}
-            </View>
-          </>
-        )}
-      </Touchable>
+      />
       {on && (
         <AppText
           variant="figure"
@@ -84,15 +64,6 @@ const SharingSection = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: TARGET,
-    marginVertical: -8,
-  },
-  label: {flex: 1},
-  picture: {pointerEvents: 'none'},
   code: {fontSize: 32, letterSpacing: 3},
 });
 
