@@ -148,6 +148,15 @@ describe("a planter's leftovers that go to the tender", () => {
     expect(await suggestion(1.1, 2000, 'tender')).toEqual(['lot', false]);
   });
 
+  test("are not taken for the tender's fill in the yard just before", async () => {
+    await tender(0.5, {
+      fills: [byDefault(500, {lotId: 'new'}), byDefault(300, {at: hour(1.1)})],
+      endKg: 800,
+    });
+    expect(await where()).toEqual([4200, 300, 0, 500, 0]);
+    expect(await where('new')).toEqual([4500, 500, 0, 0, 0]);
+  });
+
   test.each([
     ['as suggested', 1.1, {fills: [said(300)]}],
     [

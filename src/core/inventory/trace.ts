@@ -160,7 +160,14 @@ function loadTender(tank: Tank, fill: Load, leftovers: Leftovers): Layer[] {
     parcels.filter(({kg, fromAt}) => kg > 0 && fromAt <= at);
   const soon = fill.at + SAME_STOP_MS;
   claim(fill, until(fill.at), true);
-  claim(fill, until(soon), false);
+  // The tender's driver may have recorded them first.
+  const early = until(soon).filter(each => each.productId === fill.productId);
+  if (
+    fill.viaTender ||
+    Math.abs(totalKg(early) - fill.restKg) < scalesDifferKg(fill.restKg)
+  ) {
+    claim(fill, early, true);
+  }
   if (fill.viaTender) {
     const credited = until(soon, leftovers.toStock).filter(
       ({fromAt}) => fromAt > fill.at - SAME_DAY_MS,
