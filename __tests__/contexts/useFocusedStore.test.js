@@ -1,16 +1,9 @@
 import {openApp} from '../support/app';
-import {weightsShown} from '../support/tanks';
+import {startSeededField, weightsShown} from '../support/tanks';
 
 test('nothing is drawn behind a locked screen, and unlocking shows what is there now', async () => {
   const app = await openApp({seed: true, weights: [500, 500]});
-  await app.act(() =>
-    app.farm.recorder.begin({
-      equipmentId: 'equipment',
-      fieldId: 'field',
-      productIds: ['product', 'product'],
-    }),
-  );
-  await app.advance(5);
+  await startSeededField(app);
   await app.set({locked: true});
   await app.weigh(300, 200);
   expect(app.farm.scale.store.getState().tanksKg[0]).toBeCloseTo(300, 0);

@@ -79,7 +79,7 @@ function sessions(machines: Machine[], nowMs: EpochMs): Change[] {
 
 /** Two seasons of a small farm whose equipment is the rig's. Every machine ends with empty tanks, as the rig's begin. */
 export function sampleFarm(nowMs: EpochMs): Change[] {
-  const machines = EQUIPMENT_TYPES.map(
+  const machines = [...EQUIPMENT_TYPES, 'indicator' as const].map(
     preset => new Machine({preset, calm: true, frameHz: 1}),
   );
   return [

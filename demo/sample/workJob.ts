@@ -15,7 +15,7 @@ const SPARE = 1.25;
 const COAST_S = 10;
 
 export const sampleEquipmentId = ({spec}: Machine): string =>
-  `sample-${spec.type}`;
+  `sample-${spec.indicator ? 'indicator' : spec.type}`;
 
 type JobSession = Pick<Session, 'id' | 'startedAt' | 'previousId'>;
 

@@ -85,6 +85,19 @@ try {
   await phone.page.waitForTimeout(TAB_CHANGE_MS);
   scenes['applying, on another tab'] = await phone.rig(watch, WATCH_MS);
   await phone.close();
+
+  const cab = await demo.openPhone({
+    sample: true,
+    calm: false,
+    preset: 'indicator',
+  });
+  await cab.rig(({machine}) => Object.assign(machine.spec, {frameHz: 10}));
+  await cab.page.addInitScript(countRenders);
+  await cab.page.reload();
+  await startSampleField(cab, ['Corn 111', 'Corn 111'], [200, 1000]);
+  await cab.machine('fill', 0, 800, 30);
+  scenes['filling, through an indicator'] = await cab.rig(watch, 2 * WATCH_MS);
+  await cab.close();
   console.log(JSON.stringify(scenes));
 } finally {
   await demo.close();

@@ -112,7 +112,7 @@ test('calibration refuses a weight in the wrong unit, and takes the right one', 
     weights: [0, 1000],
   });
   await pressOnEquipment(app, 'Calibrate');
-  await app.press(app.screen.getByRole('radio', {name: /Right/}));
+  await app.press('Right');
   await app.press('All that is in Right weighs…');
   await app.type('Known weight', '2205');
   await app.press('Calibrate');
@@ -200,6 +200,24 @@ test("a fill's ticket calibrates a tank that was not empty, once", async () => {
   expect(weightsShown(app)).toEqual(['1,960']);
   await app.press('Back');
   expect(app.screen.queryByText(/The ticket for that fill/)).toBeNull();
+});
+
+test('the ticket for a fill with no field open is not taken for all that is aboard', async () => {
+  const app = await openApp({
+    seed: true,
+    machine: {preset: 'spreader', gain: 1.03},
+    weights: [460],
+  });
+  await app.advance(app.machine.fill(0, 450) + 10);
+  await pressOnEquipment(app, 'Calibrate');
+  app.see(
+    /The scale weighed 46[34](\.\d)? kg into Hopper since the last field/,
+  );
+  await app.press('The ticket for that fill says…');
+  await app.type('Ticket weight', '450');
+  await app.press('Calibrate');
+  await app.advance(5);
+  expect(weightsShown(app)).toEqual(['910']);
 });
 
 test('a scale is unpaired after a question', async () => {

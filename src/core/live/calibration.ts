@@ -2,7 +2,7 @@ import type {EpochMs, Scale, TankSetup} from '../records/types';
 import {formatIn, formatNumber, type Unit} from '../units';
 
 /** On less, a kilogram of error in the zero is 2% of every weight after. */
-const MIN_KNOWN_KG = 50;
+export const MIN_KNOWN_KG = 50;
 /** A scale sends nominal kilograms. Pounds taken for kilograms, or the reverse, fall outside this. */
 const FACTOR_RANGE = {min: 0.5, max: 2};
 const ASK_OVER_SHARE = 0.05;

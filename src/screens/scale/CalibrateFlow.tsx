@@ -31,7 +31,6 @@ const CalibrateFlow = ({equipment, onClose, onTare}: Props): ReactElement => {
           <ListCard
             key={index}
             title={label}
-            selected={false}
             onPress={() => setChosen(index)}
           />
         ))}

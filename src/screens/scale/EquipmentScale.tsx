@@ -66,7 +66,7 @@ const EquipmentScale = ({equipment, onOpen}: Props): ReactElement => {
                 <UndoButton
                   equipment={equipment}
                   tankIndex={tank}
-                  label={`Undo the last change to ${label}`}
+                  label={`Undo ${label}'s last change`}
                 />
               )}
             </Fragment>

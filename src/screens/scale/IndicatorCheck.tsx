@@ -57,7 +57,6 @@ const IndicatorCheck = ({
           <ListCard
             key={each}
             title={UNITS[each]}
-            selected={false}
             onPress={() => setUnit(each)}
           />
         ))}
@@ -88,7 +87,6 @@ const IndicatorCheck = ({
                 key={at}
                 title={`Scale ${'ABC'[at]}`}
                 detail={weightOf(at)}
-                selected={false}
                 onPress={() => setChosen([...scaleOfTank, at])}
               />
             ),

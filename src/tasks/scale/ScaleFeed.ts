@@ -111,6 +111,13 @@ export class ScaleFeed {
       : null;
   }
 
+  /** What has gone into the tank since the last field, while this phone has been on the machine. */
+  risenKg(tankIndex: number): number {
+    const {link} = this;
+    const nowKg = link?.steady.tanks[tankIndex]?.grossKg ?? -Infinity;
+    return Math.max(0, nowKg - (link?.lowsKg[tankIndex] ?? Infinity));
+  }
+
   /** A failure leaves the link as it is until the clock has this run again. */
   private async read(): Promise<void> {
     const {editedHere, selection: former} = this;
@@ -141,6 +148,9 @@ export class ScaleFeed {
   }
 
   private follow({equipment, scale, claim}: Selection): void {
+    if (this.link && this.selection.claim === 'recording') {
+      this.link.lowsKg = [];
+    }
     this.selection = {
       equipment: keepIfSame(this.selection.equipment, equipment),
       scale: keepIfSame(this.selection.scale, scale),

@@ -26,6 +26,8 @@ interface LinkEvents {
 export class ScaleLink {
   latest: Reading | null = null;
   steady = new SteadyWeights();
+  /** Each tank's lowest settled weight since the last field or calibration: what a fill since then began from. */
+  lowsKg: number[] = [];
   /** One for the whole link, so that a scale that restarts between two connections is noticed. */
   readonly sequencer = new FrameSequencer();
   readonly indicator: IndicatorSource | null;
@@ -54,7 +56,7 @@ export class ScaleLink {
   follow(scale: Scale): void {
     if (!same(scale.calibrationFactors, this.scale.calibrationFactors)) {
       this.reader = new ScaleReader(scale.calibrationFactors);
-      this.steady = new SteadyWeights();
+      [this.steady, this.lowsKg] = [new SteadyWeights(), []];
     }
     if (scale.indicator) {
       this.indicator?.follow(scale.indicator);
@@ -161,6 +163,15 @@ export class ScaleLink {
     const reading = this.reader.add(frame);
     [this.latest, this.heard] = [reading, true];
     this.steady.add(reading);
+    if (reading.restarted) {
+      this.lowsKg = [];
+    }
+    this.steady.tanks.forEach((weight, tank) => {
+      this.lowsKg[tank] = Math.min(
+        this.lowsKg[tank] ?? Infinity,
+        weight?.referenceKg ?? Infinity,
+      );
+    });
     this.events.onReading(reading);
   }
 }
