@@ -16,6 +16,10 @@ module.exports = {
   overrides: [
     forbid(['src/**'], [...TOOLING, ...DEVICES]),
     forbid(['src/components/**'], [...TOOLING, ...DEVICES, '**/screens/**']),
+    forbid(
+      ['src/contexts/**'],
+      [...TOOLING, ...DEVICES, '**/screens/**', '**/components/**'],
+    ),
     forbid(['src/devices/**'], [...TOOLING, ...UI, '**/tasks/**']),
     forbid(['src/tasks/**'], [...TOOLING, ...DEVICES, ...UI, 'react-native']),
     forbid(['src/database/**'], [...TOOLING, ...DEVICES, ...UI, '**/tasks/**']),

@@ -4,9 +4,9 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import ErrorBoundary from './components/ErrorBoundary';
 import NoticeLayer from './components/NoticeLayer';
+import ThemeProvider from './components/ThemeProvider';
 import {AccountContext} from './contexts/AccountContext';
 import {MapViewContext, type MapView} from './contexts/MapViewContext';
-import ThemeProvider from './contexts/ThemeProvider';
 import type {Devices} from './core/ports/devices';
 import AccountGate from './screens/account/AccountGate';
 import FarmNavigator from './screens/FarmNavigator';
@@ -24,7 +24,7 @@ interface Props {
 // Android can destroy the screen and keep the process. Weighing must carry on, so the account outlives App.
 const accounts = new WeakMap<Devices, Account>();
 
-function accountOn({
+export function accountOn({
   devices,
   defaultServerUrl,
   privacyPolicyUrl,

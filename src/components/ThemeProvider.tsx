@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
-import {darkTheme, lightTheme} from '../components/theme';
-import {useAccountState} from './AccountContext';
+import {useAccountState} from '../contexts';
+import {darkTheme, lightTheme} from './theme';
 
 const ThemeProvider = ({children}: {children: ReactNode}): ReactElement => {
   const choice = useAccountState(state => state.settings.theme);
