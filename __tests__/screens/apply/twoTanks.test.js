@@ -105,9 +105,10 @@ test('a hybrid in each side is on target over its own rows, in the cab, the summ
   await app.press('Back');
   await app.openTab('Reports');
   await app.press('Fields');
+  // Each hybrid, on the season's card and on the field's.
   expect(
     app.screen.getAllByText(/^2(3\.[6-9]|4(\.[1-4])?) kg\/ha$/),
-  ).toHaveLength(2);
+  ).toHaveLength(4);
   await app.press('Export CSV');
   const [row] = exportedRows(app.files.saved[0].text);
   for (const nth of [1, 2]) {
