@@ -130,6 +130,20 @@ describe("a fill made with no word from the tender's phone", () => {
   });
 });
 
+test('a planter filled after its Finish, and opened next morning, has what left the tender meanwhile', async () => {
+  await planter(0, {});
+  await tender(3, {fills: [2000], endKg: 1200});
+  await planter(20, {fills: [byDefault(800)]});
+  expect(await where()).toEqual([3000, 1200, 0, 800, 0]);
+});
+
+test("what left the tender before the planter's last Finish is no part of its next fill", async () => {
+  await tender(0, {fills: [800]}, {fieldId: 'west'});
+  await planter(3, {});
+  await planter(20, {fills: [byDefault(800)]});
+  expect(await onFields()).toEqual({field: 800, west: 800});
+});
+
 test('two scales that differ by 1% draw no stock, and put nothing on a second field', async () => {
   await tender(0, {fills: [1000]}, {fieldId: 'west'});
   await planter(1, {fills: [said(1010)]});

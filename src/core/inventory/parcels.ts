@@ -25,6 +25,8 @@ export interface Fill extends Pick<
   'lotId' | 'viaTender' | 'guessed' | 'at'
 > {
   productId: string;
+  /** For a fill that was found in the tank as a session began: when the tank was last weighed. */
+  sinceAt?: EpochMs;
   /** What has come out of parcels, and what has not. */
   taken: Layer[];
   restKg: number;
@@ -144,6 +146,12 @@ export function shareOut(allFills: Fill[], parcels: Parcel[]): void {
   );
   sweep(fills, gone, 0);
   sweep(fills, gone, SAME_STOP_MS);
+  for (const fill of fills.filter(each => each.sinceAt && each.restKg > 0)) {
+    const unseen = gone.filter(
+      ({fromAt, goneAt}) => fromAt <= fill.at && goneAt! > fill.sinceAt!,
+    );
+    claim(fill, unseen, false);
+  }
   sweep(
     fills.filter(fill => fill.viaTender),
     onBoard,

@@ -27,6 +27,8 @@ import {
   type Parcel,
 } from './parcels';
 
+const FOUND_WITHIN_MS = 5 * 60_000;
+
 export type TracedLoad = Omit<Fill, 'taken' | 'restKg'> &
   Pick<LoadEvent, 'addedKg'>;
 
@@ -304,6 +306,22 @@ function begin(tank: Tank): void {
   }
 }
 
+/** A fill at the start of a session may have gone in at any time since the last. */
+function dateFirstFills(tanks: Tank[]): void {
+  const weighedAt = new Map<string, EpochMs | null>();
+  for (const {
+    record,
+    loads: [first],
+  } of tanks) {
+    const {startedAt, finishedAt} = record;
+    if (first && first.at < startedAt + FOUND_WITHIN_MS) {
+      first.sinceAt =
+        weighedAt.get(tankKey(record)) ?? startedAt - 2 * SAME_DAY_MS;
+    }
+    weighedAt.set(tankKey(record), finishedAt);
+  }
+}
+
 /** A tender takes on leftovers before it is known which lots they are, so a wrong guess takes another round. */
 const MAX_ROUNDS = 5;
 
@@ -322,6 +340,7 @@ export function traceLots(
       }),
     ),
   }));
+  dateFirstFills(tanks);
   const loads = tanks.flatMap(tank => tank.loads);
   const toTenders = loads.filter(load => load.viaTender && load.addedKg < 0);
   const leftovers = (): string =>

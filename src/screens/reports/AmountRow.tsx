@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import {useSettings} from '../../contexts';
 import {
@@ -33,29 +33,36 @@ const AmountRow = ({
   const units = useSettings();
   const amount = formatWeight(kg, units, product);
   const smallPrint = [remark, amount.note].filter(Boolean).join(' · ');
+  const rated = !isNaN(rateKgPerHa);
   return (
     <View>
       <TableRow>
         <AppText>{name}</AppText>
         <AppText variant="strong">{amount.text}</AppText>
-        {!isNaN(rateKgPerHa) && (
-          <>
-            <AppText>{formatRate(rateKgPerHa, units, product).text}</AppText>
-            {!!targetRateKgPerHa && (
-              <AppText variant="caption">
-                target{' '}
-                {
-                  formatTyped(targetRateKgPerHa, rateUnitOf(units, product))
-                    .number
-                }
-              </AppText>
-            )}
-          </>
+        {rated && (
+          <AppText>{formatRate(rateKgPerHa, units, product).text}</AppText>
         )}
       </TableRow>
-      {!!smallPrint && <AppText variant="caption">{smallPrint}</AppText>}
+      <View style={styles.under}>
+        {rated && !!targetRateKgPerHa && (
+          <AppText variant="caption">
+            target{' '}
+            {formatTyped(targetRateKgPerHa, rateUnitOf(units, product)).number}
+          </AppText>
+        )}
+        {!!smallPrint && (
+          <AppText variant="caption" style={styles.remark}>
+            {smallPrint}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  under: {flexDirection: 'row-reverse', gap: 8},
+  remark: {flex: 1},
+});
 
 export default AmountRow;
