@@ -10,6 +10,7 @@ import {overdrawsOf, type Overdraw} from '../../core/loads/overdraws';
 import {NO_FIELD, type Field} from '../../core/records/types';
 import {NO_FIELD_NAME} from '../../core/reports/report';
 import {saveCorrection} from '../../database/sessions';
+import {replanned} from '../../tasks/recording/replanned';
 import OverdrawDialog from '../loads/OverdrawDialog';
 import TankCorrection, {type TankChoices} from './TankCorrection';
 import {useCorrection} from './useCorrection';
@@ -45,7 +46,7 @@ const CorrectionForm = ({choices, records, names}: Props): ReactElement => {
         throw new Error('Not saved yet. Change the lot or the amount.');
       }
     }
-    return saveCorrection(database, edited);
+    return saveCorrection(database, await replanned(database, edited));
   };
   return (
     <FormPage title="Correct session" dirty={correction.dirty} onSave={save}>
