@@ -1,5 +1,6 @@
-import {readFile, stat} from 'node:fs/promises';
-import {replayTrace} from '../src/core/trace/replayTrace';
+import {createReadStream} from 'node:fs';
+import {stat} from 'node:fs/promises';
+import {TracePlayer} from '../src/core/trace/replayTrace';
 
 const MAX_TRACE_MB = 400;
 
@@ -10,8 +11,12 @@ export async function run(args: string[]): Promise<void> {
   const [path] = args;
   if ((await stat(path)).size > MAX_TRACE_MB * 1e6) {
     throw new Error(
-      `${path} is over ${MAX_TRACE_MB} MB. Split it into one trace for each field.`,
+      `${path} is over ${MAX_TRACE_MB} MB. Split it into one trace for each day.`,
     );
   }
-  console.log(JSON.stringify(replayTrace(await readFile(path, 'utf8'))));
+  const player = new TracePlayer();
+  for await (const text of createReadStream(path, 'utf8')) {
+    player.add(text);
+  }
+  console.log(JSON.stringify(player.result()));
 }

@@ -102,7 +102,7 @@ test("it opens on the rig's machine, tared, and the server takes every record", 
   expect(tanksKg.map(kg => Math.abs(kg) < 1)).toEqual([true, true]);
   expect(
     await farm.database.select(
-      'SELECT * FROM syncMeta WHERE dirty = 1 OR refusal IS NOT NULL LIMIT 1',
+      "SELECT * FROM syncMeta WHERE dirty = 1 AND tableName <> 'logPages' OR refusal IS NOT NULL LIMIT 1",
     ),
   ).toEqual([]);
 });

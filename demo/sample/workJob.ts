@@ -5,7 +5,7 @@ import type {
   LoadEvent,
   Session,
 } from '../../src/core/records/types';
-import {changesOf} from '../../src/core/session/closing';
+import {changesOf} from '../../src/core/session/records';
 import {SAMPLE_INTERVAL_S} from '../../src/core/session/Sampler';
 import type {Machine} from '../rig/Machine';
 import type {Job} from './catalog';

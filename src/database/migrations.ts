@@ -64,6 +64,12 @@ const MIGRATIONS: string[][] = [
   [
     `CREATE TABLE recordNotes (notedTable TEXT NOT NULL, notedId TEXT NOT NULL, stamps TEXT, newer TEXT,
       PRIMARY KEY (notedTable, notedId))`,
+    `CREATE TABLE logPages (${SYNCED}, equipmentId TEXT NOT NULL, deviceId TEXT NOT NULL, seq INTEGER NOT NULL,
+      afterSessionId TEXT, fromAt INTEGER NOT NULL, toAt INTEGER NOT NULL, format INTEGER NOT NULL, text TEXT NOT NULL)`,
+    'CREATE INDEX pagesByTime ON logPages (equipmentId, toAt)',
+    'CREATE INDEX pagesByPhone ON logPages (equipmentId, deviceId, seq)',
+    'CREATE INDEX pagesBySession ON logPages (afterSessionId)',
+    'ALTER TABLE tankAssignments ADD COLUMN notes TEXT',
     'ALTER TABLE lots ADD COLUMN lotNumber TEXT',
     'ALTER TABLE scales ADD COLUMN tankSetups TEXT',
     'ALTER TABLE scales ADD COLUMN indicator TEXT',

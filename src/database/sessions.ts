@@ -1,14 +1,16 @@
-import {changesOf} from '../core/session/closing';
+import {changesOf} from '../core/session/records';
 import {corrected} from '../core/session/correction';
-import type {SessionRecords} from '../core/session/opening';
+import type {SessionRecords} from '../core/session/records';
 import type {WeightSample} from '../core/records/types';
 import type {Database} from './Database';
+import {fromRows} from './rows';
 
 const PLOT_SPANS = 360;
 
 export async function readSession(
   database: Database,
   id: string,
+  {withDeletedLoads = false} = {},
 ): Promise<SessionRecords> {
   const session = await database.get('sessions', id);
   if (!session) {
@@ -21,9 +23,13 @@ export async function readSession(
       'sessionId = ? ORDER BY tankIndex',
       [id],
     ),
-    loads: await database.list('loadEvents', 'sessionId = ? ORDER BY at, id', [
-      id,
-    ]),
+    loads: fromRows(
+      'loadEvents',
+      await database.select(
+        `SELECT * FROM loadEvents WHERE sessionId = ? AND deleted <= ${Number(withDeletedLoads)} ORDER BY at, id`,
+        [id],
+      ),
+    ),
   };
 }
 

@@ -21,8 +21,11 @@ export type StackParams = {
   PairScale: {equipmentId: string};
   TareScale: {equipmentId: string};
   CalibrateScale: {equipmentId: string};
-  /** With `after`, the session carries on from a saved one, and only `change` is asked. */
-  SessionSetup: {after?: {sessionId: string; change: 'field' | 'product'}};
+  /** With `after`, the session carries on from a saved one, and only `change` is asked. `splitting` asks for the open session's second field. */
+  SessionSetup: {
+    after?: {sessionId: string; change: 'field' | 'product'};
+    splitting?: true;
+  };
   FinishSummary: undefined;
   SessionDetail: {id: string};
   SessionCorrection: {id: string};

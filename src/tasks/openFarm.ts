@@ -1,6 +1,6 @@
 import {Backup} from './backup/Backup';
-import {watchHandovers} from './recording/handovers';
 import {Recorder} from './recording/Recorder';
+import {watchLateLogs} from './recording/watchLateLogs';
 import {ScaleFeed} from './scale/ScaleFeed';
 import {Sharing} from './sharing/Sharing';
 import {Tracer} from './trace/Tracer';
@@ -38,7 +38,7 @@ export async function openFarm(workspace: Workspace): Promise<Farm> {
     await stopTasks();
     throw error;
   }
-  const watchers = [watchStock(workspace), watchHandovers(workspace.database)];
+  const watchers = [watchStock(workspace), watchLateLogs(workspace)];
 
   const close = async (): Promise<void> => {
     watchers.forEach(stop => stop());

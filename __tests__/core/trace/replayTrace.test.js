@@ -116,7 +116,7 @@ describe('a malformed trace', () => {
       [setup, {...fix, lat: 91}],
     ],
     [
-      'Line 2: "type" must be "frame", "fix" or "tap"',
+      'Line 2: "type" must be "frame", "bytes", "fix" or "tap"',
       [setup, {t: 0, type: 'note'}],
     ],
     ['Line 2: "button" must be one of', [setup, tap('stop')]],
@@ -130,8 +130,8 @@ describe('a malformed trace', () => {
       [setup, tap('start'), tap('finish', 1e12)],
     ],
     [
-      'Line 4: a trace holds one session',
-      [setup, tap('start'), tap('finish'), tap('start')],
+      'Line 3: "start" comes before the last field',
+      [setup, tap('start'), tap('start')],
     ],
     ['Line 2: the trace ends without a "start" tap', [setup, frame]],
     [

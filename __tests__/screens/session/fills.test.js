@@ -307,14 +307,14 @@ test('the cab asks for no answer while the auger runs', async () => {
   app.see('Left +800 kg');
 });
 
-test('a fill that comes back smaller says that it replaces the one confirmed', async () => {
+test('a fill that was confirmed with somebody on the frame gives up their weight, and says so', async () => {
   const app = await openField();
   app.machine.stepOn();
   await pour(app, 0, 500);
   await app.press('Confirm');
   app.machine.stepOff();
   await app.advance(20);
-  app.see('+500 kg', /Confirm this in place of the last fill/);
-  await app.press('Confirm');
+  await finish(app);
+  app.see('Read 588 kg with somebody on the frame');
   expect(await loads(app)).toMatchObject([{addedKg: about(500)}]);
 });

@@ -236,8 +236,8 @@ test('the summary says what its rate leaves out, and gives a rate on target no s
   await app.advance(20);
   await finish(app);
   app.see(
-    '50 kg of this went out while not applying.',
-    /^The rate counts only/,
+    '50 kg of this went out while not applying',
+    /^The rate leaves out/,
     /^Target .* \(±0%\)$/,
   );
 });

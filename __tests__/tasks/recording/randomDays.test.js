@@ -1,3 +1,4 @@
+import {BAG} from '../../../demo/rig/Machine';
 import {Random} from '../../../demo/rig/Random';
 import {sessionTotals, withAddedKg} from '../../../src/core/session/totals';
 import {lotBalances} from '../../../src/database/lots';
@@ -11,6 +12,8 @@ const EVENTS_A_DAY = 10;
 const SETTLE_S = 15;
 const LOT_KG = 50_000;
 
+/** Hindsight may weigh a fill again. */
+const near = kg => expect.closeTo(kg, -0.6);
 const sum = values => values.reduce((total, value) => total + value, 0);
 
 /** An operator who stops for every mishap, and records each fill that is offered. */
@@ -172,7 +175,7 @@ class Day {
     await this.rig.advance(machine.fillBags(0, 4) + SETTLE_S);
     if (random.chance(0.5)) {
       await this.recordOffers();
-      this.fills.pop();
+      this.fills.at(-1).addedKg = near(4 * BAG.kg);
     }
     machine.stepOff();
     await this.rig.advance(SETTLE_S);
@@ -221,7 +224,7 @@ class Day {
   async record(tankIndex, offerId, addedKg, alreadyOut) {
     const id = `fill-${100 + this.entries++}`;
     const part = {id, lotId: 'lot', addedKg, viaTender: false};
-    this.fills.push(part);
+    this.fills.push({...part, addedKg: near(addedKg)});
     await this.recorder.recordLoad({
       tankIndex,
       offerId,
@@ -300,7 +303,7 @@ test.each(SEEDS)(
       ).toBeLessThan(toleranceKg);
     });
 
-    const loadedKg = sum(day.fills.map(fill => fill.addedKg));
+    const loadedKg = sum(loads.map(load => load.addedKg));
     expect(await lotBalances(day.farm.database)).toMatchObject([
       {
         loadedKg: expect.closeTo(loadedKg, 6),

@@ -60,7 +60,8 @@ test('weight that falls before Apply is tapped brings a reminder, and is in the 
   const trueKg = about(rig.machine.truth.appliedKg[0]);
   expect(await cab.save()).toMatchObject({
     appliedKg: trueKg,
-    tanks: [{unmeteredKg: trueKg}],
+    rateKgPerHa: expect.closeTo(200, -1),
+    tanks: [{notes: [{cause: 'notApplying', kg: trueKg}]}],
   });
 });
 

@@ -46,7 +46,10 @@ test('an edited target and a first width bring a band to the open field', async 
   await halt(cab);
   expect(await cab.save()).toMatchObject({
     targetRateKgPerHa: 200,
-    session: {flags: ['partialArea']},
+    session: {
+      flags: [],
+      measuredAreaHa: expect.closeTo(cab.rig.machine.truth.areaHa, 1),
+    },
   });
 });
 
@@ -122,7 +125,7 @@ test.each([
   },
 );
 
-test('a field finished after the scale died is not rated over the area of its first minute', async () => {
+test('a field finished after the scale died is rated over all its ground', async () => {
   const cab = await openCab(4000);
   const {machine} = cab.rig;
   await cab.recorder.apply();
@@ -134,7 +137,7 @@ test('a field finished after the scale died is not rated over the area of its fi
   await cab.recorder.typeWeight(0, machine.truth.contentKg[0]);
   expect(await cab.save()).toMatchObject({
     appliedKg: about(machine.truth.appliedKg[0]),
-    area: {basis: 'field'},
+    rateKgPerHa: expect.closeTo(200, -1),
   });
 });
 

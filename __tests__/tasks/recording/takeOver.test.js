@@ -31,6 +31,7 @@ describe.each(['before', 'after'])(
       await first.weigh(confirmedAtKg);
       await first.acceptOffer();
       await first.applyDownTo(takenOverAtKg);
+      rig.phone.set({bluetooth: 'off'});
       await second.recorder.takeOver(id);
       await rig.advance(20);
       await second.acceptOffer();
@@ -65,6 +66,7 @@ test("a fill that the new phone watched go in never gives way to the old phone's
   await first.weigh(800);
   await first.acceptOffer();
   await first.applyDownTo(200);
+  rig.phone.set({bluetooth: 'off'});
   await second.recorder.takeOver(id);
   await rig.advance(20);
   await second.weigh(700);

@@ -1,5 +1,5 @@
 import type {SessionView} from '../session/view';
-import {MIN_FILL_KG} from '../weighing/StopWatcher';
+import {MIN_FILL_KG} from '../log/labels';
 
 /** The most that can have come out of a tank, with room for the scale's error. Unknown before its start weight. */
 export function unloadableKg(
@@ -8,7 +8,8 @@ export function unloadableKg(
 ): number {
   const {assignment, addedKg} = tanks[tankIndex];
   return offers.reduce(
-    (kg, offer) => kg + (offer.tankIndex === tankIndex ? offer.kg : 0),
+    (kg, offer) =>
+      kg + (offer.tankIndex === tankIndex ? Math.max(0, offer.kg) : 0),
     (assignment.startKg ?? Infinity) + addedKg + MIN_FILL_KG,
   );
 }
@@ -18,10 +19,18 @@ export const fitsInStart = (kg: number, startKg: number | null): boolean =>
   startKg !== null && startKg > MIN_FILL_KG && kg <= startKg + MIN_FILL_KG;
 
 /** What the scale has seen leave a tank. Before Finish, what leaves a tender is more likely a delivery. */
-export const seenUnloadKg = (
-  {session, finishing, tanks}: SessionView,
+export function seenUnloadKg(
+  {session, finishing, tanks, offers}: SessionView,
   tankIndex: number,
-): number => (session.delivery && !finishing ? 0 : tanks[tankIndex].fallenKg);
+): number {
+  const early = offers.find(
+    offer => offer.kind === 'fall' && offer.tankIndex === tankIndex,
+  );
+  return (
+    Math.round(-(early?.kg ?? 0)) +
+    (session.delivery && !finishing ? 0 : tanks[tankIndex].fallenKg)
+  );
+}
 
 /** Whether an unload is more than the scale has just seen leave, so that it came out earlier or has yet to. */
 export const outrunsFall = (kg: number, fallenKg: number): boolean =>

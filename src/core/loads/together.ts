@@ -1,23 +1,22 @@
 import type {LoadPart} from '../session/entries';
 import type {OfferView} from '../session/view';
 
-const isPlainFill = ({kind, kg, unseen, steppedOff}: OfferView): boolean =>
-  (kind === 'rise' || kind === 'yard') && kg > 0 && !unseen && !steppedOff;
+const isPlain = ({kind, likely, unseen}: OfferView): boolean =>
+  likely === 'fill' ? !unseen : kind === 'fall' || kind === 'jump';
 
-/** The other tank's fill, which may well have come from the same lot. */
-export function twinOf(
+/** The other tank's like change, which one answer may well serve: a fill from the same lot, or the same restart. */
+export const twinOf = (
   offers: OfferView[],
   offer: OfferView,
-): OfferView | undefined {
-  return isPlainFill(offer)
-    ? offers.find(
-        other =>
-          other.tankIndex !== offer.tankIndex &&
-          other.kind === offer.kind &&
-          isPlainFill(other),
-      )
-    : undefined;
-}
+): OfferView | undefined =>
+  offers.find(
+    other =>
+      other.tankIndex !== offer.tankIndex &&
+      other.kind === offer.kind &&
+      other.likely === offer.likely &&
+      isPlain(offer) &&
+      isPlain(other),
+  );
 
 /** Deals the lots' shares out in order: the first `firstKg` to one tank, and the rest to the other. */
 export function dealParts(parts: LoadPart[], firstKg: number): LoadPart[][] {

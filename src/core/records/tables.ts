@@ -29,6 +29,7 @@ import {
 
 export const MAX_TANKS = 2;
 export const MAX_PAUSES = 500;
+export const MAX_NOTES = 100;
 const MAX_WEIGHT_KG = 1e9;
 export const SHARE_CODE_LENGTH = 8;
 
@@ -128,6 +129,17 @@ export const TABLES = {
     lotNumber: nullable(text(0, 40)),
     seedsPerKg,
   },
+  logPages: {
+    ...synced,
+    equipmentId: id,
+    deviceId: id,
+    seq: integer(0, 1e12),
+    afterSessionId: nullable(id),
+    fromAt: time,
+    toAt: time,
+    format: integer(1, 1000),
+    text: text(0, 200_000),
+  },
   loadEvents: {
     ...synced,
     sessionId: id,
@@ -145,6 +157,9 @@ export const TABLES = {
     rowShare: nullable(number(0.01, 1)),
     seedsPerKg,
     endSeedsPerKg: seedsPerKg,
+    notes: nullable(
+      list(object({on: id, cause: text(1, 20), kg: signedKg}), 0, MAX_NOTES),
+    ),
   },
   sessions: {
     ...synced,

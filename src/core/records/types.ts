@@ -34,6 +34,7 @@ export const SESSION_FLAGS = [
   'riseDeclined',
   'overdrawn',
   'partialArea',
+  'revised',
 ] as const;
 
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
@@ -181,6 +182,16 @@ export interface Session extends Synced {
   measured: MeasuredValues | null;
 }
 
+/** What hindsight did to a figure, for the summary to say. */
+export interface Note {
+  /** 'start', 'end', 'applied', or a load's id. */
+  on: string;
+  /** A key of NOTE_WORDS. One from a later version is passed over. */
+  cause: string;
+  /** What was added to the figure, or the part of it that is meant. */
+  kg: number;
+}
+
 export interface TankAssignment extends Synced {
   sessionId: string;
   tankIndex: number;
@@ -189,7 +200,7 @@ export interface TankAssignment extends Synced {
   /** Null until the tank has been weighed or its weight typed. */
   startKg: number | null;
   endKg: number | null;
-  /** The part of the applied amount that left while not in applying mode. */
+  /** The part of the applied amount that went on ground which was not measured. */
   unmeteredKg: number;
   /** The product's target when the session was saved. */
   targetRateKgPerHa: number | null;
@@ -198,6 +209,7 @@ export interface TankAssignment extends Synced {
   /** Of the seed that went out, and of what was left. */
   seedsPerKg?: number | null;
   endSeedsPerKg?: number | null;
+  notes?: Note[] | null;
 }
 
 export interface LoadEvent extends Synced {
@@ -219,6 +231,21 @@ export interface WeightSample extends Synced {
   kg: number;
   at: EpochMs;
   mode: (typeof SAMPLE_MODES)[number];
+}
+
+/** A few minutes of a machine's log, as one phone wrote them. */
+export interface LogPage extends Synced {
+  equipmentId: string;
+  deviceId: string;
+  /** Its place among that phone's pages of the machine. */
+  seq: number;
+  /** The machine's last saved session, as that phone knew. */
+  afterSessionId: string | null;
+  fromAt: EpochMs;
+  toAt: EpochMs;
+  /** Of `text`, which holds the entries as JSON. */
+  format: number;
+  text: string;
 }
 
 export interface Favourite extends Synced {
@@ -250,6 +277,7 @@ export interface Records {
   sessions: Session;
   harvestRecords: HarvestRecord;
   favourites: Favourite;
+  logPages: LogPage;
   samples: WeightSample;
 }
 

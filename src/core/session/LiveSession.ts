@@ -1,272 +1,275 @@
+import type {PauseCause} from '../log/entries';
+import type {Books} from '../log/reckon';
 import type {MonotonicMs} from '../ports/common';
-import type {Fix} from '../ports/location';
-import {MAX_PAUSES} from '../records/tables';
-import type {SessionFlag} from '../records/types';
-import {MotionJudge} from '../weighing/MotionJudge';
+import type {Draft, LoadEvent} from '../records/types';
 import type {Reading} from '../weighing/readings';
-import {SILENCE_MS} from '../weighing/ScaleReader';
-import {settleEnd, takeEnd, weighEnd} from './endWeight';
+import {MoveWatcher} from './MoveWatcher';
 import type {Plan} from './plan';
+import type {SessionRecords} from './records';
+import {recordsOf, standingOf, type Standing} from './recordsOf';
 import {Sampler} from './Sampler';
-import type {SessionCheckpoint} from './state';
-import {Survey} from './Survey';
-import {TankLedger} from './TankLedger';
-import {bookUnmetered, watchForFall} from './unmetered';
+import type {ProductMeters} from './ProductMeters';
+import type {Weigher} from './Weigher';
 
 export const SCALE_LOST_MS = 10_000;
+/** A scale that never calls its weight stable has settled once that has held for this long. */
+const UNFLAGGED_SETTLE_MS = 5000;
+/** The rate meter can forget what lies no further back. */
+const EXCLUDE_WITHIN_MS = 120_000;
 
-/** An open session: its states, and the readings and fixes that it is fed. Only `apply` enters applying. */
+/** An open session: its taps, which go into the machine's log, and its records, which come out of it. Only `apply` enters applying. */
 export class LiveSession {
-  readonly ledgers: TankLedger[];
-  readonly survey: Survey;
-  readonly sampler: Sampler;
-  private readonly motion = new MotionJudge();
-  /** Session time runs on the monotonic clock, so a change of the phone's clock moves nothing. */
-  private readonly startedAtMs: MonotonicMs;
-  private lastFrameAtMs: MonotonicMs | null = null;
+  readonly sampler = new Sampler();
+  readonly moves = new MoveWatcher();
+  /** Every load that has been in the records, so that one which hindsight takes away is deleted. */
+  private readonly known = new Map<string, Draft<LoadEvent>>();
+  private shown: {books: Books; records: SessionRecords} | null = null;
+  private stood: {tapped: Weigher['tapped']; standing: Standing} | null = null;
   private applyingSinceMs: MonotonicMs = 0;
   /** Applying began with the scale in touch, or it has been since. */
   private expectsFrames = false;
+  private excludedUntil = -Infinity;
 
+  /** `base` has what the log does not decide: the field, the products and a typed area. */
   constructor(
-    readonly checkpoint: SessionCheckpoint,
-    private nowMs: MonotonicMs,
+    readonly weigher: Weigher,
+    public base: SessionRecords,
+    readonly meters: ProductMeters,
   ) {
-    const {tanks, elapsedS} = checkpoint;
-    this.startedAtMs = nowMs - elapsedS * 1000;
-    this.ledgers = tanks.map(tank => new TankLedger(tank, this));
-    this.survey = new Survey(checkpoint);
-    this.sampler = new Sampler(checkpoint);
+    weigher.open = {sessionId: base.session.id, tankCount: base.tanks.length};
+    base.loads.forEach(load => this.known.set(load.id, load));
+  }
+
+  get plan(): Plan {
+    return this.meters.plan;
+  }
+
+  get books(): Books {
+    return this.weigher.books();
+  }
+
+  get standing(): Standing {
+    const {tapped} = this.weigher;
+    if (this.stood?.tapped !== tapped) {
+      this.stood = {tapped, standing: standingOf(tapped)};
+    }
+    return this.stood.standing;
   }
 
   get applying(): boolean {
-    return this.checkpoint.session.state === 'applying';
+    return this.standing.state === 'applying';
   }
 
-  get scaleLive(): boolean {
-    return (
-      this.lastFrameAtMs !== null &&
-      this.nowMs - this.lastFrameAtMs <= SILENCE_MS
-    );
+  /** As the summary would show them, with the loads that are gone marked deleted. */
+  get records(): SessionRecords {
+    return this.current().records;
+  }
+
+  /** The session as it would be saved now. A discarded one keeps its weights too, so that it can be brought back. */
+  closedRecords(
+    state: 'finished' | 'discarded',
+    books = this.weigher.books(true),
+  ): SessionRecords {
+    return this.recordsFrom(books, state);
+  }
+
+  edit(changes: Partial<SessionRecords['session']>): void {
+    this.base = {...this.base, session: {...this.base.session, ...changes}};
+    this.shown = null;
+  }
+
+  replan(plan: Plan): void {
+    this.meters.replan(plan);
+    this.shown = null;
   }
 
   addReading(reading: Reading): void {
-    const {atMs} = reading;
-    this.pauseIfScaleLost(atMs);
-    this.bridgeSilence(reading);
-    this.lastFrameAtMs = atMs;
+    const {weigher, meters} = this;
+    this.pauseIfScaleLost(reading.atMs);
+    weigher.addReading(reading);
     this.expectsFrames = true;
-    const {coverage, meters} = this.survey;
-    const ground = coverage.motionAt(atMs);
-    const tanks = reading.tanks.slice(0, this.ledgers.length);
-    const standing = this.motion.isStanding(atMs, tanks, ground);
-    const circumstances = {
-      applying: this.applying,
-      parked: ground === 'standing',
-      delivery: this.checkpoint.session.delivery,
-    };
-    const atS = this.secondsAt(atMs);
-    tanks.forEach((tank, index) => {
-      const ledger = this.ledgers[index];
-      const {state, tracker} = ledger;
-      const wasRising = tracker.balance?.rising;
-      if (ledger.observe(atMs, tank, standing, circumstances)) {
-        state.weighedAtS = atS;
+    const {state, finishing} = this.standing;
+    const {scale} = weigher.log.timeline;
+    const at = weigher.dateAt(reading.atMs);
+    this.base.tanks.forEach((_, index) => {
+      const {
+        points = [],
+        medianGrossKg = null,
+        noiseKg = 0,
+      } = reading.tanks[index] ?? {};
+      if (state === 'applying') {
+        meters.addPoints(index, points);
       }
-      if (circumstances.applying) {
-        if (tracker.underWay && tracker.balance?.rising) {
-          meters.excludeFill(index, atMs, wasRising ?? false);
-        } else {
-          meters.addPoints(index, tank.points);
-        }
+      if (medianGrossKg !== null && scale) {
+        const netKg =
+          medianGrossKg - scale.taresKg[index] * scale.factors[index];
+        this.sampler.offer(
+          this.base.session,
+          index,
+          {at, netKg, noiseKg},
+          state === 'applying',
+        );
       }
-      if (this.checkpoint.finishing && standing && tank.level?.stable) {
-        settleEnd(ledger);
-      }
-      this.sampler.offer(index, atS, tank);
     });
-  }
-
-  addFix(fix: Fix): void {
-    const {session} = this.checkpoint;
-    this.survey.coverage.addFix(fix);
-    if (this.applying && session.lat === null) {
-      Object.assign(session, {lat: fix.lat, lon: fix.lon});
+    if (finishing) {
+      this.takeSettledEnds();
     }
   }
 
-  /** Moves the session's clock, area and rates on to `nowMs`. Call it before every tap, and each second. */
-  advance(nowMs: MonotonicMs): void {
-    const {checkpoint} = this;
-    this.nowMs = Math.max(this.nowMs, nowMs);
-    const elapsedS = this.secondsAt(this.nowMs);
+  /** Moves the books and the rates on. Call it each second. */
+  advance(): void {
     if (this.applying) {
-      checkpoint.applyingS += elapsedS - checkpoint.elapsedS;
+      if (!this.weigher.segment.standing) {
+        this.excludeJumps();
+      }
+      this.meters.refresh(this.weigher.nowMs);
     }
-    checkpoint.elapsedS = elapsedS;
-    this.survey.update(this.nowMs);
   }
 
   /** The caller vouches that no frame from before `atMs` is still on its way. */
   pauseIfScaleLost(atMs: MonotonicMs): void {
-    const lostAtMs = (this.lastFrameAtMs ?? Infinity) + SCALE_LOST_MS;
-    if (this.applying && this.expectsFrames && atMs > lostAtMs) {
+    const lostAtMs =
+      (this.weigher.segment.reading?.atMs ?? Infinity) + SCALE_LOST_MS;
+    if (this.expectsFrames && atMs > lostAtMs && this.applying) {
       this.interrupt('scaleLost', Math.max(lostAtMs, this.applyingSinceMs));
     }
   }
 
   /** A pause that the operator did not ask for. */
-  interrupt(
-    cause: NonNullable<SessionCheckpoint['pausedBy']>,
-    atMs: MonotonicMs,
-  ): void {
-    this.flag(cause);
-    if (this.applying) {
-      this.checkpoint.pausedBy = cause;
-      this.leaveApplying(atMs);
-    }
+  interrupt(cause: PauseCause, atMs: MonotonicMs): void {
+    this.weigher.say({kind: 'pause', cause}, this.weigher.dateAt(atMs));
+    this.shown = null;
   }
 
   /** False while a tank has no start weight. */
   apply(): boolean {
-    const {checkpoint, ledgers, nowMs} = this;
-    this.catchUp();
-    ledgers.forEach(ledger => ledger.carryOver());
-    if (this.applying || ledgers.some(ledger => ledger.netKg === null)) {
+    const {weigher} = this;
+    const {nowMs, segment} = weigher;
+    const {tanks, course} = weigher.books(true);
+    if (
+      this.applying ||
+      course.overtaken ||
+      tanks.some(tank => tank.startKg === null)
+    ) {
       return this.applying;
     }
-    this.reopen();
-    this.noteBlindPause();
-    for (const ledger of ledgers) {
-      // An unload that the scale has not seen by now came out earlier.
-      delete ledger.state.unloadedAtKg;
-      bookUnmetered(ledger);
-      if (!this.scaleLive) {
-        ledger.assumeFilled();
-      }
-    }
-    checkpoint.session.state = 'applying';
-    checkpoint.pausedBy = null;
-    checkpoint.session.pauses = checkpoint.session.pauses.map(span => ({
-      ...span,
-      toS: span.toS ?? checkpoint.elapsedS,
-    }));
+    weigher.say({kind: 'apply'});
     this.applyingSinceMs = nowMs;
     this.expectsFrames =
-      nowMs - (this.lastFrameAtMs ?? -Infinity) <= SCALE_LOST_MS;
-    this.survey.coverage.setApplying(nowMs, true);
-    return true;
+      nowMs - (segment.reading?.atMs ?? -Infinity) <= SCALE_LOST_MS;
+    return this.applying;
   }
 
   pause(): void {
     if (this.applying) {
-      this.leaveApplying(this.nowMs);
+      this.weigher.say({kind: 'pause'});
     }
-    this.catchUp();
+    this.weigher.books(true);
   }
 
-  /** Takes the end weights for the summary. */
+  /** Opens the summary. Each tank's end weight is taken as soon as it has settled. */
   finish(): void {
-    if (this.checkpoint.finishing) {
+    const {weigher} = this;
+    if (this.standing.finishing) {
       return;
     }
-    this.pause();
-    this.noteBlindPause();
-    this.checkpoint.finishing = true;
-    for (const ledger of this.ledgers) {
-      takeEnd(ledger, weighEnd(ledger, this.scaleLive));
-    }
+    const {course, tanks} = weigher.books(true);
+    weigher.say({kind: 'finish'});
+    // A typed end weight is kept on going back, less whatever has gone out since.
+    course.ends.forEach((end, tank) => {
+      if (end?.netKg !== undefined && tanks[tank].fallenKg) {
+        weigher.say({...end, netKg: end.netKg - tanks[tank].fallenKg});
+      }
+    });
+    this.takeSettledEnds();
   }
 
   /** Goes back from the summary to the session. */
   reopen(): void {
-    if (this.checkpoint.finishing) {
-      this.checkpoint.finishing = false;
-      this.ledgers.forEach(ledger => (ledger.state.end = null));
+    if (this.standing.finishing) {
+      this.weigher.say({kind: 'reopen'});
     }
   }
 
-  replan(plan: Plan): void {
-    this.survey.replan(plan, this.nowMs);
-  }
-
-  flag(flag: SessionFlag): void {
-    const {session} = this.checkpoint;
-    if (!session.flags.includes(flag)) {
-      session.flags = [...session.flags, flag];
-    }
-  }
-
-  deleteLoads(ids: string[]): void {
-    const {checkpoint} = this;
-    checkpoint.loads = checkpoint.loads.map(load =>
-      ids.includes(load.id) ? {...load, deleted: true} : load,
-    );
-  }
-
-  addedKg(tankIndex: number): number {
-    return this.checkpoint.loads.reduce(
-      (sum, load) =>
-        sum +
-        (load.tankIndex === tankIndex && !load.deleted ? load.addedKg : 0),
-      0,
-    );
-  }
-
-  private noteBlindPause(): void {
-    const {pausedBy, session} = this.checkpoint;
-    if (pausedBy && !this.scaleLive) {
-      const {fromS} = session.pauses[session.pauses.length - 1];
-      this.survey.noteBlindPause(this.startedAtMs + fromS * 1000, this.nowMs);
-    }
-  }
-
-  private catchUp(): void {
-    if (this.scaleLive) {
-      this.ledgers.forEach(ledger => ledger.catchUp());
-    }
-  }
-
-  private leaveApplying(atMs: MonotonicMs): void {
-    const {session} = this.checkpoint;
-    session.state = 'paused';
-    session.pauses = [
-      ...session.pauses,
-      {fromS: this.secondsAt(atMs), toS: null},
-    ].slice(-MAX_PAUSES);
-    this.survey.coverage.setApplying(atMs, false);
-    this.ledgers.forEach(watchForFall);
-  }
-
-  private bridgeSilence(reading: Reading): void {
-    const {atMs, upSinceMs = -Infinity} = reading;
-    const fromMs = this.lastFrameAtMs;
-    if (fromMs !== null && !reading.restarted && atMs - fromMs <= SILENCE_MS) {
+  private takeSettledEnds(): void {
+    const {weigher} = this;
+    const {reading, standing} = weigher.segment;
+    const {ends, overtaken} = weigher.tapped.course;
+    if (!reading || !standing || !weigher.scaleLive || overtaken) {
       return;
     }
-    this.ledgers.forEach((ledger, index) => {
-      const sinceMs =
-        fromMs ?? this.startedAtMs + ledger.state.weighedAtS * 1000;
-      // A restart while the app was closed shows only in how long the scale has been on.
-      const restarted =
-        reading.restarted ||
-        (fromMs === null && !ledger.state.typed && upSinceMs > sinceMs);
-      if (restarted) {
-        ledger.carryOver();
-        this.survey.meters.exclude(index, sinceMs, atMs);
-      }
-      if (ledger.netKg !== null) {
-        const travelledM = this.survey.coverage.travelledM(sinceMs, atMs);
-        ledger.bridge({
-          durationS: (atMs - sinceMs) / 1000,
-          restarted,
-          travelledM,
-        });
+    this.base.tanks.forEach((_, tank) => {
+      const {level, stepKg} = reading.tanks[tank] ?? {};
+      if (
+        level &&
+        !ends[tank] &&
+        (level.stable ||
+          stepKg ||
+          reading.atMs - level.sinceMs > UNFLAGGED_SETTLE_MS)
+      ) {
+        weigher.say({kind: 'end', tank, source: 'settled'});
       }
     });
   }
 
-  private secondsAt(atMs: MonotonicMs): number {
-    return Math.max(0, atMs - this.startedAtMs) / 1000;
+  /** Keeps a fill on the go, a rider or a moved zero out of the live rate. */
+  private excludeJumps(): void {
+    const {now, nowMs} = this.weigher;
+    const sinceAt = Math.max(this.excludedUntil, now - EXCLUDE_WITHIN_MS);
+    this.books.pasts.forEach(({changes}, tank) => {
+      for (
+        let index = changes.length - 1;
+        changes[index]?.toAt > sinceAt;
+        index--
+      ) {
+        const {place, restarted, fromAt, toAt, kg, doubtKg} = changes[index];
+        if (restarted || (place === 'jump' && Math.abs(kg) > doubtKg)) {
+          this.meters.exclude(
+            tank,
+            nowMs - (now - fromAt),
+            nowMs - (now - toAt),
+          );
+          this.excludedUntil = Math.max(this.excludedUntil, toAt);
+        }
+      }
+    });
+  }
+
+  private current(): NonNullable<LiveSession['shown']> {
+    const books = this.weigher.books();
+    if (this.shown?.books !== books) {
+      const records = this.recordsFrom(books, null);
+      this.shown = {books, records};
+      const {lat, lon} = records.session;
+      this.base.session = {...this.base.session, lat, lon};
+    }
+    return this.shown;
+  }
+
+  private recordsFrom(
+    books: Books,
+    closing: 'finished' | 'discarded' | null,
+  ): SessionRecords {
+    const {weigher, plan, known} = this;
+    const dateOf = (at: number): number => weigher.log.dateOf(at);
+    const records = recordsOf(
+      this.base,
+      books,
+      {plan, now: weigher.now, dateOf},
+      closing,
+    );
+    const gone = [...known.values()].filter(
+      ({id}) => !records.loads.some(load => load.id === id),
+    );
+    if (!closing) {
+      records.loads.forEach(load => known.set(load.id, load));
+    }
+    return {
+      ...records,
+      loads: [
+        ...records.loads,
+        ...gone.map(load => ({...load, deleted: true})),
+      ],
+    };
   }
 }

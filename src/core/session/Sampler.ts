@@ -1,6 +1,4 @@
-import type {Draft, WeightSample} from '../records/types';
-import type {TankReading} from '../weighing/readings';
-import type {SessionCheckpoint} from './state';
+import type {Draft, EpochMs, Session, WeightSample} from '../records/types';
 
 export const SAMPLE_INTERVAL_S = 5;
 /** Out of applying mode only changes are kept, so a night in the shed stores nothing. */
@@ -11,21 +9,20 @@ export class Sampler {
   private waiting: Draft<WeightSample>[] = [];
   private readonly last: {slot: number; kg: number}[] = [];
 
-  constructor(private readonly checkpoint: SessionCheckpoint) {}
-
   offer(
+    session: Pick<Session, 'id' | 'startedAt'>,
     tankIndex: number,
-    atS: number,
-    {medianGrossKg, noiseKg}: TankReading,
+    {at, netKg, noiseKg}: {at: EpochMs; netKg: number; noiseKg: number},
+    applying: boolean,
   ): void {
-    const slot = Math.floor(atS / SAMPLE_INTERVAL_S);
+    const slot = Math.floor(
+      (at - session.startedAt) / (1000 * SAMPLE_INTERVAL_S),
+    );
     const last = this.last[tankIndex];
-    if (medianGrossKg === null || slot === last?.slot) {
+    if (slot === last?.slot) {
       return;
     }
-    const {session, tanks} = this.checkpoint;
-    const applying = session.state === 'applying';
-    const kg = Math.round(10 * (medianGrossKg - tanks[tankIndex].zeroKg)) / 10;
+    const kg = Math.round(10 * netKg) / 10;
     if (
       !applying &&
       last &&
@@ -40,7 +37,7 @@ export class Sampler {
       sessionId: session.id,
       tankIndex,
       kg,
-      at: session.startedAt + Math.round(atS * 1000),
+      at,
       mode: applying ? 'applying' : 'idle',
     });
   }

@@ -1,7 +1,7 @@
 import {sumOf} from '../collections';
 import {lotsInStock, type LotBalance} from '../inventory/lots';
 import type {MeasuredValues, Product} from '../records/types';
-import type {SessionRecords} from './opening';
+import type {SessionRecords} from './records';
 
 function measuredValues({
   session,

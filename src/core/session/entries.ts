@@ -1,20 +1,15 @@
-import type {Draft, LoadEvent} from '../records/types';
-import {takeEnd, typedEnd, weighEnd} from './endWeight';
+import type {LoadPart, Verdict} from '../log/entries';
+import type {Offer} from '../log/offers';
 import type {LiveSession} from './LiveSession';
-import {TAKE_OVER_OFFER_ID, type Offer} from './state';
-import type {Verdict} from './Answers';
-import {noteUnload, withdrawUnload} from './unloads';
+import {bagId} from './recordsOf';
+import type {Weigher} from './Weigher';
+
+export type {LoadPart, Verdict};
 
 /** Well past any tank, and short of a slip of several digits. */
 const MAX_TANK_KG = 100_000;
 export const TYPED_WEIGHT = {min: 0, max: MAX_TANK_KG};
 export const TYPED_LOAD = {min: 0.01, max: MAX_TANK_KG};
-
-/** One lot's share of a fill or an unload. Its id is made with the form, so a second tap adds nothing. */
-export type LoadPart = Pick<
-  LoadEvent,
-  'id' | 'lotId' | 'addedKg' | 'viaTender' | 'guessed'
->;
 
 export interface LoadEntry {
   tankIndex: number;
@@ -26,139 +21,126 @@ export interface LoadEntry {
   inStartWeight?: boolean;
   /** Whether an unload that the scale has not just seen came out earlier. Left out, the likelier is taken. */
   alreadyOut?: boolean;
-  overdraws?: boolean;
 }
 
+/** As the screen has it. */
 const findOffer = (
-  live: LiveSession,
+  weigher: Weigher,
   tankIndex: number,
-  id: number | null,
+  id: number,
 ): Offer | undefined =>
-  live.ledgers[tankIndex].offers.all.find(offer => offer.id === id);
+  weigher.books().tanks[tankIndex].offers.find(offer => offer.id === id);
 
-export function recordLoad(live: LiveSession, entry: LoadEntry): void {
-  const {checkpoint} = live;
-  const {session} = checkpoint;
-  const {tankIndex, parts, offerId} = entry;
-  const ledger = live.ledgers[tankIndex];
-  const kg = parts.reduce((sum, part) => sum + part.addedKg, 0);
-  const ids = parts.map(part => part.id);
-  const offer =
-    offerId === null && kg > 0 && !entry.inStartWeight
-      ? ledger.offers.matching(kg)
-      : findOffer(live, tankIndex, offerId);
-  if (
-    (offerId !== null && !offer) ||
-    checkpoint.loads.some(load => load.id === parts[0].id)
-  ) {
+/** An amount this close to the offer was confirmed from a screen that was a moment behind, and not typed. */
+const AS_OFFERED = 0.002;
+
+export function recordLoad(
+  {weigher}: LiveSession,
+  {tankIndex: tank, offerId, ...entry}: LoadEntry,
+): void {
+  const {parts, inStartWeight, alreadyOut} = entry;
+  const offer = offerId === null ? null : findOffer(weigher, tank, offerId);
+  const recorded = weigher
+    .books()
+    .taps.all('load')
+    .some(load => load.parts[0].id === parts[0].id);
+  if (offer === undefined || recorded) {
     return;
   }
-  if (offer) {
-    ledger.answers.acceptOffer(offer, kg, ids);
-    if (offer.id === TAKE_OVER_OFFER_ID) {
-      checkpoint.inferredLoadIds?.push(...ids);
-    }
-  } else if (kg > 0) {
-    ledger.answers.noteTypedFill(kg, ids, entry.inStartWeight ?? false);
-    live.flag('typedWeight');
-  } else {
-    noteUnload(ledger, -kg, {...entry, delivery: session.delivery});
-  }
-  const at = session.startedAt + Math.round(checkpoint.elapsedS * 1000);
-  checkpoint.loads = [
-    ...checkpoint.loads,
-    ...parts.map((part): Draft<LoadEvent> => ({
-      ...part,
-      sessionId: session.id,
-      tankIndex,
-      at,
-    })),
-  ];
-  if (kg > 0) {
-    ledger.state.assignment.lotId = parts[parts.length - 1].lotId;
-  }
-  if (entry.overdraws) {
-    live.flag('overdrawn');
-  }
-  // A fill that the scale missed changes what is left in the tank.
-  if (
-    !offer &&
-    kg > 0 &&
-    ledger.state.end &&
-    ledger.state.end.source !== 'typed'
-  ) {
-    takeEnd(ledger, weighEnd(ledger, live.scaleLive));
-  }
+  const kg = parts.reduce((sum, part) => sum + part.addedKg, 0);
+  const answers = offer && {
+    span: offer.span,
+    weighedKg: Math.abs(kg / offer.kg - 1) < AS_OFFERED ? kg : offer.kg,
+  };
+  weigher.say({
+    kind: 'load',
+    tank,
+    parts,
+    inStartWeight,
+    alreadyOut,
+    ...answers,
+  });
 }
 
 /** Returns the offer that it settled, if it was still waiting. */
 export function declineOffer(
-  live: LiveSession,
-  tankIndex: number,
+  weigher: Weigher,
+  tank: number,
   offerId: number,
   verdict: Verdict,
-): Offer | null {
-  const offer = findOffer(live, tankIndex, offerId);
+): Offer | undefined {
+  const offer = findOffer(weigher, tank, offerId);
   if (offer) {
-    live.ledgers[tankIndex].answers.declineOffer(offer, verdict);
+    weigher.say({kind: 'verdict', tank, span: offer.span, verdict});
   }
-  return offer ?? null;
+  return offer;
 }
 
-/** Takes back a fill or an unload that was recorded by mistake. */
-export function removeLoad(live: LiveSession, id: string): void {
-  const {checkpoint} = live;
-  const load = checkpoint.loads.find(
-    other => other.id === id && !other.deleted,
+/** Takes back a fill or an unload that was recorded by mistake, or a small rise that the summary took for a fill. */
+export function removeLoad(
+  {weigher, books, base}: LiveSession,
+  loadId: string,
+): void {
+  const bag = books.tanks
+    .flatMap(tank => tank.bags)
+    .find(
+      ({tankIndex, span}) =>
+        bagId(base.session.id, tankIndex, weigher.log.dateOf(span[1])) ===
+        loadId,
+    );
+  weigher.say(
+    bag
+      ? {
+          kind: 'verdict',
+          tank: bag.tankIndex,
+          span: bag.span,
+          verdict: 'notAFill',
+        }
+      : {kind: 'takeBack', loadId},
   );
-  if (!load) {
-    return;
-  }
-  live.deleteLoads([id]);
-  const ledger = live.ledgers[load.tankIndex];
-  if (load.addedKg > 0) {
-    ledger.answers.withdrawFill(load);
-  } else {
-    withdrawUnload(ledger, -load.addedKg);
-  }
 }
 
 /** A typed weight is the start weight until there is one, the end weight in the summary, else the present one. */
 export function typeWeight(
-  live: LiveSession,
-  tankIndex: number,
+  {weigher, standing}: LiveSession,
+  tank: number,
   netKg: number,
 ): void {
-  const {checkpoint} = live;
-  const ledger = live.ledgers[tankIndex];
-  if (checkpoint.finishing && ledger.netKg !== null) {
-    takeEnd(ledger, typedEnd(ledger, netKg, live.scaleLive));
-  } else {
-    ledger.assumeWeight(netKg);
-    ledger.state.weighedAtS = checkpoint.elapsedS;
-    ledger.state.end = checkpoint.finishing ? weighEnd(ledger, false) : null;
+  const {scaleLive} = weigher;
+  if (!scaleLive || !standing.finishing) {
+    weigher.say({kind: 'weight', tank, netKg, typed: true});
   }
-  live.flag('typedWeight');
+  if (standing.finishing) {
+    weigher.say({
+      kind: 'end',
+      tank,
+      source: 'typed',
+      ...(scaleLive && {netKg}),
+    });
+  }
 }
 
 export function typeStartWeight(
   live: LiveSession,
-  tankIndex: number,
+  tank: number,
   netKg: number,
 ): void {
-  const ledger = live.ledgers[tankIndex];
-  if (ledger.netKg === null) {
-    typeWeight(live, tankIndex, netKg);
+  if (live.books.tanks[tank].startKg === null) {
+    typeWeight(live, tank, netKg);
   } else {
-    ledger.setStart(netKg);
-    live.flag('typedWeight');
+    live.weigher.say({kind: 'startWeight', tank, netKg});
   }
 }
 
-export function acceptEstimate(live: LiveSession, tankIndex: number): void {
-  const ledger = live.ledgers[tankIndex];
-  const {end} = ledger.state;
-  if (end?.source === 'estimate') {
-    ledger.state.end = {...end, source: 'accepted'};
+export function acceptEstimate(
+  {weigher, books, standing}: LiveSession,
+  tank: number,
+): void {
+  if (
+    standing.finishing &&
+    !books.course.ends[tank] &&
+    books.tanks[tank].ending
+  ) {
+    weigher.say({kind: 'end', tank, source: 'accepted'});
   }
 }

@@ -22,7 +22,7 @@ export const FLAG_WORDS: Record<ShownFlag, {label: string; meaning: string}> = {
   takenOver: {
     label: 'Taken over',
     meaning:
-      'Another phone began this session. Its fills count once it has backed up.',
+      'Another phone began this session. What it had not backed up is taken in once it does.',
   },
   typedWeight: {
     label: 'Typed weight',
@@ -49,7 +49,13 @@ export const FLAG_WORDS: Record<ShownFlag, {label: string; meaning: string}> = {
   },
   partialArea: {
     label: 'Partial area',
-    meaning: 'Only part of the area was measured. The amount is not affected.',
+    meaning:
+      'Under half of the ground was measured, so the rate is over the whole field. The amount is not affected.',
+  },
+  revised: {
+    label: 'Revised',
+    meaning:
+      'What the scale showed after Save changed a weight. The line says how.',
   },
   corrected: {
     label: 'Corrected',

@@ -1,135 +1,148 @@
-import type {MonotonicMs} from '../ports/common';
-import type {
-  Draft,
-  EpochMs,
-  Equipment,
-  LoadEvent,
-  Scale,
-  Session,
-  TankAssignment,
-} from '../records/types';
+import type {Carried, PauseCause} from '../log/entries';
+import type {EpochMs} from '../records/types';
 import {LiveSession} from './LiveSession';
-import type {SessionCheckpoint, TankState} from './state';
+import {plainTankPlan} from './plan';
+import {newRecords, type NewSession, type SessionRecords} from './records';
+import {ProductMeters} from './ProductMeters';
+import {moveOf} from './view';
+import type {Weigher} from './Weigher';
 
-export type Calibration = Pick<Scale, 'tareOffsetsKg' | 'calibrationFactors'>;
-
-/** What the equipment's and the field's earlier sessions mean for a tank. */
-export type TankHistory = Pick<TankState, 'previous' | 'weighedAtS'>;
-
-export type TankPlan = TankHistory &
-  Pick<
-    TankAssignment,
-    'productId' | 'lotId' | 'targetRateKgPerHa' | 'rowShare'
-  >;
-
-interface SessionPlan {
-  id: string;
-  deviceId: string;
-  previousId: string | null;
-  fieldId: string;
-  startedAt: EpochMs;
-  equipment: Pick<Equipment, 'id' | 'type' | 'widthM'>;
-  scale: Calibration | null;
-  tanks: TankPlan[];
+/** What the log lacks of a session that a version with no log began. */
+export interface Legacy extends Pick<Carried, 'applyingS'> {
+  /** Each tank's last known weight, and then that weight with the rises that were waiting for an answer. */
+  weightsKg: number[][];
+  at: EpochMs;
 }
 
-export interface SessionRecords {
-  session: Draft<Session>;
-  tanks: Draft<TankAssignment>[];
-  loads: Draft<LoadEvent>[];
-}
+type Opening = Pick<
+  NewSession,
+  'id' | 'deviceId' | 'equipmentId' | 'fieldId' | 'productIds'
+>;
 
-export const zeroKgOf = (
-  scale: Calibration | null,
-  tankIndex: number,
-): number =>
-  scale
-    ? scale.tareOffsetsKg[tankIndex] * scale.calibrationFactors[tankIndex]
-    : 0;
-
-export const freshTank = (
-  assignment: Draft<TankAssignment>,
-  scale: Calibration | null,
-  {previous, weighedAtS}: TankHistory,
-): TankState => ({
-  assignment,
-  zeroKg: zeroKgOf(scale, assignment.tankIndex),
-  previous,
-  balance: null,
-  offers: [],
-  nextOfferId: 1,
-  riseUnseen: false,
-  expectedKg: 0,
-  drainedAtPauseKg: 0,
-  typed: false,
-  weighedAtS,
-  end: null,
-});
-
-export const UNSTARTED = {
-  elapsedS: 0,
-  applyingS: 0,
-  finishing: false,
-  pausedBy: null,
-};
+/** Their plan serves until the machine's and the products' records have been read. */
+const metersFor = (
+  {equipment, odometer}: Weigher,
+  {tanks}: SessionRecords,
+): ProductMeters =>
+  new ProductMeters(odometer, {
+    widthM: equipment.widthM,
+    fieldHa: 0,
+    tanks: tanks.map(tank =>
+      plainTankPlan(tank.productId, tank.targetRateKgPerHa, tank.rowShare ?? 1),
+    ),
+  });
 
 /** Picking the field and the equipment takes a session from draft to loading. */
 export function beginSession(
-  plan: SessionPlan,
-  nowMs: MonotonicMs,
+  weigher: Weigher,
+  opening: Opening,
+  carryOver: boolean,
 ): LiveSession {
-  const {id, deviceId, previousId, fieldId, startedAt, equipment, scale} = plan;
-  const session: SessionCheckpoint['session'] = {
-    id,
-    equipmentId: equipment.id,
-    fieldId,
-    state: 'loading',
-    deviceId,
-    previousId,
-    delivery: equipment.type === 'tender',
-    startedAt,
-    finishedAt: null,
-    lat: null,
-    lon: null,
-    measuredAreaHa: null,
-    typedAreaHa: null,
-    flags: [],
-    pauses: [],
-    measured: null,
-  };
-  const tanks = plan.tanks.map(
-    ({previous, weighedAtS, ...chosen}, tankIndex) => {
-      const weights = {startKg: null, endKg: null, unmeteredKg: 0};
-      const assignment = {
-        id: `${id}.${tankIndex}`,
-        sessionId: id,
-        tankIndex,
-        ...chosen,
-        ...weights,
-      };
-      return freshTank(assignment, scale, {previous, weighedAtS});
-    },
+  const startedAt = weigher.dateAt(weigher.nowMs);
+  const delivery = weigher.equipment.type === 'tender';
+  const records = newRecords(
+    {...opening, startedAt, delivery},
+    weigher.previous,
   );
-  return new LiveSession(
-    {...UNSTARTED, session, widthM: equipment.widthM, tanks, loads: []},
-    nowMs,
-  );
+  weigher.say({kind: 'start', sessionId: opening.id, carryOver});
+  return new LiveSession(weigher, records, metersFor(weigher, records));
 }
 
-/** Carries on a session that was not being recorded for a while. It never comes back applying. */
+/** Carries on a session that was not being recorded for a while, or not by this phone. It never comes back applying. */
 export function resumeSession(
-  checkpoint: SessionCheckpoint,
-  cause: 'appClosed' | 'takenOver',
-  now: {wallMs: EpochMs; monotonicMs: MonotonicMs},
+  weigher: Weigher,
+  records: SessionRecords,
+  cause: Exclude<PauseCause, 'scaleLost'>,
+  legacy: Legacy | null,
 ): LiveSession {
-  // Only the length of the break comes from the wall clock, and no amount depends on it.
-  const breakMs = Math.max(
-    0,
-    now.wallMs - checkpoint.session.startedAt - checkpoint.elapsedS * 1000,
-  );
-  const brokeOffAtMs = now.monotonicMs - breakMs;
-  const live = new LiveSession(checkpoint, brokeOffAtMs);
-  live.interrupt(cause, brokeOffAtMs);
-  live.advance(now.monotonicMs);
+  const {session, tanks, loads} = records;
+  const {log, nowMs} = weigher;
+  const now = weigher.dateAt(nowMs);
+  if (legacy) {
+    const at = Math.min(legacy.at, now - 10);
+    const carried = {
+      startKg: tanks.map(tank => tank.startKg),
+      unmeteredKg: tanks.map(tank => tank.unmeteredKg),
+      loads,
+      areaHa: session.measuredAreaHa ?? 0,
+      applyingS: legacy.applyingS,
+      pauses: session.pauses,
+    };
+    weigher.say(
+      {kind: 'start', sessionId: session.id, carryOver: false, carried},
+      at,
+    );
+    if (session.state === 'applying') {
+      weigher.say({kind: 'apply'}, at);
+    }
+    legacy.weightsKg.forEach((weightsKg, tank) =>
+      weightsKg.forEach((netKg, step) =>
+        weigher.say({kind: 'weight', tank, netKg, typed: false}, at + step),
+      ),
+    );
+  }
+  const live = new LiveSession(weigher, records, metersFor(weigher, records));
+  const brokeOffAt =
+    cause === 'appClosed' ? Math.min(now, (log.ownLastAt ?? now) + 1000) : now;
+  live.interrupt(cause, nowMs - (now - brokeOffAt));
+  if (cause === 'takenOver') {
+    live.reopen();
+  }
   return live;
+}
+
+/** Ends the open session where its work moved to another field, and opens that field's from the same moment. */
+export function splitSession(
+  live: LiveSession,
+  {id, fieldId}: Pick<Opening, 'id' | 'fieldId'>,
+): {closed: SessionRecords; live: LiveSession} {
+  const {weigher, base} = live;
+  const at = moveOf(live)?.at;
+  if (at === undefined) {
+    throw new Error('The work no longer seems to have left this field.');
+  }
+  const moving = live.records.loads
+    .filter(load => !load.deleted)
+    .map(load => load.id);
+  const first = live.closedRecords('finished', weigher.booksUntil(at));
+  const closed = {
+    ...first,
+    session: {...first.session, typedAreaHa: null},
+    loads: first.loads.filter(
+      load => !load.deleted || !moving.includes(load.id),
+    ),
+  };
+  weigher.say({
+    kind: 'start',
+    sessionId: id,
+    carryOver: true,
+    span: [at, at],
+    splits: base.session.id,
+  });
+  weigher.recall({previous: closed});
+  const {deviceId, equipmentId, delivery} = base.session;
+  const productIds = base.tanks.map(tank => tank.productId);
+  const opening = {id, deviceId, equipmentId, fieldId, delivery, productIds};
+  const records = newRecords(
+    {...opening, startedAt: weigher.log.dateOf(at)},
+    closed,
+  );
+  return {closed, live: new LiveSession(weigher, records, live.meters)};
+}
+
+/** Says in the log that the session is saved. It stays open until `forget` is called, once its records are stored. */
+export function closeSession(
+  live: LiveSession,
+  state: 'finished' | 'discarded',
+): SessionRecords {
+  const records = live.closedRecords(state);
+  live.weigher.say({kind: 'close', sessionId: records.session.id});
+  return records;
+}
+
+export function forgetSession(weigher: Weigher, closed: SessionRecords): void {
+  weigher.open = null;
+  weigher.recall({
+    previous: {...closed, loads: closed.loads.filter(load => !load.deleted)},
+  });
 }

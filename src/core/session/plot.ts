@@ -1,6 +1,6 @@
 import type {WeightSample} from '../records/types';
 import {SAMPLE_INTERVAL_S} from './Sampler';
-import type {SessionRecords} from './opening';
+import type {SessionRecords} from './records';
 
 /** Samples come every 5 s while applying, so a longer wait than this is a gap in the record. */
 const MAX_SAMPLE_WAIT_MS = 3 * SAMPLE_INTERVAL_S * 1000;

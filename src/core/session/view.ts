@@ -1,15 +1,28 @@
-import type {Draft, LoadEvent, TankAssignment} from '../records/types';
-import {MIN_FILL_KG} from '../weighing/StopWatcher';
+import {lastOf, sum} from '../log/arithmetic';
+import type {EndSource, PauseCause} from '../log/entries';
+import {MIN_FILL_KG} from '../log/labels';
+import type {Offer} from '../log/offers';
+import {sameGround, type Move} from '../log/places';
+import type {Books} from '../log/reckon';
+import type {
+  Draft,
+  EpochMs,
+  LoadEvent,
+  OpenState,
+  Session,
+  TankAssignment,
+} from '../records/types';
 import type {Advice} from './advice';
-import {saveBlock, type SaveBlock} from './closing';
-import {endKgOf} from './endWeight';
 import type {LiveSession} from './LiveSession';
-import {plannedColumns} from './plan';
-import type {EndWeight, Offer, SessionCheckpoint} from './state';
-import type {TankLedger} from './TankLedger';
-import {fallenKg, roadSagKg} from './unmetered';
+import {areaHaOf, hectares} from './recordsOf';
+import type {Weigher} from './Weigher';
 
-export interface OfferView extends Offer {
+/** A rise that has not grown for this long has ended, whether or not the weight is still. */
+const ENDED_MS = 6000;
+
+export interface OfferView extends Omit<Offer, 'span'> {
+  /** When the weight began to change. */
+  at: EpochMs;
   /** False while the weight is still going up. */
   settled: boolean;
 }
@@ -26,95 +39,251 @@ export interface TankView {
   /** Recorded unloads that the scale has yet to see. The end weight allows for them. */
   toUnloadKg: number;
   previousProductId: string | null;
-  end: {kg: number; source: EndWeight['source']; ageS: number} | null;
+  end: {kg: number; source: EndSource | 'estimate'; ageS: number} | null;
 }
 
+/** Work that seems to have gone on in another field. */
+export interface MoveView {
+  at: EpochMs;
+  cause: Move['cause'];
+  /** On the summary: each tank's amount and the area, before that moment and after. */
+  parts: {appliedKg: number[]; areaHa: number | null}[] | null;
+}
+
+export type SaveBlock = 'offer' | 'endWeight' | 'move';
+
 /** All that the screens show of an open session. */
-export interface SessionView
-  extends
-    Advice,
-    Pick<SessionCheckpoint, 'session' | 'widthM' | 'finishing' | 'pausedBy'> {
+export interface SessionView extends Advice {
+  session: Omit<Draft<Session>, 'state'> & {state: OpenState};
+  widthM: number | null;
+  /** Finish field has been tapped, and the summary is open. */
+  finishing: boolean;
+  pausedBy: PauseCause | null;
   applyingS: number;
   scaleLive: boolean;
   tanks: TankView[];
   /** Empty while applying, when a rise is remembered but not shown. */
   offers: OfferView[];
   loads: Draft<LoadEvent>[];
+  move: MoveView | null;
+  /** The field of the machine's last session, if that was saved. */
+  lastFieldId: string | null;
   saveBlock: SaveBlock | null;
 }
 
-const usedKgOf = (live: LiveSession, index: number): number =>
-  Math.max(
-    0,
-    live.ledgers[index].usedKg(live.addedKg(index)) -
-      roadSagKg(live.ledgers[index], live.checkpoint.session.delivery),
-  );
+/** What the screens show of a machine with no field open. */
+export interface IdleView {
+  /** Gone from each tank since the last field, while the phone was listening. */
+  fallenKg: number[];
+  /** Zeros that seem to have moved. */
+  offers: OfferView[];
+}
 
-function tankView(live: LiveSession, ledger: TankLedger): TankView {
-  const {assignment, typed, expectedKg, previous, end, weighedAtS} =
-    ledger.state;
-  const endKg = endKgOf(ledger);
-  const unseenKg = expectedKg - (ledger.tracker.balance?.riseKg ?? 0);
-  const ageS =
-    end?.source === 'estimate'
-      ? Math.floor(live.checkpoint.elapsedS - weighedAtS)
-      : 0;
+/** Where product that left between two fields most likely went. */
+function likelyFate(
+  {span, unseen, tankIndex}: Offer,
+  books: Books,
+  {previous}: Weigher,
+): Offer['likely'] {
+  const {ground, pasts} = books;
+  if (ground.workedM(...span) > 0 && !unseen) {
+    return books.previous && sameGround(ground, [-Infinity, span[0]], span)
+      ? 'lastField'
+      : 'applied';
+  }
+  if (unseen && previous?.session.flags.includes('estimatedEnd')) {
+    return 'lastField';
+  }
+  const emptied = pasts[tankIndex].weights.some(
+    ({at, netKg}) => at >= span[1] && netKg < MIN_FILL_KG,
+  );
+  return emptied || (!unseen && !ground.legsIn(...span).length)
+    ? 'unload'
+    : 'applied';
+}
+
+export function offersOf(
+  weigher: Weigher,
+  books = weigher.books(),
+): OfferView[] {
+  const {reading, standing} = weigher.segment;
+  return books.tanks.flatMap(tank =>
+    tank.offers.map(offer => {
+      const {span, kind, tankIndex, ...rest} = offer;
+      return {
+        ...rest,
+        kind,
+        tankIndex,
+        likely:
+          kind === 'fall' ? likelyFate(offer, books, weigher) : offer.likely,
+        at: weigher.log.dateOf(span[0]),
+        settled:
+          !weigher.scaleLive ||
+          !standing ||
+          !!reading?.tanks[tankIndex]?.level ||
+          weigher.now - span[1] > ENDED_MS,
+      };
+    }),
+  );
+}
+
+export function idleView(weigher: Weigher): IdleView {
+  const books = weigher.books();
+  const offers = offersOf(weigher, books);
+  const fall = (tank: number): OfferView | undefined =>
+    offers.find(
+      ({kind, tankIndex, likely, unseen}) =>
+        kind === 'fall' && tankIndex === tank && !unseen && likely !== 'unload',
+    );
   return {
-    assignment: {
-      ...assignment,
-      ...plannedColumns(
-        live.survey.meters.plan.tanks[assignment.tankIndex],
-        usedKgOf(live, assignment.tankIndex),
-      ),
-    },
-    typedKg: typed ? ledger.netKg : null,
-    addedKg: live.addedKg(assignment.tankIndex),
-    unseenKg:
-      (ledger.state.neverSeenKg ?? 0) +
-      (live.scaleLive && unseenKg > MIN_FILL_KG ? unseenKg : 0),
-    fallenKg:
-      end?.source === 'estimate' || end?.absolute
-        ? 0
-        : Math.round(fallenKg(ledger)),
-    toUnloadKg:
-      ledger.toUnloadKg > MIN_FILL_KG ? Math.round(ledger.toUnloadKg) : 0,
-    previousProductId: previous?.productId ?? null,
-    end: end && endKg !== null ? {kg: endKg, source: end.source, ageS} : null,
+    fallenKg: books.tanks.map((_, tank) => Math.round(-(fall(tank)?.kg ?? 0))),
+    offers: offers.filter(
+      ({kind, likely}) => kind === 'jump' && likely === 'zeroMoved',
+    ),
   };
 }
 
-export function adviceOf(live: LiveSession): Advice {
-  const {flags, measuredAreaHa, delivery} = live.checkpoint.session;
-  return live.survey.meters.advise({
-    tanks: live.ledgers.map((ledger, index) => ({
-      heldKg: ledger.netKg,
-      usedKg: usedKgOf(live, index),
-    })),
-    coveredHa: flags.includes('partialArea') ? null : measuredAreaHa,
+export function adviceOf({
+  books,
+  records,
+  meters,
+  weigher,
+  applying,
+  plan,
+}: LiveSession): Advice {
+  const {flags, measuredAreaHa, delivery} = records.session;
+  const {ground, pasts} = books;
+  // The books are made up only now and then. Work since then has gone at the rate of the work before it.
+  const {workedM} = weigher.log.timeline.work;
+  const aheadM = applying
+    ? sum(workedM.slice(ground.workedBeforeM.length - 1), metres => metres)
+    : 0;
+  return meters.advise({
+    tanks: books.tanks.map(({ending, usedKg}, tank) => {
+      const last = lastOf(pasts[tank].changes);
+      const lastM =
+        last?.place === 'way' ? ground.workedM(last.fromAt, last.toAt) : 0;
+      const aheadKg =
+        lastM > aheadM ? Math.max(0, (-last!.kg * aheadM) / lastM) : 0;
+      return {
+        heldKg: ending && ending.kg + ending.toUnloadKg - aheadKg,
+        usedKg: usedKg + aheadKg,
+      };
+    }),
+    coveredHa:
+      measuredAreaHa === null || flags.includes('partialArea')
+        ? null
+        : measuredAreaHa + hectares(aheadM, plan.widthM),
     delivery,
   });
 }
 
-export function sessionView(live: LiveSession): SessionView {
-  const {session, widthM, finishing, pausedBy, applyingS, loads} =
-    live.checkpoint;
-  const offersOf = ({offers, state, tracker}: TankLedger): OfferView[] =>
-    offers.all.map(offer => ({
-      ...offer,
-      settled:
-        offer.id !== state.nextOfferId || tracker.steady || !live.scaleLive,
-    }));
+export function moveOf(live: LiveSession): Move | null {
+  const {books, standing, plan, weigher, base} = live;
+  return base.session.delivery
+    ? null
+    : live.moves.moveIn(books, plan, weigher.now, standing.finishing);
+}
+
+const partsByBooks = new WeakMap<Books, MoveView['parts']>();
+
+function moveView(live: LiveSession): MoveView | null {
+  const {books, weigher, plan, standing} = live;
+  const move = moveOf(live);
+  if (move && standing.finishing && !partsByBooks.has(books)) {
+    const first = weigher.booksUntil(move.at);
+    const [firstHa, allHa] = [first, books].map(each =>
+      areaHaOf(each, plan.widthM),
+    );
+    partsByBooks.set(books, [
+      {appliedKg: first.tanks.map(tank => tank.usedKg), areaHa: firstHa},
+      {
+        appliedKg: books.tanks.map(
+          ({usedKg}, tank) => usedKg - first.tanks[tank].usedKg,
+        ),
+        areaHa: allHa && allHa - (firstHa ?? 0),
+      },
+    ]);
+  }
+  return (
+    move && {
+      at: weigher.log.dateOf(move.at),
+      cause: move.cause,
+      parts: partsByBooks.get(books) ?? null,
+    }
+  );
+}
+
+function tankView(
+  {books, records, standing, weigher}: LiveSession,
+  index: number,
+): TankView {
+  const {ending, unseenKg, fallenKg} = books.tanks[index];
+  const {ends, overtaken} = books.course;
+  const assignment = records.tanks[index];
+  const source = ends[index]?.source ?? (overtaken ? 'settled' : 'estimate');
+  const ageS =
+    source === 'estimate' && ending
+      ? Math.max(0, Math.floor((weigher.now - ending.weight.at) / 1000))
+      : 0;
+  const toUnloadKg = Math.round(ending?.toUnloadKg ?? 0);
   return {
-    session: {...session},
-    widthM,
+    assignment: {...assignment, endKg: null},
+    typedKg:
+      ending?.weight.given && !weigher.scaleLive
+        ? ending.kg + toUnloadKg
+        : null,
+    addedKg: sum(records.loads, load =>
+      load.tankIndex === index && !load.deleted ? load.addedKg : 0,
+    ),
+    unseenKg: unseenKg > MIN_FILL_KG ? unseenKg : 0,
+    fallenKg: standing.finishing && source === 'estimate' ? 0 : fallenKg,
+    toUnloadKg: toUnloadKg > MIN_FILL_KG ? toUnloadKg : 0,
+    previousProductId: weigher.previous?.tanks[index]?.productId ?? null,
+    end:
+      standing.finishing && assignment.endKg !== null
+        ? {kg: assignment.endKg, source, ageS: weigher.scaleLive ? 0 : ageS}
+        : null,
+  };
+}
+
+/** Why the session cannot be saved yet, if it cannot. */
+export function saveBlock(live: LiveSession): SaveBlock | null {
+  const {tanks, course} = live.books;
+  if (tanks.some(tank => tank.offers.length)) {
+    return 'offer';
+  }
+  const ended = tanks.every(
+    ({ending}, tank) => ending && (course.ends[tank] || course.overtaken),
+  );
+  return ended ? moveOf(live) && 'move' : 'endWeight';
+}
+
+export function sessionView(live: LiveSession): SessionView {
+  const {weigher, records, books, standing} = live;
+  const {state, finishing, pausedBy, spells} = standing;
+  const {startAt, start} = books.course;
+  const {now} = weigher;
+  const applyingMs = sum(
+    spells,
+    spell => Math.min(now, spell.toAt) - Math.max(startAt, spell.fromAt),
+  );
+  return {
+    session: {...records.session, state},
+    widthM: live.plan.widthM,
     finishing,
     pausedBy,
-    applyingS: Math.floor(applyingS),
-    scaleLive: live.scaleLive,
-    tanks: live.ledgers.map(ledger => tankView(live, ledger)),
+    applyingS: Math.floor((start.carried?.applyingS ?? 0) + applyingMs / 1000),
+    scaleLive: weigher.scaleLive,
+    tanks: records.tanks.map((_, index) => tankView(live, index)),
     ...adviceOf(live),
-    offers: live.applying ? [] : live.ledgers.flatMap(offersOf),
-    loads: loads.filter(load => !load.deleted),
+    offers: state === 'applying' ? [] : offersOf(weigher, books),
+    loads: records.loads.filter(load => !load.deleted),
+    move: moveView(live),
+    lastFieldId:
+      weigher.previous?.session.state === 'finished'
+        ? weigher.previous.session.fieldId
+        : null,
     saveBlock: saveBlock(live),
   };
 }

@@ -8,7 +8,7 @@ export const MAX_PAGE_RECORDS = 1000;
 export const PAGE_BYTES = 1024 * 1024;
 
 /** Written all day, so they start no backup of their own. */
-export const BULK_TABLES: TableName[] = ['samples'];
+export const BULK_TABLES: TableName[] = ['logPages', 'samples'];
 /** Their records are never edited in parts, so the later version replaces the whole. */
 export const WHOLE_TABLES: TableName[] = [...BULK_TABLES, 'harvestRecords'];
 

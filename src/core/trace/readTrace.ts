@@ -1,9 +1,14 @@
+import type {IndicatorState} from '../indicators/IndicatorReader';
 import {MAX_TANKS} from '../records/tables';
 
 export interface TraceSetup {
   widthM: number | null;
   /** Each of two tanks feeds half the rows. */
   halves: boolean;
+  /** For an indicator that sends none. */
+  unit?: 'lb' | 'kg';
+  /** What the phone knew of its indicator when the recording began. */
+  indicator?: Partial<IndicatorState>;
   tanks: {
     product: string;
     targetKgPerHa: number | null;
@@ -12,9 +17,16 @@ export interface TraceSetup {
   }[];
 }
 
-const BUTTONS = ['start', 'apply', 'pause', 'finish'] as const;
+const BUTTONS = ['start', 'apply', 'pause', 'finish', 'relaunch'] as const;
+/** The year 5138, in milliseconds. */
+const MAX_T = 1e14;
 
-export type TraceButton = (typeof BUTTONS)[number];
+export interface TraceTap {
+  type: 'tap';
+  button: (typeof BUTTONS)[number];
+  /** With "start": the area on record for the field. */
+  fieldHa?: number | null;
+}
 
 export type TraceEvent = {t: number} & (
   | {type: 'frame'; seq: number; raw: number[]; stable: boolean}
@@ -25,7 +37,8 @@ export type TraceEvent = {t: number} & (
       accuracyM: number;
       speedMps: number | null;
     }
-  | {type: 'tap'; button: TraceButton}
+  | {type: 'bytes'; bytes: Uint8Array}
+  | TraceTap
 );
 
 type Fields = Record<string, unknown>;
@@ -56,10 +69,22 @@ function parseObject(line: string): Fields {
 }
 
 export function readSetup(line: string): TraceSetup {
-  const {type, widthM = null, halves = false, tanks} = parseObject(line);
+  const {
+    type,
+    widthM = null,
+    halves = false,
+    unit,
+    indicator,
+    tanks,
+  } = parseObject(line);
   expect(type === 'setup', 'type', '"setup" on the first line');
   expect(isPositiveOrNull(widthM), 'widthM', 'a number above 0, or null');
   expect(typeof halves === 'boolean', 'halves', 'true or false');
+  expect(
+    [undefined, 'lb', 'kg'].includes(unit as string),
+    'unit',
+    '"lb" or "kg"',
+  );
   expect(
     Array.isArray(tanks) && tanks.length >= 1 && tanks.length <= MAX_TANKS,
     'tanks',
@@ -80,6 +105,8 @@ export function readSetup(line: string): TraceSetup {
   return {
     widthM,
     halves,
+    unit,
+    indicator,
     tanks: (tanks as Fields[]).map(readTank),
   } as TraceSetup;
 }
@@ -87,7 +114,7 @@ export function readSetup(line: string): TraceSetup {
 export function readEvent(line: string, tankCount: number): TraceEvent {
   const event = parseObject(line);
   const {t, type} = event;
-  expect(isNumber(t), 't', 'a number of milliseconds');
+  expect(isWithin(t, MAX_T), 't', 'a number of milliseconds, up to 1e14');
   if (type === 'frame') {
     const {seq, raw, stable} = event;
     expect(Number.isInteger(seq), 'seq', 'a whole number');
@@ -107,10 +134,25 @@ export function readEvent(line: string, tankCount: number): TraceEvent {
       'speedMps',
       'a number, or null',
     );
-  } else {
-    expect(type === 'tap', 'type', '"frame", "fix" or "tap"');
+  } else if (type === 'bytes') {
+    const {hex} = event;
     expect(
-      BUTTONS.includes(event.button as TraceButton),
+      typeof hex === 'string' && /^([\da-f]{2})*$/i.test(hex),
+      'hex',
+      'pairs of hexadecimal digits',
+    );
+    event.bytes = Uint8Array.from(hex.match(/../g) ?? [], pair =>
+      parseInt(pair, 16),
+    );
+  } else {
+    expect(type === 'tap', 'type', '"frame", "bytes", "fix" or "tap"');
+    expect(
+      isPositiveOrNull(event.fieldHa ?? null) || event.fieldHa === 0,
+      'fieldHa',
+      'a number of hectares',
+    );
+    expect(
+      BUTTONS.includes(event.button as TraceTap['button']),
       'button',
       `one of ${BUTTONS.join(', ')}`,
     );

@@ -38,8 +38,11 @@ export class MotionJudge {
       this.shaking = atMs - (this.shakenSinceMs ?? atMs) >= MIN_SHAKING_MS;
     }
     if (ground === 'moving') {
+      // A scale that reads in steps is damped, and may seem calm at any speed.
       return (
-        this.shakenSinceMs === null && atMs - this.calmedAtMs < LOCATION_LAG_MS
+        !tanks.some(tank => tank.stepKg) &&
+        this.shakenSinceMs === null &&
+        atMs - this.calmedAtMs < LOCATION_LAG_MS
       );
     }
     return ground === 'standing' || !this.shaking;

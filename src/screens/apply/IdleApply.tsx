@@ -13,6 +13,7 @@ import {productsOn} from '../../database/tankProducts';
 import {useCatalog} from '../session/useSessionNames';
 import ApplyHeader from './ApplyHeader';
 import EquipmentSwitch from './EquipmentSwitch';
+import IdleBanners from './IdleBanners';
 import OtherPhoneBanner from './OtherPhoneBanner';
 import {useFirstSteps} from './useFirstSteps';
 
@@ -63,6 +64,7 @@ const IdleApply = (): ReactElement => {
       <ApplyHeader title={equipment.name} subtitle="No field open" />
       {steps && <Banner icon="sprout" {...steps} />}
       <OtherPhoneBanner />
+      <IdleBanners tankLabels={equipment.tankLabels} />
       <TankCards products={products ?? []} />
       <LinkBanner onTypeWeights={steps ? undefined : start} />
       <EquipmentSwitch selectedId={equipment.id} />

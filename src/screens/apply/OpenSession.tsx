@@ -12,6 +12,7 @@ import LoadDialogs, {type LoadRequest} from '../loads/LoadDialogs';
 import OfferBanner from '../loads/OfferBanner';
 import {useCatalog, useSessionNames} from '../session/useSessionNames';
 import ApplyHeader from './ApplyHeader';
+import MoveBanner from './MoveBanner';
 import ProductFigures from './ProductFigures';
 import ResumeBanner from './ResumeBanner';
 import SessionControls from './SessionControls';
@@ -106,12 +107,13 @@ const OpenSession = ({session}: Props): ReactElement => {
               tanks={tanks}
               onUnloaded={() => setRequest({kind: 'unload'})}
             />
-          )}{' '}
+          )}
           <OfferBanner
             settledOnly
             tanks={tanks}
-            onPress={() => setRequest({kind: 'fill'})}
+            onPress={() => setRequest({kind: 'answer'})}
           />
+          <MoveBanner fieldName={names.fieldName} />
           <UnevenBanner tanks={tanks} />
         </BannerSlot>
         {filling ? (
@@ -123,7 +125,7 @@ const OpenSession = ({session}: Props): ReactElement => {
       <LoadDialogs
         tanks={tanks}
         request={request}
-        onDone={() => setRequest(null)}
+        onRequest={setRequest}
         unasked={!typing}
       />
       {typing && (

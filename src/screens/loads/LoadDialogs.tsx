@@ -3,12 +3,13 @@ import {useState, type ReactElement} from 'react';
 import Segmented from '../../components/Segmented';
 import {useFarm} from '../../contexts';
 import {twinOf} from '../../core/loads/together';
+import type {OfferView} from '../../core/session/view';
 import {useRecording} from '../apply/useRecording';
-import type {TankNames} from '../session/useSessionNames';
+import {useCatalog, type TankNames} from '../session/useSessionNames';
 import FillingDialog from './FillingDialog';
-import JumpDialog from './JumpDialog';
 import OfferDialog from './OfferDialog';
 import {offerKey} from './offerWords';
+import QuestionDialog from './QuestionDialog';
 import TypedLoadDialog from './TypedLoadDialog';
 
 const MODES = [
@@ -20,14 +21,15 @@ const MODES = [
 type LoadMode = (typeof MODES)[number]['value'];
 
 export interface LoadRequest {
-  kind: 'fill' | 'unload';
+  /** 'answer' is for what is on offer. 'fill' is too, unless there is no scale to weigh one. */
+  kind: 'fill' | 'unload' | 'answer';
 }
 
 interface Props {
   tanks: TankNames[];
   /** What the operator has asked for, if anything. */
   request: LoadRequest | null;
-  onDone: () => void;
+  onRequest: (request: LoadRequest | null) => void;
   /** A settled offer may come up by itself. */
   unasked: boolean;
 }
@@ -36,7 +38,7 @@ interface Props {
 const LoadDialogs = ({
   tanks,
   request,
-  onDone,
+  onRequest,
   unasked,
 }: Props): ReactElement | null => {
   const {recorder} = useFarm();
@@ -45,11 +47,16 @@ const LoadDialogs = ({
     offers = [],
     scaleLive,
     oneProduct,
+    finishing,
+    lastFieldId,
   } = useRecording(({view}) => ({
     offers: view.offers,
     scaleLive: view.scaleLive,
     oneProduct: view.products.length === 1,
+    finishing: view.finishing,
+    lastFieldId: view.lastFieldId,
   })) ?? {};
+  const lastField = useCatalog().data?.fields.get(lastFieldId ?? '');
   const [postponed, setPostponed] = useState<string[]>([]);
   const [shownKey, setShownKey] = useState<string | null>(null);
   const [mode, setMode] = useState<LoadMode | null>(null);
@@ -64,7 +71,13 @@ const LoadDialogs = ({
   // The lot is asked only when nothing is flowing, and a half-typed form is not pushed aside.
   const flowing = !stopped && offers.some(each => !each.settled);
   const onStopped = flowing ? () => setStopped(true) : undefined;
-  const waiting = request?.kind === 'fill' && (mode ?? 'weigh') === 'weigh';
+  const waiting =
+    request?.kind === 'answer' ||
+    (request?.kind === 'fill' &&
+      (mode ?? (scaleLive ? 'weigh' : 'type')) === 'weigh');
+  // Somebody on the frame will most likely get off again, and then there is nothing to ask.
+  const pressing = (each: OfferView): boolean =>
+    !!finishing || each.likely !== 'notAFill';
   const offer =
     offers.find(each => offerKey(each) === shownKey) ??
     offers.find(
@@ -72,7 +85,10 @@ const LoadDialogs = ({
         !flowing &&
         (request
           ? waiting
-          : focused && unasked && !postponed.includes(offerKey(each))),
+          : focused &&
+            unasked &&
+            pressing(each) &&
+            !postponed.includes(offerKey(each))),
     );
   const key = offer ? offerKey(offer) : null;
   if (key !== shownKey) {
@@ -88,12 +104,14 @@ const LoadDialogs = ({
     setShownKey(null);
     setMode(null);
     setStopped(false);
-    onDone();
+    onRequest(null);
   };
 
   if (offer) {
-    const Question = offer.kind === 'jump' ? JumpDialog : OfferDialog;
-    const twin = oneProduct && !apart ? twinOf(offers, offer) : undefined;
+    const isFill = offer.likely === 'fill';
+    const Question = isFill ? OfferDialog : QuestionDialog;
+    const twin =
+      (oneProduct || !isFill) && !apart ? twinOf(offers, offer) : undefined;
     const later = (): void => close(offers.map(offerKey));
     return (
       <Question
@@ -111,6 +129,11 @@ const LoadDialogs = ({
             />
           )
         }
+        lastFieldName={lastField?.name ?? null}
+        onUnloaded={() => {
+          close(offers.map(offerKey));
+          onRequest({kind: 'unload'});
+        }}
         onApart={() => setApart(true)}
         onRecorded={() => close()}
         onDecline={verdict => {

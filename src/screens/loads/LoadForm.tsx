@@ -71,12 +71,10 @@ const LoadForm = ({
 
   const record = (): Promise<unknown> => {
     const [own, twins] = twin ? dealParts(parts, kg! - twin.kg) : [parts];
-    const overdrawn = {overdraws: overdraws.length > 0};
     const written = Promise.all([
-      recorder.recordLoad({...entry, ...overdrawn, parts: own}),
+      recorder.recordLoad({...entry, parts: own}),
       twin &&
         recorder.recordLoad({
-          ...overdrawn,
           tankIndex: twin.tankIndex,
           offerId: twin.id,
           parts: twins,

@@ -6,7 +6,7 @@ import Row from '../../components/Row';
 import {useForm} from '../../components/useForm';
 import {numberInput} from '../../core/forms';
 import {TYPED_LOAD} from '../../core/session/entries';
-import type {Verdict} from '../../core/session/Answers';
+import type {Verdict} from '../../core/session/entries';
 import type {OfferView} from '../../core/session/view';
 import type {TankNames} from '../session/useSessionNames';
 import LoadForm from './LoadForm';

@@ -13,19 +13,15 @@ const FinishSummary = ({
   const view = useRecording(status => status.view);
   // Saving ends the session a moment before this page is left.
   const [closing, setClosing] = useState<typeof view>(null);
-  const [sessionId] = useState(view?.session.id);
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        if (
-          sessionId &&
-          recorder.store.getState().status?.view.session.id === sessionId
-        ) {
+        if (recorder.store.getState().status?.view.finishing) {
           void recorder.reopen();
         }
       }),
-    [navigation, recorder, sessionId],
+    [navigation, recorder],
   );
 
   const shown = view ?? closing;

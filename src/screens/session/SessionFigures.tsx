@@ -5,7 +5,7 @@ import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import {useSettings} from '../../contexts';
 import {FLAG_WORDS, shownFlags} from '../../core/session/flags';
-import type {SessionRecords} from '../../core/session/opening';
+import type {SessionRecords} from '../../core/session/records';
 import {sessionTotals, withAddedKg} from '../../core/session/totals';
 import {areaUnitOf, formatIn, formatTyped} from '../../core/units';
 import {useOverdrawing} from '../inventory/useOverdrawing';
@@ -44,7 +44,7 @@ const SessionFigures = ({
     names.field?.areaHa ?? Infinity,
   );
   const leavesOut =
-    area.basis === 'measured' && tanks.some(tank => tank.unmeteredKg > 0);
+    area.basis === 'measured' && tanks.some(tank => tank.unmeteredKg > 1);
   const flags = shownFlags(session, false, useOverdrawing(session));
   return (
     <>
@@ -92,7 +92,7 @@ const SessionFigures = ({
           />
           {leavesOut && (
             <AppText variant="caption">
-              The rate counts only what went out while applying.
+              The rate leaves out what went on ground that was not measured.
             </AppText>
           )}
         </Card>

@@ -9,6 +9,8 @@ import Touchable from '../../components/Touchable';
 interface Props {
   label: string;
   detail?: string;
+  /** What hindsight did to the amount. */
+  note?: string;
   amount: string;
   strong?: boolean;
   /** What a tap on the line does; `label` is read out. */
@@ -18,6 +20,7 @@ interface Props {
 const SumLine = ({
   label,
   detail,
+  note,
   amount,
   strong,
   action,
@@ -34,6 +37,7 @@ const SumLine = ({
           {action && <Icon name={action.icon} size={18} color={primary} />}
         </View>
         {!!detail && <AppText variant="caption">{detail}</AppText>}
+        {!!note && <AppText variant="caption">{note}</AppText>}
       </View>
       <AppText variant={variant} style={styles.amount}>
         {amount}

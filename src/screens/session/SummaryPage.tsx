@@ -14,6 +14,7 @@ import LoadDialogs, {type LoadRequest} from '../loads/LoadDialogs';
 import OfferBanner from '../loads/OfferBanner';
 import DiscardDialog from './DiscardDialog';
 import SessionFigures from './SessionFigures';
+import SplitProposal from './SplitProposal';
 import SummaryDoubts from './SummaryDoubts';
 import SummaryEditDialog, {type SummaryEdit} from './SummaryEditDialog';
 import {useCatalog, useSessionNames} from './useSessionNames';
@@ -80,8 +81,9 @@ const SummaryPage = ({
       <WriteFailureBanner />
       <OfferBanner
         tanks={names.tanks}
-        onPress={() => setRequest({kind: 'fill'})}
+        onPress={() => setRequest({kind: 'answer'})}
       />
+      {view.move && <SplitProposal move={view.move} names={names} />}
       <SummaryDoubts
         view={view}
         names={names.tanks}
@@ -123,7 +125,7 @@ const SummaryPage = ({
       <LoadDialogs
         tanks={names.tanks}
         request={request}
-        onDone={() => setRequest(null)}
+        onRequest={setRequest}
         unasked={!edit && !discarding}
       />
       {edit && (

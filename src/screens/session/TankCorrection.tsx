@@ -14,7 +14,7 @@ import {lotTitle, type LotBalance} from '../../core/inventory/lots';
 import {drawnKg} from '../../core/loads/overdraws';
 import type {Product} from '../../core/records/types';
 import {nameOf} from '../../core/reports/report';
-import type {SessionRecords} from '../../core/session/opening';
+import type {SessionRecords} from '../../core/session/records';
 import {formatWeight} from '../../core/units';
 import TenderChoice from '../loads/TenderChoice';
 import type {Correction} from './useCorrection';

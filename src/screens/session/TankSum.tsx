@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import type {IconName} from '../../components/glyphs';
 import {useColors} from '../../components/theme';
 import type {Draft, LoadEvent, TankAssignment} from '../../core/records/types';
+import {noteWords} from '../../core/session/noteWords';
 import {roundedSum} from '../../core/session/roundedSum';
 import {formatIn, fromUnit} from '../../core/units';
 import SumLine from './SumLine';
@@ -33,12 +34,14 @@ const TankSum = ({
   children,
 }: Props): ReactElement => {
   const {outline} = useColors();
-  const {tankIndex, startKg, endKg, unmeteredKg} = tank;
+  const {tankIndex, startKg, endKg, notes} = tank;
   const {label, product, unit} = names.tanks[tankIndex];
   const own = loads.filter(load => load.tankIndex === tankIndex);
   const stepKg = fromUnit(unit.symbol === 'bu' ? 0.1 : 1, unit);
   const sum = roundedSum(tank, tanks, loads, stepKg);
   const show = (kg: number): string => formatIn(kg, unit).text;
+  const noted = (on: string, kg: number | null): string | undefined =>
+    noteWords(notes, on, kg ?? 0, show);
   const action = (
     icon: IconName,
     words: string,
@@ -52,6 +55,7 @@ const TankSum = ({
       </AppText>
       <SumLine
         label="Start"
+        note={noted('start', startKg)}
         amount={startKg === null ? 'Not known' : show(sum.startKg)}
         action={action('pencil', `Change ${label} start weight`, {
           kind: 'start',
@@ -69,6 +73,7 @@ const TankSum = ({
               ? ` · ${delivery ? 'from a machine' : 'tender'}`
               : '')
           }
+          note={noted(load.id, load.addedKg)}
           amount={show(Math.abs(sum.loadsKg[index]))}
           action={action(
             'undo',
@@ -79,6 +84,7 @@ const TankSum = ({
       ))}
       <SumLine
         label="− End"
+        note={noted('end', endKg)}
         amount={endKg === null ? 'Not known' : show(sum.endKg)}
         action={action('pencil', `Change ${label} end weight`, {
           kind: 'end',
@@ -88,15 +94,10 @@ const TankSum = ({
       <View style={[styles.rule, {backgroundColor: outline}]} />
       <SumLine
         strong
+        note={delivery ? undefined : noted('applied', 0)}
         label={delivery ? 'Delivered' : 'Applied'}
         amount={endKg === null ? 'Not known' : show(sum.appliedKg)}
       />
-      {!delivery && unmeteredKg > 0 && sum.appliedKg > 0 && (
-        <AppText variant="caption">
-          {show(Math.min(unmeteredKg, sum.appliedKg))} of this went out while
-          not applying.
-        </AppText>
-      )}
       {!!unit.note && <AppText variant="caption">{unit.note}</AppText>}
       {children}
     </Card>

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import {useColors} from '../../components/theme';
-import type {SessionRecords} from '../../core/session/opening';
+import type {SessionRecords} from '../../core/session/records';
 import {plotColumns} from '../../core/session/plot';
 import {formatIn, type Unit} from '../../core/units';
 import type {PlotSample} from '../../database/sessions';

@@ -11,7 +11,7 @@ import {
   withSavedProduct,
 } from '../../core/session/correction';
 import {TYPED_WEIGHT} from '../../core/session/entries';
-import type {SessionRecords} from '../../core/session/opening';
+import type {SessionRecords} from '../../core/session/records';
 import {areaUnitOf, productWeightUnit} from '../../core/units';
 import type {LoadedSession} from './useSessionRecords';
 import {weightInput} from './weightInput';

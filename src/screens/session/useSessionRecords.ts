@@ -1,6 +1,6 @@
 import type {PendingQuery} from '../../components/Pending';
 import {useStored} from '../../contexts';
-import type {SessionRecords} from '../../core/session/opening';
+import type {SessionRecords} from '../../core/session/records';
 import {readSession} from '../../database/sessions';
 import {
   useCatalog,

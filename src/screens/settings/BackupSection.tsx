@@ -32,6 +32,7 @@ const NOUNS: Record<TableName, string> = {
   sessions: 'a session',
   harvestRecords: 'a harvest record',
   favourites: 'a favourite device',
+  logPages: "part of a machine's log",
   samples: 'a weight sample',
 };
 

@@ -6,13 +6,14 @@ import {listByName} from '../../database/catalog';
 import {latestJobs, workedPlaces} from '../../database/fieldWork';
 import {readSession} from '../../database/sessions';
 import type {ScreenProps} from '../routes';
+import SecondField from './SecondField';
 import SetupFlow from './SetupFlow';
 
 const SessionSetup = ({
   navigation,
   route,
 }: ScreenProps<'SessionSetup'>): ReactElement => {
-  const {after} = route.params;
+  const {after, splitting} = route.params;
   const {clock} = useFarm().devices;
   const query = useStored(
     ['setup', after?.sessionId],
@@ -34,6 +35,9 @@ const SessionSetup = ({
         : null,
     }),
   );
+  if (query.data && splitting) {
+    return <SecondField {...query.data} onDone={navigation.goBack} />;
+  }
   return query.data ? (
     <SetupFlow
       {...query.data}

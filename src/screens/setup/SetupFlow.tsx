@@ -10,7 +10,7 @@ import type {
   ProductKind,
 } from '../../core/records/types';
 import {fieldChoices, type FieldJob} from '../../core/session/fieldChoice';
-import type {SessionRecords} from '../../core/session/opening';
+import type {SessionRecords} from '../../core/session/records';
 import {lastSessionOf} from '../../database/sessions';
 import ChoiceStep from './ChoiceStep';
 import {equipmentStep, fieldStep, tankSteps} from './steps';

@@ -6,7 +6,7 @@ import {
   nearestOf,
   type FieldChoice,
 } from '../../core/session/fieldChoice';
-import type {SessionRecords} from '../../core/session/opening';
+import type {SessionRecords} from '../../core/session/records';
 import {
   areaUnitOf,
   formatCount,
@@ -16,7 +16,7 @@ import {
   targetWords,
   type Units,
 } from '../../core/units';
-import {MIN_FILL_KG} from '../../core/weighing/StopWatcher';
+import {MIN_FILL_KG} from '../../core/log/labels';
 
 interface Step {
   /** 'equipment', 'field', 'tank0' or 'tank1'. */

@@ -1,6 +1,5 @@
 import type {MonotonicMs} from '../../core/ports/common';
 import {TABLE_NAMES} from '../../core/records/tables';
-import {BULK_TABLES} from '../../core/sync/wire';
 import {
   ALL_BUT_SAMPLES,
   countWaiting,
@@ -84,12 +83,11 @@ export class Outbox {
 
   private show(counts: WaitingCounts): void {
     this.counts = counts;
+    // The log grows whenever the scale is in touch, and goes ahead of the records that rest on it.
+    const shown = Object.values({...counts, logPages: 0});
     this.onChange({
-      waiting: Object.values(counts).reduce((sum, count) => sum + count, 0),
-      waitingSamples: BULK_TABLES.reduce(
-        (sum, table) => sum + (counts[table] ?? 0),
-        0,
-      ),
+      waiting: shown.reduce((sum, count) => sum + count, 0),
+      waitingSamples: counts.samples ?? 0,
     });
   }
 }

@@ -1,27 +1,22 @@
 import type {Notifier} from '../../core/ports/devices';
-import type {SessionView} from '../../core/session/view';
+import type {IdleView, SessionView} from '../../core/session/view';
 
 const REMIND_AGAIN_MS = 120_000;
 const FURTHER_FALL_KG = 5;
 
 /** Buzzes the operator about what they would otherwise miss with their eyes on the field. */
 export class Alerts {
-  private pausedBy: SessionView['pausedBy'];
+  private pausedBy: SessionView['pausedBy'] | undefined;
   private warnedLow: number[] = [];
   private reminded: {atMs: number; fallenKg: number} | null = null;
 
-  constructor(
-    private readonly notifier: Notifier,
-    pausedBy: SessionView['pausedBy'],
-  ) {
-    this.pausedBy = pausedBy;
-  }
+  constructor(private readonly notifier: Notifier) {}
 
   review(
     {pausedBy, tanks, session, finishing, products}: SessionView,
     nowMs: number,
   ): void {
-    if (pausedBy === 'scaleLost' && this.pausedBy !== pausedBy) {
+    if (pausedBy === 'scaleLost' && this.pausedBy === null) {
       this.notifier.notify(
         'Scale lost',
         'The session is paused. Tap Apply when the scale is back.',
@@ -42,21 +37,42 @@ export class Alerts {
       this.warnedLow = low;
     }
 
-    const fallenKg = tanks.reduce((sum, tank) => sum + tank.fallenKg, 0);
-    const {reminded} = this;
-    const due = reminded
-      ? nowMs - reminded.atMs >= REMIND_AGAIN_MS &&
-        fallenKg > reminded.fallenKg + FURTHER_FALL_KG
-      : fallenKg > 0;
     // A tender's job is to get lighter.
-    if (session.state === 'applying' || session.delivery || finishing) {
+    const quiet = session.state === 'applying' || session.delivery || finishing;
+    this.remind(
+      tanks.map(tank => (quiet ? 0 : tank.fallenKg)),
+      nowMs,
+      'Weight is falling. Tap Apply',
+      'The rate is shown only while applying.',
+    );
+  }
+
+  reviewIdle({fallenKg}: IdleView, nowMs: number): void {
+    this.remind(
+      fallenKg,
+      nowMs,
+      'Weight is falling. Start a field',
+      'What has gone out is kept for it.',
+    );
+  }
+
+  private remind(
+    fallsKg: number[],
+    nowMs: number,
+    title: string,
+    body: string,
+  ): void {
+    const fallenKg = fallsKg.reduce((sum, kg) => sum + kg, 0);
+    const {reminded} = this;
+    if (!fallenKg) {
       this.reminded = null;
-    } else if (due) {
+    } else if (
+      !reminded ||
+      (nowMs - reminded.atMs >= REMIND_AGAIN_MS &&
+        fallenKg > reminded.fallenKg + FURTHER_FALL_KG)
+    ) {
       this.reminded = {atMs: nowMs, fallenKg};
-      this.notifier.notify(
-        'Weight is falling. Tap Apply',
-        'The rate and area are measured only while applying.',
-      );
+      this.notifier.notify(title, body);
     }
   }
 }

@@ -1,120 +1,139 @@
-import type {Statement} from '../../core/ports/storage';
 import type {Change} from '../../core/records/types';
-import {changesOf, openRecords} from '../../core/session/closing';
 import type {LiveSession} from '../../core/session/LiveSession';
-import type {SessionRecords} from '../../core/session/opening';
-import {handoverOf} from '../../core/session/takeOver';
+import {changesOf, type SessionRecords} from '../../core/session/records';
+import type {Weigher} from '../../core/session/Weigher';
 import type {Database} from '../../database/Database';
 import {localStateStatement} from '../../database/statements';
-import {keepHandover} from './handovers';
-
-export const CHECKPOINT = 'openSession';
+import {oneAtATime} from '../oneAtATime';
+import {CHECKPOINT} from './legacy';
 
 /** Twelve hours of two tanks, should the phone's storage stay full. Amounts do not depend on samples. */
-const MAX_WAITING = 17_280;
-/** The area grows all the time. Its record, which is backed up at each change, follows it this often. */
-const AREA_STEP_S = 60;
+const MAX_SAMPLES = 17_280;
+/** The area grows all the time. The records, which are backed up at each change, follow it this often. */
+const ROUTINE_MS = 60_000;
+/** With nothing new in it but more of the same, the log is written this often. */
+const LOG_MS = {busy: 15_000, parked: 600_000};
+
+/** What must be written at once if it changes. Weights sharpen by grams for minutes. */
+function essenceOf({table, record}: Change): string {
+  if (table === 'tankAssignments') {
+    return JSON.stringify([
+      record.lotId,
+      record.startKg && Math.round(record.startKg),
+    ]);
+  }
+  return JSON.stringify(
+    table === 'loadEvents'
+      ? [record.sessionId, record.deleted, Math.round(record.addedKg)]
+      : {...record, measuredAreaHa: null},
+  );
+}
+
+const keyOf = ({table, record}: Change): string => `${table} ${record.id}`;
 
 /**
- * Writes a session's records, samples and checkpoint in one transaction. Each write holds whatever
- * differs from the last that succeeded, so the next one makes good a failure.
+ * Writes a machine's log with its open session's records and samples, in one transaction. Each write holds
+ * whatever differs from the last that succeeded, so the next one makes good a failure.
  */
 export class Journal {
+  live: LiveSession | null = null;
+  private readonly writes = oneAtATime(() => this.commit());
   private readonly written = new Map<string, string>();
   private waiting: Change[] = [];
-  private turn: Promise<unknown> = Promise.resolve();
-  private queued: Promise<void> | null = null;
-  private ended = false;
+  private samples: Change[] = [];
+  private closing: SessionRecords | null = null;
+  private last = {revision: 0, atMs: -Infinity, routineAtMs: -Infinity};
 
   constructor(
     private readonly database: Database,
-    private readonly live: LiveSession,
+    private readonly weigher: Weigher,
   ) {}
 
   get behind(): boolean {
+    const {log, nowMs, segment} = this.weigher;
+    const waitMs = segment.standing && !this.live ? LOG_MS.parked : LOG_MS.busy;
     return (
       this.waiting.length > 0 ||
-      this.live.sampler.count > 0 ||
-      this.unwritten(openRecords(this.live)).length > 0
+      !!this.live?.sampler.count ||
+      (log.hasNews &&
+        (log.timeline.revision !== this.last.revision ||
+          nowMs - this.last.atMs >= waitMs)) ||
+      this.unwritten(false).length > 0
     );
   }
 
-  /** Joins the next write. */
-  add(change: Change): void {
-    this.waiting.push(change);
+  /** They join the next write. */
+  add(...changes: Change[]): void {
+    this.waiting.push(...changes);
   }
 
-  /** Calls made while a write waits its turn share it. */
   write(): Promise<void> {
-    this.queued ??= this.inTurn(() => {
-      this.queued = null;
-      return this.commit(openRecords(this.live), [
-        localStateStatement(CHECKPOINT, this.live.checkpoint),
-      ]);
-    });
-    return this.queued;
+    return this.writes.request();
   }
 
-  /** The last write. The checkpoint goes in the same transaction. */
-  close(records: SessionRecords): Promise<void> {
-    return this.inTurn(async () => {
-      await this.commit(records, [
-        localStateStatement(CHECKPOINT, null),
-        ...keepHandover(handoverOf(this.live.checkpoint)),
-      ]);
-      this.ended = true;
-    });
-  }
-
-  /** Writes nothing more. */
-  abandon(): Promise<unknown> {
-    this.ended = true;
-    return this.turn;
-  }
-
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const done = this.turn.then(() => (this.ended ? undefined : work()));
-    // The caller hears of the failure; the next write must still run.
-    this.turn = done.catch(() => {});
-    return done;
-  }
-
-  private async commit(
-    records: SessionRecords,
-    alongside: Statement[],
-  ): Promise<void> {
-    const samples = this.live.sampler
-      .take()
-      .map((record): Change => ({table: 'samples', record}));
-    const others = [...samples, ...this.waiting];
-    const changed = this.unwritten(records);
-    this.waiting = [];
+  /** Writes these in place of the open session's records. If that fails, the session is still open. */
+  async close(records: SessionRecords): Promise<void> {
+    this.closing = records;
     try {
+      await this.write();
+      this.live = null;
+      this.written.clear();
+    } finally {
+      this.closing = null;
+    }
+  }
+
+  private async commit(): Promise<void> {
+    const {live, weigher, waiting, closing} = this;
+    const {log, nowMs} = weigher;
+    const routine =
+      !!live?.applying && nowMs - this.last.routineAtMs >= ROUTINE_MS;
+    const changed = closing ? changesOf(closing) : this.unwritten(routine);
+    const taken = (live?.sampler.take() ?? []).map((record): Change => ({
+      table: 'samples',
+      record,
+    }));
+    const samples = [...this.samples, ...taken].slice(-MAX_SAMPLES);
+    const pages = log.toWrite();
+    const changes = [
+      ...waiting,
+      ...changed,
+      ...pages.records.map((record): Change => ({table: 'logPages', record})),
+      ...samples,
+    ];
+    const {revision} = log.timeline;
+    [this.waiting, this.samples] = [[], []];
+    if (!changes.length) {
+      return;
+    }
+    try {
+      const first = live && !this.written.size;
       await this.database.save(
-        [...changed.map(({change}) => change), ...others],
-        alongside,
+        changes,
+        first ? [localStateStatement(CHECKPOINT, null)] : [],
       );
     } catch (error) {
-      this.waiting = [...others, ...this.waiting].slice(-MAX_WAITING);
+      [this.waiting, this.samples] = [[...waiting, ...this.waiting], samples];
       throw error;
     }
-    changed.forEach(({key, text}) => this.written.set(key, text));
+    pages.done();
+    changed.forEach(change =>
+      this.written.set(keyOf(change), essenceOf(change)),
+    );
+    this.last = {
+      revision,
+      atMs: nowMs,
+      routineAtMs: routine ? nowMs : this.last.routineAtMs,
+    };
   }
 
-  private unwritten(
-    records: SessionRecords,
-  ): {change: Change; key: string; text: string}[] {
-    const areaStep = Math.floor(this.live.checkpoint.applyingS / AREA_STEP_S);
-    return changesOf(records)
-      .map(change => ({
-        change,
-        key: `${change.table} ${change.record.id}`,
-        text: JSON.stringify(
-          change.table === 'sessions'
-            ? {...change.record, measuredAreaHa: areaStep}
-            : change.record,
-        ),
-      }))
-      .filter(({key, text}) => this.written.get(key) !== text);
+  private unwritten(routine: boolean): Change[] {
+    const records = this.live?.records;
+    const tanks = records?.tanks.map(tank => ({...tank, endKg: null})) ?? [];
+    return (records ? changesOf({...records, tanks}) : []).filter(
+      change =>
+        (routine && change.table !== 'loadEvents') ||
+        this.written.get(keyOf(change)) !== essenceOf(change),
+    );
   }
 }

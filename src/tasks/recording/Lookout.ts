@@ -10,7 +10,8 @@ export type LocationStatus = 'ok' | 'waiting' | LocationProblem;
 
 /** Holds the screen and location on while there is work, and spares the battery of a field left overnight. */
 export class Lookout {
-  private stops: Stop[] = [];
+  private stopAwake: Stop | null = null;
+  private stopWatch: Stop | null = null;
   private wokenAtMs = -Infinity;
   private fixAtMs = -Infinity;
   private problem: LocationProblem | null = null;
@@ -26,32 +27,35 @@ export class Lookout {
       : (this.problem ?? 'waiting');
   }
 
-  wake(): void {
+  /** With no field open it only follows the location, for the passes made before one is opened. */
+  wake(fieldOpen: boolean): void {
     const {phone, location} = this.devices;
     this.wokenAtMs = this.nowMs;
-    if (!this.stops.length) {
-      this.stops = [phone.stayAwake()];
-      this.stops.push(
-        location.watch(
-          fix => {
-            [this.fixAtMs, this.problem] = [fix.atMs, null];
-            this.onFix(fix);
-          },
-          problem => (this.problem = problem),
-        ),
-      );
+    if (fieldOpen) {
+      this.stopAwake ??= phone.stayAwake();
     }
+    this.stopWatch ??= location.watch(
+      fix => {
+        [this.fixAtMs, this.problem] = [fix.atMs, null];
+        this.onFix(fix);
+      },
+      problem => (this.problem = problem),
+    );
   }
 
-  restIfIdle(): void {
-    if (this.nowMs - this.wokenAtMs > IDLE_MS) {
+  restIfIdle(fieldOpen: boolean): void {
+    if (this.nowMs - this.wokenAtMs > (fieldOpen ? IDLE_MS : FIX_STALE_MS)) {
       this.rest();
+    } else if (!fieldOpen) {
+      this.stopAwake?.();
+      this.stopAwake = null;
     }
   }
 
   rest(): void {
-    this.stops.forEach(stop => stop());
-    this.stops = [];
+    this.stopAwake?.();
+    this.stopWatch?.();
+    this.stopAwake = this.stopWatch = null;
   }
 
   private get nowMs(): number {

@@ -4,83 +4,95 @@ import type {Stop} from '../../core/ports/common';
 import type {Notifier} from '../../core/ports/devices';
 import type {OpenState} from '../../core/records/types';
 import {
-  closedRecords,
-  openRecords,
-  saveBlock,
-} from '../../core/session/closing';
-import {
   acceptEstimate,
   recordLoad,
   removeLoad,
   typeStartWeight,
   typeWeight,
   type LoadEntry,
+  type Verdict,
 } from '../../core/session/entries';
 import type {LiveSession} from '../../core/session/LiveSession';
-import type {Verdict} from '../../core/session/Answers';
-import type {Commit} from '../../database/Database';
-import {localStateStatement} from '../../database/statements';
-import type {ScaleFeed} from '../scale/ScaleFeed';
-import type {Workspace} from '../Workspace';
-import {CHECKPOINT} from './Journal';
 import {
-  openNewSession,
-  reopenSession,
-  takeOverSession,
-  type SessionChoice,
-} from './openSession';
-import {PLAN_TABLES, readPlan} from './readPlan';
-import {Recording, type RecordingStatus} from './Recording';
+  beginSession,
+  closeSession,
+  forgetSession,
+  splitSession,
+} from '../../core/session/opening';
+import {changesOf} from '../../core/session/records';
+import {saveBlock, type IdleView} from '../../core/session/view';
+import {readSession} from '../../database/sessions';
+import type {ScaleFeed} from '../scale/ScaleFeed';
+import {openSessions} from '../scale/selection';
+import type {Workspace} from '../Workspace';
+import {Attendant} from './Attendant';
+import type {Recording, RecordingStatus} from './Recording';
 
 interface RecorderState {
   state: OpenState | null;
   /** Parts that have not changed keep their identity, so only what shows a change is drawn again. */
   status: RecordingStatus | null;
+  /** Set in its place while the phone is on a machine with no field open. */
+  idle: IdleView | null;
 }
 
-const IDLE: RecorderState = {state: null, status: null};
+export interface SessionChoice {
+  equipmentId: string;
+  fieldId: string;
+  /** One for each tank. */
+  productIds: string[];
+  /** It follows straight on from the last session, whose end weights can stand in for a silent scale. */
+  carryOver?: boolean;
+}
+
+const NOTHING: RecorderState = {state: null, status: null, idle: null};
 
 const SAVE_REFUSALS = {
+  move: 'Say first whether this is one field or two.',
   offer: 'Answer every fill on offer first.',
   endWeight:
     'Every tank needs a settled end weight, or an estimate that you have accepted.',
 };
 
-/** The session that this phone records, from its set-up to Save. There is one at a time. */
+/** The operator's taps on the session that this phone records, from its set-up to Save. There is one at a time. */
 export class Recorder {
-  readonly store = createStore<RecorderState>(() => IDLE);
-  private recording: Recording | null = null;
+  readonly store = createStore<RecorderState>(() => NOTHING);
+  private readonly attendant: Attendant;
   private opening = false;
+  private closing: Promise<string> | null = null;
   private shown = false;
-  /** Of the session closed last, for one that follows straight on. */
-  private toUnloadKg: number[] = [];
-  private stopFollowing: Stop | null = null;
 
   constructor(
     private readonly workspace: Workspace,
     private readonly scale: ScaleFeed,
-  ) {}
-
-  async start(): Promise<void> {
-    const live = await reopenSession(this.workspace);
-    if (live && (await this.stillOwns(live))) {
-      await this.replan(live);
-      this.run(this.recordingOf(live));
-    }
-    this.stopFollowing = this.workspace.database.subscribe(commit => {
-      // What fails here is tried again at the next such change.
-      this.follow(commit).catch(() => {});
-    });
+  ) {
+    const {notifier, devices} = workspace;
+    const alarm: Notifier['notify'] = (title, body) =>
+      this.shown
+        ? devices.phone.buzz(title, body)
+        : notifier.notify(title, body);
+    this.attendant = new Attendant({...workspace, alarm}, scale, shown =>
+      this.store.setState(
+        old =>
+          replaceEqualDeep(old, {
+            ...NOTHING,
+            ...shown,
+            state: shown?.status?.view.session.state ?? null,
+          }),
+        true,
+      ),
+    );
   }
 
-  async stop(): Promise<void> {
-    this.stopFollowing?.();
-    const {recording} = this;
-    this.end();
-    await recording?.act(() => {});
+  start(): Promise<void> {
+    return this.attendant.start();
   }
 
-  /** While the session's own banners are in view, its alerts only buzz. */
+  stop(): Promise<void> {
+    return this.attendant.stop();
+  }
+
+  /** While the Apply tab's own banners are in view, its alerts only buzz. */
   onScreen(): Stop {
     this.shown = true;
     return () => {
@@ -88,14 +100,45 @@ export class Recorder {
     };
   }
 
-  begin(choice: SessionChoice): Promise<void> {
-    return this.open(() =>
-      openNewSession(this.workspace, {...choice, toUnloadKg: this.toUnloadKg}),
-    );
+  async begin({carryOver = false, ...choice}: SessionChoice): Promise<void> {
+    const {database, devices, deviceId} = this.workspace;
+    return this.open(choice.equipmentId, async recording => {
+      if (
+        (await openSessions(database)).some(
+          open => open.equipmentId === choice.equipmentId,
+        )
+      ) {
+        const {name} = (await database.get('equipment', choice.equipmentId))!;
+        throw new Error(
+          `${name} has a field open on another phone. Take it over on the Apply tab.`,
+        );
+      }
+      const {weigher} = recording;
+      weigher.nowMs = devices.clock.monotonicMs();
+      weigher.setDate(Math.round(devices.clock.wallMs()));
+      await this.attendant.take(
+        recording,
+        beginSession(
+          weigher,
+          {...choice, id: devices.newId(), deviceId},
+          carryOver,
+        ),
+      );
+    });
   }
 
-  takeOver(sessionId: string): Promise<void> {
-    return this.open(() => takeOverSession(this.workspace, sessionId));
+  async takeOver(sessionId: string): Promise<void> {
+    const {database} = this.workspace;
+    const records = await readSession(database, sessionId);
+    if (
+      !records.tanks.length ||
+      !(await openSessions(database)).some(open => open.id === sessionId)
+    ) {
+      throw new Error('That session is no longer open.');
+    }
+    return this.open(records.session.equipmentId, recording =>
+      this.attendant.resume(recording, records, 'takenOver'),
+    );
   }
 
   /** False while a tank has no start weight. */
@@ -123,12 +166,13 @@ export class Recorder {
     return this.act(live => removeLoad(live, id));
   }
 
-  declineOffer(
+  /** A moved zero can be answered with no field open. */
+  async declineOffer(
     tankIndex: number,
     offerId: number,
     verdict: Verdict,
   ): Promise<void> {
-    return this.current.decline(tankIndex, offerId, verdict);
+    await this.attendant.recording?.decline(tankIndex, offerId, verdict);
   }
 
   typeWeight(tankIndex: number, netKg: number): Promise<void> {
@@ -144,18 +188,37 @@ export class Recorder {
   }
 
   /** Null goes back to the measured area. */
-  typeArea(areaHa: number | null): Promise<void> {
-    return this.act(live => {
-      live.checkpoint.session.typedAreaHa = areaHa;
-    });
+  typeArea(typedAreaHa: number | null): Promise<void> {
+    return this.act(live => live.edit({typedAreaHa}));
   }
 
   /** For a session that was begun on the wrong field. */
   async moveTo(fieldId: string): Promise<void> {
-    const {live} = this.current;
-    live.checkpoint.session.fieldId = fieldId;
-    await this.replan(live);
-    return this.act(() => {});
+    const {recording, live} = this.current;
+    live.edit({fieldId});
+    await this.attendant.take(recording, live);
+  }
+
+  /** The work that seemed to be elsewhere is on this field after all. */
+  stayInField(): Promise<void> {
+    return this.act(live => live.weigher.say({kind: 'sameField'}));
+  }
+
+  /** Saves the field as it stood when the work left it, and carries on in `fieldId` from there. From the cab, this is its Apply. */
+  async splitTo(fieldId: string): Promise<void> {
+    const {recording, live} = this.current;
+    const next = await recording.act(() => {
+      const split = splitSession(live, {
+        id: this.workspace.devices.newId(),
+        fieldId,
+      });
+      recording.journal.add(...changesOf(split.closed));
+      if (!split.live.standing.finishing) {
+        split.live.apply();
+      }
+      return (recording.journal.live = split.live);
+    });
+    await this.attendant.take(recording, next);
   }
 
   /** Resolves to the saved session's id. If the write fails, the session stays open. */
@@ -172,110 +235,52 @@ export class Recorder {
     return this.close('discarded');
   }
 
-  private get current(): Recording {
-    if (!this.recording) {
+  private get current(): {recording: Recording; live: LiveSession} {
+    const {recording} = this.attendant;
+    if (!recording?.live) {
       throw new Error('No field is open on this phone.');
     }
-    return this.recording;
+    return {recording, live: recording.live};
   }
 
   private async act<Result>(
     change: (live: LiveSession) => Result,
   ): Promise<Result> {
-    return this.current.act(change);
+    const {recording, live} = this.current;
+    return recording.act(() => change(live));
   }
 
-  private async open(prepare: () => Promise<LiveSession>): Promise<void> {
-    if (this.recording || this.opening) {
+  private async open(
+    equipmentId: string,
+    prepare: (recording: Recording) => Promise<void>,
+  ): Promise<void> {
+    if (this.attendant.recording?.live || this.opening) {
       throw new Error(
         'This phone already has a field open. Finish that one first.',
       );
     }
     this.opening = true;
     try {
-      const recording = this.recordingOf(await prepare());
-      await this.scale.select(recording.live.checkpoint.session.equipmentId);
-      await this.replan(recording.live);
-      await recording.journal.write();
-      this.run(recording);
+      await this.scale.select(equipmentId);
+      await this.attendant.catchUp();
+      const {recording} = this.attendant;
+      if (recording?.equipmentId !== equipmentId) {
+        throw new Error('This equipment is not on this phone yet.');
+      }
+      await prepare(recording);
     } finally {
       this.opening = false;
     }
   }
 
-  private async close(state: 'finished' | 'discarded'): Promise<string> {
-    const recording = this.current;
-    const records = closedRecords(recording.live, state);
-    this.toUnloadKg = recording.live.ledgers.map(ledger => ledger.toUnloadKg);
-    await recording.journal.close(records);
-    if (this.recording === recording) {
-      this.end();
-    }
-    return records.session.id;
-  }
-
-  private recordingOf(live: LiveSession): Recording {
-    const {notifier, devices} = this.workspace;
-    const notify: Notifier['notify'] = (title, body) =>
-      this.shown
-        ? devices.phone.buzz(title, body)
-        : notifier.notify(title, body);
-    return new Recording(
-      {...this.workspace, notifier: {notify}},
-      this.scale,
-      live,
-      status =>
-        this.store.setState(
-          old =>
-            replaceEqualDeep(old, {state: status.view.session.state, status}),
-          true,
-        ),
-    );
-  }
-
-  private run(recording: Recording): void {
-    this.recording = recording;
-    recording.start();
-  }
-
-  private end(): void {
-    this.recording?.stop();
-    this.recording = null;
-    this.store.setState(IDLE, true);
-  }
-
-  private async follow({origin, tables}: Commit): Promise<void> {
-    const {recording} = this;
-    if (recording && origin === 'sync' && tables.includes('sessions')) {
-      await this.stillOwns(recording.live);
-    }
-    if (recording && tables.some(table => PLAN_TABLES.includes(table))) {
-      await this.replan(recording.live);
-      await recording.act(() => {});
-    }
-  }
-
-  private async replan(live: LiveSession): Promise<void> {
-    live.replan(await readPlan(this.workspace.database, openRecords(live)));
-  }
-
-  /** Lets go of a session that another phone has taken over. */
-  private async stillOwns(live: LiveSession): Promise<boolean> {
-    const {database, deviceId, notifier} = this.workspace;
-    const stored = await database.get('sessions', live.checkpoint.session.id);
-    if (!stored || stored.deviceId === deviceId) {
-      return true;
-    }
-    if (this.recording?.live === live) {
-      const abandoned = this.recording.journal.abandon();
-      this.end();
-      await abandoned;
-    }
-    await database.save([], [localStateStatement(CHECKPOINT, null)]);
-    notifier.notify(
-      'Field taken over',
-      'Another phone is now recording this field.',
-    );
-    return false;
+  private close(state: 'finished' | 'discarded'): Promise<string> {
+    const {recording, live} = this.current;
+    const close = async (): Promise<string> => {
+      const records = closeSession(live, state);
+      await recording.journal.close(records);
+      await recording.act(() => forgetSession(live.weigher, records));
+      return records.session.id;
+    };
+    return (this.closing ??= close().finally(() => (this.closing = null)));
   }
 }

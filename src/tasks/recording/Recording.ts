@@ -1,11 +1,18 @@
 import {messageOf} from '../../core/forms';
 import type {MonotonicMs, Stop} from '../../core/ports/common';
+import type {Notifier} from '../../core/ports/devices';
 import type {Scale} from '../../core/records/types';
-import {declineOffer} from '../../core/session/entries';
+import {declineOffer, type Verdict} from '../../core/session/entries';
 import type {LiveSession} from '../../core/session/LiveSession';
-import {zeroKgOf} from '../../core/session/opening';
-import type {Verdict} from '../../core/session/Answers';
-import {sessionView, type SessionView} from '../../core/session/view';
+import {changesOf} from '../../core/session/records';
+import {Reviser} from '../../core/session/revision';
+import {
+  idleView,
+  sessionView,
+  type IdleView,
+  type SessionView,
+} from '../../core/session/view';
+import type {Weigher} from '../../core/session/Weigher';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import type {Workspace} from '../Workspace';
 import {Alerts} from './Alerts';
@@ -16,6 +23,11 @@ const PULSE_MS = 1000;
 /** Frames that queued while the app was held up arrive within this of its running again. */
 const BACKLOG_GRACE_MS = 2000;
 
+export interface Cab extends Workspace {
+  /** For what has a banner of its own on the Apply tab. */
+  alarm: Notifier['notify'];
+}
+
 export interface RecordingStatus {
   view: SessionView;
   location: LocationStatus;
@@ -23,11 +35,15 @@ export interface RecordingStatus {
   writeFailure: string | null;
 }
 
-/** One open session, fed by the scale and the phone's location, and written down as it goes. */
+export type Shown =
+  {status: RecordingStatus; idle: null} | {status: null; idle: IdleView};
+
+/** One machine's log and its open session, if it has one: fed by the scale and the phone's location, and written down as they go. */
 export class Recording {
   readonly journal: Journal;
   private readonly alerts: Alerts;
   private readonly lookout: Lookout;
+  private readonly reviser = new Reviser();
   private stops: Stop[] = [];
   private foreground = true;
   private pulsedAtMs: MonotonicMs;
@@ -35,62 +51,69 @@ export class Recording {
   private writeFailure: string | null = null;
 
   constructor(
-    private readonly workspace: Workspace,
+    private readonly workspace: Cab,
     private readonly scale: ScaleFeed,
-    readonly live: LiveSession,
-    private readonly onStatus: (status: RecordingStatus) => void,
+    readonly equipmentId: string,
+    readonly weigher: Weigher,
+    private readonly onShow: (shown: Shown) => void,
   ) {
-    this.journal = new Journal(workspace.database, live);
-    this.alerts = new Alerts(workspace.notifier, live.checkpoint.pausedBy);
+    this.journal = new Journal(workspace.database, weigher);
+    this.alerts = new Alerts({notify: workspace.alarm});
     this.lookout = new Lookout(workspace.devices, fix => {
-      live.addFix(fix);
+      weigher.odometer.addFix(fix);
       this.pulseIfDue();
     });
     this.pulsedAtMs = this.nowMs;
   }
 
+  get live(): LiveSession | null {
+    return this.journal.live;
+  }
+
   start(): void {
     const {clock, phone} = this.workspace.devices;
-    this.followCalibration(this.scale.store.getState().scale);
+    const {scale, weigher, lookout} = this;
+    const isOwn = (): boolean =>
+      scale.store.getState().equipment?.id === this.equipmentId;
     // Timers stall behind a locked screen, so frames and fixes drive the pulse too.
     this.stops = [
-      () => this.lookout.rest(),
+      () => lookout.rest(),
       clock.every(PULSE_MS, () => this.pulse()),
       phone.watchForeground(foreground => {
         this.foreground = foreground;
         this.awaitBacklog();
       }),
-      this.scale.onReading(reading => {
-        this.lookout.wake();
-        this.live.addReading(reading);
-        this.awaitBacklog();
-        this.pulseIfDue();
-        if (this.live.sampler.count) {
-          void this.write();
-        }
-      }),
-      this.scale.store.subscribe((state, before) => {
-        if (state.scale !== before.scale) {
-          this.followCalibration(state.scale);
+      scale.onReading(reading => {
+        if (isOwn()) {
+          this.followCalibration(scale.store.getState().scale);
+          lookout.wake(this.live !== null);
+          (this.live ?? weigher).addReading(reading);
+          this.awaitBacklog();
+          this.pulseIfDue();
+          if (this.live?.sampler.count) {
+            void this.write();
+          }
         }
       }),
     ];
-    this.lookout.wake();
-    this.publish();
   }
 
-  stop(): void {
+  async stop(): Promise<void> {
     this.stops.forEach(stop => stop());
     this.stops = [];
+    this.weigher.segment.close(this.nowMs);
+    await this.write();
   }
 
   /** Carries out a tap at once, and resolves when it is on disk or its failure is on screen. */
-  async act<Result>(change: (live: LiveSession) => Result): Promise<Result> {
-    if (this.stops.length) {
-      this.lookout.wake();
+  async act<Result>(change: () => Result): Promise<Result> {
+    const {weigher} = this;
+    weigher.nowMs = this.nowMs;
+    const result = change();
+    if (this.live && this.stops.length) {
+      this.lookout.wake(true);
     }
-    this.live.advance(this.nowMs);
-    const result = change(this.live);
+    this.revise();
     this.publish();
     await this.write();
     return result;
@@ -98,36 +121,35 @@ export class Recording {
 
   /** A zero that has moved is put right on the scale too, for the cards and for the next field. */
   decline(tankIndex: number, offerId: number, verdict: Verdict): Promise<void> {
-    return this.act(live => {
-      const {scale} = this.scale.store.getState();
-      if (
-        declineOffer(live, tankIndex, offerId, verdict) &&
-        verdict === 'zeroMoved' &&
-        scale
-      ) {
-        const tareOffsetsKg = scale.tareOffsetsKg.map((tareKg, index) =>
-          index < live.ledgers.length
-            ? live.ledgers[index].state.zeroKg / scale.calibrationFactors[index]
-            : tareKg,
-        );
-        this.journal.add({table: 'scales', record: {...scale, tareOffsetsKg}});
+    return this.act(() => {
+      const offer = declineOffer(this.weigher, tankIndex, offerId, verdict);
+      const scale = this.mended ?? this.scale.store.getState().scale;
+      if (offer && verdict === 'zeroMoved' && scale) {
+        const tareOffsetsKg = [...scale.tareOffsetsKg];
+        tareOffsetsKg[tankIndex] +=
+          offer.kg / scale.calibrationFactors[tankIndex];
+        this.mended = {...scale, tareOffsetsKg};
+        this.journal.add({table: 'scales', record: this.mended, from: scale});
       }
     });
   }
+
+  /** The scale's record with a mended tare, until the feed has read that back. */
+  private mended: Scale | null = null;
+  private calibrated: Scale | null = null;
 
   private get nowMs(): MonotonicMs {
     return this.workspace.devices.clock.monotonicMs();
   }
 
   private followCalibration(scale: Scale | null): void {
-    if (scale) {
-      this.live.ledgers.forEach((ledger, index) =>
-        ledger.recalibrate({
-          scaleId: scale.id,
-          factor: scale.calibrationFactors[index],
-          zeroKg: zeroKgOf(scale, index),
-        }),
-      );
+    if (scale && scale !== this.calibrated) {
+      [this.calibrated, this.mended] = [scale, null];
+      this.weigher.calibrate({
+        scaleId: scale.id,
+        taresKg: scale.tareOffsetsKg,
+        factors: scale.calibrationFactors,
+      });
     }
   }
 
@@ -142,26 +164,50 @@ export class Recording {
   }
 
   private pulse(): void {
-    const {live, nowMs} = this;
+    const {live, weigher, lookout, nowMs} = this;
     if (nowMs - this.pulsedAtMs > PULSE_MS + BACKLOG_GRACE_MS) {
       this.awaitBacklog();
     }
-    this.pulsedAtMs = nowMs;
+    this.pulsedAtMs = weigher.nowMs = nowMs;
     // Behind a locked screen a silent link may only be a queue. Its frames' own times will tell.
     const mayBeQueued =
       this.scale.store.getState().linkUp &&
       (!this.foreground || nowMs < this.patientUntilMs);
     if (!mayBeQueued) {
-      live.pauseIfScaleLost(nowMs);
+      live?.pauseIfScaleLost(nowMs);
+      weigher.segment.pulse(nowMs);
     }
-    live.advance(nowMs);
-    if (live.applying) {
-      this.lookout.wake();
+    live?.advance();
+    if (live?.applying) {
+      lookout.wake(true);
     }
-    this.lookout.restIfIdle();
+    lookout.restIfIdle(live !== null);
+    if (this.reviser.isDue(weigher)) {
+      this.revise();
+    }
     this.publish();
     if (this.writeFailure !== null || this.journal.behind) {
       void this.write();
+    }
+  }
+
+  private revise(): void {
+    const saved = this.weigher.previous;
+    const revision = this.reviser.revise(this.weigher);
+    if (saved && revision) {
+      const before = changesOf(saved);
+      this.journal.add(
+        ...changesOf(revision.records).map(
+          (change, index) =>
+            ({...change, from: before[index].record}) as typeof change,
+        ),
+      );
+    }
+    if (revision?.matters) {
+      this.workspace.notifier.notify(
+        'The last field was revised',
+        'Its end weight has changed. Its report says why.',
+      );
     }
   }
 
@@ -174,15 +220,21 @@ export class Recording {
   }
 
   private publish(): void {
-    if (this.stops.length) {
-      const {nowMs, writeFailure} = this;
-      const view = sessionView(this.live);
+    const {live, weigher, nowMs, writeFailure} = this;
+    if (!this.stops.length) {
+      return;
+    }
+    if (live) {
+      const view = sessionView(live);
       this.alerts.review(view, nowMs);
-      this.onStatus({
-        view,
-        writeFailure,
-        location: this.lookout.location,
+      this.onShow({
+        status: {view, writeFailure, location: this.lookout.location},
+        idle: null,
       });
+    } else {
+      const idle = idleView(weigher);
+      this.alerts.reviewIdle(idle, nowMs);
+      this.onShow({status: null, idle});
     }
   }
 }

@@ -1,0 +1,58 @@
+import {sum} from './arithmetic';
+import {misfitKg, upperEdge, type Edge, type Point} from './edge';
+import type {Ground} from './Ground';
+import type {Stretch, Timeline} from './Timeline';
+
+/** Real meters vary, so a weight is fitted to the last or the next ten minutes and no more. */
+const FITTED_LEGS = 120;
+
+/** The true weights along stretches. A fit is kept for as long as it is asked for and its legs stay the same. */
+export class Edges {
+  private kept = new Map<string, Edge>();
+  private used = new Map<string, Edge>();
+  private workedBeforeM: Ground['workedBeforeM'] = new Float64Array();
+
+  constructor(private readonly timeline: Timeline) {}
+
+  renew({workedBeforeM}: Ground): void {
+    this.workedBeforeM = workedBeforeM;
+    [this.kept, this.used] = [this.used, new Map()];
+  }
+
+  /** The weight as the leg `index` began. */
+  at({from, to}: Stretch, index: number, tank: number): Edge {
+    // Braking and pulling away tip the load, and a damped scale lags there.
+    const trim = to - from >= 8 ? 1 : 0;
+    const first = Math.max(from + 2 * trim, index - FITTED_LEGS);
+    const end = Math.min(to - trim, index + FITTED_LEGS);
+    const workedM = this.workedBeforeM[end] - this.workedBeforeM[first];
+    const key = `${tank} ${first} ${index} ${end} ${Math.round(workedM)}`;
+    const edge =
+      this.used.get(key) ??
+      this.kept.get(key) ??
+      this.fit(first, index, end, tank);
+    this.used.set(key, edge);
+    return edge;
+  }
+
+  private fit(first: number, index: number, end: number, tank: number): Edge {
+    const {workedBeforeM, timeline} = this;
+    const legs = timeline.legs.slice(first, end);
+    const byWork = legs.map(({kg}, offset): Point => ({
+      x:
+        (workedBeforeM[first + offset] + workedBeforeM[first + offset + 1]) /
+          2 -
+        workedBeforeM[index],
+      kg: kg![tank],
+    }));
+    // With no location, or where the work was misjudged, the weight follows time better.
+    const byTime = byWork.map(({kg}, offset) => ({
+      x: first + offset + 0.5 - index,
+      kg,
+    }));
+    const bounceKg =
+      sum(legs, leg => leg.errorKg / leg.kg!.length) / legs.length;
+    const timed = misfitKg(byTime) < 0.8 * misfitKg(byWork);
+    return upperEdge(timed ? byTime : byWork, bounceKg);
+  }
+}

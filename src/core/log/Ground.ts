@@ -1,0 +1,42 @@
+import {endOf, type Leg, type LogMs} from './entries';
+import type {Timeline} from './Timeline';
+
+/** The driving in a span of the log. */
+export class Ground {
+  readonly legs: Leg[];
+  /** The metres worked before each leg, and after the last. */
+  readonly workedBeforeM: Float64Array;
+
+  constructor({legs, work: {workedM}}: Timeline) {
+    this.legs = legs;
+    this.workedBeforeM = new Float64Array(legs.length + 1);
+    for (let index = 0; index < legs.length; index++) {
+      this.workedBeforeM[index + 1] =
+        this.workedBeforeM[index] + workedM[index];
+    }
+  }
+
+  /** The first leg that lies mostly after this moment. */
+  legAt(at: LogMs): number {
+    let [low, high] = [0, this.workedBeforeM.length - 1];
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      const leg = this.legs[middle];
+      if ((leg.at + endOf(leg)) / 2 < at) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
+    }
+    return low;
+  }
+
+  legsIn(fromAt: LogMs, toAt: LogMs): Leg[] {
+    return this.legs.slice(this.legAt(fromAt), this.legAt(toAt));
+  }
+
+  workedM(fromAt: LogMs, toAt: LogMs): number {
+    const {workedBeforeM} = this;
+    return workedBeforeM[this.legAt(toAt)] - workedBeforeM[this.legAt(fromAt)];
+  }
+}

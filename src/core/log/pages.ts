@@ -1,0 +1,179 @@
+import type {Draft, LogPage} from '../records/types';
+import {lastOf} from './arithmetic';
+import {endOf, type Entry, type LogMs, type Span} from './entries';
+
+export const LOG_FORMAT = 1;
+
+/** A time on the clock of the phone that wrote that page. It keeps its place however the pages are ordered. */
+export interface Moment {
+  page: string;
+  at: LogMs;
+}
+
+/** A few minutes of one phone's log. A page that has weights has no silence in it. */
+export interface Page extends Omit<Draft<LogPage>, 'text' | 'format'> {
+  /** The latest that this phone knew of the other phones' logs. */
+  follows: Moment | null;
+  entries: Entry<Moment>[];
+}
+
+export const recordOf = ({
+  follows,
+  entries,
+  ...page
+}: Page): Draft<LogPage> => ({
+  ...page,
+  format: LOG_FORMAT,
+  text: JSON.stringify({follows, entries}),
+});
+
+/** A page in a later format is passed over, and so reads as a silence. */
+export const pagesOf = (records: Draft<LogPage>[]): Page[] =>
+  records.flatMap(({format, text, ...page}) =>
+    format === LOG_FORMAT ? {...page, ...JSON.parse(text)} : [],
+  );
+
+export const isWeighed = (entry: Entry<Moment>): boolean =>
+  entry.kind === 'heard' ||
+  entry.kind === 'rest' ||
+  (entry.kind === 'leg' && entry.kg !== null);
+
+export const lastMsOf = (entry: Entry<unknown>): LogMs =>
+  entry.kind === 'rest' || entry.kind === 'leg' ? endOf(entry) : entry.at;
+
+/** What to add to each page's times to put it on the machine's one clock. */
+export type Shifts = Map<string, number>;
+
+interface Chain {
+  /** Latest first. */
+  pages: {page: Page; backMs: number}[];
+  aheadMs: number;
+}
+
+/** One phone's pages. Where its clock was later set back, the pages before go back with it. */
+function chainOf(pages: Page[]): Chain {
+  let nextAt = Infinity;
+  const latestFirst = [...pages].sort((a, b) => b.seq - a.seq);
+  return {
+    aheadMs: 0,
+    pages: latestFirst.map(page => {
+      // A stop is dated back by some seconds, which is no change of clock.
+      const backMs = page.toAt - nextAt > 60_000 ? nextAt - page.toAt : 0;
+      nextAt = page.fromAt + backMs;
+      return {page, backMs};
+    }),
+  };
+}
+
+/** Whether the phone's next weights carry on from its last, with no silence between. */
+function carriesOn({pages}: Chain): boolean {
+  for (let index = pages.length - 1; index >= 0; index--) {
+    const first = pages[index].page.entries.find(isWeighed);
+    if (first) {
+      return first.kind !== 'heard';
+    }
+  }
+  return false;
+}
+
+/**
+ * Puts the phones' pages in one order. Their clocks decide only where nothing else does: each phone's own
+ * order holds, a page comes after what its phone had already seen, and the scale hears one phone at a time.
+ */
+export function shiftsOf(pages: Page[]): Shifts {
+  const shifts: Shifts = new Map();
+  const known = new Set(pages.map(page => page.id));
+  const chains = [...new Set(pages.map(page => page.deviceId))]
+    .sort()
+    .map(deviceId => chainOf(pages.filter(page => page.deviceId === deviceId)));
+  const startOf = ({pages: left, aheadMs}: Chain): number =>
+    lastOf(left)!.page.fromAt + lastOf(left)!.backMs + aheadMs;
+  const isFree = (chain: Chain): boolean => {
+    const {follows} = lastOf(chain.pages)!.page;
+    return !follows || !known.has(follows.page) || shifts.has(follows.page);
+  };
+  let hearing: {chain: Chain; toAt: LogMs} | null = null;
+  while (shifts.size < pages.length) {
+    const waiting = chains
+      .filter(each => each.pages.length)
+      .sort((a, b) => startOf(a) - startOf(b));
+    const chain: Chain =
+      hearing && carriesOn(hearing.chain)
+        ? hearing.chain
+        : (waiting.find(isFree) ?? waiting[0]);
+    const startAt = startOf(chain);
+    const {page, backMs} = chain.pages.pop()!;
+    const {follows} = page;
+    const weighed = page.entries.some(isWeighed);
+    const floorAt = Math.max(
+      follows && shifts.has(follows.page)
+        ? follows.at + shifts.get(follows.page)!
+        : -Infinity,
+      weighed && hearing && hearing.chain !== chain ? hearing.toAt : -Infinity,
+    );
+    chain.aheadMs += Math.max(0, floorAt + 1 - startAt);
+    shifts.set(page.id, backMs + chain.aheadMs);
+    if (weighed) {
+      hearing = {chain, toAt: page.toAt + backMs + chain.aheadMs};
+    }
+  }
+  return shifts;
+}
+
+export function placed(
+  entry: Entry<Moment>,
+  shiftMs: number,
+  shifts: Shifts,
+): Entry {
+  const at = entry.at + shiftMs;
+  if ('span' in entry && entry.span) {
+    const span = entry.span.map(
+      moment => moment.at + (shifts.get(moment.page) ?? 0),
+    );
+    return {...entry, at, span: span as Span};
+  }
+  if (entry.kind === 'heard' && entry.upSince !== null) {
+    return {...entry, at, upSince: entry.upSince + shiftMs};
+  }
+  return (shiftMs ? {...entry, at} : entry) as Entry;
+}
+
+const HOLDERS_TAPS = ['apply', 'pause', 'finish', 'reopen', 'end', 'close'];
+
+/** Every phone's entries in one order. A phone that has been relieved still weighs and answers, but no longer steers. */
+export function mergePages(pages: Page[], shifts: Shifts): Entry[] {
+  const latest = new Map<string, LogMs>();
+  const all = [...pages]
+    .sort((a, b) => a.seq - b.seq)
+    .flatMap(({id, deviceId, entries}) =>
+      entries.map(stored => {
+        const entry = placed(stored, shifts.get(id)!, shifts);
+        const rank = Math.max(entry.at, latest.get(deviceId) ?? -Infinity);
+        latest.set(deviceId, rank);
+        return {entry, deviceId, rank};
+      }),
+    );
+  if (latest.size > 1) {
+    all.sort((a, b) => a.rank - b.rank);
+  }
+  let holder: string | null = null;
+  const scales = new Map<string, Entry>();
+  let hearer: string | null = null;
+  return all.flatMap(({entry, deviceId}): Entry[] => {
+    if (
+      entry.kind === 'start' ||
+      (entry.kind === 'pause' && entry.cause === 'takenOver')
+    ) {
+      holder = deviceId;
+    } else if (entry.kind === 'scale') {
+      scales.set(deviceId, entry);
+      return deviceId === (hearer ?? deviceId) ? [entry] : [];
+    } else if (isWeighed(entry as Entry<Moment>) && hearer !== deviceId) {
+      hearer = deviceId;
+      return scales.has(deviceId) ? [scales.get(deviceId)!, entry] : [entry];
+    }
+    const steers =
+      HOLDERS_TAPS.includes(entry.kind) || (entry.kind === 'leg' && !entry.kg);
+    return steers && deviceId !== (holder ?? deviceId) ? [] : [entry];
+  });
+}

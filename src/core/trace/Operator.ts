@@ -1,0 +1,183 @@
+import {pagesOf} from '../log/pages';
+import type {MonotonicMs} from '../ports/common';
+import type {Draft, LogPage} from '../records/types';
+import {acceptEstimate, declineOffer, recordLoad} from '../session/entries';
+import type {LiveSession} from '../session/LiveSession';
+import {
+  beginSession,
+  closeSession,
+  forgetSession,
+  resumeSession,
+  splitSession,
+} from '../session/opening';
+import {plainTankPlan} from '../session/plan';
+import type {SessionRecords} from '../session/records';
+import {Reviser} from '../session/revision';
+import {moveOf, offersOf} from '../session/view';
+import {LOOK_BACK_MS, Weigher} from '../session/Weigher';
+import type {TraceSetup, TraceTap} from './readTrace';
+
+/** The phone in a replay, and somebody who takes every answer that it has chosen for them. */
+export class Operator {
+  weigher!: Weigher;
+  live: LiveSession | null = null;
+  readonly saved: SessionRecords[] = [];
+  private reviser = new Reviser();
+  /** All that outlives a relaunch, besides the records. */
+  private readonly stored = new Map<string, Draft<LogPage>>();
+  private fieldHa = 0;
+  private ids = 0;
+
+  constructor(
+    private readonly setup: TraceSetup,
+    nowMs: MonotonicMs,
+  ) {
+    this.launch(nowMs, null);
+  }
+
+  get listener(): LiveSession | Weigher {
+    return this.live ?? this.weigher;
+  }
+
+  tap({button, fieldHa}: TraceTap): void {
+    const {live, weigher} = this;
+    if (button === 'relaunch') {
+      this.store();
+      this.launch(weigher.nowMs, live?.records ?? null);
+    } else if (button === 'start') {
+      if (live) {
+        throw new Error('"start" comes before the last field\'s "finish"');
+      }
+      this.revise();
+      const productIds = this.setup.tanks.map(tank => tank.product);
+      const names = {
+        id: this.newId(),
+        deviceId: 'replay',
+        equipmentId: 'replay',
+        fieldId: 'replay',
+      };
+      this.take(
+        beginSession(weigher, {...names, productIds}, this.saved.length > 0),
+        fieldHa ?? 0,
+      );
+    } else if (!live) {
+      throw new Error(`"${button}" comes before "start"`);
+    } else if (button === 'pause') {
+      live.pause();
+    } else if (button === 'finish') {
+      this.finish(live);
+    } else if (!live.applying) {
+      this.answerOffers(live);
+      if (!live.apply()) {
+        throw new Error('"apply" comes before the scale has given a weight');
+      }
+    }
+  }
+
+  reviseIfDue(): void {
+    if (this.reviser.isDue(this.weigher)) {
+      this.revise();
+    }
+  }
+
+  revise(): void {
+    const records = this.reviser.revise(this.weigher)?.records;
+    if (records) {
+      this.saved[this.saved.length - 1] = records;
+    }
+  }
+
+  private readonly newId = (): string => `${++this.ids}`;
+
+  private store(): void {
+    const {records, done} = this.weigher.log.toWrite();
+    records.forEach(page => this.stored.set(page.id, page));
+    done();
+  }
+
+  private launch(nowMs: MonotonicMs, open: SessionRecords | null): void {
+    const {widthM, tanks} = this.setup;
+    const previous = this.saved[this.saved.length - 1] ?? null;
+    const sinceAt = (previous?.session.finishedAt ?? -Infinity) - LOOK_BACK_MS;
+    const pages = [...this.stored.values()];
+    this.weigher = new Weigher(
+      {equipmentId: 'replay', deviceId: 'replay', newId: this.newId},
+      {
+        equipment: {type: 'planter', tankCount: tanks.length, widthM},
+        pages: pagesOf(pages.filter(page => page.toAt >= sinceAt)),
+        previous,
+        lastSeq: this.ids,
+        openSince: open?.session.startedAt ?? null,
+      },
+      {wallMs: nowMs, monotonicMs: nowMs},
+    );
+    this.weigher.calibrate({
+      scaleId: 'replay',
+      taresKg: tanks.map(tank => tank.tareKg),
+      factors: tanks.map(tank => tank.factor),
+    });
+    this.reviser = new Reviser();
+    if (open) {
+      this.take(
+        resumeSession(this.weigher, open, 'appClosed', null),
+        this.fieldHa,
+      );
+    }
+  }
+
+  private take(live: LiveSession, fieldHa: number): void {
+    const {widthM, halves, tanks} = this.setup;
+    const rowShare = halves && tanks.length === 2 ? 0.5 : 1;
+    this.live = live;
+    this.fieldHa = fieldHa;
+    live.replan({
+      widthM,
+      fieldHa,
+      tanks: tanks.map(({product, targetKgPerHa}) => ({
+        ...plainTankPlan(product, targetKgPerHa, rowShare),
+        toCoverHa: fieldHa,
+      })),
+    });
+  }
+
+  private finish(first: LiveSession): void {
+    let live = first;
+    live.finish();
+    live.base.tanks.forEach((_, tank) => acceptEstimate(live, tank));
+    this.answerOffers(live);
+    this.revise();
+    while (moveOf(live)) {
+      const split = splitSession(live, {id: this.newId(), fieldId: 'replay'});
+      this.saved.push(split.closed);
+      this.take((live = split.live), 0);
+    }
+    const closed = closeSession(live, 'finished');
+    this.saved.push(closed);
+    this.store();
+    forgetSession(this.weigher, closed);
+    this.live = null;
+  }
+
+  private answerOffers(live: LiveSession): void {
+    const {weigher} = this;
+    for (const {id, tankIndex, kg, likely} of offersOf(
+      weigher,
+      weigher.books(true),
+    )) {
+      if (likely === 'fill' || likely === 'unload') {
+        const parts = [
+          {id: this.newId(), lotId: null, addedKg: kg, viaTender: false},
+        ];
+        recordLoad(live, {
+          tankIndex,
+          offerId: likely === 'fill' ? id : null,
+          parts,
+          alreadyOut: true,
+        });
+      } else {
+        declineOffer(weigher, tankIndex, id, likely);
+      }
+    }
+    this.revise();
+  }
+}
