@@ -176,6 +176,33 @@ test.each([1500, 300, -600])(
   },
 );
 
+test.each([
+  [
+    'a damaged line',
+    ['    40', '    41', '    40', '    20'],
+    '    20',
+    '     0',
+  ],
+  [
+    'a digit lost to motion',
+    ['     8', '     6', '     4', '     2', '     0'],
+    '-   1-',
+    '-    -',
+  ],
+])(
+  'flicker beside zero is no key, even after %s',
+  (_, before, beside, zero) => {
+    const flicker = Array.from({length: 200}, (__, at) =>
+      at % 40 < 20 ? beside : zero,
+    );
+    const reader = new IndicatorReader();
+    [...before, ...flicker].forEach((text, at) =>
+      reader.accept(Buffer.from(`\x02${text}\r`), 200 * at),
+    );
+    expect(reader.state.keys[0].offsetKg).toBe(0);
+  },
+);
+
 test("a scale that is fine has no step, and one that is coarse shows it in the app's own frames", () => {
   const stepOf = round => {
     const [machine, scale] = [new Machine({}), new ScaleReader([1, 1])];

@@ -2,13 +2,7 @@ import type {MonotonicMs} from '../ports/common';
 import {SILENCE_MS} from '../weighing/ScaleReader';
 import {MAX_STEP_KG} from '../weighing/StepFinder';
 import {KG_PER, type Shown} from './formats';
-import {
-  FORMER_SETTINGS,
-  stepOf,
-  type IndicatorUnit,
-  type Keys,
-  type Setting,
-} from './keys';
+import {FORMER_SETTINGS, stepOf, type Keys, type Setting} from './keys';
 
 export interface FollowedWeight {
   kg: number;
@@ -23,6 +17,7 @@ export interface TimedShown extends Shown {
 }
 
 const RECENT_MOVES = 10;
+const RECENT_CHANGES = 48;
 /** Nobody empties a parked tank in less, so a zero after so short a silence is the indicator's own. */
 const POWER_CYCLE_MS = 30_000;
 /** A key moves the display at once and leaves it there. A load is damped, and goes on arriving. */
@@ -37,18 +32,12 @@ const FAR_BELOW_EMPTY_KG = -20;
 const kgUnder = ({unit, offsetKg}: Setting, shown: Shown): number =>
   shown.amount * KG_PER[shown.unit ?? unit] + offsetKg;
 
-const coarsestStepKg = (amount: number, unit: IndicatorUnit): number =>
-  Math.min(
-    MAX_STEP_KG,
-    Math.max(FINEST_STEP_KG, stepOf([amount]) * KG_PER[unit]),
-  );
-
 /** Keeps one scale's weight continuous through ZERO, TARE, net or gross, and lb or kg. */
 export class KeyFollower {
-  private last: {atMs: MonotonicMs; kg: number} | null = null;
+  private last: (TimedShown & {kg: number}) | null = null;
   private moves: number[] = [];
-  /** The display's step is no larger than this. */
-  private stepKg = 0;
+  /** The moves that were not nil, from further back. */
+  private readonly changes: number[] = [];
 
   /** `resumed`: the keys are from an earlier link, and others may have been pressed since. */
   constructor(
@@ -93,18 +82,26 @@ export class KeyFollower {
     const countsDown = kg < FAR_BELOW_EMPTY_KG && (last?.kg ?? 0) >= 0;
     const restarted =
       zeroed || (unheard && (keys.net !== this.keys.net || countsDown));
-    if (!last) {
-      this.stepKg = coarsestStepKg(line.amount, line.unit ?? keys.unit);
-    } else if (!silent && keys === this.keys) {
+    if (last && !silent && keys === this.keys) {
       const moveKg = Math.abs(kg - last.kg);
       this.moves = [moveKg, ...this.moves.slice(0, RECENT_MOVES - 1)];
-      this.stepKg = Math.max(
-        FINEST_STEP_KG,
-        Math.min(this.stepKg, moveKg || Infinity),
-      );
+      if (moveKg && this.changes.push(moveKg) > RECENT_CHANGES) {
+        this.changes.shift();
+      }
     }
-    [this.keys, this.last] = [keys, {atMs: line.atMs, kg}];
+    [this.keys, this.last] = [keys, {...line, kg}];
     return {kg, restarted, zeroed};
+  }
+
+  /** The display's step is no larger than this. One damaged line makes two changes that are off its steps. */
+  private get stepKg(): number {
+    const {amount, lostDigit} = this.last!;
+    const perUnitKg = KG_PER[this.keys.unit];
+    const [, , thirdKg = MAX_STEP_KG] = [...this.changes].sort((a, b) => a - b);
+    return Math.max(
+      lostDigit ? 10 * perUnitKg : FINEST_STEP_KG,
+      Math.min(thirdKg, stepOf([amount]) * perUnitKg),
+    );
   }
 
   /** From one line to the next. One damaged line makes two wild moves, and a machine that has stopped makes none. */
@@ -150,7 +147,11 @@ export class KeyFollower {
   /** The setting that would leave the weight where it was, if this jump has the look of a key. */
   private explain(keys: Keys, line: Shown, jumpKg: number): Setting | null {
     // The tail of a change that was already under way is no key.
-    if (jumpKg <= 1.6 * this.stepKg || jumpKg <= 3 * (this.moves[0] ?? 0)) {
+    const blurKg = line.lostDigit ? 10 * KG_PER[keys.unit] : 0;
+    if (
+      jumpKg <= 3 * (this.moves[0] ?? 0) ||
+      jumpKg <= 1.6 * Math.max(blurKg, this.stepKg)
+    ) {
       return null;
     }
     const {slackKg} = this;
@@ -201,7 +202,9 @@ export class KeyFollower {
     );
     const offKg = (next: Shown): number =>
       Math.abs(kgUnder(guess, next) - kgUnder(guess, line));
-    const strays = later.filter(next => offKg(next) > strayKg);
+    const strays = later.filter(
+      next => next.atMs - line.atMs <= SWING_MS && offKg(next) > strayKg,
+    );
     const newestMs = (later[later.length - 1] ?? line).atMs;
     const outOfTime =
       newestMs - line.atMs > SWING_MS || later.length >= PROOF.lines;

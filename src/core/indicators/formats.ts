@@ -10,6 +10,8 @@ export interface Shown {
   /** Null where the format does not say, here and below. */
   unit: IndicatorUnit | null;
   net: boolean | null;
+  /** The last digit was not sent, and is taken as 0. */
+  lostDigit?: boolean;
 }
 
 export interface Display {
@@ -79,7 +81,10 @@ function readScoreboard([, text]: string[]): Display {
       : text.replace(/^([ \d$-][ \d]*)-$/, (_, rest) => `${rest}0`);
   const fits = text.length === 6 || mended.includes('.');
   const scale = fits ? shown(mended.replace('$', ' '), null, null) : null;
-  return {...one(scale, mended === text), held: text[0] === '$'};
+  return {
+    ...one(scale && {...scale, lostDigit: text.endsWith('-')}, mended === text),
+    held: text[0] === '$',
+  };
 }
 
 function readSeveralScales([, , text, check]: string[]): Display | null {
