@@ -35,3 +35,6 @@ export const sumOf = <Item>(
   items: readonly Item[],
   valueOf: (item: Item) => number,
 ): number => items.reduce((sum, item) => sum + valueOf(item), 0);
+
+export const sum = (values: readonly number[]): number =>
+  sumOf(values, value => value);

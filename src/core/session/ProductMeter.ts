@@ -1,8 +1,9 @@
+import {sum} from '../collections';
 import type {Odometer} from '../coverage/Odometer';
 import type {MonotonicMs} from '../ports/common';
 import {RateMeter, type RateEstimate} from '../rate/RateMeter';
 import type {Point} from '../weighing/readings';
-import {sum, type ProductRate} from './advice';
+import type {ProductRate} from './advice';
 import type {TankPlan} from './plan';
 
 const mean = (values: number[]): number => sum(values) / values.length;

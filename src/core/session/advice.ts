@@ -1,3 +1,4 @@
+import {sum} from '../collections';
 import type {RateEstimate} from '../rate/RateMeter';
 import type {Plan, TankPlan} from './plan';
 
@@ -66,9 +67,6 @@ export interface Advice {
   /** Earlier sessions of the same job included. `doneHa` is null where no area is measured. */
   field: {doneHa: number | null; areaHa: number};
 }
-
-export const sum = (values: number[]): number =>
-  values.reduce((total, value) => total + value, 0);
 
 /** Each half's part of the weight that is going out. The meter compares seeds, and the halves may hold different lots. */
 function flowShares(plans: TankPlan[], firstShare = 0.5): number[] {

@@ -1,5 +1,5 @@
+import {sum} from '../collections';
 import type {Session, TankAssignment} from '../records/types';
-import {sum} from './advice';
 
 /** Two weighings of an untouched tank differ by this much: no application one way, and no fault the other. */
 export const UNTOUCHED_KG = 1;

@@ -4,7 +4,7 @@ import type {
   Session,
   TankAssignment,
 } from '../../core/records/types';
-import {sum} from '../../core/session/advice';
+import {sum} from '../../core/collections';
 import {rowShareOf, type Plan} from '../../core/session/plan';
 import {mixSeed, type SeedFill, type SeedMix} from '../../core/session/seedMix';
 import type {Database} from '../../database/Database';
