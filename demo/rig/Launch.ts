@@ -1,10 +1,10 @@
 import type {Stop} from '../../src/core/ports/common';
 import type {Devices} from '../../src/core/ports/devices';
 import type {Fix, LocationSource} from '../../src/core/ports/location';
+import type {Handset} from './handset';
 import type {Machine, Tick} from './Machine';
 import {STEP_MS} from './presets';
 import {Radio} from './Radio';
-import type {SimulatedPhone} from './SimulatedPhone';
 import type {Switches} from './switches';
 
 /** An hour of frames at the highest rate. */
@@ -27,7 +27,7 @@ export class Launch {
     tick(): void;
   }>();
 
-  constructor(private readonly phone: SimulatedPhone) {
+  constructor(private readonly phone: Handset) {
     this.devices = this.makeDevices();
   }
 

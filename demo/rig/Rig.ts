@@ -1,7 +1,8 @@
 import type {EpochMs} from '../../src/core/records/types';
 import type {Machine} from './Machine';
 import {STEP_MS} from './presets';
-import {SimulatedPhone, type PhoneParts} from './SimulatedPhone';
+import type {PhoneParts} from './handset';
+import {SimulatedPhone} from './SimulatedPhone';
 
 /** Machines in a yard and the phones near them, all on one clock. Time passes only by `step`. */
 export class Rig {

@@ -1,23 +1,14 @@
 import {createStore} from 'zustand/vanilla';
 import type {Devices} from '../../src/core/ports/devices';
 import type {EpochMs} from '../../src/core/records/types';
+import type {Handset, PhoneParts, PhoneRequest} from './handset';
 import {Launch} from './Launch';
 import {Random} from './Random';
 import {ALL_WELL, type Switches, type SwitchStore} from './switches';
 
-/** What is not simulated: tests keep these in memory, and the demo uses the browser's. */
-export type PhoneParts = Pick<Devices, 'keyValue' | 'openSql' | 'files'> & {
-  fetch: typeof fetch;
-  /** Seeds the phone's ids, so each phone needs its own. */
-  seed: number;
-};
-
-/** Something that the app asked the phone to do. */
-export type PhoneRequest = 'buzz' | 'bluetoothSettings' | 'appSettings';
-
 const UUID_GROUPS = [8, 4, 4, 4, 12];
 
-export class SimulatedPhone {
+export class SimulatedPhone implements Handset {
   readonly switches: SwitchStore = createStore(() => ALL_WELL);
   readonly requests: PhoneRequest[] = [];
   launch: Launch;

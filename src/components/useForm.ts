@@ -5,7 +5,7 @@ import type {FieldProps} from './TextField';
 type Inputs<Values> = {[Name in keyof Values]: Input<Values[Name]>};
 
 export interface Form<Values> {
-  /** Spread into a TextField, NumberField or DateField. */
+  /** Spread into a TextField or NumberField. */
   field(
     name: keyof Values,
   ): Pick<FieldProps, 'value' | 'onChangeText' | 'unit' | 'error' | 'meanings'>;

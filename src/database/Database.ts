@@ -1,3 +1,4 @@
+import {inTurn} from '../core/inTurn';
 import type {Stop} from '../core/ports/common';
 import type {SqlDriver, SqlValue, Statement} from '../core/ports/storage';
 import type {
@@ -21,7 +22,7 @@ export interface Commit {
 /** One account's records on this phone. Every write is one transaction. */
 export class Database {
   private readonly listeners = new Set<(commit: Commit) => void>();
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = inTurn();
 
   private constructor(
     private readonly driver: SqlDriver,
@@ -103,9 +104,8 @@ export class Database {
     return () => this.listeners.delete(listener);
   }
 
-  async close(): Promise<void> {
-    await this.lastWrite;
-    await this.driver.close();
+  close(): Promise<void> {
+    return this.inTurn(() => this.driver.close());
   }
 
   /** In turn, so that nothing is written between an edit's reading a record and its saving it. */
@@ -113,11 +113,7 @@ export class Database {
     prepare: () => Promise<Statement[]>,
     commit: Commit,
   ): Promise<void> {
-    const written = this.lastWrite.then(async () =>
-      this.driver.batch(await prepare()),
-    );
-    this.lastWrite = written.catch(() => {});
-    await written;
+    await this.inTurn(async () => this.driver.batch(await prepare()));
     this.listeners.forEach(listener => listener(commit));
   }
 }

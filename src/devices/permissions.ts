@@ -1,4 +1,5 @@
 import {PermissionsAndroid, Platform, type Permission} from 'react-native';
+import {inTurn} from '../core/inTurn';
 import type {Stop} from '../core/ports/common';
 import {onReturn} from './onReturn';
 
@@ -18,26 +19,22 @@ const NEARBY_DEVICES: Permission[] = [
 ];
 
 /** Android shows one permission dialog at a time, and refuses a request made under another. */
-let queue: Promise<unknown> = Promise.resolve();
+const queued = inTurn();
 
 function isGranted(permissions: Permission[], ask: boolean): Promise<boolean> {
   if (Platform.OS !== 'android') {
     return Promise.resolve(true);
   }
-  const granted = queue
-    .then(async () => {
-      if (ask) {
-        await PermissionsAndroid.requestMultiple(permissions);
-      }
-      const answers = await Promise.all(
-        permissions.map(permission => PermissionsAndroid.check(permission)),
-      );
-      return answers.every(Boolean);
-    })
-    // Asking fails when the app has no screen; it is looked at again on the user's return.
-    .catch(() => false);
-  queue = granted;
-  return granted;
+  // Asking fails when the app has no screen; it is looked at again on the user's return.
+  return queued(async () => {
+    if (ask) {
+      await PermissionsAndroid.requestMultiple(permissions);
+    }
+    const answers = await Promise.all(
+      permissions.map(permission => PermissionsAndroid.check(permission)),
+    );
+    return answers.every(Boolean);
+  }).catch(() => false);
 }
 
 export function askToPostNotices(): void {

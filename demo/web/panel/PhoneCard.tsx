@@ -1,5 +1,5 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import type {PhoneRequest} from '../../rig/SimulatedPhone';
+import type {PhoneRequest} from '../../rig/handset';
 import {PHONE_NAME} from '../address';
 import type {Demo} from '../Demo';
 import Toggle from './Toggle';

@@ -1,3 +1,4 @@
+import {sumOf} from '../collections';
 import {formatNumber, toUnit, type Unit} from '../units';
 import type {LinkState} from './link';
 
@@ -65,15 +66,16 @@ export function totalDigits(
   tankUnits: Unit[],
   unit: Unit,
 ): string {
-  const sum = (part: (figure: Figure) => number): number =>
-    figures.reduce((total, figure) => total + part(figure), 0);
   return tankUnits.every(each => each.perBase === unit.perBase)
     ? formatNumber(
-        sum(figure => steppedAmount(figure, unit)),
+        sumOf(figures, figure => steppedAmount(figure, unit)),
         1,
       )
     : digitsOf(
-        {kg: sum(({kg}) => kg), resolutionKg: sum(each => each.resolutionKg)},
+        {
+          kg: sumOf(figures, ({kg}) => kg),
+          resolutionKg: sumOf(figures, each => each.resolutionKg),
+        },
         unit,
       );
 }

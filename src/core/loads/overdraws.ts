@@ -1,3 +1,4 @@
+import {sumOf} from '../collections';
 import {scalesDifferKg} from '../inventory/layers';
 import {OVERDRAW_TOLERANCE_KG, type LotBalance} from '../inventory/lots';
 import type {InventoryLot, LoadEvent} from '../records/types';
@@ -12,10 +13,8 @@ export interface Overdraw {
 
 /** What the loads take out of a lot's stock. */
 export const drawnKg = (draws: Draw[], lotId: string): number =>
-  draws.reduce(
-    (sum, draw) =>
-      sum + (draw.lotId === lotId && !draw.viaTender ? draw.addedKg : 0),
-    0,
+  sumOf(draws, draw =>
+    draw.lotId === lotId && !draw.viaTender ? draw.addedKg : 0,
   );
 
 /**

@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Chips from '../../components/Chips';
-import DateField from '../../components/DateField';
 import FormPage from '../../components/FormPage';
 import Labelled from '../../components/Labelled';
 import {optionsByName} from '../../components/options';
@@ -167,7 +166,11 @@ const LotForm = ({
         autoCapitalize="characters"
         {...form.field('lotNumber')}
       />
-      <DateField label="Date purchased" {...form.field('purchasedAt')} />
+      <TextField
+        hint="Such as 12 Mar 2027 or 2027-03-12"
+        label="Date purchased"
+        {...form.field('purchasedAt')}
+      />
       <TextField label="Notes" multiline {...form.field('notes')} />
     </FormPage>
   );

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
-import ChoiceCard from '../../components/ChoiceCard';
+import ListCard from '../../components/ListCard';
 import Row from '../../components/Row';
 import type {Action} from '../../components/useAction';
 import {useFarm, useSettings} from '../../contexts';
@@ -61,7 +61,7 @@ const LotChoices = ({split, lots, unloading, onSplit}: Props): ReactElement => {
         />
       )}
       {shown.map(option => (
-        <ChoiceCard
+        <ListCard
           key={option.lot.id}
           title={lotTitle(option.lot)}
           detail={detailOf(option)}
@@ -69,7 +69,7 @@ const LotChoices = ({split, lots, unloading, onSplit}: Props): ReactElement => {
           onPress={() => pick({lotId: option.lot.id})}
         />
       ))}
-      <ChoiceCard
+      <ListCard
         title={unloading ? 'No lot (spilled or not in stock)' : 'No lot'}
         selected={lotId === null}
         onPress={() => pick({lotId: null})}

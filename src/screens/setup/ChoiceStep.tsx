@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import ActionButton, {type ButtonProps} from '../../components/ActionButton';
-import ChoiceCard from '../../components/ChoiceCard';
+import ListCard from '../../components/ListCard';
 import StepPage from '../../components/StepPage';
 import List from '../../components/List';
 import {useSearch} from '../../components/useSearch';
@@ -52,7 +52,7 @@ const ChoiceStep = ({
         }
         renderItem={choice =>
           choice ? (
-            <ChoiceCard
+            <ListCard
               title={choice.name}
               detail={choice.detail}
               selected={choice === selected}

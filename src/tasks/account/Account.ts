@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {messageOf} from '../../core/forms';
+import {inTurn} from '../../core/inTurn';
 import type {Devices} from '../../core/ports/devices';
 import {DEFAULT_SETTINGS} from '../../core/records/settings';
 import type {Settings, User} from '../../core/records/types';
@@ -40,7 +41,7 @@ export class Account {
   private readonly farewells: Farewells;
   /** The open farm's client reads its token from here, so a new token needs no reopening. */
   private held: {signIn: SignIn} | null = null;
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = inTurn();
 
   constructor(
     readonly devices: Devices,
@@ -160,12 +161,6 @@ export class Account {
         await saveSettings(farm.database, change);
       }
     });
-  }
-
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const done = this.turn.then(work);
-    this.turn = done.catch(() => {});
-    return done;
   }
 
   private async open(): Promise<void> {
