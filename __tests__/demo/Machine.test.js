@@ -70,6 +70,41 @@ test.each([0, 20])(
   },
 );
 
+test('nothing goes out on the road to another field, and work begins anew at its gate', () => {
+  const machine = working();
+  machine.run(500);
+  const {truth} = machine;
+  const {eastM} = machine.tractor;
+  machine.run(machine.driveToField(2000));
+  expect(machine.truth).toEqual(truth);
+  expect(machine.tractor).toMatchObject({speedMps: 0, passesDone: 0});
+  expect(machine.tractor.eastM).toBeCloseTo(eastM + 2000);
+  machine.drive();
+  machine.run(60);
+  expect(machine.truth.areaHa).toBeGreaterThan(truth.areaHa);
+});
+
+test('a trip to the yard ends where work left off', () => {
+  const machine = working();
+  machine.run(500);
+  const {truth} = machine;
+  const {eastM, northM} = machine.tractor;
+  machine.run(machine.driveToYard());
+  expect(machine.tractor.eastM).toBeLessThan(eastM - 500);
+  machine.run(machine.driveBack());
+  expect(machine.truth).toEqual(truth);
+  expect(machine.tractor.eastM).toBeCloseTo(eastM);
+  expect(machine.tractor.northM).toBeCloseTo(northM);
+});
+
+test('a reading drifts with no change in what the tank holds', () => {
+  const machine = new Machine({calm: true});
+  const before = mean(left(machine.run(5)));
+  machine.run(machine.drift(0, -12, 600));
+  expect(mean(left(machine.run(5))) - before).toBeCloseTo(-12, 1);
+  expect(machine.truth.contentKg).toEqual([0, 0]);
+});
+
 test('bounce grows with speed, and clears the stable flag', () => {
   const [standing, slow, fast] = [0, 1.5, 4].map(speedMps => {
     const machine = working({glitchChance: 0});

@@ -18,6 +18,7 @@ import {Tractor} from './Tractor';
 
 const FIX_INTERVAL_MS = 1000;
 const M2_PER_HA = 10_000;
+const ROAD_M = 1500;
 export const BAG = {kg: 18, kgPerS: 9, waitS: 5};
 
 interface MachineOptions extends Partial<MachineSpec> {
@@ -56,7 +57,7 @@ export class Machine {
   meter = 1;
   /** False while the implement is lifted. */
   metering = false;
-  /** Someone on the frame, beside this tank. */
+  /** Someone on the frame, beside this tank. A prop under the tank is a negative weight. */
   rider: {tank: number; kg: number} | null = null;
   private areaHa = 0;
   private readonly gps = new Gps();
@@ -140,8 +141,34 @@ export class Machine {
   }
 
   drive({speedMps = this.spec.speedMps, metering = true} = {}): void {
+    if (this.tractor.leftOff && !this.tractor.boundFor) {
+      this.tractor.goBack();
+    }
     this.tractor.wantedMps = speedMps;
     this.metering = metering;
+  }
+
+  /** Takes the road, lifted, and stops at the gate of a new field. Returns the seconds that it will take. */
+  driveToField(roadM = ROAD_M): number {
+    return this.tractor.goToField(roadM);
+  }
+
+  driveToYard(): number {
+    return this.tractor.goToYard();
+  }
+
+  /** From the yard to where work left off. */
+  driveBack(): number {
+    return this.tractor.goBack();
+  }
+
+  /** The tank's reading creeps by `kg` over this time, as cells do in the sun, and stays there. */
+  drift(tank: number, kg: number, seconds: number): number {
+    Object.assign(this.tanks[tank].drift, {
+      kgPerS: kg / seconds,
+      leftS: seconds,
+    });
+    return seconds;
   }
 
   /** It takes a few seconds to come to rest. */
@@ -185,7 +212,7 @@ export class Machine {
       const {emptyKg, rateKgPerHa} = spec.tanks[index];
       tank.step(workedHa * rateKgPerHa * this.meter);
       const riderKg = rider?.tank === index ? rider.kg : 0;
-      return (emptyKg + tank.contentKg + riderKg) * tilt;
+      return (emptyKg + tank.contentKg + riderKg) * tilt + tank.drift.kg;
     });
     const frame = this.scale.step(grossKg, tractor.speedMps, spec, random);
     return {

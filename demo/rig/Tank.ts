@@ -14,6 +14,8 @@ export class Tank {
   filledKg = 0;
   unloadedKg = 0;
   pours: Pour[] = [];
+  /** How far its cells have crept from the truth, and the creep still to come. */
+  drift = {kg: 0, kgPerS: 0, leftS: 0};
 
   /** What it will hold once every pour is done. */
   get expectedKg(): number {
@@ -22,6 +24,9 @@ export class Tank {
 
   step(meteredKg: number): void {
     this.appliedKg += this.take(meteredKg);
+    const driftS = Math.min(this.drift.leftS, STEP_S);
+    this.drift.kg += this.drift.kgPerS * driftS;
+    this.drift.leftS -= driftS;
     const [pour] = this.pours;
     if (!pour) {
       return;

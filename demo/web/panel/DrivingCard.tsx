@@ -13,12 +13,15 @@ function motionOf({tractor, metering}: Machine): Motion {
   if (!tractor.wantedMps) {
     return 'stopped';
   }
-  return metering ? 'working' : 'travelling';
+  return metering && !tractor.boundFor ? 'working' : 'travelling';
 }
 
 function statusOf({tractor, metering, tanks}: Machine): string {
   if (!tractor.speedMps) {
-    return 'Standing';
+    return tractor.leftOff && !tractor.boundFor ? 'In the yard' : 'Standing';
+  }
+  if (tractor.boundFor) {
+    return 'On the road';
   }
   if (tractor.turning) {
     return 'Turning on the headland';
@@ -52,6 +55,14 @@ const DrivingCard = ({demo}: {demo: Demo}): ReactElement => {
             : machine.drive({metering: motion === 'working'})
         }
       />
+      <div className="row">
+        <button onClick={() => machine.driveToField()}>To another field</button>
+        {machine.tractor.leftOff ? (
+          <button onClick={() => machine.driveBack()}>Back to the field</button>
+        ) : (
+          <button onClick={() => machine.driveToYard()}>To the yard</button>
+        )}
+      </div>
       <Choices
         label="Speed of time"
         options={SPEEDS.map(speed => [`Time ${speed}×`, speed])}

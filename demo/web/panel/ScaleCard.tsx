@@ -5,6 +5,8 @@ import IndicatorKeys from './IndicatorKeys';
 import Toggle from './Toggle';
 
 const ZERO_JUMP_KG = 40;
+/** The share of the first tank's contents that a prop takes off its cells. */
+const PROPPED_SHARE = 0.6;
 
 interface Props {
   machine: Machine;
@@ -12,7 +14,8 @@ interface Props {
 }
 
 const ScaleCard = ({machine, phone}: Props): ReactElement => {
-  const {scale, spec} = machine;
+  const {scale, spec, tanks} = machine;
+  const riderKg = machine.rider?.kg ?? 0;
   return (
     <section>
       <div className="row spread">
@@ -32,8 +35,17 @@ const ScaleCard = ({machine, phone}: Props): ReactElement => {
         />
         <Toggle
           label="Step on the frame"
-          on={machine.rider !== null}
+          on={riderKg > 0}
           onChange={on => (on ? machine.stepOn() : machine.stepOff())}
+        />
+        <Toggle
+          label="Prop up the tank"
+          on={riderKg < 0}
+          onChange={on =>
+            on
+              ? machine.stepOn(0, -PROPPED_SHARE * tanks[0].contentKg)
+              : machine.stepOff()
+          }
         />
         <Toggle
           label="Linked but silent"
