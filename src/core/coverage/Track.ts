@@ -1,11 +1,10 @@
 import type {MonotonicMs} from '../ports/common';
 import {GAP_MS, metresBetween, type Place, type Position} from './FixFilter';
-import {judgeGap} from './gaps';
 import {keepNewest, lastIndexUpTo} from './history';
 import {drivesBySpeed, DriveJudge, type Motion} from './DriveJudge';
 
 /** A piece of driving: its shift east and north, and its length. */
-export interface Stride extends Place {
+interface Stride extends Place {
   metres: number;
 }
 
@@ -19,9 +18,7 @@ interface Mark {
   turnedDeg: number;
   /** Time in which the machine rolled, with no stop and no gap. */
   rollingMs: number;
-  /** Time in gaps, and the part of it that could not be bridged. */
   gapMs: number;
-  lostMs: number;
 }
 
 type Sum = Exclude<keyof Mark, 'atMs' | 'motion'>;
@@ -32,7 +29,10 @@ const KEPT_MARKS = 3600;
 const ROLLING_MPS = 0.35;
 /** Braking shifts the load, so it counts as part of the stop. */
 const BRAKING_MS = 3000;
-const PACE_SPAN_MS = 10_000;
+/** Past these, the line across a gap is a trip on the road rather than part of the field. */
+const CROSSING = {mps: 9, metres: 2000};
+/** In wanders: the ends of a gap this close are one place. */
+const SAME_PLACE_WANDERS = 2;
 /** Two strides whose chord is this share of their sum, or more, bend by under 60°. */
 const GENTLE_CHORD_SHARE = 0.87;
 
@@ -44,7 +44,7 @@ const strideOf = (from: Place, to: Place, metres: number): Stride => ({
   metres,
 });
 
-/** The odometer: distance driven and motion, fix by fix. */
+/** The distance driven, the heading and the motion, fix by fix. */
 export class Track {
   /** Over the last stride. */
   paceMps = 0;
@@ -61,7 +61,7 @@ export class Track {
 
   constructor(first: Position) {
     const {atMs, lat, lon} = first;
-    const sums = {drivenM: 0, turnedDeg: 0, rollingMs: 0, gapMs: 0, lostMs: 0};
+    const sums = {drivenM: 0, turnedDeg: 0, rollingMs: 0, gapMs: 0};
     this.marks = [{atMs, lat, lon, motion: 'unknown', ...sums}];
     this.judge = new DriveJudge(first);
     this.last = first;
@@ -81,9 +81,8 @@ export class Track {
     return this.anchor.atMs;
   }
 
-  /** Returns the driving that this position proves, if any. */
-  add(now: Position): Stride | null {
-    const {drivenM, turnedDeg, rollingMs, gapMs, lostMs} = this.newest;
+  add(now: Position): void {
+    const {drivenM, turnedDeg, rollingMs, gapMs} = this.newest;
     const {atMs, lat, lon} = now;
     const inGap = now.atMs - this.last.atMs > GAP_MS;
     const motion = inGap ? 'unknown' : this.judge.add(now);
@@ -96,7 +95,6 @@ export class Track {
       turnedDeg,
       rollingMs,
       gapMs,
-      lostMs,
     };
     this.marks.push(mark);
     keepNewest(this.marks, KEPT_MARKS);
@@ -113,7 +111,6 @@ export class Track {
       this.stopSince(this.anchor.atMs - BRAKING_MS);
     }
     this.last = now;
-    return stride;
   }
 
   markAt(atMs: MonotonicMs): Mark | undefined {
@@ -134,12 +131,6 @@ export class Track {
 
   sumOver(sum: Sum, fromMs: MonotonicMs, toMs: MonotonicMs): number {
     return this.sumAt(sum, toMs) - this.sumAt(sum, fromMs);
-  }
-
-  /** The last time at which no more than `drivenM` had been driven, and whose sums are final. */
-  timeAt(drivenM: number): MonotonicMs {
-    const index = lastIndexUpTo(this.marks, mark => mark.drivenM, drivenM);
-    return Math.min(this.marks[Math.max(0, index)].atMs, this.anchor.atMs);
   }
 
   /** The change of heading, which is taken over no less than the receiver's wander. */
@@ -217,20 +208,17 @@ export class Track {
     this.stopped = true;
   }
 
+  /** The straight line across a gap counts, as the least that was driven. */
   private crossGap(now: Position): Stride {
-    const {last, anchor, newest} = this;
-    const latelyM = this.sumOver(
-      'drivenM',
-      last.atMs - PACE_SPAN_MS,
-      last.atMs,
-    );
-    const paceMps = this.stopped ? 0 : (1000 * latelyM) / PACE_SPAN_MS;
-    const {crossed, bridged} = judgeGap(last, now, paceMps);
-    newest.gapMs += now.atMs - last.atMs;
-    newest.lostMs += bridged ? 0 : now.atMs - last.atMs;
+    const gapMs = now.atMs - this.last.atMs;
+    const lineM = metresBetween(this.last, now);
+    const crossed =
+      lineM >= SAME_PLACE_WANDERS * now.wanderM &&
+      lineM <= Math.min(CROSSING.metres, (CROSSING.mps * gapMs) / 1000);
+    this.newest.gapMs += gapMs;
     this.judge = new DriveJudge(now);
     this.earlier = null;
-    const from = crossed ? anchor : now;
+    const from = crossed ? this.anchor : now;
     return strideOf(from, now, metresBetween(from, now));
   }
 }

@@ -1,14 +1,11 @@
 import type {Odometer} from '../coverage/Odometer';
 import type {MonotonicMs} from '../ports/common';
 import type {Point} from '../weighing/readings';
-import {SILENCE_MS} from '../weighing/ScaleReader';
 import {advise, type Advice, type Progress} from './advice';
 import type {Plan} from './plan';
 import {ProductMeter} from './ProductMeter';
 
 const REFRESH_MS = 1000;
-/** A fill on the go is noticed only once it has outgrown what slope could do. */
-const FILL_UNNOTICED_MS = 45_000;
 
 /** A rate meter for each product of a plan, and the advice that follows from them. */
 export class ProductMeters {
@@ -50,18 +47,6 @@ export class ProductMeters {
 
   exclude(tankIndex: number, fromMs: MonotonicMs, toMs: MonotonicMs): void {
     this.meterOf(tankIndex).exclude(fromMs, toMs);
-  }
-
-  excludeFill(
-    tankIndex: number,
-    atMs: MonotonicMs,
-    noticedBefore: boolean,
-  ): void {
-    this.exclude(
-      tankIndex,
-      atMs - (noticedBefore ? SILENCE_MS : FILL_UNNOTICED_MS),
-      atMs,
-    );
   }
 
   refresh(nowMs: MonotonicMs): void {

@@ -1,4 +1,4 @@
-import type {Motion} from '../coverage/Coverage';
+import type {Motion} from '../coverage/Odometer';
 import type {MonotonicMs} from '../ports/common';
 import {standingNoiseKg} from './LevelFinder';
 import type {TankReading} from './readings';
