@@ -1,4 +1,3 @@
-import type {IndicatorSetup} from '../../core/records/types';
 import type {TraceSetup} from '../../core/trace/readTrace';
 import type {Database} from '../../database/Database';
 import {localStateStatement} from '../../database/statements';
@@ -11,7 +10,7 @@ interface Head {
   on: boolean;
   scaleId: string | null;
   /** The scale as it was first heard, and the machine as it was at the first field. */
-  setup: Partial<TraceSetup> & {indicator?: IndicatorSetup};
+  setup: Partial<TraceSetup>;
   phase: Phase | null;
   /** Kept apart from the other lines, since a "finish" can be taken back. Each follows so many chunks. */
   taps: {chunks: number; t: number; button: string; fieldHa?: number}[];
