@@ -31,14 +31,24 @@ export class Launch {
     this.devices = this.makeDevices();
   }
 
-  step(ticks: Map<Machine, Tick>, beside: Machine): void {
+  step(
+    ticks: Map<Machine, Tick>,
+    beside: Machine,
+    isTaken: (machine: Machine) => boolean,
+  ): void {
     if (this.killed) {
       return;
     }
     const switches = this.phone.switches.getState();
     const atMs = (this.nowMs += STEP_MS);
     ticks.forEach((tick, machine) =>
-      this.radio.hear(machine, tick, machine === beside, switches),
+      this.radio.hear(
+        machine,
+        tick,
+        machine === beside,
+        switches,
+        isTaken(machine),
+      ),
     );
     const fix = ticks.get(beside)?.fix;
     if (fix && switches.location === 'allowed') {

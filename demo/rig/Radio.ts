@@ -32,6 +32,12 @@ export class Radio {
     return [...this.links].map(link => link.serial);
   }
 
+  holds({spec}: Machine): boolean {
+    return [...this.links].some(
+      link => link.bootId !== null && link.serial.startsWith(spec.serial),
+    );
+  }
+
   scan(onFound: (scale: NearbyScale) => void): Stop {
     this.scans.add(onFound);
     return () => this.scans.delete(onFound);
@@ -43,11 +49,17 @@ export class Radio {
     return () => this.links.delete(link);
   }
 
-  hear(machine: Machine, tick: Tick, beside: boolean, phone: Switches): void {
+  hear(
+    machine: Machine,
+    tick: Tick,
+    beside: boolean,
+    phone: Switches,
+    taken: boolean,
+  ): void {
     const {scaleName: name, indicator} = machine.spec;
     const kind = indicator ? 'adapter' : 'scale';
     const serial = machine.spec.serial + (indicator ? phone.idSuffix : '');
-    const ready = phone.bluetooth === 'ready';
+    const ready = phone.bluetooth === 'ready' && !taken;
     if (ready && machine.scale.on && tick.atMs % ADVERTISE_MS === 0) {
       const rssiDbm = beside ? BESIDE_DBM : ACROSS_THE_YARD_DBM;
       this.scans.forEach(onFound => onFound({kind, id: serial, name, rssiDbm}));

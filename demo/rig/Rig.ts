@@ -7,8 +7,9 @@ import {SimulatedPhone} from './SimulatedPhone';
 /** Machines in a yard and the phones near them, all on one clock. Time passes only by `step`. */
 export class Rig {
   readonly phones: SimulatedPhone[] = [];
-  /** The machine that the phones ride on. */
+  /** The machine that the phones ride on, but for those in `elsewhere`. */
   machine: Machine;
+  readonly elsewhere = new Map<SimulatedPhone, Machine>();
 
   constructor(
     readonly machines: Machine[],
@@ -28,6 +29,17 @@ export class Rig {
     const ticks = new Map(
       this.machines.map(machine => [machine, machine.step()]),
     );
-    this.phones.forEach(phone => phone.launch.step(ticks, this.machine));
+    for (const phone of this.phones) {
+      // A scale talks to one phone at a time.
+      const isTaken = (machine: Machine): boolean =>
+        this.phones.some(
+          other => other !== phone && other.launch.radio.holds(machine),
+        );
+      phone.launch.step(
+        ticks,
+        this.elsewhere.get(phone) ?? this.machine,
+        isTaken,
+      );
+    }
   }
 }

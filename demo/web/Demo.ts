@@ -1,9 +1,10 @@
 import {Machine} from '../rig/Machine';
 import {PRESETS, STEP_MS, type Preset} from '../rig/presets';
 import {Rig} from '../rig/Rig';
-import type {SimulatedPhone} from '../rig/SimulatedPhone';
+import {SimulatedPhone} from '../rig/SimulatedPhone';
 import type {Switches} from '../rig/switches';
 import {installSampleFarm} from '../sample/installSampleFarm';
+import {RIDES_ALONG} from './address';
 import {browserFiles} from './browserFiles';
 import {BrowserDriver} from './storage/BrowserDriver';
 import {keyValue, local} from './storage/local';
@@ -26,17 +27,16 @@ interface SavedRig {
 
 /** The rig in a browser: one of each machine and a phone, run by the real clock and kept across reloads. */
 export class Demo {
-  readonly rig: Rig;
   readonly phone: SimulatedPhone;
-  /** Rig seconds for each real one. */
-  speed: number;
+  private readonly ownRig: Rig;
+  private ownSpeed: number;
   private dueMs = 0;
   private linkedSerial: string | undefined;
   private readonly running = new AbortController();
 
   constructor() {
     const saved: SavedRig | null = JSON.parse(local.get(SAVED_KEY) ?? 'null');
-    this.rig = new Rig(
+    this.ownRig = new Rig(
       (Object.keys(PRESETS) as Preset[]).map((preset, seed) =>
         saved?.machines[seed]
           ? Machine.restore(saved.machines[seed])
@@ -44,17 +44,38 @@ export class Demo {
       ),
       Math.max(saved?.wallMs ?? 0, Date.now()),
     );
-    this.rig.machine = this.rig.machines[saved?.riding ?? 0];
-    this.speed = saved?.speed ?? 1;
-    this.phone = this.rig.addPhone({
-      keyValue,
-      openSql: BrowserDriver.open,
-      files: browserFiles,
-      fetch: (...request) => fetch(...request),
-      seed: Math.random(),
-    });
+    this.ownRig.machine = this.ownRig.machines[saved?.riding ?? 0];
+    this.ownSpeed = saved?.speed ?? 1;
+    this.phone = new SimulatedPhone(
+      {
+        keyValue,
+        openSql: BrowserDriver.open,
+        files: browserFiles,
+        fetch: (...request) => fetch(...request),
+        seed: Math.random(),
+      },
+      () => this.rig.wallMs,
+    );
     this.phone.set({...saved?.switches});
     this.phone.unlock();
+  }
+
+  /** The demo whose machines and clock this phone uses. A reload of its window makes a new one. */
+  private get host(): Demo {
+    return (RIDES_ALONG && window.parent.opener?.demo) || this;
+  }
+
+  get rig(): Rig {
+    return this.host.ownRig;
+  }
+
+  /** Rig seconds for each real one. */
+  get speed(): number {
+    return this.host.ownSpeed;
+  }
+
+  set speed(speed: number) {
+    this.host.ownSpeed = speed;
   }
 
   get machine(): Machine {
@@ -71,13 +92,22 @@ export class Demo {
     let lastMs = performance.now();
     this.repeat(STEP_MS, () => {
       const nowMs = performance.now();
-      this.pass(Math.min(MAX_CATCH_UP_MS, (nowMs - lastMs) * this.speed));
+      const speed = this.host === this ? this.speed : 0;
+      this.pass(Math.min(MAX_CATCH_UP_MS, (nowMs - lastMs) * speed));
       lastMs = nowMs;
     });
     this.repeat(SAVE_EVERY_MS, () => this.save());
-    window.addEventListener('pagehide', () => this.save(), {
-      signal: this.running.signal,
-    });
+    window.addEventListener(
+      'pagehide',
+      () => {
+        this.save();
+        // Lets go of the scale, for another phone on the same machine.
+        this.phone.kill();
+      },
+      {
+        signal: this.running.signal,
+      },
+    );
   }
 
   /** Nothing is written after this. */
@@ -125,6 +155,9 @@ export class Demo {
   }
 
   private pass(ms: number): void {
+    if (!this.rig.phones.includes(this.phone)) {
+      this.rig.phones.push(this.phone);
+    }
     // Choosing other equipment in the app is climbing into its cab.
     const linked = this.linkedMachine;
     if (linked && linked.spec.serial !== this.linkedSerial) {

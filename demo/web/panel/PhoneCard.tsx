@@ -1,6 +1,6 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import type {PhoneRequest} from '../../rig/handset';
-import {PHONE_NAME} from '../address';
+import {PHONE_NAME, RIDES_ALONG} from '../address';
 import type {Demo} from '../Demo';
 import Toggle from './Toggle';
 
@@ -12,6 +12,13 @@ const REQUEST_TEXT: Record<PhoneRequest, string> = {
 };
 
 const OTHER_PHONE = PHONE_NAME === 'a' ? 'b' : 'a';
+
+const openOther = (query: string): unknown =>
+  window.parent.open(
+    `/?phone=${OTHER_PHONE}${query}`,
+    OTHER_PHONE,
+    'popup,width=1220,height=900',
+  );
 
 const PhoneCard = ({demo}: {demo: Demo}): ReactElement => {
   const {phone} = demo;
@@ -55,16 +62,14 @@ const PhoneCard = ({demo}: {demo: Demo}): ReactElement => {
       </div>
       <div className="row">
         <button onClick={() => demo.restartApp()}>Kill the app</button>
-        <button
-          onClick={() =>
-            window.open(
-              `/?phone=${OTHER_PHONE}`,
-              OTHER_PHONE,
-              'popup,width=1220,height=900',
-            )
-          }>
+        <button onClick={() => openOther('')}>
           Open phone {OTHER_PHONE.toUpperCase()}
         </button>
+        {!RIDES_ALONG && (
+          <button onClick={() => openOther('&along')}>
+            Phone {OTHER_PHONE.toUpperCase()} rides along
+          </button>
+        )}
         <button onClick={() => confirmErase() && demo.startOver()}>
           Start over
         </button>
