@@ -70,6 +70,7 @@ const MIGRATIONS: string[][] = [
     'CREATE INDEX pagesByPhone ON logPages (equipmentId, deviceId, seq)',
     'CREATE INDEX pagesBySession ON logPages (afterSessionId)',
     'ALTER TABLE tankAssignments ADD COLUMN notes TEXT',
+    'ALTER TABLE sessions ADD COLUMN partOf TEXT',
     'ALTER TABLE lots ADD COLUMN lotNumber TEXT',
     'ALTER TABLE scales ADD COLUMN tankSetups TEXT',
     'ALTER TABLE scales ADD COLUMN indicator TEXT',

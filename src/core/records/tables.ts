@@ -168,6 +168,7 @@ export const TABLES = {
     state: choice(SESSION_STATES),
     deviceId: id,
     previousId: nullable(id),
+    partOf: nullable(id),
     delivery: flag,
     startedAt: time,
     finishedAt: nullable(time),

@@ -167,6 +167,8 @@ export interface Session extends Synced {
   deviceId: string;
   /** The equipment's session before this one, whose end weights it was held against. */
   previousId: string | null;
+  /** The same in all the sessions that one was split into. Their samples may be stored under any of them. */
+  partOf?: string | null;
   /** A tender's session: its product was delivered to the field, not put on it. */
   delivery: boolean;
   startedAt: EpochMs;

@@ -105,9 +105,10 @@ export function splitSession(
     .filter(load => !load.deleted)
     .map(load => load.id);
   const first = live.closedRecords('finished', weigher.booksUntil(at));
+  const partOf = base.session.partOf ?? base.session.id;
   const closed = {
     ...first,
-    session: {...first.session, typedAreaHa: null},
+    session: {...first.session, typedAreaHa: null, partOf},
     loads: first.loads.filter(
       load => !load.deleted || !moving.includes(load.id),
     ),
@@ -124,7 +125,7 @@ export function splitSession(
   const productIds = base.tanks.map(tank => tank.productId);
   const opening = {id, deviceId, equipmentId, fieldId, delivery, productIds};
   const records = newRecords(
-    {...opening, startedAt: weigher.log.dateOf(at)},
+    {...opening, partOf, startedAt: weigher.log.dateOf(at)},
     closed,
   );
   return {closed, live: new LiveSession(weigher, records, live.meters)};

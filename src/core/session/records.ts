@@ -12,19 +12,34 @@ export interface SessionRecords {
   loads: Draft<LoadEvent>[];
 }
 
-export const changesOf = ({
-  session,
-  tanks,
-  loads,
-}: SessionRecords): Change[] => [
-  ...loads.map((record): Change => ({table: 'loadEvents', record})),
-  ...tanks.map((record): Change => ({table: 'tankAssignments', record})),
-  {table: 'sessions', record: session},
-];
+/** With the `opened` versions that an edit was made on, only what differs from them is saved. */
+export function changesOf(
+  {session, tanks, loads}: SessionRecords,
+  ...opened: SessionRecords[]
+): Change[] {
+  const before = opened.flatMap(records => changesOf(records));
+  const change = (table: Change['table'], record: Change['record']): Change => {
+    const from = before.find(
+      old => old.table === table && old.record.id === record.id,
+    )?.record;
+    return {table, record, from} as Change;
+  };
+  return [
+    ...loads.map(load => change('loadEvents', load)),
+    ...tanks.map(tank => change('tankAssignments', tank)),
+    change('sessions', session),
+  ];
+}
 
 export interface NewSession extends Pick<
   Session,
-  'id' | 'deviceId' | 'equipmentId' | 'fieldId' | 'delivery' | 'startedAt'
+  | 'id'
+  | 'deviceId'
+  | 'equipmentId'
+  | 'fieldId'
+  | 'delivery'
+  | 'startedAt'
+  | 'partOf'
 > {
   /** One for each tank. */
   productIds: string[];
