@@ -33,6 +33,7 @@ export interface ButtonProps {
   busy?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -45,6 +46,7 @@ const ActionButton = ({
   busy,
   disabled,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactElement => {
   const colors = useColors();
@@ -73,6 +75,7 @@ const ActionButton = ({
             variant="strong"
             color={ink}
             centered
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             style={edge ? styles.label : styles.link}>
             {label}
           </AppText>

@@ -89,7 +89,8 @@ const Banner = ({
               key={action.label}
               {...action}
               color={ink}
-              style={styles.action}
+              {...small}
+              style={[styles.action, tight && styles.tightAction]}
             />
           ))}
         </View>
@@ -103,7 +104,7 @@ const styles = StyleSheet.create({
   tight: {flexDirection: 'row', flexWrap: 'wrap', padding: 6, gap: 4},
   tightLine: {flexGrow: 1, flexBasis: 140, paddingLeft: 4},
   tightActions: {flexGrow: 1},
-  tightAction: {minHeight: TARGET},
+  tightAction: {minHeight: TARGET, paddingVertical: 2},
   line: {flexDirection: 'row', alignItems: 'center', gap: 10},
   words: {flex: 1, gap: 2},
   message: {fontSize: 15},

@@ -6,7 +6,7 @@ import type {Plan, TankPlan} from './plan';
 const ROUND_M = 1800;
 const USUAL_WIDTH_M = 12;
 /** A warning stays until the range is this many times what raised it, so that bounce does not blink it. */
-const CLEARED_AT = 1.5;
+const CLEARED_AT = 1.25;
 /** A half that has run dry uses nothing, which must not make its last grams seem to go far. */
 const MIN_FLOW_SHARE = 0.35;
 

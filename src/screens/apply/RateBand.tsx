@@ -59,7 +59,7 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
     <Card
       testID="rate-band"
       color={fill}
-      style={[styles.band, {paddingVertical: gap}]}>
+      style={[styles.band, {paddingVertical: short ? 4 : gap}]}>
       {half && !tiny && (
         <CabText {...text} numberOfLines={1}>
           {product?.name}
