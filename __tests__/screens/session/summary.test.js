@@ -15,6 +15,18 @@ import {
 
 const stateOf = app => app.screen.getByTestId('state-bar');
 
+/** As `applyField`, with both tanks filled from the lot. */
+async function applyFromLot(options) {
+  const app = await openField(options);
+  for (const [tank, kg] of [1000, 800].entries()) {
+    await pour(app, tank, kg);
+    await app.press('Confirm');
+  }
+  await app.press('Apply');
+  await app.weigh(700, 600);
+  return app;
+}
+
 test('four taps go from one field to applying on the next, which starts where the first ended', async () => {
   const app = await applyField({prepare: adding(RIVER)});
   await finish(app);
@@ -35,7 +47,7 @@ test('four taps go from one field to applying on the next, which starts where th
 });
 
 test("Change product keeps the field, and the old product's leftovers go back to their own lot", async () => {
-  const app = await applyField({prepare: adding(UREA, UREA_LOT)});
+  const app = await applyFromLot({prepare: adding(UREA, UREA_LOT)});
   await finish(app);
   await app.press('Change product');
   app.see(/^It last held 700 kg of Corn 111/);
@@ -59,7 +71,7 @@ test("Change product keeps the field, and the old product's leftovers go back to
   await app.press('Save');
   app.see('North 160');
   expect(applied(app)).toHaveTextContent(/^400 kg.*Urea applied/);
-  expect(await stock(app)).toEqual({lot: 6300, bin: 3100});
+  expect(await stock(app)).toEqual({lot: 4500, bin: 3100});
 });
 
 test('going back from the summary carries on with the same session', async () => {
@@ -73,7 +85,7 @@ test('going back from the summary carries on with the same session', async () =>
 });
 
 test('leftovers unloaded after Finish leave the total alone, whether recorded before or after', async () => {
-  const app = await applyField();
+  const app = await applyFromLot();
   await finish(app);
   await pour(app, 0, -700);
   app.see('Weight has left since Finish');
@@ -92,7 +104,7 @@ test('leftovers unloaded after Finish leave the total alone, whether recorded be
   expect(app.screen.queryByText(/Still to come out|since Finish/)).toBeNull();
   await app.press('Save');
   expect(applied(app)).toHaveTextContent(/^500 kg/);
-  expect(await stock(app)).toEqual({lot: 6300});
+  expect(await stock(app)).toEqual({lot: 4500});
 });
 
 test('a discarded session leaves its fill drawn, and comes back with Undo', async () => {

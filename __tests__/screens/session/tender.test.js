@@ -1,6 +1,7 @@
 import {saveSession} from '../../database/savedRecords';
 import {openApp} from '../../support/app';
 import {START_MS} from '../../support/rig';
+import {pressOnEquipment} from '../../support/tanks';
 import {
   adding,
   applied,
@@ -64,8 +65,19 @@ test('a tender draws what it loads, delivers it, and returns its leftovers', asy
   expect(await stock(app)).toEqual({lot: 3600});
 });
 
-test('a tender is loaded in the yard with no field named', async () => {
+test('a tender that is tared and then filled in the yard is offered the fill, with no field named', async () => {
   const app = await openApp({seed: true, machine: {preset: 'tender'}});
+  await pressOnEquipment(app, 'Tare');
+  for (let tank = 0; tank < 2; tank++) {
+    await app.press('Yes, tare it');
+    await app.advance(8);
+    await app.press('Next');
+  }
+  for (const name of ['Done', 'Close', 'Back']) {
+    await app.press(name);
+  }
+  await app.openTab('Apply');
+  await pour(app, 0, 2000);
   await app.press('Start a field');
   expect(choice(app, /No field/)).toBeChecked();
   await app.press('Next');
@@ -73,7 +85,6 @@ test('a tender is loaded in the yard with no field named', async () => {
     await app.press(choice(app, /Corn 111/));
   }
   await app.advance(10);
-  await pour(app, 0, 2000);
   await app.press('Confirm');
   await finish(app);
   await app.press('Save');
@@ -127,6 +138,16 @@ test("a drill's fertilizer comes from stock though its seed came from the tender
   await pour(app, 1, 500);
   await app.press('Confirm');
   expect(await stock(app)).toEqual({lot: 5000, shed: 0, bin: 3500});
+});
+
+test("a fill accepted as from stock is the tender's once that phone has backed up", async () => {
+  const app = await openField({prepare: adding(TENDER, SHED_LOT)});
+  await pour(app, 0, 300);
+  expect(choice(app, 'From stock')).toBeChecked();
+  await app.press('Confirm');
+  expect(await stock(app)).toEqual({lot: 4700, shed: 300});
+  await app.act(() => withFilledTender()(app.database));
+  expect(await stock(app)).toEqual({lot: 5000, shed: 0});
 });
 
 test("with no word from the tender's phone, the choice made once holds for the next fill", async () => {
