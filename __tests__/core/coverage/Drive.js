@@ -105,7 +105,9 @@ export class Drive {
     }
     const hills = Math.sin(place.northM / 70) + Math.sin(place.eastM / 45);
     const tilt = Math.cos((this.slopeDeg * hills * Math.PI) / 180);
-    this.sumKg += this.grossKg * (tilt + 0.007 * random.normal());
+    const grossKg = this.grossKg * (tilt + 0.007 * random.normal());
+    this.sumKg += grossKg;
+    this.onReading?.({atMs: this.nowMs, grossKg});
     if (this.nowMs % LEG_MS === 0) {
       this.endLeg();
     }

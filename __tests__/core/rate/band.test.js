@@ -38,6 +38,22 @@ describe.each(SEEDS)('seed %i', seed => {
       Math.abs(minute.kgPerHa - day.kgPerHa) <= minute.plusMinusKgPerHa;
     expect(shareOf(day.run(1800), within)).toBeGreaterThan(0.9);
   });
+
+  test('it does so just after a corn planter goes to 130%, and green goes before amber is sure', () => {
+    const day = new Day({preset: 'planter', seed, passM: 5000});
+    day.run(900);
+    day.machine.meter = 1.3;
+    const after = day.run(300);
+    const within = ({minute}, second) =>
+      Math.abs(
+        minute.kgPerHa - day.kgPerHa * (1 + 0.3 * Math.min(1, second / 60)),
+      ) <= minute.plusMinusKgPerHa;
+    expect(shareOf(after, within)).toBeGreaterThan(0.9);
+    expect(secondsUntil(after, undefined)).toBeLessThan(
+      secondsUntil(after, 'over'),
+    );
+    expect(verdictsOf(after.slice(240))).toEqual(['over']);
+  });
 });
 
 test.each([

@@ -2,7 +2,8 @@ import type {Stretch} from './Route';
 
 /** Half way between a field's corner, which is worked, and a U-turn. */
 const REVERSAL_DEG = 135;
-/** This much steering may be the start of a turn. */
+/** Less steering than the first is no part of a turn, and more than the second may be the start of one. */
+const STRAIGHT_DEG = 12;
 const BEGUN_DEG = 35;
 /** A reversal that takes longer than this is a curve. One that skips two passes fits in it. */
 const LONGEST_TURN = {widths: 4, leastM: 40};
@@ -31,10 +32,11 @@ export class Turns {
     private readonly widthM: number,
   ) {}
 
-  /** The index of the first stretch that may yet prove to be in a turn: the newest, or the one before steering that is still recent. */
+  /** The index of the first stretch that may yet prove to be in a turn. */
   get unsettledFrom(): number {
-    const newest = this.stretches[this.stretches.length - 1].index;
-    let from = newest;
+    const {index: newest, turnedDeg: newestDeg} =
+      this.stretches[this.stretches.length - 1];
+    let from = Math.abs(newestDeg) < STRAIGHT_DEG ? newest + 1 : newest;
     const reach = Math.max(
       this.turn.last + 1,
       this.backFrom(newest, this.longestM),

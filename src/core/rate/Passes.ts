@@ -33,6 +33,8 @@ interface Driven {
 export const RECALLED_SLICES = 100;
 /** More than a machine settles by at a stop; less than a bag or a person. */
 const STANDING_CHANGE_KG = 4;
+/** A slice with less of a turn in it than this is within the noise of a heading. */
+const TOUCHES_TURN = 0.2;
 const SCATTER_SIGMAS = 3;
 const KEPT_EXCLUSIONS = 100;
 
@@ -141,11 +143,11 @@ export class Passes {
     inHeadland,
     mps,
   }: Stretch): boolean {
-    const {fastMps, known} = this.finder.norms;
-    const inField = ground === 'beside' || (!known && ground !== 'covered');
-    return (
-      !turnShare && (workedM > 0 || (inField && !inHeadland && mps < fastMps))
-    );
+    const {fastMps, slowMps, known} = this.finder.norms;
+    const inField =
+      ground === 'beside' || (ground !== 'covered' && (inHeadland || !known));
+    const atPace = mps > slowMps && mps < fastMps;
+    return turnShare < TOUCHES_TURN && (workedM > 0 || (inField && atPace));
   }
 
   private settle(driven: Driven): PassSlice | null {

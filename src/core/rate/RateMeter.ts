@@ -47,7 +47,7 @@ const STEP_SIGMAS = {acrossBreak: 4, atWork: 6};
 /** A meter stuck open puts out no more than this many times the usual rate. */
 const MAX_RATE_RATIO = 4;
 /** It is not known just where an implement was lifted and lowered: by this share of the way between two passes, up to so many widths. */
-const LIFT_DOUBT = {share: 0.3, widths: 3};
+const LIFT_DOUBT = {share: 0.18, widths: 3};
 const M2_PER_HA = 10_000;
 
 /** The application rate of one product, from its tanks' weights and the area worked. */
@@ -141,6 +141,7 @@ export class RateMeter {
       scatterKg2: slice.varianceKg2,
       loadKg: loadOf(slice.totalKg),
       usualKgPerHa,
+      mendedKgPerHa: this.targetKgPerHa ?? this.measuredKgPerHa,
       joined: false,
     };
     sample.joined =
@@ -179,7 +180,11 @@ export class RateMeter {
       this.latest = {...NOTHING, minute: latest.minute};
       return;
     }
-    const {r, rr} = likeliest(fit.hypotheses);
+    const {rr} = likeliest(fit.hypotheses);
+    const r = fit.hypotheses.reduce(
+      (sum, each) => sum + each.chance * each.r,
+      0,
+    );
     const steadyKgPerHa =
       fit.slices >= STEADY.slices && Math.sqrt(rr) < STEADY.errorShare * r
         ? r

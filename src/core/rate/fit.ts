@@ -21,6 +21,8 @@ export interface Sample {
   loadKg: number;
   /** What a change of rate is measured against. */
   usualKgPerHa: number;
+  /** However far a fault has taken the rate, it may come back to this in one change. */
+  mendedKgPerHa: number;
   /** Nothing but work has changed the weight since the sample before. */
   joined: boolean;
 }
@@ -58,10 +60,12 @@ const CERTAIN_SHARE = 0.05;
  * The chance of a change of rate in a slice. It is lowered where certainty takes
  * longer than `quickSlices`: there no warning can be quick, and a false one would last.
  */
-const CHANGE_CHANCE = {most: 0.006, least: 0.001, quickSlices: 45};
+const CHANGE_CHANCE = {most: 0.006, least: 0.0015, quickSlices: 43};
 /** Standard deviations, as shares of the usual rate: of a change, and of a slice's drift without one. */
 const CHANGE_SHARE = 0.25;
 const DRIFT_SHARE = 0.0003;
+/** Bounce is measured between neighbouring slices, which share some of it, above all on a damped scale. */
+const LASTING_BOUNCE = 1.3;
 /** Lost frames move a slice's mean along the line, by about this share of what a slice puts out. */
 const TIMING_SHARE = 0.1;
 
@@ -70,19 +74,25 @@ export function refit(old: Fit, before: Sample, sample: Sample): Fit {
   const {most, least, quickSlices} = CHANGE_CHANCE;
   const quickness = Math.min(1, quickSlices / old.certainSlices);
   const bounce = withSample(old.bounce, sample);
-  const belief = revise(old.belief, {
-    ha: sample.workedHa - before.workedHa,
-    metres: sample.drivenM - before.drivenM,
-    kg,
-    loadKg,
-    joined,
-    doubtKg2: (usualKgPerHa * sample.doubtHa) ** 2,
-    bounceKg2:
-      bounceOf(bounce, sample) + (TIMING_SHARE * usualKgPerHa * sample.ha) ** 2,
-    driftVariance: (DRIFT_SHARE * usualKgPerHa) ** 2,
-    changeVariance: (CHANGE_SHARE * usualKgPerHa) ** 2,
-    changeChance: Math.max(least, most * quickness ** 2),
-  });
+  const belief = revise(
+    old.belief,
+    {
+      ha: sample.workedHa - before.workedHa,
+      metres: sample.drivenM - before.drivenM,
+      kg,
+      loadKg,
+      joined,
+      doubtKg2: (usualKgPerHa * sample.doubtHa) ** 2,
+      bounceKg2:
+        LASTING_BOUNCE * bounceOf(bounce, sample) +
+        (TIMING_SHARE * usualKgPerHa * sample.ha) ** 2,
+      driftVariance: (DRIFT_SHARE * usualKgPerHa) ** 2,
+      changeVariance: (CHANGE_SHARE * usualKgPerHa) ** 2,
+      mendedKgPerHa: sample.mendedKgPerHa,
+      changeChance: Math.max(least, most * quickness ** 2),
+    },
+    old.slices,
+  );
 
   let [tilt, lastingTilt] = [0, 0];
   for (const {ground, chance} of belief) {

@@ -6,30 +6,23 @@ export interface Ground {
   tiltShare: number;
   /** The distance over which it changes much. */
   lengthM: number;
-  /** Its chance before any work has been seen, and whenever the ground changes. */
-  prior: number;
 }
 
-/** From slopes of about 2° to about 8°. */
-const TILT_SHARES = [0.0005, 0.001, 0.002, 0.004, 0.008];
-/** Ridges a few hundred metres apart, and hills a kilometre apart. */
-const LENGTHS_M = [25, 90];
-/** Its chance is small because a quiet stretch of rolling ground looks the same. */
-const LEVEL: Ground = {tiltShare: 0.00005, lengthM: 90, prior: 0.01};
-const ROLLING_PRIOR = (1 - LEVEL.prior) / TILT_SHARES.length / LENGTHS_M.length;
-
+/** Ridges from nearly level to about 8°, and hills a kilometre apart. */
 export const GROUNDS: Ground[] = [
-  LEVEL,
-  ...TILT_SHARES.flatMap(tiltShare =>
-    LENGTHS_M.map(lengthM => ({tiltShare, lengthM, prior: ROLLING_PRIOR})),
-  ),
+  {tiltShare: 0.0002, lengthM: 19},
+  {tiltShare: 0.0005, lengthM: 23},
+  {tiltShare: 0.0012, lengthM: 28},
+  {tiltShare: 0.0028, lengthM: 34},
+  {tiltShare: 0.0066, lengthM: 40},
+  {tiltShare: 0.0045, lengthM: 100},
 ];
 
 /** Tilt all but cancels in the difference between two tanks, so one kind serves there. */
-export const LEAD_GROUND: Ground = {tiltShare: 0.0005, lengthM: 90, prior: 1};
+export const LEAD_GROUND: Ground = {tiltShare: 0.0005, lengthM: 90};
 
 /** Ground rolls like a damped wave, with this damping ratio. */
-const DAMPING = 0.4;
+const DAMPING = 0.6;
 const FREQUENCY = Math.sqrt(1 - DAMPING ** 2);
 
 export function rollOver({tiltShare, lengthM}: Ground, metres: number): Roll {
@@ -42,5 +35,6 @@ export function rollOver({tiltShare, lengthM}: Ground, metres: number): Roll {
     tc: sine,
     cc: cosine - DAMPING * sine,
     variance: tiltShare ** 2,
+    mean: -tiltShare,
   };
 }

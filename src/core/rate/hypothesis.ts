@@ -43,6 +43,7 @@ export interface Step {
   driftVariance: number;
   changeVariance: number;
   changeChance: number;
+  mendedKgPerHa: number;
 }
 
 /** Over one step, t becomes `tt`·t + `tc`·c, and c becomes `cc`·c − `tc`·t. */
@@ -52,6 +53,8 @@ export interface Roll {
   cc: number;
   /** Of t and of c, in the long run. */
   variance: number;
+  /** Of t. Cells only ever read light. */
+  mean: number;
 }
 
 /** One wild slice cannot rule a hypothesis out. */
@@ -62,13 +65,13 @@ const LEAST_CHANCE = 1e-100;
 const ANY_KG_PER_HA = 10_000;
 
 /** Knows the tilt's variance, and nothing of the weight or the rate, which has no recent change. */
-export const blank = (chance: number, variance: number): Hypothesis => ({
+export const blank = (chance: number, {variance, mean}: Roll): Hypothesis => ({
   chance,
   age: MINUTE_SLICES,
   formerKgPerHa: 0,
   w: 0,
   r: 0,
-  t: 0,
+  t: mean,
   c: 0,
   ww: 0,
   wr: 0,
@@ -86,11 +89,10 @@ export const blank = (chance: number, variance: number): Hypothesis => ({
 export function follow(
   old: Hypothesis,
   {ha, kg, loadKg, joined, doubtKg2, bounceKg2, driftVariance}: Step,
-  {tt: a, tc: b, cc: d, variance}: Roll,
-  gain: number,
+  {tt: a, tc: b, cc: d, variance, mean}: Roll,
 ): Hypothesis {
-  const t = a * old.t + b * old.c;
-  const c = d * old.c - b * old.t;
+  const t = mean + a * (old.t - mean) + b * old.c;
+  const c = d * old.c - b * (old.t - mean);
   // A new level is unknown, and owes nothing to the other states.
   const w = joined ? old.w - ha * old.r : kg - loadKg * t;
   const wr = joined ? old.wr - ha * old.rr : 0;
@@ -120,7 +122,7 @@ export function follow(
     ? Math.exp(-Math.min(missKg * pull, MAX_MISS_VARIANCES) / 2) / Math.sqrt(yy)
     : 1;
   return {
-    chance: old.chance * gain * likelihood + LEAST_CHANCE,
+    chance: old.chance * likelihood + LEAST_CHANCE,
     age: old.age + 1,
     formerKgPerHa: old.formerKgPerHa,
     w: w + wy * pull,

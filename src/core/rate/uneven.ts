@@ -28,7 +28,7 @@ export function addLead(lead: Drawdown, total: Sample, leadKg: number): void {
     Math.abs(leadKg - before.kg) <=
       total.usualKgPerHa * Math.abs(total.workedHa - before.workedHa) +
         STEP_SIGMAS * lead.fit.stepNoiseKg;
-  lead.add({...total, kg: leadKg, joined});
+  lead.add({...total, kg: leadKg, mendedKgPerHa: 0, joined});
 }
 
 /** The first tank's part of the drop. It stays near a half until the weights show otherwise. */
