@@ -66,7 +66,9 @@ test('sharing cannot be turned on offline, and says why', async () => {
   await app.set({online: false});
   await app.press('Share live weights');
   expect(app.screen.getByText(/No answer from the server/)).toBeOnTheScreen();
-  expect(app.screen.getByRole('switch')).not.toBeChecked();
+  expect(
+    app.screen.getByRole('switch', {name: 'Share live weights'}),
+  ).not.toBeChecked();
 });
 
 test('turning sharing off asks first, and offline says that the code is yet to be cancelled', async () => {
