@@ -165,15 +165,18 @@ export function tally(saved: SavedLoad[]): Tally {
     loads.values(),
     load => load.importId + load.fieldId + load.season,
   ).values()) {
-    const {file, fieldId, season} = own.sort(
-      (a, b) => a.weightKg - b.weightKg,
-    )[0];
+    const [{file, fieldId, season}] = own;
     const places = new Set([fieldId, ...own.map(load => load.name ?? fieldId)]);
     const lists = [...places].map(place => batchesAt(place + season));
     const rivals = [...new Set(lists.flat())].filter(
       ([load]) => file && load.file !== file,
     );
-    dropRepeats(own, rivals, result);
+    if (rivals.length > 0) {
+      [own, ...rivals].forEach(list =>
+        list.sort((a, b) => a.weightKg - b.weightKg),
+      );
+      dropRepeats(own, rivals, result);
+    }
     lists.forEach(list => list.push(own));
   }
   return result;

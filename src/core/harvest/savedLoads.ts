@@ -21,10 +21,13 @@ export interface SavedLoad extends LoadRecord, Omit<Load, 'line'> {
 
 /** A prime that keeps every step of the hash within a double's exact integers. */
 const HASH_MODULUS = 2 ** 36 - 5;
+/** A longer text is sampled evenly. An edit that this misses reads as the same file, corrected. */
+const MAX_HASHED_LENGTH = 200_000;
 
 export function hashOf(text: string): string {
-  let hash = 0;
-  for (let at = 0; at < text.length; at++) {
+  const stride = Math.ceil(text.length / MAX_HASHED_LENGTH);
+  let hash = stride > 1 ? text.length : 0;
+  for (let at = 0; at < text.length; at += stride) {
     hash = (hash * 65_599 + text.charCodeAt(at)) % HASH_MODULUS;
   }
   return hash.toString(32);
