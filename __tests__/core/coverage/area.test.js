@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {WorkFinder} from '../../../src/core/coverage/WorkFinder';
 import {Drive, RECEIVERS} from './Drive';
 
@@ -257,4 +258,36 @@ describe('gaps in location', () => {
     );
     expectArea(drive.work(500), 0.005);
   });
+});
+
+test('whatever the legs hold, no more is worked than was driven', () => {
+  const travel = fc.record({
+    metres: fc.constantFrom(0, 0.1, 12, 12, 2000),
+    turnedDeg: fc.constantFrom(0, 0, 40, -170, 720),
+    lat: fc.constantFrom(48, 48.0001, -89, null),
+    lon: fc.constantFrom(11, 11.0002, -180),
+  });
+  const leg = fc.record({
+    atS: fc.nat(9999),
+    seconds: fc.constantFrom(0, 1, 5, 5, 600),
+    travel: fc.option(travel),
+    grossKg: fc.constantFrom(0, 3000, 2999, -1e7, null),
+    errorKg: fc.constantFrom(0, 3, 1e5),
+    joined: fc.boolean(),
+    applying: fc.boolean(),
+  });
+  const widthM = fc.constantFrom(null, 0.5, 18);
+  fc.assert(
+    fc.property(widthM, fc.array(leg, {minLength: 80}), (width, legs) => {
+      const finder = new WorkFinder(width);
+      legs.forEach(each => finder.add(each));
+      const drivenM = legs.reduce(
+        (sum, each) => sum + (each.travel?.metres ?? 0),
+        0,
+      );
+      expect(finder.workedM.every(metres => metres >= 0)).toBe(true);
+      expect(finder.totalM).toBeLessThan(drivenM + 0.01);
+    }),
+    {seed: 3, numRuns: 60},
+  );
 });

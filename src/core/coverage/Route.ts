@@ -53,8 +53,9 @@ const STOP_S = 2;
 /** The shape of the driving: its turns, and which stretches lie side by side. */
 export class Route {
   readonly stretches: Stretch[] = [];
-  /** The index of the earliest stretch that the last leg changed the turns or the length of, and the earliest that it showed to be a pass. */
+  /** The earliest stretch whose length or part in a turn the last leg changed. */
   changedFrom = 0;
+  /** The earliest that it gave a neighbour. */
   passFrom = Infinity;
   readonly turns: Turns;
   private readonly neighbours: Neighbours;

@@ -28,10 +28,9 @@ export interface Story {
 
 /** The costs of starting or ending work, and of taking up the other habit in turns. */
 const SWITCH = {atBreak: 2.4, elsewhere: 13, habit: 5};
-/** Most implements are lifted to turn, and all the more if the machine slows. For a stretch of turn. */
-const THROUGH_TURNS = {first: 1.5, atSpeed: 0.02, slowed: 0.25};
-/** Slower machines are planters and drills, which cannot turn in the ground. */
-const SPREADING_MPS = 2.8;
+/** The cost of product going out in turns: once, and for each stretch of turn. Planters and drills are lifted, and a spreader that is shut off mostly slows. */
+const THROUGH_TURNS = {first: 1.5, spreading: -0.1, otherwise: 0.25};
+const SPREADING = {mps: 2.8, kgPerM: 0.1};
 /** What 100 m of work costs more than 100 m of mere driving, by what the route shows. */
 const LEAN = {
   alone: 0.6,
@@ -39,7 +38,7 @@ const LEAN = {
   beside: -1.1,
   covered: 4,
   applying: -0.2,
-  paused: 0.1,
+  paused: 0.6,
   fast: 4,
   slow: 3,
 };
@@ -107,11 +106,11 @@ export function tell(
   const b = Math.exp(-stepM / RATE.lengthM);
   const straightM = metres * (1 - turnShare);
   const workCost = (leanOf(stretch, norms) * straightM) / 100;
+  const spreads =
+    kgPerM > SPREADING.kgPerM &&
+    stretch.mps > Math.max(SPREADING.mps, norms.slowMps);
   const throughCost =
-    turnShare *
-    (stretch.mps < Math.max(SPREADING_MPS, norms.slowMps)
-      ? THROUGH_TURNS.slowed
-      : THROUGH_TURNS.atSpeed);
+    turnShare * THROUGH_TURNS[spreads ? 'spreading' : 'otherwise'];
   const switchCost =
     stretch.atBreak || stretch.inHeadland ? SWITCH.atBreak : SWITCH.elsewhere;
 

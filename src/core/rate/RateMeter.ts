@@ -1,6 +1,6 @@
+import {loadOf} from '../coverage/Norms';
 import type {Odometer} from '../coverage/Odometer';
 import type {MonotonicMs} from '../ports/common';
-import {loadOf} from '../coverage/Norms';
 import type {Point} from '../weighing/readings';
 import {judgeBand, type Band, type Verdict} from './band';
 import {Drawdown} from './Drawdown';
@@ -38,7 +38,7 @@ const NOTHING: RateEstimate = {
 const STEADY = {errorShare: 0.1, slices: 10};
 /** With no location for this long, a colour would vouch for work that was not measured. */
 const STALE_MS = 60_000;
-/** After this much driving with nothing going out, the figures of the last pass no longer stand. */
+/** After this much driving with nothing going out, the colour of the last pass no longer stands. */
 const LIFTED_SLICES = 8;
 /** However rough the ground, a step of this much across a stop is not taken for noise. */
 const HALF_A_BAG_KG = 10;
@@ -95,12 +95,10 @@ export class RateMeter {
         this.forget(recalled.fromMs, Infinity);
       }
     }
-    if (slicer.newestMs - odometer.locatedMs > STALE_MS) {
-      return {...this.latest, band: null};
-    }
-    return passes.liftedSlices < LIFTED_SLICES
-      ? this.latest
-      : {...this.latest, band: null};
+    const stale =
+      slicer.newestMs - odometer.locatedMs > STALE_MS ||
+      passes.liftedSlices >= LIFTED_SLICES;
+    return stale ? {...this.latest, band: null} : this.latest;
   }
 
   private forget(fromMs: MonotonicMs, toMs: MonotonicMs): void {

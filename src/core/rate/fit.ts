@@ -37,8 +37,6 @@ export interface Fit {
   metres: number;
   /** The standard deviation of the step from one slice to the next. */
   stepNoiseKg: number;
-  /** The variance that white noise would need in a slice to tilt a long line as bounce and ground do. */
-  lineNoiseKg2: number;
   /** The shortest stretch whose own weights could tell the band's colours apart. */
   certainSlices: number;
 }
@@ -50,7 +48,6 @@ export const noFit = (grounds: Ground[]): Fit => ({
   slices: 0,
   metres: 0,
   stepNoiseKg: Infinity,
-  lineNoiseKg2: Infinity,
   certainSlices: Infinity,
 });
 
@@ -100,6 +97,7 @@ export function refit(old: Fit, before: Sample, sample: Sample): Fit {
     tilt += variance;
     lastingTilt += (variance * 2 * ground.lengthM) / sample.metres;
   }
+  // The variance that white noise would need in a slice to tilt a long line as bounce and ground do.
   const lineNoiseKg2 = loadKg ** 2 * (bounce.variance + lastingTilt);
   const certainKg = CERTAIN_SHARE * usualKgPerHa * sample.ha;
   return {
@@ -109,7 +107,6 @@ export function refit(old: Fit, before: Sample, sample: Sample): Fit {
     slices: old.slices + (joined ? 1 : 0),
     metres: old.metres + sample.metres,
     stepNoiseKg: loadKg * Math.sqrt(2 * bounce.variance + tilt),
-    lineNoiseKg2,
     // The slope of a line through n points has a variance of 12 / n³ times theirs.
     certainSlices: Math.cbrt((12 * lineNoiseKg2) / certainKg ** 2),
   };
