@@ -1,7 +1,8 @@
-import {changesOf} from '../core/session/records';
+import type {SqlValue} from '../core/ports/storage';
+import type {Neighbours, Side} from '../core/session/boundaries';
 import {corrected} from '../core/session/correction';
-import type {SessionRecords} from '../core/session/records';
-import type {WeightSample} from '../core/records/types';
+import type {PlotSample} from '../core/session/plot';
+import {changesOf, isOpen, type SessionRecords} from '../core/session/records';
 import type {Database} from './Database';
 import {fromRows} from './rows';
 
@@ -52,40 +53,90 @@ export async function lastSessionOf(
   return last ? readSession(database, last.id) : null;
 }
 
-export type PlotSample = Pick<WeightSample, 'tankIndex' | 'kg' | 'at' | 'mode'>;
-
-export const readSamples = (
+async function readSide(
   database: Database,
-  sessionId: string,
-): Promise<PlotSample[]> =>
-  database.select(
-    'SELECT tankIndex, kg, at, mode FROM samples WHERE sessionId = ? AND deleted = 0 ORDER BY at',
-    [sessionId],
+  {id, equipmentId, previousId}: SessionRecords['session'],
+  side: Side,
+): Promise<SessionRecords[]> {
+  const [next] = await (side === 'before'
+    ? database.list('sessions', 'id = ?', [previousId ?? ''])
+    : database.list(
+        'sessions',
+        'equipmentId = ? AND previousId = ? ORDER BY startedAt LIMIT 1',
+        [equipmentId, id],
+      ));
+  return next
+    ? [
+        await readSession(database, next.id),
+        ...(next.state === 'discarded'
+          ? await readSide(database, next, side)
+          : []),
+      ]
+    : [];
+}
+
+export const readNeighbours = async (
+  database: Database,
+  session: SessionRecords['session'],
+): Promise<Neighbours> => ({
+  before: await readSide(database, session, 'before'),
+  after: await readSide(database, session, 'after'),
+});
+
+/** The parts of a split session have their samples in common, and each has those of its own time. */
+function ownSamples(session: SessionRecords['session']): [string, SqlValue[]] {
+  const {id, equipmentId, partOf, startedAt, finishedAt} = session;
+  return partOf
+    ? [
+        `FROM samples WHERE deleted = 0 AND at BETWEEN ? AND ?
+         AND sessionId IN (SELECT id FROM sessions WHERE equipmentId = ? AND partOf = ?)`,
+        [startedAt, finishedAt ?? Number.MAX_SAFE_INTEGER, equipmentId, partOf],
+      ]
+    : ['FROM samples WHERE deleted = 0 AND sessionId = ?', [id]];
+}
+
+export function readSamples(
+  database: Database,
+  session: SessionRecords['session'],
+): Promise<PlotSample[]> {
+  const [own, params] = ownSamples(session);
+  return database.select(
+    `SELECT tankIndex, kg, at, mode ${own} ORDER BY at`,
+    params,
   );
+}
 
 /** Each tank's last sample in each of a few hundred equal spans, which is all that a plot can show. */
-export const readPlotSamples = (
+export function readPlotSamples(
   database: Database,
-  sessionId: string,
-): Promise<PlotSample[]> =>
-  database.select(
-    `SELECT tankIndex, kg, MAX(at) AS at, mode FROM samples WHERE sessionId = ? AND deleted = 0
-     GROUP BY tankIndex, at / (SELECT 1 + (MAX(at) - MIN(at)) / ${PLOT_SPANS} FROM samples WHERE sessionId = ?)
-     ORDER BY 3`,
-    [sessionId, sessionId],
+  session: SessionRecords['session'],
+): Promise<PlotSample[]> {
+  const [own, params] = ownSamples(session);
+  return database.select(
+    `SELECT tankIndex, kg, MAX(at) AS at, mode ${own}
+     GROUP BY tankIndex, at / (SELECT 1 + (MAX(at) - MIN(at)) / ${PLOT_SPANS} ${own}) ORDER BY 3`,
+    [...params, ...params],
   );
+}
 
-export async function saveCorrection(
+/**
+ * Saves what differs from the versions that were `opened`, so that another phone's corrections survive. An open
+ * session is left to the phone that records it, whose log takes its start from the end before it.
+ */
+export function saveCorrections(
   database: Database,
-  edited: SessionRecords,
+  edits: SessionRecords[],
+  opened: SessionRecords[],
 ): Promise<void> {
-  const records = corrected(
-    await readSession(database, edited.session.id),
-    edited,
+  return database.save(
+    edits.flatMap(edited => {
+      const from = opened.find(
+        ({session}) => session.id === edited.session.id,
+      )!;
+      const records = !isOpen(from.session) && corrected(from, edited);
+      return records ? changesOf(records, from) : [];
+    }),
   );
-  if (records) {
-    await database.save(changesOf(records));
-  }
 }
 
 /** Discards a saved session, or brings a discarded one back. */

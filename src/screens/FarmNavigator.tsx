@@ -22,6 +22,7 @@ import TareScale from './scale/TareScale';
 import FinishSummary from './session/FinishSummary';
 import SessionCorrection from './session/SessionCorrection';
 import SessionDetail from './session/SessionDetail';
+import SessionSplit from './session/SessionSplit';
 import SessionSetup from './setup/SessionSetup';
 import type {StackParams} from './routes';
 import TabNavigator from './TabNavigator';
@@ -48,6 +49,7 @@ const FarmNavigator = (): ReactElement => (
       <Stack.Screen name="FinishSummary" component={FinishSummary} />
       <Stack.Screen name="SessionDetail" component={SessionDetail} />
       <Stack.Screen name="SessionCorrection" component={SessionCorrection} />
+      <Stack.Screen name="SessionSplit" component={SessionSplit} />
       <Stack.Screen name="LotDetail" component={LotDetail} />
       <Stack.Screen name="LotEdit" component={LotEdit} />
       <Stack.Screen name="HarvestImport" component={HarvestImport} />

@@ -29,6 +29,7 @@ export type StackParams = {
   FinishSummary: undefined;
   SessionDetail: {id: string};
   SessionCorrection: {id: string};
+  SessionSplit: {id: string};
   LotDetail: {id: string};
   LotEdit: {id?: string; productId?: string};
   HarvestImport: undefined;

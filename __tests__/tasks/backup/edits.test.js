@@ -1,6 +1,6 @@
 import {equipmentFor} from '../../../demo/sample/machineRecords';
 import {KG} from '../../../src/core/units';
-import {readSession, saveCorrection} from '../../../src/database/sessions';
+import {readSession, saveCorrections} from '../../../src/database/sessions';
 import {saveSettings} from '../../../src/tasks/account/settings';
 import {
   proposeAdjustment,
@@ -84,7 +84,7 @@ describe.each(ORDERS)('with phone %i back in signal before %i', (...order) => {
       const tanks = records.tanks.map(each =>
         each.tankIndex === index ? {...each, endKg: 200 + index} : each,
       );
-      await saveCorrection(database, {...records, tanks});
+      await saveCorrections(database, [{...records, tanks}], [records]);
       await rig.advance(1);
     }
     await reconnect(order);

@@ -188,7 +188,7 @@ class Day {
     this.rig.phone.kill();
     // Read before the relaunch, which may write its own sample over the last.
     const {database} = await openWorkspace(this.rig);
-    const samples = await readSamples(database, this.view.session.id);
+    const samples = await readSamples(database, this.view.session);
     this.machine.tanks.forEach((_, tank) => {
       const last = samples.findLast(({tankIndex}) => tankIndex === tank);
       expect(this.rig.wallMs - last.at).toBeLessThanOrEqual(5000);

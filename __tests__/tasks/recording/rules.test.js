@@ -3,7 +3,7 @@ import {NO_FILTER} from '../../../src/core/reports/report';
 import {fieldTotals} from '../../../src/database/reports';
 import {
   readSession,
-  saveCorrection,
+  saveCorrections,
   setSavedState,
 } from '../../../src/database/sessions';
 import {saveRecord} from '../../database/savedRecords';
@@ -296,12 +296,13 @@ test('a saved session can be corrected, and keeps what was measured through ever
   await cab.applyDownTo(400);
   const {id} = (await cab.save()).session;
   for (const endKg of [350, 300]) {
-    const {session, tanks, loads} = await readSession(database, id);
-    await saveCorrection(database, {
-      session: {...session, fieldId: 'south'},
-      tanks: [{...tanks[0], endKg}],
-      loads,
-    });
+    const opened = await readSession(database, id);
+    const edited = {
+      ...opened,
+      session: {...opened.session, fieldId: 'south'},
+      tanks: [{...opened.tanks[0], endKg}],
+    };
+    await saveCorrections(database, [edited], [opened]);
   }
   const {session, appliedKg} = await cab.read(id);
   expect(appliedKg).toEqual(about(600));

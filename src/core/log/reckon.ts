@@ -114,7 +114,16 @@ export function reckon(
     if (previous && between) {
       previous.endsKg[tank] = ending?.kg ?? null;
     }
-    if (!previous || savedKg === null) {
+    // A start weight that was given leaves no difference from the last end to explain.
+    const restated = taps
+      .all('startWeight')
+      .some(
+        said =>
+          said.tank === tank &&
+          said.at >= course.start.at &&
+          said.at <= course.closeAt,
+      );
+    if (!previous || savedKg === null || restated) {
       return past;
     }
     const typed = previous.course.ends[tank]?.netKg !== undefined;

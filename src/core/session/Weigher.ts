@@ -39,7 +39,7 @@ export const anchorOf = (previous: SessionRecords | null): Anchor | null =>
   };
 
 /** With no field open, the log is accounted for as if one began now. */
-const startingAt = (at: LogMs): Course => ({
+export const startingAt = (at: LogMs): Course => ({
   start: {kind: 'start', at, sessionId: '', carryOver: false},
   startAt: at,
   finishAt: Infinity,

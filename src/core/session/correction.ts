@@ -3,7 +3,7 @@ import {lotsInStock, type LotBalance} from '../inventory/lots';
 import type {MeasuredValues, Product} from '../records/types';
 import type {SessionRecords} from './records';
 
-function measuredValues({
+export function measuredValues({
   session,
   tanks,
   loads,
@@ -30,20 +30,41 @@ const fingerprint = (records: SessionRecords): string =>
     records.loads.map(load => [load.viaTender, load.guessed ?? null]),
   ]);
 
-/** The edited records, with the values from before their first correction. Null when nothing differs. */
+/** What a note is about, in one version of a session. */
+function figureOf(
+  {tanks, loads}: SessionRecords,
+  tankIndex: number,
+  on: string,
+): number | null | undefined {
+  return on === 'start' || on === 'end'
+    ? tanks[tankIndex][`${on}Kg`]
+    : loads.find(load => load.id === on)?.addedKg;
+}
+
+/**
+ * The edited records, with the values from before their first correction, and without what hindsight said of a figure
+ * that has been replaced. Null when nothing differs.
+ */
 export function corrected(
-  saved: SessionRecords,
+  opened: SessionRecords,
   edited: SessionRecords,
 ): SessionRecords | null {
-  return fingerprint(saved) === fingerprint(edited)
-    ? null
-    : {
-        ...edited,
-        session: {
-          ...edited.session,
-          measured: saved.session.measured ?? measuredValues(saved),
-        },
-      };
+  if (fingerprint(opened) === fingerprint(edited)) {
+    return null;
+  }
+  const measured = opened.session.measured ?? measuredValues(opened);
+  return {
+    session: {...edited.session, measured},
+    tanks: edited.tanks.map((tank, index) => ({
+      ...tank,
+      notes:
+        tank.notes &&
+        tank.notes.filter(
+          ({on}) => figureOf(opened, index, on) === figureOf(edited, index, on),
+        ),
+    })),
+    loads: edited.loads,
+  };
 }
 
 /**

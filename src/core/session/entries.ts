@@ -1,6 +1,8 @@
 import type {LoadPart, Verdict} from '../log/entries';
 import type {Offer} from '../log/offers';
+import {followers} from './boundaries';
 import type {LiveSession} from './LiveSession';
+import type {SessionRecords} from './records';
 import {bagId} from './recordsOf';
 import type {Weigher} from './Weigher';
 
@@ -130,6 +132,24 @@ export function typeStartWeight(
   } else {
     live.weigher.say({kind: 'startWeight', tank, netKg});
   }
+}
+
+/** The end of the field before was corrected, on any phone. Before work has begun, the scale still shows the difference, and it is offered. */
+export function followCorrection(
+  live: LiveSession,
+  was: SessionRecords,
+  now: SessionRecords,
+): void {
+  if (!now.session.measured || live.standing.state === 'loading') {
+    return;
+  }
+  const {records} = live;
+  const [moved] = followers(was, now, {before: [], after: [records]}, 'after');
+  moved?.tanks.forEach((tank, index) => {
+    if (tank !== records.tanks[index]) {
+      typeStartWeight(live, index, tank.startKg!);
+    }
+  });
 }
 
 export function acceptEstimate(

@@ -5,6 +5,8 @@ import type {SessionRecords} from './records';
 /** Samples come every 5 s while applying, so a longer wait than this is a gap in the record. */
 const MAX_SAMPLE_WAIT_MS = 3 * SAMPLE_INTERVAL_S * 1000;
 
+export type PlotSample = Pick<WeightSample, 'tankIndex' | 'kg' | 'at' | 'mode'>;
+
 interface PlotColumn {
   /** Null where the scale gave nothing. */
   kg: number | null;
@@ -16,7 +18,7 @@ interface PlotColumn {
 /** One tank's weight over its session, in columns of equal time. */
 export function plotColumns(
   {session, loads}: SessionRecords,
-  samples: Pick<WeightSample, 'tankIndex' | 'kg' | 'at' | 'mode'>[],
+  samples: PlotSample[],
   tankIndex: number,
   count: number,
 ): PlotColumn[] {

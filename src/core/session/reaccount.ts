@@ -86,7 +86,11 @@ export function reaccounted(
       fixed: !log.anchored && previous!.session.measured !== null,
     },
   });
-  if (books.course.closeAt === Infinity) {
+  // Once a split made in the cab is undone, the log's cuts are no longer the session's.
+  const recut =
+    !!session.partOf &&
+    Math.abs(log.dateOf(books.course.startAt) - session.startedAt) > 1;
+  if (books.course.closeAt === Infinity || recut) {
     return null;
   }
   const plan = {

@@ -12,6 +12,9 @@ export interface SessionRecords {
   loads: Draft<LoadEvent>[];
 }
 
+export const isOpen = ({state}: SessionRecords['session']): boolean =>
+  state !== 'finished' && state !== 'discarded';
+
 /** With the `opened` versions that an edit was made on, only what differs from them is saved. */
 export function changesOf(
   {session, tanks, loads}: SessionRecords,

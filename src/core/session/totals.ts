@@ -1,5 +1,6 @@
 import {sum} from '../collections';
 import type {Session, TankAssignment} from '../records/types';
+import type {SessionRecords} from './records';
 
 /** Two weighings of an untouched tank differ by this much: no application one way, and no fault the other. */
 export const UNTOUCHED_KG = 1;
@@ -74,6 +75,10 @@ function areaUsed(
     : {areaHa: measuredAreaHa, basis: 'measured'};
 }
 
+/** Null where only the field's area can stand for it. */
+export const ownAreaHa = (session: SessionArea): number | null =>
+  areaUsed(session, 0).areaHa || null;
+
 function productTotal(own: TankWeights[], area: AreaUsed): ProductTotal {
   const tanksKg = own.map(tank => tankTotal(tank).appliedKg);
   const appliedKg = sum(tanksKg);
@@ -125,6 +130,10 @@ export const withAddedKg = <Tank extends {tankIndex: number}>(
       loads.map(load => (load.tankIndex === tank.tankIndex ? load.addedKg : 0)),
     ),
   }));
+
+/** What went out of each of a session's tanks. */
+export const appliedKgOf = ({tanks, loads}: SessionRecords): number[] =>
+  withAddedKg(tanks, loads).map(tank => tankTotal(tank).appliedKg);
 
 /** How far a rate is from its target, in whole percent. */
 export const percentOff = (kgPerHa: number, targetKgPerHa: number): number =>

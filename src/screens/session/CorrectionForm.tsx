@@ -9,7 +9,7 @@ import {useFarm} from '../../contexts';
 import {overdrawsOf, type Overdraw} from '../../core/loads/overdraws';
 import {NO_FIELD, type Field} from '../../core/records/types';
 import {NO_FIELD_NAME} from '../../core/reports/report';
-import {saveCorrection} from '../../database/sessions';
+import {saveCorrections} from '../../database/sessions';
 import {replanned} from '../../tasks/recording/replanned';
 import OverdrawDialog from '../loads/OverdrawDialog';
 import TankCorrection, {type TankChoices} from './TankCorrection';
@@ -25,14 +25,15 @@ interface Question {
   answer: (agreed: boolean) => void;
 }
 
-const CorrectionForm = ({choices, records, names}: Props): ReactElement => {
+const CorrectionForm = ({choices, ...loaded}: Props): ReactElement => {
+  const {records, neighbours, names} = loaded;
   const {database} = useFarm();
-  const correction = useCorrection({records, names}, choices.lots);
-  const {draft, form} = correction;
+  const correction = useCorrection(loaded, choices.lots);
+  const {opened, draft, form} = correction;
   const [question, setQuestion] = useState<Question | null>(null);
 
   const save = async (): Promise<false | void> => {
-    const edited = correction.check();
+    const [edited, ...followers] = correction.check() ?? [];
     if (!edited) {
       return false;
     }
@@ -46,7 +47,11 @@ const CorrectionForm = ({choices, records, names}: Props): ReactElement => {
         throw new Error('Not saved yet. Change the lot or the amount.');
       }
     }
-    return saveCorrection(database, await replanned(database, edited));
+    return saveCorrections(
+      database,
+      [await replanned(database, opened, edited), ...followers],
+      [opened, ...neighbours.before, ...neighbours.after],
+    );
   };
   return (
     <FormPage title="Correct session" dirty={correction.dirty} onSave={save}>

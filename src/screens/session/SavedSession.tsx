@@ -6,22 +6,34 @@ import Banner from '../../components/Banner';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import {useFarm, useStored} from '../../contexts';
+import {areParts} from '../../core/session/split';
 import {unsyncedSessionIds} from '../../database/reports';
 import {readPlotSamples, setSavedState} from '../../database/sessions';
 import Tags from '../../components/Tags';
 import DiscardDialog from './DiscardDialog';
 import MeasuredCard from './MeasuredCard';
+import PartBanner from './PartBanner';
 import SessionFigures from './SessionFigures';
 import type {LoadedSession} from './useSessionRecords';
 import WeightPlot from './WeightPlot';
 
-const SavedSession = ({records, names}: LoadedSession): ReactElement => {
+const SavedSession = ({
+  records,
+  neighbours,
+  names,
+}: LoadedSession): ReactElement => {
   const navigation = useNavigation();
   const {database} = useFarm();
-  const {id, state, startedAt, measured} = records.session;
+  const {id, state, startedAt, finishedAt, measured} = records.session;
+  const {
+    before: [before],
+    after: [after],
+  } = neighbours;
   const [discarding, setDiscarding] = useState(false);
-  const samples = useStored(['samples', id], ['samples'], () =>
-    readPlotSamples(database, id),
+  const samples = useStored(
+    ['samples', id, startedAt, finishedAt],
+    ['samples'],
+    () => readPlotSamples(database, records.session),
   ).data;
   const unsynced = useStored(['unsynced', id], ['syncMeta'], async () =>
     (await unsyncedSessionIds(database, [id])).has(id),
@@ -72,6 +84,12 @@ const SavedSession = ({records, names}: LoadedSession): ReactElement => {
               : {label: 'Backed up', icon: 'cloud-check'}),
         ]}
       />
+      {before && areParts(before, records) && (
+        <PartBanner parts={[before, records]} other={0} names={names} />
+      )}
+      {after && areParts(records, after) && (
+        <PartBanner parts={[records, after]} other={1} names={names} />
+      )}
       <SessionFigures
         records={records}
         names={names}
@@ -88,11 +106,18 @@ const SavedSession = ({records, names}: LoadedSession): ReactElement => {
       />
       {measured && <MeasuredCard measured={measured} names={names} />}
       {finished && (
-        <ActionButton
-          kind="dangerOutline"
-          label="Discard"
-          onPress={() => setDiscarding(true)}
-        />
+        <Row>
+          <ActionButton
+            kind="outline"
+            label="Split"
+            onPress={() => navigation.navigate('SessionSplit', {id})}
+          />
+          <ActionButton
+            kind="dangerOutline"
+            label="Discard"
+            onPress={() => setDiscarding(true)}
+          />
+        </Row>
       )}
       {discarding && finished && (
         <DiscardDialog

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import Banner from '../../components/Banner';
 import {useFarm, useSettings} from '../../contexts';
 import type {MoveView} from '../../core/session/view';
-import {areaUnitOf, formatIn, formatWeight} from '../../core/units';
+import {amountWords} from './amountWords';
 import type {SessionNames} from './useSessionNames';
 
 /** The summary's proposal to make two fields of a session. Only the second field is left to choose. */
@@ -18,21 +18,11 @@ const SplitProposal = ({
   const navigation = useNavigation();
   const {recorder} = useFarm();
   const units = useSettings();
-  const products = [...new Set(names.tanks.map(tank => tank.product))];
-  const lines = (parts ?? []).map(({appliedKg, areaHa}, index) => {
-    const amounts = products.map(product => {
-      const kg = appliedKg.reduce(
-        (sum, each, tank) =>
-          sum + (names.tanks[tank].product === product ? each : 0),
-        0,
-      );
-      return formatWeight(kg, units, product).text;
-    });
-    const area = areaHa
-      ? ` on ${formatIn(areaHa, areaUnitOf(units)).text}`
-      : '';
-    return `${index ? 'After that' : `${names.fieldName}, to ${format(at, 'HH:mm')}`}: ${amounts.join(' and ')}${area}`;
-  });
+  const products = names.tanks.map(tank => tank.product);
+  const lines = (parts ?? []).map(
+    (part, index) =>
+      `${index ? 'After that' : `${names.fieldName}, until ${format(at, 'HH:mm')}`}: ${amountWords(part, products, units)}`,
+  );
   return (
     <Banner
       tone="warning"

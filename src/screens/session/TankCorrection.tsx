@@ -17,6 +17,7 @@ import {nameOf} from '../../core/reports/report';
 import type {SessionRecords} from '../../core/session/records';
 import {formatWeight} from '../../core/units';
 import TenderChoice from '../loads/TenderChoice';
+import FollowerCard from './FollowerCard';
 import type {Correction} from './useCorrection';
 import type {SessionNames} from './useSessionNames';
 
@@ -98,6 +99,21 @@ const TankCorrection = ({
           {...form.field(`end${tankIndex}`)}
         />
       </Row>
+      {correction.followers
+        .filter(
+          ({stored, moved}) =>
+            moved.tanks.findIndex(
+              (tank, index) => tank !== stored.tanks[index],
+            ) === tankIndex,
+        )
+        .map(follower => (
+          <FollowerCard
+            key={follower.side}
+            {...follower}
+            names={names}
+            onToggle={() => correction.toggleFollower(follower.side)}
+          />
+        ))}
       {loads.map(({id, ...load}) => {
         const unloading = isUnload(id);
         const alike = loads.filter(other => isUnload(other.id) === unloading);

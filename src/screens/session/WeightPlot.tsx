@@ -6,9 +6,8 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import {useColors} from '../../components/theme';
 import type {SessionRecords} from '../../core/session/records';
-import {plotColumns} from '../../core/session/plot';
+import {plotColumns, type PlotSample} from '../../core/session/plot';
 import {formatIn, type Unit} from '../../core/units';
-import type {PlotSample} from '../../database/sessions';
 
 const COLUMNS = 72;
 const HEIGHT = 96;
@@ -19,7 +18,16 @@ interface Props {
   samples: PlotSample[];
   tankIndex: number;
   unit: Unit;
+  /** Drawn as a line. */
+  cutAt?: number;
 }
+
+/** The pattern for a time within a session. */
+export const clockOf = ({
+  startedAt,
+  finishedAt,
+}: SessionRecords['session']): string =>
+  isSameDay(startedAt, finishedAt ?? startedAt) ? 'HH:mm' : 'd MMM, HH:mm';
 
 /** A tank's weight over time. A step up with no arrow over it is a fill that was not recorded. */
 const WeightPlot = ({
@@ -27,6 +35,7 @@ const WeightPlot = ({
   samples,
   tankIndex,
   unit,
+  cutAt,
 }: Props): ReactElement | null => {
   const colors = useColors();
   const columns = plotColumns(records, samples, tankIndex, COLUMNS);
@@ -35,9 +44,7 @@ const WeightPlot = ({
     return null;
   }
   const {startedAt, finishedAt} = records.session;
-  const clock = isSameDay(startedAt, finishedAt ?? startedAt)
-    ? 'HH:mm'
-    : 'd MMM, HH:mm';
+  const clock = clockOf(records.session);
   const top = formatIn(topKg, unit).text;
   return (
     <View
@@ -83,6 +90,18 @@ const WeightPlot = ({
               />
             ),
         )}
+        {cutAt !== undefined && (
+          <View
+            style={[
+              styles.cut,
+              {
+                left: `${(100 * (cutAt - startedAt)) / (finishedAt! - startedAt)}%`,
+                backgroundColor: colors.text,
+                borderColor: colors.surface,
+              },
+            ]}
+          />
+        )}
       </View>
       <View style={styles.times}>
         <AppText variant="caption">{format(startedAt, clock)}</AppText>
@@ -107,6 +126,15 @@ const styles = StyleSheet.create({
   columns: {flexDirection: 'row', height: HEIGHT + MARK_SIZE + 4},
   column: {flex: 1, justifyContent: 'flex-end'},
   mark: {position: 'absolute', top: 1, marginLeft: -MARK_SIZE / 2},
+  cut: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 8,
+    marginLeft: -4,
+    borderLeftWidth: 2,
+    borderRightWidth: 2,
+  },
   times: {flexDirection: 'row', justifyContent: 'space-between'},
 });
 

@@ -5,6 +5,7 @@ import {numberInput, type Input} from '../../core/forms';
 import type {LotBalance} from '../../core/inventory/lots';
 import {TABLES} from '../../core/records/tables';
 import type {LoadEvent} from '../../core/records/types';
+import {followers, type Side} from '../../core/session/boundaries';
 import {
   withLoad,
   withProduct,
@@ -13,13 +14,20 @@ import {
 import {TYPED_WEIGHT} from '../../core/session/entries';
 import type {SessionRecords} from '../../core/session/records';
 import {areaUnitOf, productWeightUnit} from '../../core/units';
+import type {Follower} from './FollowerCard';
 import type {LoadedSession} from './useSessionRecords';
 import {weightInput} from './weightInput';
+
+const SIDES: Side[] = ['before', 'after'];
 
 type Source = Partial<Pick<LoadEvent, 'lotId' | 'viaTender'>>;
 
 export interface Correction {
+  opened: SessionRecords;
   draft: SessionRecords;
+  /** The fields on each side whose weights move with those typed so far. */
+  followers: Follower[];
+  toggleFollower(side: Side): void;
   /** Its fields are named 'area', 'start0', 'end0' and so on, and by each load's id. */
   form: Form<Record<string, number | null>>;
   dirty: boolean;
@@ -29,8 +37,8 @@ export interface Correction {
   setTankLot(tankIndex: number, lotId: string | null): void;
   setSource(loadId: string, source: Source): void;
   addLoad(tankIndex: number, unload: boolean): void;
-  /** The draft with the typed numbers in it, or null after marking the bad ones. */
-  check(): SessionRecords | null;
+  /** The draft with the typed numbers in it, and then its followers. Null after marking the bad numbers. */
+  check(): SessionRecords[] | null;
 }
 
 const withTankLot = (
@@ -45,12 +53,12 @@ const withTankLot = (
 });
 
 export function useCorrection(
-  {records, names}: LoadedSession,
+  {records, neighbours, names}: LoadedSession,
   lots: LotBalance[],
 ): Correction {
   const {devices} = useFarm();
   const units = useSettings();
-  const [first] = useState(records);
+  const [opened] = useState(records);
   const [draft, setDraft] = useState(records);
   const {session, tanks, loads} = draft;
   // The fields hold no sign, and a load that has just been added has no amount to tell it by.
@@ -79,18 +87,53 @@ export function useCorrection(
       ]),
     ]),
   });
+  const [staying, setStaying] = useState<Side[]>([]);
+  const {values} = form;
+  const edited: SessionRecords = {
+    session: {...session, typedAreaHa: values.area ?? null},
+    tanks: tanks.map(tank => ({
+      ...tank,
+      startKg: values[`start${tank.tankIndex}`] ?? tank.startKg,
+      endKg: values[`end${tank.tankIndex}`] ?? tank.endKg,
+    })),
+    loads: loads.map(load => {
+      const kg = values[load.id] ?? 0;
+      return {
+        ...load,
+        addedKg: isUnload(load.id) ? -kg : kg,
+        deleted: kg === 0,
+      };
+    }),
+  };
+  const sides = SIDES.map(side => ({
+    side,
+    follows: !staying.includes(side),
+    moves: followers(opened, edited, neighbours, side),
+  }));
   return {
+    opened,
     draft,
+    followers: sides.flatMap(({side, follows, moves}) => {
+      const index = moves.findIndex(each => each.session.state !== 'discarded');
+      const [stored, moved] = [neighbours[side][index], moves[index]];
+      return moved ? {side, follows, stored, moved} : [];
+    }),
+    toggleFollower: side =>
+      setStaying(
+        staying.includes(side)
+          ? staying.filter(other => other !== side)
+          : [...staying, side],
+      ),
     form,
-    dirty: form.dirty || draft !== first,
+    dirty: form.dirty || draft !== opened,
     isUnload,
     setField: fieldId => setDraft({...draft, session: {...session, fieldId}}),
     setProduct: (tankIndex, id) => {
       const product = names.productOf(id);
       if (product && id !== tanks[tankIndex].productId) {
         setDraft(
-          id === first.tanks[tankIndex].productId
-            ? withSavedProduct(draft, tankIndex, first)
+          id === opened.tanks[tankIndex].productId
+            ? withSavedProduct(draft, tankIndex, opened)
             : withProduct(draft, tankIndex, product, lots),
         );
       }
@@ -118,26 +161,10 @@ export function useCorrection(
       setDraft(withLoad(draft, tankIndex, id));
       setUnloadIds(unload ? [...unloadIds, id] : unloadIds);
     },
-    check: () => {
-      const values = form.check();
-      return (
-        values && {
-          session: {...session, typedAreaHa: values.area},
-          tanks: tanks.map(tank => ({
-            ...tank,
-            startKg: values[`start${tank.tankIndex}`],
-            endKg: values[`end${tank.tankIndex}`],
-          })),
-          loads: loads.map(load => {
-            const kg = values[load.id] ?? 0;
-            return {
-              ...load,
-              addedKg: isUnload(load.id) ? -kg : kg,
-              deleted: kg === 0,
-            };
-          }),
-        }
-      );
-    },
+    check: () =>
+      form.check() && [
+        edited,
+        ...sides.flatMap(({follows, moves}) => (follows ? moves : [])),
+      ],
   };
 }

@@ -1,7 +1,8 @@
 import type {PendingQuery} from '../../components/Pending';
 import {useStored} from '../../contexts';
+import type {Neighbours} from '../../core/session/boundaries';
 import type {SessionRecords} from '../../core/session/records';
-import {readSession} from '../../database/sessions';
+import {readNeighbours, readSession} from '../../database/sessions';
 import {
   useCatalog,
   useSessionNames,
@@ -10,6 +11,7 @@ import {
 
 export interface LoadedSession {
   records: SessionRecords;
+  neighbours: Neighbours;
   names: SessionNames;
 }
 
@@ -20,16 +22,22 @@ export function useSessionRecords(id: string): {
   const query = useStored(
     ['session', id],
     ['sessions', 'tankAssignments', 'loadEvents'],
-    database => readSession(database, id),
+    async database => {
+      const records = await readSession(database, id);
+      return {
+        records,
+        neighbours: await readNeighbours(database, records.session),
+      };
+    },
   );
   const catalog = useCatalog();
-  const records = query.data;
+  const records = query.data?.records;
   const names = useSessionNames(
     records?.session ?? {fieldId: '', equipmentId: ''},
     records?.tanks.map(tank => tank.productId) ?? [],
   );
   return {
     query: records ? catalog : query,
-    loaded: records && names ? {records, names} : null,
+    loaded: query.data && names ? {...query.data, names} : null,
   };
 }

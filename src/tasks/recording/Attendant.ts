@@ -1,4 +1,5 @@
 import type {Stop} from '../../core/ports/common';
+import {followCorrection} from '../../core/session/entries';
 import type {LiveSession} from '../../core/session/LiveSession';
 import {resumeSession} from '../../core/session/opening';
 import type {SessionRecords} from '../../core/session/records';
@@ -175,6 +176,13 @@ export class Attendant {
       : undefined;
     // A Save or a revision meanwhile knows better, and brings another round.
     if (weigher.previous === known) {
+      if (
+        recording.live &&
+        known &&
+        previous?.session.id === known.session.id
+      ) {
+        followCorrection(recording.live, known, previous);
+      }
       weigher.recall({equipment, previous, pages});
     }
   }

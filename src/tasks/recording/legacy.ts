@@ -65,7 +65,7 @@ export async function readLegacy(
       },
     };
   }
-  const samples = await readSamples(database, stored.session.id);
+  const samples = await readSamples(database, stored.session);
   // The lowest since the last fill, so that a refill which was never confirmed is offered.
   const weightsKg = stored.tanks.map(({tankIndex, startKg}) => {
     const fills = stored.loads.filter(load => load.tankIndex === tankIndex);

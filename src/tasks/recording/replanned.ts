@@ -1,10 +1,8 @@
 import {plannedColumns} from '../../core/session/plan';
+import type {SessionRecords as Records} from '../../core/session/records';
 import {tankTotal, withAddedKg} from '../../core/session/totals';
 import type {Database} from '../../database/Database';
-import {readSession} from '../../database/sessions';
 import {readPlan} from './readPlan';
-
-type Records = Awaited<ReturnType<typeof readSession>>;
 
 const liveLoads = ({loads}: Records): Records['loads'] =>
   loads.filter(load => !load.deleted);
@@ -21,9 +19,9 @@ const lotsIn = (records: Records, tankIndex: number): string =>
  */
 export async function replanned(
   database: Database,
+  saved: Records,
   edited: Records,
 ): Promise<Records> {
-  const saved = await readSession(database, edited.session.id);
   const plan = await readPlan(database, edited);
   const swapped = edited.tanks.map(
     (tank, index) => tank.productId !== saved.tanks[index].productId,
