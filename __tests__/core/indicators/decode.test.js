@@ -94,6 +94,23 @@ test.each([
   expect([pounds(capture), capture.dropped]).toEqual([Array(6).fill(100), 1]);
 });
 
+test.each(FORMATS)(
+  'a line of %s whose end is kept back keeps the time of its start',
+  format => {
+    const [line, reader] = [
+      bytesOf(lineOf(format, 100)),
+      new IndicatorReader(),
+    ];
+    const frames = [0, 1000, 2000, 3000, 4000].flatMap(atMs =>
+      reader.accept(
+        Uint8Array.of(...(atMs ? line.slice(-3) : []), ...line.slice(0, -3)),
+        atMs,
+      ),
+    );
+    expect(frames.map(({atMs}) => atMs)).toEqual([0, 1000, 2000, 3000]);
+  },
+);
+
 test('a flipped bit is caught where the line has parity', () => {
   const bytes = withParity(
     streamOf('Digi-Star scoreboard', [100, 100, 100, 100, 100]),

@@ -2,7 +2,7 @@
 import type {MonotonicMs} from '../ports/common';
 import {FORMATS, type Display, type Format} from './formats';
 
-const [ETX, LF, CR] = [3, 10, 13];
+const [STX, ETX, LF, CR] = [2, 3, 10, 13];
 const MAX_LINE_BYTES = 96;
 /** A format is taken on once it fits this many of the last few lines that the present one did not. */
 const PROOF_LINES = 3;
@@ -67,6 +67,8 @@ export class LineDecoder {
   /** Lines that have ended, sound or not. */
   lineCount = 0;
   private codes: number[] = [];
+  /** A line is timed by its start, since an adapter may keep its end back until the next line. */
+  private begunAtMs: MonotonicMs = 0;
   private first = true;
   private unread: Line[] = [];
   private usual: Parsed | null = null;
@@ -88,10 +90,15 @@ export class LineDecoder {
         code === ETX && (this.codes[this.codes.length - 1] & 127) === 32;
       if (code === CR || code === LF || endsWithEtx) {
         if (this.codes.length) {
-          this.endLine(endsWithEtx, atMs, displays);
+          this.endLine(endsWithEtx, displays);
         }
         this.first = false;
-      } else if (this.codes.push(byte) > 2 * MAX_LINE_BYTES) {
+        continue;
+      }
+      if (code === STX || !this.codes.length) {
+        this.begunAtMs = atMs;
+      }
+      if (this.codes.push(byte) > 2 * MAX_LINE_BYTES) {
         this.codes = this.codes.slice(-MAX_LINE_BYTES);
       }
     }
@@ -108,12 +115,8 @@ export class LineDecoder {
     [this.codes, this.first] = [[], true];
   }
 
-  private endLine(
-    endsWithEtx: boolean,
-    atMs: MonotonicMs,
-    displays: TimedDisplay[],
-  ): void {
-    const {codes, first} = this;
+  private endLine(endsWithEtx: boolean, displays: TimedDisplay[]): void {
+    const {codes, first, begunAtMs: atMs} = this;
     this.codes = [];
     this.lineCount++;
     const line = {
