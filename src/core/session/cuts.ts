@@ -225,8 +225,8 @@ export function logCutter(
   };
 }
 
-/** Halving a day this often leaves seconds. */
-const HALVINGS = 12;
+/** The moment only deals out the fills, so a hundredth of the session is near enough. */
+const HALVINGS = 7;
 
 /**
  * For fields worked as one: each tank's amount is shared by area. The first field ends when its share had gone out, so

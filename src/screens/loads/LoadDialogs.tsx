@@ -131,7 +131,7 @@ const LoadDialogs = ({
         }
         lastFieldName={lastField?.name ?? null}
         onUnloaded={() => {
-          close(offers.map(offerKey));
+          close(postponed);
           onRequest({kind: 'unload'});
         }}
         onApart={() => setApart(true)}
