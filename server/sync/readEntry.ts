@@ -19,7 +19,12 @@ const envelope = z.object({
     )
     .optional(),
   claim: z
-    .object({deviceId: idRule, finished: z.boolean(), takenOver: z.boolean()})
+    .object({
+      deviceId: idRule,
+      finished: z.boolean(),
+      takenOver: z.boolean(),
+      takeOvers: z.int().nullish(),
+    })
     .optional(),
 });
 

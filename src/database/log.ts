@@ -46,18 +46,34 @@ const SKEW_MS = 10 * 60_000;
 /** A phone is not out of signal for longer than this many of its machines' fields. */
 const REVIEWED_SESSIONS = 50;
 
-/** The latest saved sessions during which both this phone and another logged. `extent` changes as those logs grow. */
+export interface SharedSession {
+  id: string;
+  /** When the machine's next session began, if one has. */
+  nextAt: EpochMs | null;
+  /** These change whenever its logs do, and whenever its amounts or those of the session before do. */
+  logs: string;
+  amounts: number;
+}
+
+const stampsOf = (table: string): string =>
+  `(SELECT TOTAL(updatedAt % 1000000007) FROM ${table} WHERE sessionId IN (session.id, session.previousId))`;
+
+/** The latest saved sessions around which both this phone and another logged. */
 export function sharedSessions(
   database: Database,
   deviceId: string,
-): Promise<{id: string; extent: string}[]> {
+): Promise<SharedSession[]> {
   return database.select(
-    `SELECT session.id AS id, COUNT(*) || ' ' || TOTAL(page.toAt - page.fromAt) || ' ' || session.finishedAt AS extent
-     FROM (SELECT id, equipmentId, previousId, startedAt, finishedAt FROM sessions
+    `SELECT session.id AS id, nextAt, COUNT(*) || ' ' || TOTAL(page.toAt - page.fromAt) AS logs,
+       ${stampsOf('tankAssignments')} + ${stampsOf('loadEvents')} AS amounts
+     FROM (SELECT id, equipmentId, previousId, startedAt,
+             (SELECT MIN(startedAt) FROM sessions AS later WHERE later.equipmentId = saved.equipmentId
+              AND later.startedAt > saved.finishedAt + ${SKEW_MS}) AS nextAt
+           FROM sessions AS saved
            WHERE state = 'finished' AND deleted = 0 ORDER BY startedAt DESC LIMIT ${REVIEWED_SESSIONS}) AS session
      LEFT JOIN sessions AS previous ON previous.id = session.previousId
      JOIN logPages AS page ON page.equipmentId = session.equipmentId
-       AND page.toAt BETWEEN IFNULL(previous.finishedAt, 0) - ${SKEW_MS} AND session.finishedAt + ${LOOK_BACK_MS}
+       AND page.toAt BETWEEN IFNULL(previous.finishedAt, 0) - ${SKEW_MS} AND IFNULL(nextAt + ${SKEW_MS}, 1e15)
      GROUP BY session.id HAVING MAX(page.deviceId = ?) AND MAX(page.deviceId <> ?) ORDER BY session.startedAt`,
     [deviceId, deviceId],
   );

@@ -72,6 +72,7 @@ const MIGRATIONS: string[][] = [
     'ALTER TABLE tankAssignments ADD COLUMN notes TEXT',
     'ALTER TABLE sessions ADD COLUMN partOf TEXT',
     'ALTER TABLE lots ADD COLUMN lotNumber TEXT',
+    'ALTER TABLE sessions ADD COLUMN takeOvers INTEGER',
     'ALTER TABLE scales ADD COLUMN tankSetups TEXT',
     'ALTER TABLE scales ADD COLUMN indicator TEXT',
     'ALTER TABLE scales ADD COLUMN adapterIds TEXT',

@@ -65,18 +65,23 @@ async function dirtyTanks(
 ): Promise<Outgoing[]> {
   const table = 'tankAssignments';
   const rows = await database.select<Row>(
-    `SELECT ${table}.*, stamps, newer, deviceId, state, flags FROM ${DIRTY}
+    `SELECT ${table}.*, stamps, newer, deviceId, state, flags, takeOvers FROM ${DIRTY}
      CROSS JOIN ${table} ON ${table}.id = recordId ${withNotes(table)}
      LEFT JOIN sessions ON sessions.id = sessionId
      WHERE ${dirtyIn([table])} AND refusal IS NULL LIMIT CAST(? AS INTEGER)`,
     [limit],
   );
-  return rows.map(({deviceId, state, flags, ...row}) =>
+  return rows.map(({deviceId, state, flags, takeOvers, ...row}) =>
     outgoing(
       table,
       readNoted(table, [row])[0],
       deviceId
-        ? claimOf({deviceId, state, flags: JSON.parse(`${flags}`)} as Session)
+        ? claimOf({
+            deviceId,
+            state,
+            takeOvers,
+            flags: JSON.parse(`${flags}`),
+          } as Session)
         : undefined,
     ),
   );

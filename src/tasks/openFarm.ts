@@ -1,6 +1,6 @@
 import {Backup} from './backup/Backup';
 import {Recorder} from './recording/Recorder';
-import {watchLateLogs} from './recording/watchLateLogs';
+import {reviewLateLogs} from './recording/reviewLateLogs';
 import {ScaleFeed} from './scale/ScaleFeed';
 import {Sharing} from './sharing/Sharing';
 import {Tracer} from './trace/Tracer';
@@ -21,7 +21,7 @@ export interface Farm extends Workspace {
 export async function openFarm(workspace: Workspace): Promise<Farm> {
   const scale = new ScaleFeed(workspace);
   const recorder = new Recorder(workspace, scale);
-  const backup = new Backup(workspace);
+  const backup = new Backup(workspace, reviewLateLogs(workspace));
   const sharing = new Sharing(workspace, scale, recorder);
   const tracer = new Tracer(workspace, scale, recorder);
   const tasks = [scale, recorder, backup, sharing, tracer];
@@ -38,10 +38,10 @@ export async function openFarm(workspace: Workspace): Promise<Farm> {
     await stopTasks();
     throw error;
   }
-  const watchers = [watchStock(workspace), watchLateLogs(workspace)];
+  const stopWatching = watchStock(workspace);
 
   const close = async (): Promise<void> => {
-    watchers.forEach(stop => stop());
+    stopWatching();
     await stopTasks();
     await workspace.database.close();
   };

@@ -32,7 +32,14 @@ export class FrameSequencer {
     const restarted = verdict === 'restarted';
     const {uptimeMs, raw, stable} = frame;
     const atMs = this.timeline.place(uptimeMs, arrivedAtMs, restarted);
-    return {atMs, raw, stable, restarted, upSinceMs: atMs - uptimeMs};
+    return {
+      atMs,
+      raw,
+      stable,
+      restarted,
+      upSinceMs: atMs - uptimeMs,
+      bootId: frame.bootId,
+    };
   }
 
   private drop(reason: DropReason): null {

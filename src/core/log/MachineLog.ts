@@ -42,6 +42,7 @@ export class MachineLog {
   private open: Page | null = null;
   private heardAt: LogMs = -Infinity;
   private scale: Entry<Moment> | null = null;
+  private boot: Page['boot'];
   private anchor: Anchor | null = null;
   private readonly unwritten = new Set<Page>();
 
@@ -120,6 +121,9 @@ export class MachineLog {
     const last = lastOf(this.open?.entries ?? []);
     const grows =
       entry.kind === 'rest' && last?.kind === 'rest' && last.at === entry.at;
+    if (entry.kind === 'heard' && entry.bootId !== undefined) {
+      this.boot = {id: entry.bootId, at: entry.upSince!};
+    }
     const page = grows ? this.open! : this.pageFor(stored);
     page.entries[page.entries.length - (grows ? 1 : 0)] = stored;
     page.toAt = Math.max(page.toAt, Math.round(lastMsOf(stored)));
@@ -131,6 +135,7 @@ export class MachineLog {
 
   /** What follows goes on a new page. */
   turnPage(): void {
+    this.boot = undefined;
     this.open = null;
   }
 
@@ -210,6 +215,7 @@ export class MachineLog {
       fromAt: at,
       toAt: at,
       follows: other ? {page: other.id, at: other.toAt} : null,
+      boot: this.boot,
       // Each page can be read without those before it.
       entries:
         this.scale && entry.kind !== 'scale' ? [{...this.scale, at}] : [],

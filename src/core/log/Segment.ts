@@ -65,7 +65,14 @@ export class Segment {
       this.silentFromMs = null;
       const upSince = upSinceMs === undefined ? null : this.logTime(upSinceMs);
       const at = this.logTime(atMs);
-      this.write({kind: 'heard', at, restarted, zeroed, upSince});
+      this.write({
+        kind: 'heard',
+        at,
+        restarted,
+        zeroed,
+        upSince,
+        bootId: reading.bootId,
+      });
     }
     this.reading = reading;
     const beat = (this.beat ??= {

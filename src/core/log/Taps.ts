@@ -18,7 +18,7 @@ export interface Course {
   ends: (SaidOf<'end'> | undefined)[];
   /** When it was saved, or when another session began. */
   closeAt: LogMs;
-  /** Another session began while it was open. */
+  /** Another session has begun since. */
   overtaken: boolean;
 }
 
@@ -124,7 +124,7 @@ export class Taps {
           });
           continue;
         }
-        course.overtaken = course.closeAt === Infinity;
+        course.overtaken = true;
         course.closeAt = Math.min(course.closeAt, beganAt(entry));
         course.ends = course.ends.map(end =>
           end && end.at <= course.closeAt ? end : undefined,
@@ -134,10 +134,8 @@ export class Taps {
         course.finishAt = entry.at;
       } else if (entry.kind === 'end') {
         course.ends[entry.tank] = entry;
-      } else if (
-        entry.kind === 'close' &&
-        entry.sessionId === start.sessionId
-      ) {
+      } else if (entry.kind === 'close') {
+        // A phone that is behind with the news closes the machine's session under another's name.
         course.closeAt = entry.at;
       } else if (entry.kind === 'reopen' || entry.kind === 'apply') {
         // A typed end weight stands until more goes out.

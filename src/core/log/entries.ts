@@ -43,6 +43,8 @@ export interface Heard {
   zeroed: boolean;
   /** When it was switched on, which tells of a restart while the app was closed. */
   upSince: LogMs | null;
+  /** Names that switching on, to every phone that hears it. */
+  bootId?: number;
 }
 
 /** What the weights that follow were read with. A tank holds (raw − tare) × factor. */
@@ -91,7 +93,8 @@ export type Words<Time = LogMs> =
     }
   | {kind: 'apply' | 'finish' | 'reopen' | 'sameField'}
   | {kind: 'pause'; cause?: PauseCause}
-  | {kind: 'close'; sessionId: string}
+  /** `late` when it was saved after another session had begun, and so cuts nothing. */
+  | {kind: 'close'; sessionId: string; late?: boolean}
   /** What a tank holds, where the scale gives nothing. */
   | {kind: 'weight'; tank: number; netKg: number; typed: boolean}
   | {kind: 'startWeight'; tank: number; netKg: number}

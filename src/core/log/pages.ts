@@ -14,17 +14,20 @@ export interface Moment {
 export interface Page extends Omit<Draft<LogPage>, 'text' | 'format'> {
   /** The latest that this phone knew of the other phones' logs. */
   follows: Moment | null;
+  /** When the scale last heard was switched on, by this phone's clock. */
+  boot?: {id: number; at: LogMs};
   entries: Entry<Moment>[];
 }
 
 export const recordOf = ({
   follows,
+  boot,
   entries,
   ...page
 }: Page): Draft<LogPage> => ({
   ...page,
   format: LOG_FORMAT,
-  text: JSON.stringify({follows, entries}),
+  text: JSON.stringify({follows, boot, entries}),
 });
 
 /** A page in a later format is passed over, and so reads as a silence. */
@@ -48,21 +51,59 @@ interface Chain {
   /** Latest first. */
   pages: {page: Page; backMs: number}[];
   aheadMs: number;
+  /** When each run of the scale began, by the phone's latest clock. */
+  runs: Map<number, LogMs>;
 }
 
-/** One phone's pages. Where its clock was later set back, the pages before go back with it. */
+/** A stop is dated back by some seconds, which is no change of clock. */
+const CLOCK_CHANGE_MS = 60_000;
+/** The scale's and the phone's clocks drift apart by less. */
+const RUN_SLACK_MS = 5000;
+
+/** One phone's pages. Where its clock was later changed, the pages before go with it. */
 function chainOf(pages: Page[]): Chain {
-  let nextAt = Infinity;
+  const runs = new Map<number, LogMs>();
+  let [nextAt, backMs] = [Infinity, 0];
   const latestFirst = [...pages].sort((a, b) => b.seq - a.seq);
   return {
     aheadMs: 0,
+    runs,
     pages: latestFirst.map(page => {
-      // A stop is dated back by some seconds, which is no change of clock.
-      const backMs = page.toAt - nextAt > 60_000 ? nextAt - page.toAt : 0;
-      nextAt = page.fromAt + backMs;
+      const {boot, fromAt, toAt} = page;
+      const byScaleMs =
+        boot && runs.has(boot.id) ? runs.get(boot.id)! - boot.at : backMs;
+      backMs = Math.abs(byScaleMs - backMs) > RUN_SLACK_MS ? byScaleMs : backMs;
+      backMs =
+        toAt + backMs - nextAt > CLOCK_CHANGE_MS ? nextAt - toAt : backMs;
+      nextAt = fromAt + backMs;
+      if (boot) {
+        runs.set(boot.id, boot.at + backMs);
+      }
       return {page, backMs};
     }),
   };
+}
+
+/** Two phones that heard one run of the scale know how far apart their clocks are. Each is set to the one ahead. */
+function align(chains: Chain[]): void {
+  const left = new Set(chains);
+  for (const first of left) {
+    const group = [first];
+    left.delete(first);
+    for (const known of group) {
+      for (const other of left) {
+        const id = [...other.runs.keys()].find(run => known.runs.has(run));
+        if (id !== undefined) {
+          other.aheadMs =
+            known.aheadMs + known.runs.get(id)! - other.runs.get(id)!;
+          left.delete(other);
+          group.push(other);
+        }
+      }
+    }
+    const leastMs = Math.min(...group.map(chain => chain.aheadMs));
+    group.forEach(chain => (chain.aheadMs -= leastMs));
+  }
 }
 
 /** Whether the phone's next weights carry on from its last, with no silence between. */
@@ -86,6 +127,7 @@ export function shiftsOf(pages: Page[]): Shifts {
   const chains = [...new Set(pages.map(page => page.deviceId))]
     .sort()
     .map(deviceId => chainOf(pages.filter(page => page.deviceId === deviceId)));
+  align(chains);
   const startOf = ({pages: left, aheadMs}: Chain): number =>
     lastOf(left)!.page.fromAt + lastOf(left)!.backMs + aheadMs;
   const isFree = (chain: Chain): boolean => {
@@ -140,7 +182,10 @@ export function placed(
 
 const HOLDERS_TAPS = ['apply', 'pause', 'finish', 'reopen', 'end', 'close'];
 
-/** Every phone's entries in one order. A phone that has been relieved still weighs and answers, but no longer steers. */
+/**
+ * Every phone's entries in one order. A phone that has been relieved still weighs and answers, but no longer
+ * steers, unless the scale has heard it since: then it is back in the cab, whatever it knew.
+ */
 export function mergePages(pages: Page[], shifts: Shifts): Entry[] {
   const latest = new Map<string, LogMs>();
   const all = [...pages]
@@ -157,14 +202,24 @@ export function mergePages(pages: Page[], shifts: Shifts): Entry[] {
     all.sort((a, b) => a.rank - b.rank);
   }
   let holder: string | null = null;
+  const heardSince = new Set<string>();
   const scales = new Map<string, Entry>();
   let hearer: string | null = null;
   return all.flatMap(({entry, deviceId}): Entry[] => {
+    if (entry.kind === 'close' && entry.late) {
+      return [];
+    }
+    if (isWeighed(entry as Entry<Moment>)) {
+      heardSince.add(deviceId);
+    }
     if (
-      entry.kind === 'start' ||
-      (entry.kind === 'pause' && entry.cause === 'takenOver')
+      entry.kind === 'pause'
+        ? entry.cause === 'takenOver'
+        : entry.kind === 'start' ||
+          (HOLDERS_TAPS.includes(entry.kind) && heardSince.has(deviceId))
     ) {
       holder = deviceId;
+      heardSince.clear();
     } else if (entry.kind === 'scale') {
       scales.set(deviceId, entry);
       return deviceId === (hearer ?? deviceId) ? [entry] : [];

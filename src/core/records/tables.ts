@@ -167,6 +167,7 @@ export const TABLES = {
     fieldId: id,
     state: choice(SESSION_STATES),
     deviceId: id,
+    takeOvers: nullable(integer(0, 1e6)),
     previousId: nullable(id),
     partOf: nullable(id),
     delivery: flag,

@@ -165,6 +165,8 @@ export interface Session extends Synced {
   state: SessionState;
   /** The phone that records it. */
   deviceId: string;
+  /** How often it has changed hands. The first release did not count. */
+  takeOvers?: number | null;
   /** The equipment's session before this one, whose end weights it was held against. */
   previousId: string | null;
   /** The same in all the sessions that one was split into. Their samples may be stored under any of them. */

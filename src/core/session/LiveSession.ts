@@ -186,7 +186,7 @@ export class LiveSession {
 
   /** Goes back from the summary to the session. */
   reopen(): void {
-    if (this.standing.finishing) {
+    if (this.standing.finishing && !this.weigher.tapped.course.overtaken) {
       this.weigher.say({kind: 'reopen'});
     }
   }

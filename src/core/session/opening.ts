@@ -82,6 +82,10 @@ export function resumeSession(
     );
   }
   const live = new LiveSession(weigher, records, metersFor(weigher, records));
+  if (weigher.tapped.course.overtaken) {
+    // The machine has moved on, and taps would be about a later session.
+    return live;
+  }
   const brokeOffAt =
     cause === 'appClosed' ? Math.min(now, (log.ownLastAt ?? now) + 1000) : now;
   live.interrupt(cause, nowMs - (now - brokeOffAt));
@@ -137,7 +141,8 @@ export function closeSession(
   state: 'finished' | 'discarded',
 ): SessionRecords {
   const records = live.closedRecords(state);
-  live.weigher.say({kind: 'close', sessionId: records.session.id});
+  const late = live.weigher.tapped.course.overtaken || undefined;
+  live.weigher.say({kind: 'close', sessionId: records.session.id, late});
   return records;
 }
 

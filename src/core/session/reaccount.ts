@@ -135,6 +135,9 @@ export function reaccounted(
         notes,
       }),
     ),
-    loads: [...anew.loads, ...gone.map(load => ({...load, deleted: true}))],
+    loads: [
+      ...anew.loads.map(load => ({deleted: false, ...load})),
+      ...gone.map(load => ({...load, deleted: true})),
+    ],
   };
 }

@@ -65,6 +65,7 @@ export const newRecords = (
     flags: [],
     pauses: [],
     measured: null,
+    takeOvers: 0,
   },
   tanks: productIds.map((productId, tankIndex) => {
     const before = previous?.tanks[tankIndex];

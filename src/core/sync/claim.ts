@@ -5,16 +5,20 @@ export interface Claim {
   deviceId: string;
   finished: boolean;
   takenOver: boolean;
+  /** The first release did not count them. */
+  takeOvers?: number | null;
 }
 
 export const claimOf = ({
   deviceId,
   state,
   flags,
-}: Pick<Session, 'deviceId' | 'state' | 'flags'>): Claim => ({
+  takeOvers,
+}: Pick<Session, 'deviceId' | 'state' | 'flags' | 'takeOvers'>): Claim => ({
   deviceId,
   finished: state === 'finished',
   takenOver: flags.includes('takenOver'),
+  takeOvers,
 });
 
 const strength = ({finished, takenOver}: Claim): number =>
@@ -25,4 +29,4 @@ const strength = ({finished, takenOver}: Claim): number =>
  * over out of range goes on stamping its copy, so between two phones the later stamp proves nothing.
  */
 export const compareClaims = (a: Claim, b: Claim): number =>
-  strength(a) - strength(b);
+  (a.takeOvers ?? NaN) - (b.takeOvers ?? NaN) || strength(a) - strength(b);

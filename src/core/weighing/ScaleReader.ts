@@ -52,6 +52,7 @@ export class ScaleReader {
       restarted: frame.restarted,
       zeroed: frame.zeroed,
       upSinceMs: frame.upSinceMs,
+      bootId: frame.bootId,
       tanks: frame.raw.map((raw, tank) =>
         (this.tanks[tank] ??= new TankReader(
           (this.steps[tank] ??= new StepFinder()),

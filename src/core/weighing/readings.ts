@@ -12,6 +12,7 @@ export interface TimedFrame {
   zeroed?: boolean;
   /** When the scale was switched on. A recorded day does not say. */
   upSinceMs?: MonotonicMs;
+  bootId?: number;
 }
 
 /** Gross weight is raw × factor: all that rests on the cells, or on an indicator all but the empty tank. A tare does not change it. */
@@ -43,7 +44,7 @@ export interface TankReading {
 
 export interface Reading extends Pick<
   TimedFrame,
-  'atMs' | 'restarted' | 'zeroed' | 'upSinceMs'
+  'atMs' | 'restarted' | 'zeroed' | 'upSinceMs' | 'bootId'
 > {
   tanks: TankReading[];
 }

@@ -44,7 +44,11 @@ export class Backup {
   private failures = 0;
   private dueAtMs: MonotonicMs = 0;
 
-  constructor(private readonly workspace: Workspace) {
+  /** `onCaughtUp` is called whenever this phone has all that the server has. */
+  constructor(
+    private readonly workspace: Workspace,
+    private readonly onCaughtUp = (): void => {},
+  ) {
     this.outbox = new Outbox(workspace, this.store.setState);
     this.exchange = new Exchange(workspace, {
       onSamplesSent: count => this.outbox.takeSamples(count),
@@ -129,6 +133,7 @@ export class Backup {
         [localStateStatement(LAST_SUCCESS, lastSuccessAt)],
         {tables: [], origin: 'sync'},
       );
+      this.onCaughtUp();
       this.failures = 0;
       outcome = {lastSuccessAt, problem: null};
     } catch (error) {

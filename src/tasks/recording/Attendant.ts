@@ -1,5 +1,6 @@
 import type {Stop} from '../../core/ports/common';
 import {followCorrection} from '../../core/session/entries';
+import type {Session} from '../../core/records/types';
 import type {LiveSession} from '../../core/session/LiveSession';
 import {resumeSession} from '../../core/session/opening';
 import type {SessionRecords} from '../../core/session/records';
@@ -81,7 +82,9 @@ export class Attendant {
     const {records, legacy} = logged
       ? {records: stored, legacy: null}
       : await readLegacy(database, stored);
-    const session = {...records.session, deviceId};
+    const takeOvers =
+      (records.session.takeOvers ?? 0) + Number(cause === 'takenOver');
+    const session = {...records.session, deviceId, takeOvers};
     await this.take(
       recording,
       resumeSession(weigher, {...records, session}, cause, legacy),
@@ -136,16 +139,12 @@ export class Attendant {
     recording: Recording,
     changed: Set<string>,
   ): Promise<void> {
-    const {database, deviceId, notifier} = this.workspace;
+    const {database, deviceId} = this.workspace;
     const stored =
       recording.live &&
       (await database.get('sessions', recording.live.base.session.id));
     if (stored && stored.deviceId !== deviceId) {
-      recording.journal.live = recording.weigher.open = null;
-      notifier.notify(
-        'Field taken over',
-        'Another phone is now recording this field.',
-      );
+      await this.letGo(recording, stored);
     }
     await this.recall(
       recording,
@@ -157,6 +156,27 @@ export class Attendant {
       live.replan(await readPlan(database, live.records));
     }
     await recording.act(() => {});
+  }
+
+  /** The session is another phone's now. What this one logged of it still counts. */
+  private async letGo(recording: Recording, stored: Session): Promise<void> {
+    const {weigher, journal} = recording;
+    const closed = stored.finishedAt !== null;
+    if (closed && !weigher.tapped.course.overtaken) {
+      weigher.say({kind: 'pause'});
+      weigher.say({kind: 'close', sessionId: stored.id});
+    }
+    journal.live = weigher.open = null;
+    this.workspace.notifier.notify(
+      'Field taken over',
+      closed
+        ? 'Another phone has finished this field. What this one weighed is added to it.'
+        : 'Another phone is now recording this field.',
+    );
+    if (!closed) {
+      // A scale talks to one phone at a time.
+      await this.scale.select(null);
+    }
   }
 
   private async recall(

@@ -1,0 +1,87 @@
+import {reaccounted} from '../../core/session/reaccount';
+import {changesOf} from '../../core/session/records';
+import type {Database} from '../../database/Database';
+import {
+  readPages,
+  sharedSessions,
+  type SharedSession,
+} from '../../database/log';
+import {readSession} from '../../database/sessions';
+import {localStateStatement} from '../../database/statements';
+import {oneAtATime} from '../oneAtATime';
+import type {Workspace} from '../Workspace';
+import {readPrevious} from './readMemory';
+
+const REVIEWED = 'reviewedLogs';
+/** Two versions of the app may read one log differently, and must not undo each other for ever. */
+const MAX_REVISIONS = 3;
+
+/** `revisions` counts those made on these logs. */
+type Reviewed = Record<string, SharedSession & {revisions: number}>;
+
+/** False if its figures stand. */
+async function revise(
+  database: Database,
+  {id, nextAt}: SharedSession,
+): Promise<boolean> {
+  const saved = await readSession(database, id, {withDeletedLoads: true});
+  const {equipmentId} = saved.session;
+  const previous = await readPrevious(database, equipmentId, saved.session);
+  const equipment = await database.get('equipment', equipmentId);
+  const pages = await readPages(
+    database,
+    equipmentId,
+    previous?.session ?? null,
+    nextAt,
+  );
+  const records = equipment && reaccounted(saved, {equipment, pages, previous});
+  if (records) {
+    await database.save(changesOf(records, saved));
+  }
+  return !!records;
+}
+
+async function review({
+  database,
+  deviceId,
+  notifier,
+}: Workspace): Promise<void> {
+  const before = (await database.localState<Reviewed>(REVIEWED)) ?? {};
+  const reviewed: Reviewed = {};
+  let [looked, revised] = [false, false];
+  for (const shared of await sharedSessions(database, deviceId)) {
+    const last = before[shared.id];
+    const sameLogs = last?.logs === shared.logs;
+    let revisions = sameLogs ? last.revisions : 0;
+    if (
+      !(sameLogs && last.amounts === shared.amounts) &&
+      revisions < MAX_REVISIONS
+    ) {
+      looked = true;
+      if (await revise(database, shared)) {
+        revised = true;
+        revisions++;
+      }
+    }
+    reviewed[shared.id] = {...shared, revisions};
+  }
+  if (looked) {
+    await database.save([], [localStateStatement(REVIEWED, reviewed)]);
+  }
+  if (revised) {
+    notifier.notify(
+      'A saved field was revised',
+      "Another phone's log of it has arrived. Reports has the new amounts.",
+    );
+  }
+}
+
+/**
+ * Works out again the saved sessions in which this phone and another both had a hand. Call the result whenever
+ * the phone has caught up with the server: half of a log would give wrong amounts.
+ */
+export function reviewLateLogs(workspace: Workspace): () => void {
+  const reviews = oneAtATime(() => review(workspace));
+  // One that fails is made again after the next backup.
+  return () => reviews.request().catch(() => {});
+}
