@@ -1,5 +1,5 @@
 import {withLoad} from '../../../src/core/session/correction';
-import {saveCorrection} from '../../../src/database/sessions';
+import {saveCorrection} from '../../../';
 import {openTestFarm} from '../../support/farm';
 import {openRig} from '../../support/rig';
 import {about, Cab, openCab} from './cab';
