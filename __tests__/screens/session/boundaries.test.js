@@ -219,7 +219,7 @@ describe('one boundary has one weight', () => {
     expect(await reported(app)).toEqual({field: 500, river: 251});
   });
 
-  test('while the next field is still open', async () => {
+  async function openRiver() {
     const app = await openField({
       machine: {preset: 'spreader'},
       weights: [900],
@@ -232,6 +232,22 @@ describe('one boundary has one weight', () => {
     await app.press(choice(app, /River flat/));
     await app.press('Apply');
     await app.weigh(174);
+    return app;
+  }
+
+  test("typed on the next field's summary", async () => {
+    const app = await openRiver();
+    await finish(app);
+    await app.press(/^Change Hopper start weight/);
+    await app.type('Hopper start', '425');
+    app.see(/North 160 goes from 388 kg to 475 kg/);
+    await app.press('Set');
+    await app.press('Save');
+    expect(await reported(app)).toEqual({field: 475, river: 251});
+  });
+
+  test('while the next field is still open', async () => {
+    const app = await openRiver();
     const [{id}] = await app.database.list('sessions', "state = 'finished'");
     await app.openTab('Reports');
     await correct(app, id, 'Hopper end', '425');

@@ -71,3 +71,21 @@ export function followers(
     ...followers(next, moved, {...neighbours, [side]: further}, side),
   ];
 }
+
+export interface Follower {
+  side: Side;
+  stored: SessionRecords;
+  moved: SessionRecords;
+}
+
+/** Of the `followers` on a side, the one whose amount counts. */
+export function followerOf(
+  moves: SessionRecords[],
+  neighbours: Neighbours,
+  side: Side,
+): Follower | undefined {
+  const index = moves.findIndex(({session}) => session.state !== 'discarded');
+  return (
+    moves[index] && {side, stored: neighbours[side][index], moved: moves[index]}
+  );
+}

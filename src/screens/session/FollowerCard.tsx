@@ -3,20 +3,14 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import SwitchRow from '../../components/SwitchRow';
 import {useSettings} from '../../contexts';
-import type {Side} from '../../core/session/boundaries';
-import {isOpen, type SessionRecords} from '../../core/session/records';
+import type {Follower} from '../../core/session/boundaries';
+import {isOpen} from '../../core/session/records';
 import {appliedKgOf} from '../../core/session/totals';
 import {amountWords} from './amountWords';
 import type {SessionNames} from './useSessionNames';
 
-export interface Follower {
-  side: Side;
-  stored: SessionRecords;
-  moved: SessionRecords;
-  follows: boolean;
-}
-
 interface Props extends Follower {
+  follows: boolean;
   names: SessionNames;
   onToggle: () => void;
 }

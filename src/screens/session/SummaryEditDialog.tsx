@@ -5,22 +5,32 @@ import {numberInput} from '../../core/forms';
 import {TABLES} from '../../core/records/tables';
 import type {Draft, LoadEvent} from '../../core/records/types';
 import {TYPED_WEIGHT} from '../../core/session/entries';
+import type {SessionRecords} from '../../core/session/records';
 import {areaUnitOf, formatIn} from '../../core/units';
 import NumberDialog from './NumberDialog';
-import type {TankNames} from './useSessionNames';
+import StartWeightDialog from './StartWeightDialog';
+import type {SessionNames} from './useSessionNames';
 
 export type SummaryEdit =
-  | {kind: 'start' | 'end'; tankIndexes: number[]}
+  | {kind: 'start'; tankIndex: number}
+  | {kind: 'end'; tankIndexes: number[]}
   | {kind: 'load'; load: Draft<LoadEvent>}
   | {kind: 'area'; typedHa: number | null};
 
 interface Props {
   edit: SummaryEdit;
-  tanks: TankNames[];
+  records: SessionRecords;
+  names: SessionNames;
   onClose: () => void;
 }
 
-const SummaryEditDialog = ({edit, tanks, onClose}: Props): ReactElement => {
+const SummaryEditDialog = ({
+  edit,
+  records,
+  names,
+  onClose,
+}: Props): ReactElement => {
+  const {tanks} = names;
   const {recorder} = useFarm();
   const units = useSettings();
   if (edit.kind === 'area') {
@@ -59,18 +69,24 @@ const SummaryEditDialog = ({edit, tanks, onClose}: Props): ReactElement => {
       />
     );
   }
-  const {kind, tankIndexes} = edit;
+  if (edit.kind === 'start') {
+    return (
+      <StartWeightDialog
+        {...edit}
+        records={records}
+        names={names}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <NumberDialog
-      title={kind === 'start' ? 'Start weight' : 'End weight'}
+      title="End weight"
       hint="A typed weight is marked in the report."
-      entries={tankIndexes.map(tankIndex => ({
-        label: `${tanks[tankIndex].label} ${kind}`,
+      entries={edit.tankIndexes.map(tankIndex => ({
+        label: `${tanks[tankIndex].label} end`,
         input: numberInput(TYPED_WEIGHT, tanks[tankIndex].unit),
-        save: (kg: number) =>
-          kind === 'start'
-            ? recorder.typeStartWeight(tankIndex, kg)
-            : recorder.typeWeight(tankIndex, kg),
+        save: (kg: number) => recorder.typeWeight(tankIndex, kg),
       }))}
       onClose={onClose}
     />

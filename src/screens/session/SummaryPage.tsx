@@ -131,7 +131,8 @@ const SummaryPage = ({
       {edit && (
         <SummaryEditDialog
           edit={edit}
-          tanks={names.tanks}
+          records={{session, tanks, loads}}
+          names={names}
           onClose={() => setEdit(null)}
         />
       )}

@@ -59,7 +59,7 @@ const TankSum = ({
         amount={startKg === null ? 'Not known' : show(sum.startKg)}
         action={action('pencil', `Change ${label} start weight`, {
           kind: 'start',
-          tankIndexes: [tankIndex],
+          tankIndex,
         })}
       />
       {own.length === 0 && <SumLine label="+ Fills" amount={show(0)} />}

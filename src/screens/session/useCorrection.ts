@@ -5,7 +5,12 @@ import {numberInput, type Input} from '../../core/forms';
 import type {LotBalance} from '../../core/inventory/lots';
 import {TABLES} from '../../core/records/tables';
 import type {LoadEvent} from '../../core/records/types';
-import {followers, type Side} from '../../core/session/boundaries';
+import {
+  followerOf,
+  followers,
+  type Follower,
+  type Side,
+} from '../../core/session/boundaries';
 import {
   withLoad,
   withProduct,
@@ -14,7 +19,6 @@ import {
 import {TYPED_WEIGHT} from '../../core/session/entries';
 import type {SessionRecords} from '../../core/session/records';
 import {areaUnitOf, productWeightUnit} from '../../core/units';
-import type {Follower} from './FollowerCard';
 import type {LoadedSession} from './useSessionRecords';
 import {weightInput} from './weightInput';
 
@@ -26,7 +30,7 @@ export interface Correction {
   opened: SessionRecords;
   draft: SessionRecords;
   /** The fields on each side whose weights move with those typed so far. */
-  followers: Follower[];
+  followers: (Follower & {follows: boolean})[];
   toggleFollower(side: Side): void;
   /** Its fields are named 'area', 'start0', 'end0' and so on, and by each load's id. */
   form: Form<Record<string, number | null>>;
@@ -114,9 +118,8 @@ export function useCorrection(
     opened,
     draft,
     followers: sides.flatMap(({side, follows, moves}) => {
-      const index = moves.findIndex(each => each.session.state !== 'discarded');
-      const [stored, moved] = [neighbours[side][index], moves[index]];
-      return moved ? {side, follows, stored, moved} : [];
+      const follower = followerOf(moves, neighbours, side);
+      return follower ? {...follower, follows} : [];
     }),
     toggleFollower: side =>
       setStaying(
