@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'util';
 import {Machine} from '../../../demo/rig/Machine';
 import {Random} from '../../../demo/rig/Random';
 import {equipmentFor, taredScaleFor} from '../../../demo/sample/machineRecords';
@@ -12,6 +13,13 @@ const LOT_KG = 50_000;
 const SKEW_MS = 5 * 60_000;
 /** Somebody climbs down and another up. */
 const CHANGE_S = 6;
+
+const recordsOn = ({cab}) =>
+  Promise.all(
+    ['sessions', 'tankAssignments', 'loadEvents'].map(table =>
+      cab.farm.database.list(table, '1 ORDER BY id'),
+    ),
+  );
 
 /** Three phones that come and go on two spreaders, out of signal as often as not. A seed always gives the same day. */
 export class Crew {
@@ -81,7 +89,7 @@ export class Crew {
     return items[Math.floor(this.random.between(0, items.length))];
   }
 
-  /** A second at a time, which is five times as quick as the rig's own steps. */
+  /** A second at a time, which is quicker than the rig's own steps. */
   async pass(seconds) {
     for (let second = 0; second < seconds; second++) {
       for (let step = 0; step < 10; step++) {
@@ -259,14 +267,40 @@ export class Crew {
     await this.agree();
   }
 
-  get filledKg() {
-    return this.yard.reduce(
-      (kg, site) => kg + site.machine.truth.filledKg[0],
-      0,
+  /** Where the phones differ from each other, or from the truth by over 1%. */
+  async faults() {
+    const [held, ...others] = await Promise.all(this.hands.map(recordsOn));
+    const faults = others.every(other => isDeepStrictEqual(other, held))
+      ? []
+      : ['The phones differ.'];
+    const compare = (what, kg = 0, trueKg = 0) => {
+      if (!(Math.abs(kg - trueKg) <= Math.max(0.5, trueKg / 100))) {
+        faults.push(`${what} has ${kg} kg, not ${trueKg}.`);
+      }
+    };
+    const {cab} = this.hands[0];
+    const recordedKg = {};
+    for (const {id, fieldId, state} of held[0]) {
+      const {appliedKg, tanks, loads} = await cab.read(id);
+      const [{startKg, endKg}] = tanks;
+      const sum = [startKg, ...loads.map(load => load.addedKg), -endKg];
+      this.tell(`${id.slice(0, 4)} on ${fieldId}: ${sum.map(Math.round)}`);
+      recordedKg[fieldId] = (recordedKg[fieldId] ?? 0) + appliedKg;
+      if (state !== 'finished') {
+        faults.push(`${id} is ${state}.`);
+      }
+    }
+    for (const id in {...recordedKg, ...this.appliedKg}) {
+      compare(id, recordedKg[id], this.appliedKg[id]);
+    }
+    const [first, second] = this.yard.map(
+      site => site.machine.truth.filledKg[0],
     );
-  }
-
-  get lotLeftKg() {
-    return LOT_KG - this.filledKg;
+    compare(
+      'What left the lot',
+      LOT_KG - (await cab.lotLeftKg()),
+      first + second,
+    );
+    return faults;
   }
 }

@@ -1,5 +1,5 @@
 import {withLoad} from '../../../src/core/session/correction';
-import {saveCorrection} from '../../../';
+import {saveCorrections} from '../../../src/database/sessions';
 import {openTestFarm} from '../../support/farm';
 import {openRig} from '../../support/rig';
 import {about, Cab, openCab} from './cab';
@@ -191,7 +191,7 @@ describe('a field that changes hands', () => {
     const saved = await second.save();
     const edited = withLoad(saved, 0, 'by-hand');
     Object.assign(edited.loads.at(-1), {addedKg: 400, lotId: 'lot'});
-    await saveCorrection(second.farm.database, edited, saved);
+    await saveCorrections(second.farm.database, [edited], [saved]);
     await reconnect();
     await expectField([first, second], 900, 400);
   });

@@ -84,7 +84,7 @@ export function reckon(
   const between =
     latest &&
     latest.sessionId !== subject.previous?.sessionId &&
-    latest.at > (saved?.closeAt ?? -Infinity);
+    latest.at >= (saved?.closeAt ?? -Infinity);
   const before = between ? taps.courseOf(latest.sessionId) : saved;
   const previous = before
     ? {
