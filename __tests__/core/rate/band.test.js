@@ -149,3 +149,15 @@ describe('two tanks of one product', () => {
     },
   );
 });
+
+test('a scale in 10 lb steps that is often unheard for a few seconds stays green', () => {
+  const day = new Day({preset: 'planter', frameHz: 1, bouncePerMps: 0.0005});
+  const addFrame = day.addFrame.bind(day);
+  day.addFrame = (atMs, {raw}) =>
+    atMs % 40_000 >= 4000 &&
+    addFrame(atMs, {raw: raw.map(kg => 4.536 * Math.round(kg / 4.536))});
+  day.run(900);
+  expect(
+    shareOf(day.run(1800), ({band}) => band?.verdict === 'on'),
+  ).toBeGreaterThan(0.97);
+});

@@ -19,13 +19,14 @@ export interface PassSlice {
   drivenM: number;
   workedM: number;
   gap: Gap;
+  atCorner: boolean;
 }
 
 interface Driven {
   slice: Slice;
   stretch: Stretch;
   gap: Gap;
-  /** The braking and setting off in a stop before it. */
+  /** The way made in a stop or in lost slices before it. */
   creptM: number;
 }
 
@@ -35,6 +36,9 @@ export const RECALLED_SLICES = 100;
 const STANDING_CHANGE_KG = 4;
 /** A slice with less of a turn in it than this is within the noise of a heading. */
 const TOUCHES_TURN = 0.2;
+/** Weights still compare across a few lost slices under way. */
+const BRIDGED_MS = 3 * SLICE_MS;
+const CORNER_DEG = 30;
 const SCATTER_SIGMAS = 3;
 const KEPT_EXCLUSIONS = 100;
 
@@ -83,8 +87,16 @@ export class Passes {
   add(slice: Slice): PassSlice[] {
     const {finder, waiting, stop} = this;
     const travel = this.odometer.between(slice.fromMs, slice.toMs);
-    if (!travel || slice.fromMs > this.reachedMs) {
+    if (!travel) {
       stop.gap = 'break';
+    } else if (slice.fromMs > this.reachedMs) {
+      const brief = slice.fromMs - this.reachedMs <= BRIDGED_MS;
+      const missed = brief
+        ? this.odometer.between(this.reachedMs, slice.fromMs)
+        : null;
+      stop.gap = wider(stop.gap, missed?.rolling ? 'driving' : 'break');
+      stop.metres += missed?.metres ?? 0;
+      travel.turnedDeg += missed?.turnedDeg ?? 0;
     }
     this.reachedMs = slice.toMs;
     if (!travel?.rolling) {
@@ -177,6 +189,7 @@ export class Passes {
       drivenM: this.drivenM - metres / 2,
       workedM: this.workedM - metres / 2,
       gap,
+      atCorner: Math.abs(stretch.turnedDeg) > CORNER_DEG,
     };
   }
 }

@@ -46,8 +46,14 @@ const HALF_A_BAG_KG = 10;
 const STEP_SIGMAS = {acrossBreak: 4, atWork: 6};
 /** A meter stuck open puts out no more than this many times the usual rate. */
 const MAX_RATE_RATIO = 4;
-/** It is not known just where an implement was lifted and lowered: by this share of the way between two passes, up to so many widths. */
-const LIFT_DOUBT = {share: 0.18, widths: 3};
+/** It is not known just where an implement was lifted and lowered: by a share of a plain turn, by more of any way beyond that, and at a corner. */
+const LIFT_DOUBT = {
+  share: 0.18,
+  plainWidths: 3,
+  beyond: 0.7,
+  mostM: 60,
+  cornerM: 15,
+};
 const M2_PER_HA = 10_000;
 
 /** The application rate of one product, from its tanks' weights and the area worked. */
@@ -111,7 +117,7 @@ export class RateMeter {
   }
 
   private add(
-    {slice, metres, drivenM, workedM, gap}: PassSlice,
+    {slice, metres, drivenM, workedM, gap, atCorner}: PassSlice,
     widthM: number,
   ): void {
     const {total, lead} = this;
@@ -122,21 +128,22 @@ export class RateMeter {
     );
     const before = total.newest;
     const skippedM =
-      before && gap !== 'none'
-        ? Math.min(
-            drivenM - before.drivenM - metres,
-            LIFT_DOUBT.widths * widthM,
-          )
-        : 0;
+      before && gap !== 'none' ? drivenM - before.drivenM - metres : 0;
+    const {share, plainWidths, beyond, mostM, cornerM} = LIFT_DOUBT;
+    const plainM = Math.min(skippedM, plainWidths * widthM);
+    const doubtM =
+      Math.min(mostM, share * plainM + beyond * (skippedM - plainM)) +
+      (atCorner ? cornerM : 0);
     const sample = {
       toMs: slice.toMs,
       ha: metres * haPerM,
       metres,
       workedHa: workedM * haPerM,
       drivenM,
-      doubtHa: LIFT_DOUBT.share * skippedM * haPerM,
+      doubtHa: doubtM * haPerM,
       kg: slice.totalKg,
       scatterKg2: slice.varianceKg2,
+      roundingKg2: slice.roundingKg2,
       loadKg: loadOf(slice.totalKg),
       usualKgPerHa,
       mendedKgPerHa: this.targetKgPerHa ?? this.measuredKgPerHa,

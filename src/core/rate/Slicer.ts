@@ -10,6 +10,9 @@ const KEPT_SLICES = 600;
 /** A tank this far behind the other is silent, not late. */
 const STRAGGLER_MS = 15_000;
 
+/** One odd reading, as when the scale changes its unit, hides the step for only a while. */
+const STEP_GROWTH = 1.05;
+
 /** The mean weights of a few seconds. */
 export interface Slice {
   fromMs: MonotonicMs;
@@ -18,6 +21,8 @@ export interface Slice {
   totalKg: number;
   /** The variance of `totalKg`, from the scatter of its points. */
   varianceKg2: number;
+  /** The variance of rounding the tanks to the scale's steps. */
+  roundingKg2: number;
 }
 
 interface Sums {
@@ -30,11 +35,14 @@ interface Sums {
 export class Slicer {
   private readonly open: {fromMs: MonotonicMs; tanks: Sums[]}[] = [];
   private readonly latestMs: MonotonicMs[];
+  /** Each tank's last reading, and the least by which its readings have lately differed. */
+  private readonly grains: {lastKg: number; stepKg: number}[];
   private takenMs = -Infinity;
   private takenCounts: number[] = [];
 
   constructor(tankCount: number) {
     this.latestMs = new Array(tankCount).fill(-Infinity);
+    this.grains = this.latestMs.map(() => ({lastKg: NaN, stepKg: 0}));
   }
 
   get newestMs(): MonotonicMs {
@@ -60,6 +68,12 @@ export class Slicer {
     sums.kg += grossKg;
     sums.kg2 += grossKg * grossKg;
     this.latestMs[tank] = atMs;
+    const grain = this.grains[tank];
+    const movedKg = Math.abs(grossKg - grain.lastKg);
+    if (movedKg) {
+      grain.stepKg = Math.min(movedKg, STEP_GROWTH * grain.stepKg || movedKg);
+    }
+    grain.lastKg = grossKg;
     keepNewest(open, KEPT_SLICES);
   }
 
@@ -83,19 +97,31 @@ export class Slicer {
       );
       this.takenCounts = tanks.map(({count}) => count);
       if (full) {
-        slices.push(sliceOf(fromMs, tanks));
+        slices.push(sliceOf(fromMs, tanks, this.grains));
       }
     }
     return slices;
   }
 }
 
-function sliceOf(fromMs: MonotonicMs, tanks: Sums[]): Slice {
+function sliceOf(
+  fromMs: MonotonicMs,
+  tanks: Sums[],
+  grains: {stepKg: number}[],
+): Slice {
   const tanksKg = tanks.map(({count, kg}) => kg / count);
-  let [totalKg, varianceKg2] = [0, 0];
+  let [totalKg, varianceKg2, roundingKg2] = [0, 0, 0];
   tanks.forEach(({count, kg2}, tank) => {
     totalKg += tanksKg[tank];
+    roundingKg2 += grains[tank].stepKg ** 2 / 12;
     varianceKg2 += Math.max(0, kg2 / count - tanksKg[tank] ** 2) / count;
   });
-  return {fromMs, toMs: fromMs + SLICE_MS, tanksKg, totalKg, varianceKg2};
+  return {
+    fromMs,
+    toMs: fromMs + SLICE_MS,
+    tanksKg,
+    totalKg,
+    varianceKg2,
+    roundingKg2,
+  };
 }

@@ -17,6 +17,7 @@ export interface Sample {
   kg: number;
   /** The variance of `kg`, from the scatter of the slice's points. */
   scatterKg2: number;
+  roundingKg2: number;
   /** What the noise grows with. */
   loadKg: number;
   /** What a change of rate is measured against. */
@@ -63,6 +64,8 @@ const CHANGE_SHARE = 0.25;
 const DRIFT_SHARE = 0.0003;
 /** Bounce is measured between neighbouring slices, which share some of it, above all on a damped scale. */
 const LASTING_BOUNCE = 1.3;
+/** A coarse scale rests on one step for many slices, which all err alike. */
+const LASTING_ROUNDING = 2;
 /** Lost frames move a slice's mean along the line, by about this share of what a slice puts out. */
 const TIMING_SHARE = 0.1;
 
@@ -82,6 +85,7 @@ export function refit(old: Fit, before: Sample, sample: Sample): Fit {
       doubtKg2: (usualKgPerHa * sample.doubtHa) ** 2,
       bounceKg2:
         LASTING_BOUNCE * bounceOf(bounce, sample) +
+        LASTING_ROUNDING * sample.roundingKg2 +
         (TIMING_SHARE * usualKgPerHa * sample.ha) ** 2,
       driftVariance: (DRIFT_SHARE * usualKgPerHa) ** 2,
       changeVariance: (CHANGE_SHARE * usualKgPerHa) ** 2,
