@@ -80,6 +80,16 @@ describe('the first tank to empty', () => {
     expect(app.phone.requests).toEqual(['buzz']);
   });
 
+  test('is no longer amber once it is filled, with or without a pause', async () => {
+    const app = await openField({weights: [700, 30]});
+    await plant(app, 60);
+    expect(mark(app, 1)).toHaveTextContent('Low');
+    await stop(app);
+    await pour(app, 1, 500);
+    expect(mark(app, 1)).toHaveTextContent('Settled');
+    app.see('44 ha');
+  });
+
   test('is no worry where it will finish the field', async () => {
     const app = await openField({
       seed: {field: {areaHa: 2}},

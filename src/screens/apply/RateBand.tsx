@@ -35,7 +35,7 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
   const navigation = useNavigation();
   const {phone} = useFarm().devices;
   const equipmentId = useLive(state => state.equipment?.id);
-  const {short, tiny, large, gap} = useCabScreen();
+  const {short, tiny, large} = useCabScreen();
   const units = useSettings();
   const inTouch = useLive(state => isInTouch(state.link));
   const words = useRecording(status =>
@@ -59,7 +59,7 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
     <Card
       testID="rate-band"
       color={fill}
-      style={[styles.band, {paddingVertical: short ? 4 : gap}]}>
+      style={[styles.band, short && styles.short]}>
       {half && !tiny && (
         <CabText {...text} numberOfLines={1}>
           {product?.name}
@@ -111,7 +111,8 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
 };
 
 const styles = StyleSheet.create({
-  band: {gap: 0, paddingHorizontal: 10},
+  band: {gap: 0, padding: 10},
+  short: {paddingVertical: 4},
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
