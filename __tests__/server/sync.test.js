@@ -309,6 +309,15 @@ describe.each(ENGINES)('sync on %s', engine => {
       },
     );
 
+    test('a later take-over beats a finish, where both phones count them', async () => {
+      const held = (deviceId, state, takeOvers, atMs) =>
+        session('session', {deviceId, state, takeOvers}, atMs);
+      const later = held('phone-2', 'applying', 1, NOW);
+      await client.push([later]);
+      await client.push([held('phone-1', 'finished', 0, NOW + 1)]);
+      expect(await stored()).toEqual([later]);
+    });
+
     test('can still be corrected and discarded', async () => {
       await client.push(version('phone-2', 'finished', TAKEN, 300, NOW));
       await client.push(version('phone-2', 'discarded', TAKEN, 280, NOW + 1));

@@ -49,7 +49,7 @@ export function entryJson(
   return `{"table":"${row.tableName}","record":${json}${stamps}}`;
 }
 
-/** Gives a plain client's session back the flags that were kept from it. */
+/** A session with no stamps may have been edited on the first release. This gives it back the flags that were kept from it. */
 export function withLaterFlags(entry: WireEntry, heldJson: string): WireEntry {
   if (entry.table !== 'sessions') {
     return entry;

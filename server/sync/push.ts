@@ -67,7 +67,7 @@ async function mergePage(
       session ? session.json.length : 0,
     );
     checkCompared(comparedBytes);
-    const entry = all || !held ? sent : withLaterFlags(sent, held.json);
+    const entry = sent.stamps || !held ? sent : withLaterFlags(sent, held.json);
     const json = wholeJson(entry);
     const precedence = session ? precedenceOf(entry, session) : null;
     const kept = {

@@ -41,6 +41,19 @@ export async function lastPageSeq(
   return seq ?? 0;
 }
 
+/** Grows whenever another phone's page of this machine arrives, or arrives again. */
+export async function lastArrival(
+  database: Database,
+  equipmentId: string,
+  deviceId: string,
+): Promise<number> {
+  const [{row}] = await database.select<{row: number | null}>(
+    'SELECT MAX(rowid) AS row FROM logPages INDEXED BY pagesByPhone WHERE equipmentId = ? AND deviceId <> ?',
+    [equipmentId, deviceId],
+  );
+  return row ?? 0;
+}
+
 /** Two phones' clocks may be this far apart. */
 const SKEW_MS = 10 * 60_000;
 /** A phone is not out of signal for longer than this many of its machines' fields. */

@@ -21,7 +21,10 @@ export interface Farm extends Workspace {
 export async function openFarm(workspace: Workspace): Promise<Farm> {
   const scale = new ScaleFeed(workspace);
   const recorder = new Recorder(workspace, scale);
-  const backup = new Backup(workspace, reviewLateLogs(workspace));
+  const backup = new Backup(
+    workspace,
+    reviewLateLogs(workspace, () => !!recorder.store.getState().state),
+  );
   const sharing = new Sharing(workspace, scale, recorder);
   const tracer = new Tracer(workspace, scale, recorder);
   const tasks = [scale, recorder, backup, sharing, tracer];

@@ -141,6 +141,11 @@ describe('beside a phone on the first release', () => {
     expect(record.flags).toHaveLength(9);
     const edited = {...record, typedAreaHa: 3, updatedAt: iso(rig.wallMs + 1)};
     await plain.push([{table: 'sessions', record: edited}]);
+    // An edit that waited through the upgrade.
+    const waited = {...edited, updatedAt: iso(rig.wallMs + 2)};
+    await plain.call('POST', '/sync/push?all=true', {
+      records: [{table: 'sessions', record: waited}],
+    });
     expect((await plain.pull('', '&all=true')).records).toMatchObject([
       {record: {typedAreaHa: 3, flags: SESSION_FLAGS}},
     ]);

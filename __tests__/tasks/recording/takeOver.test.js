@@ -277,6 +277,7 @@ describe('a field that changes hands', () => {
     await second.save();
     await reconnect();
     expect(first.view.finishing).toBe(true);
+    expect(first.farm.notices).toMatchObject([{title: 'Save this field'}]);
     await first.save();
     await expectField([first, second], 1100, 300);
   });

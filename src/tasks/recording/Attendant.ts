@@ -5,7 +5,7 @@ import type {LiveSession} from '../../core/session/LiveSession';
 import {resumeSession} from '../../core/session/opening';
 import type {SessionRecords} from '../../core/session/records';
 import type {Commit} from '../../database/Database';
-import {readPages} from '../../database/log';
+import {lastArrival, readPages} from '../../database/log';
 import {readSession} from '../../database/sessions';
 import {oneAtATime} from '../oneAtATime';
 import type {ScaleFeed} from '../scale/ScaleFeed';
@@ -22,6 +22,8 @@ export class Attendant {
   recording: Recording | null = null;
   private readonly rounds = oneAtATime(() => this.attend());
   private stops: Stop[] = [];
+  private arrival = '';
+  private overtakenId = '';
   private changed = new Set<string>();
 
   constructor(
@@ -68,6 +70,7 @@ export class Attendant {
   async take(recording: Recording, live: LiveSession): Promise<void> {
     live.replan(await readPlan(this.workspace.database, live.records));
     await recording.act(() => (recording.journal.live = live));
+    this.tellIfOvertaken(recording);
   }
 
   async resume(
@@ -149,13 +152,34 @@ export class Attendant {
     await this.recall(
       recording,
       recording.live?.base.session,
-      changed.has('logPages'),
+      changed.has('logPages') && (await this.hasNewPages(recording)),
     );
     const {live} = recording;
     if (live && PLAN_TABLES.some(table => changed.has(table))) {
       live.replan(await readPlan(database, live.records));
     }
     await recording.act(() => {});
+    this.tellIfOvertaken(recording);
+  }
+
+  /** Most of what arrives is of other machines, and reading a day's log anew is slow. */
+  private async hasNewPages({equipmentId}: Recording): Promise<boolean> {
+    const {database, deviceId} = this.workspace;
+    const before = this.arrival;
+    const row = await lastArrival(database, equipmentId, deviceId);
+    this.arrival = `${equipmentId} ${row}`;
+    return this.arrival !== before;
+  }
+
+  private tellIfOvertaken({live, weigher}: Recording): void {
+    const id = live?.base.session.id;
+    if (id && weigher.tapped.course.overtaken && id !== this.overtakenId) {
+      this.overtakenId = id;
+      this.workspace.notifier.notify(
+        'Save this field',
+        'Another phone has since started a field on this machine, so this one ended there.',
+      );
+    }
   }
 
   /** The session is another phone's now. What this one logged of it still counts. */
@@ -195,7 +219,10 @@ export class Attendant {
       ? await readPages(database, equipmentId, previous?.session ?? null)
       : undefined;
     // A Save or a revision meanwhile knows better, and brings another round.
-    if (weigher.previous === known) {
+    if (weigher.previous !== known) {
+      this.arrival = '';
+      this.changed.add('logPages');
+    } else {
       if (
         recording.live &&
         known &&

@@ -12,6 +12,7 @@ import {oneAtATime} from '../oneAtATime';
 import type {Workspace} from '../Workspace';
 import {readPrevious} from './readMemory';
 
+const NEWS = ['logPages', 'sessions', 'tankAssignments', 'loadEvents'];
 const REVIEWED = 'reviewedLogs';
 /** Two versions of the app may read one log differently, and must not undo each other for ever. */
 const MAX_REVISIONS = 3;
@@ -80,8 +81,20 @@ async function review({
  * Works out again the saved sessions in which this phone and another both had a hand. Call the result whenever
  * the phone has caught up with the server: half of a log would give wrong amounts.
  */
-export function reviewLateLogs(workspace: Workspace): () => void {
+export function reviewLateLogs(
+  workspace: Workspace,
+  isRecording: () => boolean,
+): () => void {
   const reviews = oneAtATime(() => review(workspace));
-  // One that fails is made again after the next backup.
-  return () => reviews.request().catch(() => {});
+  let news = true;
+  workspace.database.subscribe(({origin, tables}) => {
+    news ||= origin === 'sync' && tables.some(table => NEWS.includes(table));
+  });
+  return () => {
+    // A cab backs up every minute, and its own log alone is no reason to look again.
+    if (news || !isRecording()) {
+      news = false;
+      reviews.request().catch(() => (news = true));
+    }
+  };
 }
