@@ -1,6 +1,6 @@
 import {logCutter, sampleCutter, type Cutter} from '../core/session/cuts';
 import {changesOf, type SessionRecords} from '../core/session/records';
-import {joined, type Parts} from '../core/session/split';
+import {isSplitOff, joined, type Parts} from '../core/session/split';
 import type {Database} from './Database';
 import {readPages} from './log';
 import {readSamples, readSession} from './sessions';
@@ -26,6 +26,19 @@ export async function readCutter(
     logCutter(whole, pages, sizes) ??
     sampleCutter(whole, await readSamples(database, session))
   );
+}
+
+/** A saved session, after those that were split off it. Deleted loads are included. */
+export async function readParts(
+  database: Database,
+  id: string,
+): Promise<SessionRecords[]> {
+  const last = await readSession(database, id, {withDeletedLoads: true});
+  const {previousId, partOf} = last.session;
+  const before = partOf && (await database.get('sessions', previousId ?? ''));
+  return before && before.partOf === partOf && isSplitOff(before)
+    ? [...(await readParts(database, before.id)), last]
+    : [last];
 }
 
 async function checkUnchanged(

@@ -1,5 +1,8 @@
 import {withLoad} from '../../../src/core/session/correction';
-import {saveCorrections} from '../../../src/database/sessions';
+import {cutByArea} from '../../../src/core/session/cuts';
+import {split} from '../../../src/core/session/split';
+import {readSession, saveCorrections} from '../../../src/database/sessions';
+import {readCutter, saveSplit} from '../../../src/database/splits';
 import {openTestFarm} from '../../support/farm';
 import {openRig} from '../../support/rig';
 import {about, Cab, openCab} from './cab';
@@ -61,6 +64,44 @@ describe.each(['before', 'after'])(
         expect(await cab.lotLeftKg()).toEqual(about(5000 - filledKg));
       }
     });
+  },
+);
+
+test.each([
+  ['at a time', [1100, 300]],
+  ['by area', [700, 700]],
+])(
+  'a session that was split %s takes in a late log once, and stays split',
+  async (how, partsKg) => {
+    const {first, second, rig, id} = await twoPhones();
+    await first.weigh(800);
+    await first.acceptOffer();
+    await first.applyDownTo(600);
+    rig.phone.set({bluetooth: 'off'});
+    await second.recorder.takeOver(id);
+    await rig.advance(20);
+    await second.acceptOffer();
+    await second.applyDownTo(400);
+    const at = rig.wallMs - 3000;
+    await second.applyDownTo(100);
+    await second.save();
+
+    const {database} = second.farm;
+    const whole = await readSession(database, id);
+    const cutter = await readCutter(database, whole);
+    const cut =
+      how === 'by area' ? cutByArea(whole, cutter, 5, 5) : cutter.cutAt(at);
+    const parts = split(whole, cut, ['field', 'field'], null);
+    await saveSplit(database, whole, parts);
+    rig.phone.set({online: true});
+    await rig.advance(300);
+
+    for (const cab of [first, second]) {
+      expect(
+        await Promise.all(parts.map(part => cab.read(part.session.id))),
+      ).toMatchObject(partsKg.map(kg => ({appliedKg: about(kg)})));
+      expect(await cab.lotLeftKg()).toEqual(about(4500));
+    }
   },
 );
 

@@ -22,6 +22,8 @@ export interface Cut {
   loadIds: string[];
   /** The part of the area that was done. */
   areaShare: number;
+  /** The weights follow from the area, and were never on the scale. */
+  byArea?: true;
   /** Given by the operator, for a session that has no area to share out. */
   typedAreasHa?: number[];
   /** Where work went on. */
@@ -263,6 +265,7 @@ export function cutByArea(
     endsKg: leftKg(),
     loadIds,
     areaShare: share,
+    byArea: true,
     typedAreasHa: wholeHa ? undefined : [firstHa, secondHa],
   };
 }

@@ -15,6 +15,7 @@ const NOTE_WORDS: Record<string, (amount: string, read: string) => string> = {
     `saved as ${read}, before the work that followed Finish`,
   silence: amount =>
     `includes ${amount} that went out while the scale was silent`,
+  byArea: () => 'worked out from the area, not weighed',
   bag: () => 'a small rise that stayed',
   assumed: () => 'weighed, but never confirmed',
   early: amount => `${amount} of this went out before the field was opened`,

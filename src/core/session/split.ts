@@ -4,7 +4,7 @@ import type {EpochMs, Note, PauseSpan, SessionFlag} from '../records/types';
 import {measuredValues} from './correction';
 import type {Cut} from './cuts';
 import type {SessionRecords} from './records';
-import {appliedKgOf, withAddedKg} from './totals';
+import {appliedKgOf, ownAreaHa, withAddedKg} from './totals';
 
 /*
  * The later part keeps the session's id. The machine's next session, which may be open on another phone, then follows
@@ -27,7 +27,7 @@ const shifted = (pauses: PauseSpan[], seconds: number): PauseSpan[] =>
 /** Two sessions that add up to `whole`. `previous` tells which lot the tanks began with. */
 export function split(
   whole: SessionRecords,
-  {at, endsKg, loadIds, areaShare, typedAreasHa, place}: Cut,
+  {at, endsKg, loadIds, areaShare, byArea, typedAreasHa, place}: Cut,
   fieldIds: [string, string],
   previous: SessionRecords | null,
 ): Parts {
@@ -59,6 +59,8 @@ export function split(
       before?.productId === tank.productId ? before.lotId : null;
     const lastFill = lastOf(fills.filter(fill => early.includes(fill)));
     const notes = tank.notes ?? [];
+    const shared = (on: string): Note[] =>
+      byArea ? [{on, cause: 'byArea', kg: 0}] : [];
     return [
       {
         ...tank,
@@ -67,14 +69,17 @@ export function split(
         lotId: (lastFill ?? (fills.length ? {lotId: startLotId} : tank)).lotId,
         endKg: boundaryKg,
         unmeteredKg,
-        notes: notes.filter(isEarly),
+        notes: [...shared('end'), ...notes.filter(isEarly)],
       },
       {
         ...tank,
         startKg: boundaryKg,
         unmeteredKg: tank.unmeteredKg - unmeteredKg,
         // Of the other notes on the amount, nothing says which part they are about.
-        notes: notes.filter(note => !isEarly(note) && note.on !== 'applied'),
+        notes: [
+          ...shared('start'),
+          ...notes.filter(note => !isEarly(note) && note.on !== 'applied'),
+        ],
       },
     ];
   });
@@ -191,9 +196,12 @@ export function joined(parts: Parts, fieldId: string): SessionRecords {
         // The second's start may allow for drift or a moved zero.
         startKg: (startKg ?? 0) + ((tank.startKg ?? 0) - (endKg ?? 0)),
         unmeteredKg: unmeteredKg + tank.unmeteredKg,
-        notes: [...(notes ?? []), ...(tank.notes ?? [])]
-          .filter(note => note.on !== 'end' || tank.notes?.includes(note))
-          .slice(0, MAX_NOTES),
+        notes: [
+          ...(notes ?? []).filter(({on}) => on !== 'end'),
+          ...(tank.notes ?? []).filter(
+            ({on, cause}) => on !== 'start' || cause !== 'byArea',
+          ),
+        ].slice(0, MAX_NOTES),
       };
     }),
     loads: [...first.loads, ...second.loads].map(load => ({
@@ -201,4 +209,68 @@ export function joined(parts: Parts, fieldId: string): SessionRecords {
       sessionId: id,
     })),
   };
+}
+
+/** Whether this session was split off a saved one, and so has no taps of its own in the log. */
+export const isSplitOff = ({id, partOf}: SessionRecords['session']): boolean =>
+  !!partOf && id.startsWith(`${partOf}.`);
+
+export const wholeOf = (parts: SessionRecords[]): SessionRecords =>
+  parts.reduce((first, second) =>
+    joined([first, second], first.session.fieldId),
+  );
+
+/** A phone that did not know of the split has recorded a fill under the whole's id. */
+export const hasStrayLoad = ({session, loads}: SessionRecords): boolean =>
+  loads.some(load => !load.deleted && load.at <= session.startedAt);
+
+/** The parts, once their whole has been worked out `anew`. A weighed boundary stays, and one by area keeps its share. */
+export function revisedParts(
+  parts: SessionRecords[],
+  anew: SessionRecords,
+): SessionRecords[] {
+  const whole = wholeOf(parts);
+  const [wasHa, nowHa] = [whole, anew].map(each => each.session.measuredAreaHa);
+  const homeOf = ({id, at}: SessionRecords['loads'][number]): SessionRecords =>
+    parts.slice(0, -1).find(part => part.loads.some(load => load.id === id)) ??
+    parts.find(part => at <= part.session.finishedAt!) ??
+    lastOf(parts)!;
+  let movedKg = anew.tanks.map(
+    (tank, index) => tank.startKg! - whole.tanks[index].startKg!,
+  );
+  return parts.map(part => {
+    const {session} = part;
+    const last = part === lastOf(parts);
+    const loads = anew.loads
+      .filter(load => homeOf(load) === part)
+      .map(load => ({...load, sessionId: session.id}));
+    const tanks = withAddedKg(part.tanks, loads).map(
+      ({addedKg, ...tank}, index) => {
+        const startKg = tank.startKg! + movedKg[index];
+        const shareKg =
+          appliedKgOf(anew)[index] *
+          (ownAreaHa(session)! / ownAreaHa(whole.session)!);
+        const endKg = tank.notes?.some(
+          ({on, cause}) => on === 'end' && cause === 'byArea',
+        )
+          ? startKg + addedKg - shareKg
+          : (last ? anew.tanks[index] : tank).endKg;
+        return {...tank, startKg, endKg};
+      },
+    );
+    movedKg = tanks.map(({endKg}, index) => endKg! - part.tanks[index].endKg!);
+    return {
+      session: {
+        ...session,
+        flags: [...new Set([...session.flags, 'revised' as const])],
+        measuredAreaHa: areaPart(
+          session.measuredAreaHa,
+          wasHa && nowHa ? nowHa / wasHa : 1,
+        ),
+        finishedAt: (last ? anew.session : session).finishedAt,
+      },
+      tanks,
+      loads,
+    };
+  });
 }

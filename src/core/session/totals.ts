@@ -122,12 +122,14 @@ export function sessionTotals(
 /** A session's tanks, each with the sum of its own fills and unloads. */
 export const withAddedKg = <Tank extends {tankIndex: number}>(
   tanks: Tank[],
-  loads: {tankIndex: number; addedKg: number}[],
+  loads: {tankIndex: number; addedKg: number; deleted?: boolean}[],
 ): (Tank & {addedKg: number})[] =>
   tanks.map(tank => ({
     ...tank,
     addedKg: sum(
-      loads.map(load => (load.tankIndex === tank.tankIndex ? load.addedKg : 0)),
+      loads.map(load =>
+        load.tankIndex === tank.tankIndex && !load.deleted ? load.addedKg : 0,
+      ),
     ),
   }));
 

@@ -1,12 +1,13 @@
 import {reaccounted} from '../../core/session/reaccount';
 import {changesOf} from '../../core/session/records';
+import {hasStrayLoad, revisedParts, wholeOf} from '../../core/session/split';
 import type {Database} from '../../database/Database';
 import {
   readPages,
   sharedSessions,
   type SharedSession,
 } from '../../database/log';
-import {readSession} from '../../database/sessions';
+import {readParts} from '../../database/splits';
 import {localStateStatement} from '../../database/statements';
 import {oneAtATime} from '../oneAtATime';
 import type {Workspace} from '../Workspace';
@@ -25,7 +26,8 @@ async function revise(
   database: Database,
   {id, nextAt}: SharedSession,
 ): Promise<boolean> {
-  const saved = await readSession(database, id, {withDeletedLoads: true});
+  const parts = await readParts(database, id);
+  const saved = wholeOf(parts);
   const {equipmentId} = saved.session;
   const previous = await readPrevious(database, equipmentId, saved.session);
   const equipment = await database.get('equipment', equipmentId);
@@ -35,9 +37,13 @@ async function revise(
     previous?.session ?? null,
     nextAt,
   );
-  const records = equipment && reaccounted(saved, {equipment, pages, previous});
+  const split = parts.length > 1;
+  const records =
+    (equipment && reaccounted(saved, {equipment, pages, previous})) ??
+    (split && hasStrayLoad(parts[parts.length - 1]) ? saved : null);
   if (records) {
-    await database.save(changesOf(records, saved));
+    const revised = split ? revisedParts(parts, records) : [records];
+    await database.save(revised.flatMap(part => changesOf(part, ...parts)));
   }
   return !!records;
 }
