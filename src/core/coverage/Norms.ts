@@ -1,7 +1,8 @@
 import type {Stretch} from './Route';
 
-/** Noise grows with the load. The allowance is for a scale that reads nothing with the tank empty. */
-export const loadOf = (grossKg: number): number => Math.abs(grossKg) + 300;
+/** Noise grows with the load. The allowances are for a scale that leaves out the empty tank's own weight. */
+export const loadOf = (grossKg: number): number =>
+  Math.max(1200, Math.abs(grossKg) + 300);
 
 /** Whether the weights of two stretches in a row compare. */
 export const weighs = (before: Stretch, {leg}: Stretch): boolean =>
