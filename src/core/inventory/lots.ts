@@ -51,7 +51,7 @@ export const SOURCE_NAMES: Record<LotSource, string> = {
   vendor: 'Vendor',
 };
 
-export const lotSource = ({source, sourceName}: InventoryLot): string =>
+const lotSource = ({source, sourceName}: InventoryLot): string =>
   sourceName || SOURCE_NAMES[source];
 
 /** "Vendor · 12 Mar 2027" */

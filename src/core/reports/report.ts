@@ -71,7 +71,7 @@ export interface ReportRow {
 
 export type FlaggedRow = ReportRow & {flags: ShownFlag[]};
 
-export const NOT_RESTORED = 'Not restored yet';
+const NOT_RESTORED = 'Not restored yet';
 
 export const nameOf = (record: {name: string} | null | undefined): string =>
   record?.name ?? NOT_RESTORED;

@@ -20,7 +20,7 @@ import {useLotSplit} from './useLotSplit';
 
 interface Props {
   title: string;
-  entry: Omit<LoadEntry, 'parts' | 'overdraws'>;
+  entry: Omit<LoadEntry, 'parts'>;
   /** The other tank's offer, whose amount is part of `kg`. */
   twin?: OfferView;
   /** Stands in for the form, which keeps what has been picked. */
