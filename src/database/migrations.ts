@@ -3,13 +3,18 @@ import type {SqlDriver, Statement} from '../core/ports/storage';
 const SYNCED =
   'id TEXT PRIMARY KEY NOT NULL, updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL';
 
-/** Notes the start of the earliest session that has changed, for `lotTrace.ts`. */
-const staleTriggers = (table: string, id: string, start: string): string[] =>
-  ['INSERT', 'UPDATE'].map(
-    write => `CREATE TRIGGER ${table}_${write} BEFORE ${write} ON ${table} BEGIN
+/** Notes the start of the earliest session in which one of `columns` has changed, for `lotTrace.ts`. */
+function staleTriggers(table: string, columns: string): string[] {
+  const [id, start] =
+    table === 'sessions' ? ['id', 'NEW.startedAt'] : ['sessionId', 'staleAt'];
+  const same = `id deleted ${columns}`.replace(/\w+/g, 'AND $& IS NEW.$&');
+  return ['INSERT', 'UPDATE'].map(
+    write => `CREATE TRIGGER ${table}_${write} BEFORE ${write} ON ${table}
+      WHEN NOT EXISTS (SELECT 1 FROM ${table} WHERE 1 ${same}) BEGIN
       UPDATE traceState SET changes = changes + 1,
-        staleAt = MIN(staleAt, ${start}, IFNULL((SELECT startedAt FROM sessions WHERE id = ${id}), staleAt)); END`,
+        staleAt = MIN(staleAt, ${start}, IFNULL((SELECT startedAt FROM sessions WHERE id = NEW.${id}), staleAt)); END`,
   );
+}
 
 /** Entry N takes a database from format N to N + 1. A released entry is never edited. */
 const MIGRATIONS: string[][] = [
@@ -84,9 +89,18 @@ const MIGRATIONS: string[][] = [
     'CREATE TABLE holdings (closedAt INTEGER PRIMARY KEY, json TEXT NOT NULL)',
     'CREATE TABLE traceState (changes INTEGER NOT NULL, staleAt INTEGER NOT NULL)',
     'INSERT INTO traceState SELECT 0, IFNULL(MIN(startedAt), 9e15) FROM sessions',
-    ...staleTriggers('sessions', 'NEW.id', 'NEW.startedAt'),
-    ...staleTriggers('tankAssignments', 'NEW.sessionId', 'staleAt'),
-    ...staleTriggers('loadEvents', 'NEW.sessionId', 'staleAt'),
+    ...staleTriggers(
+      'sessions',
+      'equipmentId fieldId state delivery startedAt finishedAt',
+    ),
+    ...staleTriggers(
+      'tankAssignments',
+      'sessionId tankIndex productId lotId startKg endKg',
+    ),
+    ...staleTriggers(
+      'loadEvents',
+      'sessionId tankIndex lotId addedKg viaTender guessed at',
+    ),
     'ALTER TABLE lots ADD COLUMN seedsPerKg REAL',
     'ALTER TABLE products ADD COLUMN targetSeedsPerHa REAL',
     'ALTER TABLE equipment ADD COLUMN feed TEXT',

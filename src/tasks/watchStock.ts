@@ -10,6 +10,7 @@ import {nameOf} from '../core/reports/report';
 import {formatWeight} from '../core/units';
 import type {Database} from '../database/Database';
 import {lotBalances, lotsChangedSince} from '../database/lots';
+import {updateTrace} from '../database/lotTrace';
 import {localStateStatement} from '../database/statements';
 import {oneAtATime} from './oneAtATime';
 import type {Workspace} from './Workspace';
@@ -66,6 +67,8 @@ export function watchStock({database, devices, notifier}: Workspace): Stop {
     }
   });
 
+  // After an upgrade this traces every season, which the first fill should not have to wait for.
+  updateTrace(database).catch(() => {});
   return database.subscribe(({tables}) => {
     if (tables.includes('lots') || tables.includes('loadEvents')) {
       // A check that fails has marked nothing as known, so the next one makes up for it.
