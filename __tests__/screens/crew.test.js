@@ -2,6 +2,7 @@ import {recall} from '../../src/tasks/account/remembered';
 import {clientOf, fill, iso, session, tank} from '../server/harness';
 import {openApp} from '../support/app';
 import {toWire} from '../../src/core/sync/wire';
+import {openTestFarm} from '../support/farm';
 import {shareFrom} from './sharing';
 
 let app;
@@ -74,6 +75,28 @@ test('a field that is open on another machine shows too', async () => {
   await app.act(() => app.farm.scale.select('equipment'));
   await hearOthers();
   app.see('North 160 is open on another phone', 'Air drill');
+});
+
+test("a field that another phone's has followed goes to its summary, and back there", async () => {
+  const choice = {
+    equipmentId: 'equipment',
+    fieldId: 'field',
+    productIds: ['product', 'product'],
+  };
+  await app.set({online: false});
+  await app.act(() => app.farm.recorder.begin(choice));
+  await app.advance(20);
+  await app.set({bluetooth: 'off'});
+  const second = await openTestFarm(app.rig, {phone: app.rig.addPhone()});
+  await app.advance(1);
+  await second.recorder.begin(choice);
+  await app.advance(20);
+  await app.set({online: true});
+  app.see('Save this field');
+  await app.press('Back');
+  await app.press('Finish field');
+  await app.press('Save');
+  expect(app.farm.recorder.store.getState().state).toBeNull();
 });
 
 describe('signing out with no signal', () => {

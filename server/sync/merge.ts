@@ -31,8 +31,14 @@ const BLANKS = Object.fromEntries(
   ]),
 );
 
-const isWhole = ({table, record}: WireEntry): boolean =>
-  Object.keys(record).length === Object.keys(TABLES[table]).length;
+function isWhole({table, record}: WireEntry): boolean {
+  for (const name in BLANKS[table]) {
+    if (record[name] === undefined) {
+      return false;
+    }
+  }
+  return true;
+}
 
 /** The record with null in each column that it leaves out. */
 export const wholeJson = (entry: WireEntry): string =>

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import RoundControl from '../../components/RoundControl';
@@ -16,6 +17,11 @@ const SessionControls = ({onLoad, onApply}: Props): ReactElement => {
   const {recorder} = useFarm();
   const {short} = useCabScreen();
   const applying = useRecording(({view}) => view.session.state === 'applying');
+  // A field that another phone's has followed cannot be reopened, so its summary is all that is left.
+  const ended = useRecording(({view}) => view.finishing);
+  const navigation = useNavigation();
+  const unlessEnded = (action: Action): Action =>
+    ended ? () => navigation.navigate('FinishSummary') : action;
   const sideSize = short ? CAB_TARGET : undefined;
   return (
     <View style={styles.controls}>
@@ -33,7 +39,7 @@ const SessionControls = ({onLoad, onApply}: Props): ReactElement => {
           icon={applying ? 'pause' : 'play'}
           label={applying ? 'Pause' : 'Apply'}
           size={short ? 64 : undefined}
-          onPress={applying ? () => recorder.pause() : onApply}
+          onPress={applying ? () => recorder.pause() : unlessEnded(onApply)}
         />
       </View>
       <View style={styles.place}>
@@ -41,7 +47,7 @@ const SessionControls = ({onLoad, onApply}: Props): ReactElement => {
           icon="flag-checkered"
           label="Finish field"
           size={sideSize}
-          onPress={() => recorder.finish()}
+          onPress={unlessEnded(() => recorder.finish())}
         />
       </View>
     </View>
