@@ -1,7 +1,5 @@
-import type {Stretch} from './Route';
+import type {Ground, Stretch} from './stretch';
 
-/** Where a stretch lies: away from all others, near one, alongside one as a pass does, or across ground already worked. */
-export type Ground = 'alone' | 'near' | 'beside' | 'covered';
 const RANK = {alone: 0, near: 1, beside: 2, covered: 3};
 
 function raise(stretch: Stretch, ground: Ground): boolean {

@@ -1,4 +1,4 @@
-import type {Stretch} from './Route';
+import type {Stretch} from './stretch';
 
 /** Noise grows with the load. The allowances are for a scale that leaves out the empty tank's own weight. */
 export const loadOf = (grossKg: number): number =>

@@ -1,4 +1,4 @@
-import type {Stretch} from './Route';
+import type {Stretch} from './stretch';
 
 /** Half way between a field's corner, which is worked, and a U-turn. */
 const REVERSAL_DEG = 135;

@@ -1,5 +1,6 @@
 import {Norms} from './Norms';
-import {Route, type Leg, type Stretch} from './Route';
+import {Route} from './Route';
+import type {Leg, Stretch} from './stretch';
 import {FIRST_STORIES, tell, type Story} from './stories';
 
 export type {Leg, Stretch};

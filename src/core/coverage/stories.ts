@@ -1,5 +1,5 @@
 import {loadOf, weighs, type Norms} from './Norms';
-import type {Stretch} from './Route';
+import type {Stretch} from './stretch';
 
 /**
  * The likeliest account of the route so far that ends in a given way. It carries

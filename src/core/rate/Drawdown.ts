@@ -1,6 +1,7 @@
 import {keepNewest, lastIndexUpTo} from '../coverage/history';
 import type {MonotonicMs} from '../ports/common';
-import {noFit, refit, type Fit, type Sample} from './fit';
+import {noFit, refit, type Fit} from './fit';
+import type {Sample} from './sample';
 import type {Ground} from './grounds';
 import {RECALLED_SLICES} from './Passes';
 import {SLICE_MS} from './Slicer';

@@ -4,7 +4,7 @@ import type {MonotonicMs} from '../ports/common';
 import type {Point} from '../weighing/readings';
 import {judgeBand, type Band, type Verdict} from './band';
 import {Drawdown} from './Drawdown';
-import type {Sample} from './fit';
+import type {Sample} from './sample';
 import {GROUNDS, LEAD_GROUND} from './grounds';
 import {likeliest} from './hypothesis';
 import {minuteRate, type MinuteRate} from './minute';

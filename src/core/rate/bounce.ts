@@ -1,4 +1,4 @@
-import type {Sample} from './fit';
+import type {Sample} from './sample';
 
 interface Mean {
   value: number;

@@ -1,5 +1,5 @@
 import type {Drawdown} from './Drawdown';
-import type {Sample} from './fit';
+import type {Sample} from './sample';
 import {chanceBelow, likeliest, type Hypothesis} from './hypothesis';
 
 export interface Uneven {
