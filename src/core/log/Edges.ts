@@ -3,8 +3,8 @@ import {misfitKg, upperEdge, type Edge, type Point} from './edge';
 import type {Ground} from './Ground';
 import type {Stretch, Timeline} from './Timeline';
 
-/** Real meters vary, so a weight is fitted to the last or the next ten minutes and no more. */
-const FITTED_LEGS = 120;
+/** Real meters vary, so a weight is fitted to the last or the next twelve minutes and no more. */
+const FITTED_LEGS = 150;
 
 /** The true weights along stretches. A fit is kept for as long as it is asked for and its legs stay the same. */
 export class Edges {
@@ -20,7 +20,7 @@ export class Edges {
   }
 
   /** The weight as the leg `index` began. */
-  at({from, to}: Stretch, index: number, tank: number): Edge {
+  at({run: {from, to}}: Stretch, index: number, tank: number): Edge {
     // Braking and pulling away tip the load, and a damped scale lags there.
     const trim = to - from >= 8 ? 1 : 0;
     const first = Math.max(from + 2 * trim, index - FITTED_LEGS);

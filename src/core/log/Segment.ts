@@ -4,10 +4,16 @@ import {standingNoiseKg} from '../weighing/LevelFinder';
 import {MotionJudge} from '../weighing/MotionJudge';
 import type {Reading} from '../weighing/readings';
 import {SILENCE_MS} from '../weighing/ScaleReader';
-import {lastOf, rounded, sum} from './arithmetic';
-import type {Leg, LogMs, Rest, Seen} from './entries';
+import {rounded, sum} from './arithmetic';
+import {BEAT_MS, Beats, type Beat} from './Beats';
+import {
+  LONG_REST_S,
+  type Leg,
+  type LogMs,
+  type Rest,
+  type Seen,
+} from './entries';
 
-const BEAT_MS = 1000;
 const LEG_MS = 5000;
 /** Location can take this many beats to show that the machine has stopped. */
 const KEPT_BEATS = 20;
@@ -17,20 +23,13 @@ const LAG_BEATS = 2;
 const CREEP_M = 0.3;
 const MIN_GRAIN_KG = 0.4;
 
-/** About a second of readings. */
-interface Beat {
-  fromMs: MonotonicMs;
-  toMs: MonotonicMs;
-  sumsKg: number[];
-  counts: number[];
-  travel: Travel | null;
-}
+type Driven = Beat & {travel: Travel | null};
 
 const meansOf = (beats: Beat[]): number[] =>
-  beats[0].sumsKg.map(
+  beats[0].kg.map(
     (_, tank) =>
-      sum(beats, beat => beat.sumsKg[tank]) /
-      sum(beats, beat => beat.counts[tank]),
+      sum(beats, beat => beat.kg[tank] * beat.count) /
+      sum(beats, beat => beat.count),
   );
 
 /**
@@ -42,11 +41,10 @@ export class Segment {
   /** The latest reading, however old. */
   reading: Reading | null = null;
   private readonly motion = new MotionJudge();
-  private beat: Beat | null = null;
-  private recent: Beat[] = [];
-  private leg: Beat[] = [];
+  private readonly beats = new Beats();
+  private recent: Driven[] = [];
+  private leg: Driven[] = [];
   private rest: Rest | null = null;
-  private closedAtMs = -Infinity;
   private silentFromMs: MonotonicMs | null = null;
 
   /** A rest is written again as it grows, with the same `at`. */
@@ -59,7 +57,7 @@ export class Segment {
   add(reading: Reading): void {
     const {atMs, tanks, restarted, zeroed = false, upSinceMs} = reading;
     if (restarted || !this.hears(atMs)) {
-      this.close(atMs);
+      this.close(atMs - 1);
       this.passSilence(atMs, 0);
       this.recent = [];
       this.silentFromMs = null;
@@ -75,29 +73,9 @@ export class Segment {
       });
     }
     this.reading = reading;
-    const beat = (this.beat ??= {
-      fromMs: Math.min(
-        atMs,
-        Math.max(this.closedAtMs + 1, lastOf(this.recent)?.toMs ?? atMs),
-      ),
-      toMs: atMs,
-      sumsKg: tanks.map(() => 0),
-      counts: tanks.map(() => 0),
-      travel: null,
-    });
-    beat.toMs = atMs;
-    tanks.forEach(({points}, tank) => {
-      // Points that the glitch filter held come late, and belong to an earlier beat.
-      if (points.length) {
-        beat.sumsKg[tank] += points[points.length - 1].grossKg;
-        beat.counts[tank]++;
-      }
-    });
     const ground = this.odometer.motionAt(atMs);
     const standing = this.motion.isStanding(atMs, tanks, ground);
-    if (atMs - beat.fromMs >= 0.9 * BEAT_MS) {
-      this.endBeat(standing);
-    }
+    this.beats.add(tanks).forEach(beat => this.takeBeat(beat, standing));
   }
 
   hears(atMs: MonotonicMs): boolean {
@@ -114,9 +92,7 @@ export class Segment {
 
   /** Ends what is open, so that nothing reaches across a tap at this moment. */
   close(atMs: MonotonicMs): void {
-    this.endBeat(this.standing);
-    this.beat = null;
-    this.closedAtMs = atMs;
+    this.beats.end(atMs).forEach(beat => this.takeBeat(beat, this.standing));
     this.endLeg();
     this.rest = null;
   }
@@ -143,13 +119,8 @@ export class Segment {
     }
   }
 
-  private endBeat(standing: boolean): void {
-    const {beat} = this;
-    if (!beat?.counts.every(count => count > 0)) {
-      return;
-    }
-    this.beat = null;
-    beat.travel = this.odometer.take(beat.toMs);
+  private takeBeat({fromMs, toMs, kg, count}: Beat, standing: boolean): void {
+    const beat = {fromMs, toMs, kg, count, travel: this.odometer.take(toMs)};
     this.recent = [...this.recent.slice(1 - KEPT_BEATS), beat];
     if (standing === this.standing) {
       this.place(beat);
@@ -167,7 +138,7 @@ export class Segment {
   /** How many of the latest beats were like the present one, by the odometer where there is one. */
   private beatsSinceChange(): number {
     const {recent, standing} = this;
-    const alike = ({travel}: Beat): boolean =>
+    const alike = ({travel}: Driven): boolean =>
       travel !== null && travel.metres <= CREEP_M === standing;
     let count = 0;
     while (count < recent.length && alike(recent[recent.length - 1 - count])) {
@@ -176,7 +147,7 @@ export class Segment {
     return standing ? Math.max(1, count) : count + LAG_BEATS;
   }
 
-  private place(beat: Beat): void {
+  private place(beat: Driven): void {
     if (this.standing) {
       this.rested(beat);
       return;
@@ -187,9 +158,9 @@ export class Segment {
     }
   }
 
-  private rested(beat: Beat): void {
+  private rested(beat: Driven): void {
     const {rest} = this;
-    const kg = meansOf([beat]);
+    const {kg} = beat;
     const at = this.logTime(beat.fromMs);
     const seconds = (beat.toMs - beat.fromMs) / 1000;
     const grainKg = Math.max(
@@ -199,14 +170,19 @@ export class Segment {
           1.2 * stepKg,
           // The noise figure stays high for a while after the machine has stopped.
           Math.min(
-            (4 * noiseKg) / Math.sqrt(beat.counts[tank]),
+            (4 * noiseKg) / Math.sqrt(beat.count),
             standingNoiseKg(kg[tank]),
           ),
         ),
       ),
     );
+    // A creep of less than a grain shows in the mean of the last seconds.
+    const lately =
+      rest && rest.seconds > LONG_REST_S ? meansOf(this.recent) : rest?.kg;
     const holds = rest?.kg.every(
-      (restKg, tank) => Math.abs(kg[tank] - restKg) <= grainKg,
+      (restKg, tank) =>
+        Math.abs(kg[tank] - restKg) <= grainKg &&
+        Math.abs(lately![tank] - restKg) <= 0.7 * grainKg,
     );
     const grown = rest && holds ? rest : {at, seconds: 0, kg};
     const share = seconds / (grown.seconds + seconds) || 0;
@@ -240,10 +216,7 @@ export class Segment {
       at: this.logTime(fromMs),
       seconds: rounded((toMs - fromMs) / 1000, 1),
       kg: meansOf(leg).map(kg => rounded(kg, 1)),
-      errorKg: rounded(
-        noiseKg / Math.sqrt(sum(leg, beat => beat.counts[0])),
-        1,
-      ),
+      errorKg: rounded(noiseKg / Math.sqrt(sum(leg, beat => beat.count)), 1),
       metres:
         travel &&
         rounded(

@@ -1,5 +1,5 @@
 import {WorkFinder} from '../coverage/WorkFinder';
-import {lastOf, median, sum} from './arithmetic';
+import {lastOf, sum} from './arithmetic';
 import {
   endOf,
   type Calibration,
@@ -9,6 +9,7 @@ import {
   type Rest,
   type Said,
 } from './entries';
+import {SIDE_LEGS, Steps} from './Steps';
 
 /** What lies between two weights that cannot simply be joined. */
 export interface Break {
@@ -38,18 +39,20 @@ export interface Stretch {
   kind: 'stretch';
   from: number;
   to: number;
+  /** The legs on the same line, which reach past any stop at which nothing happened. Its stretches share it. */
+  run: {from: number; to: number};
   scale: Calibration | null;
   before: Break | null;
 }
 
 export type Piece = Stop | Stretch;
 
-/** A step under way is judged on this many legs to each side. */
-const SIDE_LEGS = 4;
-const NOISE_LEGS = 30;
-const MIN_STEP_KG = 30;
+const CHANGED_KG = 10;
+/** Bounce, slope and a leg's flow stay within this, and a person does not. */
+const SAME_LOAD = {kg: 20, share: 0.005};
 /** A scale that is back within this has not been moved meanwhile, even if location cannot say so. */
 const BRIEF_MS = 30_000;
+const MIN_STOP_MS = 4000;
 const BOOT_SLACK_MS = 1000;
 const STEP: Break = {silent: false, restarted: false, zeroed: false};
 
@@ -66,6 +69,7 @@ export class Timeline {
   weighedAt: LogMs = -Infinity;
   private waiting: Break | null = null;
   private applying = false;
+  private readonly steps: Steps[] = [];
   private joined = false;
   private madeDo = false;
 
@@ -162,7 +166,7 @@ export class Timeline {
     const moved = latest && (lastOf(this.legs)?.at ?? 0) >= latest.at;
     if (latest && !moved && (!still.before || silentMs < BRIEF_MS)) {
       const changed = rest.kg.some(
-        (kg, tank) => Math.abs(kg - latest.kg[tank]!) > MIN_STEP_KG / 3,
+        (kg, tank) => Math.abs(kg - latest.kg[tank]!) > CHANGED_KG,
       );
       this.joined &&= !changed;
       stills.push(still);
@@ -173,7 +177,7 @@ export class Timeline {
       last.to > last.from &&
       endOf(this.legs[last.to - 1]) > rest.at + 500
     ) {
-      last.to--;
+      last.run.to = --last.to;
     }
     this.pieces.push({kind: 'stop', stills: [still], given: null});
   }
@@ -196,9 +200,10 @@ export class Timeline {
       return;
     }
     this.weighedAt = endOf(leg);
+    this.forgetHitch(leg, index);
     const last = lastOf(pieces);
     if (last?.kind === 'stretch' && last.to === index && !this.waiting) {
-      last.to++;
+      last.run.to = ++last.to;
       this.lookForStep(last);
       return;
     }
@@ -209,43 +214,76 @@ export class Timeline {
     }
     const {scale} = this;
     const before = this.takeBreak();
-    pieces.push({kind: 'stretch', from: index, to: index + 1, scale, before});
+    const earlier = pieces[pieces.length - 2] as Piece | undefined;
+    const runsOn =
+      !before &&
+      last?.kind === 'stop' &&
+      earlier?.kind === 'stretch' &&
+      legs.slice(earlier.to - 1, index).every(each => each.kg) &&
+      earlier.to > earlier.from &&
+      this.isQuiet(last, legs[earlier.to - 1], leg);
+    const run = runsOn ? earlier.run : {from: index, to: index};
+    run.to = index + 1;
+    pieces.push({kind: 'stretch', from: index, to: run.to, run, scale, before});
+  }
+
+  /** Location can seem to stand for a moment in a tight turn. Such a stop is too short to have been one. */
+  private forgetHitch(leg: Leg, index: number): void {
+    const [stretch, stop] = this.pieces.slice(-2);
+    if (
+      stop?.kind === 'stop' &&
+      stretch.kind === 'stretch' &&
+      !this.waiting &&
+      stop.stills.every(still => !still.before) &&
+      leg.at - stop.stills[0].at < MIN_STOP_MS &&
+      this.legs.slice(stretch.to, index).every(each => each.kg)
+    ) {
+      this.pieces.pop();
+      stretch.to = index;
+    }
+  }
+
+  /** Whether the weights on the two sides of the stop just ended lie on one line. */
+  private isQuiet({stills}: Stop, before: Leg, after: Leg): boolean {
+    const [first] = stills;
+    return first.kg.every(
+      (kg, tank) =>
+        kg !== null &&
+        stills.every(
+          still =>
+            !still.before &&
+            Math.abs(still.kg[tank]! - kg) <= 2 * still.grainKg + 2,
+        ) &&
+        [before, after].every(
+          leg =>
+            Math.abs(leg.kg![tank] - kg) <
+            SAME_LOAD.kg + SAME_LOAD.share * Math.abs(kg),
+        ),
+    );
   }
 
   /** Ends a stretch where a tank's weight leaves its course, and begins another after it. */
   private lookForStep(stretch: Stretch): void {
-    const {legs} = this;
-    const {from, to, scale} = stretch;
+    const {from, to, scale, run} = stretch;
     const middle = to - 1 - SIDE_LEGS;
     if (middle - from < 2) {
       return;
     }
-    const stepped = legs[middle].kg!.some((_, tank) => {
-      const kgAt = (index: number): number => legs[index].kg![tank];
-      const acrossKg = kgAt(middle + 1) - kgAt(middle - 1);
-      if (Math.abs(acrossKg) < MIN_STEP_KG / 2) {
-        return false;
-      }
-      const series = (first: number, end: number): number[] =>
-        legs.slice(Math.max(from, first), end).map(leg => leg.kg![tank]);
-      const recent = series(to - NOISE_LEGS, to);
-      const steps = recent.slice(1).map((kg, index) => kg - recent[index]);
-      const trendKg = Math.min(0, median(steps));
-      const scatterKg = 1.5 * median(steps.map(kg => Math.abs(kg - trendKg)));
-      const stepKg =
-        median(series(middle + 1, to)) -
-        median(series(middle - SIDE_LEGS, middle)) -
-        trendKg * (SIDE_LEGS + 1);
-      return (
-        Math.abs(stepKg) > MIN_STEP_KG + 3 * scatterKg - 3 * trendKg &&
-        (acrossKg - 2 * trendKg) / stepKg > (stepKg > 0 ? 0.3 : 0.7)
-      );
-    });
-    if (stepped) {
+    const latest = this.legs.slice(Math.max(from, middle - SIDE_LEGS), to);
+    const steps = latest[0].kg!.map((_, tank) =>
+      (this.steps[tank] ??= new Steps(tank)).stepped(latest),
+    );
+    if (steps.includes(true)) {
       this.revision++;
-      stretch.to = middle;
-      const next = {from: middle + 2, to, scale, before: STEP};
-      this.pieces.push({kind: 'stretch', ...next});
+      stretch.to = run.to = middle;
+      const next = {from: middle + 2, to};
+      this.pieces.push({
+        kind: 'stretch',
+        ...next,
+        run: next,
+        scale,
+        before: STEP,
+      });
     }
   }
 }

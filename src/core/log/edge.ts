@@ -14,9 +14,14 @@ export interface Point {
   kg: number;
 }
 
-const MIN_SKEW_POINTS = 12;
+const MIN_SAG_POINTS = 12;
 /** Neighbouring legs lie on the same hill, so they say less than their number. */
 const OVERLAP = 1.5;
+/** A line through a few hills takes up some of their swing, and real ground has few cliffs. */
+const SAG_PER_SWING = 1.35;
+const MIN_BOUNCE_SHARE = 0.25;
+/** A jolt stands this many usual leg-to-leg steps from its neighbours. */
+const JOLT_STEPS = 3;
 const NEWTON_STEPS = 8;
 /** Most stops are on the kind of ground that was worked, and the rest on a bank or a ramp. */
 const BANK = {share: 0.15, sagShare: 0.004};
@@ -56,17 +61,34 @@ const residualsOf = (points: Point[], line: Line): number[] =>
 export const misfitKg = (points: Point[]): number =>
   sum(residualsOf(points, fitLine(points)), Math.abs) / points.length;
 
-/** Leaves out ditches and potholes. A hill's dip is not so sudden, and is wanted. */
+/** Leaves out ditches and potholes, which stand apart from their neighbours as a hill's dip does not. */
 function withoutJolts(points: Point[]): Point[] {
   const residuals = residualsOf(points, fitLine(points));
-  const middleKg = median(residuals);
-  const scatterKg = 1.5 * median(residuals.map(kg => Math.abs(kg - middleKg)));
-  return points.filter(({kg}, index) => {
-    const offKg = residuals[index] - middleKg;
-    return (
-      offKg <= 4 * scatterKg && -offKg <= 8 * scatterKg + 0.002 * Math.abs(kg)
+  const apart = residuals.map((kg, index) =>
+    Math.abs(kg - median(residuals.slice(Math.max(0, index - 2), index + 3))),
+  );
+  const limitKg =
+    JOLT_STEPS *
+    median(
+      residuals.slice(1).map((kg, index) => Math.abs(kg - residuals[index])),
     );
-  });
+  return points.filter((_, index) => !(apart[index] > limitKg));
+}
+
+/** The scatter that neighbouring legs share, which bounce cannot make. As much as chance could give is set aside. */
+function hillsKg(residuals: number[]): number {
+  const {length} = residuals;
+  const shared = (lag: number): number =>
+    sum(residuals, (kg, index) => kg * (residuals[index + lag] ?? 0)) /
+    (length - lag);
+  const [all, near, far] = [shared(0), shared(1), shared(2)];
+  const hillsKg2 = near + 0.5 * Math.max(0, near - far);
+  return Math.sqrt(
+    Math.max(
+      0,
+      Math.min(all, hillsKg2 - (2 * (all - near)) / Math.sqrt(length)),
+    ),
+  );
 }
 
 /**
@@ -81,15 +103,11 @@ export function upperEdge(all: Point[], bounceKg: number): Edge {
   const spreadKg = Math.sqrt(
     (sum(residuals, kg => kg * kg) + 2 * bounceKg ** 2) / length,
   );
-  // Sag is the only part that is lopsided. As much of the skew as chance could give is set aside.
-  const skewKg3 =
-    -sum(residuals, kg => kg ** 3) / length -
-    spreadKg ** 3 * Math.sqrt(2 / length);
-  const sagKg =
-    length < MIN_SKEW_POINTS
-      ? 0
-      : Math.min(0.95 * spreadKg, Math.cbrt(Math.max(0, skewKg3) / 2) * 1.15);
-  const noiseKg = Math.sqrt(spreadKg ** 2 - sagKg ** 2);
+  const hillKg = length < MIN_SAG_POINTS ? 0 : hillsKg(residuals);
+  const sagKg = SAG_PER_SWING * hillKg;
+  const noiseKg = Math.sqrt(
+    Math.max((MIN_BOUNCE_SHARE * spreadKg) ** 2, spreadKg ** 2 - hillKg ** 2),
+  );
   let varianceKg2 = line.leverage * spreadKg ** 2;
   if (sagKg > 0.2 * noiseKg) {
     line = {...line, kg: line.kg + sagKg};
@@ -128,7 +146,10 @@ export function sagShareAt(sides: {edge: Edge; readKg: number}[]): number {
     ) / precision;
   const error = 1 / Math.sqrt(precision);
   const usual =
-    sum(sides, ({edge}) => edge.sagKg / Math.abs(edge.kg)) / sides.length;
+    sum(
+      sides,
+      ({edge}) => (edge.sagKg * Math.abs(edge.kg)) / edge.errorKg ** 2,
+    ) / precision;
   const given = (mean: number, chance: number): {sag: number; odds: number} => {
     const z = error / mean - seen / error;
     const cutOff = hazard(Math.max(-6, z));

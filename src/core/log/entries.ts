@@ -17,6 +17,9 @@ export interface Rest {
   unsure?: true;
 }
 
+/** The mean of a longer rest is good to well under its grain. */
+export const LONG_REST_S = 60;
+
 /** A few seconds under way. */
 export interface Leg {
   kind: 'leg';

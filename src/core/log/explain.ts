@@ -19,15 +19,16 @@ export interface Explanation {
 const isSlow = ({kg, heldS}: Explained): boolean =>
   Math.abs(kg) < DRIFT_KG_PER_S * heldS;
 
+const isSmall = ({kg, grainKg}: Explained): boolean =>
+  Math.abs(kg) <= 2 + 1.3 * grainKg;
+
 /** The first step of a slow flow also follows a long rest, but the second comes quickly. */
 const isDrift = (change: Explained, next: Explained | undefined): boolean =>
   change.place === 'stop' &&
   !change.doubtKg &&
-  Math.abs(change.kg) <= 2 + 1.3 * change.grainKg &&
+  isSmall(change) &&
   isSlow(change) &&
-  (next?.place !== 'stop' ||
-    next.kg * change.kg < 0 ||
-    next.heldS * DRIFT_KG_PER_S > Math.abs(change.kg));
+  (next?.place !== 'stop' || !isSmall(next) || isSlow(next));
 
 /** Says what each change of a tank's weight was, by all that came before and after it. */
 export function explain(

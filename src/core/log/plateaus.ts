@@ -1,5 +1,5 @@
 import {lastOf} from './arithmetic';
-import type {Calibration, LogMs} from './entries';
+import {LONG_REST_S, type Calibration, type LogMs} from './entries';
 import type {Break, Still} from './Timeline';
 
 /** One tank's weight while it held at a stop. */
@@ -16,6 +16,7 @@ export interface Plateau {
 }
 
 const MIN_PLATEAU_MS = 1800;
+const LAG_MS = 5500;
 const SUDDEN_MS = 2200;
 
 /** The weights that held, and where none did, those at a cut or at the ends of what was heard. */
@@ -32,7 +33,11 @@ function findPlateaus(stills: Still[], tank: number, cuts: LogMs[]): Plateau[] {
     if (
       last &&
       !before &&
-      Math.abs(kg - last.kg) <= Math.min(grainKg, last.grainKg)
+      Math.abs(kg - last.kg) <=
+        Math.min(grainKg, last.grainKg) *
+          (last.toAt - last.fromAt > 1000 * LONG_REST_S && seconds > 10
+            ? 0.5
+            : 1)
     ) {
       last.kg += ((kg - last.kg) * (toAt - at)) / (toAt - last.fromAt || 1);
       last.toAt = toAt;
@@ -79,6 +84,18 @@ function findPlateaus(stills: Still[], tank: number, cuts: LogMs[]): Plateau[] {
         cut => cut > run.fromAt && cut < next.fromAt + 1000 && cut <= next.toAt,
       )
     ) {
+      const [from, via] = plateaus.slice(-2);
+      // A damped scale reaches the end of a step slowly, and may seem to hold on the way.
+      if (
+        via &&
+        !via.before &&
+        !run.before &&
+        via.toAt - via.fromAt < LAG_MS &&
+        Math.abs((run.kg - via.kg) / (via.kg - from.kg) - 0.25) < 0.25 &&
+        !cuts.some(cut => cut > via.fromAt && cut < run.fromAt + 1000)
+      ) {
+        suddenKg = Math.max(suddenKg, plateaus.pop()!.suddenKg);
+      }
       plateaus.push({...run, suddenKg});
       suddenKg = 0;
     }

@@ -62,7 +62,7 @@ function revised(
       const {said, saidKg, seenKg, parts} = load;
       const weighed = Math.abs(saidKg - (said.weighedKg ?? Infinity)) < 0.5;
       const recent =
-        said.at > ending.at - VISIT_MS &&
+        (said.span?.[0] ?? 0) > ending.at - VISIT_MS &&
         endsWith(load, previous.course, index);
       for (const part of weighed && recent && saidKg - seenKg > MATTERS.kg
         ? parts

@@ -1,0 +1,42 @@
+import {median} from './arithmetic';
+import type {Leg} from './entries';
+
+/** A step is judged on this many legs to each side. */
+export const SIDE_LEGS = 4;
+const MIN_STEP_KG = 25;
+const REMEMBERED_LEGS = 100;
+/** Until the ground has shown otherwise, it is taken to swing the reading by this share. */
+const FIRST_SWING = 0.003;
+
+/** Watches one tank under way for a step that is beyond what this ground and this meter do. */
+export class Steps {
+  private count = 3;
+  private trendKg = 0;
+  private swingKg: number | null = null;
+
+  constructor(private readonly tank: number) {}
+
+  /** Whether the weight stepped in the leg that now has SIDE_LEGS after it. `legs` are the latest of a stretch. */
+  stepped(legs: Leg[]): boolean {
+    const kgs = legs.map(leg => leg.kg![this.tank]);
+    const middle = kgs.length - 1 - SIDE_LEGS;
+    const acrossKg = kgs[middle + 1] - kgs[middle - 1] - this.trendKg;
+    const swingKg = this.swingKg ?? FIRST_SWING * Math.abs(kgs[0]);
+    const limitKg = MIN_STEP_KG + 5 * swingKg;
+    const share = 1 / Math.min(REMEMBERED_LEGS, ++this.count);
+    const usualKg = Math.max(-limitKg / 2, Math.min(limitKg / 2, acrossKg));
+    this.swingKg = swingKg + share * (Math.abs(usualKg) - swingKg);
+    this.trendKg = Math.min(0, this.trendKg + share * usualKg);
+    if (Math.abs(acrossKg) < limitKg / 4) {
+      return false;
+    }
+    const stepKg =
+      median(kgs.slice(middle + 1)) -
+      median(kgs.slice(0, middle)) -
+      (this.trendKg * (SIDE_LEGS + 1)) / 2;
+    // A fill on the go is a slope rather than a step.
+    return (
+      Math.abs(stepKg) > limitKg && acrossKg / stepKg > (stepKg > 0 ? 0.3 : 0.7)
+    );
+  }
+}
