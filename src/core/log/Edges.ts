@@ -1,10 +1,12 @@
 import {sum} from './arithmetic';
-import {misfitKg, upperEdge, type Edge, type Point} from './edge';
+import {joinEdges, misfitKg, upperEdge, type Edge, type Point} from './edge';
 import type {Ground} from './Ground';
 import type {Stretch, Timeline} from './Timeline';
 
 /** Real meters vary, so a weight is fitted to the last or the next twelve minutes and no more. */
 const FITTED_LEGS = 150;
+const MIN_SIDE_LEGS = 15;
+const IDLE_M = 15;
 
 /** The true weights along stretches. A fit is kept for as long as it is asked for and its legs stay the same. */
 export class Edges {
@@ -19,7 +21,7 @@ export class Edges {
     [this.kept, this.used] = [this.used, new Map()];
   }
 
-  /** The weight as the leg `index` began. */
+  /** The weight as the leg `index` began, by the legs before it and by those after, each on a line of their own. */
   at({run: {from, to}}: Stretch, index: number, tank: number): Edge {
     // Braking and pulling away tip the load, and a damped scale lags there.
     const trim = to - from >= 8 ? 1 : 0;
@@ -30,9 +32,42 @@ export class Edges {
     const edge =
       this.used.get(key) ??
       this.kept.get(key) ??
-      this.fit(first, index, end, tank);
+      (Math.min(index - first, end - index) < MIN_SIDE_LEGS
+        ? this.fitSide(first, index, end, tank)
+        : joinEdges(
+            this.fitSide(first, index, index, tank),
+            this.fitSide(index, index, end, tank),
+          ));
     this.used.set(key, edge);
     return edge;
+  }
+
+  /** Beside a road, the road alone may say more than it does with the work beyond it. */
+  private fitSide(
+    first: number,
+    index: number,
+    end: number,
+    tank: number,
+  ): Edge {
+    const {workedBeforeM} = this;
+    const isIdle = (leg: number): boolean =>
+      Math.abs(workedBeforeM[leg] - workedBeforeM[index]) < IDLE_M;
+    let [near, far] = [
+      Math.min(Math.max(first, index), end),
+      Math.min(Math.max(first, index), end),
+    ];
+    while (near > first && isIdle(near - 1)) {
+      near--;
+    }
+    while (far < end && isIdle(far + 1)) {
+      far++;
+    }
+    const whole = this.fit(first, index, end, tank);
+    const road =
+      far - near >= MIN_SIDE_LEGS && far - near < end - first
+        ? this.fit(near, index, far, tank)
+        : whole;
+    return road.errorKg < whole.errorKg ? road : whole;
   }
 
   private fit(first: number, index: number, end: number, tank: number): Edge {

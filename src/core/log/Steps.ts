@@ -12,7 +12,7 @@ const FIRST_SWING = 0.003;
 export class Steps {
   private count = 3;
   private trendKg = 0;
-  private swingKg: number | null = null;
+  private swing = FIRST_SWING;
 
   constructor(private readonly tank: number) {}
 
@@ -21,11 +21,11 @@ export class Steps {
     const kgs = legs.map(leg => leg.kg![this.tank]);
     const middle = kgs.length - 1 - SIDE_LEGS;
     const acrossKg = kgs[middle + 1] - kgs[middle - 1] - this.trendKg;
-    const swingKg = this.swingKg ?? FIRST_SWING * Math.abs(kgs[0]);
-    const limitKg = MIN_STEP_KG + 5 * swingKg;
+    const loadKg = Math.max(MIN_STEP_KG, Math.abs(kgs[0]));
+    const limitKg = MIN_STEP_KG + 5 * this.swing * loadKg;
     const share = 1 / Math.min(REMEMBERED_LEGS, ++this.count);
     const usualKg = Math.max(-limitKg / 2, Math.min(limitKg / 2, acrossKg));
-    this.swingKg = swingKg + share * (Math.abs(usualKg) - swingKg);
+    this.swing += share * (Math.abs(usualKg) / loadKg - this.swing);
     this.trendKg = Math.min(0, this.trendKg + share * usualKg);
     if (Math.abs(acrossKg) < limitKg / 4) {
       return false;

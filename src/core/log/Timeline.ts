@@ -19,11 +19,16 @@ export interface Break {
   zeroed: boolean;
 }
 
+/** A calibration, and what is added to each tank's readings to make them all that rests on its cells. */
+export interface Gauge extends Calibration {
+  hiddenKg: number[];
+}
+
 /** A rest, with what it was read with and what came before it. */
 export interface Still extends Omit<Rest, 'kg'> {
   /** Null for a tank whose weight was not typed with the other's. */
   kg: (number | null)[];
-  scale: Calibration | null;
+  scale: Gauge | null;
   before: Break | null;
 }
 
@@ -41,12 +46,14 @@ export interface Stretch {
   to: number;
   /** The legs on the same line, which reach past any stop at which nothing happened. Its stretches share it. */
   run: {from: number; to: number};
-  scale: Calibration | null;
+  scale: Gauge | null;
   before: Break | null;
 }
 
 export type Piece = Stop | Stretch;
 
+/** Slope acts on the empty tank too. Where the scale leaves that out, as an indicator does, it is taken to weigh this. */
+const EMPTY_TANK_KG = {usual: 500, least: 100};
 const CHANGED_KG = 10;
 /** Bounce, slope and a leg's flow stay within this, and a person does not. */
 const SAME_LOAD = {kg: 20, share: 0.005};
@@ -64,13 +71,14 @@ export class Timeline {
   readonly work: WorkFinder;
   /** Counts what has been added, so that a reader can tell when to look again. */
   revision = 0;
-  scale: Calibration | null = null;
+  scale: Gauge | null = null;
   /** When the scale was last heard. */
   weighedAt: LogMs = -Infinity;
   private waiting: Break | null = null;
   private applying = false;
   private readonly steps: Steps[] = [];
   private joined = false;
+  private moved = false;
   private madeDo = false;
 
   constructor(readonly widthM: number | null) {
@@ -79,9 +87,13 @@ export class Timeline {
 
   add(entry: Entry): void {
     if (entry.kind === 'rest') {
-      this.addRest(entry);
+      this.addRest({...entry, kg: this.whole(entry.kg)});
     } else if (entry.kind === 'leg') {
-      this.addLeg(entry);
+      this.addLeg(
+        entry.kg && this.scale?.hiddenKg.some(kg => kg)
+          ? {...entry, kg: this.whole(entry.kg)}
+          : entry,
+      );
     } else if (entry.kind === 'heard') {
       const {zeroed, upSince} = entry;
       const rebooted = (upSince ?? 0) > this.weighedAt + BOOT_SLACK_MS;
@@ -89,7 +101,13 @@ export class Timeline {
       this.interrupt({silent: true, restarted, zeroed});
     } else if (entry.kind === 'scale') {
       const {scaleId, taresKg, factors} = entry;
-      const scale = {scaleId, taresKg, factors};
+      const hiddenKg = taresKg.map((tareKg, tank) => {
+        const emptyKg = tareKg * factors[tank];
+        return emptyKg < EMPTY_TANK_KG.least
+          ? EMPTY_TANK_KG.usual - emptyKg
+          : 0;
+      });
+      const scale = {scaleId, taresKg, factors, hiddenKg};
       if (JSON.stringify(scale) !== JSON.stringify(this.scale)) {
         const swapped = scaleId !== (this.scale?.scaleId ?? scaleId);
         this.scale = scale;
@@ -98,6 +116,10 @@ export class Timeline {
     } else {
       this.addSaid(entry);
     }
+  }
+
+  private whole(readKg: number[]): number[] {
+    return readKg.map((kg, tank) => kg + (this.scale?.hiddenKg[tank] ?? 0));
   }
 
   private interrupt({silent, restarted, zeroed}: Break): void {
@@ -163,7 +185,8 @@ export class Timeline {
     }
     this.revision++;
     const still = {...rest, scale: this.scale, before: this.takeBreak()};
-    const moved = latest && (lastOf(this.legs)?.at ?? 0) >= latest.at;
+    const {moved} = this;
+    this.moved = false;
     if (latest && !moved && (!still.before || silentMs < BRIEF_MS)) {
       const changed = rest.kg.some(
         (kg, tank) => Math.abs(kg - latest.kg[tank]!) > CHANGED_KG,
@@ -186,6 +209,7 @@ export class Timeline {
     const {legs, pieces} = this;
     const {seconds, kg, errorKg, metres, turnedDeg, lat, lon} = leg;
     const index = legs.push(leg) - 1;
+    this.moved = true;
     this.work.add({
       atS: endOf(leg) / 1000,
       seconds,

@@ -1,10 +1,10 @@
 import {lastOf, sum} from './arithmetic';
 import {sagShareAt, type Edge} from './edge';
 import type {Edges} from './Edges';
-import {endOf, type Calibration, type LogMs} from './entries';
+import {endOf, type LogMs} from './entries';
 import type {Ground} from './Ground';
 import {plateausOf, type Plateau} from './plateaus';
-import type {Break, Piece, Stretch, Timeline} from './Timeline';
+import type {Break, Gauge, Piece, Stretch, Timeline} from './Timeline';
 
 /** A change in what a tank truly holds, by the calibration of the time. */
 export interface Change {
@@ -60,7 +60,7 @@ interface Mark {
   grossKg: number;
   sagKg: number;
   errorKg: number;
-  scale: Calibration | null;
+  scale: Gauge | null;
   given: Weight['given'];
   before: Break | null;
   place: Change['place'];
@@ -73,7 +73,10 @@ interface Mark {
 }
 
 const netOf = ({scale}: Mark, grossKg: number, tank: number): number =>
-  grossKg - (scale ? scale.taresKg[tank] * scale.factors[tank] : 0);
+  grossKg -
+  (scale
+    ? scale.hiddenKg[tank] + scale.taresKg[tank] * scale.factors[tank]
+    : 0);
 
 const breakBefore = (piece: Piece): Break | null =>
   piece.kind === 'stop' ? piece.stills[0].before : piece.before;
@@ -147,9 +150,9 @@ export function historyOf(
       departed = false;
       return;
     }
-    const plateaus = plateausOf(piece.stills, tank, cuts);
-    const [first, last] = [plateaus[0], lastOf(plateaus)!];
     const next = pieces[index + 1] as Piece | undefined;
+    const plateaus = plateausOf(piece, tank, cuts, next?.kind === 'stretch');
+    const [first, last] = [plateaus[0], lastOf(plateaus)!];
     const into = breakBefore(piece) ? null : edgeOf(pieces[index - 1], 'to');
     const outOf = next && !breakBefore(next) ? edgeOf(next, 'from') : null;
     const arrived = into !== null && agrees(into, first, BANK_SAG);
@@ -247,7 +250,10 @@ function joined(
     let fromKg = lastOf(weights)!.netKg;
     const [old, now] = [last.scale, mark.scale];
     if (old && now && old !== now && old.scaleId === now.scaleId) {
-      const sameLoadKg = (last.grossKg * now.factors[tank]) / old.factors[tank];
+      const sameLoadKg =
+        ((last.grossKg - old.hiddenKg[tank]) * now.factors[tank]) /
+          old.factors[tank] +
+        now.hiddenKg[tank];
       const kg = netOf(mark, sameLoadKg, tank) - fromKg;
       if (Math.abs(kg) > 1e-6) {
         const tared = old.taresKg[tank] !== now.taresKg[tank];

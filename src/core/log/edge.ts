@@ -19,6 +19,8 @@ const MIN_SAG_POINTS = 12;
 const OVERLAP = 1.5;
 /** A line through a few hills takes up some of their swing, and real ground has few cliffs. */
 const SAG_PER_SWING = 1.35;
+/** The ground near a cut may have no level spot, and a meter that wavers passes for hills. */
+const SAG_DOUBT = 0.2;
 const MIN_BOUNCE_SHARE = 0.25;
 /** A jolt stands this many usual leg-to-leg steps from its neighbours. */
 const JOLT_STEPS = 3;
@@ -128,8 +130,19 @@ export function upperEdge(all: Point[], bounceKg: number): Edge {
   const legKg = (line.kgPerX * (points[length - 1].x - points[0].x)) / length;
   return {
     kg: line.kg,
-    errorKg: Math.sqrt(OVERLAP ** 2 * varianceKg2 + legKg ** 2 + 0.01),
+    errorKg: Math.sqrt(
+      OVERLAP ** 2 * varianceKg2 + (SAG_DOUBT * sagKg) ** 2 + legKg ** 2 + 0.01,
+    ),
     sagKg,
+  };
+}
+
+export function joinEdges(one: Edge, other: Edge): Edge {
+  const share = other.errorKg ** 2 / (one.errorKg ** 2 + other.errorKg ** 2);
+  return {
+    kg: other.kg + share * (one.kg - other.kg),
+    errorKg: one.errorKg * Math.sqrt(share),
+    sagKg: other.sagKg + share * (one.sagKg - other.sagKg),
   };
 }
 

@@ -102,4 +102,21 @@ export function labelSilences(
       change.suspect = applying || legs.length ? 'applied' : 'zeroMoved';
     }
   });
+
+  // A zero that moved and soon moved back has changed nothing.
+  const suspects = changes.filter(change => change.suspect === 'zeroMoved');
+  suspects.slice(1).forEach((back, index) => {
+    const away = suspects[index];
+    const cancels =
+      Math.abs(away.leftKg + back.leftKg) <= MIN_JUMP_KG + away.doubtKg;
+    if (
+      away.suspect &&
+      cancels &&
+      !taps.between([away.toAt, back.fromAt], 'verdict', 'close')
+    ) {
+      give(back, 'zero', -away.leftKg);
+      give(away, 'zero');
+      away.suspect = back.suspect = undefined;
+    }
+  });
 }
