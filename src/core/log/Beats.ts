@@ -3,6 +3,7 @@ import type {Point, TankReading} from '../weighing/readings';
 import {lastOf, sum} from './arithmetic';
 
 export const BEAT_MS = 1000;
+const GAP_MS = 1500;
 
 /** About a second of every tank's readings. */
 export interface Beat {
@@ -25,9 +26,10 @@ export class Beats {
     for (;;) {
       const [first = []] = this.waiting;
       const dueMs = (this.fromMs ??= first[0]?.atMs ?? null) ?? Infinity;
-      const toMs = first.find(
-        point => point.atMs >= dueMs + 0.9 * BEAT_MS,
-      )?.atMs;
+      const due = first.findIndex(point => point.atMs >= dueMs + 0.9 * BEAT_MS);
+      // Points on the two sides of a gap are not averaged.
+      const gapped = due > 0 && first[due].atMs - first[due - 1].atMs > GAP_MS;
+      const toMs = first[gapped ? due - 1 : due]?.atMs;
       if (
         toMs === undefined ||
         this.waiting.some(points => (lastOf(points)?.atMs ?? -Infinity) < toMs)
@@ -60,7 +62,7 @@ export class Beats {
       const count = points.filter(point => point.atMs <= toMs).length;
       return count ? points.splice(0, count) : [points[0]];
     });
-    const fromMs = this.fromMs ?? toMs;
+    const fromMs = Math.max(this.fromMs ?? toMs, taken[0][0].atMs - GAP_MS);
     this.fromMs = Math.max(fromMs, toMs);
     const kg = taken.map(
       points => sum(points, point => point.grossKg) / points.length,

@@ -189,7 +189,7 @@ export class Segment {
     this.rest = {
       kind: 'rest',
       at: grown.at,
-      seconds: grown.seconds + seconds,
+      seconds: (this.logTime(beat.toMs) - grown.at) / 1000,
       kg: grown.kg.map((old, tank) => old + share * (kg[tank] - old)),
       grainKg: rounded(grainKg, 1),
     };

@@ -59,6 +59,7 @@ const CHANGED_KG = 10;
 const SAME_LOAD = {kg: 20, share: 0.005};
 /** A scale that is back within this has not been moved meanwhile, even if location cannot say so. */
 const BRIEF_MS = 30_000;
+const WANDER_M = 6;
 const MIN_STOP_MS = 4000;
 const BOOT_SLACK_MS = 1000;
 const STEP: Break = {silent: false, restarted: false, zeroed: false};
@@ -173,7 +174,28 @@ export class Timeline {
     }
   }
 
+  /** The receiver's wander can pass for a few metres of driving. */
+  private forgetWander(rest: Rest): void {
+    const [stop, stretch] = this.pieces.slice(-2);
+    if (
+      stretch?.kind === 'stretch' &&
+      stop.kind === 'stop' &&
+      !stretch.before &&
+      !this.waiting &&
+      sum(this.legs.slice(stretch.from), leg => leg.metres ?? Infinity) <
+        WANDER_M
+    ) {
+      this.pieces.pop();
+      stretch.run.to = stretch.from;
+      this.moved = false;
+      stop.stills = stop.stills.filter(
+        (still, index) => !index || still.at < rest.at,
+      );
+    }
+  }
+
   private addRest(rest: Rest): void {
+    this.forgetWander(rest);
     const last = lastOf(this.pieces);
     const stills = last?.kind === 'stop' && !last.given ? last.stills : [];
     const latest = lastOf(stills);
