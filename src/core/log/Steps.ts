@@ -2,7 +2,8 @@ import {median} from './arithmetic';
 import type {Leg} from './entries';
 
 /** A step is judged on this many legs to each side. */
-export const SIDE_LEGS = 4;
+export const SIDE_LEGS = 12;
+const NEAR_LEGS = 4;
 const MIN_STEP_KG = 25;
 const REMEMBERED_LEGS = 100;
 /** Until the ground has shown otherwise, it is taken to swing the reading by this share. */
@@ -22,7 +23,7 @@ export class Steps {
     const middle = kgs.length - 1 - SIDE_LEGS;
     const acrossKg = kgs[middle + 1] - kgs[middle - 1] - this.trendKg;
     const loadKg = Math.max(MIN_STEP_KG, Math.abs(kgs[0]));
-    const limitKg = MIN_STEP_KG + 5 * this.swing * loadKg;
+    const limitKg = MIN_STEP_KG + 4 * this.swing * loadKg;
     const share = 1 / Math.min(REMEMBERED_LEGS, ++this.count);
     const usualKg = Math.max(-limitKg / 2, Math.min(limitKg / 2, acrossKg));
     this.swing += share * (Math.abs(usualKg) / loadKg - this.swing);
@@ -30,13 +31,18 @@ export class Steps {
     if (Math.abs(acrossKg) < limitKg / 4) {
       return false;
     }
-    const stepKg =
-      median(kgs.slice(middle + 1)) -
-      median(kgs.slice(0, middle)) -
-      (this.trendKg * (SIDE_LEGS + 1)) / 2;
-    // A fill on the go is a slope rather than a step.
-    return (
-      Math.abs(stepKg) > limitKg && acrossKg / stepKg > (stepKg > 0 ? 0.3 : 0.7)
+    // A hill only ever comes back to the upper edge, so a step has to leave that edge behind.
+    const level = kgs.map(
+      (kg, index) => kg - (this.trendKg * (index - middle)) / 2,
     );
+    const nearBefore = kgs.slice(Math.max(0, middle - NEAR_LEGS), middle);
+    const riseKg =
+      median(kgs.slice(middle + 1, middle + 1 + NEAR_LEGS)) -
+      Math.max(...nearBefore, ...level.slice(0, middle));
+    const fallKg = median(nearBefore) - Math.max(...level.slice(middle + 1));
+    // A fill on the go is a slope rather than a step.
+    return acrossKg > 0
+      ? riseKg > limitKg
+      : fallKg > limitKg && -acrossKg > 0.6 * fallKg;
   }
 }

@@ -312,7 +312,7 @@ export class Timeline {
   private lookForStep(stretch: Stretch): void {
     const {from, to, scale, run} = stretch;
     const middle = to - 1 - SIDE_LEGS;
-    if (middle - from < 2) {
+    if (middle - from < 1) {
       return;
     }
     const latest = this.legs.slice(Math.max(from, middle - SIDE_LEGS), to);

@@ -104,8 +104,7 @@ function findPlateaus(
       // A damped scale reaches the end of a step slowly, and may seem to hold on the way.
       if (
         rest > 0 &&
-        rest < 0.5 &&
-        lengthOf(via) < LAG_MS &&
+        lengthOf(via) < (rest < 0.5 ? LAG_MS : LAG_MS / 2) &&
         !via.before &&
         !run.before &&
         !isCut(via, run)

@@ -21,6 +21,10 @@ const isSudden = ({place, kg, suddenKg}: Explained): boolean =>
   place === 'jump' ||
   (place === 'stop' && suddenKg >= Math.min(SUDDEN_KG, 0.55 * Math.abs(kg)));
 
+/** A damped scale spreads a step over a few seconds. */
+const isBrief = ({place, fromAt, toAt}: Explained): boolean =>
+  place === 'stop' && toAt - fromAt < 6000;
+
 const isPerson = (kg: number): boolean =>
   Math.abs(kg) >= PERSON_KG.min && Math.abs(kg) <= PERSON_KG.max;
 
@@ -125,9 +129,10 @@ export function labelVisitors(
       isPerson(leftKg) && (isSudden(change) || place === 'silence');
     const steppedOn = earlier.find(
       rise =>
-        (isSudden(rise) || rise.place === 'silence') &&
+        (isSudden(rise) || isBrief(rise) || rise.place === 'silence') &&
         mirrors(rise, change) &&
         (steppedOff ||
+          (isPerson(leftKg) && isBrief(rise) && isBrief(change)) ||
           (isSudden(change) &&
             (inPlay(rise, change) ||
               (rise.place === 'jump' && place === 'jump')))),
