@@ -308,7 +308,7 @@ export function accountOf(
   );
   const pausedAt = lastOf(taps.spells)?.toAt ?? -Infinity;
   const falling =
-    since.length > within.length
+    endAt < Infinity
       ? since.slice(within.length)
       : inField.filter(change => timeOf(change) > pausedAt);
   const waitingKg = sum(rises, offer =>

@@ -52,6 +52,7 @@ export interface History {
 const FIELD_SAG = 0.008;
 const BANK_SAG = 0.035;
 const MIN_JUMP_KG = 30;
+const SAME_HILL_M = 300;
 
 /** A weight on the way to becoming a `Weight`, and how it was reached. */
 interface Mark {
@@ -203,6 +204,19 @@ export function historyOf(
   );
 }
 
+/** How far the slope can differ between two weights, from 0 on the same spot to 1 on any other ground. */
+function newGround(last: Mark, mark: Mark, drivenM: number): number {
+  if (mark.place === 'stop') {
+    return Number(mark.unsure);
+  }
+  // A scale that restarts with no driving meanwhile is likely on the same spot. Under way, an edge is near its neighbour.
+  const alike = !mark.grainKg === !last.grainKg;
+  const measured = drivenM > 0 || mark.grainKg > 0;
+  return mark.before?.restarted && alike && measured
+    ? Math.min(1, drivenM / (mark.grainKg ? 10 : SAME_HILL_M))
+    : 1;
+}
+
 function joined(
   marks: Mark[],
   tank: number,
@@ -221,17 +235,11 @@ function joined(
     }
     const [fromAt, toAt] = [last.toAt, Math.max(last.toAt, mark.fromAt)];
     const place = before?.silent ? 'silence' : mark.place;
-    // A scale that restarts with no driving meanwhile is likely on the same spot.
-    const sameSpot =
-      (mark.place === 'stop' && !mark.unsure) ||
-      (!!before?.restarted &&
-        !!mark.grainKg &&
-        !!last.grainKg &&
-        !drivenM(fromAt, toAt));
     const slopeKg =
-      sameSpot || given || last.given
+      given || last.given
         ? 0
-        : Math.max(mark.slopeKg, last.slopeKg);
+        : Math.max(mark.slopeKg, last.slopeKg) *
+          newGround(last, mark, drivenM(fromAt, toAt));
     const change: Change = {
       place,
       fromAt,

@@ -16,7 +16,9 @@ export interface Point {
 
 const MIN_SAG_POINTS = 12;
 /** Neighbouring legs lie on the same hill, so they say less than their number. */
-const OVERLAP = 1.5;
+const OVERLAP = 1.3;
+/** And so few may lie closer to a line by chance than their noise warrants. */
+const FEW_POINTS = 20;
 /** A line through a few hills takes up some of their swing, and real ground has few cliffs. */
 const SAG_PER_SWING = 1.35;
 /** The ground near a cut may have no level spot, and a meter that wavers passes for hills. */
@@ -105,7 +107,17 @@ export function upperEdge(all: Point[], bounceKg: number): Edge {
   const spreadKg = Math.sqrt(
     (sum(residuals, kg => kg * kg) + 2 * bounceKg ** 2) / length,
   );
-  const hillKg = length < MIN_SAG_POINTS ? 0 : hillsKg(residuals);
+  // Where work begins and ends is known only to within a leg, and such a slip looks like a hill.
+  const legKg = Math.max(
+    ...points
+      .slice(1)
+      .map(({x}, index) => Math.abs(line.kgPerX * (x - points[index].x))),
+    0,
+  );
+  const hillKg =
+    length < MIN_SAG_POINTS
+      ? 0
+      : Math.sqrt(Math.max(0, hillsKg(residuals) ** 2 - (0.6 * legKg) ** 2));
   const sagKg = SAG_PER_SWING * hillKg;
   const noiseKg = Math.sqrt(
     Math.max((MIN_BOUNCE_SHARE * spreadKg) ** 2, spreadKg ** 2 - hillKg ** 2),
@@ -126,12 +138,13 @@ export function upperEdge(all: Point[], bounceKg: number): Edge {
     }
     varianceKg2 = line.leverage * noiseKg ** 2;
   }
-  // Where work begins and ends is known only to within a leg.
-  const legKg = (line.kgPerX * (points[length - 1].x - points[0].x)) / length;
   return {
     kg: line.kg,
     errorKg: Math.sqrt(
-      OVERLAP ** 2 * varianceKg2 + (SAG_DOUBT * sagKg) ** 2 + legKg ** 2 + 0.01,
+      (OVERLAP + FEW_POINTS / length) ** 2 * varianceKg2 +
+        (SAG_DOUBT * sagKg) ** 2 +
+        (legKg / 2) ** 2 +
+        0.01,
     ),
     sagKg,
   };

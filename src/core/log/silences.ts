@@ -6,7 +6,7 @@ import type {Taps} from './Taps';
 /** The rate is taken from about this much work beside a silence, and from no less than a tenth of it. */
 const RATE_M = 1500;
 /** Meters vary, and so does the judgement of what was work. */
-const RATE_DOUBT = 0.25;
+const RATE_DOUBT = 0.2;
 /** Nobody fills or empties a tank in less, start-up of the scale included. */
 const MIN_HANDLING_S = 30;
 const MAX_FILL_KG_PER_S = 50;

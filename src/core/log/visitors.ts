@@ -127,10 +127,19 @@ export function labelVisitors(
 
     const steppedOff =
       isPerson(leftKg) && (isSudden(change) || place === 'silence');
+    // They may have got on while the auger ran, or while nobody was listening.
+    const hiding = earlier.filter(
+      rise =>
+        isRise(rise) &&
+        (rise.place !== 'stop' || leapKg(rise) >= -0.45 * leftKg),
+    );
+    const nearer = hiding.find(rise => rise.leftKg >= -leftKg);
     const steppedOn = earlier.find(
       rise =>
         (isSudden(rise) || isBrief(rise) || rise.place === 'silence') &&
         mirrors(rise, change) &&
+        (rise.toAt >= (nearer?.toAt ?? 0) ||
+          Math.abs(rise.leftKg + leftKg) < MIN_BAG_KG + rise.grainKg) &&
         (steppedOff ||
           (isPerson(leftKg) && isBrief(rise) && isBrief(change)) ||
           (isSudden(change) &&
@@ -141,12 +150,6 @@ export function labelVisitors(
       pair(steppedOn, change);
       return;
     }
-    // They may have got on while the auger ran, or while nobody was listening.
-    const hiding = earlier.filter(
-      rise =>
-        isRise(rise) &&
-        (rise.place !== 'stop' || leapKg(rise) >= -0.45 * leftKg),
-    );
     const hosts =
       steppedOff &&
       place !== 'silence' &&

@@ -1,6 +1,7 @@
 import {SequenceGate} from '../frames/SequenceGate';
 import {IndicatorReader} from '../indicators/IndicatorReader';
 import {sum} from '../log/arithmetic';
+import type {Books} from '../log/reckon';
 import type {MonotonicMs} from '../ports/common';
 import {tankTotal, withAddedKg} from '../session/totals';
 import {adviceOf} from '../session/view';
@@ -51,6 +52,11 @@ export class Replay {
       unit: setup.unit,
       ...setup.indicator,
     });
+  }
+
+  /** What the log comes to so far. */
+  get books(): Books | undefined {
+    return this.operator?.weigher.books();
   }
 
   add(event: TraceEvent): void {
