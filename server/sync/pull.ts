@@ -100,6 +100,7 @@ export function pull(
     const rest: Omit<PullReply, 'records'> = {
       cursor: writeCursor(next),
       more,
+      ...(takesAll(cursor) && {now: new Date(backend.now()).toISOString()}),
       ...(countRemaining && {
         remaining: more ? await countUnread(store, userId, next) : 0,
       }),

@@ -123,6 +123,10 @@ export class Crew {
         hand.cab = null;
       }
       site.rider = null;
+      if (this.random.chance(0.3)) {
+        this.tell('the scale is restarted');
+        site.machine.switchScaleOn();
+      }
       await this.pass(CHANGE_S);
     }
   }
@@ -222,8 +226,14 @@ export class Crew {
     await hand.cab.recorder.apply();
     machine.drive();
     await this.pass(random.between(40, 70));
+    const diesUnderWay = random.chance(0.15);
+    await (diesUnderWay && this.leave(site, true));
     machine.stop();
     await this.pass(16);
+    if (diesUnderWay) {
+      await this.board(hand, site);
+      await this.pass(CHANGE_S);
+    }
     const fieldId = `${site.id}-${site.field}`;
     const [usedKg] = machine.tanks.map(tank => tank.appliedKg);
     machine.tanks[0].appliedKg = 0;

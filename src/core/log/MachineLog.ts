@@ -22,6 +22,8 @@ const SILENCE_MS = 6000;
 export interface Owner {
   equipmentId: string;
   deviceId: string;
+  /** Of the server's, if that is known. */
+  clockAheadMs?: number | null;
   newId(): string;
 }
 
@@ -133,9 +135,9 @@ export class MachineLog {
     this.timeline.add(placed(stored, this.shifts.get(page.id)!, this.shifts));
   }
 
-  /** What follows goes on a new page. */
+  /** What follows goes on a new page, by another clock. */
   turnPage(): void {
-    this.boot = undefined;
+    this.boot = this.owner.clockAheadMs = undefined;
     this.open = null;
   }
 
@@ -216,6 +218,7 @@ export class MachineLog {
       toAt: at,
       follows: other ? {page: other.id, at: other.toAt} : null,
       boot: this.boot,
+      clockAheadMs: owner.clockAheadMs ?? undefined,
       // Each page can be read without those before it.
       entries:
         this.scale && entry.kind !== 'scale' ? [{...this.scale, at}] : [],

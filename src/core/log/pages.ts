@@ -16,18 +16,21 @@ export interface Page extends Omit<Draft<LogPage>, 'text' | 'format'> {
   follows: Moment | null;
   /** When the scale last heard was switched on, by this phone's clock. */
   boot?: {id: number; at: LogMs};
+  /** How far that clock is ahead of the server's. */
+  clockAheadMs?: number;
   entries: Entry<Moment>[];
 }
 
 export const recordOf = ({
   follows,
   boot,
+  clockAheadMs,
   entries,
   ...page
 }: Page): Draft<LogPage> => ({
   ...page,
   format: LOG_FORMAT,
-  text: JSON.stringify({follows, boot, entries}),
+  text: JSON.stringify({follows, boot, clockAheadMs, entries}),
 });
 
 /** A page in a later format is passed over, and so reads as a silence. */
@@ -84,8 +87,17 @@ function chainOf(pages: Page[]): Chain {
   };
 }
 
+/** The server's clock serves where the scale's cannot: it was restarted, or an indicator sends none. */
+const SERVER_RUN = -1;
+
 /** Two phones that heard one run of the scale know how far apart their clocks are. Each is set to the one ahead. */
 function align(chains: Chain[]): void {
+  for (const {pages, runs} of chains) {
+    const timed = pages.find(({page}) => page.clockAheadMs !== undefined);
+    if (timed) {
+      runs.set(SERVER_RUN, timed.page.clockAheadMs! + timed.backMs);
+    }
+  }
   const left = new Set(chains);
   for (const first of left) {
     const group = [first];

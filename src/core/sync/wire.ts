@@ -40,6 +40,8 @@ export interface PullReply {
   more: boolean;
   /** How many records follow this page, when asked for. */
   remaining?: number;
+  /** The server's time, for a client that takes all. */
+  now?: string;
 }
 
 const MAX_DATE_MS = 8.64e15;

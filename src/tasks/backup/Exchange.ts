@@ -20,6 +20,8 @@ import {PageCalls} from './PageCalls';
 
 const CURSOR = 'backup.cursor';
 export const RESTORING = 'backup.restoring';
+/** How far this phone's clock was ahead of the server's, when it last had news. */
+export const CLOCK_AHEAD = 'backup.clockAheadMs';
 const SERVER_RESTORED = 409;
 
 export interface Restoring {
@@ -159,7 +161,7 @@ export class Exchange {
 
   private async pull(count: boolean): Promise<void> {
     const since = this.cursor;
-    const {records, cursor, more, remaining} = await this.call<PullReply>(
+    const {records, cursor, more, remaining, now} = await this.call<PullReply>(
       'GET',
       `/sync/pull?all=true&since=${since}&limit=${this.calls.pageRecords}&count=${count}`,
     );
@@ -172,7 +174,9 @@ export class Exchange {
     this.progress.onReceived(restoring);
     if (cursor !== since) {
       const progress = localStateStatement(RESTORING, restoring);
-      this.saveReply = () => this.save([progress], records, cursor);
+      const aheadMs = now ? this.now() - Date.parse(now) : null;
+      const clock = localStateStatement(CLOCK_AHEAD, aheadMs);
+      this.saveReply = () => this.save([progress, clock], records, cursor);
     }
   }
 

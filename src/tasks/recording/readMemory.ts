@@ -4,6 +4,7 @@ import {Weigher} from '../../core/session/Weigher';
 import {lastPageSeq, readPages} from '../../database/log';
 import {lastSessionOf, readSession} from '../../database/sessions';
 import type {Database} from '../../database/Database';
+import {CLOCK_AHEAD} from '../backup/Exchange';
 import type {Workspace} from '../Workspace';
 
 /** The session that an open one follows, or with none open, the machine's last. */
@@ -33,8 +34,14 @@ export async function readWeigher(
     lastSeq: await lastPageSeq(database, equipment.id, deviceId),
     openSince: open?.startedAt ?? null,
   };
+  const clockAheadMs = await database.localState<number>(CLOCK_AHEAD);
   return new Weigher(
-    {equipmentId: equipment.id, deviceId, newId: () => devices.newId()},
+    {
+      equipmentId: equipment.id,
+      deviceId,
+      clockAheadMs,
+      newId: () => devices.newId(),
+    },
     memory,
     {
       wallMs: Math.round(devices.clock.wallMs()),
