@@ -101,9 +101,8 @@ describe('a split', () => {
 
   test('at a time reaches reports, the CSV and a second phone, leaves the stock, and can be undone', async () => {
     const app = await openSplit();
-    await app.press('Split');
-    app.see('Choose the second field.');
-    await chooseRiver(app);
+    await app.press('Choose second field');
+    await app.press(choice(app, 'River flat'));
     await app.press('30 min earlier');
     app.see(/^Until 07:45: 200 kg on 10 ha/, /^After 07:45: 600 kg on 30 ha/);
     await app.press('Split');

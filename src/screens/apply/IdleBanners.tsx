@@ -21,7 +21,7 @@ const IdleBanners = ({tankLabels}: {tankLabels: string[]}): ReactElement => {
           tone="warning"
           icon="trending-down"
           title="Weight is falling. Start a field"
-          message={`${show(fallenKg)} so far. It is kept for the field, with its area.`}
+          message={`${show(fallenKg)} so far. It will count for the field that you start.`}
         />
       )}
       {jumps.length > 0 && (

@@ -37,7 +37,7 @@ export function questionOf(
     kind === 'fall'
       ? {
           title: 'Where did this go?',
-          caption: `It left after ${format(at, 'd MMM, HH:mm')}, with no field open.`,
+          caption: `${label} lost this after ${format(at, 'd MMM, HH:mm')}, with no field open.`,
           answers: [
             ['applied', 'On this field'],
             ...(lastFieldName

@@ -26,10 +26,14 @@ const FollowerCard = ({
 }: Props): ReactElement => {
   const units = useSettings();
   const name = names.fieldNameOf(stored.session.fieldId);
+  const productIds = moved.tanks.flatMap((tank, index) =>
+    tank === stored.tanks[index] ? [] : tank.productId,
+  );
+  const tanks = moved.tanks.filter(tank => productIds.includes(tank.productId));
   const [was, now] = [stored, moved].map(records =>
     amountWords(
-      {appliedKg: appliedKgOf(records)},
-      records.tanks.map(tank => names.productOf(tank.productId)),
+      {appliedKg: tanks.map(tank => appliedKgOf(records)[tank.tankIndex])},
+      tanks.map(tank => names.productOf(tank.productId)),
       units,
     ),
   );

@@ -8,6 +8,7 @@ import NumberField from '../../components/NumberField';
 import {optionsByName} from '../../components/options';
 import Page from '../../components/Page';
 import Picker from '../../components/Picker';
+import PickerDialog from '../../components/PickerDialog';
 import Row from '../../components/Row';
 import Segmented from '../../components/Segmented';
 import {useForm} from '../../components/useForm';
@@ -55,6 +56,7 @@ const SplitForm = ({
   const units = useSettings();
   const {session} = whole;
   const [byArea, setByArea] = useState(false);
+  const [choosing, setChoosing] = useState(false);
   const [wantedAt, setAt] = useState(cutter.likelyAt);
   const [fieldIds, setFieldIds] = useState<[string, string]>([
     session.fieldId,
@@ -96,9 +98,6 @@ const SplitForm = ({
     : [`Until ${time}`, `After ${time}`];
 
   const save = async (): Promise<void> => {
-    if (!fieldIds[1]) {
-      throw new Error('Choose the second field.');
-    }
     if (!parts) {
       form.check();
       throw new Error('Enter the area done in the second field.');
@@ -110,7 +109,16 @@ const SplitForm = ({
     <Page
       title="Split session"
       onClose={navigation.goBack}
-      footer={<ActionButton label="Split" onPress={save} />}>
+      footer={
+        fieldIds[1] ? (
+          <ActionButton label="Split" onPress={save} />
+        ) : (
+          <ActionButton
+            label="Choose second field"
+            onPress={() => setChoosing(true)}
+          />
+        )
+      }>
       {!session.delivery && (
         <Segmented
           label="Split"
@@ -182,6 +190,15 @@ const SplitForm = ({
           )}
         </Card>
       ))}
+      {choosing && (
+        <PickerDialog
+          label="Second field"
+          options={optionsByName(fields)}
+          value=""
+          onChange={id => setFieldIds([fieldIds[0], id])}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </Page>
   );
 };

@@ -28,7 +28,8 @@ const SumLine = ({
   const {primary} = useColors();
   const variant = strong ? 'strong' : 'body';
   const line = (
-    <View style={[styles.line, action && styles.target]}>
+    <View
+      style={[styles.line, action && styles.target, !!note && styles.noted]}>
       <View style={styles.words}>
         <View style={styles.label}>
           <AppText variant={variant} style={styles.shrink}>
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
   },
   target: {minHeight: TARGET},
+  noted: {paddingVertical: 8},
   words: {flex: 1},
   label: {flexDirection: 'row', alignItems: 'center', gap: 6},
   shrink: {flexShrink: 1},

@@ -45,6 +45,12 @@ const WeightPlot = ({
   }
   const {startedAt, finishedAt} = records.session;
   const clock = clockOf(records.session);
+  // A road shows as a flat stretch only once the weight that stayed is left out.
+  const lowKg =
+    cutAt === undefined
+      ? 0
+      : Math.min(...columns.map(column => column.kg ?? topKg));
+  const baseKg = Math.max(0, lowKg - 0.1 * (topKg - lowKg) - 1);
   const top = formatIn(topKg, unit).text;
   return (
     <View
@@ -55,7 +61,7 @@ const WeightPlot = ({
       style={styles.plot}>
       <View style={styles.legend}>
         <AppText variant="caption" style={styles.top}>
-          0 to {top}
+          {formatIn(baseKg, unit).number} to {top}
         </AppText>
         <Icon name="arrow-down-bold" size={MARK_SIZE} color={colors.text} />
         <AppText variant="caption">Fill</AppText>
@@ -69,7 +75,8 @@ const WeightPlot = ({
             style={[styles.column, paused && {backgroundColor: colors.trough}]}>
             <View
               style={{
-                height: (HEIGHT * Math.max(0, kg ?? 0)) / topKg,
+                height:
+                  (HEIGHT * Math.max(0, (kg ?? 0) - baseKg)) / (topKg - baseKg),
                 backgroundColor: paused ? colors.outline : colors.primary,
               }}
             />

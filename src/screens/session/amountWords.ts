@@ -8,13 +8,11 @@ export function amountWords(
   products: SessionNames['tanks'][number]['product'][],
   units: Units,
 ): string {
-  const distinct = [...new Set(products)];
-  const amounts = distinct.map(product => {
+  const amounts = [...new Set(products)].map(product => {
     const kg = sum(appliedKg, (each, tank) =>
       products[tank] === product ? each : 0,
     );
-    const name = distinct.length > 1 ? ` of ${product?.name}` : '';
-    return formatWeight(kg, units, product).text + name;
+    return formatWeight(kg, units, product).text;
   });
   const area = areaHa ? ` on ${formatIn(areaHa, areaUnitOf(units)).text}` : '';
   return amounts.join(' and ') + area;
