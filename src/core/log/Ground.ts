@@ -1,18 +1,19 @@
 import {endOf, type Leg, type LogMs} from './entries';
 import type {Timeline} from './Timeline';
 
-/** The driving in a span of the log. */
+/** The driving in the log so far. */
 export class Ground {
   readonly legs: Leg[];
   /** The metres worked before each leg, and after the last. */
   readonly workedBeforeM: Float64Array;
+  private readonly blindLegs: number[];
 
-  constructor({legs, work: {workedM}}: Timeline) {
+  constructor({legs, blindLegs, work: {workedM}}: Timeline) {
     this.legs = legs;
-    this.workedBeforeM = new Float64Array(legs.length + 1);
+    this.blindLegs = blindLegs;
+    const beforeM = (this.workedBeforeM = new Float64Array(legs.length + 1));
     for (let index = 0; index < legs.length; index++) {
-      this.workedBeforeM[index + 1] =
-        this.workedBeforeM[index] + workedM[index];
+      beforeM[index + 1] = beforeM[index] + workedM[index];
     }
   }
 
@@ -38,5 +39,13 @@ export class Ground {
   workedM(fromAt: LogMs, toAt: LogMs): number {
     const {workedBeforeM} = this;
     return workedBeforeM[this.legAt(toAt)] - workedBeforeM[this.legAt(fromAt)];
+  }
+
+  /** The part of this driving that had no location. */
+  blindShare(fromAt: LogMs, toAt: LogMs): number {
+    const [from, to] = [this.legAt(fromAt), this.legAt(toAt)];
+    return to > from
+      ? (this.blindLegs[to] - this.blindLegs[from]) / (to - from)
+      : 0;
   }
 }

@@ -68,6 +68,8 @@ const STEP: Break = {silent: false, restarted: false, zeroed: false};
 export class Timeline {
   readonly pieces: Piece[] = [];
   readonly legs: Leg[] = [];
+  /** How many legs had no location, before each and after the last. */
+  readonly blindLegs = [0];
   readonly said: Said[] = [];
   readonly work: WorkFinder;
   /** Counts what has been added, so that a reader can tell when to look again. */
@@ -231,6 +233,7 @@ export class Timeline {
     const {legs, pieces} = this;
     const {seconds, kg, errorKg, metres, turnedDeg, lat, lon} = leg;
     const index = legs.push(leg) - 1;
+    this.blindLegs.push(this.blindLegs[index] + Number(metres === null));
     this.moved = true;
     this.work.add({
       atS: endOf(leg) / 1000,

@@ -1,4 +1,3 @@
-import {sameFillKg} from './answers';
 import {lastOf, sum} from './arithmetic';
 import {timeOf, type Weight} from './changes';
 import type {LogMs, Span} from './entries';
@@ -16,8 +15,8 @@ export interface Ending {
   weight: Weight;
   /** Somebody who was on the frame then. */
   visitorKg: number;
-  /** Left out of `kg` though the scale still bears it: a rise that was no fill, or leftovers yet to come out. */
-  borneKg: number;
+  /** These two are left out of `kg` though the scale still bears them: a rise that was no fill, and leftovers yet to come out. */
+  declinedKg: number;
   toUnloadKg: number;
 }
 
@@ -42,16 +41,6 @@ export const isVoid = ({saidKg, seenKg, pendingKg, said}: Load): boolean =>
   !said.inStartWeight &&
   !pendingKg &&
   seenKg < Math.min(5, saidKg / 2);
-
-/** How much of a typed amount, beyond what tickets and scales differ by, the scale did not see. */
-export function unseenKgOf({saidKg, seenKg, pendingKg, said}: Load): number {
-  const kg = saidKg - seenKg - pendingKg;
-  return saidKg > 0 &&
-    !said.span &&
-    (said.inStartWeight || !seenKg || kg > sameFillKg(saidKg))
-    ? kg
-    : 0;
-}
 
 /** The spans between fields in which, the operator said, the product went on the field before. */
 export const lastFieldSpans = (taps: Taps, {closeAt}: Course): Span[] =>
@@ -122,8 +111,8 @@ export function endingOf(
     at,
     kg: heldKg + laterKg + toFillKg - toUnloadKg,
     weight,
-    visitorKg: typed === undefined ? visitorKg + declinedKg : 0,
-    borneKg: declinedKg + toUnloadKg,
+    visitorKg,
+    declinedKg: typed === undefined ? declinedKg : 0,
     toUnloadKg,
   };
 }

@@ -1,4 +1,4 @@
-import {accountOf, type Bounds, type TankAccount} from './account';
+import {accountOf, type TankAccount} from './account';
 import {lastOf} from './arithmetic';
 import {historyOf, timeOf, type History} from './changes';
 import type {Edges} from './Edges';
@@ -7,6 +7,7 @@ import type {LogMs, Said} from './entries';
 import {explain, type Explanation} from './explain';
 import {Ground} from './Ground';
 import {MIN_BAG_KG} from './labels';
+import {partsOf, type Bounds} from './parts';
 import {endAtOf, Taps, type Course} from './Taps';
 import type {Timeline} from './Timeline';
 
@@ -143,7 +144,7 @@ export function reckon(
   });
   const bounds = {course, previous};
   const tanks = pasts.map((past, tank) =>
-    accountOf(past, tank, bounds, context),
+    accountOf(partsOf(past, tank, bounds, taps, ground)),
   );
   return {...bounds, taps, ground, pasts, tanks, previousEndings};
 }

@@ -1,5 +1,7 @@
-import {isVoid, endsWith, lastFieldSpans, type Ending} from '../log/ending';
+import {sumOf} from '../collections';
 import {rounded} from '../log/arithmetic';
+import {endsWith, isVoid, lastFieldSpans} from '../log/ending';
+import {followsScale, reweighed} from '../log/fills';
 import type {Books} from '../log/reckon';
 import {VISIT_MS} from '../log/visitors';
 import {MAX_NOTES} from '../records/tables';
@@ -23,98 +25,97 @@ export interface Revision {
 const beyond = (kg: number, appliedKg: number, limit: typeof WORTH): boolean =>
   Math.abs(kg) > Math.max(limit.kg, limit.share * appliedKg);
 
-const causeOf = ({visitorKg}: Ending): string =>
-  visitorKg > MATTERS.kg ? 'visitor' : 'later';
+/** A fill that was confirmed with somebody on the frame gives up their weight once they step off. */
+function lightened(
+  saved: SessionRecords['loads'],
+  {pasts, previous, previousEndings}: Books,
+  tank: number,
+): SessionRecords['loads'] {
+  const parts = pasts[tank].loads
+    .filter(
+      load =>
+        followsScale(load) &&
+        load.saidKg - load.seenKg > MATTERS.kg &&
+        load.said.span![0] > previousEndings[tank]!.at - VISIT_MS &&
+        endsWith(load, previous!.course, tank),
+    )
+    .flatMap(load =>
+      isVoid(load)
+        ? load.parts.map(part => ({...part, deleted: true}))
+        : reweighed(load),
+    );
+  return saved.map(old => ({
+    ...old,
+    ...parts.find(part => part.id === old.id),
+  }));
+}
 
 /**
- * The last saved session with what the log has shown since: somebody stepping off, or the level ground after a
- * Finish under way. Null if that changes nothing worth having.
+ * The last saved session with what the log has shown since: somebody stepping off, the level ground after a
+ * Finish under way, or work that went on after it. Null if that changes nothing worth having.
  */
 function revised(
   saved: SessionRecords,
   books: Books,
   widthM: number | null,
 ): Revision | null {
-  const {previous, previousEndings, pasts} = books;
-  const totals = withAddedKg(saved.tanks, saved.loads).map(
+  const {previous, previousEndings, taps, ground} = books;
+  const totalsKg = withAddedKg(saved.tanks, saved.loads).map(
     tank => tankTotal(tank).appliedKg,
   );
-  const [worked] = previous ? lastFieldSpans(books.taps, previous.course) : [];
-  const grew =
-    !!worked &&
+  const movesKg = saved.tanks.map(
+    ({endKg}, tank) => (previousEndings[tank]?.kg ?? NaN) - (endKg ?? NaN),
+  );
+  const exceeds =
+    (limit: typeof WORTH) =>
+    (kg: number, tank: number): boolean =>
+      beyond(kg, totalsKg[tank], limit);
+  if (!previous || !movesKg.some(exceeds(WORTH))) {
+    return null;
+  }
+  const [worked] = lastFieldSpans(taps, previous.course);
+  let {loads} = saved;
+  const tanks = saved.tanks.map((tank, index) => {
+    if (!exceeds(WORTH)(movesKg[index], index)) {
+      return tank;
+    }
+    const {kg: endKg, visitorKg} = previousEndings[index]!;
+    const notes = tank.notes ?? [];
+    const cause = worked
+      ? 'afterFinish'
+      : visitorKg > MATTERS.kg
+        ? 'visitor'
+        : 'later';
+    const kg = rounded(
+      movesKg[index] + sumOf(notes, note => (note.on === 'end' ? note.kg : 0)),
+      1,
+    );
+    loads = lightened(loads, books, index);
+    return {
+      ...tank,
+      endKg,
+      notes: [
+        {on: 'end', cause, kg},
+        ...notes.filter(({on}) => on !== 'end'),
+      ].slice(0, MAX_NOTES),
+    };
+  });
+  const {flags, measuredAreaHa} = saved.session;
+  const matters = movesKg.some(exceeds(MATTERS));
+  const grows =
+    worked &&
     !saved.tanks.some(tank =>
       tank.notes?.some(note => note.cause === 'afterFinish'),
     );
-  let {loads} = saved;
-  let [changed, matters] = [false, false];
-  const tanks = saved.tanks.map((tank, index) => {
-    const ending = previousEndings[index];
-    if (!previous || !ending || tank.endKg === null) {
-      return tank;
-    }
-    const movedKg = ending.kg - tank.endKg;
-    if (!beyond(movedKg, totals[index], WORTH)) {
-      return tank;
-    }
-    // A fill that was weighed with them on the frame gives up their weight too.
-    let filledKg = 0;
-    for (const load of pasts[index].loads) {
-      const {said, saidKg, seenKg, parts} = load;
-      const weighed = Math.abs(saidKg - (said.weighedKg ?? Infinity)) < 0.5;
-      const recent =
-        (said.span?.[0] ?? 0) > ending.at - VISIT_MS &&
-        endsWith(load, previous.course, index);
-      for (const part of weighed && recent && saidKg - seenKg > MATTERS.kg
-        ? parts
-        : []) {
-        loads = loads.map(old => {
-          const addedKg = isVoid(load)
-            ? 0
-            : rounded((part.addedKg * seenKg) / saidKg, 1);
-          if (old.id !== part.id) {
-            return old;
-          }
-          filledKg += addedKg - old.addedKg;
-          return addedKg ? {...old, addedKg} : {...old, deleted: true};
-        });
-      }
-    }
-    changed = true;
-    matters ||=
-      beyond(movedKg, totals[index], MATTERS) ||
-      beyond(filledKg, totals[index], MATTERS);
-    const notes = tank.notes ?? [];
-    const earlierKg = notes
-      .filter(note => note.on === 'end')
-      .reduce((kg, note) => kg + note.kg, 0);
-    const note = {
-      on: 'end',
-      cause: worked ? ('afterFinish' as const) : causeOf(ending),
-      kg: rounded(earlierKg + movedKg, 1),
-    };
-    return {
-      ...tank,
-      endKg: ending.kg,
-      notes: [note, ...notes.filter(({on}) => on !== 'end')].slice(
-        0,
-        MAX_NOTES,
-      ),
-    };
-  });
-  const {session} = saved;
-  const flags = matters
-    ? [...new Set([...session.flags, 'revised' as const])]
-    : session.flags;
-  const measuredAreaHa =
-    session.measuredAreaHa &&
-    session.measuredAreaHa +
-      (grew ? hectares(books.ground.workedM(...worked), widthM) : 0);
-  return changed
-    ? {
-        records: {session: {...session, flags, measuredAreaHa}, tanks, loads},
-        matters,
-      }
-    : null;
+  const session = {
+    ...saved.session,
+    flags: matters ? [...new Set([...flags, 'revised' as const])] : flags,
+    measuredAreaHa:
+      measuredAreaHa &&
+      measuredAreaHa +
+        (grows ? hectares(ground.workedM(...worked), widthM) : 0),
+  };
+  return {records: {session, tanks, loads}, matters};
 }
 
 /** Keeps a machine's last saved session true to the log, for as long as the log can still bear on it. */
