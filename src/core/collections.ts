@@ -33,8 +33,8 @@ export function remembering<Value, Key = string>(
 
 export const sumOf = <Item>(
   items: readonly Item[],
-  valueOf: (item: Item) => number,
-): number => items.reduce((sum, item) => sum + valueOf(item), 0);
+  valueOf: (item: Item, index: number) => number,
+): number => items.reduce((sum, item, index) => sum + valueOf(item, index), 0);
 
 export const sum = (values: readonly number[]): number =>
   sumOf(values, value => value);

@@ -1,6 +1,7 @@
 import type {MonotonicMs} from '../ports/common';
 import type {Point, TankReading} from '../weighing/readings';
-import {lastOf, sum} from './arithmetic';
+import {sumOf} from '../collections';
+import {lastOf} from './arithmetic';
 
 export const BEAT_MS = 1000;
 const GAP_MS = 1500;
@@ -65,7 +66,7 @@ export class Beats {
     const fromMs = Math.max(this.fromMs ?? toMs, taken[0][0].atMs - GAP_MS);
     this.fromMs = Math.max(fromMs, toMs);
     const kg = taken.map(
-      points => sum(points, point => point.grossKg) / points.length,
+      points => sumOf(points, point => point.grossKg) / points.length,
     );
     return {fromMs, toMs: this.fromMs, kg, count: taken[0].length};
   }

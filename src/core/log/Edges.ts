@@ -1,4 +1,4 @@
-import {sum} from './arithmetic';
+import {sumOf} from '../collections';
 import {joinEdges, misfitKg, upperEdge, type Edge, type Point} from './edge';
 import type {Ground} from './Ground';
 import type {Stretch, Timeline} from './Timeline';
@@ -86,7 +86,7 @@ export class Edges {
       kg,
     }));
     const bounceKg =
-      sum(legs, leg => leg.errorKg / leg.kg!.length) / legs.length;
+      sumOf(legs, leg => leg.errorKg / leg.kg!.length) / legs.length;
     const timed = misfitKg(byTime) < 0.8 * misfitKg(byWork);
     return upperEdge(timed ? byTime : byWork, bounceKg);
   }

@@ -4,7 +4,8 @@ import {standingNoiseKg} from '../weighing/LevelFinder';
 import {MotionJudge} from '../weighing/MotionJudge';
 import type {Reading} from '../weighing/readings';
 import {SILENCE_MS} from '../weighing/ScaleReader';
-import {rounded, sum} from './arithmetic';
+import {sumOf} from '../collections';
+import {rounded} from './arithmetic';
 import {BEAT_MS, Beats, type Beat} from './Beats';
 import {
   LONG_REST_S,
@@ -28,8 +29,8 @@ type Driven = Beat & {travel: Travel | null};
 const meansOf = (beats: Beat[]): number[] =>
   beats[0].kg.map(
     (_, tank) =>
-      sum(beats, beat => beat.kg[tank] * beat.count) /
-      sum(beats, beat => beat.count),
+      sumOf(beats, beat => beat.kg[tank] * beat.count) /
+      sumOf(beats, beat => beat.count),
   );
 
 /**
@@ -210,20 +211,20 @@ export class Segment {
     }
     this.leg = [];
     const [{fromMs}, {toMs, travel}] = [leg[0], leg[leg.length - 1]];
-    const noiseKg = sum(this.reading!.tanks, tank => tank.noiseKg);
+    const noiseKg = sumOf(this.reading!.tanks, tank => tank.noiseKg);
     const entry: Leg = {
       kind: 'leg',
       at: this.logTime(fromMs),
       seconds: rounded((toMs - fromMs) / 1000, 1),
       kg: meansOf(leg).map(kg => rounded(kg, 1)),
-      errorKg: rounded(noiseKg / Math.sqrt(sum(leg, beat => beat.count)), 1),
+      errorKg: rounded(noiseKg / Math.sqrt(sumOf(leg, beat => beat.count)), 1),
       metres:
         travel &&
         rounded(
-          sum(leg, beat => beat.travel?.metres ?? 0),
+          sumOf(leg, beat => beat.travel?.metres ?? 0),
           1,
         ),
-      turnedDeg: Math.round(sum(leg, beat => beat.travel?.turnedDeg ?? 0)),
+      turnedDeg: Math.round(sumOf(leg, beat => beat.travel?.turnedDeg ?? 0)),
       lat: travel && rounded(travel.lat, 5),
       lon: travel && rounded(travel.lon, 5),
     };

@@ -1,5 +1,6 @@
 import {WorkFinder} from '../coverage/WorkFinder';
-import {lastOf, sum} from './arithmetic';
+import {sumOf} from '../collections';
+import {lastOf} from './arithmetic';
 import {
   endOf,
   type Calibration,
@@ -184,7 +185,7 @@ export class Timeline {
       stop.kind === 'stop' &&
       !stretch.before &&
       !this.waiting &&
-      sum(this.legs.slice(stretch.from), leg => leg.metres ?? Infinity) <
+      sumOf(this.legs.slice(stretch.from), leg => leg.metres ?? Infinity) <
         WANDER_M
     ) {
       this.pieces.pop();
@@ -239,7 +240,7 @@ export class Timeline {
       atS: endOf(leg) / 1000,
       seconds,
       travel: metres === null ? null : {metres, turnedDeg, lat, lon},
-      grossKg: kg && sum(kg, each => each),
+      grossKg: kg && sumOf(kg, each => each),
       errorKg,
       joined: this.joined,
       applying: this.applying,

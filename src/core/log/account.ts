@@ -1,5 +1,6 @@
 import type {Note} from '../records/types';
-import {lastOf, sum} from './arithmetic';
+import {sumOf} from '../collections';
+import {lastOf} from './arithmetic';
 import {timeOf} from './changes';
 import {endingOf, type Ending} from './ending';
 import type {LogMs} from './entries';
@@ -133,7 +134,7 @@ export function accountOf(parts: Parts): TankAccount {
   const weighedKg = startKgOf(
     parts,
     ending,
-    borneKg + fall.strayKg + sum(smallEarly, offer => offer.kg),
+    borneKg + fall.strayKg + sumOf(smallEarly, offer => offer.kg),
     notes,
   );
   const {loads, inStartKg, unseenKg} = fillsOf(parts, weighedKg ?? 0, notes);
@@ -163,8 +164,8 @@ export function accountOf(parts: Parts): TankAccount {
   const carried =
     start.carried?.loads.filter(load => load.tankIndex === tank) ?? [];
   const addedKg =
-    sum([...carried, ...loads], load => load.addedKg) +
-    sum(waiting, offer => offer.kg);
+    sumOf([...carried, ...loads], load => load.addedKg) +
+    sumOf(waiting, offer => offer.kg);
   const worked = fall.kg ? [...early, ...inField] : inField;
   return {
     startKg,
@@ -181,7 +182,7 @@ export function accountOf(parts: Parts): TankAccount {
       (start.carried?.unmeteredKg[tank] ?? 0) +
       Math.max(
         0,
-        sum(worked, change => blindKg(change, ground)),
+        sumOf(worked, change => blindKg(change, ground)),
       ),
     fallenKg: Math.round(clearFallKg(falling, MIN_FALL_KG.inField)),
     workFromAt: fall.kg && !parts.givenBack.length ? parts.fromAt : startAt,

@@ -1,4 +1,5 @@
-import {lastOf, sum} from './arithmetic';
+import {sumOf} from '../collections';
+import {lastOf} from './arithmetic';
 import type {Weight} from './changes';
 import type {LogMs, SaidOf, Span} from './entries';
 import {
@@ -27,7 +28,7 @@ export const sameFillKg = (kg: number): number =>
   Math.max(MIN_FILL_KG, 0.1 * Math.abs(kg));
 
 const leftOf = (changes: Explained[]): number =>
-  sum(changes, change => change.leftKg);
+  sumOf(changes, change => change.leftKg);
 
 /** The first of these taps after a moment. */
 const nextTap = (taps: Taps, after: LogMs, ...kinds: string[]): LogMs =>
@@ -38,7 +39,7 @@ export function loadsOf({tank, taps}: Hearing): Load[] {
   const takenBack = taps.all('takeBack').map(entry => entry.loadId);
   return taps.all('load').flatMap(said => {
     const parts = said.parts.filter(part => !takenBack.includes(part.id));
-    const saidKg = sum(parts, part => part.addedKg);
+    const saidKg = sumOf(parts, part => part.addedKg);
     const unsettled = {seenKg: 0, pendingKg: 0, unheard: false};
     return said.tank === tank && parts.length
       ? {said, parts, at: said.at, saidKg, ...unsettled}

@@ -1,14 +1,3 @@
-export function sum<Item>(
-  items: readonly Item[],
-  valueOf: (item: Item, index: number) => number,
-): number {
-  let total = 0;
-  for (let index = 0; index < items.length; index++) {
-    total += valueOf(items[index], index);
-  }
-  return total;
-}
-
 export const rounded = (value: number, digits: number): number =>
   Math.round(value * 10 ** digits) / 10 ** digits;
 

@@ -1,4 +1,5 @@
-import {lastOf, sum} from './arithmetic';
+import {sumOf} from '../collections';
+import {lastOf} from './arithmetic';
 import {sagShareAt, type Edge} from './edge';
 import type {Edges} from './Edges';
 import {endOf, type LogMs} from './entries';
@@ -200,7 +201,7 @@ export function historyOf(
     }
   });
   return joined(marks, tank, (fromAt, toAt) =>
-    sum(ground.legsIn(fromAt, toAt), leg => leg.metres ?? 0),
+    sumOf(ground.legsIn(fromAt, toAt), leg => leg.metres ?? 0),
   );
 }
 

@@ -1,4 +1,5 @@
-import {hazard, median, sum} from './arithmetic';
+import {sumOf} from '../collections';
+import {hazard, median} from './arithmetic';
 
 /** A tank's true weight at one moment under way. */
 export interface Edge {
@@ -63,7 +64,8 @@ const residualsOf = (points: Point[], line: Line): number[] =>
 
 /** The typical distance of points from their line. */
 export const misfitKg = (points: Point[]): number =>
-  sum(residualsOf(points, fitLine(points)), Math.abs) / points.length;
+  sumOf(residualsOf(points, fitLine(points)), kg => Math.abs(kg)) /
+  points.length;
 
 /** Leaves out ditches and potholes, which stand apart from their neighbours as a hill's dip does not. */
 function withoutJolts(points: Point[]): Point[] {
@@ -83,7 +85,7 @@ function withoutJolts(points: Point[]): Point[] {
 function hillsKg(residuals: number[]): number {
   const {length} = residuals;
   const shared = (lag: number): number =>
-    sum(residuals, (kg, index) => kg * (residuals[index + lag] ?? 0)) /
+    sumOf(residuals, (kg, index) => kg * (residuals[index + lag] ?? 0)) /
     (length - lag);
   const [all, near, far] = [shared(0), shared(1), shared(2)];
   const hillsKg2 = near + 0.5 * Math.max(0, near - far);
@@ -105,7 +107,7 @@ export function upperEdge(all: Point[], bounceKg: number): Edge {
   let line = fitLine(points);
   const residuals = residualsOf(points, line);
   const spreadKg = Math.sqrt(
-    (sum(residuals, kg => kg * kg) + 2 * bounceKg ** 2) / length,
+    (sumOf(residuals, kg => kg * kg) + 2 * bounceKg ** 2) / length,
   );
   // Where work begins and ends is known only to within a leg, and such a slip looks like a hill.
   const legKg = Math.max(
@@ -161,18 +163,18 @@ export function joinEdges(one: Edge, other: Edge): Edge {
 
 /** What a stop's reading is short of the true weight, as a share, given the edges that lead to it and from it. */
 export function sagShareAt(sides: {edge: Edge; readKg: number}[]): number {
-  const precision = sum(sides, ({edge}) => (edge.kg / edge.errorKg) ** 2);
+  const precision = sumOf(sides, ({edge}) => (edge.kg / edge.errorKg) ** 2);
   if (!precision || sides.some(side => side.readKg <= 0)) {
     return 0;
   }
   const seen =
-    sum(
+    sumOf(
       sides,
       ({edge, readKg}) => (edge.kg * (edge.kg - readKg)) / edge.errorKg ** 2,
     ) / precision;
   const error = 1 / Math.sqrt(precision);
   const usual =
-    sum(
+    sumOf(
       sides,
       ({edge}) => (edge.sagKg * Math.abs(edge.kg)) / edge.errorKg ** 2,
     ) / precision;

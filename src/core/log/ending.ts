@@ -1,4 +1,5 @@
-import {lastOf, sum} from './arithmetic';
+import {sumOf} from '../collections';
+import {lastOf} from './arithmetic';
 import {timeOf, type Weight} from './changes';
 import type {LogMs, Span} from './entries';
 import type {Explanation} from './explain';
@@ -29,7 +30,9 @@ export function weightAt(
 }
 
 export const visitorKgAt = ({changes}: Explanation, at: LogMs): number =>
-  sum(changes, change => (timeOf(change) <= at ? kgOf(change, 'visitor') : 0));
+  sumOf(changes, change =>
+    timeOf(change) <= at ? kgOf(change, 'visitor') : 0,
+  );
 
 /** A load is the session's if the weight changed before its end, or if it was recorded before Save. */
 export const endsWith = (load: Load, course: Course, tank: number): boolean =>
@@ -57,7 +60,7 @@ export function trailingKg(
   tank: number,
   worked: Span[],
 ): number {
-  return sum(change.shares, ({label, kg, load}) => {
+  return sumOf(change.shares, ({label, kg, load}) => {
     const own = load
       ? endsWith(load, course, tank)
       : label === 'zero'
@@ -86,7 +89,7 @@ export function endingOf(
     load => load.said.at >= course.startAt && endsWith(load, course, tank),
   );
   const last = lastOf(before);
-  const declinedKg = sum(before, change =>
+  const declinedKg = sumOf(before, change =>
     change.stopAt === last?.stopAt &&
     last.toAt - change.toAt < VISIT_MS &&
     change.place !== 'way' &&
@@ -95,16 +98,16 @@ export function endingOf(
       : 0,
   );
   // An unload that the scale has not seen by the next Apply came out earlier.
-  const toUnloadKg = sum(loads, ({pendingKg, said}) =>
+  const toUnloadKg = sumOf(loads, ({pendingKg, said}) =>
     pendingKg < 0 && !taps.between([said.at, at], 'apply') ? -pendingKg : 0,
   );
   const visitorKg = visitorKgAt(past, at);
   const typed = course.ends[tank]?.netKg;
-  const toFillKg = sum(loads, ({pendingKg, said}) =>
+  const toFillKg = sumOf(loads, ({pendingKg, said}) =>
     typed === undefined || said.at > at ? Math.max(0, pendingKg) : 0,
   );
   const heldKg = typed ?? weight.netKg - visitorKg - declinedKg;
-  const laterKg = sum(after, change =>
+  const laterKg = sumOf(after, change =>
     trailingKg(change, course, tank, worked),
   );
   return {

@@ -1,4 +1,4 @@
-import {sum} from './arithmetic';
+import {sumOf} from '../collections';
 import type {LogMs, Span, Verdict} from './entries';
 import {MIN_BAG_KG, type Explained} from './labels';
 import {looksLikePerson} from './visitors';
@@ -21,7 +21,7 @@ export interface Offer {
 }
 
 export const kgOf = (change: Explained, label: string): number =>
-  sum(change.shares, share => (share.label === label ? share.kg : 0));
+  sumOf(change.shares, share => (share.label === label ? share.kg : 0));
 
 export const spanOf = (changes: Explained[]): Span => [
   changes[0].fromAt,
@@ -44,7 +44,7 @@ export function offersIn(
   return [...groups.values()].flatMap((group): Offer[] => {
     const [first] = group;
     const {suspect, fromAt, grainKg} = first;
-    const kg = sum(group, change => kgOf(change, 'unknown'));
+    const kg = sumOf(group, change => kgOf(change, 'unknown'));
     const unseen = group.some(change => change.place === 'silence');
     const offer = {id: fromAt, tankIndex, span: spanOf(group), kg, unseen};
     if (suspect) {

@@ -1,4 +1,5 @@
-import {lastOf, sum} from './arithmetic';
+import {sumOf} from '../collections';
+import {lastOf} from './arithmetic';
 import {timeOf} from './changes';
 import {lastFieldSpans} from './ending';
 import type {LogMs, Span} from './entries';
@@ -94,7 +95,7 @@ export function partsOf(
 }
 
 export const productOf = (changes: Explained[]): number =>
-  -sum(changes, change => kgOf(change, 'product'));
+  -sumOf(changes, change => kgOf(change, 'product'));
 
 /** What fell in these changes, once that is beyond doubt. */
 export function clearFallKg(changes: Explained[], leastKg: number): number {

@@ -1,4 +1,4 @@
-import {sum} from './arithmetic';
+import {sumOf} from '../collections';
 import type {Ground} from './Ground';
 import {give, type Explained} from './labels';
 import type {Taps} from './Taps';
@@ -72,7 +72,7 @@ export function labelSilences(
 
     const kg = change.leftKg;
     const seconds = secondsOf(change);
-    const drivingS = sum(legs, leg => leg.seconds);
+    const drivingS = sumOf(legs, leg => leg.seconds);
     const underWay = [changes[index - 1], changes[index + 1]].some(
       other => other?.place === 'way' && other.heldS === 0,
     );

@@ -1,4 +1,5 @@
-import {lastOf, sum} from './arithmetic';
+import {sumOf} from '../collections';
+import {lastOf} from './arithmetic';
 import {trailingKg, visitorKgAt, weightAt, type Ending} from './ending';
 import type {SaidOf} from './entries';
 import type {Label} from './labels';
@@ -46,7 +47,7 @@ function weighedStartKg(
   const kg =
     baseKg +
     strayKg +
-    sum(
+    sumOf(
       forgotten,
       change =>
         change.kg -
@@ -80,8 +81,8 @@ export function startKgOf(
     change => change.toAt > (typed?.at ?? -Infinity),
   );
   const labelledKg = (label: Label): number =>
-    sum(since, change => kgOf(change, label));
-  const mendedKg = sum(late, change =>
+    sumOf(since, change => kgOf(change, label));
+  const mendedKg = sumOf(late, change =>
     change.toAt <= course.closeAt + MENDED_MS ? kgOf(change, 'zero') : 0,
   );
   return kg === null

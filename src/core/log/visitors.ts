@@ -1,4 +1,4 @@
-import {sum} from './arithmetic';
+import {sumOf} from '../collections';
 import {
   give,
   isRise,
@@ -167,7 +167,7 @@ export function labelVisitors(
           );
     const hostKg = Math.min(
       -leftKg,
-      sum(hosts, rise => rise.leftKg),
+      sumOf(hosts, rise => rise.leftKg),
     );
     give(change, 'visitor', -take(hosts, 'visitor', hostKg));
   });

@@ -1,4 +1,4 @@
-import {sum} from '../log/arithmetic';
+import {sumOf} from '../collections';
 import {MIN_FILL_KG} from '../log/labels';
 import type {Draft, TankAssignment} from '../records/types';
 import type {SessionRecords} from './records';
@@ -16,7 +16,7 @@ type Tank = Draft<TankAssignment>;
 const ALLOWANCES = ['drift', 'zero', 'declined', 'typedFill'];
 
 const allowanceKg = ({notes}: Tank): number =>
-  sum(notes ?? [], ({on, cause, kg}) =>
+  sumOf(notes ?? [], ({on, cause, kg}) =>
     on === 'start' && ALLOWANCES.includes(cause) ? kg : 0,
   );
 

@@ -1,4 +1,5 @@
-import {lastOf, median, sum} from '../log/arithmetic';
+import {sumOf} from '../collections';
+import {lastOf, median} from '../log/arithmetic';
 import {Edges} from '../log/Edges';
 import type {Leg, LogMs} from '../log/entries';
 import {MachineLog} from '../log/MachineLog';
@@ -52,7 +53,7 @@ const heldKgOf = (
   tanks.map(
     ({tankIndex, startKg}) =>
       (startKg ?? 0) +
-      sum(loads, load =>
+      sumOf(loads, load =>
         load.tankIndex === tankIndex && loadIds.includes(load.id)
           ? load.addedKg
           : 0,
@@ -64,8 +65,11 @@ function productShare(
   whole: SessionRecords,
   {endsKg, loadIds}: Pick<Cut, 'endsKg' | 'loadIds'>,
 ): number {
-  const usedKg = sum(heldKgOf(whole, loadIds), (kg, tank) => kg - endsKg[tank]);
-  const share = usedKg / sum(appliedKgOf(whole), kg => kg);
+  const usedKg = sumOf(
+    heldKgOf(whole, loadIds),
+    (kg, tank) => kg - endsKg[tank],
+  );
+  const share = usedKg / sumOf(appliedKgOf(whole), kg => kg);
   return Math.max(0, Math.min(1, share || 0));
 }
 
@@ -130,7 +134,7 @@ export function sampleCutter(
 
 /** Of a silence that the cut falls in, the product that had gone out by then. */
 function unheardKg({pasts, ground}: Books, tank: number, at: LogMs): number {
-  return sum(pasts[tank].changes, change => {
+  return sumOf(pasts[tank].changes, change => {
     const {place, fromAt, toAt} = change;
     if (place !== 'silence' || at <= fromAt || at >= toAt) {
       return 0;
@@ -200,7 +204,7 @@ export function logCutter(
         ? wholeStartKg
         : ending.kg +
             (wholeStartKg - startKg) -
-            sum(later, load => load.addedKg) -
+            sumOf(later, load => load.addedKg) -
             unheardKg(all, tank, logAt);
     });
     const loadIds = idsUntil(whole, at);

@@ -1,4 +1,5 @@
-import {lastOf, rounded, sum} from '../log/arithmetic';
+import {sumOf} from '../collections';
+import {lastOf, rounded} from '../log/arithmetic';
 import type {LogMs, PauseCause} from '../log/entries';
 import {MIN_FILL_KG} from '../log/labels';
 import type {Books} from '../log/reckon';
@@ -97,8 +98,8 @@ function flagsOf(
       (course.closeAt < course.finishAt ? 'settled' : 'accepted'),
   );
   const blind =
-    sum(tanks, tank => tank.unmeteredKg) >
-    PARTIAL_SHARE * sum(tanks, tank => tank.usedKg) + 5;
+    sumOf(tanks, tank => tank.unmeteredKg) >
+    PARTIAL_SHARE * sumOf(tanks, tank => tank.usedKg) + 5;
   const derived: [SessionFlag, boolean][] = [
     ['typedWeight', sources.includes('typed')],
     ['estimatedEnd', closing && sources.includes('accepted')],
@@ -163,7 +164,7 @@ export function recordsOf(
       guessed: 'both' as const,
       at,
     }));
-    const strayKg = sum(assumed, ({likely, kg}) =>
+    const strayKg = sumOf(assumed, ({likely, kg}) =>
       likely === 'zeroMoved' || likely === 'notAFill' ? kg : 0,
     );
     for (const load of [...account.loads, ...bags]) {
@@ -176,7 +177,7 @@ export function recordsOf(
     }
     // Kept out of a discarded session's end weight, its offers come up again in the next.
     const offeredKg =
-      closing === 'discarded' ? sum(open, offer => offer.kg) : 0;
+      closing === 'discarded' ? sumOf(open, offer => offer.kg) : 0;
     const fills = account.loads.filter(load => load.addedKg > 0);
     return {
       ...tank,

@@ -1,4 +1,5 @@
-import {lastOf, rounded, sum} from '../log/arithmetic';
+import {sumOf} from '../collections';
+import {lastOf, rounded} from '../log/arithmetic';
 import {MAX_NOTES, MAX_PAUSES, TABLES} from '../records/tables';
 import type {EpochMs, Note, PauseSpan, SessionFlag} from '../records/types';
 import {measuredValues} from './correction';
@@ -181,9 +182,9 @@ export function joined(parts: Parts, fieldId: string): SessionRecords {
       previousId,
       lat,
       lon,
-      measuredAreaHa: sum(sessions, each => each.measuredAreaHa ?? 0) || null,
+      measuredAreaHa: sumOf(sessions, each => each.measuredAreaHa ?? 0) || null,
       typedAreaHa: typed
-        ? sum(sessions, each => each.typedAreaHa ?? each.measuredAreaHa!)
+        ? sumOf(sessions, each => each.typedAreaHa ?? each.measuredAreaHa!)
         : null,
       flags: [...new Set(sessions.flatMap(each => each.flags))],
       pauses: joinedPauses(parts, second.session.startedAt),

@@ -1,4 +1,5 @@
-import {lastOf, sum} from '../log/arithmetic';
+import {sumOf} from '../collections';
+import {lastOf} from '../log/arithmetic';
 import type {EndSource, PauseCause} from '../log/entries';
 import {MIN_FILL_KG} from '../log/labels';
 import type {Offer} from '../log/offers';
@@ -156,7 +157,7 @@ export function adviceOf({
   // The books are made up only now and then. Work since then has gone at the rate of the work before it.
   const {workedM} = weigher.log.timeline.work;
   const aheadM = applying
-    ? sum(workedM.slice(ground.workedBeforeM.length - 1), metres => metres)
+    ? sumOf(workedM.slice(ground.workedBeforeM.length - 1), metres => metres)
     : 0;
   return meters.advise({
     tanks: books.tanks.map(({ending, usedKg}, tank) => {
@@ -233,7 +234,7 @@ function tankView(
       ending?.weight.given && !weigher.scaleLive
         ? ending.kg + toUnloadKg
         : null,
-    addedKg: sum(records.loads, load =>
+    addedKg: sumOf(records.loads, load =>
       load.tankIndex === index && !load.deleted ? load.addedKg : 0,
     ),
     unseenKg: unseenKg > MIN_FILL_KG ? unseenKg : 0,
@@ -264,7 +265,7 @@ export function sessionView(live: LiveSession): SessionView {
   const {state, finishing, pausedBy, spells} = standing;
   const {startAt, start} = books.course;
   const {now} = weigher;
-  const applyingMs = sum(
+  const applyingMs = sumOf(
     spells,
     spell => Math.min(now, spell.toAt) - Math.max(startAt, spell.fromAt),
   );

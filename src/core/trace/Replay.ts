@@ -1,6 +1,6 @@
 import {SequenceGate} from '../frames/SequenceGate';
 import {IndicatorReader} from '../indicators/IndicatorReader';
-import {sum} from '../log/arithmetic';
+import {sumOf} from '../collections';
 import type {Books} from '../log/reckon';
 import type {MonotonicMs} from '../ports/common';
 import {tankTotal, withAddedKg} from '../session/totals';
@@ -138,12 +138,12 @@ export class Replay {
     }));
     return {
       appliedKg: setup.tanks.map((_, tank) =>
-        sum(sessions, session => session.appliedKg[tank]),
+        sumOf(sessions, session => session.appliedKg[tank]),
       ),
       fills: saved.flatMap(({loads}) =>
         loads.map(load => ({tank: load.tankIndex, kg: load.addedKg})),
       ),
-      areaHa: sum(sessions, session => session.areaHa ?? 0) || null,
+      areaHa: sumOf(sessions, session => session.areaHa ?? 0) || null,
       autoPauses,
       sessions,
       rates,

@@ -1,4 +1,4 @@
-import {sum} from '../../core/log/arithmetic';
+import {sumOf} from '../../core/collections';
 import {areaUnitOf, formatIn, formatWeight, type Units} from '../../core/units';
 import type {SessionNames} from './useSessionNames';
 
@@ -9,7 +9,7 @@ export function amountWords(
   units: Units,
 ): string {
   const amounts = [...new Set(products)].map(product => {
-    const kg = sum(appliedKg, (each, tank) =>
+    const kg = sumOf(appliedKg, (each, tank) =>
       products[tank] === product ? each : 0,
     );
     return formatWeight(kg, units, product).text;

@@ -1,4 +1,4 @@
-import {sum} from '../../core/log/arithmetic';
+import {sumOf} from '../../core/collections';
 import type {Draft, LoadEvent, TankAssignment} from '../../core/records/types';
 import type {Legacy} from '../../core/session/opening';
 import type {SessionRecords} from '../../core/session/records';
@@ -36,7 +36,7 @@ function weightsOf({
   const floorKg = balance.floorKg - zeroKg;
   const topKg = (balance.topKg ?? balance.floorKg) - zeroKg;
   return [
-    floorKg + expectedKg - sum(offers, offer => offer.kg),
+    floorKg + expectedKg - sumOf(offers, offer => offer.kg),
     Math.max(topKg, floorKg + expectedKg),
     ...(end?.source === 'typed'
       ? [end.kg + (end.absolute ? 0 : topKg + balance.drainedKg)]
@@ -78,7 +78,7 @@ export async function readLegacy(
       : [
           since.reduce(
             (kg, sample) => Math.min(kg, sample.kg),
-            startKg + sum(fills, load => load.addedKg),
+            startKg + sumOf(fills, load => load.addedKg),
           ),
         ];
   });
