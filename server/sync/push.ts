@@ -49,7 +49,6 @@ async function mergePage(
   entries: WireEntry[],
   rows: Stored[],
   now: EpochMs,
-  all: boolean,
 ): Promise<{changed: Stored[]; addedBytes: number; winners: Stored[]}> {
   const stored = new Map(rows.map(row => [keyOf(row.tableName, row.id), row]));
   const changed = new Map<string, Stored>();
@@ -115,7 +114,6 @@ export async function push(
     entries,
     rows,
     backend.now(),
-    all,
   );
 
   const head = await store.transaction().execute(async transaction => {
@@ -143,6 +141,7 @@ export async function push(
       typeof message === 'string' ? [{index, message}] : [],
     ),
     more: lanesBehind(next, head).length > 0,
+    ...(all && {now: new Date(backend.now()).toISOString()}),
   };
   const taken = await pacedMap(winners, row => entryJson(row, all));
   return `{"winners":[${taken}],${JSON.stringify(rest).slice(1)}`;

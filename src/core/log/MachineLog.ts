@@ -8,6 +8,7 @@ import {
   placed,
   recordOf,
   shiftsOf,
+  STEERING,
   type Moment,
   type Page,
   type Shifts,
@@ -22,8 +23,6 @@ const SILENCE_MS = 6000;
 export interface Owner {
   equipmentId: string;
   deviceId: string;
-  /** Of the server's, if that is known. */
-  clockAheadMs?: number | null;
   newId(): string;
 }
 
@@ -39,6 +38,10 @@ export class MachineLog {
   timeline = new Timeline(null);
   /** Whether the anchor had to stand in for the end of the last session. */
   anchored = false;
+  /** How far this phone's clock is ahead of the server's, if that is known. */
+  clockAheadMs?: number;
+  /** Other phones' pages have been read since the open one began. */
+  private informed = false;
   private pages: Page[] = [];
   private shifts: Shifts = new Map();
   private open: Page | null = null;
@@ -86,6 +89,7 @@ export class MachineLog {
           page.fromAt >= anchor!.at,
       )
       .sort((a, b) => a.seq - b.seq);
+    this.informed = this.pages.length > this.own.length;
     this.shifts = shiftsOf(this.pages);
     const entries = mergePages(this.pages, this.shifts);
     this.timeline = new Timeline(widthM);
@@ -137,7 +141,7 @@ export class MachineLog {
 
   /** What follows goes on a new page, by another clock. */
   turnPage(): void {
-    this.boot = this.owner.clockAheadMs = undefined;
+    this.boot = this.clockAheadMs = undefined;
     this.open = null;
   }
 
@@ -198,11 +202,13 @@ export class MachineLog {
       open &&
       open.entries.length < PAGE_ENTRIES &&
       entry.kind !== 'heard' &&
-      !(hearing && silent)
+      !(hearing && silent) &&
+      !(this.informed && STEERING.includes(entry.kind))
     ) {
       return open;
     }
     this.open = null;
+    this.informed = false;
     const at = Math.round(entry.at);
     const shiftMs = this.shiftFor(at);
     const [other] = pages
@@ -218,7 +224,7 @@ export class MachineLog {
       toAt: at,
       follows: other ? {page: other.id, at: other.toAt} : null,
       boot: this.boot,
-      clockAheadMs: owner.clockAheadMs ?? undefined,
+      clockAheadMs: this.clockAheadMs,
       // Each page can be read without those before it.
       entries:
         this.scale && entry.kind !== 'scale' ? [{...this.scale, at}] : [],

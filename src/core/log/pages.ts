@@ -192,32 +192,37 @@ export function placed(
   return (shiftMs ? {...entry, at} : entry) as Entry;
 }
 
-const HOLDERS_TAPS = ['apply', 'pause', 'finish', 'reopen', 'end', 'close'];
+export const STEERING = ['apply', 'finish', 'reopen', 'end', 'close'];
 
 /**
  * Every phone's entries in one order. A phone that has been relieved still weighs and answers, but no longer
- * steers, unless the scale has heard it since: then it is back in the cab, whatever it knew.
+ * steers. It does again once the scale has heard it, since it is then back in the cab, or once it has read of its
+ * relief, since it would have let go had the session not stayed its own.
  */
 export function mergePages(pages: Page[], shifts: Shifts): Entry[] {
   const latest = new Map<string, LogMs>();
   const all = [...pages]
     .sort((a, b) => a.seq - b.seq)
-    .flatMap(({id, deviceId, entries}) =>
+    .flatMap(({id, deviceId, follows, entries}) =>
       entries.map(stored => {
         const entry = placed(stored, shifts.get(id)!, shifts);
         const rank = Math.max(entry.at, latest.get(deviceId) ?? -Infinity);
         latest.set(deviceId, rank);
-        return {entry, deviceId, rank};
+        const knewAt = follows
+          ? follows.at + (shifts.get(follows.page) ?? NaN)
+          : NaN;
+        return {entry, deviceId, rank, knewAt};
       }),
     );
   if (latest.size > 1) {
     all.sort((a, b) => a.rank - b.rank);
   }
   let holder: string | null = null;
+  let heldAt = Infinity;
   const heardSince = new Set<string>();
   const scales = new Map<string, Entry>();
   let hearer: string | null = null;
-  return all.flatMap(({entry, deviceId}): Entry[] => {
+  return all.flatMap(({entry, deviceId, knewAt}): Entry[] => {
     if (entry.kind === 'close' && entry.late) {
       return [];
     }
@@ -228,8 +233,10 @@ export function mergePages(pages: Page[], shifts: Shifts): Entry[] {
       entry.kind === 'pause'
         ? entry.cause === 'takenOver'
         : entry.kind === 'start' ||
-          (HOLDERS_TAPS.includes(entry.kind) && heardSince.has(deviceId))
+          (STEERING.includes(entry.kind) &&
+            (heardSince.has(deviceId) || knewAt >= heldAt))
     ) {
+      heldAt = holder === deviceId ? heldAt : entry.at;
       holder = deviceId;
       heardSince.clear();
     } else if (entry.kind === 'scale') {
@@ -240,7 +247,8 @@ export function mergePages(pages: Page[], shifts: Shifts): Entry[] {
       return scales.has(deviceId) ? [scales.get(deviceId)!, entry] : [entry];
     }
     const steers =
-      HOLDERS_TAPS.includes(entry.kind) || (entry.kind === 'leg' && !entry.kg);
+      [...STEERING, 'pause'].includes(entry.kind) ||
+      (entry.kind === 'leg' && !entry.kg);
     return steers && deviceId !== (holder ?? deviceId) ? [] : [entry];
   });
 }

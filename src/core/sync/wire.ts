@@ -32,6 +32,7 @@ export interface PushReply {
   winners: WireEntry[];
   /** False when a pull with this cursor would bring nothing. */
   more: boolean;
+  now?: string;
 }
 
 export interface PullReply {

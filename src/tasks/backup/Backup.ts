@@ -20,6 +20,7 @@ export interface BackupState extends Waiting {
   problem: string | null;
 }
 
+export const CLOCK_AHEAD = 'backup.clockAheadMs';
 const LAST_SUCCESS = 'backup.lastSuccessAt';
 /** Samples and other phones' changes wait for this, so that the radio can sleep in between. */
 const ROUTINE_MS = 120_000;
@@ -130,7 +131,10 @@ export class Backup {
       await this.exchange.run();
       const lastSuccessAt = devices.clock.wallMs();
       await database.commit(
-        [localStateStatement(LAST_SUCCESS, lastSuccessAt)],
+        [
+          localStateStatement(LAST_SUCCESS, lastSuccessAt),
+          localStateStatement(CLOCK_AHEAD, this.exchange.clockAheadMs),
+        ],
         {tables: [], origin: 'sync'},
       );
       this.onCaughtUp();

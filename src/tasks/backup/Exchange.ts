@@ -20,8 +20,6 @@ import {PageCalls} from './PageCalls';
 
 const CURSOR = 'backup.cursor';
 export const RESTORING = 'backup.restoring';
-/** How far this phone's clock was ahead of the server's, when it last had news. */
-export const CLOCK_AHEAD = 'backup.clockAheadMs';
 const SERVER_RESTORED = 409;
 
 export interface Restoring {
@@ -49,6 +47,8 @@ async function bothEnded<Result>(
  * while the server works on the next call. A reply that is never saved is only asked for again.
  */
 export class Exchange {
+  /** How far this phone's clock was ahead of the server's at the last reply. */
+  clockAheadMs: number | null = null;
   private readonly calls: PageCalls;
   private cursor = '';
   /** The server may have records that this phone has not. */
@@ -161,7 +161,7 @@ export class Exchange {
 
   private async pull(count: boolean): Promise<void> {
     const since = this.cursor;
-    const {records, cursor, more, remaining, now} = await this.call<PullReply>(
+    const {records, cursor, more, remaining} = await this.call<PullReply>(
       'GET',
       `/sync/pull?all=true&since=${since}&limit=${this.calls.pageRecords}&count=${count}`,
     );
@@ -174,9 +174,7 @@ export class Exchange {
     this.progress.onReceived(restoring);
     if (cursor !== since) {
       const progress = localStateStatement(RESTORING, restoring);
-      const aheadMs = now ? this.now() - Date.parse(now) : null;
-      const clock = localStateStatement(CLOCK_AHEAD, aheadMs);
-      this.saveReply = () => this.save([progress, clock], records, cursor);
+      this.saveReply = () => this.save([progress], records, cursor);
     }
   }
 
@@ -187,6 +185,7 @@ export class Exchange {
     const reply = await bothEnded(this.saveLastReply(), answer);
     this.cursor = reply.cursor;
     this.behind = reply.more;
+    this.clockAheadMs = reply.now ? this.now() - Date.parse(reply.now) : null;
     return reply;
   }
 

@@ -7,6 +7,7 @@ import type {SessionRecords} from '../../core/session/records';
 import type {Commit} from '../../database/Database';
 import {lastArrival, readPages} from '../../database/log';
 import {readSession} from '../../database/sessions';
+import {CLOCK_AHEAD} from '../backup/Backup';
 import {oneAtATime} from '../oneAtATime';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import {openSessions} from '../scale/selection';
@@ -48,6 +49,8 @@ export class Attendant {
         news.forEach(table => this.changed.add(table));
         if (news.length) {
           void catchUp();
+        } else if (origin === 'sync' && !tables.length) {
+          this.noteClock().catch(() => {});
         }
       }),
     ];
@@ -128,6 +131,7 @@ export class Attendant {
       );
       recording.start();
       this.recording = recording;
+      await this.noteClock();
       if (open) {
         await this.resume(
           recording,
@@ -160,6 +164,22 @@ export class Attendant {
     }
     await recording.act(() => {});
     this.tellIfOvertaken(recording);
+  }
+
+  /** Each backup measures the phone's date against the server's. The log keeps the date that it began with. */
+  private async noteClock(): Promise<void> {
+    const {
+      database,
+      devices: {clock},
+    } = this.workspace;
+    const aheadMs = await database.localState<number>(CLOCK_AHEAD);
+    const weigher = this.recording?.weigher;
+    if (weigher && aheadMs !== null) {
+      weigher.log.clockAheadMs =
+        aheadMs +
+        weigher.dateAt(clock.monotonicMs()) -
+        Math.round(clock.wallMs());
+    }
   }
 
   /** Most of what arrives is of other machines, and reading a day's log anew is slow. */

@@ -4,7 +4,6 @@ import {Weigher} from '../../core/session/Weigher';
 import {lastPageSeq, readPages} from '../../database/log';
 import {lastSessionOf, readSession} from '../../database/sessions';
 import type {Database} from '../../database/Database';
-import {CLOCK_AHEAD} from '../backup/Exchange';
 import type {Workspace} from '../Workspace';
 
 /** The session that an open one follows, or with none open, the machine's last. */
@@ -34,12 +33,10 @@ export async function readWeigher(
     lastSeq: await lastPageSeq(database, equipment.id, deviceId),
     openSince: open?.startedAt ?? null,
   };
-  const clockAheadMs = await database.localState<number>(CLOCK_AHEAD);
   return new Weigher(
     {
       equipmentId: equipment.id,
       deviceId,
-      clockAheadMs,
       newId: () => devices.newId(),
     },
     memory,
