@@ -93,6 +93,12 @@ export function reaccounted(
   if (books.course.closeAt === Infinity || recut) {
     return null;
   }
+  // Nobody was asked about a fall that only now looks like a moved zero, so it stays product, as it was saved.
+  for (const tank of books.tanks) {
+    tank.offers = tank.offers.filter(
+      ({likely, kg}) => likely !== 'zeroMoved' || kg > 0,
+    );
+  }
   const plan = {
     widthM: equipment.widthM,
     fieldHa: 0,
