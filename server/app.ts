@@ -9,6 +9,7 @@ import type {Backend} from './Backend';
 import {Refusal} from './Refusal';
 import {sharingRoutes} from './sharing/routes';
 import {syncRoutes} from './sync/routes';
+import {drainUnreadBodiesSlowly} from './unreadBodies';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 /** SQLite's and PostgreSQL's codes for a write that found no room. */
@@ -64,6 +65,7 @@ export function buildApp(
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('Cache-Control', 'no-store');
   });
+  drainUnreadBodiesSlowly(app);
   app.addHook('onClose', () => backend.store.destroy());
 
   app.get('/health', async () => {

@@ -1,3 +1,4 @@
+import {once} from 'events';
 import {sql} from 'kysely';
 import {connect} from 'net';
 import {spawnServer} from '../../bench/support/serverProcess';
@@ -19,6 +20,17 @@ const tally = replies =>
     (counts, {status}) => ({...counts, [status]: (counts[status] ?? 0) + 1}),
     {},
   );
+
+/** Sends a push's headers and its first byte. */
+function beginUpload(url, {token}, bytes) {
+  const upload = connect(new URL(url).port, '127.0.0.1');
+  upload.write(
+    `POST /sync/push HTTP/1.1\r\nHost: farm\r\nAuthorization: Bearer ${token}\r\n` +
+      `Content-Type: application/json\r\nContent-Length: ${bytes}\r\n\r\n{`,
+  );
+  afterThisTest(() => upload.destroy());
+  return upload.setEncoding('utf8').on('error', () => {});
+}
 
 /** Each makes the database answer a write as it does when its disk is full, or stop doing so. */
 const DISKS = {
@@ -131,18 +143,47 @@ describe.each(ENGINES)('limits on %s', engine => {
     expect(reply.statusCode).toBe(415);
   });
 
+  test('uploads past 24 MiB for an account, or 96 for an address, are refused before their bodies come', async () => {
+    const MIB = 1024 * 1024;
+    const server = await openServer(engine);
+    const url = await server.app.listen({port: 0, host: '127.0.0.1'});
+    const [first, ...others] = await Promise.all(
+      many(5, name => server.signUp(`${name}@example.com`)),
+    );
+    const refusedOf = async (client, count) => {
+      const uploads = many(count, () => beginUpload(url, client, 4 * MIB));
+      const [upload, text] = await Promise.race(
+        uploads.map(async each => [each, ...(await once(each, 'data'))]),
+      );
+      return {uploads, upload, text};
+    };
+
+    const {uploads, upload, text} = await refusedOf(first, 7);
+    expect(text).toMatch(/^HTTP\/1.1 429.*from this account at once/s);
+    expect((await others[0].push([sample('s')])).status).toBe(200);
+
+    // The sender is not cut off: it can finish, and use the connection again.
+    upload.write(' '.repeat(4 * MIB - 1));
+    upload.write('GET /health HTTP/1.1\r\nHost: farm\r\n\r\n');
+    expect((await once(upload, 'data'))[0]).toMatch(/^HTTP\/1.1 200/);
+
+    for (const client of others.slice(0, 3)) {
+      await refusedOf(client, 7);
+    }
+    expect((await refusedOf(others[3], 1)).text).toMatch(
+      /^HTTP\/1.1 429.*from your address at once/s,
+    );
+
+    uploads.forEach(each => each.destroy());
+    const phone = clientOf(fetch, url, first.token);
+    while ((await phone.push([sample('s')])).status !== 200) {}
+  });
+
   test('an account holds 50 uploads open at most, and SIGTERM does not wait for them', async () => {
     const server = await spawnServer(envFor(await newLocation(engine)));
     afterThisTest(() => server.stop('SIGKILL'));
     const client = await clientOf(fetch, server.url).signUp();
-    const uploads = many(60, () => {
-      const upload = connect(new URL(server.url).port, '127.0.0.1');
-      upload.write(
-        `POST /sync/push HTTP/1.1\r\nHost: farm\r\nAuthorization: Bearer ${client.token}\r\n` +
-          'Content-Type: application/json\r\nContent-Length: 100\r\n\r\n{',
-      );
-      return upload.on('error', () => {});
-    });
+    const uploads = many(60, () => beginUpload(server.url, client, 100));
     const pullUntil = async status => {
       while ((await client.pull()).status !== status) {}
     };

@@ -1,19 +1,21 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-import {finished} from 'node:stream';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {z} from 'zod';
 import {MAX_PAGE_RECORDS} from '../../src/core/sync/wire';
 import {signedIn} from '../accounts/tokens';
 import type {Backend} from '../Backend';
+import {addressOf} from '../limits';
 import {parseRequest, Refusal} from '../Refusal';
 import {Turns} from '../Turns';
 import {readCursor} from './cursor';
+import {OpenCalls} from './OpenCalls';
 import {pull} from './pull';
 import {push} from './push';
 
 const PUSH_LIMIT_BYTES = 4 * 1024 * 1024;
-/** A phone makes one at a time. */
-const MAX_WAITING_CALLS = 50;
+/** A phone makes one call at a time, of about 1 MiB at most. */
+const OPEN_PER_ACCOUNT = {calls: 50, mib: 24};
+const OPEN_PER_ADDRESS = {calls: 500, mib: 96};
 const MAX_REST_MS = 100;
 
 const pushBody = z.object({
@@ -42,8 +44,14 @@ function parseJson(body: unknown): unknown {
   }
 }
 
+/** A body of unknown length counts as the largest. A larger one is refused unread. */
+const announcedBytes = ({headers}: FastifyRequest): number =>
+  headers['transfer-encoding']
+    ? PUSH_LIMIT_BYTES
+    : Math.min(Number(headers['content-length'] ?? 0), PUSH_LIMIT_BYTES);
+
 export function syncRoutes(app: FastifyInstance, backend: Backend): void {
-  const turns = new Turns(MAX_WAITING_CALLS, 'backup calls');
+  const turns = new Turns(OPEN_PER_ACCOUNT.calls, 'backup calls');
   function inTurn(
     {caller, socket}: FastifyRequest,
     work: () => Promise<string>,
@@ -60,8 +68,8 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
       socket,
     );
   }
-  /** Counted before their bodies are read, as a stalled one holds what it has sent. */
-  const openCalls = new Map<string, Set<object>>();
+  const ofAccount = new OpenCalls(OPEN_PER_ACCOUNT, 'this account');
+  const ofAddress = new OpenCalls(OPEN_PER_ADDRESS, 'your address');
 
   app.register(async sync => {
     // A push waits for its turn as bytes, which take no heap.
@@ -71,16 +79,11 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
       (_request, bytes, done) => done(null, bytes),
     );
 
-    sync.addHook('preParsing', async ({caller: {userId}}, {raw}) => {
-      const open = openCalls.get(userId) ?? new Set();
-      if (open.size >= MAX_WAITING_CALLS) {
-        throw turns.refusal();
-      }
-      openCalls.set(userId, open.add(raw));
-      finished(
-        raw,
-        () => open.delete(raw) && !open.size && openCalls.delete(userId),
-      );
+    // Before the body is read, as a stalled or waiting one holds what it has sent.
+    sync.addHook('preParsing', async (request, {raw: reply}) => {
+      const bytes = announcedBytes(request);
+      ofAccount.admit(request.caller.userId, bytes, reply);
+      ofAddress.admit(addressOf(request), bytes, reply);
     });
 
     sync.post(
