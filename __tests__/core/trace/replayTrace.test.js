@@ -1,5 +1,6 @@
+import {Day} from '../../../bench/support/days/Day';
 import {Machine} from '../../../demo/rig/Machine';
-import {replayTrace} from '../../../src/core/trace/replayTrace';
+import {replayTrace, TracePlayer} from '../../../src/core/trace/replayTrace';
 
 const textOf = lines =>
   lines
@@ -79,6 +80,106 @@ describe('a simulated day', () => {
     const text = textOf(recordDay('planter', 5).lines);
     const saved = `\uFEFF${text.replaceAll('\n', ' \r\n\r\n')}\r\n`;
     expect(replayTrace(saved)).toEqual(replayTrace(text));
+  });
+});
+
+describe('a day of two fields', () => {
+  /** The app is killed and started again in the first field, which ends with a road. */
+  function recordTwoFields(preset) {
+    const day = new Day(preset, 2);
+    const {machine} = day;
+    machine.calm = true;
+    const truths = [true, false].map(relaunches => {
+      machine.resetTruth();
+      day.wait(20);
+      const fromT = machine.nowMs;
+      day.tap('start');
+      day.pour(0, 200);
+      day.tap('apply');
+      day.drive(120);
+      if (relaunches) {
+        day.tap('relaunch');
+        day.drive(10);
+        day.tap('apply');
+      }
+      day.drive(120);
+      day.stop();
+      day.tap('finish');
+      const truth = {fromT, toT: machine.nowMs, ...machine.truth};
+      day.wait(machine.driveToField(300));
+      return truth;
+    });
+    const lines = day.events.map(({bytes, ...event}) =>
+      bytes ? {...event, hex: Buffer.from(bytes).toString('hex')} : event,
+    );
+    return {text: textOf([{type: 'setup', ...day.setup}, ...lines]), truths};
+  }
+
+  test.each([
+    ['frames', 'drill'],
+    ["an indicator's bytes", 'indicator'],
+  ])('from %s gives a session for each, through a relaunch', (_, preset) => {
+    const {text, truths} = recordTwoFields(preset);
+    const {sessions, appliedKg, areaHa, fills} = replayTrace(text);
+    // An indicator's step is 2.3 kg.
+    const near = kg => expect.closeTo(kg, -0.7);
+
+    expect(sessions).toEqual(
+      truths.map(truth => ({
+        fromT: truth.fromT,
+        toT: expect.closeTo(truth.toT, -1),
+        appliedKg: truth.appliedKg.map(near),
+        areaHa: expect.closeTo(truth.areaHa, 1),
+      })),
+    );
+    expect(fills).toEqual(truths.map(() => ({tank: 0, kg: near(200)})));
+    const [first, second] = sessions;
+    expect(appliedKg[1]).toBeCloseTo(first.appliedKg[1] + second.appliedKg[1]);
+    expect(areaHa).toBeCloseTo(first.areaHa + second.areaHa);
+  });
+});
+
+describe('a trace that asks for much', () => {
+  const WEEK_MS = 7 * 86_400_000;
+  const frame = (t, seq) => ({t, type: 'frame', seq, raw: [900], stable: true});
+  const tap = (t, button) => ({t, type: 'tap', button});
+  const times = (count, make) =>
+    Array.from({length: count}, (_, n) => make(n)).flat();
+  const opening = [
+    {type: 'setup', tanks: [{product: 'Corn', tareKg: 200, factor: 1}]},
+    ...times(25, n => frame(200 * n, n)),
+    tap(5000, 'start'),
+    tap(5000, 'apply'),
+  ];
+
+  test('passes over gaps of nearly a week', () => {
+    const gaps = times(50, n => frame((n + 1) * (WEEK_MS - 1), 25 + n));
+    const {appliedKg, autoPauses, rates} = replayTrace(
+      textOf([...opening, ...gaps, tap(50 * WEEK_MS, 'finish')]),
+    );
+    expect(appliedKg).toEqual([0]);
+    expect(autoPauses).toHaveLength(1);
+    expect(rates.length).toBeLessThan(5);
+  });
+
+  test.each([
+    ['"t" must be a number of milliseconds, up to 1e14', [tap(1e20, 'finish')]],
+    ['over 200 weights a second', times(5100, n => frame(5000, 25 + n))],
+    ['50 relaunches', times(51, () => tap(5000, 'relaunch'))],
+    [
+      'one field has over 600 taps',
+      times(310, () => [tap(5000, 'pause'), tap(5000, 'apply')]),
+    ],
+  ])('is refused: %s', (message, lines) => {
+    expect(() => replayTrace(textOf([...opening, ...lines]))).toThrow(message);
+  });
+
+  test('counts empty lines, and refuses an endless one before it ends', () => {
+    const player = new TracePlayer();
+    player.add('\r\n'.repeat(50_000) + '\r');
+    expect(() => player.add('\n' + 'x'.repeat(20_000))).toThrow(
+      'Line 50002: the line is over 10000 characters long',
+    );
   });
 });
 

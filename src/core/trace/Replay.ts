@@ -9,12 +9,10 @@ import type {TimedFrame} from '../weighing/readings';
 import {ScaleReader} from '../weighing/ScaleReader';
 import {Operator} from './Operator';
 import type {TraceEvent, TraceSetup} from './readTrace';
+import {TICKED_MS, TraceLimits} from './TraceLimits';
 
 const TICK_MS = 1000;
 const RATE_INTERVAL_MS = 5000;
-/** With no line for this long, nothing more happens until the next. It bounds the work that one line can ask for. */
-const TICKED_MS = 15_000;
-const MAX_GAP_MS = 7 * 24 * 3_600_000;
 
 export interface ReplayResult {
   appliedKg: number[];
@@ -38,6 +36,7 @@ export interface ReplayResult {
 
 /** Plays a recorded day to the app's own weighing. */
 export class Replay {
+  private readonly limits = new TraceLimits();
   private gate = new SequenceGate();
   private indicator: IndicatorReader;
   private reader: ScaleReader;
@@ -62,9 +61,7 @@ export class Replay {
   add(event: TraceEvent): void {
     // A line that is out of order in the file is taken as it arrives.
     const nowMs = Math.max(event.t, this.nowMs);
-    if (this.operator && nowMs - this.nowMs > MAX_GAP_MS) {
-      throw new Error('"t" is more than a week after the line before');
-    }
+    this.limits.pass(this.operator ? nowMs - this.nowMs : 0);
     const operator = (this.operator ??= new Operator(
       this.setup,
       (this.nowMs = nowMs),
@@ -104,6 +101,7 @@ export class Replay {
         });
       }
     } else {
+      this.limits.tap(event.button, operator.weigher.log.timeline.said.length);
       operator.weigher.nowMs = nowMs;
       operator.tap(event);
       if (event.button === 'relaunch') {
@@ -157,6 +155,7 @@ export class Replay {
         `the indicator gives ${frame.raw.length} weight for ${length} tanks`,
       );
     }
+    this.limits.weigh();
     this.watchForPause(operator, frame.atMs);
     operator.listener.addReading(
       this.reader.add({...frame, raw: frame.raw.slice(0, length)}),

@@ -20,6 +20,8 @@ export interface TraceSetup {
 const BUTTONS = ['start', 'apply', 'pause', 'finish', 'relaunch'] as const;
 /** The year 5138, in milliseconds. */
 const MAX_T = 1e14;
+/** The result repeats it every 5 s. */
+const MAX_PRODUCT_LENGTH = 200;
 
 export interface TraceTap {
   type: 'tap';
@@ -92,7 +94,11 @@ export function readSetup(line: string): TraceSetup {
   );
   const readTank = (tank: Fields | null): Fields => {
     const {product, targetKgPerHa = null, tareKg, factor} = tank ?? {};
-    expect(typeof product === 'string', 'product', 'text');
+    expect(
+      typeof product === 'string' && product.length <= MAX_PRODUCT_LENGTH,
+      'product',
+      `text of up to ${MAX_PRODUCT_LENGTH} characters`,
+    );
     expect(
       isPositiveOrNull(targetKgPerHa),
       'targetKgPerHa',
