@@ -68,6 +68,9 @@ function chainOf(pages: Page[]): Chain {
   const runs = new Map<number, LogMs>();
   let [nextAt, backMs] = [Infinity, 0];
   const latestFirst = [...pages].sort((a, b) => b.seq - a.seq);
+  const latestAheadMs = latestFirst.find(
+    page => page.clockAheadMs !== undefined,
+  )?.clockAheadMs;
   return {
     aheadMs: 0,
     runs,
@@ -79,7 +82,11 @@ function chainOf(pages: Page[]): Chain {
       backMs =
         toAt + backMs - nextAt > CLOCK_CHANGE_MS ? nextAt - toAt : backMs;
       nextAt = fromAt + backMs;
-      if (boot) {
+      // A run heard only before the clock was last set says nothing of it now.
+      const sameClock =
+        latestAheadMs === undefined ||
+        Math.abs((page.clockAheadMs ?? NaN) - latestAheadMs) < RUN_SLACK_MS;
+      if (boot && sameClock) {
         runs.set(boot.id, boot.at + backMs);
       }
       return {page, backMs};
