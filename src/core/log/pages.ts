@@ -76,16 +76,21 @@ function chainOf(pages: Page[]): Chain {
     runs,
     pages: latestFirst.map(page => {
       const {boot, fromAt, toAt} = page;
-      const byScaleMs =
-        boot && runs.has(boot.id) ? runs.get(boot.id)! - boot.at : backMs;
-      backMs = Math.abs(byScaleMs - backMs) > RUN_SLACK_MS ? byScaleMs : backMs;
+      // The server's word serves only to move pages earlier, which cannot upset their order.
+      const setBackMs = (latestAheadMs ?? NaN) - (page.clockAheadMs ?? NaN);
+      const knownMs =
+        boot && runs.has(boot.id)
+          ? runs.get(boot.id)! - boot.at
+          : setBackMs < backMs
+            ? setBackMs
+            : backMs;
+      backMs = Math.abs(knownMs - backMs) > RUN_SLACK_MS ? knownMs : backMs;
       backMs =
         toAt + backMs - nextAt > CLOCK_CHANGE_MS ? nextAt - toAt : backMs;
       nextAt = fromAt + backMs;
       // A run heard only before the clock was last set says nothing of it now.
       const sameClock =
-        latestAheadMs === undefined ||
-        Math.abs((page.clockAheadMs ?? NaN) - latestAheadMs) < RUN_SLACK_MS;
+        latestAheadMs === undefined || Math.abs(setBackMs) < RUN_SLACK_MS;
       if (boot && sameClock) {
         runs.set(boot.id, boot.at + backMs);
       }
