@@ -1,9 +1,10 @@
-import {endOf, type Leg, type LogMs} from './entries';
+import type {Leg, LogMs} from './entries';
+import type {Legs} from './Legs';
 import type {Timeline} from './Timeline';
 
 /** The driving in the log so far. */
 export class Ground {
-  readonly legs: Leg[];
+  readonly legs: Legs;
   /** The metres worked before each leg, and after the last. */
   readonly workedBeforeM: Float64Array;
   private readonly blindLegs: number[];
@@ -22,8 +23,7 @@ export class Ground {
     let [low, high] = [0, this.workedBeforeM.length - 1];
     while (low < high) {
       const middle = Math.floor((low + high) / 2);
-      const leg = this.legs[middle];
-      if ((leg.at + endOf(leg)) / 2 < at) {
+      if (this.legs.middleAt(middle) < at) {
         low = middle + 1;
       } else {
         high = middle;

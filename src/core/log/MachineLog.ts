@@ -33,6 +33,18 @@ export interface Anchor {
   endsKg: (number | null)[];
 }
 
+type Extent = Pick<Page, 'id' | 'deviceId' | 'fromAt' | 'toAt'> & {
+  weighed: boolean;
+};
+
+const extentOf = ({id, deviceId, fromAt, toAt}: Page): Extent => ({
+  id,
+  deviceId,
+  fromAt,
+  toAt,
+  weighed: false,
+});
+
 /** The part of a machine's log that is in use: every phone's pages since shortly before the last cut. */
 export class MachineLog {
   timeline = new Timeline(null);
@@ -42,7 +54,9 @@ export class MachineLog {
   clockAheadMs?: number;
   /** Other phones' pages have been read since the open one began. */
   private informed = false;
-  private pages: Page[] = [];
+  /** Their entries are in the timeline, and are not kept twice. */
+  private pages: Extent[] = [];
+  private latest: Page[] = [];
   private shifts: Shifts = new Map();
   private open: Page | null = null;
   private heardAt: LogMs = -Infinity;
@@ -59,18 +73,16 @@ export class MachineLog {
 
   /** When this phone last wrote, on its own clock. */
   get ownLastAt(): LogMs | undefined {
-    return lastOf(this.own)?.toAt;
+    return this.ownLast?.toAt;
   }
 
   get hasNews(): boolean {
     return this.unwritten.size > 0;
   }
 
-  /** Reads these pages anew, with those that this phone has yet to write. */
+  /** Reads these pages anew, with this phone's latest, which may not be stored yet. */
   read(stored: Page[], anchor: Anchor | null, widthM: number | null): void {
-    const kept = [
-      ...new Set([...this.unwritten, ...(this.open ? [this.open] : [])]),
-    ];
+    const kept = [...new Set([...this.unwritten, ...this.latest])];
     const pages = [
       ...stored.filter(page => !kept.some(({id}) => id === page.id)),
       ...kept,
@@ -80,7 +92,7 @@ export class MachineLog {
       (entry.kind === 'start' && entry.splits === anchor?.sessionId);
     this.anchor = anchor;
     this.anchored = !!anchor && !pages.some(page => page.entries.some(closes));
-    this.pages = pages
+    const used = pages
       .filter(
         page =>
           !this.anchored ||
@@ -89,9 +101,13 @@ export class MachineLog {
           page.fromAt >= anchor!.at,
       )
       .sort((a, b) => a.seq - b.seq);
-    this.informed = this.pages.length > this.own.length;
-    this.shifts = shiftsOf(this.pages);
-    const entries = mergePages(this.pages, this.shifts);
+    this.informed = used.some(page => page.deviceId !== this.owner.deviceId);
+    this.shifts = shiftsOf(used);
+    const entries = mergePages(used, this.shifts);
+    this.pages = used.map(page => ({
+      ...extentOf(page),
+      weighed: page.entries.some(isWeighed),
+    }));
     this.timeline = new Timeline(widthM);
     if (this.anchored) {
       const {sessionId, endsKg} = anchor!;
@@ -106,16 +122,9 @@ export class MachineLog {
     entries.forEach(entry => this.timeline.add(entry));
   }
 
-  /** The same, from the pages in hand that reach past `sinceAt`. */
-  reread(
-    anchor: Anchor | null,
-    widthM: number | null,
-    sinceAt = -Infinity,
-  ): void {
-    const pages = this.pages.filter(
-      page => page.toAt + this.shifts.get(page.id)! >= sinceAt,
-    );
-    this.read(pages, anchor, widthM);
+  /** This phone has saved a session, whose end is in the log as it stands. */
+  pass(anchor: Anchor): void {
+    [this.anchor, this.anchored] = [anchor, false];
   }
 
   /** Its `at` is on this phone's clock, and its span on the machine's. */
@@ -133,6 +142,9 @@ export class MachineLog {
     const page = grows ? this.open! : this.pageFor(stored);
     page.entries[page.entries.length - (grows ? 1 : 0)] = stored;
     page.toAt = Math.max(page.toAt, Math.round(lastMsOf(stored)));
+    const extent = this.ownLast!;
+    extent.toAt = page.toAt;
+    extent.weighed ||= isWeighed(stored);
     this.heardAt = isWeighed(stored) ? page.toAt : this.heardAt;
     this.scale = entry.kind === 'scale' ? stored : this.scale;
     this.unwritten.add(page);
@@ -171,8 +183,12 @@ export class MachineLog {
     };
   }
 
-  private get own(): Page[] {
-    return this.pages.filter(page => page.deviceId === this.owner.deviceId);
+  private get ownLast(): Extent | undefined {
+    for (let index = this.pages.length - 1; index >= 0; index--) {
+      if (this.pages[index].deviceId === this.owner.deviceId) {
+        return this.pages[index];
+      }
+    }
   }
 
   /** A new page never begins before what is already known. */
@@ -180,7 +196,7 @@ export class MachineLog {
     if (this.open) {
       return this.shifts.get(this.open.id)!;
     }
-    const last = lastOf(this.own);
+    const last = this.ownLast;
     const shiftMs = last ? this.shifts.get(last.id)! : 0;
     const latestAt = Math.max(
       this.anchored ? (this.timeline.said[0]?.at ?? -Infinity) : -Infinity,
@@ -229,16 +245,17 @@ export class MachineLog {
       entries:
         this.scale && entry.kind !== 'scale' ? [{...this.scale, at}] : [],
     };
-    pages.push(page);
+    pages.push(extentOf(page));
+    this.latest = [...this.latest.slice(-1), page];
     shifts.set(page.id, shiftMs);
     return (this.open = page);
   }
 
   private momentOf(at: LogMs): Moment {
     let best = {page: '', at, fromAt: -Infinity};
-    for (const {id, fromAt, toAt, entries} of this.pages) {
+    for (const {id, fromAt, toAt, weighed} of this.pages) {
       const shiftMs = this.shifts.get(id)!;
-      const holds = at <= toAt + shiftMs && entries.some(isWeighed);
+      const holds = at <= toAt + shiftMs && weighed;
       if (fromAt + shiftMs <= at && (holds || fromAt + shiftMs > best.fromAt)) {
         best = {
           page: id,

@@ -10,6 +10,7 @@ import {
   type Rest,
   type Said,
 } from './entries';
+import {Legs} from './Legs';
 import {SIDE_LEGS, Steps} from './Steps';
 
 /** What lies between two weights that cannot simply be joined. */
@@ -68,7 +69,7 @@ const STEP: Break = {silent: false, restarted: false, zeroed: false};
 /** A machine's log as stops and stretches, with what was said beside them. */
 export class Timeline {
   readonly pieces: Piece[] = [];
-  readonly legs: Leg[] = [];
+  readonly legs = new Legs();
   /** How many legs had no location, before each and after the last. */
   readonly blindLegs = [0];
   readonly said: Said[] = [];
@@ -223,7 +224,7 @@ export class Timeline {
     while (
       last?.kind === 'stretch' &&
       last.to > last.from &&
-      endOf(this.legs[last.to - 1]) > rest.at + 500
+      endOf(this.legs.get(last.to - 1)) > rest.at + 500
     ) {
       last.run.to = --last.to;
     }
@@ -233,7 +234,7 @@ export class Timeline {
   private addLeg(leg: Leg): void {
     const {legs, pieces} = this;
     const {seconds, kg, errorKg, metres, turnedDeg, lat, lon} = leg;
-    const index = legs.push(leg) - 1;
+    const index = legs.push(leg);
     this.blindLegs.push(this.blindLegs[index] + Number(metres === null));
     this.moved = true;
     this.work.add({
@@ -271,7 +272,7 @@ export class Timeline {
       earlier?.kind === 'stretch' &&
       legs.slice(earlier.to - 1, index).every(each => each.kg) &&
       earlier.to > earlier.from &&
-      this.isQuiet(last, legs[earlier.to - 1], leg);
+      this.isQuiet(last, legs.get(earlier.to - 1), leg);
     const run = runsOn ? earlier.run : {from: index, to: index};
     run.to = index + 1;
     pieces.push({kind: 'stretch', from: index, to: run.to, run, scale, before});

@@ -100,7 +100,8 @@ export function historyOf(
   const pieces = timeline.pieces.filter(piece =>
     piece.kind === 'stop'
       ? (piece.stills[0].kg[tank] ?? null) !== null
-      : piece.to > piece.from && tank < timeline.legs[piece.from].kg!.length,
+      : piece.to > piece.from &&
+        tank < timeline.legs.get(piece.from).kg!.length,
   );
   const marks: Mark[] = [];
   const edgeOf = (piece: Piece | undefined, end: 'from' | 'to'): Edge | null =>
@@ -131,8 +132,8 @@ export function historyOf(
       };
     };
     const [fromAt, toAt] = [
-      timeline.legs[from].at,
-      endOf(timeline.legs[to - 1]),
+      timeline.legs.get(from).at,
+      endOf(timeline.legs.get(to - 1)),
     ];
     if (!departed) {
       marks.push(mark(from, fromAt));
@@ -240,7 +241,7 @@ function joined(
       given || last.given
         ? 0
         : Math.max(mark.slopeKg, last.slopeKg) *
-          newGround(last, mark, drivenM(fromAt, toAt));
+          newGround(last, mark, before?.restarted ? drivenM(fromAt, toAt) : 0);
     const change: Change = {
       place,
       fromAt,

@@ -33,7 +33,7 @@ function boutsIn(ground: Ground, [fromAt, toAt]: Span, breakM: number): Bout[] {
     index < end;
     index++
   ) {
-    const {metres} = ground.legs[index];
+    const metres = ground.legs.metres(index);
     const workedM =
       ground.workedBeforeM[index + 1] - ground.workedBeforeM[index];
     if (workedM > 0) {
@@ -45,7 +45,7 @@ function boutsIn(ground: Ground, [fromAt, toAt]: Span, breakM: number): Bout[] {
       bout.workedM += workedM;
       idleM = 0;
     }
-    idleM += (metres ?? 0) - workedM;
+    idleM += metres - workedM;
   }
   return bouts;
 }
@@ -85,7 +85,7 @@ const legsOf = (ground: Ground, bouts: Bout[]): Leg[] =>
   bouts.flatMap(({from, to}) => ground.legs.slice(from, to));
 
 const between = (ground: Ground, before: Bout, after: Bout): LogMs =>
-  ground.legs[Math.floor((before.to + after.from) / 2)].at;
+  ground.legs.get(Math.floor((before.to + after.from) / 2)).at;
 
 const realBouts = (ground: Ground, span: Span): Bout[] =>
   boutsIn(ground, span, BREAK_M).filter(bout => bout.workedM >= MIN_BOUT_M);
@@ -150,7 +150,8 @@ export function findMove(
     }
   }
   const full = ground.workedBeforeM[ground.legAt(span[0])] + fieldM;
-  const atArea =
-    ground.legs[ground.workedBeforeM.findIndex(metres => metres >= full)].at;
+  const atArea = ground.legs.get(
+    ground.workedBeforeM.findIndex(metres => metres >= full),
+  ).at;
   return {at: best.score > -2 ? best.at : atArea, cause: 'pastArea'};
 }

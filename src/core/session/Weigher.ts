@@ -61,6 +61,7 @@ export class Weigher {
   private clockMs: number;
   private saidAt = -Infinity;
   private calibration = '';
+  private readFor = '';
   private edges: {of: Timeline; edges: Edges} | null = null;
   private reckoned: {
     books: Books;
@@ -120,28 +121,30 @@ export class Weigher {
     }
   }
 
-  /** Takes up what is stored, which another phone or a correction may have changed. */
-  recall({equipment, pages, previous}: Partial<Memory>): void {
-    const before = this.equipment?.widthM;
-    const lastId = this.previous?.session.id;
-    this.equipment = equipment ?? this.equipment;
-    this.previous = previous === undefined ? this.previous : previous;
-    const {widthM} = this.equipment;
-    const anchor = anchorOf(this.previous);
-    if (pages) {
-      this.log.read(pages, anchor, widthM);
-    } else if (
-      widthM !== before ||
-      anchor?.sessionId !== lastId ||
-      (previous && this.log.anchored)
-    ) {
-      const sinceAt =
-        anchor && anchor.sessionId !== lastId
-          ? this.log.timeOf(anchor.at) - LOOK_BACK_MS
-          : undefined;
-      this.log.reread(anchor, widthM, sinceAt);
-    }
+  /** Takes up what is stored, which another phone or a correction may have changed. With no pages, the log stays as it is. */
+  recall({
+    equipment,
+    pages,
+    previous,
+  }: Omit<Memory, 'pages'> & Partial<Memory>): void {
+    this.equipment = equipment;
+    this.previous = previous;
     this.reckoned = null;
+    if (pages) {
+      this.log.read(pages, anchorOf(previous), equipment.widthM);
+      this.readFor = this.bearingOf({equipment, previous});
+    }
+  }
+
+  /** Whether the log would read otherwise with these, so that its pages are needed. */
+  needsPages(memory: Omit<Memory, 'pages'>): boolean {
+    return this.bearingOf(memory) !== this.readFor;
+  }
+
+  /** This phone has saved the machine's last session. */
+  passed(previous: SessionRecords): void {
+    this.log.pass(anchorOf(previous)!);
+    this.recall({equipment: this.equipment, previous});
   }
 
   calibrate(calibration: Calibration): void {
@@ -226,6 +229,13 @@ export class Weigher {
   /** The books of the open session, had it ended at that moment. */
   booksUntil(closeAt: LogMs): Books {
     return this.reckon(taps => ({...this.courseIn(taps), ends: [], closeAt}));
+  }
+
+  private bearingOf({equipment, previous}: Omit<Memory, 'pages'>): string {
+    return JSON.stringify([
+      equipment.widthM,
+      this.log.anchored ? anchorOf(previous) : previous?.session.id,
+    ]);
   }
 
   /** A Save that was never stored, or was another phone's, has not closed a session that is open here. */

@@ -220,7 +220,7 @@ export function logCutter(
       areaShare: measured
         ? ground.workedM(span[0], logAt) / ground.workedM(...span)
         : productShare(whole, {endsKg, loadIds}),
-      place: ground.legs[next - 1],
+      place: next > 0 ? ground.legs.get(next - 1) : undefined,
     };
   };
   const fieldM = fieldHa && widthM ? fieldHa / hectares(1, widthM) : null;

@@ -124,7 +124,7 @@ export function splitSession(
     span: [at, at],
     splits: base.session.id,
   });
-  weigher.recall({previous: closed});
+  weigher.passed(closed);
   const {deviceId, equipmentId, delivery} = base.session;
   const productIds = base.tanks.map(tank => tank.productId);
   const opening = {id, deviceId, equipmentId, fieldId, delivery, productIds};
@@ -148,7 +148,8 @@ export function closeSession(
 
 export function forgetSession(weigher: Weigher, closed: SessionRecords): void {
   weigher.open = null;
-  weigher.recall({
-    previous: {...closed, loads: closed.loads.filter(load => !load.deleted)},
+  weigher.passed({
+    ...closed,
+    loads: closed.loads.filter(load => !load.deleted),
   });
 }

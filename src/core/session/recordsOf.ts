@@ -15,6 +15,8 @@ import type {
 import {plannedColumns, type Plan} from './plan';
 import type {SessionRecords} from './records';
 
+/** A session's place is its first position, if that comes within five minutes of work. */
+const FIRST_FIX_LEGS = 60;
 const M2_PER_HA = 10_000;
 /** With more than this share of the product on unmeasured ground, the measured area says little. */
 const PARTIAL_SHARE = 0.5;
@@ -132,10 +134,13 @@ export function recordsOf(
   const earlier =
     carried?.pauses.map(span => ({...span, toS: span.toS ?? resumedS})) ?? [];
   const measuredAreaHa = session.delivery ? null : areaHaOf(books, plan.widthM);
+  const firstLeg = ground.legAt(
+    Math.max(course.startAt, spells[0]?.fromAt ?? Infinity),
+  );
   const place =
-    session.lat === null && spells.length
+    session.lat === null
       ? ground.legs
-          .slice(ground.legAt(Math.max(course.startAt, spells[0].fromAt)))
+          .slice(firstLeg, firstLeg + FIRST_FIX_LEGS)
           .find(leg => leg.lat !== null)
       : undefined;
 

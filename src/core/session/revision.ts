@@ -156,8 +156,7 @@ export class Reviser {
     const revision =
       news && open ? revised(previous, books, equipment.widthM) : null;
     if (revision) {
-      weigher.previous = revision.records;
-      weigher.recall({});
+      weigher.recall({equipment, previous: revision.records});
     }
     return revision;
   }

@@ -14,7 +14,7 @@ import {plainTankPlan} from '../session/plan';
 import type {SessionRecords} from '../session/records';
 import {Reviser} from '../session/revision';
 import {moveOf, offersOf} from '../session/view';
-import {LOOK_BACK_MS, Weigher} from '../session/Weigher';
+import {LOOK_BACK_MS, Weigher, type Memory} from '../session/Weigher';
 import type {TraceSetup, TraceTap} from './readTrace';
 
 /** The phone in a replay, and somebody who takes every answer that it has chosen for them. */
@@ -95,17 +95,25 @@ export class Operator {
     done();
   }
 
-  private launch(nowMs: MonotonicMs, open: SessionRecords | null): void {
+  private get memory(): Memory {
     const {widthM, tanks} = this.setup;
     const previous = this.saved[this.saved.length - 1] ?? null;
     const sinceAt = (previous?.session.finishedAt ?? -Infinity) - LOOK_BACK_MS;
-    const pages = [...this.stored.values()];
+    return {
+      equipment: {type: 'planter', tankCount: tanks.length, widthM},
+      pages: pagesOf(
+        [...this.stored.values()].filter(page => page.toAt >= sinceAt),
+      ),
+      previous,
+    };
+  }
+
+  private launch(nowMs: MonotonicMs, open: SessionRecords | null): void {
+    const {tanks} = this.setup;
     this.weigher = new Weigher(
       {equipmentId: 'replay', deviceId: 'replay', newId: this.newId},
       {
-        equipment: {type: 'planter', tankCount: tanks.length, widthM},
-        pages: pagesOf(pages.filter(page => page.toAt >= sinceAt)),
-        previous,
+        ...this.memory,
         lastSeq: this.ids,
         openSince: open?.session.startedAt ?? null,
       },
@@ -155,6 +163,7 @@ export class Operator {
     this.saved.push(closed);
     this.store();
     forgetSession(this.weigher, closed);
+    this.weigher.recall(this.memory);
     this.live = null;
   }
 

@@ -234,7 +234,7 @@ export class Attendant {
     await journal.write();
     const previous = await readPrevious(database, equipmentId, open);
     const equipment = (await database.get('equipment', equipmentId))!;
-    const anew = newPages || previous?.session.id !== known?.session.id;
+    const anew = newPages || weigher.needsPages({equipment, previous});
     const pages = anew
       ? await readPages(database, equipmentId, previous?.session ?? null)
       : undefined;

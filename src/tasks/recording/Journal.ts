@@ -41,6 +41,7 @@ export class Journal {
   private readonly written = new Map<string, string>();
   private waiting: Change[] = [];
   private samples: Change[] = [];
+  private compared: SessionRecords | undefined;
   private closing: SessionRecords | null = null;
   private last = {revision: 0, atMs: -Infinity, routineAtMs: -Infinity};
 
@@ -58,7 +59,7 @@ export class Journal {
       (log.hasNews &&
         (log.timeline.revision !== this.last.revision ||
           nowMs - this.last.atMs >= waitMs)) ||
-      this.unwritten(false).length > 0
+      this.hasChanged()
     );
   }
 
@@ -125,6 +126,14 @@ export class Journal {
       atMs: nowMs,
       routineAtMs: routine ? nowMs : this.last.routineAtMs,
     };
+  }
+
+  private hasChanged(): boolean {
+    const records = this.live?.records;
+    const changed =
+      records !== this.compared && this.unwritten(false).length > 0;
+    this.compared = changed ? undefined : records;
+    return changed;
   }
 
   private unwritten(routine: boolean): Change[] {
