@@ -87,7 +87,10 @@ export class Edges {
     }));
     const bounceKg =
       sumOf(legs, leg => leg.errorKg / leg.kg!.length) / legs.length;
-    const timed = misfitKg(byTime) < 0.8 * misfitKg(byWork);
+    // At a steady speed both fit, and only the ground knows when the machine really moved off.
+    const legKg =
+      Math.abs(byWork[0].kg - byWork[legs.length - 1].kg) / legs.length;
+    const timed = misfitKg(byTime) < 0.8 * misfitKg(byWork) - 0.1 * legKg;
     return upperEdge(timed ? byTime : byWork, bounceKg);
   }
 }
