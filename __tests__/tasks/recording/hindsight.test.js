@@ -105,6 +105,21 @@ describe('an 88 kg helper', () => {
     },
   );
 
+  test('is told from a short fill of nearly the same weight', async () => {
+    const cab = await openCab(1000);
+    await step(cab, 88);
+    await pour(cab, 84);
+    await cab.recorder.apply();
+    await step(cab, 0);
+    await work(cab);
+    await cab.recorder.finish();
+    await cab.acceptOffer();
+    expect(await cab.save()).toMatchObject({
+      appliedKg: within(0.005, trueKg(cab)),
+      loads: [{addedKg: about(84)}],
+    });
+  });
+
   test('who was on the frame before the scale was first heard is asked about', async () => {
     const rig = await openRig({preset: 'spreader'});
     rig.machine.setWeights([1000]);

@@ -134,7 +134,7 @@ export function labelVisitors(
         (rise.place !== 'stop' || leapKg(rise) >= -0.45 * leftKg),
     );
     const nearer = hiding.find(rise => rise.leftKg >= -leftKg);
-    const steppedOn = earlier.find(
+    const mirrored = earlier.filter(
       rise =>
         (isSudden(rise) || isBrief(rise) || rise.place === 'silence') &&
         mirrors(rise, change) &&
@@ -146,6 +146,9 @@ export function labelVisitors(
             (inPlay(rise, change) ||
               (rise.place === 'jump' && place === 'jump')))),
     );
+    const unlikeKg = (rise: Explained): number =>
+      Math.abs(rise.leftKg + leftKg) + (isSudden(rise) ? 0 : MIN_BAG_KG);
+    const [steppedOn] = mirrored.sort((a, b) => unlikeKg(a) - unlikeKg(b));
     if (steppedOn) {
       pair(steppedOn, change);
       return;
