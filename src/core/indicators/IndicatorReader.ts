@@ -7,6 +7,9 @@ import {KeyFollower, type TimedShown} from './KeyFollower';
 import type {IndicatorUnit, Keys} from './keys';
 import {LineDecoder} from './LineDecoder';
 
+/** Bytes are kept for a diagnosis only once this has passed with no weight. */
+const PATIENCE_MS = 1500;
+
 /** All that must outlive a link. It is plain JSON, and stays the same object until a key or the format changes. */
 export interface IndicatorState {
   format: string | null;
@@ -28,6 +31,7 @@ export class IndicatorReader {
   private waiting: TimedShown[][] = [];
   /** The last bytes since there was a weight. */
   private unread: number[] = [];
+  private weighedAtMs = -Infinity;
   private heardAtMs = -Infinity;
 
   constructor({
@@ -54,14 +58,17 @@ export class IndicatorReader {
       const tanks = this.state.scaleOfTank?.map(at => scales[at]) ?? scales;
       if (!display.held && tanks.every(Boolean)) {
         this.waiting.push(
-          tanks.map(shown => ({...shown!, atMs: display.atMs})),
+          tanks.map(shown => Object.assign({atMs: display.atMs}, shown)),
         );
         this.release(frames);
       }
     }
-    this.unread = frames.length
-      ? []
-      : [...this.unread, ...bytes.slice(-SAMPLE_BYTES)].slice(-SAMPLE_BYTES);
+    if (frames.length) {
+      [this.unread, this.weighedAtMs] = [[], atMs];
+    } else if (atMs > this.weighedAtMs + PATIENCE_MS) {
+      const kept = [...this.unread, ...bytes.slice(-SAMPLE_BYTES)];
+      this.unread = kept.slice(-SAMPLE_BYTES);
+    }
     this.noteState();
     return frames;
   }
@@ -87,7 +94,9 @@ export class IndicatorReader {
           {unit: unit ?? this.state.unit, net: !!net, offsetKg: 0, former: []},
           false,
         );
-        return followers[tank].judge(waiting.flatMap(line => line[tank] ?? []));
+        return followers[tank].judge(
+          waiting.map(line => line[tank]).filter(Boolean),
+        );
       });
       if (verdicts.includes(null)) {
         return;

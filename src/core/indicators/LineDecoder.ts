@@ -19,8 +19,8 @@ interface Line {
   atMs: MonotonicMs;
   /** Nothing was heard before it, so its start may be missing. */
   first: boolean;
-  /** Bit 7 of each byte, which holds the parity of a 7-bit line. */
-  topBits: number[];
+  /** Null where no byte has bit 7, which holds the parity of a 7-bit line. */
+  bytes: number[] | null;
 }
 
 interface Parsed {
@@ -34,11 +34,11 @@ const parityOf = (code: number): number =>
   (0x6996 >> ((code ^ (code >> 4)) & 15)) & 1;
 
 /** Bit 7 is fixed, or it is an even or an odd parity, throughout a sound line. */
-function hasSoundParity({text, topBits}: Line, from: number): boolean {
+function hasSoundParity({text, bytes}: Line, from: number): boolean {
   let [ones, odd] = [0, 0];
-  for (let index = from; index < text.length; index++) {
-    ones += topBits[index];
-    odd += topBits[index] ^ parityOf(text.charCodeAt(index));
+  for (let index = from; bytes && index < text.length; index++) {
+    ones += bytes[index] >> 7;
+    odd += parityOf(bytes[index]);
   }
   const count = text.length - from;
   return ones % count === 0 || odd % count === 0;
@@ -83,7 +83,8 @@ export class LineDecoder {
   /** Lines that came before the format was known are given late, with the times that they came. */
   accept(bytes: Uint8Array, atMs: MonotonicMs): TimedDisplay[] {
     const displays: TimedDisplay[] = [];
-    for (const byte of bytes) {
+    for (let index = 0; index < bytes.length; index++) {
+      const byte = bytes[index];
       const code = byte & 127;
       // Cardinal's ETX follows a space; Digi-Star's is followed by a check character.
       const endsWithEtx =
@@ -119,9 +120,10 @@ export class LineDecoder {
     const {codes, first, begunAtMs: atMs} = this;
     this.codes = [];
     this.lineCount++;
+    const bytes = Math.max(...codes) > 127 ? codes : null;
     const line = {
-      text: String.fromCharCode(...codes.map(byte => byte & 127)),
-      topBits: codes.map(byte => byte >> 7),
+      text: String.fromCharCode(...(bytes?.map(byte => byte & 127) ?? codes)),
+      bytes,
       endsWithEtx,
       atMs,
       first,
