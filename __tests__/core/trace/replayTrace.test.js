@@ -174,6 +174,15 @@ describe('a trace that asks for much', () => {
     expect(() => replayTrace(textOf([...opening, ...lines]))).toThrow(message);
   });
 
+  test('totals a field of hundreds of steps, though it reckons them rarely', () => {
+    const steps = times(300 * 20, n => ({
+      ...frame(5000 + 200 * n, 25 + n),
+      raw: [900 - 2 * Math.floor(n / 20)],
+    }));
+    const trace = [...opening, ...steps, tap(steps.at(-1).t, 'finish')];
+    expect(replayTrace(textOf(trace)).appliedKg[0]).toBeCloseTo(598, -0.5);
+  });
+
   test('counts empty lines, and refuses an endless one before it ends', () => {
     const player = new TracePlayer();
     player.add('\r\n'.repeat(50_000) + '\r');

@@ -14,8 +14,10 @@ import {plainTankPlan} from '../session/plan';
 import type {SessionRecords} from '../session/records';
 import {Reviser} from '../session/revision';
 import {moveOf, offersOf} from '../session/view';
-import {LOOK_BACK_MS, Weigher, type Memory} from '../session/Weigher';
+import {LOOK_BACK_MS, type Weigher, type Memory} from '../session/Weigher';
+import {PacedWeigher} from './PacedWeigher';
 import type {TraceSetup, TraceTap} from './readTrace';
+import {checkCount} from './TraceLimits';
 
 /** The phone in a replay, and somebody who takes every answer that it has chosen for them. */
 export class Operator {
@@ -95,25 +97,27 @@ export class Operator {
     done();
   }
 
-  private get memory(): Memory {
+  private recall(): Memory {
     const {widthM, tanks} = this.setup;
     const previous = this.saved[this.saved.length - 1] ?? null;
     const sinceAt = (previous?.session.finishedAt ?? -Infinity) - LOOK_BACK_MS;
+    // Nothing reads these again.
+    this.stored.forEach(
+      page => page.toAt < sinceAt && this.stored.delete(page.id),
+    );
     return {
       equipment: {type: 'planter', tankCount: tanks.length, widthM},
-      pages: pagesOf(
-        [...this.stored.values()].filter(page => page.toAt >= sinceAt),
-      ),
+      pages: pagesOf([...this.stored.values()]),
       previous,
     };
   }
 
   private launch(nowMs: MonotonicMs, open: SessionRecords | null): void {
     const {tanks} = this.setup;
-    this.weigher = new Weigher(
+    this.weigher = new PacedWeigher(
       {equipmentId: 'replay', deviceId: 'replay', newId: this.newId},
       {
-        ...this.memory,
+        ...this.recall(),
         lastSeq: this.ids,
         openSince: open?.session.startedAt ?? null,
       },
@@ -163,16 +167,15 @@ export class Operator {
     this.saved.push(closed);
     this.store();
     forgetSession(this.weigher, closed);
-    this.weigher.recall(this.memory);
+    this.weigher.recall(this.recall());
     this.live = null;
   }
 
   private answerOffers(live: LiveSession): void {
     const {weigher} = this;
-    for (const {id, tankIndex, kg, likely} of offersOf(
-      weigher,
-      weigher.books(true),
-    )) {
+    const offers = offersOf(weigher, weigher.books(true));
+    checkCount(offers.length, 'unanswered questions');
+    for (const {id, tankIndex, kg, likely} of offers) {
       if (likely === 'fill' || likely === 'unload') {
         const parts = [
           {id: this.newId(), lotId: null, addedKg: kg, viaTender: false},

@@ -66,6 +66,7 @@ export class Replay {
       this.setup,
       (this.nowMs = nowMs),
     ));
+    this.limits.check(operator.weigher.log.timeline);
     const untilMs = Math.min(nowMs, this.nowMs + TICKED_MS);
     for (
       let t = TICK_MS * Math.floor(this.nowMs / TICK_MS + 1);
@@ -101,7 +102,7 @@ export class Replay {
         });
       }
     } else {
-      this.limits.tap(event.button, operator.weigher.log.timeline.said.length);
+      this.limits.tap(event.button);
       operator.weigher.nowMs = nowMs;
       operator.tap(event);
       if (event.button === 'relaunch') {

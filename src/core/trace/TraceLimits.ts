@@ -1,3 +1,4 @@
+import type {Timeline} from '../log/Timeline';
 import type {MonotonicMs} from '../ports/common';
 
 const DAY_MS = 24 * 3_600_000;
@@ -8,8 +9,22 @@ export const TICKED_MS = 15_000;
 const MAX_DAYS = 14;
 /** A locked phone can be handed minutes of weights at once. */
 const WEIGHTS = {perS: 200, atOnce: 5000};
-/** Each tap reads the open field's log again, and each relaunch parses it too. */
-const MOST_IN_A_FIELD = {taps: 600, relaunches: 50};
+/** Each tap and answer reads the open field's log again, and each relaunch parses it too. */
+const MOST_IN_A_FIELD = {
+  taps: 600,
+  relaunches: 50,
+  'unanswered questions': 100,
+  'stops and steps': 20_000,
+};
+
+export function checkCount(
+  count: number,
+  what: keyof typeof MOST_IN_A_FIELD,
+): void {
+  if (count > MOST_IN_A_FIELD[what]) {
+    throw new Error(`one field has over ${MOST_IN_A_FIELD[what]} ${what}`);
+  }
+}
 
 /** Refuses what no machine or operator does, and what would cost far more than the lines that ask for it. */
 export class TraceLimits {
@@ -36,15 +51,15 @@ export class TraceLimits {
     }
   }
 
-  /** `logged` counts the taps and answers in the log that is in use, which reaches back into the last field. */
-  tap(button: string, logged: number): void {
-    const {taps, relaunches} = MOST_IN_A_FIELD;
+  tap(button: string): void {
     this.relaunches =
       button === 'start' ? 0 : this.relaunches + Number(button === 'relaunch');
-    if (logged > taps || this.relaunches > relaunches) {
-      throw new Error(
-        `one field has over ${taps} taps or ${relaunches} relaunches`,
-      );
-    }
+    checkCount(this.relaunches, 'relaunches');
+  }
+
+  /** The log that is in use reaches a little way back into the last field. */
+  check({said, revision}: Timeline): void {
+    checkCount(said.length, 'taps');
+    checkCount(revision, 'stops and steps');
   }
 }

@@ -12,7 +12,9 @@ export class TracePlayer {
 
   add(text: string): void {
     // A CR at the very end may be half of a CR LF, so it waits.
-    const lines = (this.partial + text).replace(/\r\n|\r(?!$)/g, '\n').split('\n');
+    const lines = (this.partial + text)
+      .replace(/\r\n|\r(?!$)/g, '\n')
+      .split('\n');
     this.partial = lines.pop()!;
     for (const line of lines) {
       this.readLine(line);
