@@ -14,6 +14,7 @@ import {afterThisTest} from '../support/cleanups';
 import {openDatabase} from '../support/database';
 import {openWorkspace} from '../support/farm';
 import {openRig} from '../support/rig';
+import {about, Cab} from '../tasks/recording/cab';
 
 // These files stand for what users already have. Never remake them to get a test to pass.
 const FIXTURES = join(__dirname, '../fixtures');
@@ -98,6 +99,35 @@ describe.each([1, 2])('a format %i phone database', format => {
       [600, 200, 650],
       [300, 0, 200],
     ]);
+  });
+});
+
+test('a format 3 phone database keeps its saved field, and resumes the open one from its log', async () => {
+  const rig = await openRig({preset: 'spreader'});
+  rig.server.failure = 'unreachable';
+  rig.machine.setWeights([1319.6]);
+  await rig.advance(400);
+  const database = await openFrozenPhone(3, () => rig.wallMs);
+  const farm = await openFarm({
+    ...(await openWorkspace(rig)),
+    database,
+    deviceId: 'phone-2',
+  });
+  afterThisTest(() => farm.close());
+  const cab = new Cab(rig, farm);
+  const [{id}] = await database.select(
+    "SELECT id FROM sessions WHERE state = 'finished'",
+  );
+
+  await rig.advance(10);
+  await cab.applyDownTo(1300);
+  expect(await cab.save()).toMatchObject({
+    appliedKg: about(136.7),
+    loads: [{addedKg: about(200)}],
+  });
+  expect(await cab.read(id)).toMatchObject({
+    appliedKg: about(263.3),
+    loads: [{addedKg: about(500)}],
   });
 });
 
