@@ -1,4 +1,4 @@
-import type {Leg, LogMs, Span} from './entries';
+import {endOf, type Leg, type LogMs, type Span} from './entries';
 import type {Ground} from './Ground';
 
 const M_PER_DEGREE = 111_195;
@@ -12,6 +12,7 @@ const DONE_SHARE = 0.8;
 /** A field's area on record is rough, and headlands overlap. */
 const WELL_PAST = 1.3;
 const SPARE_M = 1500;
+const STOP_MS = 8000;
 
 interface Bout {
   from: number;
@@ -19,7 +20,7 @@ interface Bout {
   workedM: number;
 }
 
-/** The driving between two fields. It is cut in the middle, where no doubt about the ends of work matters. */
+/** The driving between two fields. It is cut at a stop or in the middle, where no doubt about the ends of work matters. */
 export interface Move {
   at: LogMs;
   cause: 'elsewhere' | 'pastArea';
@@ -84,8 +85,19 @@ function touch(one: Leg[], other: Leg[], nearM: number): boolean {
 const legsOf = (ground: Ground, bouts: Bout[]): Leg[] =>
   bouts.flatMap(({from, to}) => ground.legs.slice(from, to));
 
-const between = (ground: Ground, before: Bout, after: Bout): LogMs =>
-  ground.legs.get(Math.floor((before.to + after.from) / 2)).at;
+/** A stop weighs better than a road does, so the one nearest the middle is taken if there is any. */
+function between({legs}: Ground, before: Bout, after: Bout): LogMs {
+  const middle = Math.floor((before.to + after.from) / 2);
+  for (let away = 0; middle + away <= after.from; away++) {
+    for (const index of [Math.max(before.to, middle - away), middle + away]) {
+      const stoppedAt = endOf(legs.get(index - 1));
+      if (legs.get(index).at - stoppedAt >= STOP_MS) {
+        return stoppedAt + STOP_MS / 2;
+      }
+    }
+  }
+  return legs.get(middle).at;
+}
 
 const realBouts = (ground: Ground, span: Span): Bout[] =>
   boutsIn(ground, span, BREAK_M).filter(bout => bout.workedM >= MIN_BOUT_M);
