@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import ActionButton from '../../components/ActionButton';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
@@ -11,14 +10,21 @@ const DAMAGED = /malformed|corrupt|not a database|could not open database/i;
 const OpenFailure = ({problem}: {problem: string}): ReactElement => {
   const account = useAccount();
   const [asking, setAsking] = useState(false);
+  const damaged = DAMAGED.test(problem);
+  const startAgain = {
+    label: 'Start from the backup',
+    kind: 'outline',
+    onPress: () => setAsking(true),
+  } as const;
   return (
     <Page>
       <EmptyState
         icon="alert-circle-outline"
         title="Your records could not be opened"
-        message={`${problem}\n\nNothing has been deleted.`}
+        message={`${damaged ? 'Their file on this phone may be damaged. ' : ''}Nothing has been deleted.\n\nThe phone said: ${problem}`}
         actions={[
           {label: 'Try again', onPress: () => account.start()},
+          ...(damaged ? [startAgain] : []),
           {
             label: 'Sign out',
             kind: 'outline',
@@ -26,13 +32,6 @@ const OpenFailure = ({problem}: {problem: string}): ReactElement => {
           },
         ]}
       />
-      {DAMAGED.test(problem) && (
-        <ActionButton
-          kind="link"
-          label="Start from the backup"
-          onPress={() => setAsking(true)}
-        />
-      )}
       {asking && (
         <ConfirmDialog
           title="Start from the backup?"
