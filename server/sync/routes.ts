@@ -9,6 +9,7 @@ import {parseRequest, Refusal} from '../Refusal';
 import {Turns} from '../Turns';
 import {readCursor} from './cursor';
 import {OpenCalls} from './OpenCalls';
+import {giveWay} from './paced';
 import {pull} from './pull';
 import {push} from './push';
 
@@ -63,6 +64,7 @@ export function syncRoutes(app: FastifyInstance, backend: Backend): void {
         // A call that had to wait rests first, so that a flood leaves the server mostly free for others.
         const restMs = Math.min(performance.now() - cameAtMs, MAX_REST_MS);
         await (restMs > 1 && sleep(restMs));
+        await giveWay();
         return work();
       },
       socket,
