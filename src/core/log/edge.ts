@@ -119,7 +119,7 @@ export function upperEdge(all: Point[], bounceKg: number): Edge {
   const hillKg =
     length < MIN_SAG_POINTS
       ? 0
-      : Math.sqrt(Math.max(0, hillsKg(residuals) ** 2 - (0.6 * legKg) ** 2));
+      : Math.sqrt(Math.max(0, hillsKg(residuals) ** 2 - legKg ** 2));
   const sagKg = SAG_PER_SWING * hillKg;
   const noiseKg = Math.sqrt(
     Math.max((MIN_BOUNCE_SHARE * spreadKg) ** 2, spreadKg ** 2 - hillKg ** 2),
@@ -145,7 +145,7 @@ export function upperEdge(all: Point[], bounceKg: number): Edge {
     errorKg: Math.sqrt(
       (OVERLAP + FEW_POINTS / length) ** 2 * varianceKg2 +
         (SAG_DOUBT * sagKg) ** 2 +
-        (legKg / 2) ** 2 +
+        legKg ** 2 +
         0.01,
     ),
     sagKg,
