@@ -7,6 +7,8 @@ export interface Edge {
   errorKg: number;
   /** How light the ground hereabouts makes the cells read on average. */
   sagKg: number;
+  /** The most that went out in one leg. */
+  legKg: number;
 }
 
 /** `x` is how far the work had come, counted from the moment in question. */
@@ -145,10 +147,11 @@ export function upperEdge(all: Point[], bounceKg: number): Edge {
     errorKg: Math.sqrt(
       (OVERLAP + FEW_POINTS / length) ** 2 * varianceKg2 +
         (SAG_DOUBT * sagKg) ** 2 +
-        legKg ** 2 +
+        (legKg / 2) ** 2 +
         0.01,
     ),
     sagKg,
+    legKg,
   };
 }
 
@@ -158,25 +161,29 @@ export function joinEdges(one: Edge, other: Edge): Edge {
     kg: other.kg + share * (one.kg - other.kg),
     errorKg: one.errorKg * Math.sqrt(share),
     sagKg: other.sagKg + share * (one.sagKg - other.sagKg),
+    legKg: other.legKg + share * (one.legKg - other.legKg),
   };
 }
 
 /** What a stop's reading is short of the true weight, as a share, given the edges that lead to it and from it. */
 export function sagShareAt(sides: {edge: Edge; readKg: number}[]): number {
-  const precision = sumOf(sides, ({edge}) => (edge.kg / edge.errorKg) ** 2);
+  // A gap that one misjudged leg of work could make is poor evidence of a slope.
+  const varianceOf = (edge: Edge): number =>
+    edge.errorKg ** 2 + edge.legKg ** 2;
+  const precision = sumOf(sides, ({edge}) => edge.kg ** 2 / varianceOf(edge));
   if (!precision || sides.some(side => side.readKg <= 0)) {
     return 0;
   }
   const seen =
     sumOf(
       sides,
-      ({edge, readKg}) => (edge.kg * (edge.kg - readKg)) / edge.errorKg ** 2,
+      ({edge, readKg}) => (edge.kg * (edge.kg - readKg)) / varianceOf(edge),
     ) / precision;
   const error = 1 / Math.sqrt(precision);
   const usual =
     sumOf(
       sides,
-      ({edge}) => (edge.sagKg * Math.abs(edge.kg)) / edge.errorKg ** 2,
+      ({edge}) => (edge.sagKg * Math.abs(edge.kg)) / varianceOf(edge),
     ) / precision;
   const given = (mean: number, chance: number): {sag: number; odds: number} => {
     const z = error / mean - seen / error;
