@@ -120,6 +120,22 @@ describe('an 88 kg helper', () => {
     });
   });
 
+  test('who climbs up slowly while the auger runs, and jumps off after Apply, is not in the fill', async () => {
+    const cab = await openCab(1000);
+    const seconds = cab.rig.machine.fill(0, 700);
+    for (let kg = 11; kg <= 88; kg += 11) {
+      await step(cab, kg, 1);
+    }
+    await cab.rig.advance(seconds + 10);
+    await cab.recorder.apply();
+    await step(cab, 0);
+    await work(cab);
+    expect(await saveAsAsked(cab)).toMatchObject({
+      appliedKg: within(0.005, trueKg(cab)),
+      loads: [{addedKg: within(0.003, 700)}],
+    });
+  });
+
   test('who was on the frame before the scale was first heard is asked about', async () => {
     const rig = await openRig({preset: 'spreader'});
     rig.machine.setWeights([1000]);

@@ -131,7 +131,9 @@ export function labelVisitors(
     const hiding = earlier.filter(
       rise =>
         isRise(rise) &&
-        (rise.place !== 'stop' || leapKg(rise) >= -0.45 * leftKg),
+        (rise.place !== 'stop' ||
+          leapKg(rise) >= -0.45 * leftKg ||
+          (!delivery && steppedOff && rise.stopAt === change.stopAt)),
     );
     const nearer = hiding.find(rise => rise.leftKg >= -leftKg);
     const mirrored = earlier.filter(
