@@ -9,7 +9,7 @@ const SLIP_WORDS =
 /** Three passes and their turns. */
 const FIELD_S = 225;
 
-/** An operator with a spreader, whose taps are counted. */
+/** An operator with a spreader on rough ground, whose taps are counted. */
 class Day {
   taps = 0;
   truthKg = {};
@@ -20,11 +20,13 @@ class Day {
     const day = new Day();
     day.app = await openApp({
       seed: true,
-      machine: {preset: 'spreader', passM: 300, ...machine},
+      machine: {preset: 'spreader', calm: false, passM: 300, ...machine},
       weights,
       prepare: adding(RIVER, HILL),
     });
     day.machine = day.app.machine;
+    // The fields are small so that the test is quick, and a heavy rate makes up for it.
+    day.machine.meter = 2;
     await day.tap(
       'Start a field',
       /North 160/,
@@ -145,7 +147,7 @@ test.each(['in the cab', 'on the summary'])(
 );
 
 test('a trip to the yard and back is one field', async () => {
-  const day = await Day.begin({weights: [600]});
+  const day = await Day.begin({weights: [1100]});
   await day.tap('Apply');
   await day.work('field');
   await day.wait(day.machine.driveToYard() + 10);
