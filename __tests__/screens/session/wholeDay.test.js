@@ -209,6 +209,16 @@ describe('"Where did this go?"', () => {
     await workRiver(day);
   });
 
+  test('some on each field, after an early Finish and a late start', async () => {
+    const day = await saveNorth(DRILL);
+    await day.work('field', 150);
+    await day.road();
+    await day.work('river', 150);
+    await openRiver(day);
+    await day.tap('On North 160', 'On this field');
+    await workRiver(day);
+  });
+
   test('on this field, though the phone saw none of it', async () => {
     const day = await saveNorth();
     await day.app.kill();

@@ -2,19 +2,16 @@ import type {Note} from '../records/types';
 import {sumOf} from '../collections';
 import {lastOf} from './arithmetic';
 import {timeOf} from './changes';
+import {earlyFall, MIN_FALL_KG} from './earlyFall';
 import {endingOf, type Ending} from './ending';
 import type {LogMs} from './entries';
 import {fillsOf, type Fills} from './fills';
 import type {Ground} from './Ground';
-import {MIN_FILL_KG, overlaps, type Explained} from './labels';
+import {MIN_FILL_KG, type Explained} from './labels';
 import {Notes} from './Notes';
-import {kgOf, offersIn, spanOf, type Offer} from './offers';
+import {offersIn, type Offer} from './offers';
 import {clearFallKg, productOf, type Parts} from './parts';
 import {startKgOf} from './starting';
-
-const MIN_FALL_KG = {inField: 8, betweenFields: 3};
-/** Less driving than this between fields is no evidence of work. */
-const MIN_WORK_M = 50;
 
 export interface TankAccount extends Omit<Fills, 'inStartKg'> {
   /** Null until the tank has been weighed or its weight typed. */
@@ -36,49 +33,6 @@ export interface TankAccount extends Omit<Fills, 'inStartKg'> {
 
 const isSmall = ({kg, kind}: Offer): boolean =>
   kg > 0 && kg <= MIN_FILL_KG && kind !== 'jump';
-
-/** What fell before the field was opened. It counts on this field unless the operator says otherwise. */
-function earlyFall({early, ground, taps, tank, fromAt, course}: Parts): {
-  kg: number;
-  strayKg: number;
-  offers: Offer[];
-} {
-  const falls = early.filter(
-    change => kgOf(change, 'product') && !change.suspect,
-  );
-  const worked =
-    ground.workedM(fromAt, course.startAt) > MIN_WORK_M &&
-    productOf(falls) > MIN_FALL_KG.inField;
-  const kg = worked
-    ? productOf(falls)
-    : clearFallKg(falls, MIN_FALL_KG.betweenFields);
-  if (!kg) {
-    return {
-      kg,
-      strayKg: -productOf(falls.filter(change => change.place !== 'way')),
-      offers: [],
-    };
-  }
-  const answered = taps
-    .all('verdict')
-    .some(
-      ({verdict, span}) =>
-        (verdict === 'applied' || verdict === 'lastField') &&
-        falls.some(change => overlaps(change, span)),
-    );
-  const span = spanOf(early);
-  const unseen = early.some(change => change.place === 'silence');
-  const offer: Offer = {
-    id: -span[0],
-    tankIndex: tank,
-    span,
-    kg: -kg,
-    kind: 'fall',
-    likely: 'applied',
-    unseen,
-  };
-  return {kg, strayKg: 0, offers: answered ? [] : [offer]};
-}
 
 /** The product in a change for which no ground was measured. */
 function blindKg(change: Explained, ground: Ground): number {
@@ -185,7 +139,9 @@ export function accountOf(parts: Parts): TankAccount {
         sumOf(worked, change => blindKg(change, ground)),
       ),
     fallenKg: Math.round(clearFallKg(falling, MIN_FALL_KG.inField)),
-    workFromAt: fall.kg && !parts.givenBack.length ? parts.fromAt : startAt,
+    workFromAt: fall.kg
+      ? Math.max(parts.fromAt, ...parts.givenBack.map(([, toAt]) => toAt))
+      : startAt,
     notes: notes.all,
   };
 }
