@@ -5,6 +5,8 @@ import type {Stretch, Timeline} from './Timeline';
 
 /** Real meters vary, so a weight is fitted to the last or the next twelve minutes and no more. */
 const FITTED_LEGS = 150;
+/** Where much goes out, a change of rate bends the line by more than any slope could, and fewer legs serve better. */
+const HEAVY = {grossShare: 0.15, leastLegs: 30};
 const MIN_SIDE_LEGS = 15;
 const IDLE_M = 15;
 
@@ -25,8 +27,15 @@ export class Edges {
   at({run: {from, to}}: Stretch, index: number, tank: number): Edge {
     // Braking and pulling away tip the load, and a damped scale lags there.
     const trim = to - from >= 8 ? 1 : 0;
-    const first = Math.max(from + 2 * trim, index - FITTED_LEGS);
-    const end = Math.min(to - trim, index + FITTED_LEGS);
+    const [least, most] = [from + 2 * trim, to - trim];
+    const first = Math.max(
+      least,
+      index - this.reach(index, Math.max(least, index - FITTED_LEGS), tank),
+    );
+    const end = Math.min(
+      most,
+      index + this.reach(index, Math.min(most, index + FITTED_LEGS), tank),
+    );
     const workedM = this.workedBeforeM[end] - this.workedBeforeM[first];
     const key = `${tank} ${first} ${index} ${end} ${Math.round(workedM)}`;
     const edge =
@@ -40,6 +49,21 @@ export class Edges {
           ));
     this.used.set(key, edge);
     return edge;
+  }
+
+  /** How many legs to fit, from one boundary between legs towards another. */
+  private reach(near: number, far: number, tank: number): number {
+    const count = Math.abs(far - near);
+    if (count <= HEAVY.leastLegs) {
+      return HEAVY.leastLegs;
+    }
+    const [nearKg, farKg] = (
+      far < near ? [near - 1, far] : [near, far - 1]
+    ).map(leg => this.timeline.legs.get(leg).kg![tank]);
+    const share = Math.abs((HEAVY.grossShare * nearKg) / (farKg - nearKg));
+    return share < 1
+      ? Math.max(HEAVY.leastLegs, Math.round(share * count))
+      : count;
   }
 
   /** Beside a road, the road alone may say more than it does with the work beyond it. */
