@@ -116,6 +116,10 @@ test("a tender's driver sees the products and how long the first tank will last,
     }),
   );
   await cab.advance(5);
+  const unload = {id: 'out', lotId: null, addedKg: -540, viaTender: false};
+  await cab.act(() =>
+    recorder.recordLoad({tankIndex: 1, offerId: null, parts: [unload]}),
+  );
   await cab.act(() => recorder.apply());
   cab.machine.drive();
   await cab.advance(150);

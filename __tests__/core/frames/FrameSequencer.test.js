@@ -59,6 +59,7 @@ test('each kind of bad frame is dropped and counted, and the next good one is ke
   });
   expect(sequencer.accept(bytesAt(1200), 200)).toEqual({
     atMs: 200,
+    bootId: 1,
     raw: [100],
     stable: true,
     restarted: false,

@@ -14,7 +14,7 @@ async function startApplying(options) {
 test('the band is green on target, amber beyond 10%, and plain when paused', async () => {
   const app = await startApplying();
   await app.advance(120);
-  expect(band(app)).toHaveTextContent(/ON TARGETTarget 24 · last 60 s60 s: 2/);
+  expect(band(app)).toHaveTextContent(/ON TARGETTarget 24 · last 2 min60 s: 2/);
   const usedKg = app.machine.truth.appliedKg.reduce((a, b) => a + b);
   const [shownKg] = app.screen
     .getByTestId('used')

@@ -41,9 +41,9 @@ test('a first fill is offered the oldest lot that has enough for it', async () =
     seed: {lot: {purchasedKg: 100}},
     prepare: adding(SHED_LOT),
   });
-  await pour(app, 0, 60);
+  await pour(app, 0, 40);
   expect(choice(app, /Co-op/)).toBeChecked();
-  await pour(app, 0, 140);
+  await pour(app, 0, 160);
   expect(choice(app, /Shed/)).toBeChecked();
 });
 

@@ -45,24 +45,24 @@ test('a tender draws what it loads, delivers it, and returns its leftovers', asy
   await app.advance(10);
 
   // The planter's leftovers come back on board. They have left the lot once already.
-  await pour(app, 0, 100);
+  await pour(app, 0, 200);
   await app.press('From a machine');
   await app.press('Confirm');
   expect(await stock(app)).toEqual({lot: 3000});
 
-  await pour(app, 0, -600);
+  await pour(app, 0, -700);
   await app.press('Load');
   await app.press('Unload');
   // A tender's fall may as well be a delivery, so no amount is filled in.
   expect(app.screen.getByLabelText('Amount')).toHaveDisplayValue('');
-  await app.type('Amount', '600');
+  await app.type('Amount', '700');
   await app.press('Yes');
   await app.press('Record');
   await finish(app);
   await app.press('Save');
   expect(applied(app)).toHaveTextContent(/^1,500 kg.*delivered/);
   expect(app.screen.queryByTestId('rate')).toBeNull();
-  expect(await stock(app)).toEqual({lot: 3600});
+  expect(await stock(app)).toEqual({lot: 3700});
 });
 
 test('a tender that is tared and then filled in the yard is offered the fill, with no field named', async () => {
