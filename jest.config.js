@@ -6,8 +6,6 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   '@dr.pogodin',
   'standard-navigation',
-  'cookie',
-  'content-disposition',
 ].join('|');
 
 const shared = {
