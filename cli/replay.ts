@@ -1,6 +1,6 @@
 import {createReadStream} from 'node:fs';
 import {stat} from 'node:fs/promises';
-import {TracePlayer} from '../src/core/trace/replayTrace';
+import {TracePlayer} from './trace/replayTrace';
 
 const MAX_TRACE_MB = 400;
 

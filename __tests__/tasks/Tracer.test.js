@@ -1,4 +1,4 @@
-import {replayTrace} from '../../src/core/trace/replayTrace';
+import {replayTrace} from '../../cli/trace/replayTrace';
 import {openTestFarm} from '../support/farm';
 import {openRig} from '../support/rig';
 

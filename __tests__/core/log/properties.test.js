@@ -1,7 +1,7 @@
 import {Machine} from '../../../demo/rig/Machine';
 import {Random} from '../../../demo/rig/Random';
-import {readSetup} from '../../../src/core/trace/readTrace';
-import {Replay} from '../../../src/core/trace/Replay';
+import {readSetup} from '../../../cli/trace/readTrace';
+import {Replay} from '../../../cli/trace/Replay';
 
 const sum = values => values.reduce((total, value) => total + value, 0);
 

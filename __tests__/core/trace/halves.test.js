@@ -1,6 +1,6 @@
 import {Machine} from '../../../demo/rig/Machine';
 import {PRESETS} from '../../../demo/rig/presets';
-import {replayTrace} from '../../../src/core/trace/replayTrace';
+import {replayTrace} from '../../../cli/trace/replayTrace';
 
 const TARGET_KG_PER_HA = 24;
 

@@ -1,6 +1,6 @@
 import {Day} from '../../../bench/support/days/Day';
 import {Machine} from '../../../demo/rig/Machine';
-import {replayTrace, TracePlayer} from '../../../src/core/trace/replayTrace';
+import {replayTrace, TracePlayer} from '../../../cli/trace/replayTrace';
 
 const textOf = lines =>
   lines

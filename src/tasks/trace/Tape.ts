@@ -1,10 +1,27 @@
-import type {TraceSetup} from '../../core/trace/readTrace';
+import type {IndicatorState} from '../../core/indicators/IndicatorReader';
 import type {Database} from '../../database/Database';
 import {localStateStatement} from '../../database/statements';
 import type {Phase} from './taps';
 
 const HEAD = 'tape';
 const CHUNK = 'tape:';
+
+/** A trace's first line. */
+export interface TraceSetup {
+  widthM: number | null;
+  /** Each of two tanks feeds half the rows. */
+  halves: boolean;
+  /** For an indicator that sends none. */
+  unit?: 'lb' | 'kg';
+  /** What the phone knew of its indicator when the recording began. */
+  indicator?: Partial<IndicatorState>;
+  tanks: {
+    product: string;
+    targetKgPerHa: number | null;
+    tareKg: number;
+    factor: number;
+  }[];
+}
 
 interface Head {
   on: boolean;

@@ -1,21 +1,7 @@
-import type {IndicatorState} from '../indicators/IndicatorReader';
-import {MAX_TANKS} from '../records/tables';
+import {MAX_TANKS} from '../../src/core/records/tables';
+import type {TraceSetup} from '../../src/tasks/trace/Tape';
 
-export interface TraceSetup {
-  widthM: number | null;
-  /** Each of two tanks feeds half the rows. */
-  halves: boolean;
-  /** For an indicator that sends none. */
-  unit?: 'lb' | 'kg';
-  /** What the phone knew of its indicator when the recording began. */
-  indicator?: Partial<IndicatorState>;
-  tanks: {
-    product: string;
-    targetKgPerHa: number | null;
-    tareKg: number;
-    factor: number;
-  }[];
-}
+export type {TraceSetup};
 
 const BUTTONS = ['start', 'apply', 'pause', 'finish', 'relaunch'] as const;
 /** The year 5138, in milliseconds. */

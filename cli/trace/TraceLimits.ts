@@ -1,5 +1,5 @@
-import type {Timeline} from '../log/Timeline';
-import type {MonotonicMs} from '../ports/common';
+import type {Timeline} from '../../src/core/log/Timeline';
+import type {MonotonicMs} from '../../src/core/ports/common';
 
 const DAY_MS = 24 * 3_600_000;
 const MAX_GAP_MS = 7 * DAY_MS;

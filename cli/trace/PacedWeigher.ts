@@ -1,5 +1,5 @@
-import type {Books} from '../log/reckon';
-import {Weigher} from '../session/Weigher';
+import type {Books} from '../../src/core/log/reckon';
+import {Weigher} from '../../src/core/session/Weigher';
 
 /** An entry is a stop, a step or a tap. An ordinary field has a few dozen. */
 const CROWDED = {entries: 200, legsPerEntry: 40, restMs: 10_000};

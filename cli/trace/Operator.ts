@@ -1,20 +1,28 @@
-import {pagesOf} from '../log/pages';
-import type {MonotonicMs} from '../ports/common';
-import type {Draft, LogPage} from '../records/types';
-import {acceptEstimate, declineOffer, recordLoad} from '../session/entries';
-import type {LiveSession} from '../session/LiveSession';
+import {pagesOf} from '../../src/core/log/pages';
+import type {MonotonicMs} from '../../src/core/ports/common';
+import type {Draft, LogPage} from '../../src/core/records/types';
+import {
+  acceptEstimate,
+  declineOffer,
+  recordLoad,
+} from '../../src/core/session/entries';
+import type {LiveSession} from '../../src/core/session/LiveSession';
 import {
   beginSession,
   closeSession,
   forgetSession,
   resumeSession,
   splitSession,
-} from '../session/opening';
-import {plainTankPlan} from '../session/plan';
-import type {SessionRecords} from '../session/records';
-import {Reviser} from '../session/revision';
-import {moveOf, offersOf} from '../session/view';
-import {LOOK_BACK_MS, type Weigher, type Memory} from '../session/Weigher';
+} from '../../src/core/session/opening';
+import {plainTankPlan} from '../../src/core/session/plan';
+import type {SessionRecords} from '../../src/core/session/records';
+import {Reviser} from '../../src/core/session/revision';
+import {moveOf, offersOf} from '../../src/core/session/view';
+import {
+  LOOK_BACK_MS,
+  type Weigher,
+  type Memory,
+} from '../../src/core/session/Weigher';
 import {PacedWeigher} from './PacedWeigher';
 import type {TraceSetup, TraceTap} from './readTrace';
 import {checkCount} from './TraceLimits';
