@@ -2,7 +2,7 @@ import {suggestLoad} from '../../src/core/loads/suggestion';
 import {NO_FIELD} from '../../src/core/records/types';
 import {NO_FILTER} from '../../src/core/reports/report';
 import {loadSources} from '../../src/database/loadSources';
-import {lotHistory} from '../../src/database/lots';
+import {lotHistory, tracedLots} from '../../src/database/lots';
 import {fieldTotals} from '../../src/database/reports';
 import {sessionTable} from '../../src/database/sessionTable';
 import {openDatabase, openDriver} from '../support/database';
@@ -108,6 +108,14 @@ describe("a fill made with no word from the tender's phone", () => {
     await tender(0, {fills: [{addedKg: 2000, lotId: 'new'}], endKg: 2000});
     expect((await where('new')).slice(0, 2)).toEqual([3000, onTenderKg]);
     expect((await where())[0]).toBe(stockKg);
+  });
+
+  test("is listed on its session under the tender's lot", async () => {
+    await tender(0, {fills: [{addedKg: 2000, lotId: 'new'}], endKg: 2000});
+    await planter(5, {fills: [byDefault(800)], endKg: 100});
+    expect(await tracedLots(database, 'planter 5')).toMatchObject([
+      {tankIndex: 0, lotId: 'new', drawnKg: 0, handedKg: 800, appliedKg: 700},
+    ]);
   });
 
   test('comes from stock after all when the tender is next weighed as full', async () => {

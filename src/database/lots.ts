@@ -131,6 +131,19 @@ export async function lotHistory(
   };
 }
 
+/** What became of each lot in each of a session's tanks, which may differ from what its fills name. */
+export async function tracedLots(
+  database: Database,
+  sessionId: string,
+): Promise<(LotMove & {lotId: string})[]> {
+  await updateTrace(database);
+  return database.select(
+    `SELECT * FROM lotMoves WHERE startedAt = (SELECT startedAt FROM sessions WHERE id = ?) AND sessionId = ?
+       AND lotId != '' AND (drawnKg != 0 OR handedKg != 0 OR appliedKg > ${UNTOUCHED_KG})`,
+    [sessionId, sessionId],
+  );
+}
+
 /** Of the sessions begun between these times, those that took the last of a lot which is overdrawn now. */
 export async function overdrawingSessionIds(
   database: Database,
