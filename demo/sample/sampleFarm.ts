@@ -6,11 +6,8 @@ import {
   startOfDay,
   startOfYear,
 } from 'date-fns';
-import {
-  EQUIPMENT_TYPES,
-  type Change,
-  type EpochMs,
-} from '../../src/core/records/types';
+import {TABLES} from '../../src/core/records/tables';
+import type {Change, EpochMs} from '../../src/core/records/types';
 import {LB_PER_KG} from '../../src/core/units';
 import {Machine} from '../rig/Machine';
 import {FIELDS, JOBS, LOTS, PRODUCTS, YIELDS} from './catalog';
@@ -71,7 +68,7 @@ function sessions(machines: Machine[], nowMs: EpochMs): Change[] {
     lastIds.set(job.machine, session.id);
     return workJob(
       job,
-      machines[EQUIPMENT_TYPES.indexOf(job.machine)],
+      machines[TABLES.equipment.type.values.indexOf(job.machine)],
       session,
     );
   });
@@ -79,7 +76,7 @@ function sessions(machines: Machine[], nowMs: EpochMs): Change[] {
 
 /** Two seasons of a small farm whose equipment is the rig's. Every machine ends with empty tanks, as the rig's begin. */
 export function sampleFarm(nowMs: EpochMs): Change[] {
-  const machines = [...EQUIPMENT_TYPES, 'indicator' as const].map(
+  const machines = [...TABLES.equipment.type.values, 'indicator' as const].map(
     preset => new Machine({preset, calm: true, frameHz: 1}),
   );
   return [

@@ -1,10 +1,6 @@
 import {fold} from '../core/forms/search';
-import {
-  OPEN_STATES,
-  type Draft,
-  type Equipment,
-  type Records,
-} from '../core/records/types';
+import {OPEN_STATES} from '../core/records/tables';
+import type {Draft, Equipment, Records} from '../core/records/types';
 import {formatCount} from '../core/units';
 import type {Database} from './Database';
 

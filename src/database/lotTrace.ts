@@ -7,7 +7,8 @@ import {
   type TracedLoad,
 } from '../core/inventory/trace';
 import type {SqlValue, Statement} from '../core/ports/storage';
-import {SESSION_STATES, type EpochMs} from '../core/records/types';
+import {TABLES} from '../core/records/tables';
+import type {EpochMs} from '../core/records/types';
 import type {Database} from './Database';
 import {overRows} from './syncWrites';
 
@@ -27,7 +28,7 @@ export const TRACED_TABLES = [
 ] as const;
 
 // Naming every state lets the index find the dates.
-const SINCE = `state IN ('${SESSION_STATES.join("', '")}') AND startedAt >= ? AND sessions.deleted = 0`;
+const SINCE = `state IN ('${TABLES.sessions.state.values.join("', '")}') AND startedAt >= ? AND sessions.deleted = 0`;
 
 async function tankRecords(
   database: Database,

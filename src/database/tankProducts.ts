@@ -1,4 +1,5 @@
-import {OPEN_STATES, type Equipment, type Product} from '../core/records/types';
+import {OPEN_STATES} from '../core/records/tables';
+import type {Equipment, Product} from '../core/records/types';
 import type {Database} from './Database';
 
 /**

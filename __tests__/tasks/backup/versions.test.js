@@ -1,6 +1,5 @@
 import {FIRST_TABLES} from '../../../server/sync/plainClients';
-import {columnsOf} from '../../../src/core/records/tables';
-import {SESSION_FLAGS} from '../../../src/core/records/types';
+import {columnsOf, TABLES} from '../../../src/core/records/tables';
 import {Database} from '../../../src/database/Database';
 import {notesStatement} from '../../../src/database/recordNotes';
 import RELEASED from '../../fixtures/format-1/records.json';
@@ -16,6 +15,7 @@ import {openDatabase, openDriver} from '../../support/database';
 import {openRig} from '../../support/rig';
 import {changes, launchBackup, watchCalls} from './phones';
 
+const SESSION_FLAGS = TABLES.sessions.flags.item.values;
 const releasedLot = RELEASED.find(({table}) => table === 'lots').record;
 
 let rig;

@@ -6,7 +6,7 @@ import NumberField from '../../components/NumberField';
 import Row from '../../components/Row';
 import Segmented from '../../components/Segmented';
 import TextField from '../../components/TextField';
-import {EQUIPMENT_TYPES} from '../../core/records/types';
+import {TABLES} from '../../core/records/tables';
 import {feedOf} from '../../core/session/plan';
 import {optionsOf} from '../../components/options';
 import {useCatalogEntry} from '../catalog/useCatalogEntry';
@@ -42,7 +42,7 @@ const EquipmentEdit = ({
       <Chips
         label="Type"
         across={2}
-        options={optionsOf(EQUIPMENT_TYPES)}
+        options={optionsOf(TABLES.equipment.type.values)}
         value={build.type}
         onChange={type => changeBuild({type})}
       />

@@ -13,11 +13,7 @@ import {dateInput, textInput, withCheck} from '../../core/forms';
 import {fold} from '../../core/forms/search';
 import {dateObjection, lotTitle, SOURCE_NAMES} from '../../core/inventory/lots';
 import {TABLES} from '../../core/records/tables';
-import {
-  LOT_SOURCES,
-  type InventoryLot,
-  type Product,
-} from '../../core/records/types';
+import {type InventoryLot, type Product} from '../../core/records/types';
 import type {SavedLot} from '../../database/lots';
 import {usePurchase} from './usePurchase';
 
@@ -33,7 +29,10 @@ interface Props {
 
 const RULES = TABLES.lots;
 const NAMES_OFFERED = 4;
-const SOURCES = LOT_SOURCES.map(value => ({value, label: SOURCE_NAMES[value]}));
+const SOURCES = TABLES.lots.source.values.map(value => ({
+  value,
+  label: SOURCE_NAMES[value],
+}));
 
 const LotForm = ({
   title,

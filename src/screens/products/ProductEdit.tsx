@@ -10,7 +10,7 @@ import {useFarm, useSettings} from '../../contexts';
 import {numberInput} from '../../core/forms';
 import {targetRateInput} from '../../core/forms/targetRate';
 import {TABLES} from '../../core/records/tables';
-import {PRODUCT_KINDS, type ProductKind} from '../../core/records/types';
+import type {ProductKind} from '../../core/records/types';
 import {
   areaUnitOf,
   plainWeightUnit,
@@ -93,7 +93,7 @@ const ProductEdit = ({route}: ScreenProps<'ProductEdit'>): ReactElement => {
       <Labelled label="Kind">
         <Segmented
           label="Kind"
-          options={optionsOf(PRODUCT_KINDS)}
+          options={optionsOf(TABLES.products.kind.values)}
           value={kind}
           onChange={setKind}
         />

@@ -4,14 +4,17 @@ import ListCard from '../../components/ListCard';
 import Page from '../../components/Page';
 import Segmented from '../../components/Segmented';
 import {useAccount, useAccountState, useSettings} from '../../contexts';
-import {THEME_CHOICES, WEIGHT_UNITS} from '../../core/records/types';
+import {TABLES} from '../../core/records/tables';
 import AccountSection from '../account/AccountSection';
 import {optionsOf} from '../../components/options';
 import BackupSection from './BackupSection';
 import RecordingSection from './RecordingSection';
 import SharingSection from './SharingSection';
 
-const WEIGHT_OPTIONS = WEIGHT_UNITS.map(value => ({value, label: value}));
+const WEIGHT_OPTIONS = TABLES.settings.weightUnit.values.map(value => ({
+  value,
+  label: value,
+}));
 const AREA_OPTIONS = [
   {value: 'ac', label: 'Acres'},
   {value: 'ha', label: 'Hectares'},
@@ -58,7 +61,7 @@ const SettingsTab = (): ReactElement => {
       <ListCard icon="theme-light-dark" title="Theme">
         <Segmented
           label="Theme"
-          options={optionsOf(THEME_CHOICES)}
+          options={optionsOf(TABLES.settings.theme.values)}
           value={settings.theme}
           onChange={theme => account.changeSettings({theme})}
         />

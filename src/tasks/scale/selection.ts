@@ -1,5 +1,5 @@
+import {OPEN_STATES} from '../../core/records/tables';
 import {
-  OPEN_STATES,
   type Equipment,
   type Scale,
   type Session,
