@@ -7,15 +7,10 @@ import ListCard from '../../components/ListCard';
 import Row from '../../components/Row';
 import {useFarm, useSettings, useStored} from '../../contexts';
 import {hasZero, netKgOf, setupOf} from '../../core/live/calibration';
-import type {Equipment, Scale} from '../../core/records/types';
-import {
-  formatDate,
-  formatIn,
-  plainWeightUnit,
-  type Unit,
-} from '../../core/units';
+import type {Equipment} from '../../core/records/types';
+import {formatDate, formatIn, plainWeightUnit} from '../../core/units';
+import {undoAdjustment} from '../../tasks/scale/adjusting';
 import {unpairScale} from '../../tasks/scale/pairing';
-import UndoButton from './UndoButton';
 
 interface Props {
   /** Null until it has been saved. */
@@ -23,15 +18,8 @@ interface Props {
   onOpen: (page: 'PairScale' | 'TareScale' | 'CalibrateScale') => Promise<void>;
 }
 
-function settingsOf(scale: Scale, tank: number, unit: Unit): string {
-  const zero = hasZero(scale, tank)
-    ? `tare ${formatIn(-netKgOf(scale, tank, 0), unit).text}`
-    : 'not tared';
-  return `${zero}, factor ${scale.calibrationFactors[tank].toFixed(3)}`;
-}
-
 /** The scale's part of the equipment editor. */
-const EquipmentScale = ({equipment, onOpen}: Props): ReactElement => {
+const EquipmentScale = ({equipment, onOpen}: Props): ReactElement | null => {
   const farm = useFarm();
   const unit = plainWeightUnit(useSettings());
   const [unpairing, setUnpairing] = useState(false);
@@ -39,38 +27,42 @@ const EquipmentScale = ({equipment, onOpen}: Props): ReactElement => {
   const {data: scale} = useStored(['scale', scaleId], ['scales'], database =>
     database.get('scales', scaleId),
   );
+  if (scaleId && scale === undefined) {
+    return null;
+  }
   const pair = (): Promise<void> => onOpen('PairScale');
-  if (!equipment?.scaleId) {
+  if (!equipment || !scale) {
     return (
       <Labelled label="Scale" hint="Without a scale, you type the weights.">
         <ActionButton icon="bluetooth" label="Pair scale" onPress={pair} />
       </Labelled>
     );
   }
-  const seen = scale?.lastSeenAt
-    ? `Last seen ${formatDate(scale.lastSeenAt)}`
-    : 'Paired';
+  const {name, indicator, lastSeenAt, calibrationFactors} = scale;
+  const seen = lastSeenAt ? `Last seen ${formatDate(lastSeenAt)}` : 'Paired';
+  const tareOf = (tank: number): string =>
+    hasZero(scale, tank)
+      ? `tare ${formatIn(-netKgOf(scale, tank, 0), unit).text}`
+      : 'not tared';
   return (
     <Labelled label="Scale">
       <ListCard
         icon="bluetooth"
-        title={scale?.name ?? scaleId}
-        detail={
-          scale?.indicator ? `${scale.indicator.format} · ${seen}` : seen
-        }>
-        {scale &&
-          equipment.tankLabels.map((label, tank) => (
-            <Fragment key={tank}>
-              <AppText>{`${label}: ${settingsOf(scale, tank, unit)}`}</AppText>
-              {setupOf(scale, tank).undo && (
-                <UndoButton
-                  equipment={equipment}
-                  tankIndex={tank}
-                  label={`Undo ${label}'s last change`}
-                />
-              )}
-            </Fragment>
-          ))}
+        title={name}
+        detail={indicator ? `${indicator.format} · ${seen}` : seen}>
+        {equipment.tankLabels.map((label, tank) => (
+          <Fragment key={tank}>
+            <AppText>{`${label}: ${tareOf(tank)}, factor ${calibrationFactors[tank].toFixed(3)}`}</AppText>
+            {setupOf(scale, tank).undo && (
+              <ActionButton
+                kind="link"
+                icon="undo"
+                label={`Undo ${label}'s last change`}
+                onPress={() => undoAdjustment(farm, equipment.id, tank)}
+              />
+            )}
+          </Fragment>
+        ))}
         <Row>
           <ActionButton
             kind="outline"
@@ -94,8 +86,8 @@ const EquipmentScale = ({equipment, onOpen}: Props): ReactElement => {
       </ListCard>
       {unpairing && (
         <ConfirmDialog
-          title={`Unpair ${scale?.name ?? 'the scale'}?`}
-          message={`No phone will weigh ${equipment.name} until it is paired again. ${scale?.indicator ? 'Its tare and calibration in the app are lost.' : 'The scale keeps its tare and calibration.'}`}
+          title={`Unpair ${name}?`}
+          message={`No phone will weigh ${equipment.name} until it is paired again. ${indicator ? 'Its tare and calibration in the app are lost.' : 'The scale keeps its tare and calibration.'}`}
           confirmLabel="Unpair"
           onConfirm={async () => {
             await unpairScale(farm, equipment.id);

@@ -20,8 +20,6 @@ interface Props {
   onPaired: (found: boolean) => void;
 }
 
-const UNITS = {lb: 'Pounds', kg: 'Kilograms'};
-
 /** Has the operator vouch for an adapter, since nothing that it sends says whose it is. */
 const IndicatorCheck = ({
   equipment,
@@ -33,7 +31,14 @@ const IndicatorCheck = ({
   const {line, trouble} = useAdapter(adapter);
   const [unit, setUnit] = useState<IndicatorUnit | null>(null);
   const [chosen, setChosen] = useState<number[]>([]);
-  const page = {title: 'Pair scale', onBack};
+  const startAgain = (): void => {
+    setUnit(null);
+    setChosen([]);
+  };
+  const page = {
+    title: 'Pair scale',
+    onBack: unit || chosen.length ? startAgain : onBack,
+  };
 
   if (!line) {
     return (
@@ -53,13 +58,8 @@ const IndicatorCheck = ({
         {...page}
         question="Which unit is the indicator in?"
         hint="It does not send one. Look at its display.">
-        {(['lb', 'kg'] as const).map(each => (
-          <ListCard
-            key={each}
-            title={UNITS[each]}
-            onPress={() => setUnit(each)}
-          />
-        ))}
+        <ListCard title="Pounds" onPress={() => setUnit('lb')} />
+        <ListCard title="Kilograms" onPress={() => setUnit('kg')} />
       </StepPage>
     );
   }
@@ -68,16 +68,10 @@ const IndicatorCheck = ({
     `${formatNumber(scales[at].amount, 3)}\u00a0${scales[at].unit ?? shownUnit}`;
   const scaleOfTank =
     scales.length > 1 ? chosen.filter(at => at < scales.length) : [0];
-  const startAgain = (): void => {
-    setUnit(null);
-    setChosen([]);
-  };
-  const onStepBack = unit || chosen.length ? startAgain : onBack;
   if (scaleOfTank.length < Math.min(equipment.tankCount, scales.length)) {
     return (
       <StepPage
         {...page}
-        onBack={onStepBack}
         question={`Which scale weighs ${equipment.tankLabels[scaleOfTank.length]}?`}
         hint="Lean on the tank and see which one moves.">
         {scales.map(
@@ -95,19 +89,12 @@ const IndicatorCheck = ({
     );
   }
 
-  const pair = async (): Promise<void> =>
-    onPaired(
-      await pairAdapter(farm, equipment.id, adapter, {
-        format,
-        unit: shownUnit,
-        scaleOfTank,
-        scales,
-      }),
-    );
+  const checked = {format, unit: shownUnit, scaleOfTank, scales};
+  const pair = (): Promise<void> =>
+    pairAdapter(farm, equipment.id, adapter, checked).then(onPaired);
   return (
     <StepPage
       {...page}
-      onBack={onStepBack}
       question={`Does the indicator show ${scaleOfTank.map(weightOf).join(' and ')}?`}
       hint={`Lean on ${equipment.name} to be sure that this is its weight, and not another machine's. Format: ${format}.`}>
       <ActionButton icon="check" label="Yes, pair it" onPress={pair} />

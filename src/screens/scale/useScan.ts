@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {useFarm} from '../../contexts';
-import {messageOf} from '../../core/forms';
 import {NearbyScales} from '../../core/live/nearby';
 import type {BluetoothStatus, NearbyScale} from '../../core/ports/bluetooth';
 
@@ -13,41 +12,31 @@ interface Scan {
   retry(): void;
 }
 
-/** Scans while the component is mounted and Bluetooth is ready. */
-export function useScan(): Scan {
+/** Scans while it is `wanted` and Bluetooth is ready. */
+export function useScan(wanted: boolean): Scan {
   const {bluetooth, clock} = useFarm().devices;
   const [status, setStatus] = useState<BluetoothStatus>('unknown');
   const [scales, setScales] = useState<NearbyScale[]>([]);
   const [failure, setFailure] = useState<string | null>(null);
+  useEffect(() => bluetooth.watchStatus(setStatus), [bluetooth]);
 
-  useEffect(
-    () =>
-      bluetooth.watchStatus(next => {
-        setStatus(next);
-        setFailure(null);
-      }),
-    [bluetooth],
-  );
-
-  const scanning = status === 'ready' && failure === null;
+  const scanning = wanted && status === 'ready' && failure === null;
   useEffect(() => {
-    if (!scanning) {
-      return;
+    if (scanning) {
+      const nearby = new NearbyScales();
+      const stopScan = bluetooth.scan(
+        scale => nearby.hear(scale, clock.monotonicMs()),
+        error => setFailure(error.message),
+      );
+      const stopListing = clock.every(LIST_EVERY_MS, () =>
+        setScales(nearby.list(clock.monotonicMs())),
+      );
+      return () => {
+        stopScan();
+        stopListing();
+        setScales([]);
+      };
     }
-    const nearby = new NearbyScales();
-    const stopScan = bluetooth.scan(
-      scale => nearby.hear(scale, clock.monotonicMs()),
-      error => setFailure(messageOf(error)),
-    );
-    const stopListing = clock.every(LIST_EVERY_MS, () =>
-      setScales(nearby.list(clock.monotonicMs())),
-    );
-    return () => {
-      stopScan();
-      stopListing();
-      setScales([]);
-    };
   }, [scanning, bluetooth, clock]);
-
   return {status, scales, failure, retry: () => setFailure(null)};
 }

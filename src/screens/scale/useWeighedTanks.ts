@@ -1,8 +1,23 @@
 import {useLive} from '../../components/live/useLive';
+import {hasZero} from '../../core/live/calibration';
 import type {Equipment} from '../../core/records/types';
+import type {TankRef} from '../../tasks/scale/adjusting';
 
-/** The labels of the tanks that the scale has load cells for; all of them until it has been heard. */
-export function useWeighedTanks({tankLabels, tankCount}: Equipment): string[] {
-  const scaleTankCount = useLive(state => state.scaleTankCount);
-  return tankLabels.slice(0, Math.min(tankCount, scaleTankCount ?? tankCount));
+export interface WeighedTank extends TankRef {
+  label: string;
+  zeroed: boolean;
+}
+
+/** The tanks that the scale has load cells for; all of them until it has been heard. */
+export function useWeighedTanks(equipment: Equipment): WeighedTank[] {
+  const scale = useLive(state => state.scale);
+  const count = useLive(state => state.scaleTankCount ?? Infinity);
+  return equipment.tankLabels
+    .slice(0, Math.min(count, equipment.tankCount))
+    .map((label, tankIndex) => ({
+      equipmentId: equipment.id,
+      tankIndex,
+      label,
+      zeroed: !!scale && hasZero(scale, tankIndex),
+    }));
 }

@@ -2,8 +2,12 @@ import {IndicatorReader} from '../../core/indicators/IndicatorReader';
 import {UnitWatch} from '../../core/indicators/UnitWatch';
 import type {MonotonicMs} from '../../core/ports/common';
 import type {Clock} from '../../core/ports/devices';
-import type {IndicatorSetup} from '../../core/records/types';
+import type {EpochMs, IndicatorSetup} from '../../core/records/types';
 import type {TimedFrame} from '../../core/weighing/readings';
+
+/** Now, unless the phone's clock is behind that of the last note. */
+export const laterThan = (notedAt: EpochMs, clock: Clock): EpochMs =>
+  Math.max(Math.round(clock.wallMs()), notedAt + 1);
 
 /** Reads a paired indicator, and keeps what its keys have done in step with the scale's record. */
 export class IndicatorSource {
@@ -66,10 +70,7 @@ export class IndicatorSource {
   /** Makes the keys, as this phone has them, the latest word. */
   note(): void {
     const {setup} = this;
-    const notedAt = Math.max(
-      Math.round(this.clock.wallMs()),
-      setup.notedAt + 1,
-    );
+    const notedAt = laterThan(setup.notedAt, this.clock);
     this.setup = {
       ...setup,
       keys: this.reader.state.keys,

@@ -9,8 +9,7 @@ import {liveState, reuseUnchanged, type LiveState} from './liveState';
 import {ScaleLink} from './ScaleLink';
 import {
   loadSelection,
-  refuseFor,
-  whyNotSelectable,
+  refuseIfRecordingOther,
   SELECTED_EQUIPMENT,
   type Selection,
 } from './selection';
@@ -78,7 +77,7 @@ export class ScaleFeed {
    * Refused while this phone has an open session on other equipment.
    */
   async select(equipmentId: string | null): Promise<void> {
-    refuseFor(await whyNotSelectable(this.workspace, equipmentId));
+    await refuseIfRecordingOther(this.workspace, equipmentId);
     await this.workspace.database.save(
       [],
       [localStateStatement(SELECTED_EQUIPMENT, equipmentId)],

@@ -2,16 +2,17 @@ import type {Shown} from '../../core/indicators/formats';
 import type {IndicatorUnit} from '../../core/indicators/keys';
 import type {NearbyScale} from '../../core/ports/bluetooth';
 import {TABLES} from '../../core/records/tables';
-import type {Change, Draft, Scale} from '../../core/records/types';
+import type {Change, Draft, Equipment, Scale} from '../../core/records/types';
 import {same} from '../../core/sync/parts';
 import type {Database} from '../../database/Database';
+import {laterThan} from './IndicatorSource';
 import type {Site} from './ScaleFeed';
-import {refuseFor, whyNotSelectable, whyScaleIsBusy} from './selection';
+import {idleEquipment, refuseIfRecordingOther, scaleOf} from './selection';
 
 type Device = Pick<NearbyScale, 'id' | 'name'>;
 
 /** What the operator has confirmed of the indicator behind an adapter. */
-export interface CheckedIndicator {
+interface CheckedIndicator {
   format: string;
   /** For a format that sends none. */
   unit: IndicatorUnit;
@@ -23,23 +24,30 @@ export interface CheckedIndicator {
 /** Each machine, with the ids that its scale goes by in a search. */
 export async function scaleUsers(
   database: Database,
-): Promise<{id: string; name: string; deviceIds: string[]}[]> {
+): Promise<(Equipment & {deviceIds: string[]})[]> {
   const scales = await database.list('scales');
-  return (await database.list('equipment')).map(({id, name, scaleId}) => ({
-    id,
-    name,
+  return (await database.list('equipment')).map(equipment => ({
+    ...equipment,
     deviceIds: scales
-      .filter(scale => scale.id === scaleId)
+      .filter(scale => scale.id === equipment.scaleId)
       .flatMap(scale => scale.adapterIds ?? scale.id),
   }));
 }
 
+/** The equipment, if it may be paired. An adapter may be sought with a field open, as by a phone that takes it over. */
+export async function openPairing(site: Site, id: string): Promise<Equipment> {
+  const equipment = await site.database.get('equipment', id);
+  const finding = (await scaleOf(site.database, equipment))?.indicator;
+  if (!finding || equipment!.deleted) {
+    await idleEquipment(site, id);
+  }
+  await refuseIfRecordingOther(site, id);
+  return equipment!;
+}
+
 function newScale({devices}: Site, {id, name}: Device): Draft<Scale> {
-  const setup = {
-    heldKg: 0,
-    factorSince: Math.round(devices.clock.wallMs()),
-    undo: null,
-  };
+  const factorSince = Math.round(devices.clock.wallMs());
+  const setup = {heldKg: 0, factorSince, undo: null};
   return {
     id,
     name: name.trim().slice(0, TABLES.scales.name.maxLength) || id,
@@ -52,16 +60,13 @@ function newScale({devices}: Site, {id, name}: Device): Draft<Scale> {
 
 async function assign(
   site: Site,
-  equipmentId: string,
+  from: Equipment,
   scaleId: string | null,
   changes: Change[] = [],
 ): Promise<void> {
-  const from = (await site.database.get('equipment', equipmentId))!;
-  await site.database.save([
-    ...changes,
-    {table: 'equipment', record: {...from, scaleId}, from},
-  ]);
-  await (scaleId ? site.scale.select(equipmentId) : site.scale.refresh());
+  const record = {...from, scaleId};
+  await site.database.save([...changes, {table: 'equipment', record, from}]);
+  await (scaleId ? site.scale.select(from.id) : site.scale.refresh());
 }
 
 /** Gives the equipment this scale and links to it. A scale that is already known keeps its zero. */
@@ -70,48 +75,15 @@ export async function pairScale(
   equipmentId: string,
   device: Device,
 ): Promise<void> {
-  refuseFor(await whyScaleIsBusy(site, equipmentId));
+  const equipment = await idleEquipment(site, equipmentId);
   const record = newScale(site, device);
   // As nothing is changed from it, a zero set on any phone stands, even if this one has yet to hear of it.
-  await assign(site, equipmentId, record.id, [
-    {table: 'scales', record, from: record},
-  ]);
+  const change: Change = {table: 'scales', record, from: record};
+  await assign(site, equipment, record.id, [change]);
 }
 
-export async function unpairScale(
-  site: Site,
-  equipmentId: string,
-): Promise<void> {
-  refuseFor(await whyScaleIsBusy(site, equipmentId, {linking: false}));
-  await assign(site, equipmentId, null);
-}
-
-/** An adapter that has moved to this machine must no longer speak for the one that it was on. */
-async function takeFromOthers(
-  site: Site,
-  adapterId: string,
-  keeperId: string,
-): Promise<Change[]> {
-  const {database} = site;
-  const others = (await database.list('scales')).filter(
-    ({id, adapterIds}) => id !== keeperId && adapterIds?.includes(adapterId),
-  );
-  for (const other of others) {
-    for (const {id} of await database.list('equipment', 'scaleId = ?', [
-      other.id,
-    ])) {
-      refuseFor(await whyScaleIsBusy(site, id, {linking: false}));
-    }
-  }
-  return others.map(from => ({
-    table: 'scales',
-    record: {
-      ...from,
-      adapterIds: from.adapterIds!.filter(id => id !== adapterId),
-    },
-    from,
-  }));
-}
+export const unpairScale = async (site: Site, id: string): Promise<void> =>
+  assign(site, await idleEquipment(site, id), null);
 
 /**
  * Links the equipment to the indicator behind an adapter. True if that is the one that it has already, as when a
@@ -124,19 +96,16 @@ export async function pairAdapter(
   {format, unit, scaleOfTank, scales}: CheckedIndicator,
 ): Promise<boolean> {
   const {database, devices} = site;
-  const {scaleId} = (await database.get('equipment', equipmentId))!;
-  const present = scaleId ? await database.get('scales', scaleId) : null;
+  const equipment = await openPairing(site, equipmentId);
+  const present = await scaleOf(database, equipment);
   const former = present?.indicator;
   const sameScales = same(former?.scaleOfTank, scaleOfTank);
   const found = sameScales && former?.format === format;
-  refuseFor(
-    await (found ? whyNotSelectable : whyScaleIsBusy)(site, equipmentId),
-  );
-
-  const from =
-    found || (sameScales && present?.adapterIds?.includes(adapter.id))
-      ? present
-      : null;
+  if (!found) {
+    await idleEquipment(site, equipmentId);
+  }
+  const sameAdapter = sameScales && present?.adapterIds?.includes(adapter.id);
+  const from = found || sameAdapter ? present : null;
   const scale = from ?? newScale(site, {...adapter, id: devices.newId()});
   const keys = scaleOfTank.map((at, tank) => {
     const shown = scales[at];
@@ -145,26 +114,29 @@ export async function pairAdapter(
       ? {...kept, unit: shown.unit ? kept.unit : unit}
       : {unit: shown.unit ?? unit, net: !!shown.net, offsetKg: 0, former: []};
   });
-  const notedAt = Math.max(
-    Math.round(devices.clock.wallMs()),
-    (former?.notedAt ?? 0) + 1,
-  );
-  const record = {
-    ...scale,
-    adapterIds: [...new Set([adapter.id, ...(scale.adapterIds ?? [])])].slice(
-      0,
-      TABLES.scales.adapterIds.maxLength,
-    ),
-    indicator:
-      found &&
-      same(keys, former.keys) &&
-      !site.scale.store.getState().unitInDoubt
-        ? former
-        : {format, scaleOfTank, keys, step: null, notedAt},
-  };
-  await assign(site, equipmentId, scale.id, [
-    ...(await takeFromOthers(site, adapter.id, scale.id)),
-    {table: 'scales', record, from},
-  ]);
+  const {unitInDoubt} = site.scale.store.getState();
+  const notedAt = laterThan(former?.notedAt ?? 0, devices.clock);
+  const indicator =
+    found && same(keys, former.keys) && !unitInDoubt
+      ? former
+      : {format, scaleOfTank, keys, step: null, notedAt};
+  const ids = new Set([adapter.id, ...(scale.adapterIds ?? [])]);
+  const adapterIds = [...ids].slice(0, TABLES.scales.adapterIds.maxLength);
+  const changes: Change[] = [
+    {table: 'scales', record: {...scale, adapterIds, indicator}, from},
+  ];
+  // An adapter that has moved to this machine must no longer speak for the one that it was on.
+  for (const user of await scaleUsers(database)) {
+    if (user.scaleId !== scale.id && user.deviceIds.includes(adapter.id)) {
+      const left = (await scaleOf(
+        database,
+        await idleEquipment(site, user.id),
+      ))!;
+      const others = user.deviceIds.filter(id => id !== adapter.id);
+      const record = {...left, adapterIds: others};
+      changes.push({table: 'scales', record, from: left});
+    }
+  }
+  await assign(site, equipment, scale.id, changes);
   return found;
 }

@@ -9,65 +9,6 @@ import type {Workspace} from '../Workspace';
 
 export const SELECTED_EQUIPMENT = 'selectedEquipment';
 
-export const openSessions = (database: Database): Promise<Session[]> =>
-  database.list(
-    'sessions',
-    `state IN (${OPEN_STATES.map(() => '?').join(', ')}) ORDER BY startedAt DESC`,
-    [...OPEN_STATES],
-  );
-
-/** The equipment of this phone's open session. The phone stays on it until the session ends. */
-async function equipmentInUse({
-  database,
-  deviceId,
-}: Workspace): Promise<Equipment | null> {
-  const session = (await openSessions(database)).find(
-    open => open.deviceId === deviceId,
-  );
-  return session ? database.get('equipment', session.equipmentId) : null;
-}
-
-export async function whyNotSelectable(
-  workspace: Workspace,
-  equipmentId: string | null,
-): Promise<string | null> {
-  const inUse = await equipmentInUse(workspace);
-  return inUse && inUse.id !== equipmentId
-    ? `This phone is recording a field with ${inUse.name}. Finish that field first.`
-    : null;
-}
-
-export function refuseFor(reason: string | null): void {
-  if (reason !== null) {
-    throw new Error(reason);
-  }
-}
-
-/** Why changing this equipment's scale or its zero would spoil a field's total; null if it would not. */
-export async function whyScaleIsBusy(
-  workspace: Workspace,
-  equipmentId: string,
-  {linking = true} = {},
-): Promise<string | null> {
-  const {database, deviceId} = workspace;
-  const equipment = await database.get('equipment', equipmentId);
-  if (!equipment || equipment.deleted) {
-    return 'This equipment has been deleted.';
-  }
-  const {scaleId} = equipment;
-  for (const session of await openSessions(database)) {
-    const busy = await database.get('equipment', session.equipmentId);
-    if (
-      busy &&
-      (busy.id === equipmentId || (scaleId && busy.scaleId === scaleId))
-    ) {
-      const where = session.deviceId === deviceId ? '' : ' on another phone';
-      return `${busy.name} has a field open${where}. Changing its scale now would spoil the total, so finish that field first.`;
-    }
-  }
-  return linking ? whyNotSelectable(workspace, equipmentId) : null;
-}
-
 export interface Selection {
   equipment: Equipment | null;
   scale: Scale | null;
@@ -75,13 +16,67 @@ export interface Selection {
   claim: 'recording' | 'chosen' | null;
 }
 
+export const openSessions = (database: Database): Promise<Session[]> =>
+  database.list(
+    'sessions',
+    `state IN (${OPEN_STATES.map(() => '?').join(', ')}) ORDER BY startedAt DESC`,
+    [...OPEN_STATES],
+  );
+
+export const scaleOf = async (
+  database: Database,
+  equipment: Equipment | null,
+): Promise<Scale | null> =>
+  equipment?.scaleId ? database.get('scales', equipment.scaleId) : null;
+
+/** The equipment of this phone's open session. The phone stays on it until the session ends. */
+async function equipmentInUse(site: Workspace): Promise<Equipment | null> {
+  const sessions = await openSessions(site.database);
+  const own = sessions.find(({deviceId}) => deviceId === site.deviceId);
+  return own ? site.database.get('equipment', own.equipmentId) : null;
+}
+
+export async function refuseIfRecordingOther(
+  site: Workspace,
+  equipmentId: string | null,
+): Promise<void> {
+  const inUse = await equipmentInUse(site);
+  if (inUse && inUse.id !== equipmentId) {
+    throw new Error(
+      `This phone is recording a field with ${inUse.name}. Finish that field first.`,
+    );
+  }
+}
+
+/** The equipment, unless changing its scale or its zero would spoil a field's total. */
+export async function idleEquipment(
+  {database, deviceId}: Workspace,
+  equipmentId: string,
+): Promise<Equipment> {
+  const equipment = await database.get('equipment', equipmentId);
+  if (!equipment || equipment.deleted) {
+    throw new Error('This equipment has been deleted.');
+  }
+  for (const session of await openSessions(database)) {
+    const busy = await database.get('equipment', session.equipmentId);
+    const sameScale = equipment.scaleId && busy?.scaleId === equipment.scaleId;
+    if (busy && (busy.id === equipmentId || sameScale)) {
+      const where = session.deviceId === deviceId ? '' : ' on another phone';
+      throw new Error(
+        `${busy.name} has a field open${where}. Changing its scale now would spoil the total, so finish that field first.`,
+      );
+    }
+  }
+  return equipment;
+}
+
 /** The equipment in use, else the one chosen on this phone, else the one that is shown already, else any. */
 export async function loadSelection(
-  workspace: Workspace,
+  site: Workspace,
   shown: Equipment | null,
 ): Promise<Selection> {
-  const {database} = workspace;
-  let equipment = await equipmentInUse(workspace);
+  const {database} = site;
+  let equipment = await equipmentInUse(site);
   let claim: Selection['claim'] = 'recording';
   if (!equipment) {
     const selectedId = await database.localState<string>(SELECTED_EQUIPMENT);
@@ -92,8 +87,5 @@ export async function loadSelection(
     );
     claim = equipment?.id === selectedId ? 'chosen' : null;
   }
-  const scale = equipment?.scaleId
-    ? await database.get('scales', equipment.scaleId)
-    : null;
-  return {equipment, scale, claim};
+  return {equipment, scale: await scaleOf(database, equipment), claim};
 }
