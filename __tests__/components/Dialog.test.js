@@ -6,7 +6,6 @@ import ActionButton from '../../src/components/ActionButton';
 import Dialog from '../../src/components/Dialog';
 import DialogHost from '../../src/components/DialogHost';
 import TextField from '../../src/components/TextField';
-import {lightTheme} from '../../src/components/theme';
 
 jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
   jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
@@ -41,7 +40,7 @@ const inReach = () =>
 
 beforeEach(() => {
   render(
-    <PaperProvider theme={lightTheme}>
+    <PaperProvider>
       <DialogHost>
         <Screen />
       </DialogHost>

@@ -6,11 +6,10 @@ import DialogHost from '../../src/components/DialogHost';
 import Page from '../../src/components/Page';
 import Picker from '../../src/components/Picker';
 import StepPage from '../../src/components/StepPage';
-import {lightTheme} from '../../src/components/theme';
 
 const show = element =>
   render(
-    <PaperProvider theme={lightTheme}>
+    <PaperProvider>
       <DialogHost>{element}</DialogHost>
     </PaperProvider>,
   );

@@ -1,4 +1,4 @@
-import {darkTheme, lightTheme} from '../../src/components/theme';
+import {DARK, LIGHT} from '../../src/components/theme';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5]
@@ -17,6 +17,7 @@ const PAIRS = [
   ...on(['figure', 'text', 'primary'], GROUNDS, 7),
   ...on(['secondaryText', 'error', 'onGreenBand', 'onAmberBand'], GROUNDS, 4.5),
   ...on(['text'], ['trough', 'tabBar'], 4.5),
+  ['primary', 'trough', 4.5],
   ...on(['outline'], ['surface', 'listCard'], 3),
   ['onGreenBand', 'greenBand', 7],
   ['onAmberBand', 'amberBand', 7],
@@ -28,9 +29,9 @@ const PAIRS = [
 ];
 
 test.each([
-  ['light', lightTheme],
-  ['dark', darkTheme],
-])('the %s theme can be read in the sun', (_name, {colors}) => {
+  ['light', LIGHT],
+  ['dark', DARK],
+])('the %s theme can be read in the sun', (_name, colors) => {
   const faint = PAIRS.filter(([ink, ground, ratio]) => {
     const pair = [
       luminance(colors[ink]) + 0.05,

@@ -1,82 +1,66 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, type ViewProps} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import AppText from './AppText';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
-import {CAB_TARGET, RADIUS, TARGET, useColors, type ColorName} from './theme';
+import {CAB_TARGET, TARGET, useLook} from './theme';
 import Touchable from './Touchable';
 import type {Action} from './useAction';
 
-interface Look {
-  ink: ColorName;
-  fill?: ColorName;
-  edge?: ColorName;
-}
-
-const KINDS = {
-  primary: {ink: 'onPrimary', fill: 'primary', edge: 'primary'},
-  outline: {ink: 'primary', edge: 'primary'},
-  danger: {ink: 'onStop', fill: 'stop', edge: 'stop'},
-  dangerOutline: {ink: 'error', edge: 'error'},
-  link: {ink: 'primary'},
-} as const;
-
-export interface ButtonProps {
+export interface ButtonProps extends Pick<ViewProps, 'style'> {
   label: string;
   onPress: Action;
-  kind?: keyof typeof KINDS;
+  kind?: 'primary' | 'outline' | 'danger' | 'dangerOutline' | 'link';
   icon?: IconName;
-  /** For an outline on a coloured ground. */
-  color?: ColorName;
   /** A promise from `onPress` shows this by itself. */
   busy?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
-  maxFontSizeMultiplier?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
+/** Paper's Button will not do: it cuts its label to one line, which large text does not fit. */
 const ActionButton = ({
   label,
-  onPress,
   kind = 'primary',
   icon,
-  color,
   busy,
-  disabled,
   accessibilityLabel = label,
-  maxFontSizeMultiplier,
-  style,
+  ...button
 }: ButtonProps): ReactElement => {
-  const colors = useColors();
-  const {ink, fill, edge}: Look = color
-    ? {ink: color, edge: color}
-    : KINDS[kind];
+  const {colors, ink: plain = 'primary'} = useLook();
+  const {ink, ...ground} = (
+    {
+      primary: {ink: 'onPrimary', color: 'primary', edge: 'primary'},
+      danger: {ink: 'onStop', color: 'stop', edge: 'stop'},
+      outline: {ink: plain, edge: plain},
+      dangerOutline: {ink: 'error', edge: 'error'},
+      link: {ink: plain},
+    } as const
+  )[kind];
+  const link = kind === 'link';
   return (
     <Touchable
+      {...button}
+      {...ground}
+      row
+      centered
       aria-label={accessibilityLabel}
-      onPress={onPress}
-      disabled={disabled || busy}
-      style={[
-        styles.button,
-        edge && [styles.edged, {borderColor: colors[edge]}],
-        fill && {backgroundColor: colors[fill]},
-        style,
-      ]}>
+      disabled={button.disabled || busy}
+      style={[styles.button, !link && styles.edged, button.style]}>
       {running => (
         <>
           {running || busy ? (
             <ActivityIndicator size={20} color={colors[ink]} />
           ) : (
-            icon && <Icon name={icon} size={22} color={colors[ink]} />
+            icon && <Icon name={icon} size={22} color={ink} />
           )}
           <AppText
-            variant="strong"
+            variant={link ? 'link' : 'strong'}
+            size={link ? 16 : 17}
             color={ink}
             centered
-            maxFontSizeMultiplier={maxFontSizeMultiplier}
-            style={edge ? styles.label : styles.link}>
+            shrink>
             {label}
           </AppText>
         </>
@@ -86,19 +70,8 @@ const ActionButton = ({
 };
 
 const styles = StyleSheet.create({
-  button: {
-    minHeight: TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 8,
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-    borderRadius: RADIUS,
-  },
+  button: {minHeight: TARGET, gap: 8, paddingHorizontal: 6, paddingVertical: 2},
   edged: {minHeight: CAB_TARGET, borderWidth: 2},
-  label: {flexShrink: 1, fontSize: 17},
-  link: {flexShrink: 1, textDecorationLine: 'underline'},
 });
 
 export default ActionButton;

@@ -1,28 +1,32 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import ActionButton from './ActionButton';
+import {StyleSheet} from 'react-native';
+import type {ButtonProps} from './ActionButton';
 import AppText from './AppText';
 import {useBannerPlace} from './BannerSlot';
+import Box from './Box';
+import Buttons from './Buttons';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import {RADIUS, TARGET, useColors} from './theme';
+import {TARGET} from './theme';
 import type {Action} from './useAction';
 
 const TONES = {
-  info: {fill: 'trough', ink: 'text', icon: 'information'},
-  good: {fill: 'greenBand', ink: 'onGreenBand', icon: 'check-circle'},
-  warning: {fill: 'amberBand', ink: 'onAmberBand', icon: 'alert'},
-  error: {fill: 'errorContainer', ink: 'error', icon: 'alert-circle'},
+  info: {color: 'trough', icon: 'information'},
+  good: {color: 'greenBand', icon: 'check-circle'},
+  warning: {color: 'amberBand', icon: 'alert'},
+  error: {color: 'errorContainer', icon: 'alert-circle'},
 } as const;
 
-interface Props {
+export interface BannerProps {
   tone?: keyof typeof TONES;
   title?: string;
   message?: string;
   icon?: IconName;
-  actions?: {label: string; onPress: Action}[];
+  actions?: ButtonProps[];
   onDismiss?: Action;
+  /** For a small cab screen: the actions stand beside the title, in place of the icon and message. */
+  tight?: boolean;
   testID?: string;
 }
 
@@ -30,87 +34,58 @@ const Banner = ({
   tone = 'info',
   title,
   message,
-  icon,
+  icon = TONES[tone].icon,
   actions = [],
   onDismiss,
   testID,
-}: Props): ReactElement | null => {
-  const colors = useColors();
-  const {fill, ink} = TONES[tone];
+}: BannerProps): ReactElement | null => {
   const {shown, tight} = useBannerPlace();
   if (!shown) {
     return null;
   }
   const terse = tight && actions.length > 0;
-  const small = tight && {maxFontSizeMultiplier: 1};
   return (
-    <View
+    <Box
       role="alert"
       aria-live="polite"
       testID={testID}
-      style={[
-        styles.banner,
-        tight && styles.tight,
-        {backgroundColor: colors[fill]},
-      ]}>
-      <View style={[styles.line, tight && styles.tightLine]}>
-        {!terse && <Icon name={icon ?? TONES[tone].icon} color={colors[ink]} />}
-        <View style={styles.words}>
-          {!!title && (
-            <AppText variant="strong" color={ink} {...small}>
-              {title}
-            </AppText>
-          )}
+      color={TONES[tone].color}
+      maxTextScale={tight ? 1 : undefined}
+      style={tight ? styles.tight : styles.roomy}>
+      <Box row gap={10} style={tight && styles.tightLine}>
+        {!terse && <Icon name={icon} />}
+        <Box fill gap={2}>
+          {!!title && <AppText variant="strong">{title}</AppText>}
           {!!message && !(terse && title) && (
-            <AppText color={ink} style={styles.message} {...small}>
-              {message}
-            </AppText>
+            <AppText size={15}>{message}</AppText>
           )}
-        </View>
+        </Box>
         {onDismiss && (
-          <View style={styles.dismiss}>
-            <IconButton
-              icon="close"
-              label="Dismiss"
-              color={ink}
-              onPress={onDismiss}
-            />
-          </View>
+          <Box style={styles.dismiss}>
+            <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
+          </Box>
         )}
-      </View>
+      </Box>
       {actions.length > 0 && (
-        <View
-          style={[
-            styles.actions,
-            tight && [styles.tightActions, {flexBasis: 128 * actions.length}],
-          ]}>
-          {actions.map(action => (
-            <ActionButton
-              key={action.label}
-              {...action}
-              color={ink}
-              {...small}
-              style={[styles.action, tight && styles.tightAction]}
-            />
-          ))}
-        </View>
+        <Buttons
+          style={tight && [styles.grow, {flexBasis: 128 * actions.length}]}
+          of={actions.map(action => ({
+            ...action,
+            kind: 'outline',
+            style: tight && {minHeight: TARGET},
+          }))}
+        />
       )}
-    </View>
+    </Box>
   );
 };
 
 const styles = StyleSheet.create({
-  banner: {borderRadius: RADIUS, padding: 12, gap: 10},
+  roomy: {padding: 12, gap: 10},
   tight: {flexDirection: 'row', flexWrap: 'wrap', padding: 6, gap: 4},
   tightLine: {flexGrow: 1, flexBasis: 140, paddingLeft: 4},
-  tightActions: {flexGrow: 1},
-  tightAction: {minHeight: TARGET, paddingVertical: 2},
-  line: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  words: {flex: 1, gap: 2},
-  message: {fontSize: 15},
+  grow: {flexGrow: 1},
   dismiss: {margin: -10, marginLeft: -4},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  action: {flexGrow: 1, flexBasis: 120, paddingHorizontal: 6},
 });
 
 export default Banner;

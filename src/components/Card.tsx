@@ -1,24 +1,18 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
-import {RADIUS, SHADOW, useColors, type ColorName} from './theme';
+import {StyleSheet, View} from 'react-native';
+import {useBox, type BoxProps} from './Box';
+import {SHADOW} from './theme';
 
-interface Props extends ViewProps {
-  /** 'surface' is the white tile; the default is the list card's tint. */
-  color?: ColorName;
-}
+/** A raised box. The colour 'surface' makes it a white tile. */
+const Card = ({
+  color = 'listCard',
+  gap = 8,
+  style,
+  ...box
+}: BoxProps): ReactElement => (
+  <View {...useBox({...box, color, gap, style: [styles.card, style]})} />
+);
 
-const Card = ({color = 'listCard', style, ...rest}: Props): ReactElement => {
-  const colors = useColors();
-  return (
-    <View
-      {...rest}
-      style={[styles.card, {backgroundColor: colors[color]}, style]}
-    />
-  );
-};
-
-const styles = StyleSheet.create({
-  card: {borderRadius: RADIUS, padding: 16, gap: 8, boxShadow: SHADOW},
-});
+const styles = StyleSheet.create({card: {padding: 16, boxShadow: SHADOW}});
 
 export default Card;

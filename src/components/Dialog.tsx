@@ -10,34 +10,32 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
-  View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from './AppText';
+import Box from './Box';
+import Buttons, {type ButtonList} from './Buttons';
 import {useLayer} from './DialogHost';
 import Failures from './Failures';
-import {GAP, RADIUS, useColors} from './theme';
+import {GAP, useColors} from './theme';
 
-interface Props {
+export interface DialogProps {
   title: string;
+  message?: string;
   /** Android's back button. A tap outside does nothing, since a bump in the cab makes those. */
   onClose: () => void;
-  /** Buttons that stay in view while the rest scrolls. */
+  /** These stay in view while the rest scrolls, and so does the footer under them. */
+  buttons?: ButtonList;
   footer?: ReactNode;
   /** False when the children hold a list of their own. */
   scroll?: boolean;
   children?: ReactNode;
 }
 
-const Sheet = ({
-  title,
-  onClose,
-  footer,
-  scroll = true,
-  children,
-}: Props): ReactElement => {
-  const {backdrop, surface} = useColors();
-  const insets = useSafeAreaInsets();
+const Sheet = (props: DialogProps): ReactElement => {
+  const {title, message, onClose, buttons, footer, scroll = true} = props;
+  const {top, bottom} = useSafeAreaInsets();
+  const margins = {marginTop: top + GAP, marginBottom: bottom + GAP};
   const close = useEffectEvent(onClose);
   // The newest listener is asked first, so the back button closes the topmost dialog.
   useEffect(() => {
@@ -49,12 +47,13 @@ const Sheet = ({
   }, []);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   const body = (
-    <>
+    <Box style={styles.body}>
       <AppText variant="title" role="heading" centered>
         {title}
       </AppText>
-      {children}
-    </>
+      {!!message && <AppText centered>{message}</AppText>}
+      {props.children}
+    </Box>
   );
   return (
     <KeyboardAvoidingView
@@ -62,49 +61,41 @@ const Sheet = ({
       role="dialog"
       aria-label={title}
       onAccessibilityEscape={onClose}
-      style={[styles.backdrop, {backgroundColor: backdrop}]}>
+      style={[styles.backdrop, {backgroundColor: useColors().backdrop}]}>
       <Failures>
         {failure => (
-          <View
-            style={[
-              styles.dialog,
-              {
-                backgroundColor: surface,
-                marginTop: insets.top + GAP,
-                marginBottom: insets.bottom + GAP,
-              },
-            ]}>
+          <Box color="surface" style={[styles.dialog, margins]}>
             {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.body}>
+              <ScrollView keyboardShouldPersistTaps="handled">
                 {body}
               </ScrollView>
             ) : (
-              <View style={[styles.body, styles.shrink]}>{body}</View>
+              body
             )}
-            <View style={styles.footer}>
+            <Box style={styles.footer}>
               {failure}
+              {buttons && <Buttons of={buttons} />}
               {footer}
-            </View>
-          </View>
+            </Box>
+          </Box>
         )}
       </Failures>
     </KeyboardAvoidingView>
   );
 };
 
-/** Render it only while it is wanted. */
-const Dialog = (props: Props): null => {
-  useLayer(<Sheet {...props} />);
+export function useDialog(props: DialogProps | null): null {
+  useLayer(props && <Sheet {...props} />);
   return null;
-};
+}
+
+/** Render it only while it is wanted. */
+const Dialog = (props: DialogProps): null => useDialog(props);
 
 const styles = StyleSheet.create({
   backdrop: {flex: 1, alignItems: 'center', justifyContent: 'center'},
-  dialog: {width: '88%', maxWidth: 440, flexShrink: 1, borderRadius: RADIUS},
-  body: {gap: GAP, padding: 16, paddingTop: 20, paddingBottom: 8},
-  shrink: {flexShrink: 1},
+  dialog: {width: '88%', maxWidth: 440, flexShrink: 1},
+  body: {flexShrink: 1, gap: GAP, padding: 16, paddingBottom: 8},
   footer: {gap: 8, padding: 16, paddingTop: 8},
 });
 

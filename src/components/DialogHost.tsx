@@ -18,34 +18,38 @@ const LayersContext = createContext<Dispatch<SetStateAction<Layers>>>(() => {
   throw new Error('A dialog is only for screens inside DialogHost.');
 });
 
-/** Draws `content` over all screens for as long as the caller is mounted. It keeps the caller's navigation, and no other context. */
+/** Draws `content`, if any, over all screens for as long as the caller is mounted. It keeps the caller's navigation, and no other context. */
 export function useLayer(content: ReactNode): void {
   const id = useId();
   const setLayers = useContext(LayersContext);
   const navigation = useContext(NavigationContext);
+  const open = !!content;
   useLayoutEffect(() => {
-    const layer = (
-      <NavigationContext.Provider value={navigation}>
-        {content}
-      </NavigationContext.Provider>
-    );
-    setLayers(layers => new Map(layers).set(id, layer));
+    if (content) {
+      const layer = (
+        <NavigationContext value={navigation}>{content}</NavigationContext>
+      );
+      setLayers(layers => new Map(layers).set(id, layer));
+    }
   }, [content, id, navigation, setLayers]);
   useLayoutEffect(() => {
-    Keyboard.dismiss();
-    return () =>
-      setLayers(layers => new Map([...layers].filter(([key]) => key !== id)));
-  }, [id, setLayers]);
+    if (open) {
+      Keyboard.dismiss();
+      return () =>
+        setLayers(layers => new Map([...layers].filter(([key]) => key !== id)));
+    }
+  }, [id, open, setLayers]);
 }
 
 /**
  * Stacks dialogs over its children as plain views. Native modals will not do: when two come or go at
- * once, iOS can leave an invisible one that takes every touch.
+ * once, iOS can leave an invisible one that takes every touch. Paper's Portal leaves what it covers in
+ * reach of Android's screen reader.
  */
 const DialogHost = ({children}: {children: ReactNode}): ReactElement => {
   const [layers, setLayers] = useState<Layers>(new Map());
   return (
-    <LayersContext.Provider value={setLayers}>
+    <LayersContext value={setLayers}>
       {[['screens', children] as const, ...layers].map(([id, layer], index) => {
         const covered = index < layers.size;
         return (
@@ -60,7 +64,7 @@ const DialogHost = ({children}: {children: ReactNode}): ReactElement => {
           </View>
         );
       })}
-    </LayersContext.Provider>
+    </LayersContext>
   );
 };
 

@@ -1,10 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import ActionButton, {type ButtonProps} from './ActionButton';
 import AppText from './AppText';
+import Box from './Box';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
-import {GAP, SHADOW, useColors} from './theme';
+import {GAP, SHADOW} from './theme';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -15,50 +16,31 @@ export interface EmptyStateProps {
 }
 
 /** Fills a page that has nothing to show, and says what to do next. */
-const EmptyState = ({
-  icon,
-  title,
-  message,
-  actions = [],
-  children,
-}: EmptyStateProps): ReactElement => {
-  const colors = useColors();
-  return (
-    <View style={styles.state}>
-      <View style={[styles.disc, {backgroundColor: colors.surface}]}>
-        <Icon name={icon} size={48} color={colors.primary} />
-      </View>
+const EmptyState = (props: EmptyStateProps): ReactElement => (
+  <Box gap={GAP} style={styles.state}>
+    <Box centered gap={GAP} style={styles.words}>
+      <Box disc={96} color="surface" style={{boxShadow: SHADOW}}>
+        <Icon name={props.icon} size={48} />
+      </Box>
       <AppText variant="title" centered>
-        {title}
+        {props.title}
       </AppText>
-      {!!message && (
+      {!!props.message && (
         <AppText color="secondaryText" centered>
-          {message}
+          {props.message}
         </AppText>
       )}
-      <View style={styles.actions}>
-        {actions.map(action => (
-          <ActionButton key={action.label} {...action} />
-        ))}
-        {children}
-      </View>
-    </View>
-  );
-};
+    </Box>
+    {props.actions?.map(action => (
+      <ActionButton key={action.label} {...action} />
+    ))}
+    {props.children}
+  </Box>
+);
 
 const styles = StyleSheet.create({
-  state: {flexGrow: 1, justifyContent: 'center', gap: GAP, padding: 16},
-  disc: {
-    width: 96,
-    height: 96,
-    borderRadius: 48,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: 4,
-    boxShadow: SHADOW,
-  },
-  actions: {gap: GAP, marginTop: 8},
+  state: {flexGrow: 1, justifyContent: 'center', padding: 16},
+  words: {marginBottom: 8},
 });
 
 export default EmptyState;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import AppText from './AppText';
-import {GAP} from './theme';
 import type {Quantity} from '../core/units';
+import AppText from './AppText';
+import Box from './Box';
+import {GAP} from './theme';
 
 interface Props {
   label: string;
@@ -11,18 +11,13 @@ interface Props {
 
 /** A line of a card: what it is, how much, and any note on its unit. */
 const FigureLine = ({label, amount}: Props): ReactElement => (
-  <View>
-    <View style={styles.line}>
-      <AppText style={styles.label}>{label}</AppText>
+  <Box>
+    <Box row spread gap={GAP}>
+      <AppText shrink>{label}</AppText>
       <AppText variant="strong">{amount.text}</AppText>
-    </View>
+    </Box>
     {!!amount.note && <AppText variant="caption">{amount.note}</AppText>}
-  </View>
+  </Box>
 );
-
-const styles = StyleSheet.create({
-  line: {flexDirection: 'row', gap: GAP},
-  label: {flex: 1},
-});
 
 export default FigureLine;

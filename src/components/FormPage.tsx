@@ -1,45 +1,48 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import ConfirmDialog from './ConfirmDialog';
-import DeleteButton, {type DeleteProps} from './DeleteButton';
-import Page from './Page';
-import Pending, {type PendingQuery} from './Pending';
+import ActionButton from './ActionButton';
+import {useConfirm} from './ConfirmDialog';
+import Page, {type PageProps} from './Page';
 import type {Action} from './useAction';
 
-interface Props {
-  title: string;
+export interface FormPageProps extends PageProps {
   /** Leaving then asks first. */
   dirty: boolean;
   /** The page goes back afterwards, unless this throws or resolves to false, as `form.submit` does for a bad field. */
   onSave: Action;
   /** Adds a delete button at the end. The page goes back after deleting. */
-  deletion?: DeleteProps;
-  /** A query that has not brought the record yet. It is shown in place of the form. */
-  pending?: PendingQuery;
-  children: ReactNode;
+  deletion?: {
+    /** "Delete field" */
+    label: string;
+    /** "Delete North 160?" */
+    question: string;
+    message?: string;
+    /** Runs before the question. It throws the reason if the record must stay. */
+    check?: Action;
+    onDelete: Action;
+  };
 }
 
 export const NOT_SAVED = 'Not saved yet. Check the entries marked in red.';
 
-const FormPage = ({
-  title,
-  dirty,
-  onSave,
-  deletion,
-  pending,
-  children,
-}: Props): ReactElement => {
+const FormPage = (props: FormPageProps): ReactElement => {
+  const {dirty, onSave, deletion, ...page} = props;
   const navigation = useNavigation();
+  const confirm = useConfirm();
   const done = useRef(false);
-  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
 
   usePreventRemove(dirty, ({data}) =>
-    done.current ? navigation.dispatch(data.action) : setHeldExit(data.action),
+    done.current
+      ? navigation.dispatch(data.action)
+      : confirm({
+          danger: true,
+          title: 'Discard your changes?',
+          message: 'What you entered here has not been saved.',
+          cancelLabel: 'Keep editing',
+          confirmLabel: 'Discard',
+          onConfirm: () => navigation.dispatch(data.action),
+        }),
   );
 
   // The page stays on screen while it slides away, where a second tap must do nothing.
@@ -58,30 +61,30 @@ const FormPage = ({
 
   return (
     <Page
-      title={title}
+      {...page}
       onClose={navigation.goBack}
       action={{
         icon: 'check',
         label: 'Save',
         onPress: leaveAfter(onSave),
-        disabled: !!pending,
+        disabled: !!page.pending,
       }}
       contentStyle={styles.form}>
-      {pending ? <Pending query={pending} /> : children}
+      {page.children}
       {deletion && (
-        <DeleteButton {...deletion} onDelete={leaveAfter(deletion.onDelete)} />
-      )}
-      {heldExit && (
-        <ConfirmDialog
-          danger
-          title="Discard your changes?"
-          message="What you entered here has not been saved."
-          cancelLabel="Keep editing"
-          confirmLabel="Discard"
-          onCancel={() => setHeldExit(null)}
-          onConfirm={() => {
-            setHeldExit(null);
-            navigation.dispatch(heldExit);
+        <ActionButton
+          kind="dangerOutline"
+          icon="delete-outline"
+          label={deletion.label}
+          onPress={async () => {
+            await deletion.check?.();
+            confirm({
+              danger: true,
+              title: deletion.question,
+              message: deletion.message,
+              confirmLabel: 'Delete',
+              onConfirm: leaveAfter(deletion.onDelete),
+            });
           }}
         />
       )}
@@ -89,8 +92,6 @@ const FormPage = ({
   );
 };
 
-const styles = StyleSheet.create({
-  form: {gap: 18, paddingBottom: 24},
-});
+const styles = StyleSheet.create({form: {gap: 18, paddingBottom: 24}});
 
 export default FormPage;

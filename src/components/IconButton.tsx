@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton as PaperIconButton} from 'react-native-paper';
 import type {IconName} from './glyphs';
-import {TARGET, useColors, type ColorName} from './theme';
+import {TARGET, useLook, type ColorName} from './theme';
 import {useAction, type Action} from './useAction';
 
 export interface IconButtonProps {
@@ -11,28 +11,22 @@ export interface IconButtonProps {
   label: string;
   onPress: Action;
   color?: ColorName;
-  /** On a disc of the action colour, for a page's main action. */
-  filled?: boolean;
+  /** 'contained' puts it on a disc of the action colour. */
+  mode?: 'contained';
   disabled?: boolean;
 }
 
-const IconButton = ({
-  label,
-  onPress,
-  color = 'primary',
-  filled,
-  ...button
-}: IconButtonProps): ReactElement => {
-  const colors = useColors();
+const IconButton = (props: IconButtonProps): ReactElement => {
+  const {colors, ink = 'primary'} = useLook();
+  const {label, onPress, color = ink, ...button} = props;
   return (
     <PaperIconButton
       {...button}
+      selected
       accessibilityLabel={label}
       onPress={useAction(onPress).press}
       size={26}
-      iconColor={colors[filled ? 'onPrimary' : color]}
-      containerColor={filled ? colors.primary : undefined}
-      mode={filled ? 'contained' : undefined}
+      iconColor={button.mode ? undefined : colors[color]}
       style={styles.target}
     />
   );

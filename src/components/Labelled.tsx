@@ -1,36 +1,37 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import AppText from './AppText';
+import Box from './Box';
 
-interface Props {
+export interface Labels {
   label: string;
+  /** The label is read out, but not shown. */
+  bare?: boolean;
   hint?: string;
   error?: string;
+}
+
+interface Props extends Labels {
   children: ReactNode;
 }
 
 /** A form control between its label and its error or hint. */
-const Labelled = ({label, hint, error, children}: Props): ReactElement => (
-  <View style={styles.group}>
-    <AppText variant="strong">{label}</AppText>
+const Labelled = ({
+  label,
+  bare,
+  hint,
+  error,
+  children,
+}: Props): ReactElement => (
+  <Box gap={8}>
+    {!bare && <AppText variant="strong">{label}</AppText>}
     {children}
-    {error ? (
-      <AppText
-        variant="caption"
-        color="error"
-        role="alert"
-        style={styles.error}>
+    {!!error && (
+      <AppText variant="caption" bold color="error" role="alert">
         {error}
       </AppText>
-    ) : (
-      !!hint && <AppText variant="caption">{hint}</AppText>
     )}
-  </View>
+    {!!hint && !error && <AppText variant="caption">{hint}</AppText>}
+  </Box>
 );
-
-const styles = StyleSheet.create({
-  group: {gap: 8},
-  error: {fontWeight: 'bold'},
-});
 
 export default Labelled;

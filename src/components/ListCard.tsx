@@ -1,10 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import AppText from './AppText';
+import Box from './Box';
 import Card from './Card';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
-import {CAB_TARGET, GAP, useColors} from './theme';
+import {CAB_TARGET, GAP} from './theme';
 import Touchable from './Touchable';
 import type {Action} from './useAction';
 
@@ -22,46 +23,31 @@ interface Props {
   testID?: string;
 }
 
-const ListCard = ({
-  title,
-  detail,
-  icon,
-  right,
-  onPress,
-  selected,
-  children,
-  testID,
-}: Props): ReactElement => {
-  const colors = useColors();
+const ListCard = (props: Props): ReactElement => {
+  const {title, detail, icon, right, onPress, selected} = props;
   const isChoice = selected !== undefined;
-  const ink = selected ? 'onPrimary' : undefined;
-  const mark = selected ? 'check-circle' : 'circle-outline';
+  const mark = selected ? (
+    <Icon name="check-circle" />
+  ) : (
+    <Icon
+      name={isChoice ? 'circle-outline' : 'chevron-right'}
+      color="secondaryText"
+    />
+  );
   const card = (
     <Card
-      testID={testID}
+      testID={props.testID}
       color={selected ? 'primary' : undefined}
       style={styles.card}>
-      <View style={styles.line}>
-        {icon && <Icon name={icon} color={colors[ink ?? 'primary']} />}
-        <View style={styles.words}>
-          <AppText variant="strong" color={ink}>
-            {title}
-          </AppText>
-          {!!detail && (
-            <AppText variant="caption" color={ink}>
-              {detail}
-            </AppText>
-          )}
-        </View>
-        {right ??
-          (onPress && (
-            <Icon
-              name={isChoice ? mark : 'chevron-right'}
-              color={colors[ink ?? 'secondaryText']}
-            />
-          ))}
-      </View>
-      {children}
+      <Box row gap={GAP}>
+        {icon && <Icon name={icon} />}
+        <Box fill gap={2}>
+          <AppText variant="strong">{title}</AppText>
+          {!!detail && <AppText variant="caption">{detail}</AppText>}
+        </Box>
+        {right ?? (onPress && mark)}
+      </Box>
+      {props.children}
     </Card>
   );
   return onPress ? (
@@ -78,8 +64,6 @@ const ListCard = ({
 
 const styles = StyleSheet.create({
   card: {minHeight: CAB_TARGET, justifyContent: 'center', paddingVertical: 12},
-  line: {flexDirection: 'row', alignItems: 'center', gap: GAP},
-  words: {flex: 1, gap: 2},
 });
 
 export default ListCard;

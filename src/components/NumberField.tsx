@@ -1,13 +1,3 @@
-import type {ReactElement} from 'react';
-import TextField, {type FieldProps} from './TextField';
+import TextField from './TextField';
 
-const NumberField = (props: FieldProps): ReactElement => (
-  <TextField
-    inputMode="decimal"
-    returnKeyType="done"
-    selectTextOnFocus
-    {...props}
-  />
-);
-
-export default NumberField;
+export default TextField;

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import AppText from './AppText';
+import Box from './Box';
 import IconButton, {type IconButtonProps} from './IconButton';
 import {TARGET} from './theme';
 import type {Action} from './useAction';
@@ -15,45 +16,36 @@ export interface HeaderProps {
   action?: IconButtonProps;
 }
 
-const PageHeader = ({
-  title,
-  subtitle,
-  onBack,
-  onClose,
-  action,
-}: HeaderProps): ReactElement => (
-  <View style={styles.header}>
-    <View style={styles.side}>
-      {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-      {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
-    </View>
-    <View style={styles.words}>
-      <AppText variant="title" role="heading" centered numberOfLines={2}>
-        {title}
-      </AppText>
-      {!!subtitle && (
-        <AppText variant="caption" centered numberOfLines={2}>
-          {subtitle}
+const PageHeader = (props: HeaderProps): ReactElement => {
+  const {title, subtitle, onBack, onClose, action} = props;
+  return (
+    <Box row style={styles.header}>
+      <Box style={styles.side}>
+        {onBack && (
+          <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+        )}
+        {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
+      </Box>
+      <Box fill>
+        <AppText variant="title" role="heading" centered numberOfLines={2}>
+          {title}
         </AppText>
-      )}
-    </View>
-    <View style={styles.side}>
-      {action && <IconButton filled {...action} />}
-    </View>
-  </View>
-);
+        {!!subtitle && (
+          <AppText variant="caption" centered numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </Box>
+      <Box style={styles.side}>
+        {action && <IconButton mode="contained" {...action} />}
+      </Box>
+    </Box>
+  );
+};
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    minHeight: TARGET + 16,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-  },
-  side: {width: TARGET},
-  words: {flex: 1},
+  header: {gap: 4, paddingHorizontal: 12, paddingVertical: 8},
+  side: {width: TARGET, height: TARGET},
 });
 
 export default PageHeader;

@@ -1,15 +1,8 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions} from 'react-native';
-import ActionButton from './ActionButton';
 import Dialog from './Dialog';
 import List from './List';
 import ListCard from './ListCard';
 import type {OptionsProps} from './options';
-import {useSearch} from './useSearch';
-
-interface Props<Value> extends OptionsProps<Value> {
-  onClose: () => void;
-}
 
 const PickerDialog = <Value,>({
   label,
@@ -17,34 +10,28 @@ const PickerDialog = <Value,>({
   value,
   onChange,
   onClose,
-}: Props<Value>): ReactElement => {
-  const {height} = useWindowDimensions();
-  const {found, box} = useSearch(options, option => option.label);
-  return (
-    <Dialog
-      title={label}
-      scroll={false}
-      onClose={onClose}
-      footer={<ActionButton kind="outline" label="Cancel" onPress={onClose} />}>
-      {box}
-      <List
-        items={found}
-        keyOf={option => String(option.value)}
-        renderItem={item => (
-          <ListCard
-            title={item.label}
-            selected={item.value === value}
-            onPress={async () => {
-              await onChange(item.value);
-              onClose();
-            }}
-          />
-        )}
-        // A set height keeps the search box still while the list narrows.
-        style={box && {height}}
-      />
-    </Dialog>
-  );
-};
+}: OptionsProps<Value> & {onClose: () => void}): ReactElement => (
+  <Dialog
+    title={label}
+    scroll={false}
+    onClose={onClose}
+    buttons={[{label: 'Cancel', kind: 'outline', onPress: onClose}]}>
+    <List
+      items={options}
+      keyOf={option => String(option.value)}
+      nameOf={option => option.label}
+      renderItem={option => (
+        <ListCard
+          title={option.label}
+          selected={option.value === value}
+          onPress={async () => {
+            await onChange(option.value);
+            onClose();
+          }}
+        />
+      )}
+    />
+  </Dialog>
+);
 
 export default PickerDialog;

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import AppText from './AppText';
+import Box from './Box';
 import Card from './Card';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
-import {useColors} from './theme';
+import {CAB_TEXT_SCALE} from './theme';
 
 interface Props {
   icon: IconName;
@@ -23,43 +24,26 @@ const StatTile = ({icon, value, label, testID}: Props): ReactElement => (
     accessible
     aria-label={`${label}: ${value}`}
     testID={testID}
+    maxTextScale={CAB_TEXT_SCALE}
+    centered
     style={styles.tile}>
     <AppText
       variant="figure"
       centered
-      maxFontSizeMultiplier={1.15}
-      style={value.length > ROOMY_LENGTH && styles.long}>
+      size={value.length > ROOMY_LENGTH ? 21 : 26}>
       {value}
     </AppText>
-    <View style={styles.label}>
-      <Icon name={icon} size={18} color={useColors().primary} />
-      <AppText
-        variant="caption"
-        centered
-        maxFontSizeMultiplier={1.15}
-        style={styles.words}>
+    <Box row gap={4}>
+      <Icon name={icon} size={18} />
+      <AppText variant="caption" centered shrink>
         {label}
       </AppText>
-    </View>
+    </Box>
   </Card>
 );
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: 6,
-    paddingVertical: 12,
-  },
-  label: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-  },
-  words: {flexShrink: 1},
-  long: {fontSize: 21},
+  tile: {flexGrow: 1, gap: 2, paddingHorizontal: 6, paddingVertical: 12},
 });
 
 export default StatTile;

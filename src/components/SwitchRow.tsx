@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ActivityIndicator, Switch} from 'react-native-paper';
 import AppText from './AppText';
+import Box from './Box';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
-import {TARGET, useColors} from './theme';
+import {GAP, TARGET} from './theme';
 import Touchable from './Touchable';
 import type {Action} from './useAction';
 
@@ -16,40 +17,31 @@ interface Props {
 }
 
 /** The whole row is the switch, as the switch itself is too small for a glove. */
-const SwitchRow = ({label, icon, on, onPress}: Props): ReactElement => {
-  const colors = useColors();
-  return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={on}
-      onPress={onPress}
-      style={styles.line}>
-      {busy => (
-        <>
-          <Icon name={icon} color={colors.primary} />
-          <AppText variant="strong" style={styles.label}>
-            {label}
-          </AppText>
-          <View aria-hidden style={styles.picture}>
-            {busy ? <ActivityIndicator /> : <Switch value={on} />}
-          </View>
-        </>
-      )}
-    </Touchable>
-  );
-};
+const SwitchRow = ({label, icon, on, onPress}: Props): ReactElement => (
+  <Touchable
+    row
+    role="switch"
+    aria-label={label}
+    aria-checked={on}
+    onPress={onPress}
+    style={styles.line}>
+    {busy => (
+      <>
+        <Icon name={icon} />
+        <AppText variant="strong" shrink>
+          {label}
+        </AppText>
+        <Box aria-hidden style={styles.picture}>
+          {busy ? <ActivityIndicator /> : <Switch value={on} />}
+        </Box>
+      </>
+    )}
+  </Touchable>
+);
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: TARGET,
-    marginVertical: -8,
-  },
-  label: {flex: 1},
-  picture: {pointerEvents: 'none'},
+  line: {gap: GAP, minHeight: TARGET, marginVertical: -8},
+  picture: {marginLeft: 'auto', pointerEvents: 'none'},
 });
 
 export default SwitchRow;

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import AppText from './AppText';
+import Box from './Box';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
-import {useColors} from './theme';
 
 export interface Tag {
   label: string;
@@ -12,38 +12,27 @@ export interface Tag {
 }
 
 const Tags = ({tags}: {tags: (Tag | false)[]}): ReactElement | null => {
-  const colors = useColors();
   const shown = tags.filter(tag => tag !== false);
   return shown.length === 0 ? null : (
-    <View style={styles.tags}>
-      {shown.map(({label, icon, warning}) => {
-        const ink = warning ? 'onAmberBand' : 'text';
-        const backgroundColor = warning ? colors.amberBand : colors.trough;
-        return (
-          <View key={label} style={[styles.tag, {backgroundColor}]}>
-            <Icon name={icon} size={16} color={colors[ink]} />
-            <AppText variant="caption" color={ink} style={styles.label}>
-              {label}
-            </AppText>
-          </View>
-        );
-      })}
-    </View>
+    <Box row wrap gap={6}>
+      {shown.map(({label, icon, warning}) => (
+        <Box
+          key={label}
+          row
+          color={warning ? 'amberBand' : 'trough'}
+          style={styles.tag}>
+          <Icon name={icon} size={16} />
+          <AppText size={14} shrink>
+            {label}
+          </AppText>
+        </Box>
+      ))}
+    </Box>
   );
 };
 
 const styles = StyleSheet.create({
-  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  tag: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    maxWidth: '100%',
-    paddingHorizontal: 8,
-    paddingVertical: 3,
-    borderRadius: 6,
-  },
-  label: {flexShrink: 1},
+  tag: {gap: 4, maxWidth: '100%', paddingHorizontal: 8, paddingVertical: 3},
 });
 
 export default Tags;

@@ -1,43 +1,40 @@
 import type {ReactElement, ReactNode} from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {Pressable, StyleSheet} from 'react-native';
+import {useBox, type BoxProps} from './Box';
 import {useAction, type Action} from './useAction';
 
-interface Props extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+interface Props extends Omit<BoxProps, 'children'> {
   onPress: Action;
-  style?: StyleProp<ViewStyle>;
+  disabled?: boolean;
   /** A function is told whether the action is still running. */
   children: ReactNode | ((busy: boolean) => ReactNode);
 }
 
-/** The base of every control: it shows the press, ignores a bounce or a second press while busy, and reports a failure. */
+/** The box behind every control: it shows the press, ignores a bounce or a second press while busy, and reports a failure. */
 const Touchable = ({
   onPress,
-  style,
-  children,
   disabled,
-  ...rest
+  children,
+  ...box
 }: Props): ReactElement => {
   const {press, busy} = useAction(onPress);
+  const view = useBox({
+    ...box,
+    children: typeof children === 'function' ? children(busy) : children,
+  });
   return (
     <Pressable
       role="button"
       aria-busy={busy}
-      {...rest}
+      {...view}
       disabled={disabled}
       onPress={press}
       style={({pressed}) => [
-        style,
+        view.style,
         pressed && styles.pressed,
         disabled && styles.disabled,
-      ]}>
-      {typeof children === 'function' ? children(busy) : children}
-    </Pressable>
+      ]}
+    />
   );
 };
 

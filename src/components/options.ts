@@ -1,14 +1,15 @@
-interface Choice<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
 }
 
-/** What a segmented control, a set of chips and a picker all take. */
 export interface OptionsProps<Value> {
   label: string;
-  options: readonly Choice<Value>[];
+  options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => unknown;
+  /** What a list shows until something is chosen. */
+  prompt?: string;
 }
 
 export const capitalised = (word: string): string =>
@@ -17,9 +18,9 @@ export const capitalised = (word: string): string =>
 /** For a column's choices, which are plain words. */
 export const optionsOf = <Value extends string>(
   values: readonly Value[],
-): Choice<Value>[] => values.map(value => ({value, label: capitalised(value)}));
+): Option<Value>[] => values.map(value => ({value, label: capitalised(value)}));
 
 /** For fields, products or equipment. Each value is an id. */
 export const optionsByName = (
   records: readonly {id: string; name: string}[],
-): Choice<string>[] => records.map(({id, name}) => ({value: id, label: name}));
+): Option<string>[] => records.map(({id, name}) => ({value: id, label: name}));

@@ -1,11 +1,6 @@
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import {createContext, useContext} from 'react';
 
-const LIGHT = {
+export const LIGHT = {
   pageFrom: '#FFFFFF',
   pageTo: '#B1F0F7',
   text: '#111111',
@@ -35,7 +30,7 @@ const LIGHT = {
   backdrop: 'rgba(0, 0, 0, 0.5)',
 };
 
-const DARK: typeof LIGHT = {
+export const DARK: typeof LIGHT = {
   pageFrom: '#1C1C1E',
   pageTo: '#08191F',
   text: '#FFFFFF',
@@ -64,28 +59,30 @@ const DARK: typeof LIGHT = {
 };
 
 export type ColorName = keyof typeof LIGHT;
-export type AppTheme = MD3Theme & {colors: typeof LIGHT};
 
-const themeFrom = (base: MD3Theme, colors: typeof LIGHT): AppTheme => ({
-  ...base,
-  colors: {
-    ...base.colors,
-    ...colors,
-    background: colors.pageFrom,
-    onBackground: colors.text,
-    onSurface: colors.text,
-    surfaceVariant: colors.trough,
-    onSurfaceVariant: colors.secondaryText,
-    outlineVariant: colors.divider,
-    primaryContainer: colors.trough,
-    onErrorContainer: colors.error,
-  },
-});
+/** What text and icons are drawn in on each strong ground. */
+export const INKS: Partial<Record<ColorName, ColorName>> = {
+  primary: 'onPrimary',
+  stop: 'onStop',
+  tabDisc: 'onTabDisc',
+  greenBand: 'onGreenBand',
+  amberBand: 'onAmberBand',
+  errorContainer: 'error',
+};
 
-export const lightTheme = themeFrom(MD3LightTheme, LIGHT);
-export const darkTheme = themeFrom(MD3DarkTheme, DARK);
+interface Look {
+  colors: typeof LIGHT;
+  /** Set on a strong ground. */
+  ink?: ColorName;
+  /** How far text may follow the phone's text size. */
+  maxTextScale?: number;
+}
 
-export const useColors = (): AppTheme['colors'] => useTheme<AppTheme>().colors;
+/** ThemeProvider gives the colours, and each Box passes on the rest to what is inside it. */
+export const LookContext = createContext<Look>({colors: LIGHT});
+
+export const useLook = (): Look => useContext(LookContext);
+export const useColors = (): Look['colors'] => useLook().colors;
 
 export const GAP = 12;
 export const PAGE_MARGIN = 16;
@@ -95,3 +92,5 @@ export const TARGET = 48;
 /** For a gloved thumb in a moving cab. */
 export const CAB_TARGET = 56;
 export const SHADOW = '0 2px 4px rgba(0, 0, 0, 0.18)';
+/** Instruments and fixed controls follow the phone's text size only as far as leaves them all in sight. */
+export const CAB_TEXT_SCALE = 1.15;

@@ -2,13 +2,19 @@ import {useState} from 'react';
 import {entryOf, type Entry, type Input, type Typed} from '../core/forms';
 import type {FieldProps} from './TextField';
 
-type Inputs<Values> = {[Name in keyof Values]: Input<Values[Name]>};
+/** An input may depend on the values of those before it. One that is false is left out of the form. */
+type Given<Value, Values> =
+  Input<Value> | ((earlier: Partial<Values>) => Input<Value> | false);
 
 export interface Form<Values> {
-  /** Spread into a TextField or NumberField. */
+  /** Spread into a TextField. */
   field(
     name: keyof Values,
   ): Pick<FieldProps, 'value' | 'onChangeText' | 'unit' | 'error' | 'meanings'>;
+  /** Spread into a Choice. */
+  choice<Name extends keyof Values>(
+    name: Name,
+  ): {value: Values[Name] | undefined; onChange(value: Values[Name]): void};
   /** The fields that read properly as they stand. */
   values: Partial<Values>;
   dirty: boolean;
@@ -21,60 +27,63 @@ export interface Form<Values> {
 }
 
 /**
- * Holds what is typed into a form. Build the inputs afresh at each render:
+ * Holds what is typed or chosen in a form. Build the inputs afresh at each render:
  * `useForm({areaHa: numberInput(TABLES.fields.areaHa, areaUnitOf(settings), field?.areaHa)})`.
  */
-export function useForm<Values extends object>(
-  inputs: Inputs<Values>,
-): Form<Values> {
+export function useForm<Values extends object>(inputs: {
+  [Key in keyof Values]: Given<Values[Key], NoInfer<Values>>;
+}): Form<Values> {
   type Name = keyof Values;
-  const [typed, setTyped] = useState<
-    Partial<Record<Name, Typed<Values[Name]>>>
-  >({});
+  type Value = Values[Name];
+  const [typed, setTyped] = useState<{[Key in Name]?: Typed<Value>}>({});
   const [checking, setChecking] = useState(false);
 
-  const names = Object.keys(inputs) as Name[];
-  const entry = (name: Name): Entry<Values[Name]> =>
-    entryOf(inputs[name], typed[name]);
+  const entries = {} as Record<Name, Entry<Value> & {input: Input<Value>}>;
   const values: Partial<Values> = {};
-  for (const name of names) {
-    const {checked} = entry(name);
-    if (checked.ok) {
-      values[name] = checked.value;
+  let [complete, dirty] = [true, false];
+  for (const name of Object.keys(inputs) as Name[]) {
+    const given: Given<Value, Values> = inputs[name];
+    const input = typeof given === 'function' ? given(values) : given;
+    if (input) {
+      const entry = entryOf(input, typed[name]);
+      entries[name] = {...entry, input};
+      dirty ||= entry.changed;
+      complete &&= entry.checked.ok;
+      if (entry.checked.ok) {
+        values[name] = entry.checked.value;
+      }
     }
   }
-
+  const type = (name: Name, text: string): void =>
+    setTyped(all => ({...all, [name]: {text, input: entries[name].input}}));
   const check = (): Values | null => {
-    const complete = names.every(name => name in values);
     setChecking(!complete);
     return complete ? (values as Values) : null;
   };
 
   return {
     values,
+    dirty,
     check,
-    dirty: names.some(name => entry(name).changed),
     field: name => {
-      const {text, checked} = entry(name);
+      const {text, checked, input} = entries[name];
       // Half-typed text is not scolded, but a question about its meaning is asked at once.
       const refusal =
         !checked.ok && (checking || checked.meanings) ? checked : null;
       return {
         value: text,
-        unit: inputs[name].unit?.symbol,
+        unit: input.unit?.symbol,
         error: refusal?.message,
         meanings: refusal?.meanings,
-        onChangeText: next =>
-          setTyped(all => ({
-            ...all,
-            [name]: {text: next, input: inputs[name]},
-          })),
+        onChangeText: next => type(name, next),
       };
     },
-    submit: save => async () => {
-      const complete = check();
-      return complete !== null && (await save(complete)) !== false;
-    },
+    choice: name => ({
+      value: values[name],
+      onChange: value => type(name, entries[name].input.show(value)),
+    }),
+    submit: save => async () =>
+      check() !== null && (await save(values as Values)) !== false,
     reset: () => {
       setTyped({});
       setChecking(false);

@@ -73,6 +73,13 @@ export function textInput(
   };
 }
 
+/** One of a few words, numbers or ids, which is picked and so cannot be wrong. */
+export const choiceInput = <Value>(stored: Value): Input<Value> => ({
+  stored,
+  show: value => JSON.stringify(value),
+  read: text => accept(text ? JSON.parse(text) : stored),
+});
+
 /** Digits that read one way only: "1250", and "1.1250" for 1.125. */
 function plainDigits(amount: number): string {
   const digits = String(amount);

@@ -35,10 +35,10 @@ const SessionControls = ({onLoad, onApply}: Props): ReactElement => {
       </View>
       <View style={styles.place}>
         <RoundControl
-          primary
+          color="primary"
           icon={applying ? 'pause' : 'play'}
           label={applying ? 'Pause' : 'Apply'}
-          size={short ? 64 : undefined}
+          size={short ? 64 : 84}
           onPress={applying ? () => recorder.pause() : unlessEnded(onApply)}
         />
       </View>

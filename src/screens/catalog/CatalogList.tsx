@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import type {IconName} from '../../components/glyphs';
 import ListCard from '../../components/ListCard';
 import ListPage from '../../components/ListPage';
-import {useSearch} from '../../components/useSearch';
 import {useStored} from '../../contexts';
 import type {Records} from '../../core/records/types';
 import {listByName, type CatalogTable} from '../../database/catalog';
@@ -31,7 +30,6 @@ const CatalogList = <T extends CatalogTable>({
   const query = useStored([table, 'byName'], [table], database =>
     listByName(database, table),
   );
-  const {found, box} = useSearch(query.data ?? [], record => record.name);
   const add = {
     icon: 'plus',
     label: `Add ${NOUNS[table]}`,
@@ -43,8 +41,8 @@ const CatalogList = <T extends CatalogTable>({
       onBack={navigation.goBack}
       action={query.data?.length ? add : undefined}
       query={query}
-      items={query.data && found}
-      header={box}
+      items={query.data}
+      nameOf={record => record.name}
       keyOf={record => record.id}
       renderItem={record => (
         <ListCard
@@ -54,16 +52,12 @@ const CatalogList = <T extends CatalogTable>({
           onPress={() => onEdit(record.id)}
         />
       )}
-      empty={
-        box
-          ? null
-          : {
-              icon,
-              title: `No ${title.toLowerCase()} yet`,
-              message: emptyMessage,
-              actions: [add],
-            }
-      }
+      empty={{
+        icon,
+        title: `No ${title.toLowerCase()} yet`,
+        message: emptyMessage,
+        actions: [add],
+      }}
     />
   );
 };

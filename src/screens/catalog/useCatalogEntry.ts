@@ -1,6 +1,5 @@
 import {useState} from 'react';
-import type {DeleteProps} from '../../components/DeleteButton';
-import type {PendingQuery} from '../../components/Pending';
+import type {FormPageProps} from '../../components/FormPage';
 import {useFarm, useStored} from '../../contexts';
 import {textInput, withCheck, type Input} from '../../core/forms';
 import {nameKey} from '../../core/forms/search';
@@ -26,7 +25,7 @@ export interface CatalogEntry<Saved> {
   nameInput: Input<string>;
   reread(): Promise<unknown>;
   /** For the FormPage. */
-  page: {title: string; pending?: PendingQuery; deletion?: DeleteProps};
+  page: Partial<FormPageProps>;
 }
 
 /** What the equipment, field and product editors share. */

@@ -3,7 +3,6 @@ import ActionButton, {type ButtonProps} from '../../components/ActionButton';
 import ListCard from '../../components/ListCard';
 import StepPage from '../../components/StepPage';
 import List from '../../components/List';
-import {useSearch} from '../../components/useSearch';
 
 interface Props {
   title: string;
@@ -30,7 +29,6 @@ const ChoiceStep = ({
   onChoose,
   ...page
 }: Props): ReactElement => {
-  const {found, box} = useSearch(choices, choice => choice.name);
   const selected = choices.find(({id}) => id === selectedId);
   return (
     <StepPage
@@ -40,28 +38,19 @@ const ChoiceStep = ({
       nextIcon={last ? 'check' : 'arrow-right'}
       nextDisabled={!selected}
       onNext={() => selected && onChoose(selected.id)}>
+      {header}
       <List
-        items={[...found, null]}
-        header={
-          (header || box) && (
-            <>
-              {header}
-              {box}
-            </>
-          )
-        }
-        renderItem={choice =>
-          choice ? (
-            <ListCard
-              title={choice.name}
-              detail={choice.detail}
-              selected={choice === selected}
-              onPress={() => onChoose(choice.id)}
-            />
-          ) : (
-            <ActionButton kind="link" icon="plus" {...add} />
-          )
-        }
+        items={choices}
+        nameOf={choice => choice.name}
+        ending={<ActionButton kind="link" icon="plus" {...add} />}
+        renderItem={choice => (
+          <ListCard
+            title={choice.name}
+            detail={choice.detail}
+            selected={choice === selected}
+            onPress={() => onChoose(choice.id)}
+          />
+        )}
       />
     </StepPage>
   );
