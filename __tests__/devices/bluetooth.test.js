@@ -8,10 +8,7 @@ const MINUTE_MS = 60_000;
 function setUp(os, apiLevel) {
   const phone = setUpPhone(os, apiLevel);
   const radio = setUpBlePlx(phone, os);
-  const {
-    PhoneBluetooth,
-  } = require('../../src/devices/bluetooth/PhoneBluetooth');
-  const bluetooth = new PhoneBluetooth();
+  const {bluetooth} = require('../../src/devices/bluetooth/bluetooth');
   const link = (address = {kind: 'scale', id: SERIAL}) => {
     const heard = [];
     const stop = bluetooth.link(address, {
@@ -109,6 +106,16 @@ describe.each(['android', 'ios'])('on %s', os => {
       ['up', 'down', 'up'],
       starts,
     ]);
+  });
+
+  test('a scale that comes on behind a locked screen is found', async () => {
+    scale.on = false;
+    const {heard} = link();
+    await phone.advance(1000);
+    await phone.setAppState('background');
+    scale.on = true;
+    await phone.advance(1000);
+    expect(heard).toEqual(['up']);
   });
 
   test('a device with no serial service is refused', async () => {

@@ -37,8 +37,7 @@ function setUp(os) {
     },
     stopObserving: () => (gps.running = false),
   };
-  const {PhoneLocation} = require('../../src/devices/location/PhoneLocation');
-  const location = new PhoneLocation();
+  const {location} = require('../../src/devices/location');
   const watch = async () => {
     const [fixes, problems] = [[], []];
     const stop = location.watch(
@@ -141,10 +140,8 @@ test('each long silence is reported once, and the receiver is left to search', a
 test('Bluetooth and location wanted at the same moment are asked for in turn', async () => {
   const {phone, watch} = setUp('android');
   setUpBlePlx(phone, 'android');
-  const {
-    PhoneBluetooth,
-  } = require('../../src/devices/bluetooth/PhoneBluetooth');
-  new PhoneBluetooth().watchStatus(() => {});
+  const {bluetooth} = require('../../src/devices/bluetooth/bluetooth');
+  bluetooth.watchStatus(() => {});
   const {problems} = await watch();
   expect([phone.asked.length, problems]).toEqual([2, []]);
 });

@@ -4,13 +4,18 @@ import {nativePhone} from './nativePhone';
 
 const startMs = nativePhone.elapsedMs();
 
-/** A one-off timer that also runs behind a locked screen. */
-export function after(ms: number, run: () => void): Stop {
+/** A timer that also runs behind a locked screen. */
+export function repeat(ms: number, tick: () => void): Stop {
   let stopped = false;
-  void nativePhone.delay(ms).then(() => stopped || run());
-  return () => {
-    stopped = true;
+  const wait = async (): Promise<void> => {
+    await nativePhone.delay(ms);
+    if (!stopped) {
+      void wait();
+      tick();
+    }
   };
+  void wait();
+  return () => (stopped = true);
 }
 
 export const clock: Clock = {

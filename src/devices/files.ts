@@ -21,20 +21,12 @@ const CSV_TYPE = 'text/csv';
 /** The share sheet may read from the caches folder only. */
 const EXPORTS = `${CachesDirectoryPath}/exports`;
 
-async function unlessCancelled<Result>(
-  choice: Promise<Result>,
-): Promise<Result | null> {
-  try {
-    return await choice;
-  } catch (error) {
-    if (
-      isErrorWithCode(error) &&
-      error.code === errorCodes.OPERATION_CANCELED
-    ) {
-      return null;
-    }
-    throw error;
+/** The picker rejects when the user cancels. */
+function noneIfCancelled(error: unknown): never[] {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return [];
   }
+  throw error;
 }
 
 /** Gives the file's URI. */
@@ -66,7 +58,7 @@ async function readPicked(uri: string, name: string): Promise<string> {
 export const files: Files = {
   async pick() {
     // Any type: a CSV file goes by half a dozen, depending on where it came from.
-    const [file] = (await unlessCancelled(pick())) ?? [];
+    const [file] = await pick().catch(noneIfCancelled);
     if (!file) {
       return null;
     }
@@ -82,10 +74,8 @@ export const files: Files = {
 
   async saveCsv(fileName, text) {
     const sourceUris = [await writeToCache(fileName, text)];
-    const [saved] =
-      (await unlessCancelled(
-        saveDocuments({sourceUris, fileName, mimeType: CSV_TYPE, copy: true}),
-      )) ?? [];
+    const request = {sourceUris, fileName, mimeType: CSV_TYPE, copy: true};
+    const [saved] = await saveDocuments(request).catch(noneIfCancelled);
     if (saved?.error) {
       throw new Error(`Could not save ${fileName}: ${saved.error}`);
     }
@@ -94,12 +84,8 @@ export const files: Files = {
 
   async share(fileName, text) {
     const url = await writeToCache(fileName, text);
-    const {success} = await Share.open({
-      url,
-      type: fileName.endsWith('.csv') ? CSV_TYPE : 'text/plain',
-      failOnCancel: false,
-    });
-    return success;
+    const type = fileName.endsWith('.csv') ? CSV_TYPE : 'text/plain';
+    return (await Share.open({url, type, failOnCancel: false})).success;
   },
 
   async erase(databaseName) {

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import {HTTPS_ONLY} from '../core/forms/credentials';
 import type {Network} from '../core/ports/devices';
 import {onReturn} from './onReturn';
+import {allOf} from './running';
 
 // Left on, the library polls an address of Google's.
 NetInfo.configure({reachabilityShouldRun: () => false});
@@ -16,11 +17,7 @@ export const network: Network = {
       }
     });
     // iOS does not report a change that came while the app was suspended.
-    const stopRefreshing = onReturn(NetInfo.refresh);
-    return () => {
-      stopListening();
-      stopRefreshing();
-    };
+    return allOf(stopListening, onReturn(NetInfo.refresh));
   },
 
   // Android refuses http by itself, but iOS would send the password in the clear on a local network.

@@ -2,8 +2,7 @@ import {PermissionsAndroid, Platform, type Permission} from 'react-native';
 import {inTurn} from '../core/inTurn';
 import type {Stop} from '../core/ports/common';
 import {onReturn} from './onReturn';
-
-type Need = 'bluetooth' | 'location';
+import {allOf} from './running';
 
 const ANDROID_12 = 31;
 const ANDROID_13 = 33;
@@ -48,7 +47,7 @@ export function askToPostNotices(): void {
  * On iOS the answer is always yes: there each library asks, and reports a refusal, by itself.
  */
 export function watchPermission(
-  need: Need,
+  need: 'bluetooth' | 'location',
   listener: (granted: boolean) => void,
 ): Stop {
   const permissions =
@@ -64,8 +63,5 @@ export function watchPermission(
   };
   void look(true);
   const stopLooking = onReturn(() => look(false));
-  return () => {
-    stopped = true;
-    stopLooking();
-  };
+  return allOf(stopLooking, () => (stopped = true));
 }

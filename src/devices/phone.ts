@@ -2,7 +2,7 @@ import {AppState, Linking} from 'react-native';
 import type {Phone} from '../core/ports/devices';
 import {nativePhone} from './nativePhone';
 import {askToPostNotices} from './permissions';
-import {Shared} from './Shared';
+import {Shared} from './running';
 
 const awake = new Shared<null>(() => {
   nativePhone.setAwake(true);

@@ -1,20 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {Devices} from '../core/ports/devices';
-import {PhoneBluetooth} from './bluetooth/PhoneBluetooth';
+import {bluetooth} from './bluetooth/bluetooth';
 import {clock} from './clock';
 import {files} from './files';
-import {keyValue} from './keyValue';
-import {PhoneLocation} from './location/PhoneLocation';
+import {location} from './location';
 import {nativePhone} from './nativePhone';
 import {network} from './network';
 import {phone} from './phone';
 import {openSql} from './sql';
 
 export const phoneDevices: Devices = {
-  bluetooth: new PhoneBluetooth(),
-  location: new PhoneLocation(),
+  bluetooth,
+  location,
   network,
   files,
-  keyValue,
+  // The library's default store is the one that it keeps out of iOS backups, and this holds the token.
+  keyValue: {
+    get: key => AsyncStorage.getItem(key),
+    set: (key, value) => AsyncStorage.setItem(key, value),
+    remove: key => AsyncStorage.removeItem(key),
+  },
   clock,
   phone,
   openSql,

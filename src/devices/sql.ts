@@ -5,6 +5,7 @@ import SQLite, {
 import type {SqlDriver, SqlValue, Statement} from '../core/ports/storage';
 
 type Fail = (error: {message: string} | string) => void;
+type Call<Result> = (done: (result: Result) => void, fail: Fail) => void;
 
 /** The library's own types lack `sqlBatch`, and give `executeSql` the wrong callbacks. */
 interface Connection {
@@ -18,15 +19,12 @@ interface Connection {
 }
 
 /** The library fails with plain objects, or with text. */
-function promised<Result>(
-  call: (done: (result: Result) => void, fail: Fail) => void,
-): Promise<Result> {
-  return new Promise((resolve, reject) =>
+const promised = <Result>(call: Call<Result>): Promise<Result> =>
+  new Promise((resolve, reject) =>
     call(resolve, error =>
       reject(new Error(typeof error === 'string' ? error : error.message)),
     ),
   );
-}
 
 /**
  * The library has one connection a file, and a statement sent after it is closed waits for ever.
@@ -37,21 +35,12 @@ export async function openSql(fileName: string): Promise<SqlDriver> {
     SQLite.openDatabase({name: fileName, location: 'default'}, done, fail),
   )) as unknown as Connection;
   let closed = false;
-
-  function run<Result>(
-    call: (done: (result: Result) => void, fail: Fail) => void,
-  ): Promise<Result> {
-    return closed
-      ? Promise.reject(new Error('The database is closed.'))
-      : promised(call);
-  }
-
-  async function select<Row>(sql: string, params: SqlValue[]): Promise<Row[]> {
-    const result = await run<ResultSet>((done, fail) =>
+  const run = <Result>(call: Call<Result>): Promise<Result> =>
+    promised(closed ? (_, fail) => fail('The database is closed.') : call);
+  const select: SqlDriver['select'] = (sql, params) =>
+    run<ResultSet>((done, fail) =>
       connection.executeSql(sql, params, done, fail),
-    );
-    return result.rows.raw();
-  }
+    ).then(({rows}) => rows.raw());
 
   // Android's default can lose the last commits when the battery dies.
   await select('PRAGMA synchronous = FULL', []);
@@ -61,9 +50,7 @@ export async function openSql(fileName: string): Promise<SqlDriver> {
       run<void>((done, fail) => connection.sqlBatch(statements, done, fail)),
     async close() {
       // The library runs calls in turn, so this ends after every write made so far.
-      const drained = promised((done, fail) =>
-        connection.executeSql('SELECT 1', [], done, fail),
-      );
+      const drained = closed || select('SELECT 1', []);
       closed = true;
       await drained;
     },

@@ -16,6 +16,7 @@ const failure = errorCode => new Error(JSON.stringify({errorCode}));
 
 /** The native half of react-native-ble-plx, with scales in range. The library's own JavaScript runs on top. */
 export function setUpBlePlx(phone, os) {
+  const {AppState} = require('react-native');
   const radio = {
     state: 'PoweredOn',
     scales: [],
@@ -55,6 +56,8 @@ export function setUpBlePlx(phone, os) {
       radio.scanStartsMs.filter(atMs => startMs - atMs < 30_000).length > 5;
     return (
       radio.scanning &&
+      // Behind a locked screen, only a scan for named services finds anything.
+      (radio.filter || AppState.currentState !== 'background') &&
       (os === 'ios' || (!throttled && phone.nowMs - startMs < 600_000))
     );
   };

@@ -1,106 +1,73 @@
 import type {Address, LinkListener} from '../../core/ports/bluetooth';
 import type {Stop} from '../../core/ports/common';
-import {after} from '../clock';
-import {Shared} from '../Shared';
-import {Connection} from './Connection';
-import type {Radio} from './Radio';
-import type {Scanner, Sighting} from './Scanner';
+import {repeat} from '../clock';
+import {replacing, Shared} from '../running';
+import {connect, type Ending} from './connect';
+import {whileReady} from './radio';
+import {searchers, type Sighting} from './scanner';
 
 const RETRY_MS = 1000;
 
 /** Keeps one scale connected for all who listen to it: search, connect, and again for as long as it takes. */
 export class Link {
-  /** How the scale was found, for as long as it is connected. */
-  connectedAs: Sighting | null = null;
-  private known: Sighting | null = null;
-  private stopStep: Stop | undefined;
-  private formerClosed: Promise<void> | undefined;
-  private readonly listeners = new Shared<LinkListener>(() => {
-    const stopWatching = this.radio.watch(status =>
-      status === 'ready' ? this.search() : this.step(),
-    );
-    return () => {
-      stopWatching();
-      this.step();
-    };
-  });
+  /** How the scale was found when it last answered. */
+  known: Sighting | null = null;
+  connected = false;
+  readonly listeners: Shared<LinkListener> = new Shared(
+    () =>
+      whileReady(() => {
+        this.search();
+        return () => this.step();
+      }),
+    listener => this.connected && listener.onConnected(),
+  );
+  private readonly run = replacing();
 
-  constructor(
-    private readonly address: Address,
-    private readonly radio: Radio,
-    private readonly scanner: Scanner,
-  ) {}
-
-  join(listener: LinkListener): Stop {
-    const stop = this.listeners.join(listener);
-    if (this.connectedAs) {
-      listener.onConnected();
-    }
-    return stop;
-  }
+  constructor(private readonly address: Address) {}
 
   /** Ends the present step and begins the next. Listeners hear last, as one may leave on hearing. */
   private step(begin?: () => Stop): void {
-    const wasConnected = this.connectedAs !== null;
-    this.connectedAs = null;
-    this.stopStep?.();
-    this.stopStep = begin?.();
-    if (wasConnected) {
+    this.run(begin);
+    if (this.connected) {
+      this.connected = false;
       this.listeners.tell(listener => listener.onDisconnected());
     }
   }
 
   private search(): void {
-    const {kind, id} = this.address;
-    // No search finds an adapter behind a locked screen, but a connect does.
-    if (kind !== 'scale' && this.known) {
-      return this.connect(this.known);
+    const {address, known} = this;
+    // A search may not find an adapter behind a locked screen, but a connect does.
+    if (address.kind !== 'scale' && known) {
+      return this.connect(known);
     }
-    this.step(() =>
-      this.scanner.listen({
-        unfiltered: kind !== 'scale',
-        onSighting: sighting => {
-          if (
-            sighting.id === id ||
-            (sighting.kind !== 'scale' &&
-              sighting.deviceId === this.known?.deviceId)
-          ) {
-            this.connect(sighting);
-          }
-        },
-      }),
-    );
+    const onSighting = (seen: Sighting): void => {
+      const again = seen.kind !== 'scale' && seen.deviceId === known?.deviceId;
+      if (seen.id === address.id || again) {
+        this.connect(seen);
+      }
+    };
+    this.step(() => searchers.join({onSighting}));
   }
 
   private connect(sighting: Sighting): void {
     const {address, listeners} = this;
-    const connection = new Connection(
-      this.radio.manager,
-      sighting.deviceId,
-      address,
-      {
-        onConnected: () => {
-          this.connectedAs = this.known = {...sighting, ...address};
-          listeners.tell(listener => listener.onConnected());
-        },
-        onBytes: bytes => listeners.tell(listener => listener.onBytes(bytes)),
-        onEnded: ending => {
-          // A link that worked is asked for again at once, which needs no scan and no timer.
-          if (ending === 'dropped') {
-            return this.connect(sighting);
-          }
-          this.step(() => after(RETRY_MS, () => this.search()));
-          if (ending === 'refused') {
-            listeners.tell(listener => listener.onRefused?.());
-          }
-        },
-      },
-    );
-    this.step(() => {
-      connection.open(this.formerClosed);
-      return () => {
-        this.formerClosed = connection.close();
-      };
-    });
+    const onConnected = (): void => {
+      [this.connected, this.known] = [true, {...sighting, ...address}];
+      listeners.tell(listener => listener.onConnected());
+    };
+    const onBytes = (bytes: Uint8Array): void =>
+      listeners.tell(listener => listener.onBytes(bytes));
+    const onEnded = (ending: Ending): void => {
+      // A link that worked is asked for again at once, which needs no scan and no timer.
+      if (ending === 'dropped') {
+        return this.connect(sighting);
+      }
+      this.step(() => repeat(RETRY_MS, () => this.search()));
+      listeners.tell(
+        listener => ending === 'refused' && listener.onRefused?.(),
+      );
+    };
+    const events = {onConnected, onBytes};
+    this.step(() => connect(sighting.deviceId, address, events, onEnded));
   }
 }
