@@ -1,6 +1,6 @@
 import {readFile, stat} from 'node:fs/promises';
 import {parseArgs} from 'node:util';
-import {decodeCapture} from '../src/core/indicators/decodeCapture';
+import {decodeCapture} from './decodeCapture';
 
 const USAGE = 'Usage: decode FILE [--unit lb|kg]';
 const MAX_CAPTURE_MB = 20;

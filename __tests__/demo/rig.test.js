@@ -1,4 +1,4 @@
-import {decodeFrame} from '../../src/core/frames';
+import {decodeFrame} from '../../src/core/frames/codec';
 import {openTestFarm, openWorkspace} from '../support/farm';
 import {openRig} from '../support/rig';
 

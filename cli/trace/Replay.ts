@@ -1,4 +1,3 @@
-import {SequenceGate} from '../../src/core/frames/SequenceGate';
 import {IndicatorReader} from '../../src/core/indicators/IndicatorReader';
 import {sumOf} from '../../src/core/collections';
 import type {Books} from '../../src/core/log/reckon';
@@ -9,6 +8,7 @@ import type {TimedFrame} from '../../src/core/weighing/readings';
 import {ScaleReader} from '../../src/core/weighing/ScaleReader';
 import {Operator} from './Operator';
 import type {TraceEvent, TraceSetup} from './readTrace';
+import {SequenceGate} from './SequenceGate';
 import {TICKED_MS, TraceLimits} from './TraceLimits';
 
 const TICK_MS = 1000;

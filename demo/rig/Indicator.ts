@@ -1,4 +1,4 @@
-import type {Frame} from '../../src/core/frames';
+import type {Frame} from '../../src/core/frames/codec';
 import {LB_PER_KG} from '../../src/core/units';
 import {LINES, type Showing} from './indicatorLines';
 import type {MachineSpec} from './presets';

@@ -1,4 +1,4 @@
-import type {Frame} from '../../src/core/frames';
+import type {Frame} from '../../src/core/frames/codec';
 import type {Fix} from '../../src/core/ports/location';
 import {Gps} from './Gps';
 import {Indicator} from './Indicator';

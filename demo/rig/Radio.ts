@@ -1,6 +1,6 @@
-import {encodeFrame} from '../../src/core/frames';
 import type {LinkListener, NearbyScale} from '../../src/core/ports/bluetooth';
 import type {Stop} from '../../src/core/ports/common';
+import {encodeFrame} from './encodeFrame';
 import type {Machine, Tick} from './Machine';
 import {STEP_MS} from './presets';
 import type {Switches} from './switches';

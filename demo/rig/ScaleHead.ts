@@ -1,4 +1,4 @@
-import type {Frame} from '../../src/core/frames';
+import type {Frame} from '../../src/core/frames/codec';
 import {STEP_MS, type MachineSpec} from './presets';
 import type {Random} from './Random';
 

@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 import {LINES} from '../../../demo/rig/indicatorLines';
 import {Random} from '../../../demo/rig/Random';
-import {decodeCapture} from '../../../src/core/indicators/decodeCapture';
+import {decodeCapture} from '../../../cli/decodeCapture';
 import {IndicatorReader} from '../../../src/core/indicators/IndicatorReader';
 import {ScaleReader} from '../../../src/core/weighing/ScaleReader';
 

@@ -1,49 +1,53 @@
 import type {MonotonicMs} from '../ports/common';
 import type {TimedFrame} from '../weighing/readings';
-import {decodeFrame, type FrameFault} from './codec';
-import {Timeline} from './Timeline';
-import {UptimeGate} from './UptimeGate';
+import {decodeFrame, type Frame} from './codec';
+import {stepBetween, Timeline} from './Timeline';
 
-type DropReason = FrameFault | 'repeated' | 'outOfOrder';
+/**
+ * Late frames come in a clump, or among fresh ones. Refused frames that run on
+ * alone for this long are the scale's real stream, as when it reuses a boot id.
+ */
+const TAKEOVER = {ms: 2000, frames: 4};
+
+const follows = (before: Frame, frame: Frame): boolean =>
+  before.bootId === frame.bootId &&
+  stepBetween(before.uptimeMs, frame.uptimeMs) > 0;
 
 /** Turns one scale's bytes into frames in order. Keep it across reconnects, or a restart goes unseen. */
 export class FrameSequencer {
-  readonly dropped: Record<DropReason, number> = {
-    short: 0,
-    unknown: 0,
-    corrupt: 0,
-    repeated: 0,
-    outOfOrder: 0,
-  };
-
-  private readonly gate = new UptimeGate();
+  dropped = 0;
   private readonly timeline = new Timeline();
+  private last: Frame | undefined;
+  /** The present boot and the one before, from which a late frame may still come. */
+  private bootIds: number[] = [];
+  private refused: {last: Frame; sinceMs: number; count: number} | null = null;
 
-  /** Null when the frame is dropped. `atMs` never goes backwards, and never lies after `arrivedAtMs`. */
-  accept(bytes: Uint8Array, arrivedAtMs: MonotonicMs): TimedFrame | null {
+  /** Null when the frame is dropped. `atMs` never goes backwards, and never lies after `nowMs`. */
+  accept(bytes: Uint8Array, nowMs: MonotonicMs): TimedFrame | null {
     const frame = decodeFrame(bytes);
-    if (typeof frame === 'string') {
-      return this.drop(frame);
+    const restarted = !!frame && !!this.last && !follows(this.last, frame);
+    if (!frame || (restarted && !this.takesOver(frame, nowMs))) {
+      this.dropped++;
+      return null;
     }
-    const verdict = this.gate.judge(frame, arrivedAtMs);
-    if (verdict === 'repeated' || verdict === 'outOfOrder') {
-      return this.drop(verdict);
+    const {bootId, uptimeMs, raw, stable} = frame;
+    if (bootId !== this.bootIds[0]) {
+      this.bootIds = [bootId, this.bootIds[0]];
     }
-    const restarted = verdict === 'restarted';
-    const {uptimeMs, raw, stable} = frame;
-    const atMs = this.timeline.place(uptimeMs, arrivedAtMs, restarted);
-    return {
-      atMs,
-      raw,
-      stable,
-      restarted,
-      upSinceMs: atMs - uptimeMs,
-      bootId: frame.bootId,
-    };
+    [this.last, this.refused] = [frame, null];
+    const atMs = this.timeline.place(uptimeMs, nowMs, restarted);
+    return {atMs, raw, stable, restarted, upSinceMs: atMs - uptimeMs, bootId};
   }
 
-  private drop(reason: DropReason): null {
-    this.dropped[reason]++;
-    return null;
+  private takesOver(frame: Frame, nowMs: MonotonicMs): boolean {
+    const {sinceMs, count} =
+      this.refused && follows(this.refused.last, frame)
+        ? this.refused
+        : {sinceMs: nowMs, count: 0};
+    this.refused = {last: frame, sinceMs, count: count + 1};
+    return (
+      !this.bootIds.includes(frame.bootId) ||
+      (count + 1 >= TAKEOVER.frames && nowMs - sinceMs >= TAKEOVER.ms)
+    );
   }
 }

@@ -1,5 +1,4 @@
 import type {MonotonicMs} from '../ports/common';
-import {stepBetween, UPTIME_RANGE_MS} from './order';
 
 /** How much slower than the phone's the scale's clock may run, by the protocol. */
 const MAX_DRIFT = 500e-6;
@@ -11,53 +10,39 @@ const MAX_DRIFT = 500e-6;
 const STEADY_MS = 3000;
 const STEADY_JITTER_MS = 400;
 
+/** The shortest way from one value of a wrapping counter to another; negative if that is backwards. */
+export function stepBetween(from: number, to: number, range = 2 ** 32): number {
+  const forward = (((to - from) % range) + range) % range;
+  return forward < range / 2 ? forward : forward - range;
+}
+
 /**
  * Places the scale's time on the phone's clock. No frame arrives before it was
  * measured, so the quickest to arrive ties the clocks together and the rest
  * keep the scale's own spacing from it.
  */
 export class Timeline {
-  private last: {uptimeMs: number; atMs: MonotonicMs} | null = null;
+  private last = {uptimeMs: 0, atMs: Infinity};
+  /** The frames since `sinceMs` have all lagged about as much as the first. */
   private steady = {sinceMs: -Infinity, firstLagMs: Infinity, leastLagMs: 0};
 
   /** Takes readings in order. A clock that was restarted or set back says nothing of the time between. */
-  place(
-    uptimeMs: number,
-    arrivedAtMs: MonotonicMs,
-    restarted = false,
-  ): MonotonicMs {
-    const {last} = this;
-    const stepMs = last
-      ? stepBetween(last.uptimeMs, uptimeMs, UPTIME_RANGE_MS)
-      : 0;
-    const byOwnClockMs =
-      last && !restarted && stepMs >= 0
-        ? last.atMs + stepMs * (1 + MAX_DRIFT)
-        : Infinity;
-    const lagMs = Math.max(0, arrivedAtMs - byOwnClockMs);
-    const atMs = Math.min(
-      arrivedAtMs,
-      byOwnClockMs + this.partedMs(lagMs, arrivedAtMs),
-    );
+  place(uptimeMs: number, nowMs: MonotonicMs, restarted = false): MonotonicMs {
+    const {last, steady} = this;
+    const stepMs = stepBetween(last.uptimeMs, uptimeMs);
+    let atMs =
+      restarted || stepMs < 0
+        ? nowMs
+        : Math.min(nowMs, last.atMs + stepMs * (1 + MAX_DRIFT));
+    steady.leastLagMs = Math.min(steady.leastLagMs, nowMs - atMs);
+    const keptLag =
+      Math.abs(nowMs - atMs - steady.firstLagMs) <= STEADY_JITTER_MS;
+    if (!keptLag || nowMs - steady.sinceMs >= STEADY_MS) {
+      atMs = Math.min(nowMs, atMs + (keptLag ? steady.leastLagMs : 0));
+      const lagMs = nowMs - atMs;
+      this.steady = {sinceMs: nowMs, firstLagMs: lagMs, leastLagMs: lagMs};
+    }
     this.last = {uptimeMs, atMs};
     return atMs;
-  }
-
-  private partedMs(lagMs: number, arrivedAtMs: MonotonicMs): number {
-    const {steady} = this;
-    if (Math.abs(lagMs - steady.firstLagMs) > STEADY_JITTER_MS) {
-      this.startSteady(lagMs, arrivedAtMs);
-      return 0;
-    }
-    steady.leastLagMs = Math.min(steady.leastLagMs, lagMs);
-    if (arrivedAtMs - steady.sinceMs < STEADY_MS) {
-      return 0;
-    }
-    this.startSteady(lagMs - steady.leastLagMs, arrivedAtMs);
-    return steady.leastLagMs;
-  }
-
-  private startSteady(lagMs: number, sinceMs: MonotonicMs): void {
-    this.steady = {sinceMs, firstLagMs: lagMs, leastLagMs: lagMs};
   }
 }

@@ -1,4 +1,4 @@
-import {FrameSequencer} from '../../core/frames';
+import {FrameSequencer} from '../../core/frames/FrameSequencer';
 import {judgeLink, type LinkState} from '../../core/live/link';
 import {SteadyWeights} from '../../core/live/steady';
 import type {Address, BluetoothStatus} from '../../core/ports/bluetooth';
@@ -98,7 +98,7 @@ export class ScaleLink {
   }
 
   get droppedFrames(): number {
-    return Object.values(this.sequencer.dropped).reduce((a, b) => a + b);
+    return this.sequencer.dropped;
   }
 
   /** Why a link that is up gives no weight, where that can be told. */

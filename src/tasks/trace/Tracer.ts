@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {messageOf} from '../../core/forms';
-import {decodeFrame} from '../../core/frames';
+import {decodeFrame} from '../../core/frames/codec';
 import {isInTouch} from '../../core/live/link';
 import type {MonotonicMs, Stop} from '../../core/ports/common';
 import type {SessionView} from '../../core/session/view';
@@ -125,8 +125,8 @@ export class Tracer {
       }),
       // The app's own frames are written as they were placed in time, since a trace has no uptime.
       this.scale.onReading(({atMs}) => {
-        const frame = head.setup.indicator ? 'short' : decodeFrame(last);
-        if (typeof frame !== 'string') {
+        const frame = !head.setup.indicator && decodeFrame(last);
+        if (frame) {
           const {seq, raw, stable} = frame;
           this.add(atMs, {type: 'frame', seq, raw, stable});
         }

@@ -1,7 +1,7 @@
-import {diagnose, SAMPLE_BYTES} from './diagnose';
-import {FORMATS, KG_PER, type Display} from './formats';
-import type {IndicatorUnit} from './keys';
-import {LineDecoder} from './LineDecoder';
+import {diagnose, SAMPLE_BYTES} from '../src/core/indicators/diagnose';
+import {FORMATS, KG_PER, type Display} from '../src/core/indicators/formats';
+import type {IndicatorUnit} from '../src/core/indicators/keys';
+import {LineDecoder} from '../src/core/indicators/LineDecoder';
 
 export interface Capture {
   format: string;

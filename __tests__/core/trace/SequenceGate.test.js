@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {SequenceGate} from '../../../src/core/frames';
+import {SequenceGate} from '../../../cli/trace/SequenceGate';
 
 /** The verdicts on [seq, ms after the run] frames that follow ten seconds at 5 Hz ending on `lastSeq`. */
 function verdictsAfter(lastSeq, frames) {

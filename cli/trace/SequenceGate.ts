@@ -1,6 +1,10 @@
-import type {MonotonicMs} from '../ports/common';
-import {SEQ_RANGE, stepBetween, type Verdict} from './order';
+import {stepBetween} from '../../src/core/frames/Timeline';
+import type {MonotonicMs} from '../../src/core/ports/common';
 
+/** Where a frame stands against those before it. The first two are kept, the others dropped. */
+type Verdict = 'next' | 'restarted' | 'repeated' | 'outOfOrder';
+
+const SEQ_RANGE = 2 ** 16;
 /** How many numbers a stream may skip, or a frame come late by, in the ordinary way. */
 const SLACK = 16;
 /** A scale that has been silent for less than this has not been off and on. */
