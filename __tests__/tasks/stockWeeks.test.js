@@ -15,6 +15,8 @@ import {openRig} from '../support/rig';
 import {launchBackup} from './backup/phones';
 
 const WEEKS = Number(process.env.STOCK_WEEKS ?? 6);
+/** In these, a tender goes unweighed over a dozen fills, and several of those are from the yard. */
+const CROWDED_WEEKS = [246, 249];
 const STEPS = 70;
 const HOUR_MS = 3_600_000;
 const FIELDS = ['field', 'west'];
@@ -229,7 +231,9 @@ async function workWeek(seed) {
   return {phones, stock, applied, spilt, tender, planter};
 }
 
-test.each(Array.from({length: WEEKS}, (_, seed) => seed + 1))(
+const seeds = Array.from({length: WEEKS}, (_, seed) => seed + 1);
+
+test.each([...seeds, ...CROWDED_WEEKS])(
   'week %i on three phones, out of signal and accepting every default, leaves each lot where it really is',
   async seed => {
     const truth = await workWeek(seed);

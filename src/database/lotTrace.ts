@@ -1,10 +1,11 @@
+import {groupBy} from '../core/collections';
+import {inTurn} from '../core/inTurn';
+import {TENDER_HOLDS_MS, type Load} from '../core/inventory/parcels';
 import {
-  spellsOf,
   traceLots,
   type Holdings,
   type LotMove,
-  type TankRecord,
-  type TracedLoad,
+  type Tank,
 } from '../core/inventory/trace';
 import type {SqlValue, Statement} from '../core/ports/storage';
 import {TABLES} from '../core/records/tables';
@@ -30,38 +31,41 @@ export const TRACED_TABLES = [
 // Naming every state lets the index find the dates.
 const SINCE = `state IN ('${TABLES.sessions.state.values.join("', '")}') AND startedAt >= ? AND sessions.deleted = 0`;
 
-async function tankRecords(
+/** The tanks' sessions, split where the farm stood idle for two weeks. What was worked out before then stands. */
+async function spellsSince(
   database: Database,
   since: EpochMs,
-): Promise<TankRecord[]> {
-  const records = await database.select<TankRecord>(
+): Promise<{tanks: Tank[]; closedAt: EpochMs}[]> {
+  const tanks = await database.select<Tank>(
     `SELECT sessionId, tankIndex, productId, lotId, startKg, endKg,
        equipmentId, fieldId, state, delivery, startedAt, finishedAt
      FROM sessions CROSS JOIN tankAssignments tank ON sessionId = sessions.id
      WHERE ${SINCE} AND tank.deleted = 0 ORDER BY startedAt, finishedAt IS NULL, finishedAt, sessionId, tankIndex`,
     [since],
   );
-  const byTank = new Map<string, TankRecord>();
-  for (const record of records) {
-    record.loads = [];
-    byTank.set(record.sessionId + record.tankIndex, record);
-  }
   // What is unloaded may be the product before this one.
-  const loads = await database.select<TracedLoad & {tank: string}>(
+  const loads = await database.select<Load & {tank: string}>(
     `SELECT sessionId || tankIndex AS tank, lotId, addedKg, viaTender, guessed, at,
        CASE WHEN addedKg < 0 THEN (SELECT productId FROM lots WHERE id = lotId) END AS productId
      FROM sessions CROSS JOIN loadEvents load ON sessionId = sessions.id
      WHERE ${SINCE} AND load.deleted = 0 ORDER BY at, load.id`,
     [since],
   );
-  for (const load of loads) {
-    const record = byTank.get(load.tank);
-    if (record) {
-      load.productId ??= record.productId;
-      record.loads.push(load);
+  const loadsOf = groupBy(loads, load => load.tank);
+  const spells = [{tanks: [] as Tank[], closedAt: since}];
+  for (const tank of tanks) {
+    const {startedAt, finishedAt} = tank;
+    tank.loads = loadsOf.get(tank.sessionId + tank.tankIndex) ?? [];
+    tank.loads.forEach(load => (load.productId ??= tank.productId));
+    if (startedAt >= spells[0].closedAt) {
+      spells.unshift({tanks: [], closedAt: startedAt + TENDER_HOLDS_MS});
     }
+    const lastAt =
+      finishedAt ?? Math.max(startedAt, ...tank.loads.map(load => load.at));
+    spells[0].tanks.push(tank);
+    spells[0].closedAt = Math.max(spells[0].closedAt, lastAt + TENDER_HOLDS_MS);
   }
-  return records;
+  return spells.reverse().slice(1);
 }
 
 async function holdingsBy(
@@ -88,12 +92,13 @@ const rowOf = (move: LotMove): SqlValue[] => [
   move.appliedKg,
 ];
 
-/** Stores the moves since the given time, rewriting only from the first session whose moves have changed. */
+/** Stores the tanks' moves, rewriting only from the first session whose moves have changed. */
 async function moveStatements(
   database: Database,
   since: EpochMs,
-  moves: LotMove[],
+  tanks: Tank[],
 ): Promise<Statement[]> {
+  const moves = tanks.flatMap(tank => tank.moves);
   const stored = await database.select<LotMove>(
     'SELECT * FROM lotMoves WHERE startedAt >= ? ORDER BY startedAt',
     [since],
@@ -102,51 +107,45 @@ async function moveStatements(
   const added = moves.find(move => !outdated.delete(rowOf(move).join()));
   const [removed] = outdated.values();
   const from = Math.min(added?.startedAt ?? NEVER, removed?.startedAt ?? NEVER);
+  const rows = moves.filter(move => move.startedAt >= from).map(rowOf);
   return [
     ['DELETE FROM lotMoves WHERE startedAt >= ?', [from]],
-    ...overRows(
-      moves.filter(move => move.startedAt >= from).map(rowOf),
-      values => `INSERT OR REPLACE INTO lotMoves ${values}`,
-    ),
+    ...overRows(rows, values => `INSERT OR REPLACE INTO lotMoves ${values}`),
   ];
 }
 
 async function retrace(database: Database): Promise<void> {
-  const [{changes, staleAt}] = await database.select<{
-    changes: number;
-    staleAt: EpochMs;
-  }>('SELECT * FROM traceState');
+  const [{changes, staleAt}] = await database.select<Record<string, number>>(
+    'SELECT * FROM traceState',
+  );
   if (staleAt === NEVER) {
     return;
   }
   let {closedAt: since, holdings} = await holdingsBy(database, staleAt);
+  const spells = await spellsSince(database, since);
+  const closings = spells.map(({tanks, closedAt}) => {
+    holdings = traceLots(tanks, holdings);
+    return [closedAt, JSON.stringify(holdings)];
+  });
+  const tanks = spells.flatMap(spell => spell.tanks);
   const statements: Statement[] = [
     ['DELETE FROM holdings WHERE closedAt > ?', [since]],
+    ...overRows(closings, values => `INSERT INTO holdings ${values}`),
+    ...(await moveStatements(database, since, tanks)),
     // A change made meanwhile leaves it stale.
     [`UPDATE traceState SET staleAt = ${NEVER} WHERE changes = ?`, [changes]],
   ];
-  const moves = spellsOf(await tankRecords(database, since)).flatMap(spell => {
-    const traced = traceLots(spell.records, holdings);
-    holdings = traced.holdings;
-    statements.push([
-      'INSERT INTO holdings VALUES (?, ?)',
-      [spell.closedAt, JSON.stringify(holdings)],
-    ]);
-    return traced.moves;
-  });
-  statements.push(...(await moveStatements(database, since, moves)));
   // A full disk must not keep a fill from being answered. The last trace serves, and the next read tries again.
   await database.save([], statements).catch(() => {});
 }
 
-const latest = new WeakMap<Database, Promise<void>>();
+const turns = new WeakMap<Database, ReturnType<typeof inTurn>>();
 
 /** Brings `lotMoves` up to date. Call it before reading that table. */
 export function updateTrace(database: Database): Promise<void> {
-  const run = (): Promise<void> => retrace(database);
-  const next = latest.get(database)?.then(run, run) ?? run();
-  latest.set(database, next);
-  return next;
+  const turn = turns.get(database) ?? inTurn();
+  turns.set(database, turn);
+  return turn(() => retrace(database));
 }
 
 /** What is in the machines and on the tenders now. */

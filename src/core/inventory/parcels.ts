@@ -8,6 +8,8 @@ export const TENDER_HOLDS_MS = 14 * 86_400_000;
 export const SAME_STOP_MS = 3_600_000;
 /** A fill may be typed in at the end of the day. */
 export const SAME_DAY_MS = 12 * 3_600_000;
+/** Bounds the search for the fills that add up to a weight. */
+const MAX_SUMS = 2000;
 
 /** Product on a tender, which a machine's fill may have come from. */
 export interface Parcel extends Layer {
@@ -20,46 +22,38 @@ export interface Parcel extends Layer {
   goneAt: EpochMs | null;
 }
 
-export interface Fill extends Pick<
-  LoadEvent,
-  'lotId' | 'viaTender' | 'guessed' | 'at'
-> {
+/** A fill or an unload, as it is being traced. */
+export interface Load extends LoadEvent {
   productId: string;
   /** For a fill that was found in the tank as a session began: when the tank was last weighed. */
   sinceAt?: EpochMs;
-  /** What has come out of parcels, and what has not. */
+  /** What a fill has had from parcels, or an unload from its tank. */
   taken: Layer[];
+  /** What is left of a fill for stock to supply. */
   restKg: number;
 }
 
-export const sourceGuessed = ({guessed}: Pick<Fill, 'guessed'>): boolean =>
+export const sourceGuessed = ({guessed}: LoadEvent): boolean =>
   guessed === 'source' || guessed === 'both';
 
-export const lotGuessed = ({guessed}: Pick<Fill, 'guessed'>): boolean =>
+export const lotGuessed = ({guessed}: LoadEvent): boolean =>
   guessed === 'lot' || guessed === 'both';
 
 /** A fill left at "From stock" may be the tender's all the same, since that phone may have been out of signal. */
-function mayTake(fill: Fill, parcel: Parcel): boolean {
-  return (
-    parcel.productId === fill.productId &&
-    (fill.viaTender ||
-      (sourceGuessed(fill) &&
-        fill.at - parcel.fromAt < TENDER_HOLDS_MS &&
-        (lotGuessed(fill) || parcel.lotId === fill.lotId)))
-  );
-}
+const mayTake = (fill: Load, parcel: Parcel): boolean =>
+  parcel.productId === fill.productId &&
+  (fill.viaTender ||
+    (sourceGuessed(fill) &&
+      fill.at - parcel.fromAt < TENDER_HOLDS_MS &&
+      (lotGuessed(fill) || parcel.lotId === fill.lotId)));
 
 /**
  * Moves what it can from the parcels into the fill, and gives that. Unless they are `weighed`, only parcels that make
  * up most of the fill overrule a guess, and a tender's sweepings never do.
  */
-export function claim(
-  fill: Fill,
-  parcels: Parcel[],
-  weighed: boolean,
-): Parcel[] {
+export function claim(fill: Load, parcels: Parcel[], weighed = true): Parcel[] {
   const usable = parcels.filter(parcel => mayTake(fill, parcel));
-  const marginKg = scalesDifferKg(totalKg(fill.taken) + fill.restKg);
+  const marginKg = scalesDifferKg(fill.addedKg);
   const leastKg = Math.min(weighed ? marginKg : Infinity, fill.restKg / 2);
   if (totalKg(usable) <= (fill.viaTender ? DUST_KG : leastKg)) {
     return [];
@@ -80,58 +74,54 @@ export function claim(
 }
 
 /** Offers each fill the parcels that were on board at its time, give or take `slackMs`. Both come in order of time. */
-function sweep(fills: Fill[], parcels: Parcel[], slackMs: number): void {
+function sweep(fills: Load[], parcels: Parcel[], slackMs = 0): void {
   let next = 0;
   let near: Parcel[] = [];
-  for (const fill of fills) {
-    while (next < parcels.length && parcels[next].fromAt <= fill.at + slackMs) {
+  for (const fill of fills.filter(each => each.restKg > 0)) {
+    while (parcels[next]?.fromAt <= fill.at + slackMs) {
       near.push(parcels[next++]);
     }
-    if (fill.restKg > 0 && near.length > 0) {
-      near = near.filter(
-        ({kg, goneAt}) =>
-          kg > DUST_KG && fill.at <= (goneAt ?? Infinity) + slackMs,
-      );
-      claim(fill, near, parcels[0].goneAt !== null);
+    near = near.filter(
+      ({kg, goneAt}) =>
+        kg > DUST_KG && fill.at <= (goneAt ?? Infinity) + slackMs,
+    );
+    if (near.length > 0) {
+      claim(fill, near, near[0].goneAt !== null);
     }
   }
 }
 
-/** Bounds the search below. */
-const MAX_CHOICES = 1000;
-
-/** The few fills that come closest to `kg` together. */
-function closestTo(kg: number, fills: Fill[]): Fill[] {
-  const choices = [{kg: 0, fills: [] as Fill[]}];
+/** The fills that come closest to `kg` together. Of two such sets it is the smaller, and less said to be the tender's. */
+function closestTo(kg: number, fills: Load[]): Load[] {
+  const none = {kg: 0, cost: 0, fills: [] as Load[]};
+  const bySum = new Map([[0, none]]);
   for (const fill of fills) {
-    for (const choice of choices.slice(
-      0,
-      Math.ceil(MAX_CHOICES / fills.length),
-    )) {
-      if (choice.kg < kg) {
-        choices.push({
-          kg: choice.kg + fill.restKg,
-          fills: [...choice.fills, fill],
-        });
+    for (const set of [...bySum.values()].filter(each => each.kg < kg)) {
+      const sumKg = set.kg + fill.addedKg;
+      const cost = set.cost + (fill.viaTender ? 2 : 1);
+      const step = Math.round((sumKg / kg) * MAX_SUMS);
+      if (cost < (bySum.get(step)?.cost ?? Infinity)) {
+        bySum.set(step, {kg: sumKg, cost, fills: [...set.fills, fill]});
       }
     }
   }
-  const miss = (choice: (typeof choices)[0]): number =>
-    Math.abs(choice.kg - kg) +
-    sumOf(choice.fills, fill => (fill.viaTender ? 2 : 1));
-  return choices.reduce((a, b) => (miss(b) < miss(a) ? b : a)).fills;
+  const miss = (set: typeof none): number => Math.abs(set.kg - kg) + set.cost;
+  const best = [...bySum.values()].reduce((a, b) =>
+    miss(b) < miss(a) ? b : a,
+  );
+  return best.fills;
 }
 
 /** Where the fills between two weighings of a tender come to more than left it, the guesses that explain the excess. */
-const doubtfulFills = (fills: Fill[], gone: Parcel[]): Fill[] =>
+const doubtfulFills = (fills: Load[], gone: Parcel[]): Load[] =>
   [...groupBy(gone, parcel => parcel.goneAt!)].flatMap(([goneAt, run]) => {
     const during = fills.filter(({at}) => at >= run[0].fromAt && at <= goneAt);
-    const excessKg = sumOf(during, fill => fill.restKg) - totalKg(run);
+    const excessKg = sumOf(during, fill => fill.addedKg) - totalKg(run);
     return closestTo(excessKg, during.filter(sourceGuessed));
   });
 
 /** Shares one product's parcels out among machines' fills of it, the firmest evidence first. */
-export function shareOut(allFills: Fill[], parcels: Parcel[]): void {
+export function shareOut(allFills: Load[], parcels: Parcel[]): void {
   const fills = allFills
     .filter(fill => fill.viaTender || sourceGuessed(fill))
     .sort((a, b) => a.at - b.at);
@@ -139,12 +129,10 @@ export function shareOut(allFills: Fill[], parcels: Parcel[]): void {
   const gone = parcels.filter(parcel => parcel.goneAt !== null);
   const onBoard = parcels.filter(parcel => parcel.goneAt === null);
   const doubtful = new Set(doubtfulFills(fills, gone));
-  sweep(
-    fills.filter(fill => !doubtful.has(fill)),
-    gone,
-    0,
-  );
-  sweep(fills, gone, 0);
+  const likely = fills.filter(fill => !doubtful.has(fill));
+  const marked = fills.filter(fill => fill.viaTender);
+  const said = fills.filter(fill => !sourceGuessed(fill));
+  sweep(likely, gone);
   sweep(fills, gone, SAME_STOP_MS);
   for (const fill of fills.filter(each => each.sinceAt && each.restKg > 0)) {
     const unseen = gone.filter(
@@ -152,17 +140,9 @@ export function shareOut(allFills: Fill[], parcels: Parcel[]): void {
     );
     claim(fill, unseen, false);
   }
-  sweep(
-    fills.filter(fill => fill.viaTender),
-    onBoard,
-    0,
-  );
-  sweep(fills, onBoard, 0);
-  sweep(
-    fills.filter(fill => !sourceGuessed(fill)),
-    gone,
-    SAME_DAY_MS,
-  );
+  sweep(marked, onBoard);
+  sweep(fills, onBoard);
+  sweep(said, gone, SAME_DAY_MS);
 }
 
 /** What a fill at this time could come from: for a tender, machines' leftovers; for a machine, any tender. */
