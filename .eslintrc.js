@@ -52,10 +52,12 @@ module.exports = {
     forbid(['server/**'], ['**/src/*', '!**/src/core', '**/demo/**']),
     {files: ['__tests__/**'], env: {jest: true, node: true}},
     {files: ['demo/**', 'e2e/**', 'bench/**'], env: {browser: true}},
+    {files: ['e2e/**'], env: {node: true}},
+    // None of it is Flow, so it needs no Babel, which is slow.
     {
-      files: ['e2e/**'],
-      env: {node: true},
-      parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
+      files: ['*.js', '*.mjs'],
+      parser: 'espree',
+      parserOptions: {ecmaVersion: 'latest'},
     },
   ],
 };

@@ -1,5 +1,5 @@
 const UI_FOLDERS = '(screens|components|contexts|devices|acceptance)';
-/** These ship as ES modules or Flow, so Babel has to compile them too. */
+/** These ship as ES modules or Flow, so they have to be compiled too. */
 const UNCOMPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -11,34 +11,31 @@ const UNCOMPILED_PACKAGES = [
 const shared = {
   roots: ['<rootDir>/__tests__'],
   testMatch: ['**/*.test.js'],
-  transform: {
-    '^(?!.*/node_modules/).*\\.tsx?$':
-      '<rootDir>/__tests__/support/transformTypeScript.js',
-    '\\.(js|ts|tsx)$': [
-      'babel-jest',
-      // Jest runs CommonJS, so a lazy import() has to become a require().
-      {plugins: ['@babel/plugin-transform-dynamic-import']},
-    ],
-  },
+  transform: {'\\.(js|ts|tsx)$': '<rootDir>/__tests__/support/transform.js'},
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES})/)`],
-  // Each look-up of a global crosses Jest's sandbox, which doubles the time of a simulated day.
-  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array', 'Symbol'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/afterEachTest.js'],
+  testEnvironment: '<rootDir>/__tests__/support/environment.js',
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/sharedLibraries.js',
+    '<rootDir>/__tests__/support/afterEachTest.js',
+  ],
 };
 
 module.exports = {
-  // A whole-app test can take this long on a slow machine with an empty Babel cache.
+  // A whole-app test can take this long on a slow machine with an empty cache.
   testTimeout: 120_000,
   projects: [
     {
       ...shared,
       displayName: 'node',
-      testEnvironment: 'node',
       testPathIgnorePatterns: [`/__tests__/${UI_FOLDERS}/`],
     },
     {
       ...shared,
       displayName: 'app',
+      // The preset's own environment sets these, and nothing else.
+      testEnvironmentOptions: {
+        customExportConditions: ['require', 'react-native'],
+      },
       preset: '@react-native/jest-preset',
       testMatch: [`**/__tests__/${UI_FOLDERS}/**/*.test.js`],
       moduleNameMapper: {

@@ -12,3 +12,14 @@ Object.defineProperty(
   'recentlyCreatedOwnerStacks',
   {get: () => Infinity, set() {}},
 );
+
+// Each export of react-native is a getter that calls Jest's slow `require`, so remember what it gives.
+const reactNative = require('react-native');
+for (const [name, {get}] of Object.entries(
+  Object.getOwnPropertyDescriptors(reactNative),
+)) {
+  let value;
+  if (get) {
+    Object.defineProperty(reactNative, name, {get: () => (value ??= get())});
+  }
+}
