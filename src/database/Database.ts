@@ -9,9 +9,9 @@ import type {
   TableName,
 } from '../core/records/types';
 import {editStatements} from './edits';
+import {takeUpNewer} from './incoming';
 import {migrate} from './migrations';
 import {fromRows, type Row} from './rows';
-import {takeUpNewer} from './takeUpNewer';
 
 export interface Commit {
   tables: (TableName | 'syncMeta')[];
@@ -22,7 +22,8 @@ export interface Commit {
 /** One account's records on this phone. Every write is one transaction. */
 export class Database {
   private readonly listeners = new Set<(commit: Commit) => void>();
-  private readonly inTurn = inTurn();
+  /** Nothing else is written while `work` runs, so it must not wait for a write. */
+  readonly inTurn = inTurn();
 
   private constructor(
     private readonly driver: SqlDriver,

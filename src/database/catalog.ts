@@ -1,25 +1,55 @@
 import {fold} from '../core/forms/search';
 import {OPEN_STATES} from '../core/records/tables';
-import type {Draft, Equipment, Records} from '../core/records/types';
+import type {Draft, Equipment, Records, TableName} from '../core/records/types';
 import {formatCount} from '../core/units';
 import type {Database} from './Database';
 
 /** The named things that a session is made of. */
 export type CatalogTable = 'equipment' | 'fields' | 'products';
 
-const IS_OPEN = `state IN (${OPEN_STATES.map(state => `'${state}'`).join(', ')})`;
+const IS_OPEN = `equipmentId = ? AND state IN ('${OPEN_STATES.join("', '")}')`;
+const IS_OF_PRODUCT =
+  'id IN (SELECT sessionId FROM tankAssignments WHERE deleted = 0 AND productId = ?)';
 
-async function countOf(
+type Use = [table: TableName, clause: string, words: (count: number) => string];
+
+const sessions = (count: number): string => formatCount(count, 'session');
+
+/** What keeps a record from being deleted. Discarded sessions count, since a discard can be undone. */
+const USES: Record<CatalogTable, Use[]> = {
+  equipment: [
+    ['sessions', IS_OPEN, () => 'an open session. Finish that field first'],
+  ],
+  fields: [
+    ['sessions', 'fieldId = ?', sessions],
+    [
+      'harvestRecords',
+      'fieldId = ?',
+      count => `${formatCount(count, 'load')} in a harvest import`,
+    ],
+  ],
+  products: [
+    ['lots', 'productId = ?', count => formatCount(count, 'inventory lot')],
+    ['sessions', IS_OF_PRODUCT, sessions],
+  ],
+};
+
+async function usesOf(
   database: Database,
-  table: string,
-  clause: string,
+  catalogTable: CatalogTable,
   id: string,
-): Promise<number> {
-  const [{count}] = await database.select<{count: number}>(
-    `SELECT COUNT(*) AS count FROM ${table} WHERE deleted = 0 AND ${clause}`,
-    [id],
-  );
-  return count;
+): Promise<string[]> {
+  const uses: string[] = [];
+  for (const [table, clause, words] of USES[catalogTable]) {
+    const [{count}] = await database.select<{count: number}>(
+      `SELECT COUNT(*) AS count FROM ${table} WHERE deleted = 0 AND ${clause}`,
+      [id],
+    );
+    if (count) {
+      uses.push(words(count));
+    }
+  }
+  return uses;
 }
 
 /** In the order that people count in: "Field 2" before "Field 10". */
@@ -35,61 +65,15 @@ export async function listByName<T extends CatalogTable>(
   return keyed.map(({record}) => record);
 }
 
-async function hasOpenSession(
-  database: Database,
-  equipmentId: string,
-): Promise<boolean> {
-  return (
-    (await countOf(
-      database,
-      'sessions',
-      `equipmentId = ? AND ${IS_OPEN}`,
-      equipmentId,
-    )) > 0
-  );
-}
-
-/** Discarded sessions count too, since a discard can be undone. */
-async function reasonToKeep(
-  database: Database,
-  table: CatalogTable,
-  id: string,
-): Promise<string | null> {
-  if (table === 'equipment') {
-    return (await hasOpenSession(database, id))
-      ? 'it has an open session. Finish that field first'
-      : null;
-  }
-  const usedBy =
-    table === 'fields'
-      ? 'fieldId = ?'
-      : 'id IN (SELECT sessionId FROM tankAssignments WHERE deleted = 0 AND productId = ?)';
-  const sessions = await countOf(database, 'sessions', usedBy, id);
-  const lots =
-    table === 'products'
-      ? await countOf(database, 'lots', 'productId = ?', id)
-      : 0;
-  const harvested =
-    table === 'fields'
-      ? await countOf(database, 'harvestRecords', 'fieldId = ?', id)
-      : 0;
-  const uses = [
-    lots && formatCount(lots, 'inventory lot'),
-    sessions && formatCount(sessions, 'session'),
-    harvested && `${formatCount(harvested, 'load')} in a harvest import`,
-  ].filter(Boolean);
-  return uses.length ? `it has ${uses.join(' and ')}` : null;
-}
-
 /** Throws the reason if the record has to stay. */
 export async function checkDeletable(
   database: Database,
   table: CatalogTable,
   record: Records[CatalogTable],
 ): Promise<void> {
-  const reason = await reasonToKeep(database, table, record.id);
-  if (reason) {
-    throw new Error(`${record.name} cannot be deleted: ${reason}.`);
+  const uses = (await usesOf(database, table, record.id)).join(' and ');
+  if (uses) {
+    throw new Error(`${record.name} cannot be deleted: it has ${uses}.`);
   }
 }
 
@@ -116,18 +100,12 @@ export async function saveEquipment(
   if (
     saved &&
     saved.tankCount !== details.tankCount &&
-    (await hasOpenSession(database, saved.id))
+    (await usesOf(database, 'equipment', saved.id)).length
   ) {
     throw new Error(
       `The number of tanks cannot change while ${saved.name} has an open session. Finish that field first.`,
     );
   }
-  await database.put(
-    'equipment',
-    {
-      ...details,
-      scaleId: (shown ?? saved)?.scaleId ?? null,
-    },
-    shown,
-  );
+  const scaleId = (shown ?? saved)?.scaleId ?? null;
+  await database.put('equipment', {...details, scaleId}, shown);
 }

@@ -11,7 +11,7 @@ import type {SqlValue, Statement} from '../core/ports/storage';
 import {TABLES} from '../core/records/tables';
 import type {EpochMs} from '../core/records/types';
 import type {Database} from './Database';
-import {overRows} from './syncWrites';
+import {overRows} from './statements';
 
 /*
  * The trace is kept in three tables that never leave the phone. `lotMoves` has what became of each lot in each tank

@@ -110,14 +110,6 @@ const MIGRATIONS: string[][] = [
   ],
 ];
 
-/** The columns of a table that older versions of the app lack. */
-export const addedColumns = (table: string): string[] =>
-  MIGRATIONS.flat().flatMap(sql => {
-    const [, altered, column] =
-      /^ALTER TABLE (\w+) ADD COLUMN (\w+)/.exec(sql) ?? [];
-    return altered === table ? [column] : [];
-  });
-
 export async function migrate(driver: SqlDriver): Promise<void> {
   const [{user_version: format}] = await driver.select<{user_version: number}>(
     'PRAGMA user_version',

@@ -5,8 +5,6 @@ import {
 } from '@tanstack/react-query';
 import type {Network} from '../core/ports/devices';
 
-const NO_ANSWER = 'No answer from the server. Check your signal.';
-
 const calls = new QueryClient({
   defaultOptions: {
     // No wait before a retry, as a locked screen could stall it for hours.
@@ -19,36 +17,32 @@ focusManager.setFocused(true);
 export class ServerError extends Error {
   /** `status` is null when no answer came. */
   constructor(
-    message: string,
-    readonly status: number | null,
+    readonly status: number | null = null,
+    message = 'No answer from the server. Check your signal.',
   ) {
     super(message);
   }
 }
 
-export const isUnanswered = (error: unknown): boolean =>
-  error instanceof ServerError && error.status === null;
-
-export const hasStatus = (error: unknown, status: number): boolean =>
+export const hasStatus = (error: unknown, status: number | null): boolean =>
   error instanceof ServerError && error.status === status;
 
-interface ServerAccess {
-  url: string;
-  token: string | null;
-}
+export const isUnanswered = (error: unknown): boolean => hasStatus(error, null);
 
 interface CallOptions {
   /** For all tries together. */
   timeoutMs?: number;
   /** How often to try again when the connection drops, as it does between two masts. */
   retries?: number;
+  /** Gives the call up at once, as a time-out does. */
+  signal?: AbortSignal;
 }
 
 /** JSON calls to the app's backend. A refusal carries the server's own message. */
 export class ServerClient {
   constructor(
     private readonly network: Network,
-    private readonly access: () => ServerAccess,
+    private readonly access: () => {url: string; token: string | null},
     private readonly onExpired?: () => void,
   ) {}
 
@@ -56,8 +50,11 @@ export class ServerClient {
     method: 'GET' | 'POST' | 'PUT' | 'DELETE',
     path: string,
     body?: object,
-    {timeoutMs = 15_000, retries = 1}: CallOptions = {},
+    {timeoutMs = 15_000, retries = 1, signal}: CallOptions = {},
   ): Promise<Reply> {
+    if (signal?.aborted) {
+      throw new ServerError();
+    }
     const {url, token} = this.access();
     const abort = new AbortController();
     const request = {
@@ -74,9 +71,14 @@ export class ServerClient {
       retry: (tried, error) =>
         tried < retries && isUnanswered(error) && !abort.signal.aborted,
     });
-    const timer = setTimeout(() => abort.abort(), timeoutMs);
+    const giveUp = (): void => abort.abort();
+    const timer = setTimeout(giveUp, timeoutMs);
+    signal?.addEventListener('abort', giveUp);
     try {
-      return await call.mutate();
+      return await new Promise((resolve, reject) => {
+        abort.signal.addEventListener('abort', () => reject(new ServerError()));
+        call.mutate().then(resolve, reject);
+      });
     } catch (error) {
       // A slow refusal of the old token says nothing about the new one.
       if (hasStatus(error, 401) && token === this.access().token) {
@@ -85,6 +87,7 @@ export class ServerClient {
       throw error;
     } finally {
       clearTimeout(timer);
+      signal?.removeEventListener('abort', giveUp);
       call.reset();
     }
   }
@@ -97,15 +100,12 @@ export class ServerClient {
       // What is not JSON came from a proxy or a hotspot, and its status says nothing about the account.
       reply = (await response.json()) as typeof reply;
     } catch (error) {
-      throw error instanceof URIError
-        ? error
-        : new ServerError(NO_ANSWER, null);
+      throw error instanceof URIError ? error : new ServerError();
     }
     if (!response.ok) {
-      throw new ServerError(
-        reply?.message ?? `The server answered ${response.status}.`,
-        response.status,
-      );
+      const message =
+        reply?.message ?? `The server answered ${response.status}.`;
+      throw new ServerError(response.status, message);
     }
     return reply;
   }

@@ -1,4 +1,4 @@
-import {refusedRecords} from '../../../src/database/syncReads';
+import {refusedRecords} from '../../../src/database/outgoing';
 import {
   DAY_MS,
   field,
@@ -134,7 +134,7 @@ test('a dropped connection is tried again at once, and is no failure', async () 
   expect(cab.states.filter(state => state.problem)).toEqual([]);
 });
 
-test('a backlog of samples is counted every two minutes, not at every save', async () => {
+test('a backlog of samples is counted now and then, not at every save', async () => {
   const cab = await launch();
   cab.phone.set({online: false});
   await cab.save(many(5000, sample));

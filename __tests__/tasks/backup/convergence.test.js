@@ -1,5 +1,5 @@
 import {Random} from '../../../demo/rig/Random';
-import {countWaiting} from '../../../src/database/syncReads';
+import {countWaiting} from '../../../src/database/outgoing';
 import {Exchange} from '../../../src/tasks/backup/Exchange';
 import {ServerClient, ServerError} from '../../../src/tasks/ServerClient';
 import {
@@ -17,7 +17,6 @@ import {changes} from './phones';
 const SEEDS = many(Number(process.env.SYNC_SEEDS ?? 8), Number, '');
 const STEPS = 120;
 const SHARED_FIELDS = many(4, id => id, 'field');
-const SILENT = {onSamplesSent() {}, onReceived() {}};
 
 /** Three phones, two with their date a day out, edit the same fields over a bad network. */
 async function simulate(engine, seed) {
@@ -69,9 +68,9 @@ async function simulate(engine, seed) {
         token,
       })),
     };
-    phone.exchange = new Exchange(workspace, SILENT);
+    phone.exchange = new Exchange(workspace);
     // Small pages, so that faults fall between the pages of one run.
-    Object.assign(phone.exchange.calls, {pageRecords: 25, resize() {}});
+    Object.assign(phone.exchange, {pageRecords: 25, resizePages() {}});
     return phone;
   }
 

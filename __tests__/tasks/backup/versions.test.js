@@ -1,7 +1,6 @@
 import {FIRST_TABLES} from '../../../server/sync/plainClients';
 import {columnsOf, TABLES} from '../../../src/core/records/tables';
 import {Database} from '../../../src/database/Database';
-import {notesStatement} from '../../../src/database/recordNotes';
 import RELEASED from '../../fixtures/format-1/records.json';
 import {
   clientOf,
@@ -78,8 +77,10 @@ describe('records from a newer version', () => {
   test('are taken up after an upgrade, with no signal', async () => {
     const driver = await openDriver();
     const older = await openDatabase({driver});
-    const keep = (table, id, kept) =>
-      notesStatement(table, id, {stamps: null, newer: kept});
+    const keep = (table, id, kept) => [
+      'INSERT INTO recordNotes VALUES (?, ?, NULL, ?)',
+      [table, id, JSON.stringify(kept)],
+    ];
     await older.save(changes(session('s', {state: 'draft'})), [
       keep('fields', 'f', field('f').record),
       keep('sessions', 's', {state: 'paused', flags: ['typedWeight', 'hail']}),

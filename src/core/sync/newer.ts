@@ -1,24 +1,7 @@
 import type {Column} from '../records/columns';
-import {columnsOf, TABLE_NAMES, TABLES} from '../records/tables';
+import {TABLES} from '../records/tables';
 import type {TableName} from '../records/types';
 import type {Values} from './parts';
-
-const choicesOf = (column: Column): readonly unknown[] | null =>
-  column.kind === 'list'
-    ? choicesOf(column.item)
-    : column.kind === 'choice'
-      ? column.values
-      : null;
-
-const CHOICE_COLUMNS = Object.fromEntries(
-  TABLE_NAMES.map(table => [
-    table,
-    columnsOf(table).filter(([, column]) => choicesOf(column)),
-  ]),
-);
-
-export const isKnownTable = (table: string): table is TableName =>
-  TABLE_NAMES.includes(table as TableName);
 
 /**
  * Parts a pulled record into what this version can use, and the columns, choices and flags of a newer one.
@@ -27,39 +10,36 @@ export const isKnownTable = (table: string): table is TableName =>
 export function splitNewer(
   table: TableName,
   record: Values,
-): {known: Values; newer: Values | null} {
-  let known = record;
-  let newer: Values | null = null;
+): {known: Values; newer: Values} {
+  const columns: Partial<Record<string, Column>> = TABLES[table];
+  const known = {...record};
+  const newer: Values = {};
   for (const name in record) {
-    if (!(name in TABLES[table])) {
-      (newer ??= {})[name] = record[name];
-    }
-  }
-  for (const [name, column] of CHOICE_COLUMNS[table]) {
-    const choices = choicesOf(column)!;
-    const isKnown = (choice: unknown): boolean =>
-      choice === null || choice === undefined || choices.includes(choice);
-    const value = record[name];
-    if (Array.isArray(value) && !value.every(isKnown)) {
-      (newer ??= {})[name] = value.filter(flag => !isKnown(flag));
-      known = {...known, [name]: value.filter(isKnown)};
-    } else if (!Array.isArray(value) && !isKnown(value)) {
-      (newer ??= {})[name] = value;
-      known = {...known, [name]: column.nullable ? null : choices[0]};
+    const [column, value] = [columns[name], record[name]];
+    if (!column) {
+      newer[name] = value;
+    } else if (column.kind === 'choice' && value) {
+      if (!column.values.includes(value as string)) {
+        newer[name] = value;
+        known[name] = column.nullable ? null : column.values[0];
+      }
+    } else if (column.kind === 'list' && column.item.kind === 'choice') {
+      const [{values}, flags] = [column.item, (value ?? []) as string[]];
+      if (flags.some(flag => !values.includes(flag))) {
+        newer[name] = flags.filter(flag => !values.includes(flag));
+        known[name] = flags.filter(flag => values.includes(flag));
+      }
     }
   }
   return {known, newer};
 }
 
-/** The inverse of `splitNewer`. */
-export function joinNewer<Known extends Values>(
-  known: Known,
-  newer: Values,
-): Known {
-  const joined: Values = {...known};
-  for (const [name, value] of Object.entries(newer)) {
+/** The inverse of `splitNewer`. It changes `known`. */
+export function joinNewer(known: Values, newer: Values): void {
+  for (const name in newer) {
     const flags = known[name];
-    joined[name] = Array.isArray(flags) ? flags.concat(value) : value;
+    known[name] = Array.isArray(flags)
+      ? flags.concat(newer[name])
+      : newer[name];
   }
-  return joined as Known;
 }

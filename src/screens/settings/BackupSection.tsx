@@ -15,7 +15,7 @@ import {
 } from '../../contexts';
 import type {TableName} from '../../core/records/types';
 import {formatCount, formatDate, formatNumber} from '../../core/units';
-import {refusedRecords} from '../../database/syncReads';
+import {refusedRecords} from '../../database/outgoing';
 import type {BackupState} from '../../tasks/backup/Backup';
 import SignInAgain from '../account/SignInAgain';
 

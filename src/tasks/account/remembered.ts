@@ -1,6 +1,7 @@
 import type {Devices} from '../../core/ports/devices';
 import type {KeyValueStore} from '../../core/ports/storage';
 import type {Settings, User} from '../../core/records/types';
+import type {WaitingCounts} from '../../database/outgoing';
 
 /** A token is kept with the address that issued it, and is sent nowhere else. */
 export interface SignIn {
@@ -23,6 +24,8 @@ interface Remembered {
   farewells: Farewell[];
   /** How many damaged databases an account has left behind. */
   [key: `setAside.${string}`]: number;
+  /** An account's outgoing queue. */
+  [key: `outbox.${string}`]: WaitingCounts;
 }
 
 export async function recall<Key extends keyof Remembered>(

@@ -1,21 +1,30 @@
 import {createStore} from 'zustand/vanilla';
+import {sum} from '../../core/collections';
 import {messageOf} from '../../core/forms';
 import type {MonotonicMs, Stop} from '../../core/ports/common';
 import type {EpochMs} from '../../core/records/types';
 import {BULK_TABLES} from '../../core/sync/wire';
 import type {Commit} from '../../database/Database';
+import {
+  ALL_BUT_SAMPLES,
+  countWaiting,
+  retryRefused,
+  type WaitingCounts,
+} from '../../database/outgoing';
 import {localStateStatement} from '../../database/statements';
-import {RETRY_REFUSED} from '../../database/syncWrites';
+import {recall, remember} from '../account/remembered';
+import {oneAtATime} from '../oneAtATime';
 import type {Workspace} from '../Workspace';
 import {Exchange, RESTORING, type Restoring} from './Exchange';
-import {oneAtATime} from '../oneAtATime';
-import {Outbox, type Waiting} from './Outbox';
 
-export interface BackupState extends Waiting {
+export interface BackupState {
+  /** Every record that is not backed up, samples included. */
+  waiting: number;
+  waitingSamples: number;
   lastSuccessAt: EpochMs | null;
   online: boolean;
   /** Set while more than a page of records is coming from the server. */
-  restoring: Restoring | null;
+  restoring: Restoring;
   /** Why the last attempt failed. */
   problem: string | null;
 }
@@ -25,6 +34,9 @@ const LAST_SUCCESS = 'backup.lastSuccessAt';
 /** Samples and other phones' changes wait for this, so that the radio can sleep in between. */
 const ROUTINE_MS = 120_000;
 const RETRY_MS = [2000, 4000, 8000, ...Array<number>(15).fill(20_000)];
+/** Counting more samples than this at every save would slow the taps in the cab. */
+const BACKLOG_SAMPLES = 5000;
+const RECOUNT_BACKLOG_MS = 30_000;
 
 /** Decides when to back up, and tells the screens how it stands. */
 export class Backup {
@@ -37,42 +49,40 @@ export class Backup {
     problem: null,
   }));
   private readonly runs = oneAtATime(() => this.attempt());
-  private readonly outbox: Outbox;
+  /** A failure leaves the last count on show. */
+  private readonly counts = oneAtATime(() => this.count().catch(() => {}));
   private readonly exchange: Exchange;
   private stops: Stop[] = [];
   private stopTimer: Stop | null = null;
   private stopped = false;
   private failures = 0;
   private dueAtMs: MonotonicMs = 0;
+  private recountAtMs: MonotonicMs = 0;
 
   /** `onCaughtUp` is called whenever this phone has all that the server has. */
   constructor(
     private readonly workspace: Workspace,
     private readonly onCaughtUp = (): void => {},
   ) {
-    this.outbox = new Outbox(workspace, this.store.setState);
-    this.exchange = new Exchange(workspace, {
-      onSamplesSent: count => this.outbox.takeSamples(count),
-      onReceived: restoring => this.store.setState({restoring}),
-    });
+    this.exchange = new Exchange(workspace, restoring =>
+      this.store.setState({restoring}),
+    );
   }
 
   async start(): Promise<void> {
-    const {database, devices} = this.workspace;
+    const {database, devices, userId} = this.workspace;
     this.store.setState({
       lastSuccessAt: await database.localState<EpochMs>(LAST_SUCCESS),
       restoring: await database.localState<Restoring>(RESTORING),
     });
-    await this.outbox.load();
+    const kept = recall(devices.keyValue, `outbox.${userId}`);
+    this.showWaiting((await kept.catch(() => null)) ?? {});
+    void this.counts.request();
     this.stops = [
       database.subscribe(commit => this.onCommit(commit)),
       devices.network.watchOnline(online => {
         this.store.setState({online});
-        if (online) {
-          this.resume();
-        } else {
-          this.exchange.abandon();
-        }
+        return online ? this.resume() : this.exchange.abandon();
       }),
       devices.phone.watchForeground(front => front && this.resume()),
     ];
@@ -82,18 +92,15 @@ export class Backup {
   async stop(): Promise<void> {
     this.stopped = true;
     this.stops.forEach(stop => stop());
-    this.stopTimer?.();
     this.exchange.abandon();
     await this.runs.idle();
-    await this.outbox.idle();
+    this.stopTimer?.();
+    await this.counts.idle();
   }
 
   /** Tries refused records again too. The outcome is in the store. */
   async backUpNow(): Promise<void> {
-    await this.workspace.database.commit([RETRY_REFUSED], {
-      tables: ['syncMeta'],
-      origin: 'sync',
-    });
+    await retryRefused(this.workspace.database);
     await this.runs.request();
   }
 
@@ -105,17 +112,20 @@ export class Backup {
   }
 
   private onCommit({tables, origin}: Commit): void {
-    if (!tables.includes('syncMeta')) {
-      return;
-    }
-    void this.outbox.refresh();
-    const urgent = tables.some(
-      table => table !== 'syncMeta' && !BULK_TABLES.includes(table),
-    );
-    // Timers stall behind a locked screen, while samples still arrive.
-    const due = this.workspace.devices.clock.monotonicMs() >= this.dueAtMs;
-    if (origin === 'edit' && (urgent || due)) {
-      this.resume();
+    if (origin === 'sync') {
+      void this.counts.request();
+    } else if (tables.includes('syncMeta')) {
+      void this.counts.request();
+      const urgent = tables.some(
+        table => table !== 'syncMeta' && !BULK_TABLES.includes(table),
+      );
+      // Timers stall behind a locked screen, while samples still arrive.
+      if (
+        urgent ||
+        this.workspace.devices.clock.monotonicMs() >= this.dueAtMs
+      ) {
+        this.resume();
+      }
     }
   }
 
@@ -130,26 +140,50 @@ export class Backup {
     try {
       await this.exchange.run();
       const lastSuccessAt = devices.clock.wallMs();
-      await database.commit(
+      await database.save(
+        [],
         [
           localStateStatement(LAST_SUCCESS, lastSuccessAt),
           localStateStatement(CLOCK_AHEAD, this.exchange.clockAheadMs),
         ],
-        {tables: [], origin: 'sync'},
       );
       this.onCaughtUp();
       this.failures = 0;
+      this.recountAtMs = 0;
       outcome = {lastSuccessAt, problem: null};
     } catch (error) {
       this.failures++;
       outcome = {problem: messageOf(error)};
     }
-    await this.outbox.rebuild();
+    await this.counts.request();
     this.store.setState(outcome);
-    if (!this.stopped) {
-      const delayMs = RETRY_MS[this.failures - 1] ?? ROUTINE_MS;
-      this.dueAtMs = devices.clock.monotonicMs() + delayMs;
-      this.stopTimer = devices.clock.every(delayMs, () => this.resume());
+    const delayMs = RETRY_MS[this.failures - 1] ?? ROUTINE_MS;
+    this.dueAtMs = devices.clock.monotonicMs() + delayMs;
+    this.stopTimer = devices.clock.every(delayMs, () => this.resume());
+  }
+
+  /** Rebuilds the outgoing queue from syncMeta. Its copy in key-value storage is what the next launch shows first. */
+  private async count(): Promise<void> {
+    const {database, devices, userId} = this.workspace;
+    const nowMs = devices.clock.monotonicMs();
+    let samples = this.store.getState().waitingSamples;
+    if (samples < BACKLOG_SAMPLES || nowMs >= this.recountAtMs) {
+      this.recountAtMs = nowMs + RECOUNT_BACKLOG_MS;
+      samples = (await countWaiting(database, ['samples'])).samples ?? 0;
     }
+    const counts = {
+      ...(await countWaiting(database, ALL_BUT_SAMPLES)),
+      samples,
+    };
+    this.showWaiting(counts);
+    await remember(devices.keyValue, `outbox.${userId}`, counts);
+  }
+
+  private showWaiting(counts: WaitingCounts): void {
+    this.store.setState({
+      // The log grows whenever the scale is in touch, and goes ahead of the records that rest on it.
+      waiting: sum(Object.values({...counts, logPages: 0})),
+      waitingSamples: counts.samples ?? 0,
+    });
   }
 }

@@ -1,36 +1,31 @@
 import type {Statement} from '../../core/ports/storage';
-import type {PullReply, PushReply, WireEntry} from '../../core/sync/wire';
+import {
+  MAX_PAGE_RECORDS,
+  type PullReply,
+  type PushReply,
+  type WireEntry,
+} from '../../core/sync/wire';
 import type {Commit} from '../../database/Database';
-import {localStateStatement} from '../../database/statements';
+import {adoptStatements} from '../../database/incoming';
 import {
-  nextRecords,
-  nextSamples,
-  type Outgoing,
-  type Page,
-} from '../../database/syncReads';
-import {
-  acknowledgeStatements,
-  adoptStatements,
+  answerStatements,
   markAllDirty,
-  refuseStatements,
-} from '../../database/syncWrites';
-import {hasStatus} from '../ServerClient';
+  nextOf,
+  nextRecords,
+  type Page,
+} from '../../database/outgoing';
+import {localStateStatement} from '../../database/statements';
+import {hasStatus, isUnanswered} from '../ServerClient';
 import type {Workspace} from '../Workspace';
-import {PageCalls} from './PageCalls';
 
 const CURSOR = 'backup.cursor';
 export const RESTORING = 'backup.restoring';
+const TIMEOUT_MS = 20_000;
+const MIN_PAGE_RECORDS = 10;
 const SERVER_RESTORED = 409;
+const TOO_LARGE = 413;
 
-export interface Restoring {
-  received: number;
-  total: number;
-}
-
-interface Progress {
-  onSamplesSent(count: number): void;
-  onReceived(restoring: Restoring | null): void;
-}
+export type Restoring = {received: number; total: number} | null;
 
 /** Unlike `Promise.all` it fails only once both have ended, so that neither runs on into the next backup. */
 async function bothEnded<Result>(
@@ -49,24 +44,24 @@ async function bothEnded<Result>(
 export class Exchange {
   /** How far this phone's clock was ahead of the server's at the last reply. */
   clockAheadMs: number | null = null;
-  private readonly calls: PageCalls;
+  /** Pages shrink until they get through a weak signal, and grow while they go quickly. */
+  private pageRecords = MAX_PAGE_RECORDS;
   private cursor = '';
   /** The server may have records that this phone has not. */
   private behind = true;
-  private restoring: Restoring | null = null;
+  private restoring: Restoring = null;
   private saveReply: (() => Promise<void>) | null = null;
+  private abandoning = new AbortController();
 
   constructor(
     private readonly workspace: Workspace,
-    private readonly progress: Progress,
-  ) {
-    this.calls = new PageCalls(workspace);
-  }
+    private readonly onReceived = (_restoring: Restoring): void => {},
+  ) {}
 
   /** Resolves when nothing is left to send or fetch. One run at a time. */
   async run(): Promise<void> {
     const {database} = this.workspace;
-    this.calls.resume();
+    this.abandoning = new AbortController();
     try {
       await this.trade((await database.localState<string>(CURSOR)) ?? '');
     } catch (error) {
@@ -82,25 +77,25 @@ export class Exchange {
 
   /** Fails the run without waiting for the server. Whatever was on its way is safe to send again. */
   abandon(): void {
-    this.calls.abandon();
+    this.abandoning.abort();
   }
 
   /** Turn about, so that no backlog in one direction holds up a finished session in the other. */
   private async trade(cursor: string): Promise<void> {
+    const {database} = this.workspace;
     this.cursor = cursor;
     this.behind = true;
     this.saveReply = null;
-    this.restoring = await this.workspace.database.localState(RESTORING);
-    let counted = false;
-    let samples = await this.readSamples('');
-    while (samples.records.length || this.behind) {
+    this.restoring = await database.localState(RESTORING);
+    let pulls = 0;
+    let samples = await nextOf(database, 'samples', this.pageRecords);
+    while (samples.entries.length || this.behind) {
       await this.pushRecords();
-      if (samples.records.length) {
-        samples = await this.pushSamples(samples);
+      if (samples.entries.length) {
+        samples = await bothEnded(this.push(samples), this.readAfter(samples));
       }
       if (this.behind) {
-        await this.pull(!counted);
-        counted = true;
+        await this.pull(pulls++ === 0);
       }
     }
     await this.saveLastReply();
@@ -108,85 +103,79 @@ export class Exchange {
 
   /** Sends all that waits but samples. What is saved during the last page waits for the next turn or run. */
   private async pushRecords(): Promise<void> {
-    const {database} = this.workspace;
-    const {records, full} = await nextRecords(database, this.calls.pageRecords);
-    if (records.length) {
-      await this.push(records);
+    const page = await nextRecords(this.workspace.database, this.pageRecords);
+    if (page.entries.length) {
+      await this.push(page);
       await this.saveLastReply();
     }
-    return full ? this.pushRecords() : undefined;
+    return page.full ? this.pushRecords() : undefined;
   }
 
-  private readSamples(afterId: string): Promise<Page> {
-    return nextSamples(
-      this.workspace.database,
-      this.calls.pageRecords,
-      afterId,
-    );
+  private async readAfter({entries, full}: Page): Promise<Page> {
+    const {id} = entries[entries.length - 1].record;
+    return full
+      ? nextOf(this.workspace.database, 'samples', this.pageRecords, id)
+      : {entries: [], full};
   }
 
-  /** Gives the page after this one. */
-  private pushSamples({records, full}: Page): Promise<Page> {
-    return bothEnded(
-      this.push(records),
-      full
-        ? this.readSamples(records[records.length - 1].id)
-        : Promise.resolve({records: [], full}),
-    );
-  }
-
-  private async push(page: Outgoing[]): Promise<void> {
+  private async push({entries}: Page): Promise<void> {
     const {cursor, refused, winners} = await this.call<PushReply>(
-      'POST',
       '/sync/push?all=true',
-      {cursor: this.cursor, records: page.map(({entry}) => entry)},
+      {cursor: this.cursor, records: entries},
     );
-    const refusedAt = new Set(refused.map(({index}) => index));
-    const accepted = page.filter((_, index) => !refusedAt.has(index));
     // No screen needs reading again for each page of a season's samples.
-    const quiet = page[0].table === 'samples' && !refused.length;
-    this.saveReply = async () => {
-      const marks = [
-        ...acknowledgeStatements(accepted, this.now()),
-        ...refused.flatMap(({index, message}) =>
-          refuseStatements(page[index], message),
-        ),
-      ];
-      await this.save(marks, winners, cursor, quiet ? [] : ['syncMeta']);
-      if (quiet) {
-        this.progress.onSamplesSent(page.length);
-      }
+    const quiet = entries[0].table === 'samples' && !refused.length;
+    this.saveReply = () => {
+      const marks = answerStatements(entries, refused, this.now());
+      return this.save(marks, winners, cursor, quiet ? [] : ['syncMeta']);
     };
   }
 
   private async pull(count: boolean): Promise<void> {
     const since = this.cursor;
     const {records, cursor, more, remaining} = await this.call<PullReply>(
-      'GET',
-      `/sync/pull?all=true&since=${since}&limit=${this.calls.pageRecords}&count=${count}`,
+      `/sync/pull?all=true&since=${since}&limit=${this.pageRecords}&count=${count}`,
     );
     const received = (this.restoring?.received ?? 0) + records.length;
     const total = remaining
       ? received + remaining
       : Math.max(this.restoring?.total ?? 0, received + 1);
-    const restoring = more ? {received, total} : null;
-    this.restoring = restoring;
-    this.progress.onReceived(restoring);
+    this.restoring = more ? {received, total} : null;
+    this.onReceived(this.restoring);
     if (cursor !== since) {
-      const progress = localStateStatement(RESTORING, restoring);
+      const progress = localStateStatement(RESTORING, this.restoring);
       this.saveReply = () => this.save([progress], records, cursor);
     }
   }
 
   private async call<Reply extends PushReply | PullReply>(
-    ...request: Parameters<PageCalls['call']>
+    path: string,
+    body?: object,
   ): Promise<Reply> {
-    const answer = this.calls.call<Reply>(...request);
-    const reply = await bothEnded(this.saveLastReply(), answer);
-    this.cursor = reply.cursor;
-    this.behind = reply.more;
-    this.clockAheadMs = reply.now ? this.now() - Date.parse(reply.now) : null;
-    return reply;
+    const {server, devices} = this.workspace;
+    const slowAtMs = devices.clock.monotonicMs() + TIMEOUT_MS / 4;
+    const answer = server.call<Reply>(body ? 'POST' : 'GET', path, body, {
+      timeoutMs: TIMEOUT_MS,
+      signal: this.abandoning.signal,
+    });
+    try {
+      const reply = await bothEnded(this.saveLastReply(), answer);
+      this.resizePages(devices.clock.monotonicMs() < slowAtMs ? 1.25 : 1);
+      this.cursor = reply.cursor;
+      this.behind = reply.more;
+      this.clockAheadMs = reply.now ? this.now() - Date.parse(reply.now) : null;
+      return reply;
+    } catch (error) {
+      if (isUnanswered(error) || hasStatus(error, TOO_LARGE)) {
+        this.resizePages(0.25);
+      }
+      throw error;
+    }
+  }
+
+  private resizePages(factor: number): void {
+    const records = Math.max(MIN_PAGE_RECORDS, this.pageRecords * factor);
+    this.pageRecords = Math.min(MAX_PAGE_RECORDS, Math.round(records));
   }
 
   private async saveLastReply(): Promise<void> {
@@ -201,16 +190,11 @@ export class Exchange {
     cursor: string,
     marked: Commit['tables'] = [],
   ): Promise<void> {
+    const statements = adoptStatements(adopted, this.now());
+    const tables = [...new Set(adopted.map(entry => entry.table)), ...marked];
     return this.workspace.database.commit(
-      [
-        ...marks,
-        ...adoptStatements(adopted, this.now()),
-        localStateStatement(CURSOR, cursor),
-      ],
-      {
-        tables: [...new Set(adopted.map(entry => entry.table)), ...marked],
-        origin: 'sync',
-      },
+      [...marks, ...statements, localStateStatement(CURSOR, cursor)],
+      {tables, origin: 'sync'},
     );
   }
 
