@@ -22,7 +22,7 @@ function feed(sequencer, fromMs, toMs, arrival, bootId) {
     placed.push({
       uptimeMs,
       arrivedAtMs,
-      frame: sequencer.accept(bytesAt(uptimeMs, bootId), arrivedAtMs),
+      frame: sequencer.accept(bytesAt(uptimeMs, bootId), arrivedAtMs)[0],
     });
   }
   return placed;
@@ -49,10 +49,10 @@ test('each kind of bad frame is dropped and counted, and the next good one is ke
     bytesAt(800),
   ];
   expect(bad.map(bytes => sequencer.accept(bytes, 100))).toEqual(
-    bad.map(() => null),
+    bad.map(() => []),
   );
   expect(sequencer.dropped).toBe(bad.length);
-  expect(sequencer.accept(bytesAt(1200), 200)).toEqual({
+  expect(sequencer.accept(bytesAt(1200), 200)[0]).toEqual({
     atMs: 200,
     bootId: 1,
     raw: [100],
@@ -87,7 +87,7 @@ test('through wraps, restarts, losses, repeats and late frames it keeps what a r
         ];
         let newest = null;
         const deliver = truth => {
-          const frame = sequencer.accept(
+          const [frame] = sequencer.accept(
             bytesAt(truth.uptimeMs, truth.boot),
             arrivedAtMs,
           );

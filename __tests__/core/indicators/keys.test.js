@@ -37,7 +37,7 @@ function listen({
         heard.push({
           ...frame,
           ...reading.tanks[0],
-          settled: steady.tanks[0]?.settled,
+          ...steady.tanks[0],
         });
       }
     }
@@ -126,13 +126,13 @@ describe.each([1, 10])('at %d lines a second', frameHz => {
     expect(heard.at(-1).stepKg).toBeCloseTo(20 * LB);
   });
 
-  test.each([10, 50])('each bag makes a level in steps of %d lb', stepLb => {
+  test.each([10, 50])('each bag is weighed in steps of %d lb', stepLb => {
     const {machine, heard, run} = listen({frameHz, stepLb});
     for (let bag = 1; bag <= 6; bag++) {
       run(machine.fill(0, 21, 8) + 12);
-      expect(
-        Math.abs(heard.at(-1).level.grossKg - 700 - 21 * bag),
-      ).toBeLessThan(0.75 * stepLb * LB);
+      expect(Math.abs(heard.at(-1).grossKg - 700 - 21 * bag)).toBeLessThan(
+        0.75 * stepLb * LB,
+      );
     }
   });
 });

@@ -22,13 +22,13 @@ export class FrameSequencer {
   private bootIds: number[] = [];
   private refused: {last: Frame; sinceMs: number; count: number} | null = null;
 
-  /** Null when the frame is dropped. `atMs` never goes backwards, and never lies after `nowMs`. */
-  accept(bytes: Uint8Array, nowMs: MonotonicMs): TimedFrame | null {
+  /** The one frame, or none if it is dropped. `atMs` never goes backwards, and never lies after `nowMs`. */
+  accept(bytes: Uint8Array, nowMs: MonotonicMs): TimedFrame[] {
     const frame = decodeFrame(bytes);
     const restarted = !!frame && !!this.last && !follows(this.last, frame);
     if (!frame || (restarted && !this.takesOver(frame, nowMs))) {
       this.dropped++;
-      return null;
+      return [];
     }
     const {bootId, uptimeMs, raw, stable} = frame;
     if (bootId !== this.bootIds[0]) {
@@ -36,7 +36,7 @@ export class FrameSequencer {
     }
     [this.last, this.refused] = [frame, null];
     const atMs = this.timeline.place(uptimeMs, nowMs, restarted);
-    return {atMs, raw, stable, restarted, upSinceMs: atMs - uptimeMs, bootId};
+    return [{atMs, raw, stable, restarted, upSinceMs: atMs - uptimeMs, bootId}];
   }
 
   private takesOver(frame: Frame, nowMs: MonotonicMs): boolean {

@@ -1,5 +1,4 @@
-import type {MonotonicMs} from '../ports/common';
-import type {Level, Reading, TankReading} from '../weighing/readings';
+import type {Reading, TankReading} from '../weighing/readings';
 import {STALE_AFTER_MS} from './link';
 
 /** A tank's weight as it is shown: it follows the 3 s median, but not the median's wobble. */
@@ -14,11 +13,8 @@ interface SteadyWeight {
   usualNoiseKg: number;
 }
 
-const MEDIAN_SPAN_MS = 3000;
 /** A median scatters this much more than a mean of the same readings. */
 const MEDIAN_PENALTY = 1.25;
-const SLACK_ERRORS = 2.5;
-const LEAST_SLACK_KG = 0.1;
 const NOISE_MEMORY_MS = 8000;
 /** The noise must change by this factor before the digits change their step. */
 const RESOLUTION_HYSTERESIS = 2;
@@ -28,100 +24,68 @@ const UNFLAGGED_REST_MS = 15_000;
 const DAMPED_REST_MS = 5000;
 /** Small enough that a zero taken from it holds to ±1 kg. */
 const MAX_REFERENCE_ERROR_KG = 0.25;
+const MIN_SLACK_KG = 0.1;
 
-interface Estimate {
-  grossKg: number;
-  /** As a standard deviation. */
-  errorKg: number;
-  settled: boolean;
-}
-
-/** It reads in steps, or has held one figure so long that it must. */
-const isStepped = ({stepKg, noiseKg, level}: TankReading): boolean =>
-  stepKg > 0 || (noiseKg === 0 && level?.stable === false);
+const slackKg = (errorKg: number): number =>
+  Math.max(MIN_SLACK_KG, 2.5 * errorKg);
 
 /** All tanks ride on one frame, so a light one that rides smoothly is not at rest while the other shakes. */
-const isAtRest = ({atMs, tanks}: Reading, {level}: TankReading): boolean =>
-  !!level?.stable ||
-  tanks.every(
-    tank =>
-      tank.level &&
-      atMs - tank.level.sinceMs >=
-        (isStepped(tank) ? DAMPED_REST_MS : UNFLAGGED_REST_MS),
-  );
-
-/** The mean of the level while the tank is at rest, else the median. */
-function estimate(
-  /** Null unless the machine is at rest. */
-  level: Level | null,
-  medianKg: number,
-  stepKg: number,
-  noiseKg: number,
-  atMs: MonotonicMs,
-  intervalMs: number,
-): Estimate {
-  const errorOver = (spanMs: number): number =>
-    noiseKg / Math.sqrt(1 + spanMs / intervalMs);
-  const medianErrorKg = MEDIAN_PENALTY * errorOver(MEDIAN_SPAN_MS);
-  const settled =
-    level !== null &&
-    // A slow trickle leaves the mean of a long stretch behind the median.
-    Math.abs(level.grossKg - medianKg) <=
-      stepKg + 2 * (LEAST_SLACK_KG + SLACK_ERRORS * medianErrorKg);
-  return settled
-    ? {
-        // On the flat of a step, show just what the indicator does.
-        grossKg: stepKg && !noiseKg ? medianKg : level.grossKg,
-        errorKg: errorOver(atMs - level.sinceMs),
-        settled,
-      }
-    : {grossKg: medianKg, errorKg: medianErrorKg, settled};
-}
+const allAtRest = ({atMs, tanks}: Reading): boolean =>
+  tanks.every(({level, stepKg, noiseKg}) => {
+    // A display that has held one figure so long must read in steps.
+    const damped = stepKg > 0 || (noiseKg === 0 && !level?.stable);
+    const restMs = damped ? DAMPED_REST_MS : UNFLAGGED_REST_MS;
+    return level && atMs - level.sinceMs >= restMs;
+  });
 
 /**
  * The shown weight is towed on a slack rope, so it turns back only when the weight really does.
- * At rest the slack shrinks with the error of the level, and the weight becomes exact.
+ * It is towed by the median, and at rest by the level, whose error shrinks until the weight is exact.
  */
 function follow(
-  shown: SteadyWeight | null,
-  tank: TankReading,
-  reading: Reading,
-  intervalMs: number,
+  shown: SteadyWeight | null | undefined,
+  {points, medianGrossKg, medianCount, level, noiseKg, stepKg}: TankReading,
+  atRest: boolean,
+  gapMs: number,
 ): SteadyWeight | null {
   // Until a point is through, the median is still the one from before a gap.
-  if (tank.medianGrossKg === null || (!shown && !tank.points.length)) {
+  if (medianGrossKg === null || (!shown && !points.length)) {
     return null;
   }
-  const formerNoiseKg = shown?.usualNoiseKg || tank.noiseKg;
-  const usualNoiseKg = tank.level?.stable
-    ? tank.noiseKg
-    : formerNoiseKg +
-      ((tank.noiseKg - formerNoiseKg) * intervalMs) / NOISE_MEMORY_MS;
-  const {grossKg, errorKg, settled} = estimate(
-    isAtRest(reading, tank) ? tank.level : null,
-    tank.medianGrossKg,
-    tank.stepKg,
-    tank.stepKg ? tank.noiseKg : Math.max(usualNoiseKg, tank.noiseKg),
-    reading.atMs,
-    intervalMs,
-  );
-  const slackKg = Math.max(LEAST_SLACK_KG, SLACK_ERRORS * errorKg);
-  const heldKg = shown?.grossKg ?? grossKg;
+  const formerKg = (!level?.stable && shown?.usualNoiseKg) || noiseKg;
+  const usualNoiseKg =
+    formerKg + ((noiseKg - formerKg) * gapMs) / NOISE_MEMORY_MS;
+  const scatterKg = stepKg ? noiseKg : Math.max(usualNoiseKg, noiseKg);
+  let grossKg = medianGrossKg;
+  let errorKg = (MEDIAN_PENALTY * scatterKg) / Math.sqrt(medianCount + 1);
+  const settled =
+    level !== null &&
+    (level.stable || atRest) &&
+    // A slow trickle leaves the mean of a long stretch behind the median.
+    Math.abs(level.grossKg - grossKg) <=
+      stepKg + MIN_SLACK_KG + 2 * slackKg(errorKg);
+  if (settled) {
+    // On the flat of a step, show just what the indicator does.
+    grossKg = stepKg && !noiseKg ? grossKg : level.grossKg;
+    errorKg = scatterKg / Math.sqrt(level.count);
+  }
+  const ropeKg = slackKg(errorKg);
   const wantedKg = settled ? 0 : errorKg;
-  const heldResolutionKg = shown?.resolutionKg ?? wantedKg;
+  const held = shown ?? {grossKg, resolutionKg: wantedKg};
   const outgrown =
-    wantedKg > heldResolutionKg * RESOLUTION_HYSTERESIS ||
-    wantedKg < heldResolutionKg / RESOLUTION_HYSTERESIS;
+    wantedKg > held.resolutionKg * RESOLUTION_HYSTERESIS ||
+    wantedKg < held.resolutionKg / RESOLUTION_HYSTERESIS;
   // A reading that the filter holds back may be the first of a real change.
   const certain =
-    settled &&
-    errorKg <= MAX_REFERENCE_ERROR_KG + tank.stepKg / 4 &&
-    tank.points.length > 0;
+    points.length && errorKg <= MAX_REFERENCE_ERROR_KG + stepKg / 4;
   return {
-    grossKg: Math.min(Math.max(heldKg, grossKg - slackKg), grossKg + slackKg),
-    resolutionKg: outgrown ? wantedKg : heldResolutionKg,
+    grossKg: Math.min(
+      Math.max(held.grossKg, grossKg - ropeKg),
+      grossKg + ropeKg,
+    ),
+    resolutionKg: outgrown ? wantedKg : held.resolutionKg,
     settled,
-    referenceKg: certain ? grossKg : null,
+    referenceKg: settled && certain ? grossKg : null,
     usualNoiseKg,
   };
 }
@@ -129,26 +93,15 @@ function follow(
 /** Steadies each tank of one scale. Nothing from before a gap or a restart is carried over it. */
 export class SteadyWeights {
   tanks: (SteadyWeight | null)[] = [];
-  private lastAtMs = -Infinity;
-  /** Scales send from one to ten frames a second. */
-  private intervalMs = 0;
+  private lastAtMs = 0;
 
   add(reading: Reading): void {
-    const {atMs, restarted, tanks} = reading;
-    const gapMs = Math.max(1, atMs - this.lastAtMs);
-    this.lastAtMs = atMs;
-    if (restarted || gapMs > STALE_AFTER_MS) {
-      this.tanks = [];
-    } else {
-      this.intervalMs = 0.9 * (this.intervalMs || gapMs) + 0.1 * gapMs;
-    }
-    this.tanks = tanks.map((tank, index) =>
-      follow(
-        this.tanks[index] ?? null,
-        tank,
-        reading,
-        this.intervalMs || STALE_AFTER_MS,
-      ),
+    const gapMs = reading.atMs - this.lastAtMs;
+    const shown = reading.restarted || gapMs > STALE_AFTER_MS ? [] : this.tanks;
+    const atRest = allAtRest(reading);
+    this.lastAtMs = reading.atMs;
+    this.tanks = reading.tanks.map((tank, at) =>
+      follow(shown[at], tank, atRest, gapMs),
     );
   }
 }

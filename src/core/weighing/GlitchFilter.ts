@@ -24,77 +24,66 @@ export class GlitchFilter {
   private readonly bends = new MovingMedian(NOISE_WINDOW_POINTS);
   private count = 0;
   private previousKg = 0;
-  private previousStepKg = 0;
-  private acceptedKg: number | null = null;
+  private previousChangeKg = 0;
+  /** The last point let through, and the speed of the fill that it belongs to, if one was borne out. */
+  private passed: Point | undefined;
+  private kgPerMs = 0;
   private held: Point[] = [];
-  /** The last reading of a fill that has been borne out, and the fill's speed. */
-  private ramp: {from: Point; kgPerMs: number} | null = null;
 
   add(point: Point, stepKg: number): Point[] {
+    const {atMs = 0, grossKg = NaN} = this.passed ?? {};
     const limitKg = Math.max(
       LIMIT_SIGMAS * this.noiseKg,
       LIMIT_STEPS * stepKg,
-      MIN_LIMIT_KG + MIN_LIMIT_SHARE * Math.abs(this.acceptedKg ?? 0),
+      MIN_LIMIT_KG + MIN_LIMIT_SHARE * Math.abs(grossKg || 0),
     );
     this.measureNoise(point.grossKg);
-    const near =
-      this.acceptedKg !== null &&
-      Math.abs(point.grossKg - this.acceptedKg) <= limitKg;
-    const {ramp} = this;
+    const jumpKg = point.grossKg - grossKg;
+    const near = Math.abs(jumpKg) <= limitKg;
     const onRamp =
-      ramp !== null &&
-      Math.abs(
-        point.grossKg -
-          ramp.from.grossKg -
-          ramp.kgPerMs * (point.atMs - ramp.from.atMs),
-      ) <= limitKg;
-    this.ramp = onRamp && !near ? {...ramp, from: point} : null;
-    const passed = near || onRamp ? [point] : this.hold(point, limitKg);
-    if (passed.length) {
-      this.acceptedKg = passed[passed.length - 1].grossKg;
+      !near && Math.abs(jumpKg - this.kgPerMs * (point.atMs - atMs)) <= limitKg;
+    this.kgPerMs = onRamp ? this.kgPerMs : 0;
+    const points = near || onRamp ? [point] : this.hold(point, limitKg);
+    if (points.length) {
+      this.passed = points[points.length - 1];
       this.held = [];
     }
-    return passed;
+    return points;
   }
 
   private hold(point: Point, limitKg: number): Point[] {
-    const {held} = this;
-    held.push(point);
-    if (held.length < 3) {
-      return [];
-    }
-    const run = held.slice(-3);
+    const count = this.held.push(point);
+    const run = this.held.slice(-3);
     const [first, second, third] = run.map(({grossKg}) => grossKg);
-    const climbKg = Math.abs(third - first);
-    const maxClimbKg =
-      limitKg + (MAX_FLOW_KG_PER_S * (point.atMs - run[0].atMs)) / 1000;
+    const [climbKg, spanMs] = [
+      Math.abs(third - first),
+      point.atMs - run[0].atMs,
+    ];
     if (
-      climbKg <= maxClimbKg &&
+      count >= 3 &&
+      climbKg <= limitKg + (MAX_FLOW_KG_PER_S * spanMs) / 1000 &&
       Math.abs(first - 2 * second + third) <= limitKg + climbKg / 10
     ) {
-      this.ramp = {
-        from: point,
-        kgPerMs: (third - first) / (point.atMs - run[0].atMs),
-      };
+      this.kgPerMs = (third - first) / spanMs;
       return run;
     }
-    if (held.length < MAX_HELD_POINTS) {
-      return [];
-    }
     // The machine has started to shake, and the noise figure has not caught up.
-    const byWeight = held.map(({grossKg}) => grossKg).sort((a, b) => a - b);
-    return [{atMs: point.atMs, grossKg: byWeight[(MAX_HELD_POINTS - 1) / 2]}];
+    const byWeight = this.held
+      .map(({grossKg}) => grossKg)
+      .sort((a, b) => a - b);
+    const middle = {...point, grossKg: byWeight[(MAX_HELD_POINTS - 1) / 2]};
+    return count < MAX_HELD_POINTS ? [] : [middle];
   }
 
   private measureNoise(grossKg: number): void {
-    const stepKg = grossKg - this.previousKg;
+    const changeKg = grossKg - this.previousKg;
     if (++this.count > 2) {
-      this.bends.add(this.count, Math.abs(stepKg - this.previousStepKg));
+      this.bends.add(this.count, Math.abs(changeKg - this.previousChangeKg));
     }
     if (this.count > MIN_NOISE_POINTS) {
-      this.noiseKg = (this.bends.median ?? 0) / BEND_PER_SIGMA;
+      this.noiseKg = this.bends.median! / BEND_PER_SIGMA;
     }
     this.previousKg = grossKg;
-    this.previousStepKg = stepKg;
+    this.previousChangeKg = changeKg;
   }
 }

@@ -1,7 +1,7 @@
 /** The median of the values whose position (a time, or a count) is within `span` of the newest. */
 export class MovingMedian {
   private readonly entries: {position: number; value: number}[] = [];
-  private readonly sorted: number[] = [];
+  readonly sorted: number[] = [];
 
   constructor(private readonly span: number) {}
 

@@ -8,34 +8,9 @@ const MEDIAN_SPAN_MS = 3000;
 /** Longer than any run of lost frames at 1 Hz. */
 export const SILENCE_MS = 5000;
 
-class TankReader {
-  private readonly filter = new GlitchFilter();
-  private readonly median = new MovingMedian(MEDIAN_SPAN_MS);
-  private readonly levels = new LevelFinder();
-
-  constructor(private readonly steps: StepFinder) {}
-
-  add({atMs, stable}: TimedFrame, grossKg: number): TankReading {
-    this.steps.add(grossKg);
-    const {stepKg} = this.steps;
-    const points = this.filter.add({atMs, grossKg}, stepKg);
-    for (const point of points) {
-      this.median.add(point.atMs, point.grossKg);
-      this.levels.add(point, stable, stepKg);
-    }
-    return {
-      points,
-      medianGrossKg: this.median.median,
-      level: this.levels.level,
-      noiseKg: this.filter.noiseKg,
-      stepKg,
-    };
-  }
-}
-
 /** Turns one scale's frames into what the cards, tare and the session all read. */
 export class ScaleReader {
-  private tanks: TankReader[] = [];
+  private tanks: [GlitchFilter, MovingMedian, LevelFinder][] = [];
   private readonly steps: StepFinder[] = [];
   private lastAtMs = -Infinity;
 
@@ -47,17 +22,29 @@ export class ScaleReader {
       this.tanks = [];
     }
     this.lastAtMs = frame.atMs;
+    return {...frame, tanks: frame.raw.map((_, at) => this.read(frame, at))};
+  }
+
+  private read({atMs, raw, stable}: TimedFrame, tank: number): TankReading {
+    const [filter, median, levels] = (this.tanks[tank] ??= [
+      new GlitchFilter(),
+      new MovingMedian(MEDIAN_SPAN_MS),
+      new LevelFinder(),
+    ]);
+    const grossKg = raw[tank] * this.factors[tank];
+    const stepKg = (this.steps[tank] ??= new StepFinder()).add(grossKg);
+    const points = filter.add({atMs, grossKg}, stepKg);
+    for (const point of points) {
+      median.add(point.atMs, point.grossKg);
+      levels.add(point, stable, stepKg);
+    }
     return {
-      atMs: frame.atMs,
-      restarted: frame.restarted,
-      zeroed: frame.zeroed,
-      upSinceMs: frame.upSinceMs,
-      bootId: frame.bootId,
-      tanks: frame.raw.map((raw, tank) =>
-        (this.tanks[tank] ??= new TankReader(
-          (this.steps[tank] ??= new StepFinder()),
-        )).add(frame, raw * this.factors[tank]),
-      ),
+      points,
+      medianGrossKg: median.median,
+      medianCount: median.sorted.length,
+      level: levels.level,
+      noiseKg: filter.noiseKg,
+      stepKg,
     };
   }
 }

@@ -25,6 +25,8 @@ export interface Point {
 export interface Level {
   grossKg: number;
   sinceMs: MonotonicMs;
+  /** Of the points since then. */
+  count: number;
   /** The scale, too, has called the weight stable of late. */
   stable: boolean;
 }
@@ -34,6 +36,7 @@ export interface TankReading {
   points: Point[];
   /** The 3 s moving median of those points. Null until the first are through. */
   medianGrossKg: number | null;
+  medianCount: number;
   /** Null while the weight moves. */
   level: Level | null;
   /** The scatter of one reading, as a standard deviation. */
@@ -42,9 +45,6 @@ export interface TankReading {
   stepKg: number;
 }
 
-export interface Reading extends Pick<
-  TimedFrame,
-  'atMs' | 'restarted' | 'zeroed' | 'upSinceMs' | 'bootId'
-> {
+export interface Reading extends TimedFrame {
   tanks: TankReading[];
 }

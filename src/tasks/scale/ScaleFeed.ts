@@ -5,7 +5,7 @@ import type {Reading} from '../../core/weighing/readings';
 import {localStateStatement} from '../../database/statements';
 import {oneAtATime} from '../oneAtATime';
 import type {Workspace} from '../Workspace';
-import {liveState, reuseUnchanged, type LiveState} from './liveState';
+import {liveState, type LiveState} from './liveState';
 import {ScaleLink} from './ScaleLink';
 import {
   loadSelection,
@@ -21,9 +21,6 @@ const LAST_SEEN_EVERY_MS = 60_000;
 const REREAD_EVERY_MS = 1000;
 const NOTHING: Selection = {equipment: null, scale: null, claim: null};
 
-const keepIfSame = <Value>(old: Value, next: Value): Value =>
-  same(old, next) ? old : next;
-
 export type Site = Workspace & {scale: ScaleFeed};
 
 /** Links this phone to the scale of the equipment that it is on, while it has a field open or the app is in front. */
@@ -31,8 +28,13 @@ export class ScaleFeed {
   readonly store = createStore<LiveState>(() => liveState(NOTHING, null));
   private readonly listeners = new Set<(reading: Reading) => void>();
   private readonly byteListeners = new Set<(bytes: Uint8Array) => void>();
-  private readonly reading = oneAtATime(() => this.read());
-  private selection = NOTHING;
+  private readonly reading = oneAtATime(() =>
+    this.read().catch(error => {
+      this.readFailed = true;
+      throw error;
+    }),
+  );
+  private claim = NOTHING.claim;
   private link: ScaleLink | null = null;
   private stops: Stop[] = [];
   private foreground = true;
@@ -52,14 +54,13 @@ export class ScaleFeed {
           void this.refresh();
         }
       }),
-      devices.clock.every(REREAD_EVERY_MS, () => {
-        if (this.readFailed) {
-          void this.refresh();
-        }
-      }),
+      devices.clock.every(
+        REREAD_EVERY_MS,
+        () => this.readFailed && this.refresh(),
+      ),
       devices.phone.watchForeground(foreground => {
         this.foreground = foreground;
-        this.follow(this.selection);
+        this.follow({...this.store.getState(), claim: this.claim});
       }),
     ];
     await this.refresh();
@@ -67,7 +68,7 @@ export class ScaleFeed {
 
   async stop(): Promise<void> {
     this.stops.forEach(stop => stop());
-    this.link?.letGo();
+    this.link?.hold(false);
     await this.reading.idle();
     this.follow(NOTHING);
   }
@@ -119,68 +120,53 @@ export class ScaleFeed {
 
   /** A failure leaves the link as it is until the clock has this run again. */
   private async read(): Promise<void> {
-    const {editedHere, selection: former} = this;
+    const {editedHere, workspace} = this;
+    const {equipment, scale: former} = this.store.getState();
     [this.readFailed, this.editedHere] = [false, false];
-    try {
-      this.follow(await loadSelection(this.workspace, former.equipment));
-      const {scale} = this.selection;
-      const source = this.link?.indicator;
+    this.follow(await loadSelection(workspace, equipment));
+    const {scale} = this.store.getState();
+    const source = this.link?.indicator;
+    if (scale && source) {
       // A tare means something only under the keys that it was made with, so the two are backed up together.
-      if (
-        editedHere &&
-        scale?.id === former.scale?.id &&
-        !same(scale?.tareOffsetsKg, former.scale?.tareOffsetsKg)
-      ) {
-        source?.note();
+      const tared = !same(scale.tareOffsetsKg, former?.tareOffsetsKg);
+      if (editedHere && tared && scale.id === former?.id) {
+        source.note();
       }
-      if (scale && source && source.setup.notedAt > scale.indicator!.notedAt) {
-        await this.workspace.database.put(
-          'scales',
-          {...scale, indicator: source.setup},
-          scale,
-        );
+      if (source.setup.notedAt > scale.indicator!.notedAt) {
+        const record = {...scale, indicator: source.setup};
+        await workspace.database.put('scales', record, scale);
       }
-    } catch (error) {
-      this.readFailed = true;
-      throw error;
     }
   }
 
   private follow({equipment, scale, claim}: Selection): void {
-    if (this.link && this.selection.claim === 'recording') {
+    if (this.link && this.claim === 'recording') {
       this.link.lowsKg = [];
     }
-    this.selection = {
-      equipment: keepIfSame(this.selection.equipment, equipment),
-      scale: keepIfSame(this.selection.scale, scale),
-      claim,
-    };
+    this.claim = claim;
     if (scale && claim && this.link?.isFor(scale)) {
       this.link.follow(scale);
     } else {
-      this.link?.letGo();
+      this.link?.hold(false);
       this.link =
         scale &&
         claim &&
         new ScaleLink(scale, this.workspace.devices, {
-          onBytes: bytes =>
-            this.byteListeners.forEach(listener => listener(bytes)),
+          onBytes: bytes => this.byteListeners.forEach(tell => tell(bytes)),
           onReading: reading => this.receive(reading),
           onChange: () => this.publish(),
           onKey: () => this.refresh(),
         });
       this.seenAtMs = -Infinity;
     }
-    if (claim === 'recording' || this.foreground) {
-      this.link?.hold();
-    } else {
-      this.link?.letGo();
-    }
+    this.publish({equipment, scale});
+    this.link?.hold(claim === 'recording' || this.foreground);
     this.publish();
   }
 
   private receive(reading: Reading): void {
-    const nowMs = this.workspace.devices.clock.monotonicMs();
+    const {database, devices} = this.workspace;
+    const nowMs = devices.clock.monotonicMs();
     const backlog = nowMs - reading.atMs > BACKLOG_MS;
     if (!backlog || nowMs - this.publishedAtMs >= BACKLOG_MS) {
       this.publishedAtMs = nowMs;
@@ -189,25 +175,23 @@ export class ScaleFeed {
     this.listeners.forEach(listener => listener(reading));
     if (nowMs - this.seenAtMs >= LAST_SEEN_EVERY_MS) {
       this.seenAtMs = nowMs;
-      this.noteLastSeen();
+      const {id} = this.store.getState().scale!;
+      const params = [Math.round(devices.clock.wallMs()), id];
+      // Not marked for backup, or the record would be sent every minute. No amount depends on it.
+      database
+        .save([], [['UPDATE scales SET lastSeenAt = ? WHERE id = ?', params]])
+        .catch(() => {});
     }
   }
 
-  private publish(): void {
-    const next = liveState(this.selection, this.link);
-    this.store.setState(old => reuseUnchanged(old, next), true);
-  }
-
-  /** Not marked for backup, or a linked phone would send the record every minute. */
-  private noteLastSeen(): void {
-    const {database, devices} = this.workspace;
-    const params = [
-      Math.round(devices.clock.wallMs()),
-      this.selection.scale?.id ?? null,
-    ];
-    database
-      .save([], [['UPDATE scales SET lastSeenAt = ? WHERE id = ?', params]])
-      // No amount depends on it, and it is written again in a minute.
-      .catch(() => {});
+  /** A part that is equal stays the same object, so that nothing renders for it. */
+  private publish(shown?: Omit<Selection, 'claim'>): void {
+    const old = this.store.getState();
+    const changed = Object.entries(liveState(shown ?? old, this.link)).filter(
+      ([name, part]) => !same(part, old[name as keyof LiveState]),
+    );
+    if (changed.length) {
+      this.store.setState(Object.fromEntries(changed));
+    }
   }
 }

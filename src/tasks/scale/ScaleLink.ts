@@ -1,12 +1,12 @@
 import {FrameSequencer} from '../../core/frames/FrameSequencer';
 import {judgeLink, type LinkState} from '../../core/live/link';
 import {SteadyWeights} from '../../core/live/steady';
-import type {Address, BluetoothStatus} from '../../core/ports/bluetooth';
+import type {BluetoothStatus} from '../../core/ports/bluetooth';
 import type {MonotonicMs, Stop} from '../../core/ports/common';
 import type {Devices} from '../../core/ports/devices';
 import type {Scale} from '../../core/records/types';
 import {same} from '../../core/sync/parts';
-import type {Reading, TimedFrame} from '../../core/weighing/readings';
+import type {Reading} from '../../core/weighing/readings';
 import {ScaleReader, SILENCE_MS} from '../../core/weighing/ScaleReader';
 import {IndicatorSource} from './IndicatorSource';
 
@@ -58,31 +58,48 @@ export class ScaleLink {
       this.reader = new ScaleReader(scale.calibrationFactors);
       [this.steady, this.lowsKg] = [new SteadyWeights(), []];
     }
-    if (scale.indicator) {
-      this.indicator?.follow(scale.indicator);
-    }
+    this.indicator?.follow(scale.indicator!);
     this.scale = scale;
   }
 
-  hold(): void {
-    const {bluetooth, clock} = this.devices;
-    const {onChange} = this.events;
-    if (!this.stops.length) {
-      this.stops = [
-        bluetooth.watchStatus(status => {
-          this.status = status;
-          onChange();
-        }),
-        this.connect(),
-        clock.every(TICK_MS, onChange),
-      ];
+  /** Letting go frees the scale for another phone. */
+  hold(wanted: boolean): void {
+    if (!wanted) {
+      this.stops.forEach(stop => stop());
+      [this.stops, this.upSinceMs, this.heard] = [[], null, false];
+    } else if (!this.stops.length) {
+      this.stops = this.connect();
     }
   }
 
-  /** Frees the scale for another phone. */
-  letGo(): void {
-    this.stops.forEach(stop => stop());
-    [this.stops, this.upSinceMs, this.heard] = [[], null, false];
+  /** An adapter is sought under every id that a phone has confirmed, and the first to be heard is kept. */
+  private connect(): Stop[] {
+    const {devices, scale, events} = this;
+    const setUp = (up: boolean): void => {
+      this.upSinceMs = up ? devices.clock.monotonicMs() : null;
+      events.onChange();
+    };
+    const kind = scale.indicator ? 'adapter' : 'scale';
+    const ids = scale.indicator ? (scale.adapterIds ?? []) : [scale.id];
+    const links: Stop[] = ids.map((id, at) =>
+      devices.bluetooth.link(
+        {kind, id},
+        {
+          onConnected: () => setUp(true),
+          onDisconnected: () => setUp(false),
+          onBytes: bytes => {
+            links.forEach((stop, other) => other !== at && stop());
+            this.receive(bytes);
+          },
+        },
+      ),
+    );
+    const stopStatus = devices.bluetooth.watchStatus(status => {
+      this.status = status;
+      events.onChange();
+    });
+    const stopTicks = devices.clock.every(TICK_MS, events.onChange);
+    return [...links, stopStatus, stopTicks];
   }
 
   get up(): boolean {
@@ -97,10 +114,6 @@ export class ScaleLink {
     return judgeLink(this.status, this.up, this.heard ? this.ageMs : null);
   }
 
-  get droppedFrames(): number {
-    return this.sequencer.dropped;
-  }
-
   /** Why a link that is up gives no weight, where that can be told. */
   get trouble(): string | null {
     const quietSinceMs = Math.max(
@@ -110,68 +123,27 @@ export class ScaleLink {
     if (this.devices.clock.monotonicMs() - quietSinceMs <= SILENCE_MS) {
       return null;
     }
-    return !this.latest && this.droppedFrames
+    return !this.latest && this.sequencer.dropped
       ? 'It sends readings that this app does not know. Update the app or the scale.'
       : (this.indicator?.trouble ?? null);
   }
 
-  /** An adapter is sought under every id that a phone has confirmed, and the first to answer is kept. */
-  private connect(): Stop {
-    const {bluetooth, clock} = this.devices;
-    const addresses: Address[] = this.indicator
-      ? (this.scale.adapterIds ?? []).map(id => ({kind: 'adapter', id}))
-      : [{kind: 'scale', id: this.scale.id}];
-    const setUp = (sinceMs: MonotonicMs | null): void => {
-      this.upSinceMs = sinceMs;
-      this.events.onChange();
-    };
-    const stops = new Map<Address, Stop>();
-    let answered: Address | undefined;
-    for (const address of addresses) {
-      const stop =
-        !answered &&
-        bluetooth.link(address, {
-          onConnected: () => {
-            answered = address;
-            stops.forEach(
-              (stopOther, other) => other !== address && stopOther(),
-            );
-            setUp(clock.monotonicMs());
-          },
-          onDisconnected: () => setUp(null),
-          onBytes: bytes => this.receive(bytes),
-        });
-      stops.set(address, stop || (() => {}));
-    }
-    return () => stops.forEach(stop => stop());
-  }
-
   private receive(bytes: Uint8Array): void {
     const nowMs = this.devices.clock.monotonicMs();
+    this.upSinceMs ??= nowMs;
     this.events.onBytes(bytes);
-    if (this.indicator) {
-      this.indicator.accept(bytes, nowMs).forEach(frame => this.read(frame));
-    } else {
-      const frame = this.sequencer.accept(bytes, nowMs);
-      if (frame) {
-        this.read(frame);
-      }
-    }
-  }
-
-  private read(frame: TimedFrame): void {
-    const reading = this.reader.add(frame);
-    [this.latest, this.heard] = [reading, true];
-    this.steady.add(reading);
-    if (reading.restarted) {
-      this.lowsKg = [];
-    }
-    this.steady.tanks.forEach((weight, tank) => {
-      this.lowsKg[tank] = Math.min(
-        this.lowsKg[tank] ?? Infinity,
-        weight?.referenceKg ?? Infinity,
+    for (const frame of (this.indicator ?? this.sequencer).accept(
+      bytes,
+      nowMs,
+    )) {
+      const reading = this.reader.add(frame);
+      [this.latest, this.heard] = [reading, true];
+      this.steady.add(reading);
+      const lowsKg = reading.restarted ? [] : this.lowsKg;
+      this.lowsKg = this.steady.tanks.map((weight, tank) =>
+        Math.min(lowsKg[tank] ?? Infinity, weight?.referenceKg ?? Infinity),
       );
-    });
-    this.events.onReading(reading);
+      this.events.onReading(reading);
+    }
   }
 }

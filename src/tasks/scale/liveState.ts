@@ -2,7 +2,6 @@ import {netKgOf} from '../../core/live/calibration';
 import type {LinkState} from '../../core/live/link';
 import type {Equipment, Scale} from '../../core/records/types';
 import type {ScaleLink} from './ScaleLink';
-import type {Selection} from './selection';
 
 export interface LiveState {
   /** The equipment that this phone is on; kept across launches and kept fresh from the database. */
@@ -30,7 +29,7 @@ export interface LiveState {
 }
 
 export function liveState(
-  {equipment, scale}: Selection,
+  {equipment, scale}: Pick<LiveState, 'equipment' | 'scale'>,
   link: ScaleLink | null,
 ): LiveState {
   const state = link?.state ?? (scale ? 'unchosen' : 'unpaired');
@@ -43,7 +42,7 @@ export function liveState(
     equipment,
     scale,
     link: state,
-    linkUp: link?.up ?? false,
+    linkUp: !!link?.up,
     ageS: ageMs === null ? null : Math.floor(ageMs / 1000),
     tanksKg: shown.map((weight, tank) =>
       weight && scale ? netKgOf(scale, tank, weight.grossKg) : null,
@@ -51,27 +50,8 @@ export function liveState(
     resolutionsKg: shown.map(weight => weight?.resolutionKg ?? 0),
     settled: shown.map(weight => state === 'connected' && !!weight?.settled),
     scaleTankCount: link?.latest?.tanks.length ?? null,
-    droppedFrames: link?.droppedFrames ?? 0,
+    droppedFrames: link?.sequencer.dropped ?? 0,
     trouble: link?.trouble ?? null,
     unitInDoubt: link?.indicator?.unitInDoubt ?? false,
   };
 }
-
-/** This runs for every frame, and zustand's `shallow` builds two Maps a call. */
-function keep<Value extends object>(old: Value, next: Value): Value {
-  const before = Object.values(old);
-  const after = Object.values(next);
-  return before.length === after.length &&
-    before.every((value, index) => value === after[index])
-    ? old
-    : next;
-}
-
-/** `next`, reusing each list of `old` that is equal, and `old` itself if nothing differs. */
-export const reuseUnchanged = (old: LiveState, next: LiveState): LiveState =>
-  keep(old, {
-    ...next,
-    tanksKg: keep(old.tanksKg, next.tanksKg),
-    resolutionsKg: keep(old.resolutionsKg, next.resolutionsKg),
-    settled: keep(old.settled, next.settled),
-  });
