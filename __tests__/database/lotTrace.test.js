@@ -57,7 +57,8 @@ async function suggestion(at, kg, equipmentId = 'equipment') {
   const delivery = equipmentId === 'tender';
   const tank = {equipmentId, delivery, tankIndex: 0, productIds: ['product']};
   const sources = await loadSources(database, tank, hour(at));
-  const {lotId, viaTender} = suggestLoad(sources, Math.abs(kg), kg < 0);
+  const load = {kg: Math.abs(kg), unloading: kg < 0};
+  const {lotId, viaTender} = suggestLoad(sources, load).rest;
   return [lotId, viaTender];
 }
 

@@ -82,13 +82,9 @@ class Cab {
   async suggestion(kg, picks) {
     const tank = {...this, tankIndex: 0, productIds: ['product']};
     const sources = await loadSources(this.phone.database, tank, this.week.now);
-    const {likely, ...source} = suggestLoad(
-      sources,
-      Math.abs(kg),
-      kg < 0,
-      picks,
-    );
-    return source;
+    const load = {kg: Math.abs(kg), unloading: kg < 0};
+    const {lotId, viaTender, guessed} = suggestLoad(sources, load, picks).rest;
+    return {lotId, viaTender, guessed};
   }
 
   async record(addedKg, source) {

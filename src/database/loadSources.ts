@@ -1,20 +1,15 @@
 import {totalKg} from '../core/inventory/layers';
 import {parcelsAt, sourceGuessed} from '../core/inventory/parcels';
 import {tankKey} from '../core/inventory/trace';
-import type {LoadSources} from '../core/loads/suggestion';
-import type {EpochMs, LoadEvent, Session} from '../core/records/types';
+import {overruling, type Load} from '../core/loads/draws';
+import type {LoadedTank, LoadSources} from '../core/loads/suggestion';
+import type {EpochMs, LoadEvent, TankAssignment} from '../core/records/types';
 import type {Database} from './Database';
-import {lotBalances} from './lots';
+import {lotBalances, tracedLots} from './lots';
 import {readHoldings} from './lotTrace';
 
 /** The second tank is filled from the same place as the first. */
 const SAME_SOURCE_MS = 15 * 60_000;
-
-export interface LoadedTank extends Pick<Session, 'equipmentId' | 'delivery'> {
-  tankIndex: number;
-  /** The product that is being moved, then any other that may be. */
-  productIds: string[];
-}
 
 export const hasTender = async (database: Database): Promise<boolean> =>
   (await database.list('equipment', "type = 'tender'")).length > 0;
@@ -53,7 +48,19 @@ export async function loadSources(
       heldKg: Math.min(totalKg(held, balance.lot.id), balance.loadedKg),
     })),
     recentLotIds: [...held.map(layer => layer.lotId).reverse(), last?.lotId],
-    saidViaTender: said ? Boolean(last.viaTender) : null,
+    saidViaTender: said ? Boolean(last.viaTender) : undefined,
     tendered: await hasTender(database),
   };
+}
+
+/** Where the lot trace finds that a tank's loads came from and went, if that is not as they were recorded. */
+export async function readOverruling(
+  database: Database,
+  {sessionId, tankIndex}: Pick<TankAssignment, 'sessionId' | 'tankIndex'>,
+): Promise<Load[]> {
+  const loads = await database.list('loadEvents', 'sessionId = ?', [sessionId]);
+  const moves = await tracedLots(database, sessionId);
+  const isOwn = (each: {tankIndex: number}): boolean =>
+    each.tankIndex === tankIndex;
+  return overruling(loads.filter(isOwn), moves.filter(isOwn));
 }

@@ -20,7 +20,6 @@ import CalibrateScale from './scale/CalibrateScale';
 import PairScale from './scale/PairScale';
 import TareScale from './scale/TareScale';
 import FinishSummary from './session/FinishSummary';
-import SessionCorrection from './session/SessionCorrection';
 import SessionDetail from './session/SessionDetail';
 import SessionSplit from './session/SessionSplit';
 import SessionSetup from './setup/SessionSetup';
@@ -48,7 +47,6 @@ const FarmNavigator = (): ReactElement => (
       <Stack.Screen name="SessionSetup" component={SessionSetup} />
       <Stack.Screen name="FinishSummary" component={FinishSummary} />
       <Stack.Screen name="SessionDetail" component={SessionDetail} />
-      <Stack.Screen name="SessionCorrection" component={SessionCorrection} />
       <Stack.Screen name="SessionSplit" component={SessionSplit} />
       <Stack.Screen name="LotDetail" component={LotDetail} />
       <Stack.Screen name="LotEdit" component={LotEdit} />

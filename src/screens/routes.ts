@@ -28,7 +28,6 @@ export type StackParams = {
   };
   FinishSummary: undefined;
   SessionDetail: {id: string};
-  SessionCorrection: {id: string};
   SessionSplit: {id: string};
   LotDetail: {id: string};
   LotEdit: {id?: string; productId?: string};

@@ -2,10 +2,12 @@ import {exportedRows} from '../../database/savedRecords';
 import {
   about,
   adding,
+  change,
   choice,
   finish,
   loads,
   openField,
+  pick,
   pour,
   SHED_LOT,
   stock,
@@ -139,9 +141,9 @@ test('a side that is corrected to fertilizer puts both products on every row', a
   await app.press('Save');
   expect(app.screen.getAllByText('10 kg/ha')).toHaveLength(2);
   await app.press('Correct');
-  await app.press(/^Right product:/);
-  await app.press(choice(app, 'Urea'));
-  await app.press('Save');
+  await change(app, 'Right product');
+  await pick(app, 'Product', 'Urea');
+  await app.press('Set');
   expect(app.screen.getAllByText('5 kg/ha')).toHaveLength(2);
 });
 
@@ -214,9 +216,9 @@ describe('seed planted by count', () => {
     await app.press('Save');
     app.see('80,200 seeds/ha');
     await app.press('Correct');
-    await app.press(/fill.* lot:/i);
-    await app.press(choice(app, /Shed/));
-    await app.press('Save');
+    await change(app, 'Hopper fill');
+    await pick(app, 'Lot', /Shed/);
+    await app.press('Set');
     app.see('60,800 seeds/ha', 'Target 27.6 (−28%)');
   });
 });

@@ -7,6 +7,7 @@ import {openTestFarm} from '../../support/farm';
 import {
   adding,
   applied,
+  change,
   choice,
   finish,
   openField,
@@ -167,6 +168,7 @@ describe('one boundary has one weight', () => {
   async function correct(app, id, label, text) {
     await open(app, id);
     await app.press('Correct');
+    await change(app, label);
     await app.type(label, text);
   }
 
@@ -177,7 +179,7 @@ describe('one boundary has one weight', () => {
     const app = await openSaved(NORTH, river());
     await correct(app, id, label, '425');
     app.see(new RegExp(words));
-    await app.press('Save');
+    await app.press('Set');
     const other = await onSecondPhone(app);
     for (const phone of [app, other]) {
       expect(await reported(phone)).toEqual({field: 475, river: 251});
@@ -199,7 +201,7 @@ describe('one boundary has one weight', () => {
     };
     const app = await openSaved(NORTH, mistake, river());
     await correct(app, 'north', 'Hopper end', '425');
-    await app.press('Save');
+    await app.press('Set');
     expect(await reported(app)).toEqual({field: 475, river: 251});
   });
 
@@ -207,14 +209,14 @@ describe('one boundary has one weight', () => {
     const app = await openSaved(NORTH, river());
     await correct(app, 'river', 'Hopper start', '800');
     await app.press('Move the end of North 160 too');
-    await app.press('Save');
+    await app.press('Set');
     expect(await reported(app)).toEqual({field: 388, river: 626});
   });
 
   test('a start that was weighed anew, or corrected already, stays', async () => {
     const app = await openSaved(NORTH, river(425));
     await correct(app, 'north', 'Hopper end', '400');
-    await app.press('Save');
+    await app.press('Set');
     expect(await reported(app)).toEqual({field: 500, river: 251});
   });
 
@@ -251,7 +253,7 @@ describe('one boundary has one weight', () => {
     await app.openTab('Reports');
     await correct(app, id, 'Hopper end', '425');
     app.see(/^River flat is still open/);
-    await app.press('Save');
+    await app.press('Set');
     await app.press('Done');
     await app.openTab('Apply');
     await finish(app);
@@ -265,11 +267,12 @@ test("a correction leaves another phone's correction of the other tank", async (
   const app = await openSaved({id: 'north', tanks});
   await open(app, 'north');
   await app.press('Correct');
+  await change(app, 'Hopper end');
   await app.type('Hopper end', '150');
   const right = await app.database.get('tankAssignments', 'north-tank-1');
   await app.act(() =>
     app.database.put('tankAssignments', {...right, endKg: 0}),
   );
-  await app.press('Save');
+  await app.press('Set');
   expect(await reported(app)).toEqual({field: 850});
 });

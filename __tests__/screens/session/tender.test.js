@@ -150,6 +150,20 @@ test("a fill accepted as from stock is the tender's once that phone has backed u
   expect(await stock(app)).toEqual({lot: 5000, shed: 0});
 });
 
+test("a saved session's page names the lot that Inventory drew, where that is not the one recorded", async () => {
+  const app = await openField({prepare: adding(TENDER, SHED_LOT)});
+  await pour(app, 0, 300);
+  await app.press('Confirm');
+  await finish(app);
+  await app.press('Save');
+  app.see(/^Co-op/);
+  expect(app.screen.queryByText(/Inventory/)).toBeNull();
+
+  await app.act(() => withFilledTender()(app.database));
+  expect(await stock(app)).toEqual({lot: 5000, shed: 0});
+  app.see(/^Recorded as Co-op/, /^300 kg came from Shed.* · tender$/);
+});
+
 test("with no word from the tender's phone, the choice made once holds for the next fill", async () => {
   const app = await openField({prepare: adding(TENDER)});
   await pour(app, 0, 300);

@@ -90,6 +90,14 @@ export async function finish(app) {
   await app.advance(10);
 }
 
+/** Opens the dialog for a line of the session's sheet, such as 'Left end weight'. */
+export const change = (app, line) => app.press(new RegExp(`^Change ${line}`));
+
+export async function pick(app, label, name) {
+  await app.press(new RegExp(`^${label}:`));
+  await app.press(choice(app, name));
+}
+
 export const loads = app =>
   app.database.list('loadEvents', '1 ORDER BY at, id');
 

@@ -1,37 +1,31 @@
-import type {SessionView} from '../session/view';
+import {sumOf} from '../collections';
 import {MIN_FILL_KG} from '../log/labels';
+import type {SessionView} from '../session/view';
 
-/** The most that can have come out of a tank, with room for the scale's error. Unknown before its start weight. */
-export function unloadableKg(
-  {tanks, offers}: SessionView,
-  tankIndex: number,
-): number {
-  const {assignment, addedKg} = tanks[tankIndex];
-  return offers.reduce(
-    (kg, offer) =>
-      kg + (offer.tankIndex === tankIndex ? Math.max(0, offer.kg) : 0),
-    (assignment.startKg ?? Infinity) + addedKg + MIN_FILL_KG,
-  );
+/** What a typed amount is held against. The last three leave room for the scale's error. */
+interface TypedLoadLimits {
+  /** What the scale has seen leave. */
+  seenKg: number;
+  /** A larger unload came out earlier, or has yet to. */
+  fallKg: number;
+  /** The most that can have come out. */
+  heldKg: number;
+  /** A smaller fill may have gone in before the start weight was taken. */
+  startKg: number;
 }
 
-/** Whether a fill can be one that went in before the start weight was taken. */
-export const fitsInStart = (kg: number, startKg: number | null): boolean =>
-  startKg !== null && startKg > MIN_FILL_KG && kg <= startKg + MIN_FILL_KG;
-
-/** What the scale has seen leave a tank. Before Finish, what leaves a tender is more likely a delivery. */
-export function seenUnloadKg(
-  {session, finishing, tanks, offers}: SessionView,
-  tankIndex: number,
-): number {
-  const early = offers.find(
-    offer => offer.kind === 'fall' && offer.tankIndex === tankIndex,
-  );
-  return (
-    Math.round(-(early?.kg ?? 0)) +
-    (session.delivery && !finishing ? 0 : tanks[tankIndex].fallenKg)
-  );
-}
-
-/** Whether an unload is more than the scale has just seen leave, so that it came out earlier or has yet to. */
-export const outrunsFall = (kg: number, fallenKg: number): boolean =>
-  kg > fallenKg + MIN_FILL_KG;
+export const typedLoadLimits = (view: SessionView): TypedLoadLimits[] =>
+  view.tanks.map(({assignment: {tankIndex, startKg}, addedKg, fallenKg}) => {
+    const offers = view.offers.filter(offer => offer.tankIndex === tankIndex);
+    const earlyKg = offers.find(offer => offer.kind === 'fall')?.kg ?? 0;
+    const risenKg = sumOf(offers, offer => Math.max(0, offer.kg));
+    // Before Finish, what leaves a tender is more likely a delivery.
+    const delivering = view.session.delivery && !view.finishing;
+    const seenKg = Math.round(-earlyKg) + (delivering ? 0 : fallenKg);
+    return {
+      seenKg,
+      fallKg: seenKg + MIN_FILL_KG,
+      heldKg: (startKg ?? Infinity) + addedKg + risenKg + MIN_FILL_KG,
+      startKg: startKg && startKg > MIN_FILL_KG ? startKg + MIN_FILL_KG : 0,
+    };
+  });

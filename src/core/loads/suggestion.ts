@@ -1,7 +1,16 @@
+import {sumOf} from '../collections';
 import {SWEEPINGS_KG} from '../inventory/layers';
 import {lotsInStock, type LotBalance} from '../inventory/lots';
-import type {LoadEvent} from '../records/types';
+import type {Session} from '../records/types';
+import type {LoadPart} from '../session/entries';
 import type {SessionView} from '../session/view';
+import {drawsOn, overdrawsOf, type Draw} from './draws';
+
+export interface LoadedTank extends Pick<Session, 'equipmentId' | 'delivery'> {
+  tankIndex: number;
+  /** The product that is being moved, then any other that may be. */
+  productIds: string[];
+}
 
 export interface LotOption extends LotBalance {
   /** What a fill could take from a tender or, for a tender, of machines' leftovers. */
@@ -15,15 +24,14 @@ export interface LoadSources {
   /** The lots in the tank from the top down, then that of the machine's last fill. */
   recentLotIds: (string | null)[];
   /** Where the operator has just said that the last fill came from, unless the tender's records can tell. */
-  saidViaTender: boolean | null;
+  saidViaTender?: boolean;
   /** The farm has a tender. */
   tendered: boolean;
 }
 
 /** Whether the tenders hold most of a fill of these lots. */
 const tenderSupplies = (lots: LotOption[], kg: number): boolean =>
-  lots.reduce((sum, option) => sum + option.onTenderKg, 0) >
-  Math.max(SWEEPINGS_KG, kg / 2);
+  sumOf(lots, option => option.onTenderKg) > Math.max(SWEEPINGS_KG, kg / 2);
 
 /** The lots that could be meant, likeliest first. Ties keep their order, the oldest purchase first. */
 function likelyLots(
@@ -52,47 +60,84 @@ function likelyLots(
   return [...new Set(ranks.flat())];
 }
 
-/** What the operator has chosen. The rest follows the suggestion. */
-export type SourcePicks = Partial<Pick<LoadEvent, 'lotId' | 'viaTender'>>;
+function guessedOf(lot: boolean, source: boolean): LoadPart['guessed'] {
+  if (lot) {
+    return source ? 'both' : 'lot';
+  }
+  return source ? 'source' : null;
+}
 
-export interface Suggestion extends Pick<
-  LoadEvent,
-  'lotId' | 'viaTender' | 'guessed'
-> {
-  /** Likeliest first. */
+/** What the operator has chosen. The rest follows the suggestion. */
+export interface LoadPicks {
+  lotId?: string | null;
+  viaTender?: boolean;
+  /** Already given to other lots. */
+  shares?: LoadPart[];
+}
+
+export interface LoadPlan {
+  shares: LoadPart[];
+  /** What the chosen lot takes. */
+  rest: LoadPart;
+  restKg: number;
+  /** All that the chosen lot has, if that is too little for the rest. */
+  likelyShareKg: number | null;
+  /** Likeliest first, without those that have had their share. */
   likely: LotOption[];
+  overdraws: Draw[];
 }
 
 /** Where a fill of `kg` comes from, or an unload goes. */
 export function suggestLoad(
   sources: LoadSources,
-  kg: number,
-  unloading: boolean,
-  picks: SourcePicks = {},
-): Suggestion {
-  const lotGuessed = picks.lotId === undefined;
-  const said = picks.viaTender ?? (unloading ? null : sources.saidViaTender);
-  const meant = sources.lots.filter(
-    ({lot}) => lotGuessed || lot.id === picks.lotId,
+  {id, kg, unloading}: {id: string; kg: number; unloading: boolean},
+  {shares = [], ...picks}: LoadPicks = {},
+): LoadPlan {
+  const restKg = kg - sumOf(shares, share => share.addedKg);
+  const lots = sources.lots.filter(
+    ({lot}) => !shares.some(share => share.lotId === lot.id),
   );
+  const lotGuessed = picks.lotId === undefined;
+  const said =
+    picks.viaTender ?? (unloading ? undefined : sources.saidViaTender);
+  const meant = lots.filter(({lot}) => lotGuessed || lot.id === picks.lotId);
   const viaTender =
-    sources.tendered && (said ?? (!unloading && tenderSupplies(meant, kg)));
-  const likely = likelyLots(sources, kg, unloading, viaTender);
+    sources.tendered && (said ?? (!unloading && tenderSupplies(meant, restKg)));
+  const likely = likelyLots({...sources, lots}, restKg, unloading, viaTender);
   const {lotId = likely[0]?.lot.id ?? null} = picks;
-  if (said === null) {
-    return {lotId, viaTender, likely, guessed: lotGuessed ? 'both' : 'source'};
-  }
-  return {lotId, viaTender, likely, guessed: lotGuessed ? 'lot' : null};
+  const rest: LoadPart = {
+    id: `${id}.${shares.length}`,
+    addedKg: unloading ? -restKg : restKg,
+    lotId,
+    viaTender,
+    guessed: guessedOf(lotGuessed, said === undefined),
+  };
+  const chosen = lots.find(({lot}) => lot.id === lotId);
+  const leftKg = chosen?.[viaTender ? 'onTenderKg' : 'remainingKg'] ?? 0;
+  // A guessed unload goes back to whichever lots the tank holds.
+  const returnableKg = sumOf(meant, option => option.heldKg);
+  return {
+    shares,
+    rest,
+    restKg,
+    likelyShareKg: leftKg > 0 && leftKg < restKg ? leftKg : null,
+    likely,
+    overdraws: overdrawsOf(
+      drawsOn(sources.lots, [...shares, rest]),
+      returnableKg,
+    ),
+  };
 }
 
-/** The product before this one, for as long as it is what an unload would take out. */
-export function leftoverProductId(
-  {session, tanks}: SessionView,
+/** Until work begins, what an unload takes out is the product before this one. */
+export function loadedTank(
+  {session: {equipmentId, delivery, state}, tanks}: SessionView,
   tankIndex: number,
-): string | null {
+  unloading: boolean,
+): LoadedTank {
   const {assignment, previousProductId} = tanks[tankIndex];
-  return session.state === 'loading' &&
-    previousProductId !== assignment.productId
-    ? previousProductId
-    : null;
+  const {productId} = assignment;
+  const leftoverId = unloading && state === 'loading' && previousProductId;
+  const productIds = [...new Set([leftoverId || productId, productId])];
+  return {equipmentId, delivery, tankIndex, productIds};
 }

@@ -1,22 +1,20 @@
 import type {LoadPart} from '../session/entries';
 import type {OfferView} from '../session/view';
 
-const isPlain = ({kind, likely, unseen}: OfferView): boolean =>
-  likely === 'fill' ? !unseen : kind === 'fall' || kind === 'jump';
-
-/** The other tank's like change, which one answer may well serve: a fill from the same lot, or the same restart. */
-export const twinOf = (
-  offers: OfferView[],
+/** An offer, and the other tank's like change if one answer may well serve both: a fill from one lot, or one restart. */
+export function answeredWith(
   offer: OfferView,
-): OfferView | undefined =>
-  offers.find(
-    other =>
-      other.tankIndex !== offer.tankIndex &&
-      other.kind === offer.kind &&
-      other.likely === offer.likely &&
-      isPlain(offer) &&
-      isPlain(other),
-  );
+  offers: OfferView[],
+  oneProduct: boolean,
+): OfferView[] {
+  const {tankIndex, kind, likely} = offer;
+  const isPlain = ({unseen}: OfferView): boolean =>
+    likely === 'fill' ? oneProduct && !unseen : ['fall', 'jump'].includes(kind);
+  const twin = offers
+    .filter(other => other.kind === kind && other.likely === likely)
+    .find(other => other.tankIndex !== tankIndex && isPlain(other));
+  return twin && isPlain(offer) ? [offer, twin] : [offer];
+}
 
 /** Deals the lots' shares out in order: the first `firstKg` to one tank, and the rest to the other. */
 export function dealParts(parts: LoadPart[], firstKg: number): LoadPart[][] {

@@ -1,6 +1,7 @@
 import {sumOf} from '../collections';
 import {lotsInStock, type LotBalance} from '../inventory/lots';
-import type {MeasuredValues, Product} from '../records/types';
+import {lastOf} from '../log/arithmetic';
+import type {LoadEvent, MeasuredValues, Product} from '../records/types';
 import type {SessionRecords} from './records';
 
 export function measuredValues({
@@ -107,50 +108,41 @@ export function withProduct(
   };
 }
 
-/** Gives a tank of the edited records its saved product and lots again. */
-export const withSavedProduct = (
-  edited: SessionRecords,
+export const withTankLot = (
+  records: SessionRecords,
   tankIndex: number,
-  saved: SessionRecords,
+  lotId: string | null,
 ): SessionRecords => ({
-  ...edited,
-  tanks: edited.tanks.map((tank, index) =>
-    index === tankIndex ? saved.tanks[index] : tank,
-  ),
-  loads: edited.loads.map(load =>
-    load.tankIndex === tankIndex
-      ? {
-          ...load,
-          lotId: (
-            saved.loads.find(({id}) => id === load.id) ?? saved.tanks[tankIndex]
-          ).lotId,
-        }
-      : load,
+  ...records,
+  tanks: records.tanks.map(tank =>
+    tank.tankIndex === tankIndex ? {...tank, lotId} : tank,
   ),
 });
 
-/** Adds an empty fill, for one that was missed. */
+/** Changes a fill or an unload, or adds one that was missed. 0 kg removes it. A tank holds the lot of its last fill. */
 export function withLoad(
   records: SessionRecords,
-  tankIndex: number,
-  id: string,
+  change: Pick<LoadEvent, 'id' | 'tankIndex' | 'addedKg'> & Partial<LoadEvent>,
 ): SessionRecords {
-  const {session, tanks, loads} = records;
-  const at = session.finishedAt ?? session.startedAt;
+  const {session, tanks} = records;
+  const {id, tankIndex, addedKg} = change;
   const {lotId} = tanks[tankIndex];
-  return {
-    ...records,
-    loads: [
-      ...loads,
-      {
-        id,
-        sessionId: session.id,
-        tankIndex,
-        lotId,
-        addedKg: 0,
-        viaTender: false,
-        at,
-      },
-    ],
+  const missed = {
+    ...change,
+    sessionId: session.id,
+    lotId,
+    viaTender: false,
+    at: session.finishedAt!,
   };
+  const loads = (
+    records.loads.some(load => load.id === id)
+      ? records.loads
+      : [...records.loads, missed]
+  ).map(load =>
+    load.id === id ? {...load, ...change, deleted: addedKg === 0} : load,
+  );
+  const last = lastOf(
+    loads.filter(load => load.tankIndex === tankIndex && load.addedKg > 0),
+  );
+  return withTankLot({...records, loads}, tankIndex, last ? last.lotId : lotId);
 }

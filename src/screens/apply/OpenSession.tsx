@@ -8,7 +8,7 @@ import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import {useFarm} from '../../contexts';
 import FillFigures from '../loads/FillFigures';
-import LoadDialogs, {type LoadRequest} from '../loads/LoadDialogs';
+import LoadDialogs, {type LoadMode} from '../loads/LoadDialogs';
 import OfferBanner from '../loads/OfferBanner';
 import {useCatalog, useSessionNames} from '../session/useSessionNames';
 import ApplyHeader from './ApplyHeader';
@@ -40,6 +40,7 @@ const OpenSession = ({session}: Props): ReactElement => {
   const typedKg =
     useRecording(({view}) => view.tanks.map(tank => tank.typedKg)) ?? [];
   const finishing = useRecording(({view}) => view.finishing);
+  const scaleLive = useRecording(({view}) => view.scaleLive);
   const low = useRecording(({view}) =>
     view.products.flatMap(({supplies}) =>
       supplies.flatMap(supply => (supply.low ? supply.tankIndexes : [])),
@@ -49,7 +50,7 @@ const OpenSession = ({session}: Props): ReactElement => {
     view.offers.some(offer => !offer.settled),
   );
   const [bannerUp, setBannerUp] = useState(false);
-  const [request, setRequest] = useState<LoadRequest | null>(null);
+  const [mode, setMode] = useState<LoadMode | null>(null);
   const [typing, setTyping] = useState<'weights' | 'thenApply' | null>(null);
 
   useFocusEffect(useCallback(() => recorder.onScreen(), [recorder]));
@@ -71,7 +72,7 @@ const OpenSession = ({session}: Props): ReactElement => {
   const apply = async (): Promise<void> =>
     setTyping((await recorder.apply()) ? null : 'thenApply');
   const load = (): Promise<void> => {
-    setRequest({kind: 'fill'});
+    setMode(scaleLive ? 'weigh' : 'type');
     return recorder.pause();
   };
   return (
@@ -103,16 +104,9 @@ const OpenSession = ({session}: Props): ReactElement => {
           <WriteFailureBanner />
           <LinkBanner onTypeWeights={() => setTyping('weights')} />
           {!filling && (
-            <ResumeBanner
-              tanks={tanks}
-              onUnloaded={() => setRequest({kind: 'unload'})}
-            />
+            <ResumeBanner tanks={tanks} onUnloaded={() => setMode('unload')} />
           )}
-          <OfferBanner
-            settledOnly
-            tanks={tanks}
-            onPress={() => setRequest({kind: 'answer'})}
-          />
+          <OfferBanner tanks={tanks} onPress={() => setMode('weigh')} />
           <MoveBanner fieldName={names.fieldName} />
           <UnevenBanner tanks={tanks} />
         </BannerSlot>
@@ -122,12 +116,7 @@ const OpenSession = ({session}: Props): ReactElement => {
           <ProductFigures names={names} brief={bannerUp} />
         )}
       </View>
-      <LoadDialogs
-        tanks={tanks}
-        request={request}
-        onRequest={setRequest}
-        unasked={!typing}
-      />
+      <LoadDialogs names={names} mode={mode} onMode={setMode} held={!!typing} />
       {typing && (
         <WeightsDialog
           tanks={tanks}

@@ -1,58 +1,47 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Card from '../../components/Card';
-import CabText from '../../components/live/CabText';
-import {CARD_GAP} from '../../components/live/cardLayout';
+import Row from '../../components/Row';
 import type {TankNames} from '../session/useSessionNames';
 import {useFillFigures} from './useFillFigures';
 
+const figure = (amount: string | null, words: string): ReactElement | false =>
+  amount !== null && (
+    <Box centered>
+      <AppText variant={amount.length > 8 ? 'title' : 'figure'}>
+        {amount}
+      </AppText>
+      <AppText variant="caption">{words}</AppText>
+    </Box>
+  );
+
 /** For the person at the auger: each tank's room, and how much more will finish the field. */
 const FillFigures = ({tanks}: {tanks: TankNames[]}): ReactElement => (
-  <View style={styles.columns}>
+  <Row>
     {useFillFigures(tanks).map(
-      ({room, toFinish, finishWords}, index) =>
+      ({room, toFinish, shared}, index) =>
         (room || toFinish) && (
           <Card
             key={index}
             accessible
             testID={`fill-figures-${index}`}
+            maxTextScale={1}
             style={styles.card}>
             {tanks.length > 1 && (
-              <CabText variant="strong" centered numberOfLines={1}>
+              <AppText variant="strong" centered numberOfLines={1}>
                 {tanks[index].label}
-              </CabText>
+              </AppText>
             )}
-            {[
-              [room, 'room'],
-              [toFinish, finishWords],
-            ].map(
-              ([amount, words]) =>
-                amount && (
-                  <View key={words}>
-                    <CabText
-                      variant={amount.length > 8 ? 'title' : 'figure'}
-                      centered
-                      maxFontSizeMultiplier={1}>
-                      {amount}
-                    </CabText>
-                    <CabText
-                      variant="caption"
-                      centered
-                      maxFontSizeMultiplier={1}>
-                      {words}
-                    </CabText>
-                  </View>
-                ),
-            )}
+            {figure(room, 'room')}
+            {figure(toFinish, shared ? 'to finish, in all' : 'more to finish')}
           </Card>
         ),
     )}
-  </View>
+  </Row>
 );
 
-const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', gap: CARD_GAP},
-  card: {flex: 1, minWidth: 0, gap: 2, padding: 6},
-});
+const styles = StyleSheet.create({card: {flexGrow: 1, gap: 2, padding: 6}});
 
 export default FillFigures;

@@ -1,14 +1,14 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import Segmented from '../../components/Segmented';
-import {useFarm} from '../../contexts';
-import {twinOf} from '../../core/loads/together';
+import Dialog from '../../components/Dialog';
+import TankCards from '../../components/live/TankCards';
+import Choice from '../../components/Choice';
+import {answeredWith} from '../../core/loads/together';
 import type {OfferView} from '../../core/session/view';
 import {useRecording} from '../apply/useRecording';
-import {useCatalog, type TankNames} from '../session/useSessionNames';
-import FillingDialog from './FillingDialog';
+import type {SessionNames} from '../session/useSessionNames';
+import FillFigures from './FillFigures';
 import OfferDialog from './OfferDialog';
-import {offerKey} from './offerWords';
 import QuestionDialog from './QuestionDialog';
 import TypedLoadDialog from './TypedLoadDialog';
 
@@ -18,150 +18,96 @@ const MODES = [
   {value: 'unload', label: 'Unload'},
 ] as const;
 
-type LoadMode = (typeof MODES)[number]['value'];
-
-export interface LoadRequest {
-  /** 'answer' is for what is on offer. 'fill' is too, unless there is no scale to weigh one. */
-  kind: 'fill' | 'unload' | 'answer';
-}
+export type LoadMode = (typeof MODES)[number]['value'];
 
 interface Props {
-  tanks: TankNames[];
-  /** What the operator has asked for, if anything. */
-  request: LoadRequest | null;
-  onRequest: (request: LoadRequest | null) => void;
-  /** A settled offer may come up by itself. */
-  unasked: boolean;
+  names: SessionNames;
+  /** What the operator has asked for, if anything. 'weigh' brings up what is on offer. */
+  mode: LoadMode | null;
+  onMode: (mode: LoadMode | null) => void;
+  /** Keeps an offer from coming up by itself. */
+  held?: boolean;
 }
 
-/** Shows the one dialog about fills that is due: an offer before all else, or the Load form. */
-const LoadDialogs = ({
-  tanks,
-  request,
-  onRequest,
-  unasked,
-}: Props): ReactElement | null => {
-  const {recorder} = useFarm();
+const keyOf = ({tankIndex, id}: OfferView): string => `${tankIndex}.${id}`;
+
+/** Shows the one dialog about fills that is due: an offer, the running auger, or a typed load. */
+const LoadDialogs = ({names, mode, onMode, held}: Props): ReactElement => {
   const focused = useIsFocused();
-  const {
-    offers = [],
-    scaleLive,
-    oneProduct,
-    finishing,
-    lastFieldId,
-  } = useRecording(({view}) => ({
-    offers: view.offers,
-    scaleLive: view.scaleLive,
-    oneProduct: view.products.length === 1,
-    finishing: view.finishing,
-    lastFieldId: view.lastFieldId,
-  })) ?? {};
-  const lastField = useCatalog().data?.fields.get(lastFieldId ?? '');
+  const offers = useRecording(({view}) => view.offers) ?? [];
+  const finishing = useRecording(({view}) => view.finishing);
+  const [shownKey, setShownKey] = useState<string>();
   const [postponed, setPostponed] = useState<string[]>([]);
-  const [shownKey, setShownKey] = useState<string | null>(null);
-  const [mode, setMode] = useState<LoadMode | null>(null);
+  // "Done" stands in for a scale that will not settle.
+  const [done, setDone] = useState<string[]>([]);
 
-  const [stopped, setStopped] = useState(false);
-  const [apart, setApart] = useState(false);
-  if (!offers.length && (apart || stopped)) {
-    setApart(false);
-    setStopped(false);
-  }
-
-  // The lot is asked only when nothing is flowing, and a half-typed form is not pushed aside.
-  const flowing = !stopped && offers.some(each => !each.settled);
-  const onStopped = flowing ? () => setStopped(true) : undefined;
-  const waiting =
-    request?.kind === 'answer' ||
-    (request?.kind === 'fill' &&
-      (mode ?? (scaleLive ? 'weigh' : 'type')) === 'weigh');
+  const flowing = offers.some(
+    each => !each.settled && !done.includes(keyOf(each)),
+  );
   // Somebody on the frame will most likely get off again, and then there is nothing to ask.
-  const pressing = (each: OfferView): boolean =>
-    !!finishing || each.likely !== 'notAFill';
+  const isPressing = (each: OfferView): boolean =>
+    !postponed.includes(keyOf(each)) &&
+    (!!finishing || each.likely !== 'notAFill');
+  // The lot is asked only when nothing is flowing, and a half-typed form is not pushed aside.
+  const isDue = (each: OfferView): boolean =>
+    mode ? mode === 'weigh' : focused && !held && isPressing(each);
   const offer =
-    offers.find(each => offerKey(each) === shownKey) ??
-    offers.find(
-      each =>
-        !flowing &&
-        (request
-          ? waiting
-          : focused &&
-            unasked &&
-            pressing(each) &&
-            !postponed.includes(offerKey(each))),
-    );
-  const key = offer ? offerKey(offer) : null;
-  if (key !== shownKey) {
-    setShownKey(key);
+    offers.find(each => keyOf(each) === shownKey) ??
+    offers.find(each => !flowing && isDue(each));
+  if (shownKey !== (offer && keyOf(offer))) {
+    setShownKey(offer && keyOf(offer));
   }
-  if (request && !offer && !mode) {
-    setMode(
-      request.kind === 'unload' ? 'unload' : scaleLive ? 'weigh' : 'type',
-    );
-  }
-  const close = (later: string[] = []): void => {
+  const leave = (later: string[], next: LoadMode | null = null): void => {
     setPostponed(later);
-    setShownKey(null);
-    setMode(null);
-    setStopped(false);
-    onRequest(null);
+    setShownKey(undefined);
+    onMode(next);
   };
+  const onClose = (): void => leave(offer ? offers.map(keyOf) : postponed);
+  const stop = (): void => setDone(offers.map(keyOf));
 
+  const modes = (
+    <Choice bare label="How" options={MODES} value={mode} onChange={onMode} />
+  );
+  const filling = (
+    <Dialog
+      title={flowing ? 'Filling' : 'Load'}
+      onClose={onClose}
+      message={
+        flowing ? undefined : 'Fill now. The amount comes up to confirm.'
+      }
+      buttons={[
+        {label: 'Close', kind: 'outline', onPress: onClose},
+        flowing && {label: 'Done', kind: 'outline', onPress: stop},
+      ]}>
+      {!flowing && modes}
+      <TankCards compact products={names.tanks.map(tank => tank.product)} />
+      <FillFigures tanks={names.tanks} />
+    </Dialog>
+  );
   if (offer) {
-    const isFill = offer.likely === 'fill';
-    const Question = isFill ? OfferDialog : QuestionDialog;
-    const twin =
-      (oneProduct || !isFill) && !apart ? twinOf(offers, offer) : undefined;
-    const later = (): void => close(offers.map(offerKey));
+    const Question = offer.likely === 'fill' ? OfferDialog : QuestionDialog;
+    const oneProduct = new Set(names.tanks.map(tank => tank.product)).size < 2;
     return (
       <Question
-        key={key}
-        offer={offer}
-        twin={twin}
-        tanks={tanks}
-        cover={
-          flowing &&
-          focused && (
-            <FillingDialog
-              tanks={tanks}
-              onStopped={onStopped}
-              onClose={later}
-            />
-          )
-        }
-        lastFieldName={lastField?.name ?? null}
-        onUnloaded={() => {
-          close(postponed);
-          onRequest({kind: 'unload'});
-        }}
-        onApart={() => setApart(true)}
-        onRecorded={() => close()}
-        onDecline={verdict => {
-          close();
-          return Promise.all(
-            [offer, ...(twin ? [twin] : [])].map(({tankIndex, id}) =>
-              recorder.declineOffer(tankIndex, id, verdict),
-            ),
-          );
-        }}
-        onLater={later}
+        key={keyOf(offer)}
+        offers={answeredWith(offer, offers, oneProduct)}
+        names={names}
+        cover={flowing && filling}
+        onAnswered={() => leave([])}
+        onUnloaded={() => leave(postponed, 'unload')}
+        onLater={onClose}
       />
     );
   }
-  if (!request || !mode) {
-    return null;
-  }
-  const form = {
-    tanks,
-    modes: (
-      <Segmented label="How" options={MODES} value={mode} onChange={setMode} />
-    ),
-    onClose: () => close(postponed),
-  };
-  return mode === 'weigh' ? (
-    <FillingDialog {...form} onStopped={onStopped} />
+  return mode === 'type' || mode === 'unload' ? (
+    <TypedLoadDialog
+      names={names}
+      modes={modes}
+      unloading={mode === 'unload'}
+      onClose={onClose}
+    />
   ) : (
-    <TypedLoadDialog {...form} unloading={mode === 'unload'} />
+    <>{mode && filling}</>
   );
 };
 

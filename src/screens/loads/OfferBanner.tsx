@@ -2,32 +2,26 @@ import type {ReactElement} from 'react';
 import Banner from '../../components/Banner';
 import {useRecording} from '../apply/useRecording';
 import type {TankNames} from '../session/useSessionNames';
-import {offerAmount} from './offerWords';
+import {offerWords} from './loadWords';
 
-/** The offers that wait for an answer, for as long as they do. */
-const OfferBanner = ({
-  tanks,
-  settledOnly,
-  onPress,
-}: {
+interface Props {
   tanks: TankNames[];
-  /** Leaves the cab's figures in view while the auger runs. */
-  settledOnly?: boolean;
   onPress: () => void;
-}): ReactElement | null => {
-  const lines = useRecording(({view}) =>
+}
+
+/** The offers that wait for an answer. In the cab it leaves the figures in view while the auger runs. */
+const OfferBanner = ({tanks, onPress}: Props): ReactElement | null => {
+  const title = useRecording(({view}) =>
     view.offers
-      .filter(offer => offer.settled || !settledOnly)
-      .map(
-        ({tankIndex, kg}) =>
-          `${tanks[tankIndex].label} ${offerAmount(kg, tanks[tankIndex].unit)}`,
-      ),
+      .filter(offer => offer.settled || view.finishing)
+      .map(offer => offerWords(offer, tanks))
+      .join(' · '),
   );
-  return lines?.length ? (
+  return title ? (
     <Banner
       testID="offer-banner"
       icon="tray-arrow-down"
-      title={lines.join(' · ')}
+      title={title}
       actions={[{label: 'Answer', onPress}]}
     />
   ) : null;

@@ -1,118 +1,140 @@
 import {useState, type ReactElement} from 'react';
-import ActionButton, {type ButtonProps} from '../../components/ActionButton';
+import type {ButtonProps} from '../../components/ActionButton';
+import Box from '../../components/Box';
+import Buttons from '../../components/Buttons';
 import AppText from '../../components/AppText';
-import NumberField from '../../components/NumberField';
-import Row from '../../components/Row';
+import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
+import {useFarm} from '../../contexts';
+import {sumOf} from '../../core/collections';
 import {numberInput} from '../../core/forms';
-import {TYPED_LOAD} from '../../core/session/entries';
-import type {Verdict} from '../../core/session/entries';
+import {dealParts} from '../../core/loads/together';
+import {TYPED_LOAD, type LoadPart} from '../../core/session/entries';
 import type {OfferView} from '../../core/session/view';
-import type {TankNames} from '../session/useSessionNames';
+import type {SessionNames} from '../session/useSessionNames';
 import LoadForm from './LoadForm';
-import OfferAmount from './OfferAmount';
-import {offerAmount, offerHint} from './offerWords';
+import {offerWords, signedAmount} from './loadWords';
 import {useFillFigures} from './useFillFigures';
 
+/** A dialog on a 360-wide phone holds this many characters at full size. */
+const ROOMY_LENGTH = 10;
+
 export interface OfferProps {
-  offer: OfferView;
-  /** The other tank's fill, which the same answer serves. */
-  twin?: OfferView;
-  tanks: TankNames[];
+  /** One offer, and the other tank's if the same answer may serve. */
+  offers: OfferView[];
+  names: SessionNames;
   /** Shown in the question's place while more goes in. What has been picked is kept. */
   cover: ReactElement | false;
-  onApart: () => void;
-  onRecorded: () => void;
-  onDecline: (verdict: Verdict) => Promise<unknown>;
+  onAnswered: () => void;
+  onUnloaded: () => void;
   onLater: () => void;
+  /** Back to the question that led here. */
+  onBack?: () => void;
 }
 
+/** Where the amount comes from, when that is not plain. */
+function hintOf({kind, settled, unseen}: OfferView): string | false {
+  if (!settled || kind === 'yard') {
+    return settled ? 'Heavier than at the last Finish' : 'Still filling';
+  }
+  return unseen && 'The scale was out of touch. Check the amount.';
+}
+
+const link = (label: string, onPress: ButtonProps['onPress']): ButtonProps => ({
+  kind: 'link',
+  label,
+  onPress,
+});
+
 /** A rise that the scale saw. Its amount follows the scale until the operator types another. */
-const OfferDialog = ({
-  offer,
-  twin,
-  tanks,
-  cover,
-  onApart,
-  onRecorded,
-  onDecline,
-  onLater,
-  refusal = {label: 'Not a fill', onPress: () => onDecline('notAFill')},
-}: OfferProps & {refusal?: ButtonProps}): ReactElement => {
-  const {label, product, unit} = tanks[offer.tankIndex];
-  const figures = useFillFigures(tanks);
+const OfferDialog = (props: OfferProps): ReactElement => {
+  const {names, onAnswered, onLater, onBack} = props;
+  const {recorder} = useFarm();
+  const [apart, setApart] = useState(false);
   const [editing, setEditing] = useState(false);
+  const offers = apart || editing ? props.offers.slice(0, 1) : props.offers;
+  const [offer, twin] = offers;
+  const {label, product, unit} = names.tanks[offer.tankIndex];
+  const figures = useFillFigures(names.tanks);
   const form = useForm({
     kg: numberInput({...TYPED_LOAD, nullable: true}, unit),
   });
-  const fills = [offer, ...(twin ? [twin] : [])].sort(
-    (a, b) => a.tankIndex - b.tankIndex,
-  );
-  const seenKg = offer.kg + (twin?.kg ?? 0);
+  const seenKg = sumOf(offers, each => each.kg);
   const kg = form.values.kg === null ? seenKg : form.values.kg;
+  const amount = signedAmount(kg ?? seenKg, unit);
+
+  const record = (parts: LoadPart[]): Promise<unknown> => {
+    const dealt = twin ? dealParts(parts, offer.kg) : [parts];
+    const written = offers.map(({tankIndex, id}, index) =>
+      recorder.recordLoad({tankIndex, offerId: id, parts: dealt[index]}),
+    );
+    onAnswered();
+    return Promise.all(written);
+  };
+  const decline = (verdict: 'notAFill' | 'zeroMoved') => (): unknown => {
+    onAnswered();
+    return Promise.all(
+      offers.map(each =>
+        recorder.declineOffer(each.tankIndex, each.id, verdict),
+      ),
+    );
+  };
   return (
     <LoadForm
       title={`${twin ? 'Both tanks' : label} filled`}
-      twin={twin}
-      cover={!editing && cover}
-      entry={{tankIndex: offer.tankIndex, offerId: offer.id}}
-      unit={unit}
+      names={names}
+      tankIndex={offer.tankIndex}
       kg={kg}
-      onIncomplete={form.check}
+      cover={!editing && props.cover}
       confirmLabel="Confirm"
-      refusal={refusal}
-      onRecorded={onRecorded}
+      refusal={{
+        label: onBack ? 'Go back' : 'Not a fill',
+        onPress: onBack ?? decline('notAFill'),
+      }}
+      onIncomplete={form.check}
+      onRecord={record}
       onClose={onLater}>
-      <OfferAmount
-        kg={kg ?? seenKg}
-        unit={unit}
-        caption={[product?.name, offerHint(offer)].filter(Boolean).join(' · ')}
+      <Box centered maxTextScale={1}>
+        <AppText
+          testID="offer-amount"
+          variant="hero"
+          size={amount.length > ROOMY_LENGTH ? 40 : 48}>
+          {amount}
+        </AppText>
+        <AppText color="secondaryText" centered>
+          {[product?.name, hintOf(offer)].filter(Boolean).join(' · ')}
+        </AppText>
+        <Box row gap={12}>
+          {figures.map(({holds, room, toFinish}, index) => {
+            const fill = offers.find(each => each.tankIndex === index);
+            const words = [
+              fill && twin && offerWords(fill, names.tanks),
+              holds && `Holds ${holds}`,
+              room && `room for ${room}`,
+              toFinish && `${toFinish} to finish`,
+            ];
+            return (
+              fill && (
+                <AppText key={index} variant="caption" centered shrink>
+                  {words.filter(Boolean).join(twin ? '\n' : ' · ')}
+                </AppText>
+              )
+            );
+          })}
+        </Box>
+      </Box>
+      {editing && <TextField label="Amount" autoFocus {...form.field('kg')} />}
+      <Buttons
+        of={[
+          twin
+            ? link('One at a time', () => setApart(true))
+            : !editing && link('Change amount', () => setEditing(true)),
+          link('Later', onLater),
+          offer.unseen &&
+            offer.kind === 'rise' &&
+            link("The scale's zero moved", decline('zeroMoved')),
+        ]}
       />
-      <Row>
-        {fills.map(fill => {
-          const {holds, room, toFinish} = figures[fill.tankIndex];
-          return (
-            <AppText
-              key={fill.tankIndex}
-              variant="caption"
-              maxFontSizeMultiplier={1}
-              centered>
-              {[
-                twin &&
-                  `${tanks[fill.tankIndex].label} ${offerAmount(fill.kg, unit)}`,
-                holds && `Holds ${holds}`,
-                room && `room for ${room}`,
-                toFinish && `${toFinish} to finish`,
-              ]
-                .filter(Boolean)
-                .join(twin ? '\n' : ' · ')}
-            </AppText>
-          );
-        })}
-      </Row>
-      {editing && (
-        <NumberField label="Amount" autoFocus {...form.field('kg')} />
-      )}
-      <Row>
-        {!editing && (
-          <ActionButton
-            kind="link"
-            label={twin ? 'One at a time' : 'Change amount'}
-            onPress={() => {
-              onApart();
-              setEditing(!twin);
-            }}
-          />
-        )}
-        <ActionButton kind="link" label="Later" onPress={onLater} />
-      </Row>
-      {offer.unseen && offer.kind === 'rise' && (
-        <ActionButton
-          kind="link"
-          label="The scale's zero moved"
-          onPress={() => onDecline('zeroMoved')}
-        />
-      )}
     </LoadForm>
   );
 };

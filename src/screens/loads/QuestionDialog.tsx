@@ -1,74 +1,109 @@
 import {useIsFocused} from '@react-navigation/native';
+import {format} from 'date-fns/format';
 import {useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Dialog from '../../components/Dialog';
-import OfferAmount from './OfferAmount';
+import {useFarm} from '../../contexts';
+import type {OfferView} from '../../core/session/view';
+import {useRecording} from '../apply/useRecording';
+import {offerWords, signedAmount} from './loadWords';
 import OfferDialog, {type OfferProps} from './OfferDialog';
-import {offerAmount, questionOf} from './offerWords';
 
-interface Props extends OfferProps {
-  /** The machine's last field, if product can have gone on it. */
-  lastFieldName: string | null;
-  onUnloaded: () => void;
+type Answer = OfferView['likely'];
+
+function questionOf(
+  {kind, kg, at}: OfferView,
+  label: string,
+  lastField?: string,
+): {title: string; caption: string; answers: {[key in Answer]?: string}} {
+  const time = format(at, 'HH:mm');
+  const other = kg > 0 ? {fill: 'It was a fill'} : {applied: 'It was applied'};
+  switch (kind) {
+    case 'fall':
+      return {
+        title: 'Where did this go?',
+        caption: `${label} lost this after ${format(at, 'd MMM')}, ${time}, with no field open.`,
+        answers: {
+          applied: 'On this field',
+          ...(lastField && {lastField: `On ${lastField}`}),
+          unload: 'It was unloaded',
+        },
+      };
+    case 'jump':
+      return {
+        title: `${label} jumped`,
+        caption: `The scale restarted with another weight after ${time}.`,
+        answers: {zeroMoved: 'The zero moved', ...other},
+      };
+    default:
+      return {
+        title: `Somebody on ${label}?`,
+        caption: `The weight ${kg > 0 ? 'rose' : 'fell'} in one step at ${time}.`,
+        answers: {notAFill: `Somebody got ${kg > 0 ? 'on' : 'off'}`, ...other},
+      };
+  }
 }
 
 /** Asks about a change that is likelier something else than a fill. The likeliest answer comes first. */
-const QuestionDialog = ({
-  lastFieldName,
-  onUnloaded,
-  ...props
-}: Props): ReactElement | null => {
-  const {offer, twin, tanks, onDecline, onLater} = props;
+const QuestionDialog = (props: OfferProps): ReactElement | null => {
+  const {offers, names, onLater} = props;
+  const [offer, twin] = offers;
+  const {recorder} = useFarm();
   const focused = useIsFocused();
+  const lastFieldId = useRecording(({view}) => view.lastFieldId);
   const [filled, setFilled] = useState(false);
   if (filled) {
-    const back = {label: 'Go back', onPress: () => setFilled(false)};
-    return <OfferDialog {...props} twin={undefined} refusal={back} />;
+    const back = (): void => setFilled(false);
+    return <OfferDialog {...props} offers={[offer]} onBack={back} />;
   }
-  const {label, unit} = tanks[offer.tankIndex];
+  const {label, unit} = names.tanks[offer.tankIndex];
   const {title, caption, answers} = questionOf(
     offer,
     twin ? 'Both tanks' : label,
-    lastFieldName,
+    names.fieldOf(lastFieldId)?.name,
   );
-  const actions = {fill: () => setFilled(true), unload: onUnloaded};
+  const give = (answer: Answer): unknown => {
+    if (answer === 'fill' || answer === 'unload') {
+      return answer === 'fill' ? setFilled(true) : props.onUnloaded();
+    }
+    props.onAnswered();
+    return Promise.all(
+      offers.map(each =>
+        recorder.declineOffer(each.tankIndex, each.id, answer),
+      ),
+    );
+  };
+  const buttons = (Object.keys(answers) as Answer[])
+    .sort((a, b) => Number(b === offer.likely) - Number(a === offer.likely))
+    .map(answer => (
+      <ActionButton
+        key={answer}
+        label={answers[answer]!}
+        kind={answer === offer.likely ? 'primary' : 'outline'}
+        onPress={() => give(answer)}
+      />
+    ));
   return focused ? (
     <Dialog
       title={title}
       onClose={onLater}
       footer={
         <>
-          {answers.map(([answer, words]) => (
-            <ActionButton
-              key={answer}
-              label={words}
-              kind={answer === offer.likely ? 'primary' : 'outline'}
-              onPress={
-                answer === 'fill' || answer === 'unload'
-                  ? actions[answer]
-                  : () => onDecline(answer)
-              }
-            />
-          ))}
+          {buttons}
           <ActionButton kind="link" label="Later" onPress={onLater} />
         </>
       }>
-      {twin ? (
-        <>
-          <AppText variant="heading" centered>
-            {[offer, twin]
-              .map(
-                ({tankIndex, kg}) =>
-                  `${tanks[tankIndex].label} ${offerAmount(kg, tanks[tankIndex].unit)}`,
-              )
-              .join('\n')}
-          </AppText>
-          <AppText centered>{caption}</AppText>
-        </>
-      ) : (
-        <OfferAmount kg={offer.kg} unit={unit} caption={caption} />
-      )}
+      <AppText
+        testID="offer-amount"
+        variant={twin ? 'heading' : 'hero'}
+        centered
+        maxFontSizeMultiplier={1}>
+        {twin
+          ? offers.map(each => offerWords(each, names.tanks)).join('\n')
+          : signedAmount(offer.kg, unit)}
+      </AppText>
+      <AppText centered>{caption}</AppText>
     </Dialog>
   ) : null;
 };

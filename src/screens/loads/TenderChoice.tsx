@@ -1,33 +1,32 @@
 import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
-import Segmented from '../../components/Segmented';
+import Choice from '../../components/Choice';
 
 interface Props {
   /** The machine is itself a tender. */
   delivery: boolean;
   unloading: boolean;
   viaTender: boolean;
-  onChange: (viaTender: boolean) => void;
+  onPick: (pick: {viaTender: boolean}) => void;
 }
 
 /** Whether a load changes its lot's stock, or only passes between a tender and another machine. */
 const TenderChoice = ({
   delivery,
   unloading,
-  viaTender,
-  onChange,
+  ...choice
 }: Props): ReactElement => {
   const way = unloading ? 'To' : 'From';
   return delivery && unloading ? (
     <AppText variant="caption" centered>
-      What goes into another machine is delivered by itself. Do not record it
-      here.
+      Do not record here what goes into another machine. That is delivered.
     </AppText>
   ) : (
-    <Segmented
+    <Choice
+      bare
       label={`${way} where`}
-      value={viaTender}
-      onChange={onChange}
+      value={choice.viaTender}
+      onChange={viaTender => choice.onPick({viaTender})}
       options={[
         {value: false, label: `${way} stock`},
         {value: true, label: `${way} ${delivery ? 'a machine' : 'the tender'}`},

@@ -1,18 +1,13 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import Chips from '../../components/Chips';
-import NumberField from '../../components/NumberField';
-import Segmented from '../../components/Segmented';
+import TextField from '../../components/TextField';
+import Choice from '../../components/Choice';
 import {useForm} from '../../components/useForm';
+import {useFarm} from '../../contexts';
 import {withCheck} from '../../core/forms';
-import {
-  fitsInStart,
-  outrunsFall,
-  seenUnloadKg,
-  unloadableKg,
-} from '../../core/loads/amounts';
+import {typedLoadLimits} from '../../core/loads/amounts';
 import {TYPED_LOAD} from '../../core/session/entries';
 import {useRecording} from '../apply/useRecording';
-import type {TankNames} from '../session/useSessionNames';
+import type {SessionNames} from '../session/useSessionNames';
 import {weightInput} from '../session/weightInput';
 import LoadForm from './LoadForm';
 
@@ -22,7 +17,7 @@ const YES_OR_NO = [
 ];
 
 interface Props {
-  tanks: TankNames[];
+  names: SessionNames;
   unloading: boolean;
   /** The switch between weighing, typing and unloading. */
   modes: ReactNode;
@@ -30,73 +25,66 @@ interface Props {
 }
 
 /** A typed fill, or an unload. An unload starts from what the scale has seen leave. */
-const TypedLoadDialog = ({
-  tanks,
-  unloading,
-  modes,
-  onClose,
-}: Props): ReactElement => {
-  const weights =
-    useRecording(({view}) =>
-      view.tanks.map(({assignment: {tankIndex, startKg}}) => ({
-        startKg,
-        seenKg: unloading ? seenUnloadKg(view, tankIndex) : 0,
-        mostKg: unloading ? unloadableKg(view, tankIndex) : Infinity,
-      })),
-    ) ?? [];
-  const [chosenIndex, setTankIndex] = useState<number | null>(null);
+const TypedLoadDialog = (props: Props): ReactElement => {
+  const {names, unloading, onClose} = props;
+  const {recorder} = useFarm();
+  const limits = useRecording(({view}) => typedLoadLimits(view)) ?? [];
+  const fallenIndex = limits.findIndex(tank => unloading && tank.seenKg > 0);
+  const [chosenIndex, setTankIndex] = useState<number>();
+  const tankIndex = chosenIndex ?? Math.max(0, fallenIndex);
+  const {label, unit} = names.tanks[tankIndex];
+  const {seenKg, heldKg, fallKg, startKg} = limits[tankIndex] ?? {};
+  const likelyKg = unloading && seenKg > 0 ? seenKg : null;
+  const form = useForm({
+    kg: withCheck(weightInput(TYPED_LOAD, unit, likelyKg), kg =>
+      unloading && kg > heldKg ? `${label} has not held that much.` : null,
+    ),
+  });
+  const amount = form.field('kg');
+  const {kg} = form.values;
   const [inStart, setInStart] = useState(false);
   // Either guess could put the whole amount in the wrong place, so there is none.
   const [alreadyOut, setAlreadyOut] = useState<boolean>();
-  const tankIndex =
-    chosenIndex ??
-    Math.max(
-      0,
-      weights.findIndex(tank => tank.seenKg > 0),
-    );
-  const {label, unit} = tanks[tankIndex];
-  const {startKg = null, seenKg, mostKg} = weights[tankIndex] ?? {};
-  const form = useForm({
-    kg: withCheck(weightInput(TYPED_LOAD, unit, seenKg || null), kg =>
-      kg > mostKg ? `${label} has not held that much.` : null,
-    ),
-  });
-  const {kg} = form.values;
-  const asksStart = !unloading && fitsInStart(kg ?? 0, startKg);
-  const asksOut = unloading && outrunsFall(kg ?? 0, seenKg);
-  const unanswered = asksOut && alreadyOut === undefined;
-  const amount = form.field('kg');
+  const asksStart = !unloading && (kg ?? 0) < startKg;
+  const asksOut = unloading && (kg ?? 0) > fallKg;
   return (
     <LoadForm
+      // A lot picked for one tank must not follow the form to the other, or from a fill to an unload.
+      key={`${tankIndex} ${unloading}`}
       title={unloading ? 'Unload' : 'Load'}
-      entry={{
-        tankIndex,
-        offerId: null,
-        inStartWeight: asksStart && inStart,
-        alreadyOut: asksOut ? alreadyOut : undefined,
-      }}
+      names={names}
+      tankIndex={tankIndex}
       unloading={unloading}
-      unit={unit}
-      kg={unanswered ? undefined : kg}
+      kg={asksOut && alreadyOut === undefined ? undefined : kg}
+      confirmLabel="Record"
+      refusal={{label: 'Cancel', onPress: onClose}}
       onIncomplete={() => {
         if (form.check()) {
           throw new Error('Say whether it is out of the tank yet.');
         }
       }}
-      confirmLabel="Record"
-      refusal={{label: 'Cancel', onPress: onClose}}
-      onRecorded={onClose}
+      onRecord={parts => {
+        onClose();
+        return recorder.recordLoad({
+          tankIndex,
+          offerId: null,
+          parts,
+          inStartWeight: asksStart && inStart,
+          alreadyOut: asksOut ? alreadyOut : undefined,
+        });
+      }}
       onClose={onClose}>
-      {modes}
-      {tanks.length > 1 && (
-        <Segmented
+      {props.modes}
+      {names.tanks.length > 1 && (
+        <Choice
+          bare
           label="Tank"
-          options={tanks.map((tank, value) => ({value, label: tank.label}))}
+          options={names.tanks.map((tank, value) => ({...tank, value}))}
           value={tankIndex}
           onChange={setTankIndex}
         />
       )}
-      <NumberField
+      <TextField
         label="Amount"
         {...amount}
         onChangeText={text => {
@@ -105,22 +93,12 @@ const TypedLoadDialog = ({
           amount.onChangeText(text);
         }}
       />
-      {asksStart && (
-        <Chips
-          label="Is it in the start weight?"
-          across={2}
+      {(asksStart || asksOut) && (
+        <Choice
+          label={`Is it ${asksOut ? 'out of the tank yet' : 'in the start weight'}?`}
           options={YES_OR_NO}
-          value={inStart}
-          onChange={setInStart}
-        />
-      )}
-      {asksOut && (
-        <Chips
-          label="Is it out of the tank yet?"
-          across={2}
-          options={YES_OR_NO}
-          value={alreadyOut}
-          onChange={setAlreadyOut}
+          value={asksOut ? alreadyOut : inStart}
+          onChange={asksOut ? setAlreadyOut : setInStart}
         />
       )}
     </LoadForm>

@@ -11,7 +11,8 @@ interface FillWords {
   room: string | null;
   /** Null with no rate to go by, or no field left. */
   toFinish: string | null;
-  finishWords: string;
+  /** `toFinish` is for both tanks together. */
+  shared: boolean;
 }
 
 /** Each tank's figures for a fill. They go by the live weight, so that they count down with the auger. */
@@ -37,8 +38,7 @@ export function useFillFigures(tanks: TankNames[]): FillWords[] {
       holds: show(kg),
       room: show(capacityKg && capacityKg - (kg ?? 0)),
       toFinish: show(needKg && needKg - suppliedKg),
-      finishWords:
-        tankIndexes.length > 1 ? 'to finish, in all' : 'more to finish',
+      shared: tankIndexes.length > 1,
     };
   });
 }

@@ -1,19 +1,33 @@
 import {useEffect, useState, type ReactElement} from 'react';
+import type {ButtonProps} from '../../components/ActionButton';
+import Buttons from '../../components/Buttons';
+import {useConfirm} from '../../components/ConfirmDialog';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import {useFarm} from '../../contexts';
 import {useRecording} from '../apply/useRecording';
+import WriteFailureBanner from '../apply/WriteFailureBanner';
+import LoadDialogs, {type LoadMode} from '../loads/LoadDialogs';
+import OfferBanner from '../loads/OfferBanner';
 import type {ScreenProps} from '../routes';
-import SummaryPage from './SummaryPage';
+import {DISCARD_QUESTION} from './discardQuestion';
+import SessionSheet from './SessionSheet';
+import SummaryDoubts from './SummaryDoubts';
+import {useCatalog, useSessionNames} from './useSessionNames';
 
 const FinishSummary = ({
   navigation,
 }: ScreenProps<'FinishSummary'>): ReactElement => {
   const {recorder} = useFarm();
-  const view = useRecording(status => status.view);
   // Saving ends the session a moment before this page is left.
-  const [closing, setClosing] = useState<typeof view>(null);
-
+  const open = useRecording(status => status.view);
+  const [closing, setClosing] = useState<typeof open>(null);
+  const view = open ?? closing;
+  const catalog = useCatalog();
+  const productIds = view?.tanks.map(tank => tank.assignment.productId);
+  const names = useSessionNames(view?.session, productIds);
+  const confirm = useConfirm();
+  const [mode, setMode] = useState<LoadMode | null>(null);
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
@@ -23,11 +37,9 @@ const FinishSummary = ({
       }),
     [navigation, recorder],
   );
-
-  const shown = view ?? closing;
-  if (!shown) {
+  if (!view || !names) {
     return (
-      <Page onBack={navigation.goBack}>
+      <Page onBack={navigation.goBack} pending={view ? catalog : undefined}>
         <EmptyState
           icon="cellphone-link"
           title="This field is no longer open on this phone"
@@ -35,26 +47,59 @@ const FinishSummary = ({
       </Page>
     );
   }
-  const save = async (change?: 'field' | 'product'): Promise<void> => {
-    setClosing(shown);
-    const id = await recorder.save();
-    if (change) {
-      navigation.replace('SessionSetup', {after: {sessionId: id, change}});
-    } else {
-      navigation.replace('SessionDetail', {id});
-    }
-  };
+  const tanks = view.tanks.map(({assignment, end}) => ({
+    ...assignment,
+    endKg: end?.kg ?? null,
+  }));
+  const records = {session: view.session, loads: view.loads, tanks};
+  const saving = (
+    label: string,
+    change?: 'field' | 'product',
+  ): ButtonProps => ({
+    label,
+    kind: change ? 'outline' : 'primary',
+    disabled: view.saveBlock !== null,
+    onPress: async () => {
+      setClosing(view);
+      const id = await recorder.save();
+      return change
+        ? navigation.replace('SessionSetup', {after: {sessionId: id, change}})
+        : navigation.replace('SessionDetail', {id});
+    },
+  });
+  const load = (): void => setMode(view.scaleLive ? 'weigh' : 'type');
   const discard = async (): Promise<void> => {
-    setClosing(shown);
+    setClosing(view);
     navigation.replace('SessionDetail', {id: await recorder.discard()});
   };
   return (
-    <SummaryPage
-      view={shown}
+    <Page
+      title={names.fieldName}
+      subtitle={names.equipmentName}
       onBack={navigation.goBack}
-      onSave={save}
-      onDiscard={discard}
-    />
+      footer={<Buttons of={[saving('Next field', 'field'), saving('Save')]} />}>
+      <WriteFailureBanner />
+      <OfferBanner tanks={names.tanks} onPress={() => setMode('weigh')} />
+      <SummaryDoubts
+        records={records}
+        names={names}
+        view={view}
+        onUnload={() => setMode('unload')}
+      />
+      <SessionSheet records={records} names={names} editable />
+      <Buttons
+        of={[
+          {label: 'Fill or unload', kind: 'outline', onPress: load},
+          saving('Change product', 'product'),
+          {
+            label: 'Discard',
+            kind: 'dangerOutline',
+            onPress: () => confirm({...DISCARD_QUESTION, onConfirm: discard}),
+          },
+        ]}
+      />
+      <LoadDialogs names={names} mode={mode} onMode={setMode} />
+    </Page>
   );
 };
 

@@ -2,42 +2,37 @@ import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import {useSettings} from '../../contexts';
-import type {MeasuredValues} from '../../core/records/types';
 import {tankTotal, withAddedKg} from '../../core/session/totals';
 import {formatWeight} from '../../core/units';
 import SumLine from './SumLine';
-import type {SessionNames} from './useSessionNames';
+import type {NamedSession} from './useSessionNames';
 
 /** A corrected session as it was first saved. */
-const MeasuredCard = ({
-  measured,
-  names,
-}: {
-  measured: MeasuredValues;
-  names: SessionNames;
-}): ReactElement => {
+const MeasuredCard = ({records, names}: NamedSession): ReactElement | null => {
+  const {measured} = records.session;
   const units = useSettings();
   return (
-    <Card testID="measured">
-      <AppText variant="heading">
-        As first saved: {names.fieldNameOf(measured.fieldId)}
-      </AppText>
-      {withAddedKg(measured.tanks, measured.loads).map(tank => {
-        const product = names.productOf(tank.productId);
-        const show = (kg: number | null): string =>
-          kg === null ? 'none' : formatWeight(kg, units, product).number;
-        return (
-          <SumLine
-            key={tank.tankIndex}
-            label={`${names.tanks[tank.tankIndex]?.label} · ${product?.name}`}
-            detail={`Start ${show(tank.startKg)} + fills ${show(tank.addedKg)} − end ${show(tank.endKg)} · ${names.lotNameOf(tank.lotId)}`}
-            amount={
-              formatWeight(tankTotal(tank).appliedKg, units, product).text
-            }
-          />
-        );
-      })}
-    </Card>
+    measured && (
+      <Card testID="measured">
+        <AppText variant="heading">
+          As first saved: {names.fieldNameOf(measured.fieldId)}
+        </AppText>
+        {withAddedKg(measured.tanks, measured.loads).map((tank, index) => {
+          const product = names.productOf(tank.productId);
+          const show = (kg: number | null): string =>
+            kg === null ? 'none' : formatWeight(kg, units, product).number;
+          const sum = `Start ${show(tank.startKg)} + fills ${show(tank.addedKg)} − end ${show(tank.endKg)}`;
+          return (
+            <SumLine
+              key={index}
+              label={`${names.tanks[index]?.label} · ${product?.name}`}
+              details={[sum, names.lotNameOf(tank.lotId)]}
+              amount={names.weightOf(tankTotal(tank).appliedKg, tank.productId)}
+            />
+          );
+        })}
+      </Card>
+    )
   );
 };
 

@@ -1,63 +1,51 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import Banner from '../../components/Banner';
+import Choice from '../../components/Choice';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import Picker from '../../components/Picker';
-import {useFarm, useSettings} from '../../contexts';
-import type {Parts} from '../../core/session/split';
+import {useFarm} from '../../contexts';
+import type {Side} from '../../core/session/boundaries';
+import {areParts, type Parts} from '../../core/session/split';
 import {appliedKgOf, ownAreaHa} from '../../core/session/totals';
 import {saveJoin} from '../../database/splits';
-import type {ScreenProps} from '../routes';
-import {amountWords} from './amountWords';
-import type {SessionNames} from './useSessionNames';
+import {useNeighbours} from './reads';
+import type {SavedProps} from './withSavedSession';
 
-interface Props {
-  parts: Parts;
-  /** Which of them is not the one on the page. */
-  other: 0 | 1;
-  names: SessionNames;
-}
-
-/** Names the other part of a split session, and offers to make one of them again. */
-const PartBanner = ({parts, other, names}: Props): ReactElement => {
-  const navigation =
-    useNavigation<ScreenProps<'SessionDetail'>['navigation']>();
+/** Names the part that was split off on one side, if there is one, and offers to make one session of them again. */
+const PartBanner = (props: SavedProps & {side: Side}): ReactElement | null => {
+  const {records, names, navigation, side} = props;
   const {database} = useFarm();
-  const units = useSettings();
   const [fieldId, setFieldId] = useState<string | null>(null);
-  const {session, tanks} = parts[other];
-  const amounts = amountWords(
-    {appliedKg: appliedKgOf(parts[other]), areaHa: ownAreaHa(session)},
-    tanks.map(tank => names.productOf(tank.productId)),
-    units,
-  );
+  const [other] = useNeighbours(records)[side];
+  const parts: Parts = side === 'before' ? [other, records] : [records, other];
+  if (!other || !areParts(...parts)) {
+    return null;
+  }
+  const {session, tanks} = other;
   const fieldIds = [...new Set(parts.map(part => part.session.fieldId))];
+  const show = (id: string): void => navigation.setParams({id});
   return (
     <>
       <Banner
         icon="land-fields"
         title={`Split with ${names.fieldNameOf(session.fieldId)}`}
-        message={`The ${other ? 'later' : 'earlier'} part has ${amounts}.`}
+        message={`The ${side === 'after' ? 'later' : 'earlier'} part has ${names.amountsOf(tanks, appliedKgOf(other), ownAreaHa(session))}.`}
         actions={[
-          {
-            label: 'Open it',
-            onPress: () => navigation.setParams({id: session.id}),
-          },
+          {label: 'Open it', onPress: () => show(session.id)},
           {label: 'Undo split', onPress: () => setFieldId(fieldIds[0])},
         ]}
       />
-      {fieldId && (
+      {fieldId !== null && (
         <ConfirmDialog
           title="Make them one session?"
-          message="Their amounts, fills and areas are added up, on this field:"
+          message="Their amounts, fills and areas are added up."
           confirmLabel="Join"
           onCancel={() => setFieldId(null)}
           onConfirm={async () => {
-            const id = await saveJoin(database, parts, fieldId);
+            show(await saveJoin(database, parts, fieldId));
             setFieldId(null);
-            navigation.setParams({id});
           }}>
-          <Picker
+          <Choice
+            kind="chips"
             label="Field"
             options={fieldIds.map(value => ({
               value,

@@ -1,4 +1,4 @@
-import {Fragment, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import {useSettings} from '../../contexts';
@@ -6,77 +6,52 @@ import {percentOff, type ProductTotal} from '../../core/session/totals';
 import {
   areaUnitOf,
   formatIn,
-  formatRate,
   formatTyped,
-  formatWeight,
   rateUnitOf,
   seedsPer,
 } from '../../core/units';
-import type {SessionNames} from './useSessionNames';
+import type {NamedSession} from './useSessionNames';
 
-interface Props {
-  products: ProductTotal[];
-  names: SessionNames;
-  delivery: boolean;
-}
+type Props = NamedSession & {total: ProductTotal};
 
-/** Each product's amount, and its rate against its target. A tender has no rate. */
-const ProductTiles = ({products, names, delivery}: Props): ReactElement => {
+/** A product's amount, and its rate against its target. A tender has no rate. */
+const ProductTiles = ({records, names, total}: Props): ReactElement => {
+  const {productId, rateKgPerHa, targetRateKgPerHa, seedsPerKg} = total;
+  const {delivery} = records.session;
   const units = useSettings();
-  const verb = delivery ? 'delivered' : 'applied';
+  const product = names.productOf(productId);
+  const rateUnit = rateUnitOf(units, product);
+  const seedsUnit = seedsPerKg && seedsPer(areaUnitOf(units), seedsPerKg);
+  const hasRate = !delivery && !isNaN(rateKgPerHa);
+  const against = (targetKgPerHa: number): string => {
+    const percent = percentOff(rateKgPerHa, targetKgPerHa);
+    const sign = percent < 0 ? '−' : percent > 0 ? '+' : '±';
+    return `Target ${(seedsPerKg ? formatIn : formatTyped)(targetKgPerHa, rateUnit).number} (${sign}${Math.abs(percent)}%)`;
+  };
   return (
     <>
-      {products.map(
-        ({
-          productId,
-          appliedKg,
-          rateKgPerHa,
-          targetRateKgPerHa,
-          seedsPerKg,
-        }) => {
-          const product = names.productOf(productId);
-          const against = (targetKgPerHa: number): string => {
-            const percent = percentOff(rateKgPerHa, targetKgPerHa);
-            const sign = percent < 0 ? '−' : percent > 0 ? '+' : '±';
-            return `Target ${(seedsPerKg ? formatIn : formatTyped)(targetKgPerHa, rateUnitOf(units, product)).number} (${sign}${Math.abs(percent)}%)`;
-          };
-          return (
-            <Fragment key={productId}>
-              <Row>
-                <StatTile
-                  testID="applied"
-                  icon="weight"
-                  value={formatWeight(appliedKg, units, product).text}
-                  label={`${product?.name} ${verb}`}
-                />
-                {!delivery && !isNaN(rateKgPerHa) && (
-                  <StatTile
-                    testID="rate"
-                    icon="target"
-                    value={formatRate(rateKgPerHa, units, product).text}
-                    label={
-                      targetRateKgPerHa === null
-                        ? 'No target'
-                        : against(targetRateKgPerHa)
-                    }
-                  />
-                )}
-              </Row>
-              {!delivery && !!seedsPerKg && !isNaN(rateKgPerHa) && (
-                <StatTile
-                  icon="seed"
-                  value={
-                    formatIn(
-                      rateKgPerHa,
-                      seedsPer(areaUnitOf(units), seedsPerKg),
-                    ).text
-                  }
-                  label={`${product?.name} population`}
-                />
-              )}
-            </Fragment>
-          );
-        },
+      <Row>
+        <StatTile
+          testID="applied"
+          icon="weight"
+          value={names.weightOf(total.appliedKg, productId)}
+          label={`${product?.name} ${delivery ? 'delivered' : 'applied'}`}
+        />
+        {hasRate && (
+          <StatTile
+            testID="rate"
+            icon="target"
+            value={formatIn(rateKgPerHa, rateUnit).text}
+            label={targetRateKgPerHa ? against(targetRateKgPerHa) : 'No target'}
+          />
+        )}
+      </Row>
+      {hasRate && !!seedsUnit && (
+        <StatTile
+          icon="seed"
+          value={formatIn(rateKgPerHa, seedsUnit).text}
+          label={`${product?.name} population`}
+        />
       )}
     </>
   );

@@ -1,54 +1,41 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import type {IconName} from '../../components/glyphs';
 import Icon from '../../components/Icon';
-import {TARGET, useColors} from '../../components/theme';
+import {TARGET} from '../../components/theme';
 import Touchable from '../../components/Touchable';
 
 interface Props {
   label: string;
-  detail?: string;
-  /** What hindsight did to the amount. */
-  note?: string;
-  amount: string;
-  strong?: boolean;
-  /** What a tap on the line does; `label` is read out. */
-  action?: {icon: IconName; label: string; onPress: () => void};
+  amount?: string;
+  details?: (string | false | undefined)[];
+  variant?: 'body' | 'strong' | 'heading';
+  /** What `onPress` does, to be read out. */
+  action?: string;
+  icon?: IconName;
+  onPress?: false | (() => void);
 }
 
-const SumLine = ({
-  label,
-  detail,
-  note,
-  amount,
-  strong,
-  action,
-}: Props): ReactElement => {
-  const {primary} = useColors();
-  const variant = strong ? 'strong' : 'body';
+const SumLine = (props: Props): ReactElement => {
+  const {label, amount, details = [], variant, action, onPress} = props;
   const line = (
-    <View
-      style={[styles.line, action && styles.target, !!note && styles.noted]}>
-      <View style={styles.words}>
-        <View style={styles.label}>
-          <AppText variant={variant} style={styles.shrink}>
-            {label}
+    <Box row gap={8} style={onPress && styles.target}>
+      <Box fill style={styles.words}>
+        <AppText variant={variant}>{label}</AppText>
+        {details.filter(Boolean).map((detail, index) => (
+          <AppText key={index} variant="caption">
+            {detail}
           </AppText>
-          {action && <Icon name={action.icon} size={18} color={primary} />}
-        </View>
-        {!!detail && <AppText variant="caption">{detail}</AppText>}
-        {!!note && <AppText variant="caption">{note}</AppText>}
-      </View>
-      <AppText variant={variant} style={styles.amount}>
-        {amount}
-      </AppText>
-    </View>
+        ))}
+      </Box>
+      {onPress && <Icon name={props.icon ?? 'pencil'} size={18} />}
+      <AppText variant={variant}>{amount}</AppText>
+    </Box>
   );
-  return action ? (
-    <Touchable
-      aria-label={`${action.label}, ${amount}`}
-      onPress={action.onPress}>
+  return onPress ? (
+    <Touchable aria-label={`${action}, ${amount ?? label}`} onPress={onPress}>
       {line}
     </Touchable>
   ) : (
@@ -57,18 +44,8 @@ const SumLine = ({
 };
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingVertical: 3,
-  },
   target: {minHeight: TARGET},
-  noted: {paddingVertical: 8},
-  words: {flex: 1},
-  label: {flexDirection: 'row', alignItems: 'center', gap: 6},
-  shrink: {flexShrink: 1},
-  amount: {fontVariant: ['tabular-nums']},
+  words: {paddingVertical: 4},
 });
 
 export default SumLine;

@@ -1,58 +1,70 @@
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {format} from 'date-fns/format';
+import {useState, type ReactElement} from 'react';
 import Banner from '../../components/Banner';
 import {useFarm} from '../../contexts';
 import {ageWords} from '../../core/live/link';
 import type {SessionView, TankView} from '../../core/session/view';
 import {formatIn} from '../../core/units';
-import type {TankNames} from './useSessionNames';
+import type {NamedSession} from './useSessionNames';
+import WeightDialog from './WeightDialog';
 
-interface Props {
+interface Props extends NamedSession {
   view: SessionView;
-  names: TankNames[];
-  onTypeEnds: (tankIndexes: number[]) => void;
   onUnload: () => void;
 }
 
-const indexOf = (tank: TankView): number => tank.assignment.tankIndex;
-
 /** What stands between the summary and a total that can be trusted. */
-const SummaryDoubts = ({
-  view: {tanks, scaleLive},
-  names,
-  onTypeEnds,
-  onUnload,
-}: Props): ReactElement => {
+const SummaryDoubts = ({view, onUnload, ...named}: Props): ReactElement => {
+  const {records, names} = named;
+  const {tanks, scaleLive, move} = view;
+  const navigation = useNavigation();
   const {recorder} = useFarm();
   /** "Left 300 kg, Right 280 kg", leaving out the tanks that have no such weight. */
   const amounts = (kgOf: (tank: TankView) => number | false): string =>
-    tanks
-      .flatMap(tank => {
-        const [kg, {label, unit}] = [kgOf(tank), names[indexOf(tank)]];
+    names.tanks
+      .flatMap(({label, unit}, index) => {
+        const kg = kgOf(tanks[index]);
         return kg === false ? [] : `${label} ${formatIn(kg, unit).text}`;
       })
       .join(', ');
-  const unsettled = tanks.filter(({end}) => !end || end.source === 'estimate');
   const estimates = amounts(({end}) => end?.source === 'estimate' && end.kg);
+  const unseen = amounts(tank => tank.unseenKg > 0 && tank.unseenKg);
+  const awaited = amounts(tank => tank.toUnloadKg > 0 && tank.toUnloadKg);
+  const fallen = amounts(tank => tank.fallenKg > 0 && tank.fallenKg);
   const age = ageWords(Math.max(...tanks.map(({end}) => end?.ageS ?? 0)));
-  const unseen = amounts(({unseenKg}) => unseenKg > 0 && unseenKg);
-  const awaited = amounts(
-    ({toUnloadKg}) => scaleLive && toUnloadKg > 0 && toUnloadKg,
+  const unsettled = tanks.flatMap(({end}, index) =>
+    !end || end.source === 'estimate' ? index : [],
   );
-  const fallen = amounts(({fallenKg}) => fallenKg > 0 && fallenKg);
-
-  const typing = {
-    label: 'Type it',
-    onPress: () => onTypeEnds(unsettled.map(indexOf)),
-  };
+  const [typed, setTyped] = useState<number[] | null>(null);
+  const typing = {label: 'Type it', onPress: () => setTyped(unsettled)};
   const accepting = {
     label: 'Use estimate',
     onPress: () =>
-      Promise.all(
-        unsettled.map(tank => recorder.acceptEstimate(indexOf(tank))),
-      ),
+      Promise.all(unsettled.map(index => recorder.acceptEstimate(index))),
   };
+  const [before, after] = (move?.parts ?? []).map(({appliedKg, areaHa}) =>
+    names.amountsOf(records.tanks, appliedKg, areaHa),
+  );
+  const split = (): void =>
+    navigation.navigate('SessionSetup', {splitting: true});
   return (
     <>
+      {move && (
+        <Banner
+          tone="warning"
+          icon="map-marker"
+          title="This looks like two fields"
+          message={
+            before &&
+            `${names.fieldName}, until ${format(move.at, 'HH:mm')}: ${before}\nAfter that: ${after}`
+          }
+          actions={[
+            {label: 'It is one field', onPress: () => recorder.stayInField()},
+            {label: 'Split', onPress: split},
+          ]}
+        />
+      )}
       {unsettled.length > 0 && (
         <Banner
           tone="warning"
@@ -73,7 +85,7 @@ const SummaryDoubts = ({
           message={`${unseen}. If it never went in, take it back below.`}
         />
       )}
-      {!!awaited && (
+      {!!awaited && scaleLive && (
         <Banner
           icon="tray-arrow-up"
           title="Still to come out"
@@ -87,6 +99,14 @@ const SummaryDoubts = ({
           title="Weight has left since Finish"
           message={`${fallen}, not in this total. If it went on the field, go back and finish again.`}
           actions={[{label: 'It was unloaded', onPress: onUnload}]}
+        />
+      )}
+      {typed && (
+        <WeightDialog
+          {...named}
+          kind="end"
+          tankIndexes={typed}
+          onClose={() => setTyped(null)}
         />
       )}
     </>

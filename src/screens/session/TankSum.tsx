@@ -1,112 +1,140 @@
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
+import {useState, type ReactElement} from 'react';
+import {Divider} from 'react-native-paper';
+import Buttons from '../../components/Buttons';
 import Card from '../../components/Card';
-import type {IconName} from '../../components/glyphs';
-import {useColors} from '../../components/theme';
-import type {Draft, LoadEvent, TankAssignment} from '../../core/records/types';
+import {useConfirm} from '../../components/ConfirmDialog';
+import {useFarm, useStored} from '../../contexts';
+import type {Load} from '../../core/loads/draws';
 import {noteWords} from '../../core/session/noteWords';
+import {isOpen} from '../../core/session/records';
 import {roundedSum} from '../../core/session/roundedSum';
 import {formatIn, fromUnit} from '../../core/units';
+import {readOverruling} from '../../database/loadSources';
+import {TRACED_TABLES} from '../../database/lotTrace';
+import StockDialog, {type StockEdit} from './StockDialog';
 import SumLine from './SumLine';
-import type {SummaryEdit} from './SummaryEditDialog';
-import type {SessionNames} from './useSessionNames';
+import type {NamedSession} from './useSessionNames';
+import WeightDialog from './WeightDialog';
+import WeightPlot from './WeightPlot';
 
-interface Props {
-  tank: Draft<TankAssignment>;
-  /** All of the session's. */
-  tanks: Draft<TankAssignment>[];
-  loads: Draft<LoadEvent>[];
-  names: SessionNames;
-  delivery: boolean;
-  onEdit?: (edit: SummaryEdit) => void;
-  children?: ReactNode;
-}
+const TAKING_BACK = {
+  fill: 'If the scale saw it, it is offered again, for another amount or lot.',
+  unload: 'That weight then counts as applied.',
+};
+
+type Props = NamedSession & {tankIndex: number; editable: boolean};
 
 /** One tank's amount as a sum whose figures add up as they are shown. */
-const TankSum = ({
-  tank,
-  tanks,
-  loads,
-  names,
-  delivery,
-  onEdit,
-  children,
-}: Props): ReactElement => {
-  const {outline} = useColors();
-  const {tankIndex, startKg, endKg, notes} = tank;
+const TankSum = (props: Props): ReactElement => {
+  const {records, names, tankIndex, editable} = props;
+  const {session, tanks, loads} = records;
+  const tank = tanks[tankIndex];
   const {label, product, unit} = names.tanks[tankIndex];
+  const open = isOpen(session);
   const own = loads.filter(load => load.tankIndex === tankIndex);
   const stepKg = fromUnit(unit.symbol === 'bu' ? 0.1 : 1, unit);
   const sum = roundedSum(tank, tanks, loads, stepKg);
   const show = (kg: number): string => formatIn(kg, unit).text;
   const noted = (on: string, kg: number | null): string | undefined =>
-    noteWords(notes, on, kg ?? 0, show);
-  const action = (
-    icon: IconName,
-    words: string,
-    edit: SummaryEdit,
-  ): {icon: IconName; label: string; onPress: () => void} | undefined =>
-    onEdit && {icon, label: words, onPress: () => onEdit(edit)};
+    noteWords(tank.notes, on, kg ?? 0, show);
+  const {recorder} = useFarm();
+  const confirm = useConfirm();
+  const [weight, setWeight] = useState<'start' | 'end' | null>(null);
+  const [stock, setStock] = useState<StockEdit | null>(null);
+
+  const sourceOf = ({lotId, viaTender}: Load): string =>
+    names.lotNameOf(lotId) +
+    (viaTender ? ` · ${session.delivery ? 'from a machine' : 'tender'}` : '');
+  const traced = useStored(['traced', tank.id], TRACED_TABLES, database =>
+    readOverruling(database, tank),
+  ).data?.map(
+    load =>
+      `${show(Math.abs(load.addedKg))} ${load.addedKg < 0 ? 'went to' : 'came from'} ${sourceOf(load)}`,
+  );
+  const overruled = !!traced?.length;
+
+  const weightLine = (kind: 'start' | 'end'): ReactElement => (
+    <SumLine
+      label={kind === 'start' ? 'Start' : '− End'}
+      details={[noted(kind, tank[`${kind}Kg`])]}
+      amount={tank[`${kind}Kg`] === null ? 'Not known' : show(sum[`${kind}Kg`])}
+      action={`Change ${label} ${kind} weight`}
+      onPress={editable && (() => setWeight(kind))}
+    />
+  );
   return (
-    <Card testID={`tank-sum-${tankIndex}`} style={styles.card}>
-      <AppText variant="heading">
-        {label} · {product?.name}
-      </AppText>
+    <Card testID={`tank-sum-${tankIndex}`} gap={0}>
       <SumLine
-        label="Start"
-        note={noted('start', startKg)}
-        amount={startKg === null ? 'Not known' : show(sum.startKg)}
-        action={action('pencil', `Change ${label} start weight`, {
-          kind: 'start',
-          tankIndex,
-        })}
+        variant="heading"
+        label={`${label} · ${product?.name}`}
+        details={[unit.note]}
+        action={`Change ${label} product`}
+        onPress={editable && !open && (() => setStock({kind: 'product'}))}
       />
+      {weightLine('start')}
       {own.length === 0 && <SumLine label="+ Fills" amount={show(0)} />}
-      {own.map((load, index) => (
-        <SumLine
-          key={load.id}
-          label={load.addedKg < 0 ? '− Unload' : '+ Fill'}
-          detail={
-            names.lotNameOf(load.lotId) +
-            (load.viaTender
-              ? ` · ${delivery ? 'from a machine' : 'tender'}`
-              : '')
-          }
-          note={noted(load.id, load.addedKg)}
-          amount={show(Math.abs(sum.loadsKg[index]))}
-          action={action(
-            'undo',
-            `Take back ${label} ${load.addedKg < 0 ? 'unload' : 'fill'}`,
-            {kind: 'load', load},
-          )}
+      {own.map((load, index) => {
+        const kind = load.addedKg < 0 ? 'unload' : 'fill';
+        const amount = show(Math.abs(sum.loadsKg[index]));
+        const takeBack = (): void =>
+          confirm({
+            title: `Take back this ${kind} of ${amount}?`,
+            message: TAKING_BACK[kind],
+            confirmLabel: 'Take back',
+            onConfirm: () => recorder.removeLoad(load.id),
+          });
+        return (
+          <SumLine
+            key={load.id}
+            label={kind === 'fill' ? '+ Fill' : '− Unload'}
+            details={[
+              `${overruled ? 'Recorded as ' : ''}${sourceOf(load)}`,
+              noted(load.id, load.addedKg),
+            ]}
+            amount={amount}
+            icon={open ? 'undo' : 'pencil'}
+            action={`${open ? 'Take back' : 'Change'} ${label} ${kind}`}
+            onPress={
+              editable && (open ? takeBack : () => setStock({kind, load}))
+            }
+          />
+        );
+      })}
+      {weightLine('end')}
+      <Divider bold />
+      <SumLine
+        variant="strong"
+        label={session.delivery ? 'Delivered' : 'Applied'}
+        details={[!session.delivery && noted('applied', 0)]}
+        amount={tank.endKg === null ? 'Not known' : show(sum.appliedKg)}
+      />
+      {overruled && (
+        <SumLine label="As counted in Inventory" details={traced} />
+      )}
+      {editable && !open && (
+        <Buttons
+          of={(['fill', 'unload'] as const).map(kind => ({
+            kind: 'link',
+            label: `Add ${kind}`,
+            accessibilityLabel: `Add ${label} ${kind}`,
+            onPress: () => setStock({kind}),
+          }))}
         />
-      ))}
-      <SumLine
-        label="− End"
-        note={noted('end', endKg)}
-        amount={endKg === null ? 'Not known' : show(sum.endKg)}
-        action={action('pencil', `Change ${label} end weight`, {
-          kind: 'end',
-          tankIndexes: [tankIndex],
-        })}
-      />
-      <View style={[styles.rule, {backgroundColor: outline}]} />
-      <SumLine
-        strong
-        note={delivery ? undefined : noted('applied', 0)}
-        label={delivery ? 'Delivered' : 'Applied'}
-        amount={endKg === null ? 'Not known' : show(sum.appliedKg)}
-      />
-      {!!unit.note && <AppText variant="caption">{unit.note}</AppText>}
-      {children}
+      )}
+      {!open && <WeightPlot {...props} />}
+      {weight && (
+        <WeightDialog
+          {...props}
+          kind={weight}
+          tankIndexes={[tankIndex]}
+          onClose={() => setWeight(null)}
+        />
+      )}
+      {stock && (
+        <StockDialog {...props} {...stock} onClose={() => setStock(null)} />
+      )}
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  card: {gap: 0},
-  rule: {height: 1, marginVertical: 4},
-});
 
 export default TankSum;

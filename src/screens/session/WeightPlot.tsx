@@ -3,146 +3,118 @@ import {isSameDay} from 'date-fns/isSameDay';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Icon from '../../components/Icon';
 import {useColors} from '../../components/theme';
+import {useStored} from '../../contexts';
+import {plotColumns} from '../../core/session/plot';
 import type {SessionRecords} from '../../core/session/records';
-import {plotColumns, type PlotSample} from '../../core/session/plot';
-import {formatIn, type Unit} from '../../core/units';
+import {formatIn} from '../../core/units';
+import {readPlotSamples} from '../../database/sessions';
+import type {NamedSession} from './useSessionNames';
 
 const COLUMNS = 72;
 const HEIGHT = 96;
 const MARK_SIZE = 16;
 
-interface Props {
-  records: SessionRecords;
-  samples: PlotSample[];
+interface Props extends NamedSession {
   tankIndex: number;
-  unit: Unit;
   /** Drawn as a line. */
   cutAt?: number;
 }
 
-/** The pattern for a time within a session. */
-export const clockOf = ({
-  startedAt,
-  finishedAt,
-}: SessionRecords['session']): string =>
-  isSameDay(startedAt, finishedAt ?? startedAt) ? 'HH:mm' : 'd MMM, HH:mm';
+/** A time within a saved session, with its day if the session has several. */
+export const timeIn = ({session}: SessionRecords, at: number): string =>
+  isSameDay(session.startedAt, session.finishedAt!)
+    ? format(at, 'HH:mm')
+    : format(at, 'd MMM, HH:mm');
 
-/** A tank's weight over time. A step up with no arrow over it is a fill that was not recorded. */
-const WeightPlot = ({
-  records,
-  samples,
-  tankIndex,
-  unit,
-  cutAt,
-}: Props): ReactElement | null => {
-  const colors = useColors();
-  const columns = plotColumns(records, samples, tankIndex, COLUMNS);
-  const topKg = Math.max(...columns.map(column => column.kg ?? 0));
+/** A tank's weight over a saved session. A step up with no arrow over it is a fill that was not recorded. */
+const WeightPlot = (props: Props): ReactElement | null => {
+  const {records, names, tankIndex, cutAt} = props;
+  const {id, startedAt, finishedAt} = records.session;
+  const {unit} = names.tanks[tankIndex];
+  const {surface, trough, outline, primary, text} = useColors();
+  const samples = useStored(
+    ['samples', id, startedAt, finishedAt],
+    ['samples'],
+    database => readPlotSamples(database, records.session),
+  ).data;
+  const columns = plotColumns(records, samples ?? [], tankIndex, COLUMNS);
+  const weightsKg = columns.flatMap(column => column.kg ?? []);
+  const topKg = Math.max(...weightsKg);
   if (topKg <= 0) {
     return null;
   }
-  const {startedAt, finishedAt} = records.session;
-  const clock = clockOf(records.session);
   // A road shows as a flat stretch only once the weight that stayed is left out.
-  const lowKg =
-    cutAt === undefined
-      ? 0
-      : Math.min(...columns.map(column => column.kg ?? topKg));
+  const lowKg = cutAt ? Math.min(...weightsKg) : 0;
   const baseKg = Math.max(0, lowKg - 0.1 * (topKg - lowKg) - 1);
-  const top = formatIn(topKg, unit).text;
+  const heightOf = (kg: number): number =>
+    (HEIGHT * Math.max(0, kg - baseKg)) / (topKg - baseKg);
+  const cutShare = cutAt && (cutAt - startedAt) / (finishedAt! - startedAt);
+  const range = `${formatIn(baseKg, unit).number} to ${formatIn(topKg, unit).text}`;
   return (
     <View
       testID="weight-plot"
       accessible
       role="img"
-      aria-label={`Weight over time, up to ${top}`}
-      style={styles.plot}>
-      <View style={styles.legend}>
-        <AppText variant="caption" style={styles.top}>
-          {formatIn(baseKg, unit).number} to {top}
-        </AppText>
-        <Icon name="arrow-down-bold" size={MARK_SIZE} color={colors.text} />
-        <AppText variant="caption">Fill</AppText>
-        <View style={[styles.swatch, {backgroundColor: colors.outline}]} />
-        <AppText variant="caption">Paused</AppText>
-      </View>
-      <View style={[styles.columns, {backgroundColor: colors.surface}]}>
-        {columns.map(({kg, paused}, index) => (
+      aria-label={`Weight over time, ${range}`}>
+      <Box row wrap spread>
+        <AppText variant="caption">{range}</AppText>
+        <AppText variant="caption">Arrow: fill · Grey: paused</AppText>
+      </Box>
+      <View style={[styles.columns, {backgroundColor: surface}]}>
+        {columns.map(({kg, paused, loadedKg}, index) => (
           <View
             key={index}
-            style={[styles.column, paused && {backgroundColor: colors.trough}]}>
-            <View
-              style={{
-                height:
-                  (HEIGHT * Math.max(0, (kg ?? 0) - baseKg)) / (topKg - baseKg),
-                backgroundColor: paused ? colors.outline : colors.primary,
-              }}
-            />
-          </View>
-        ))}
-        {columns.map(
-          ({loadedKg}, index) =>
-            loadedKg !== 0 && (
+            style={[
+              styles.column,
+              paused && {backgroundColor: trough},
+              {
+                borderBottomWidth: heightOf(kg ?? 0),
+                borderBottomColor: paused ? outline : primary,
+              },
+            ]}>
+            {loadedKg !== 0 && (
               <Icon
-                key={index}
                 name={loadedKg > 0 ? 'arrow-down-bold' : 'arrow-up-bold'}
                 size={MARK_SIZE}
-                color={colors.text}
-                style={[
-                  styles.mark,
-                  {left: `${(100 * (index + 0.5)) / COLUMNS}%`},
-                ]}
+                color="text"
+                style={styles.mark}
               />
-            ),
-        )}
-        {cutAt !== undefined && (
+            )}
+          </View>
+        ))}
+        {!!cutShare && (
           <View
             style={[
               styles.cut,
-              {
-                left: `${(100 * (cutAt - startedAt)) / (finishedAt! - startedAt)}%`,
-                backgroundColor: colors.text,
-                borderColor: colors.surface,
-              },
+              {left: `${100 * cutShare}%`},
+              {backgroundColor: text, borderColor: surface},
             ]}
           />
         )}
       </View>
-      <View style={styles.times}>
-        <AppText variant="caption">{format(startedAt, clock)}</AppText>
-        <AppText variant="caption">
-          {finishedAt === null ? '' : format(finishedAt, clock)}
-        </AppText>
-      </View>
+      <Box row wrap spread>
+        <AppText variant="caption">{timeIn(records, startedAt)}</AppText>
+        <AppText variant="caption">{timeIn(records, finishedAt!)}</AppText>
+      </Box>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  plot: {marginTop: 10, gap: 2},
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 4,
-  },
-  top: {flexGrow: 1},
-  swatch: {width: 12, height: 12, marginLeft: 8},
-  columns: {flexDirection: 'row', height: HEIGHT + MARK_SIZE + 4},
-  column: {flex: 1, justifyContent: 'flex-end'},
-  mark: {position: 'absolute', top: 1, marginLeft: -MARK_SIZE / 2},
+  columns: {flexDirection: 'row', paddingTop: MARK_SIZE + 4},
+  column: {flex: 1, height: HEIGHT, alignItems: 'center'},
+  mark: {position: 'absolute', top: -MARK_SIZE - 2, width: MARK_SIZE},
   cut: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     width: 8,
     marginLeft: -4,
-    borderLeftWidth: 2,
-    borderRightWidth: 2,
+    borderWidth: 2,
   },
-  times: {flexDirection: 'row', justifyContent: 'space-between'},
 });
 
 export default WeightPlot;

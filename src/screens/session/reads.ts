@@ -1,0 +1,27 @@
+import {useStored} from '../../contexts';
+import {optionsByName} from '../../components/options';
+import {NO_FIELD} from '../../core/records/types';
+import {NO_FIELD_NAME} from '../../core/reports/report';
+import type {Neighbours} from '../../core/session/boundaries';
+import type {SessionRecords} from '../../core/session/records';
+import {listByName} from '../../database/catalog';
+import {TRACED_TABLES} from '../../database/lotTrace';
+import {readNeighbours} from '../../database/sessions';
+
+export const useNeighbours = ({session}: SessionRecords): Neighbours =>
+  useStored(
+    ['neighbours', session.id, session.previousId],
+    TRACED_TABLES,
+    database => readNeighbours(database, session),
+  ).data ?? {before: [], after: []};
+
+/** The fields that a session can be put on. A tender needs none. */
+export function useFieldOptions({
+  session,
+}: SessionRecords): ReturnType<typeof optionsByName> {
+  const fields = useStored('fieldChoices', ['fields'], database =>
+    listByName(database, 'fields'),
+  ).data;
+  const none = session.delivery ? [{id: NO_FIELD, name: NO_FIELD_NAME}] : [];
+  return optionsByName([...none, ...(fields ?? [])]);
+}
