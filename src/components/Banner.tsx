@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ButtonProps} from './ActionButton';
 import AppText from './AppText';
-import {useBannerPlace} from './BannerSlot';
 import Box from './Box';
 import Buttons from './Buttons';
 import type {IconName} from './glyphs';
@@ -37,12 +36,9 @@ const Banner = ({
   icon = TONES[tone].icon,
   actions = [],
   onDismiss,
+  tight,
   testID,
-}: BannerProps): ReactElement | null => {
-  const {shown, tight} = useBannerPlace();
-  if (!shown) {
-    return null;
-  }
+}: BannerProps): ReactElement => {
   const terse = tight && actions.length > 0;
   return (
     <Box

@@ -1,23 +1,23 @@
 import {useEffect, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import type {Notices} from '../tasks/notices/Notices';
 import Banner from './Banner';
-import {MAX_PAGE_WIDTH, RADIUS, useColors} from './theme';
+import Box from './Box';
+import {MAX_PAGE_WIDTH} from './theme';
 
 /** Shows one notice at a time at the top edge, far from the cab controls at the bottom. */
 const NoticeLayer = ({notices}: {notices: Notices}): ReactElement | null => {
   const notice = useStore(notices.store, state => state.notices[0]);
   const {top} = useSafeAreaInsets();
-  const {onAmberBand} = useColors();
   useEffect(
     () => notice && notices.dismissOnceSeen(notice.id),
     [notice, notices],
   );
 
   return notice ? (
-    <View style={[styles.notice, {top: top + 6, borderColor: onAmberBand}]}>
+    <Box style={[styles.notice, {top: top + 6}]} edge="onAmberBand">
       <Banner
         testID="notice"
         tone="warning"
@@ -26,7 +26,7 @@ const NoticeLayer = ({notices}: {notices: Notices}): ReactElement | null => {
         message={notice.body}
         onDismiss={() => notices.dismiss(notice.id)}
       />
-    </View>
+    </Box>
   ) : null;
 };
 
@@ -36,8 +36,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '95%',
     maxWidth: MAX_PAGE_WIDTH,
-    borderWidth: 1,
-    borderRadius: RADIUS + 1,
     boxShadow: '0 4px 12px rgba(0, 0, 0, 0.35)',
   },
 });

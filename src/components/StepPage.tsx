@@ -1,12 +1,11 @@
-import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {useEffect, useState, type ReactElement} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
 import AppText from './AppText';
 import Box from './Box';
 import type {IconName} from './glyphs';
 import Page, {type PageProps} from './Page';
 import RoundControl from './RoundControl';
 import type {Action} from './useAction';
-import {useKeyboardShown} from './useKeyboardShown';
 
 interface Props extends PageProps {
   /** Counted from 1. */
@@ -24,8 +23,16 @@ interface Props extends PageProps {
 /** One question of a step-by-step flow. The title is the flow's name. */
 const StepPage = (props: Props): ReactElement => {
   const {step, question, hint, onBack, onNext, children, ...page} = props;
+  const [keyboardUp, setKeyboardUp] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setKeyboardUp(true)),
+      Keyboard.addListener('keyboardDidHide', () => setKeyboardUp(false)),
+    ];
+    return () => listeners.forEach(listener => listener.remove());
+  }, []);
   // On a small phone the keyboard leaves room for a search's results or for these, not both.
-  const searching = useKeyboardShown() && page.scroll === false;
+  const searching = keyboardUp && page.scroll === false;
   const controls = (
     <Box row spread>
       <RoundControl icon="arrow-left" label="Back" onPress={onBack} />

@@ -7,9 +7,9 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 import {useAccountState} from '../contexts';
-import {DARK, LIGHT, LookContext} from './theme';
+import {DARK, LIGHT, LookContext, type Colors} from './theme';
 
-const themeFrom = (base: MD3Theme, colors: typeof LIGHT) => ({
+const themeFrom = (base: MD3Theme, colors: Colors) => ({
   ...base,
   colors: {
     ...base.colors,

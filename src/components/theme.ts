@@ -1,64 +1,45 @@
 import {createContext, useContext} from 'react';
 
-export const LIGHT = {
-  pageFrom: '#FFFFFF',
-  pageTo: '#B1F0F7',
-  text: '#111111',
-  secondaryText: '#555555',
+/** Each colour in the light theme, then in the dark. */
+const COLORS = {
+  pageFrom: ['#FFFFFF', '#1C1C1E'],
+  pageTo: ['#B1F0F7', '#08191F'],
+  text: ['#111111', '#FFFFFF'],
+  secondaryText: ['#555555', '#BBBBBB'],
   /** Live weights and other figures read from the seat. */
-  figure: '#133E87',
-  primary: '#133E87',
-  onPrimary: '#FFFFFF',
-  stop: '#C62E2E',
-  onStop: '#FFFFFF',
+  figure: ['#133E87', '#FFFFFF'],
+  primary: ['#133E87', '#B1F0F7'],
+  onPrimary: ['#FFFFFF', '#1C1C1E'],
+  stop: ['#C62E2E', '#C62E2E'],
+  onStop: ['#FFFFFF', '#FFFFFF'],
   /** Tiles, inputs and dialogs. */
-  surface: '#FFFFFF',
-  listCard: '#EAF8FF',
-  trough: '#B8E0E7',
-  ringTrack: '#E3E3E3',
-  divider: '#C3D3D9',
-  outline: '#66808A',
-  tabBar: '#A1C6D0',
-  tabDisc: '#FFFFFF',
-  onTabDisc: '#133E87',
-  greenBand: '#DFF5E1',
-  onGreenBand: '#14532D',
-  amberBand: '#FFE9B8',
-  onAmberBand: '#663C00',
-  error: '#8C1D18',
-  errorContainer: '#FDE4E1',
-  backdrop: 'rgba(0, 0, 0, 0.5)',
+  surface: ['#FFFFFF', '#2C2C2E'],
+  listCard: ['#EAF8FF', '#22343B'],
+  trough: ['#B8E0E7', '#3A3A3A'],
+  ringTrack: ['#E3E3E3', '#4A4A4A'],
+  divider: ['#C3D3D9', '#4A555A'],
+  outline: ['#66808A', '#8A9499'],
+  tabBar: ['#A1C6D0', '#3A3A3A'],
+  tabDisc: ['#FFFFFF', '#FFFFFF'],
+  onTabDisc: ['#133E87', '#133E87'],
+  greenBand: ['#DFF5E1', '#12301A'],
+  onGreenBand: ['#14532D', '#81D884'],
+  amberBand: ['#FFE9B8', '#3A2A00'],
+  onAmberBand: ['#663C00', '#FFC24D'],
+  error: ['#8C1D18', '#FFB4AB'],
+  errorContainer: ['#FDE4E1', '#4A1512'],
+  backdrop: ['rgba(0, 0, 0, 0.5)', 'rgba(0, 0, 0, 0.7)'],
 };
 
-export const DARK: typeof LIGHT = {
-  pageFrom: '#1C1C1E',
-  pageTo: '#08191F',
-  text: '#FFFFFF',
-  secondaryText: '#BBBBBB',
-  figure: '#FFFFFF',
-  primary: '#B1F0F7',
-  onPrimary: '#1C1C1E',
-  stop: '#C62E2E',
-  onStop: '#FFFFFF',
-  surface: '#2C2C2E',
-  listCard: '#22343B',
-  trough: '#3A3A3A',
-  ringTrack: '#4A4A4A',
-  divider: '#4A555A',
-  outline: '#8A9499',
-  tabBar: '#3A3A3A',
-  tabDisc: '#FFFFFF',
-  onTabDisc: '#133E87',
-  greenBand: '#12301A',
-  onGreenBand: '#81D884',
-  amberBand: '#3A2A00',
-  onAmberBand: '#FFC24D',
-  error: '#FFB4AB',
-  errorContainer: '#4A1512',
-  backdrop: 'rgba(0, 0, 0, 0.7)',
-};
+export type ColorName = keyof typeof COLORS;
+export type Colors = Record<ColorName, string>;
 
-export type ColorName = keyof typeof LIGHT;
+export const [LIGHT, DARK] = [0, 1].map(
+  theme =>
+    Object.fromEntries(
+      Object.entries(COLORS).map(([name, pair]) => [name, pair[theme]]),
+    ) as Colors,
+);
 
 /** What text and icons are drawn in on each strong ground. */
 export const INKS: Partial<Record<ColorName, ColorName>> = {
@@ -71,7 +52,7 @@ export const INKS: Partial<Record<ColorName, ColorName>> = {
 };
 
 interface Look {
-  colors: typeof LIGHT;
+  colors: Colors;
   /** Set on a strong ground. */
   ink?: ColorName;
   /** How far text may follow the phone's text size. */
@@ -82,7 +63,7 @@ interface Look {
 export const LookContext = createContext<Look>({colors: LIGHT});
 
 export const useLook = (): Look => useContext(LookContext);
-export const useColors = (): Look['colors'] => useLook().colors;
+export const useColors = (): Colors => useLook().colors;
 
 export const GAP = 12;
 export const PAGE_MARGIN = 16;

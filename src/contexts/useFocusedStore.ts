@@ -1,11 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useSyncExternalStore} from 'react';
+import {replaceEqualDeep} from '@tanstack/react-query';
+import {useCallback, useRef, useSyncExternalStore} from 'react';
 import type {StoreApi} from 'zustand';
 import type {Stop} from '../core/ports/common';
 import {useFarm} from './FarmProvider';
 
 /**
- * One value of a store. It renders its component only when it changes, and only while that is in sight.
+ * One value of a store. It renders its component only when it changes in depth, and only while that is in sight.
  * Android queues every render made behind a locked screen, and would run them all on unlocking.
  */
 export function useFocusedStore<State, Value>(
@@ -32,5 +33,13 @@ export function useFocusedStore<State, Value>(
     },
     [focused, phone, store],
   );
-  return useSyncExternalStore(subscribe, () => select(store.getState()));
+  const shown = useRef<Value>(undefined);
+  return useSyncExternalStore(
+    subscribe,
+    () =>
+      (shown.current = replaceEqualDeep(
+        shown.current,
+        select(store.getState()),
+      )),
+  );
 }

@@ -6,16 +6,14 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useTheme} from 'react-native-paper';
+import CatalogList from './catalog/CatalogList';
+import EquipmentEdit from './catalog/EquipmentEdit';
+import FieldEdit from './catalog/FieldEdit';
+import ProductEdit from './catalog/ProductEdit';
 import DeviceAdd from './display/DeviceAdd';
-import EquipmentEdit from './equipment/EquipmentEdit';
-import EquipmentList from './equipment/EquipmentList';
-import FieldEdit from './fields/FieldEdit';
-import FieldList from './fields/FieldList';
 import HarvestImport from './harvest/HarvestImport';
 import LotDetail from './inventory/LotDetail';
 import LotEdit from './inventory/LotEdit';
-import ProductEdit from './products/ProductEdit';
-import ProductList from './products/ProductList';
 import CalibrateScale from './scale/CalibrateScale';
 import PairScale from './scale/PairScale';
 import TareScale from './scale/TareScale';
@@ -35,11 +33,9 @@ const FarmNavigator = (): ReactElement => (
     documentTitle={{enabled: false}}>
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="EquipmentList" component={EquipmentList} />
+      <Stack.Screen name="CatalogList" component={CatalogList} />
       <Stack.Screen name="EquipmentEdit" component={EquipmentEdit} />
-      <Stack.Screen name="FieldList" component={FieldList} />
       <Stack.Screen name="FieldEdit" component={FieldEdit} />
-      <Stack.Screen name="ProductList" component={ProductList} />
       <Stack.Screen name="ProductEdit" component={ProductEdit} />
       <Stack.Screen name="PairScale" component={PairScale} />
       <Stack.Screen name="TareScale" component={TareScale} />

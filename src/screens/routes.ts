@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {CatalogTable} from '../database/catalog';
 
 export type TabParams = {
   Apply: undefined;
@@ -12,11 +13,9 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  EquipmentList: undefined;
+  CatalogList: {table: CatalogTable};
   EquipmentEdit: {id?: string};
-  FieldList: undefined;
   FieldEdit: {id?: string};
-  ProductList: undefined;
   ProductEdit: {id?: string};
   PairScale: {equipmentId: string};
   TareScale: {equipmentId: string};

@@ -1,136 +1,78 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {useFarm} from '../../contexts';
-import {isBluetoothProblem} from '../../core/live/link';
-import Banner from '../Banner';
+import type {BluetoothProblem} from '../../core/live/link';
+import Banner, {type BannerProps} from '../Banner';
 import type {Action} from '../useAction';
-import BluetoothBanner from './BluetoothBanner';
-import ReadingBanner from './ReadingBanner';
+import {bluetoothWords, linkWords, readingWords} from './linkWords';
 import {useLive} from './useLive';
 
 interface Props {
   onTypeWeights?: Action;
   /** For the scale's own set-up pages, which need no way to themselves. */
   inSetup?: boolean;
+  /** One that a scan has met, where there may be no link yet. */
+  problem?: BluetoothProblem;
 }
 
-/** What is wrong with the link or its readings, and the way out. A short silence only dims the cards. */
-const LinkBanner = ({onTypeWeights, inSetup}: Props): ReactElement | null => {
+/** What is wrong with the link or its readings, and the way out. */
+export function useLinkBanner(props: Props): BannerProps | null {
+  const {onTypeWeights, inSetup, problem} = props;
   const navigation = useNavigation();
-  const farm = useFarm();
-  const sessionState = useStore(farm.recorder.store, ({state}) => state);
-  const equipment = useLive(state => state.equipment);
-  const scaleName = useLive(state => state.scale?.name);
-  const link = useLive(state => state.link);
-  const trouble = useLive(state => state.trouble);
-  const unitInDoubt = useLive(state => state.unitInDoubt);
+  const {recorder, scale, devices} = useFarm();
+  const sessionState = useStore(recorder.store, ({state}) => state);
+  const equipmentId = useLive(state => state.equipment?.id ?? '');
   const isIndicator = useLive(state => !!state.scale?.indicator);
-  if (!equipment) {
+  const link = useLive(state =>
+    problem ? bluetoothWords(problem) : linkWords(state),
+  );
+  const reading = useLive(state => readingWords(state, inSetup));
+  const [dismissed, setDismissed] = useState<string[]>([]);
+  // While applying, the rate needs the room. The card's own mark still says what is wrong.
+  const hushed =
+    sessionState === 'applying' || dismissed.includes(reading?.title ?? '');
+  const words = link ?? (hushed ? null : reading);
+  if (!words) {
     return null;
   }
 
-  const typing = onTypeWeights
-    ? [{label: 'Type weights', onPress: onTypeWeights}]
-    : [];
-  // Neither a new scale nor a new zero is allowed in the middle of a field.
   const setUp = (
     label: string,
-    screen: 'PairScale' | 'TareScale',
-    midField = false,
-  ): typeof typing =>
-    (sessionState && !midField) || inSetup
-      ? []
-      : [
-          {
-            label,
-            onPress: () =>
-              navigation.navigate(screen, {equipmentId: equipment.id}),
-          },
-        ];
-  const repairing = isIndicator
-    ? setUp('Find adapter', 'PairScale', true)
-    : setUp('Pair another', 'PairScale');
+    screen: 'PairScale' | 'TareScale' = 'PairScale',
+  ) =>
+    !inSetup && {
+      label,
+      onPress: () => navigation.navigate(screen, {equipmentId}),
+    };
+  // Neither a new scale nor a new zero is allowed in the middle of a field.
+  const idle = !sessionState;
+  const buttons = {
+    settings: {
+      label: 'Open settings',
+      onPress: () => devices.bluetooth.openSettings(),
+    },
+    connect: {label: 'Connect', onPress: () => scale.select(equipmentId)},
+    pair: idle && setUp('Pair scale'),
+    repair: isIndicator ? setUp('Find adapter') : idle && setUp('Pair another'),
+    unit: setUp('Check the unit'),
+    tare: idle && setUp('Tare', 'TareScale'),
+    type: onTypeWeights && {label: 'Type weights', onPress: onTypeWeights},
+  };
+  return {
+    testID: 'link-banner',
+    tone: 'warning',
+    ...words,
+    actions: words.ways.flatMap(way => buttons[way] || []),
+    onDismiss: link
+      ? undefined
+      : () => setDismissed([...dismissed, words.title]),
+  };
+}
 
-  if (isBluetoothProblem(link)) {
-    return <BluetoothBanner problem={link} actions={typing} />;
-  }
-  if (trouble) {
-    return (
-      <Banner
-        testID="link-banner"
-        tone="warning"
-        title={`${scaleName} gives no weight`}
-        message={trouble}
-        actions={[...repairing, ...typing]}
-      />
-    );
-  }
-  if (unitInDoubt && link === 'connected') {
-    return (
-      <Banner
-        testID="link-banner"
-        tone="warning"
-        title="Was lb/kg pressed on the indicator?"
-        message="Its steps have changed, so these weights may be wrong. Press it again, or check the unit."
-        actions={setUp('Check the unit', 'PairScale', true)}
-      />
-    );
-  }
-  switch (link) {
-    case 'unpaired':
-      return (
-        <Banner
-          testID="link-banner"
-          icon="link-variant-off"
-          title="No scale is paired"
-          actions={[...setUp('Pair scale', 'PairScale'), ...typing]}
-        />
-      );
-    case 'unchosen':
-      return (
-        <Banner
-          testID="link-banner"
-          icon="link-variant-off"
-          title={`Are you on ${equipment.name}?`}
-          message="Its scale talks to one phone at a time, so connect only from its cab."
-          actions={[
-            {label: 'Connect', onPress: () => farm.scale.select(equipment.id)},
-          ]}
-        />
-      );
-    case 'searching':
-      return (
-        <Banner
-          testID="link-banner"
-          icon="bluetooth-settings"
-          title={`Looking for ${scaleName}`}
-          message={`Check that it is on, and that no other phone is connected to it.${isIndicator ? ' A phone that has not used it before must find it first.' : ''}`}
-          actions={[...repairing, ...typing]}
-        />
-      );
-    case 'lost':
-      return (
-        <Banner
-          testID="link-banner"
-          tone="warning"
-          icon="signal-off"
-          title="The scale is not answering"
-          message="Check its power. It reconnects by itself."
-          actions={typing}
-        />
-      );
-    default:
-      return (
-        <ReadingBanner
-          quiet={sessionState === 'applying'}
-          inSetup={inSetup}
-          equipment={equipment}
-          typing={typing}
-          taring={setUp('Tare', 'TareScale')}
-        />
-      );
-  }
+const LinkBanner = (props: Props): ReactElement | null => {
+  const banner = useLinkBanner(props);
+  return banner && <Banner {...banner} />;
 };
 
 export default LinkBanner;

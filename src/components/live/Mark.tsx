@@ -1,58 +1,39 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {StyleSheet} from 'react-native';
+import AppText from '../AppText';
+import Box, {type BoxProps} from '../Box';
 import type {IconName} from '../glyphs';
 import Icon from '../Icon';
-import {useColors, type ColorName} from '../theme';
-import CabText from './CabText';
+import type {ColorName} from '../theme';
 
 export interface MarkLook {
   words: string;
   icon: IconName;
-  /** The amber ink brings the amber ground with it. */
-  ink: ColorName;
+  /** Without one it is a warning, on amber. */
+  ink?: ColorName;
 }
 
 /** A state in an icon and a word or two. */
-const Mark = ({
-  words,
-  icon,
-  ink,
-  testID,
-  style,
-  ...view
-}: MarkLook & ViewProps): ReactElement => {
-  const colors = useColors();
+const Mark = (props: MarkLook & BoxProps): ReactElement => {
+  const {words, icon, ink, testID, ...box} = props;
   return (
-    <View
-      {...view}
-      style={[
-        styles.mark,
-        ink === 'onAmberBand' && {backgroundColor: colors.amberBand},
-        style,
-      ]}>
-      <Icon name={icon} size={16} color={colors[ink]} />
-      <CabText
+    <Box {...box} row color={ink ? undefined : 'amberBand'} style={styles.mark}>
+      <Icon name={icon} size={16} color={ink} />
+      <AppText
         testID={testID}
-        variant="caption"
+        size={14}
+        bold
         color={ink}
         numberOfLines={1}
-        style={styles.words}>
+        shrink>
         {words}
-      </CabText>
-    </View>
+      </AppText>
+    </Box>
   );
 };
 
 const styles = StyleSheet.create({
-  mark: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 3,
-    maxWidth: '100%',
-    paddingHorizontal: 4,
-    borderRadius: 6,
-  },
-  words: {flexShrink: 1, fontWeight: 'bold'},
+  mark: {gap: 3, maxWidth: '100%', paddingHorizontal: 4, borderRadius: 6},
 });
 
 export default Mark;

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {useColors} from '../theme';
 
 interface Props {
@@ -11,68 +11,48 @@ interface Props {
 
 /** Each half of the ring is a window, and a half ring turns into it from behind the other. */
 const Ring = ({size, share, color}: Props): ReactElement => {
-  const {ringTrack} = useColors();
-  const whole = {width: size, height: size};
-  const half = {width: size / 2, height: size};
   const stroke = Math.min(10, Math.round(size / 10));
-  const circle = {
+  const whole = {position: 'absolute', width: size, height: size} as const;
+  const circle = {...whole, borderRadius: size / 2, borderWidth: stroke};
+  const turned = (deg: number): ViewStyle => ({
     ...whole,
-    borderRadius: size / 2,
-    borderWidth: stroke,
-  };
-  const arc = (side: 'right' | 'left', turnDeg: number): ReactElement => (
-    <View style={[styles.window, half, styles[side]]}>
-      <View
-        style={[
-          styles.layer,
-          whole,
-          styles[side],
-          {transform: [{rotate: `${turnDeg - 180}deg`}]},
-        ]}>
-        <View style={[styles.window, half, styles[side]]}>
-          <View
-            style={[styles.layer, circle, styles[side], {borderColor: color}]}
-          />
+    transform: [{rotate: `${deg}deg`}],
+  });
+  const arc = (side: ViewStyle, deg: number): ReactElement => (
+    <View style={[styles.window, side]}>
+      <View style={[turned(deg - 180), side]}>
+        <View style={[styles.window, side]}>
+          <View style={[circle, side, {borderColor: color}]} />
         </View>
       </View>
     </View>
   );
-  const roundEnd = (turnDeg: number): ReactElement => (
-    <View
-      style={[
-        styles.layer,
-        styles.top,
-        whole,
-        {transform: [{rotate: `${turnDeg}deg`}]},
-      ]}>
-      <View
-        style={{
-          width: stroke,
-          height: stroke,
-          borderRadius: stroke / 2,
-          backgroundColor: color,
-        }}
-      />
+  const dot = {width: stroke, height: stroke, backgroundColor: color};
+  const roundEnd = (deg: number): ReactElement => (
+    <View style={turned(deg)}>
+      <View style={[styles.end, dot]} />
     </View>
   );
-  const sweepDeg = 360 * Math.min(share, 1);
+  const sweepDeg = 360 * share;
   return (
-    <View aria-hidden style={[styles.layer, whole]}>
-      <View style={[circle, {borderColor: ringTrack}]} />
-      {sweepDeg > 0 && arc('right', Math.min(sweepDeg, 180))}
-      {sweepDeg > 180 && arc('left', sweepDeg - 180)}
+    <>
+      <View style={[circle, {borderColor: useColors().ringTrack}]} />
+      {sweepDeg > 0 && arc({right: 0}, Math.min(sweepDeg, 180))}
+      {sweepDeg > 180 && arc({left: 0}, sweepDeg - 180)}
       {sweepDeg > 0 && roundEnd(0)}
       {sweepDeg > 0 && roundEnd(sweepDeg)}
-    </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  layer: {position: 'absolute'},
-  window: {position: 'absolute', overflow: 'hidden'},
-  top: {alignItems: 'center'},
-  left: {left: 0},
-  right: {right: 0},
+  window: {
+    position: 'absolute',
+    width: '50%',
+    height: '100%',
+    overflow: 'hidden',
+  },
+  end: {alignSelf: 'center', borderRadius: 5},
 });
 
 export default Ring;

@@ -1,10 +1,11 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSettings} from '../../contexts';
 import type {Product} from '../../core/records/types';
 import {productWeightUnit, totalWeightUnit} from '../../core/units';
-import {MAX_PAGE_WIDTH, PAGE_MARGIN} from '../theme';
-import CabText from './CabText';
+import AppText from '../AppText';
+import Box from '../Box';
+import {CAB_TEXT_SCALE, MAX_PAGE_WIDTH, PAGE_MARGIN} from '../theme';
 import {CARD_GAP, cardLayout} from './cardLayout';
 import TankCard from './TankCard';
 import type {TankSlot} from './tankSlot';
@@ -24,77 +25,60 @@ interface Props {
 }
 
 /** The weights of the selected equipment's tanks. */
-const TankCards = ({
-  products = [],
-  typedKg = [],
-  low = [],
-  compact = false,
-}: Props): ReactElement => {
+const TankCards = (props: Props): ReactElement => {
+  const {products = [], typedKg = [], low = [], compact = false} = props;
   const units = useSettings();
   const equipment = useLive(state => state.equipment);
   const screen = useWindowDimensions();
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-
-  const tankCount = equipment?.tankCount ?? 0;
-  const tankProducts = Array.from(
-    {length: tankCount},
-    (_, index) => products[index] ?? null,
+  const [width, setWidth] = useState(
+    Math.min(screen.width, MAX_PAGE_WIDTH) - 2 * PAGE_MARGIN,
   );
-  const slots = tankProducts.map((product, index): TankSlot => ({
+
+  const {tankCount = 0, tankLabels = [], capacitiesKg = []} = equipment ?? {};
+  const held = Array.from({length: tankCount}, (_, at) => products[at] ?? null);
+  const slots = held.map((product, index): TankSlot => ({
     index,
     label:
-      tankCount === 1
-        ? 'Total'
-        : (equipment?.tankLabels[index] ?? `Tank ${index + 1}`),
+      tankCount === 1 ? 'Total' : (tankLabels[index] ?? `Tank ${index + 1}`),
     productName: product?.name ?? null,
-    capacityKg: equipment?.capacitiesKg[index] ?? null,
+    capacityKg: capacitiesKg[index] ?? null,
     typedKg: typedKg[index] ?? null,
     low: low.includes(index),
     unit: productWeightUnit(units, product),
   }));
   const digitsEm = useDigitsEm(slots);
-  const layout = cardLayout({
-    width:
-      measuredWidth || Math.min(screen.width, MAX_PAGE_WIDTH) - 2 * PAGE_MARGIN,
-    screenHeight: screen.height,
-    digitsEm,
-    tankCount,
-    compact,
-  });
-  const grows =
-    !compact && layout.shape !== 'row' && slots.some(slot => slot.capacityKg);
+  const room = {width, screenHeight: screen.height, tankCount, compact};
+  const layout = {digitsEm, ...cardLayout({...room, digitsEm})};
+  const stacked = layout.shape === 'row';
+  const grows = !compact && !stacked && slots.some(slot => slot.capacityKg);
   const note = slots.find(slot => slot.unit.note)?.unit.note;
   return (
-    <View
-      style={[styles.block, grows && styles.growing]}
-      onLayout={({nativeEvent}) => setMeasuredWidth(nativeEvent.layout.width)}>
-      <View style={layout.shape === 'half' ? styles.pair : styles.stack}>
+    <Box
+      gap={4}
+      maxTextScale={CAB_TEXT_SCALE}
+      style={grows && styles.growing}
+      // A hidden screen measures 0.
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
+      <Box gap={4} style={!stacked && styles.sideBySide}>
         {slots.map(slot => (
-          <TankCard
-            key={slot.index}
-            slot={slot}
-            digitsEm={digitsEm}
-            {...layout}
-          />
+          <TankCard key={slot.index} slot={slot} {...layout} />
         ))}
-      </View>
+      </Box>
       {tankCount > 1 && (
-        <TotalRow slots={slots} unit={totalWeightUnit(units, tankProducts)} />
+        <TotalRow slots={slots} unit={totalWeightUnit(units, held)} />
       )}
       {!!note && (
-        <CabText variant="caption" centered>
+        <AppText variant="caption" centered>
           {note}
-        </CabText>
+        </AppText>
       )}
-    </View>
+    </Box>
   );
 };
 
 const styles = StyleSheet.create({
-  block: {gap: 4},
   growing: {flexGrow: 1, maxHeight: 300},
-  stack: {flexGrow: 1, gap: 4},
-  pair: {flexGrow: 1, flexDirection: 'row', gap: CARD_GAP},
+  sideBySide: {flexGrow: 1, flexDirection: 'row', gap: CARD_GAP},
 });
 
 export default TankCards;

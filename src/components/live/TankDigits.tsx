@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {digitsOf, NO_FIGURE} from '../../core/live/figures';
 import AppText from '../AppText';
 import {digitsHeight} from './cardLayout';
@@ -19,26 +18,19 @@ const TankDigits = ({slot, fontSize}: Props): ReactElement => {
   );
   const spoken =
     digits === NO_FIGURE ? 'no weight' : `${digits} ${slot.unit.symbol}`;
+  const fontWeight = dimmed ? 'normal' : 'bold';
   return (
     <AppText
       testID={`tank-weight-${slot.index}`}
       aria-label={`${slot.label}: ${spoken}`}
       variant="hero"
-      centered
       color={dimmed ? 'secondaryText' : 'figure'}
       allowFontScaling={false}
       numberOfLines={1}
-      style={[
-        {fontSize, lineHeight: digitsHeight(fontSize)},
-        dimmed && styles.dimmed,
-      ]}>
+      style={{fontSize, fontWeight, lineHeight: digitsHeight(fontSize)}}>
       {digits}
     </AppText>
   );
 };
-
-const styles = StyleSheet.create({
-  dimmed: {fontWeight: 'normal'},
-});
 
 export default TankDigits;

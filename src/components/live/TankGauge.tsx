@@ -25,40 +25,31 @@ const TankGauge = ({slot, size, labelled}: Props): ReactElement | null => {
     return figure && slot.capacityKg && fullPercent(figure.kg, slot.capacityKg);
   });
   const old = useLive(state => figureOf(state, slot)?.source === 'old');
-  if (!slot.capacityKg) {
-    return null;
-  }
   const color = old ? colors.outline : colors.primary;
   const share = Math.min(1, (percent ?? 0) / 100);
-  const meaning = {
-    role: 'img',
-    'aria-label': `${percent}% full`,
-    'aria-hidden': percent === null,
-  } as const;
-  return size ? (
-    <View {...meaning} style={[styles.ring, {width: size, height: size}]}>
-      <Ring size={size} share={share} color={color} />
-      {labelled && (
-        <AppText
-          variant="strong"
-          allowFontScaling={false}
-          style={{fontSize: 9 + size / 10}}
-          color={old ? 'secondaryText' : 'text'}>
-          {percent === null
-            ? NO_FIGURE
-            : percent > 999
-              ? 'Over'
-              : `${percent}%`}
+  const words = (percent ?? 0) > 999 ? 'Over' : `${percent}%`;
+  return slot.capacityKg ? (
+    <View
+      role="img"
+      aria-label={`${percent}% full`}
+      aria-hidden={percent === null}
+      style={
+        size
+          ? [styles.ring, {width: size, height: size}]
+          : [styles.bar, {backgroundColor: colors.ringTrack}]
+      }>
+      {size ? (
+        <Ring size={size} share={share} color={color} />
+      ) : (
+        <View style={{width: `${100 * share}%`, backgroundColor: color}} />
+      )}
+      {!!size && labelled && (
+        <AppText bold size={9 + size / 10} allowFontScaling={false}>
+          {percent === null ? NO_FIGURE : words}
         </AppText>
       )}
     </View>
-  ) : (
-    <View
-      {...meaning}
-      style={[styles.bar, {backgroundColor: colors.ringTrack}]}>
-      <View style={{width: `${100 * share}%`, backgroundColor: color}} />
-    </View>
-  );
+  ) : null;
 };
 
 const styles = StyleSheet.create({

@@ -12,12 +12,12 @@ const MARKS = {
   moving: {words: 'Moving', icon: 'waves', ink: 'secondaryText'},
   typed: {words: 'Typed', icon: 'keyboard-outline', ink: 'text'},
   none: {words: 'No reading', icon: 'timer-sand', ink: 'secondaryText'},
-  old: {words: 'Not live', icon: 'clock-outline', ink: 'onAmberBand'},
-  low: {words: 'Low', icon: 'alert', ink: 'onAmberBand'},
-  unweighed: {words: 'Not weighed', icon: 'alert', ink: 'onAmberBand'},
-  untared: {words: 'Not tared', icon: 'alert', ink: 'onAmberBand'},
-  belowZero: {words: 'Below zero', icon: 'alert', ink: 'onAmberBand'},
-  overCapacity: {words: 'Overfull', icon: 'alert', ink: 'onAmberBand'},
+  old: {words: 'Not live', icon: 'clock-outline'},
+  low: {words: 'Low', icon: 'alert'},
+  unweighed: {words: 'Not weighed', icon: 'alert'},
+  untared: {words: 'Not tared', icon: 'alert'},
+  belowZero: {words: 'Below zero', icon: 'alert'},
+  overCapacity: {words: 'Overfull', icon: 'alert'},
 } as const;
 
 function markOf(state: LiveState, slot: TankSlot): keyof typeof MARKS {
@@ -33,25 +33,18 @@ function markOf(state: LiveState, slot: TankSlot): keyof typeof MARKS {
   if (state.scale && !hasZero(state.scale, slot.index)) {
     return 'untared';
   }
-  return (
-    tankWarning(figure.kg, slot.capacityKg) ??
-    (slot.low ? 'low' : state.settled[slot.index] ? 'settled' : 'moving')
-  );
+  const motion = state.settled[slot.index] ? 'settled' : 'moving';
+  return tankWarning(figure.kg, slot.capacityKg) ?? (slot.low ? 'low' : motion);
 }
 
 /** Says how far the weight beside it can be trusted. */
 const TankMark = ({slot}: {slot: TankSlot}): ReactElement => {
   const mark = useLive(state => markOf(state, slot));
-  const age = useLive(({ageS}) =>
-    mark === 'old' && ageS !== null ? ageWords(ageS) : null,
+  const words = useLive(({ageS}) =>
+    mark === 'old' && ageS !== null ? ageWords(ageS) : MARKS[mark].words,
   );
-  const look = MARKS[mark];
   return (
-    <Mark
-      {...look}
-      words={age ?? look.words}
-      testID={`tank-mark-${slot.index}`}
-    />
+    <Mark {...MARKS[mark]} words={words} testID={`tank-mark-${slot.index}`} />
   );
 };
 

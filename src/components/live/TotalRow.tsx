@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {NO_FIGURE, splitPercent, totalDigits} from '../../core/live/figures';
 import type {Unit} from '../../core/units';
-import CabText from './CabText';
-import {allFigures, figureOf, type TankSlot} from './tankSlot';
+import AppText from '../AppText';
+import Box from '../Box';
+import {figureOf, type TankSlot} from './tankSlot';
 import {useLive} from './useLive';
 
 /** Both labels together, at the usual text size. */
@@ -15,57 +16,36 @@ interface Props {
 }
 
 const TotalRow = ({slots, unit}: Props): ReactElement => {
-  const total = useLive(state => {
-    const figures = allFigures(state, slots);
+  const {total, percent, old} = useLive(state => {
+    const figures = slots.flatMap(slot => figureOf(state, slot) ?? []);
+    const known = figures.length === slots.length;
     const tankUnits = slots.map(slot => slot.unit);
-    return figures && `${totalDigits(figures, tankUnits, unit)} ${unit.symbol}`;
+    return {
+      total: known && `${totalDigits(figures, tankUnits, unit)} ${unit.symbol}`,
+      percent: known ? splitPercent(figures) : null,
+      old: figures.some(figure => figure.source === 'old'),
+    };
   });
-  const percent = useLive(state => {
-    const figures = allFigures(state, slots);
-    return figures && splitPercent(figures);
-  });
-  const old = useLive(state =>
-    slots.some(slot => figureOf(state, slot)?.source === 'old'),
-  );
   // The cards are in the same order, so names too long for the line can be left out.
-  const labelsLength = slots.map(({label}) => label).join('').length;
+  const labels = slots.map(slot => slot.label);
   const named =
-    labelsLength * useWindowDimensions().fontScale <= MAX_LABELS_LENGTH;
+    labels.join('').length * useWindowDimensions().fontScale <=
+    MAX_LABELS_LENGTH;
+  const [first, second] = labels.map(label => (named ? `${label} ` : ''));
   return (
-    <View testID="total-row" style={styles.row}>
-      <CabText
-        variant="heading"
-        color={old ? 'secondaryText' : 'text'}
-        style={styles.digits}>
-        {`${old ? 'Last total' : 'Total'} ${total ?? NO_FIGURE}`}
-      </CabText>
+    <Box row spread testID="total-row" style={styles.row}>
+      <AppText variant="heading" color={old ? 'secondaryText' : 'text'}>
+        {`${old ? 'Last total' : 'Total'} ${total || NO_FIGURE}`}
+      </AppText>
       {percent !== null && (
-        <CabText
-          variant="caption"
-          numberOfLines={1}
-          style={[styles.digits, styles.split]}>
-          {[percent, 100 - percent]
-            .map(
-              (share, tank) =>
-                `${named ? `${slots[tank].label} ` : ''}${share}%`,
-            )
-            .join(' · ')}
-        </CabText>
+        <AppText variant="caption" numberOfLines={1} shrink>
+          {`${first}${percent}% · ${second}${100 - percent}%`}
+        </AppText>
       )}
-    </View>
+    </Box>
   );
 };
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    paddingHorizontal: 4,
-  },
-  digits: {fontVariant: ['tabular-nums']},
-  split: {flexShrink: 1},
-});
+const styles = StyleSheet.create({row: {gap: 12, paddingHorizontal: 4}});
 
 export default TotalRow;

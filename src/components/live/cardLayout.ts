@@ -1,19 +1,12 @@
-export interface CardLayout {
-  /** 'half' cards stand side by side. A 'whole' card takes the page's width, and so does a 'row', in less height. */
-  shape: 'half' | 'row' | 'whole';
-  fontSize: number;
-}
-
 export const CARD_GAP = 8;
 export const CARD_PADDING = 6;
 const LEAST_FONT_SIZE = 48;
-const STACKED_FONT_SIZE = 60;
-/** A screen this tall holds two whole cards over two products' rates. */
-const STACKING_HEIGHT = 800;
-const UNIT_WIDTH = 40;
+/** A screen this tall has room for two rows in larger digits, over two products' rates. */
+const TALL_HEIGHT = 800;
+/** Beside the weight in a row: the tank's name, its mark and the unit. */
+const ROW_WORDS_WIDTH = 120;
 const LEAST_RING_ROOM = 50;
 const MAX_RING_SIZE = 120;
-const RING_MARGIN = 4;
 const DIAL_INSET = 20;
 
 interface Room {
@@ -25,40 +18,32 @@ interface Room {
   compact: boolean;
 }
 
+export interface CardLayout {
+  /** Two 'half' cards stand side by side, and two 'row' cards one over the other. A 'whole' card is alone. */
+  shape: 'half' | 'row' | 'whole';
+  fontSize: number;
+}
+
 /** The weights come first: two cards give up standing side by side before their digits go under 48. */
-export function cardLayout({
-  width,
-  screenHeight,
-  digitsEm,
-  tankCount,
-  compact,
-}: Room): CardLayout {
-  const fit = (room: number): number =>
-    Math.min(
-      compact ? 56 : 88,
-      Math.floor((room - 2 * CARD_PADDING) / digitsEm),
-    );
-  const wholeSize = fit(width - UNIT_WIDTH);
-  if (tankCount === 1) {
-    return {shape: 'whole', fontSize: wholeSize};
+export function cardLayout(room: Room): CardLayout {
+  const {width, screenHeight, digitsEm, tankCount, compact} = room;
+  const fit = (cardWidth: number, most: number): number =>
+    Math.min(most, Math.floor((cardWidth - 2 * CARD_PADDING) / digitsEm));
+  const fontSize = fit((width - CARD_GAP) / tankCount, compact ? 56 : 88);
+  if (tankCount === 1 || fontSize >= LEAST_FONT_SIZE) {
+    return {shape: tankCount === 1 ? 'whole' : 'half', fontSize};
   }
-  const fontSize = fit((width - CARD_GAP) / 2);
-  if (fontSize >= LEAST_FONT_SIZE) {
-    return {shape: 'half', fontSize};
-  }
-  return screenHeight >= STACKING_HEIGHT
-    ? {shape: 'whole', fontSize: Math.min(wholeSize, STACKED_FONT_SIZE)}
-    : {shape: 'row', fontSize: LEAST_FONT_SIZE};
+  const rowSize =
+    screenHeight < TALL_HEIGHT ? 0 : fit(width - ROW_WORDS_WIDTH, 60);
+  return {shape: 'row', fontSize: Math.max(rowSize, LEAST_FONT_SIZE)};
 }
 
 export const digitsHeight = (fontSize: number): number =>
   Math.round(fontSize * 1.08);
 
-/** The ring over a half card's weight; none where the spare height holds only a bar. */
+/** The ring over a weight; none where the spare height holds only a bar. */
 export const ringSizeIn = (height: number): number | undefined =>
-  height >= LEAST_RING_ROOM
-    ? Math.min(height - RING_MARGIN, MAX_RING_SIZE)
-    : undefined;
+  height >= LEAST_RING_ROOM ? Math.min(height, MAX_RING_SIZE) : undefined;
 
 /** The size of a weight inside a ring of this diameter; none where it would be too small. */
 export function dialFontSize(

@@ -16,19 +16,3 @@ export interface TankSlot {
 
 export const figureOf = (state: LiveState, slot: TankSlot): Figure | null =>
   tankFigure(state, slot.index, slot.typedKg);
-
-/** Null while either tank's weight is unknown. */
-export function allFigures(
-  state: LiveState,
-  slots: TankSlot[],
-): Figure[] | null {
-  const figures = slots.map(slot => figureOf(state, slot));
-  return figures.every(figure => figure !== null) ? figures : null;
-}
-
-export interface FaceProps {
-  slot: TankSlot;
-  fontSize: number;
-  /** The room to keep for the weight, in font sizes. */
-  digitsEm: number;
-}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef} from 'react';
 import {widthEm} from '../../core/live/figures';
 import {KG} from '../../core/units';
 import type {LiveState} from '../../tasks/scale/liveState';
@@ -20,14 +20,13 @@ const widest = (state: LiveState, slots: TankSlot[], margin: number): number =>
 
 /** The room to keep for the weights, in font sizes: enough for full tanks, so that the cards hold still. */
 export function useDigitsEm(slots: TankSlot[]): number {
-  const neededEm = useLive(state => widest(state, slots, 1));
-  const [heldEm, setHeldEm] = useState(neededEm);
-  const ampleEm = useLive(state =>
-    Math.min(heldEm, widest(state, slots, SHRINK_MARGIN)),
-  );
-  const digitsEm = Math.max(neededEm, ampleEm);
-  if (digitsEm !== heldEm) {
-    setHeldEm(digitsEm);
-  }
-  return digitsEm;
+  const heldEm = useRef(0);
+  return useLive(state => {
+    const ampleEm = Math.min(
+      heldEm.current,
+      widest(state, slots, SHRINK_MARGIN),
+    );
+    heldEm.current = Math.max(widest(state, slots, 1), ampleEm);
+    return heldEm.current;
+  });
 }

@@ -1,36 +1,53 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import CabText from '../../components/live/CabText';
-import LinkStatus from '../../components/live/LinkStatus';
+import AppText from '../../components/AppText';
+import Box from '../../components/Box';
+import Mark, {type MarkLook} from '../../components/live/Mark';
+import {useLive} from '../../components/live/useLive';
+import type {LinkState} from '../../core/live/link';
 import {useCabScreen} from './useCabScreen';
+
+const CALM = 'secondaryText';
+
+const MARKS: Record<LinkState, MarkLook> = {
+  connected: {words: 'Connected', icon: 'bluetooth-connect', ink: CALM},
+  searching: {words: 'Searching', icon: 'bluetooth-settings', ink: CALM},
+  unpaired: {words: 'No scale', icon: 'link-variant-off', ink: CALM},
+  unchosen: {words: 'Not linked', icon: 'link-variant-off', ink: CALM},
+  stale: {words: 'No signal', icon: 'clock-outline'},
+  lost: {words: 'Lost', icon: 'signal-off'},
+  off: {words: 'Bluetooth off', icon: 'bluetooth-off'},
+  denied: {words: 'Not allowed', icon: 'bluetooth-off'},
+  unsupported: {words: 'No Bluetooth', icon: 'bluetooth-off'},
+};
 
 interface Props {
   title: string;
   subtitle: string;
 }
 
+/** Where the operator is, and the state of the link to the scale. */
 const ApplyHeader = ({title, subtitle}: Props): ReactElement => {
   const {short} = useCabScreen();
-  const line = {maxFontSizeMultiplier: 1, numberOfLines: 1};
+  const mark = MARKS[useLive(state => state.link)];
   return (
-    <View style={styles.header}>
-      <View style={styles.words}>
-        <CabText {...line} variant={short ? 'strong' : 'title'} role="heading">
+    <Box row gap={8} maxTextScale={1}>
+      <Box fill>
+        <AppText bold size={short ? 16 : 22} role="heading" numberOfLines={1}>
           {title}
-        </CabText>
-        <CabText {...line} variant="caption" style={short && styles.small}>
+        </AppText>
+        <AppText variant="caption" size={short ? 12 : 14} numberOfLines={1}>
           {subtitle}
-        </CabText>
-      </View>
-      <LinkStatus />
-    </View>
+        </AppText>
+      </Box>
+      <Mark
+        {...mark}
+        accessible
+        role="status"
+        aria-label={`Scale: ${mark.words}`}
+        testID="link-status"
+      />
+    </Box>
   );
 };
-
-const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  words: {flex: 1},
-  small: {fontSize: 12, lineHeight: 13},
-});
 
 export default ApplyHeader;

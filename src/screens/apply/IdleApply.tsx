@@ -2,30 +2,31 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import Banner from '../../components/Banner';
+import Choice from '../../components/Choice';
 import EmptyState from '../../components/EmptyState';
 import LinkBanner from '../../components/live/LinkBanner';
 import TankCards from '../../components/live/TankCards';
 import {useLive} from '../../components/live/useLive';
+import {optionsByName} from '../../components/options';
 import Page from '../../components/Page';
-import Pending from '../../components/Pending';
 import {useFarm, useFocusedStore, useStored} from '../../contexts';
 import {productsOn} from '../../database/tankProducts';
+import {useByName} from '../catalog/catalogs';
 import {useCatalog} from '../session/useSessionNames';
 import ApplyHeader from './ApplyHeader';
-import EquipmentSwitch from './EquipmentSwitch';
 import IdleBanners from './IdleBanners';
-import OtherPhoneBanner from './OtherPhoneBanner';
 import {useFirstSteps} from './useFirstSteps';
 
 /** The Apply tab with no field open: the live weights, and the way to start one. */
 const IdleApply = (): ReactElement => {
   const navigation = useNavigation();
-  const query = useCatalog();
-  const catalog = query.data;
-  const steps = useFirstSteps(catalog);
+  const {backup, scale} = useFarm();
+  const catalog = useCatalog();
+  const steps = useFirstSteps(catalog.data);
   const equipment = useLive(state => state.equipment);
+  const machines = useByName('equipment').data ?? [];
   const neverSynced = useFocusedStore(
-    useFarm().backup.store,
+    backup.store,
     state => state.lastSuccessAt === null,
   );
   const products = useStored(
@@ -34,40 +35,38 @@ const IdleApply = (): ReactElement => {
     async database => equipment && productsOn(database, equipment),
   ).data;
 
-  if (!catalog || !equipment) {
-    return (
+  if (!catalog.data || !equipment) {
+    const message = neverSynced
+      ? 'Used this account before? Your records appear here once the server answers.'
+      : 'The app weighs what leaves your tanks and records it for each field.';
+    return steps ? (
       <Page>
-        {steps ? (
-          <EmptyState
-            icon="sprout"
-            message={
-              neverSynced
-                ? 'Used this account before? Your records appear here once the server answers.'
-                : 'The app weighs what leaves your tanks and records it for each field.'
-            }
-            {...steps}
-          />
-        ) : (
-          <Pending query={query} />
-        )}
+        <EmptyState icon="sprout" message={message} {...steps} />
       </Page>
+    ) : (
+      <Page pending={catalog} />
     );
   }
   const start = (): void => navigation.navigate('SessionSetup', {});
+  const starter = (
+    <ActionButton icon="play" label="Start a field" onPress={start} />
+  );
   return (
-    <Page
-      footer={
-        !steps && (
-          <ActionButton icon="play" label="Start a field" onPress={start} />
-        )
-      }>
+    <Page footer={!steps && starter}>
       <ApplyHeader title={equipment.name} subtitle="No field open" />
       {steps && <Banner icon="sprout" {...steps} />}
-      <OtherPhoneBanner />
-      <IdleBanners tankLabels={equipment.tankLabels} />
+      <IdleBanners catalog={catalog.data} tankLabels={equipment.tankLabels} />
       <TankCards products={products ?? []} />
       <LinkBanner onTypeWeights={steps ? undefined : start} />
-      <EquipmentSwitch selectedId={equipment.id} />
+      {machines.length > 1 && (
+        <Choice
+          kind="list"
+          label="Equipment"
+          options={optionsByName(machines)}
+          value={equipment.id}
+          onChange={id => scale.select(id)}
+        />
+      )}
     </Page>
   );
 };

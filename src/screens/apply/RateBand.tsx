@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
-import CabText from '../../components/live/CabText';
 import {useLive} from '../../components/live/useLive';
-import {useColors} from '../../components/theme';
 import Touchable from '../../components/Touchable';
 import {useFarm, useSettings} from '../../contexts';
 import {NO_FIGURE} from '../../core/live/figures';
@@ -14,12 +13,6 @@ import type {Product} from '../../core/records/types';
 import {bandWords} from './bandWords';
 import {useCabScreen} from './useCabScreen';
 import {useRecording} from './useRecording';
-
-const TONES = {
-  green: {fill: 'greenBand', ink: 'onGreenBand'},
-  amber: {fill: 'amberBand', ink: 'onAmberBand'},
-  plain: {fill: 'surface', ink: 'text'},
-} as const;
 
 export interface ColumnProps {
   /** Among the session's products. */
@@ -31,12 +24,11 @@ export interface ColumnProps {
 
 /** One product's rate against its target, in colour, words and an icon. */
 const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
-  const colors = useColors();
   const navigation = useNavigation();
   const {phone} = useFarm().devices;
-  const equipmentId = useLive(state => state.equipment?.id);
-  const {short, tiny, large} = useCabScreen();
   const units = useSettings();
+  const {short, tiny, large} = useCabScreen();
+  const equipmentId = useLive(state => state.equipment?.id);
   const inTouch = useLive(state => isInTouch(state.link));
   const words = useRecording(status =>
     bandWords(status, index, units, product, inTouch),
@@ -44,58 +36,55 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
   if (!words) {
     return null;
   }
-  const {fill, ink} = TONES[words.tone];
-  const line = half ? undefined : styles.line;
+  // A small phone, or half of one, has smaller figures, and no room for its words to grow.
   const cramped = short || (half && !large);
-  const roomySize = short ? 30 : cramped ? 36 : large ? 64 : 44;
-  const fontSize = words.rate.length > 5 ? 0.75 * roomySize : roomySize;
-  const text = {
-    color: ink,
-    variant: cramped ? 'caption' : 'body',
-    // A small phone, or half of one, has no room for these lines to grow.
-    ...(cramped && {maxFontSizeMultiplier: 1}),
-  } as const;
+  const [crampedSize, roomySize] = [short ? 30 : 36, large ? 64 : 44];
+  const fontSize =
+    (cramped ? crampedSize : roomySize) * (words.rate.length > 5 ? 0.75 : 1);
+  const size = cramped ? 14 : 16;
+  const verdictSize = cramped ? 18 : 22;
+  const line = !half && [styles.line, styles.apart];
   const band = (
     <Card
       testID="rate-band"
-      color={fill}
+      color={words.color}
+      maxTextScale={cramped ? 1 : undefined}
       style={[styles.band, short && styles.short]}>
       {half && !tiny && (
-        <CabText {...text} numberOfLines={1}>
+        <AppText size={size} numberOfLines={1}>
           {product?.name}
-        </CabText>
+        </AppText>
       )}
       <View style={line}>
         {!(half && short && words.rate === NO_FIGURE) && (
-          <View style={styles.rate}>
-            <CabText
-              color={ink}
+          <View style={styles.line}>
+            <AppText
               variant="figure"
               allowFontScaling={false}
               style={{fontSize, lineHeight: fontSize + 2}}>
               {words.rate}
-            </CabText>
-            <CabText {...text}>{words.unit}</CabText>
+            </AppText>
+            <AppText size={size}>{words.unit}</AppText>
           </View>
         )}
         <View style={styles.verdict}>
-          <Icon name={words.icon} size={20} color={colors[ink]} />
-          <CabText
-            {...text}
-            variant={half && tiny ? 'strong' : cramped ? 'heading' : 'title'}
+          <Icon name={words.icon} size={20} />
+          <AppText
+            bold
+            size={half && tiny ? 16 : verdictSize}
             aria-live="polite">
             {words.verdict}
-          </CabText>
+          </AppText>
         </View>
       </View>
       <View style={line}>
-        <CabText {...text}>
+        <AppText size={size}>
           {words.target}
           {words.stretch && ` · ${half ? '' : 'last '}${words.stretch}`}
-        </CabText>
-        <CabText {...text} style={words.mend && styles.link}>
+        </AppText>
+        <AppText size={size} variant={words.mend && 'link'}>
           {words.aside}
-        </CabText>
+        </AppText>
       </View>
     </Card>
   );
@@ -116,18 +105,11 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 8,
-  },
-  rate: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: 4,
   },
+  apart: {alignItems: 'center', justifyContent: 'space-between'},
   verdict: {flexDirection: 'row', alignItems: 'center', gap: 4},
-  link: {fontWeight: 'bold', textDecorationLine: 'underline'},
 });
 
 export default RateBand;

@@ -14,42 +14,38 @@ interface Props {
 }
 
 const SessionControls = ({onLoad, onApply}: Props): ReactElement => {
+  const navigation = useNavigation();
   const {recorder} = useFarm();
   const {short} = useCabScreen();
   const applying = useRecording(({view}) => view.session.state === 'applying');
   // A field that another phone's has followed cannot be reopened, so its summary is all that is left.
   const ended = useRecording(({view}) => view.finishing);
-  const navigation = useNavigation();
   const unlessEnded = (action: Action): Action =>
     ended ? () => navigation.navigate('FinishSummary') : action;
-  const sideSize = short ? CAB_TARGET : undefined;
+  const finish = unlessEnded(() => recorder.finish());
+  const side = {fill: true, size: short ? CAB_TARGET : undefined};
   return (
     <View style={styles.controls}>
-      <View style={styles.place}>
-        <RoundControl
-          icon="tray-arrow-down"
-          label="Load"
-          size={sideSize}
-          onPress={onLoad}
-        />
-      </View>
-      <View style={styles.place}>
-        <RoundControl
-          color="primary"
-          icon={applying ? 'pause' : 'play'}
-          label={applying ? 'Pause' : 'Apply'}
-          size={short ? 64 : 84}
-          onPress={applying ? () => recorder.pause() : unlessEnded(onApply)}
-        />
-      </View>
-      <View style={styles.place}>
-        <RoundControl
-          icon="flag-checkered"
-          label="Finish field"
-          size={sideSize}
-          onPress={unlessEnded(() => recorder.finish())}
-        />
-      </View>
+      <RoundControl
+        {...side}
+        icon="tray-arrow-down"
+        label="Load"
+        onPress={onLoad}
+      />
+      <RoundControl
+        fill
+        size={short ? 64 : 84}
+        color="primary"
+        icon={applying ? 'pause' : 'play'}
+        label={applying ? 'Pause' : 'Apply'}
+        onPress={applying ? () => recorder.pause() : unlessEnded(onApply)}
+      />
+      <RoundControl
+        {...side}
+        icon="flag-checkered"
+        label="Finish field"
+        onPress={finish}
+      />
     </View>
   );
 };
@@ -60,7 +56,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     marginHorizontal: -12,
   },
-  place: {flex: 1},
 });
 
 export default SessionControls;

@@ -1,88 +1,73 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import CabText from '../../components/live/CabText';
 import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import {useSettings} from '../../contexts';
+import type {TankNames} from '../session/useSessionNames';
 import type {ColumnProps} from './RateBand';
 import {usageWords} from './usageWords';
 import {useCabScreen} from './useCabScreen';
 import {useRecording} from './useRecording';
 
 interface Props extends ColumnProps {
-  labels: string[];
+  tanks: TankNames[];
   /** A banner needs the room of what can wait. */
   brief: boolean;
 }
 
-/** Half a phone has no room for these lines to grow. */
-const FINE = {variant: 'caption', maxFontSizeMultiplier: 1} as const;
-
 const Tile = memo(StatTile);
 
 /** What has been used of one product, how far the rest will go, and what the field still needs. */
-const Usage = ({
-  index,
-  product,
-  half,
-  labels,
-  brief,
-}: Props): ReactElement | null => {
+const Usage = (props: Props): ReactElement | null => {
+  const {index, product, half, tanks, brief} = props;
   const units = useSettings();
   const {short, tiny} = useCabScreen();
   const words = useRecording(({view}) =>
-    usageWords(view, index, labels, units, product),
+    usageWords(view, index, tanks, units, product),
   );
-  const banded = useRecording(({view}) => !view.session.delivery);
   if (!words) {
     return null;
   }
   const {verb, used, range, warning, toLoad} = words;
   const needs = toLoad && !brief && !(half && tiny) && (
-    <CabText {...FINE} centered={!half}>
+    <AppText variant="caption" maxFontSizeMultiplier={1} centered={!half}>
       {half ? toLoad : `${toLoad} to finish the field`}
-    </CabText>
+    </AppText>
   );
   const color = warning ? 'amberBand' : 'surface';
   if (half || short) {
+    const ranged = range && (warning || !(half && brief && short));
     return (
-      <Card accessible color={color} style={styles.card}>
-        {half && !banded && (
-          <CabText {...FINE} numberOfLines={1}>
+      <Card accessible color={color} maxTextScale={1} style={styles.card}>
+        {half && verb === 'Delivered' && (
+          <AppText variant="caption" numberOfLines={1}>
             {product?.name}
-          </CabText>
+          </AppText>
         )}
-        <View style={[styles.line, styles.apart]}>
-          <View testID="used" style={styles.line}>
-            <CabText variant="title" maxFontSizeMultiplier={1}>
-              {used}
-            </CabText>
-            <CabText {...FINE}>{verb.toLowerCase()}</CabText>
-          </View>
-          {warning ? (
-            <CabText
-              {...FINE}
-              role="alert"
-              color="onAmberBand"
-              style={styles.bold}>
-              {warning}
-            </CabText>
-          ) : (
-            range &&
-            !(half && brief && short) && (
-              <CabText {...FINE}>
-                {range.tank
+        <View style={styles.line}>
+          <AppText testID="used" variant="caption">
+            <AppText variant="title">{used}</AppText> {verb.toLowerCase()}
+          </AppText>
+          {ranged && (
+            <AppText
+              variant="caption"
+              shrink
+              bold={!!warning}
+              role={warning ? 'alert' : undefined}>
+              {warning ??
+                (range.tank
                   ? `${range.tank} empty in ${range.area}`
-                  : `${range.area} until empty`}
-              </CabText>
-            )
+                  : `${range.area} until empty`)}
+            </AppText>
           )}
         </View>
         {needs}
       </Card>
     );
   }
+  const until = range?.tank ? `Until ${range.tank} is empty` : 'Until empty';
   return (
     <>
       <Row>
@@ -92,22 +77,15 @@ const Usage = ({
           value={used}
           label={`${verb} this session`}
         />
-        {warning ? (
-          <Card color={color} style={[styles.card, styles.warning]}>
-            <CabText variant="title" role="alert" color="onAmberBand" centered>
+        {range && !warning && (
+          <Tile icon="land-fields" value={range.area} label={until} />
+        )}
+        {warning && (
+          <Card color={color} centered style={styles.card}>
+            <AppText variant="title" role="alert" centered>
               {warning}
-            </CabText>
+            </AppText>
           </Card>
-        ) : (
-          range && (
-            <Tile
-              icon="land-fields"
-              value={range.area}
-              label={
-                range.tank ? `Until ${range.tank} is empty` : 'Until empty'
-              }
-            />
-          )
         )}
       </Row>
       {needs}
@@ -121,11 +99,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
+    justifyContent: 'space-between',
     columnGap: 4,
   },
-  apart: {justifyContent: 'space-between'},
-  warning: {justifyContent: 'center'},
-  bold: {flexShrink: 1, fontWeight: 'bold'},
 });
 
 export default Usage;

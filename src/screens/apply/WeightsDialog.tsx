@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import NumberField from '../../components/NumberField';
+import TextField from '../../components/TextField';
 import type {Action} from '../../components/useAction';
 import {useForm} from '../../components/useForm';
 import {useFarm} from '../../contexts';
@@ -69,7 +69,7 @@ const WeightsDialog = ({
       onConfirm={save}
       onCancel={onClose}>
       {asked.map(({tankIndex, weighed}) => (
-        <NumberField
+        <TextField
           key={tankIndex}
           label={`${tanks[tankIndex].label} ${weighed ? 'start weight' : 'weight now'}`}
           {...form.field(tankIndex)}

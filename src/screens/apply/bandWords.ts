@@ -16,7 +16,7 @@ import {durationWords} from '../../core/units/durations';
 import type {RecordingStatus} from '../../tasks/recording/Recording';
 
 interface BandWords {
-  tone: 'green' | 'amber' | 'plain';
+  color: 'greenBand' | 'amberBand' | 'surface';
   rate: string;
   unit: string;
   verdict: string;
@@ -65,24 +65,20 @@ export function bandWords(
     kgPerHa === undefined ? NO_FIGURE : formatIn(kgPerHa, unit).number;
   const roughly = (kgPerHa: number): string =>
     formatNumber(Number(toUnit(kgPerHa, unit).toPrecision(2)), 4);
+  const noTarget = targetSeedsPerHa ? 'No seed size' : 'No target';
   const target =
     targetKgPerHa === null
-      ? targetSeedsPerHa
-        ? 'No seed size'
-        : 'No target'
+      ? noTarget
       : `Target ${formatTyped(targetKgPerHa, unit).number}`;
   const plain = {
-    tone: 'plain',
+    color: 'surface',
     rate: NO_FIGURE,
     unit: unit.symbol,
     target,
   } as const;
 
-  const lack = !scaleInTouch
-    ? 'noScale'
-    : view.widthM === null
-      ? 'noWidth'
-      : location;
+  const ground = view.widthM === null ? 'noWidth' : location;
+  const lack = scaleInTouch ? ground : 'noScale';
   if (lack !== 'ok') {
     return {
       ...plain,
@@ -93,12 +89,8 @@ export function bandWords(
     };
   }
   if (view.session.state !== 'applying') {
-    return {
-      ...plain,
-      verdict: 'Not applying',
-      icon: 'pause-circle',
-      aside: 'Tap Apply to measure',
-    };
+    const aside = 'Tap Apply to measure';
+    return {...plain, verdict: 'Not applying', icon: 'pause-circle', aside};
   }
   const {minute, band, steadyKgPerHa} = estimate ?? {};
   const aside = `60 s: ${show(minute?.kgPerHa)}${minute ? ` ± ${roughly(minute.plusMinusKgPerHa)}` : ''}`;
@@ -115,7 +107,7 @@ export function bandWords(
   const on = band.verdict === 'on';
   return {
     ...plain,
-    tone: on ? 'green' : 'amber',
+    color: on ? 'greenBand' : 'amberBand',
     rate: show(band.kgPerHa),
     verdict: on
       ? 'ON TARGET'

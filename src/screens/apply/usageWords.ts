@@ -17,13 +17,14 @@ interface UsageWords {
 export function usageWords(
   view: SessionView,
   index: number,
-  labels: string[],
+  tanks: {label: string}[],
   units: Units,
   product: Product | null,
 ): UsageWords {
   const {usedKg, supplies} = view.products[index];
   const weight = (kg: number): string => formatWeight(kg, units, product).text;
-  const labelOf = ({tankIndexes}: Supply): string => labels[tankIndexes[0]];
+  const labelOf = ({tankIndexes}: Supply): string =>
+    tanks[tankIndexes[0]].label;
   const first = shortest(supplies);
   const range = first && {
     area: roughArea(first.rangeHa, units).text,
@@ -37,6 +38,7 @@ export function usageWords(
       supply =>
         `${weight(supply.toLoadKg!)} ${supplies.length > 1 ? `in ${labelOf(supply)}` : 'more'}`,
     );
+  const enough = first?.toLoadKg === 0 ? 'Enough on board' : null;
   return {
     verb: view.session.delivery ? 'Delivered' : 'Used',
     used: weight(usedKg),
@@ -44,10 +46,6 @@ export function usageWords(
     warning: first?.low
       ? `${named ? `${named} empty` : 'Empty'} in ${range?.area}`
       : null,
-    toLoad: lacking.length
-      ? `Load ${lacking.join(' and ')}`
-      : first?.toLoadKg === 0
-        ? 'Enough on board'
-        : null,
+    toLoad: lacking.length ? `Load ${lacking.join(' and ')}` : enough,
   };
 }

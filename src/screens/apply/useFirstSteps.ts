@@ -1,53 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ButtonProps} from '../../components/ActionButton';
 import type {Catalog} from '../../core/reports/report';
-
-const STEPS = [
-  {
-    table: 'fields',
-    label: 'Add a field',
-    icon: 'land-fields',
-    screen: 'FieldEdit',
-  },
-  {
-    table: 'products',
-    label: 'Add a product',
-    icon: 'seed',
-    screen: 'ProductEdit',
-  },
-  {
-    table: 'equipment',
-    label: 'Add equipment',
-    icon: 'tractor',
-    screen: 'EquipmentEdit',
-  },
-] as const;
-
-interface FirstSteps {
-  title: string;
-  actions: ButtonProps[];
-}
+import {CATALOGS} from '../catalog/catalogs';
 
 /** What is still missing before a field can be started, or null if nothing is. */
-export function useFirstSteps(catalog?: Catalog): FirstSteps | null {
+export function useFirstSteps(
+  catalog?: Catalog,
+): {title: string; actions: ButtonProps[]} | null {
   const navigation = useNavigation();
-  const lacks = (table: (typeof STEPS)[number]['table']): boolean =>
-    !!catalog && [...catalog[table].values()].every(record => record.deleted);
-  const actions = STEPS.filter(({table}) => lacks(table)).map(
-    ({label, icon, screen}, index): ButtonProps => ({
-      label,
-      icon,
-      kind: index === 0 ? 'primary' : 'outline',
-      onPress: () => navigation.navigate(screen, {}),
-    }),
-  );
-  const wanted = [
-    lacks('fields') && 'a field',
-    lacks('products') && 'a product',
-  ]
-    .filter(Boolean)
-    .join(' and ');
-  return actions.length
-    ? {title: `Add ${wanted || 'your equipment'} to begin`, actions}
-    : null;
+  const lacking = (['fields', 'products', 'equipment'] as const)
+    .filter(
+      table =>
+        catalog && [...catalog[table].values()].every(each => each.deleted),
+    )
+    .map(table => CATALOGS[table]);
+  const actions = lacking.map(({one, icon, editor}, index): ButtonProps => ({
+    label: `Add ${one}`,
+    icon,
+    kind: index === 0 ? 'primary' : 'outline',
+    onPress: () => navigation.navigate(editor, {}),
+  }));
+  const wanted = lacking.filter(each => each !== CATALOGS.equipment);
+  const words = wanted.map(each => each.one).join(' and ') || 'your equipment';
+  return actions.length ? {title: `Add ${words} to begin`, actions} : null;
 }

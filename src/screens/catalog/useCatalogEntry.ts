@@ -10,19 +10,14 @@ import {
   deleteFromCatalog,
   type CatalogTable,
 } from '../../database/catalog';
+import {CATALOGS} from './catalogs';
 
-export const NOUNS: Record<CatalogTable, string> = {
-  equipment: 'equipment',
-  fields: 'field',
-  products: 'product',
-};
-
-export interface CatalogEntry<Saved> {
+interface CatalogEntry<Saved> {
   /** Made when the editor opens, so that saving twice makes one record. */
   id: string;
   /** Null until it has been saved. */
   saved: Saved | null;
-  nameInput: Input<string>;
+  name: Input<string>;
   reread(): Promise<unknown>;
   /** For the FormPage. */
   page: Partial<FormPageProps>;
@@ -40,15 +35,15 @@ export function useCatalogEntry<T extends CatalogTable>(
     others: await database.list(table, 'id <> ?', [id]),
   }));
   const {saved = null, others = []} = query.data ?? {};
-  const noun = NOUNS[table];
+  const {noun} = CATALOGS[table];
 
   return {
     id,
     saved,
     reread: query.refetch,
     // Two of one name could not be told apart in the cab, in a report or by a harvest file.
-    nameInput: withCheck(textInput(TABLES[table].name, saved?.name), name => {
-      const key = nameKey(name);
+    name: withCheck(textInput(TABLES[table].name, saved?.name), typed => {
+      const key = nameKey(typed);
       const twin = others.find(other => nameKey(other.name) === key);
       return twin
         ? `You already have "${twin.name}". Choose another name.`

@@ -4,7 +4,7 @@ import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import ListCard from '../../components/ListCard';
-import BluetoothBanner from '../../components/live/BluetoothBanner';
+import LinkBanner from '../../components/live/LinkBanner';
 import StepPage from '../../components/StepPage';
 import {useFarm, useStored} from '../../contexts';
 import {isBluetoothProblem} from '../../core/live/link';
@@ -84,7 +84,7 @@ const PairScale = ({equipment, navigation, route}: FlowProps): ReactElement => {
         />
       )}
       {isBluetoothProblem(status) ? (
-        <BluetoothBanner problem={status} />
+        <LinkBanner problem={status} />
       ) : failure !== null ? (
         <Banner
           tone="error"

@@ -1,14 +1,15 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import type {ButtonProps} from '../../components/ActionButton';
+import Banner from '../../components/Banner';
 import Buttons from '../../components/Buttons';
 import {useConfirm} from '../../components/ConfirmDialog';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import {useFarm} from '../../contexts';
 import {useRecording} from '../apply/useRecording';
-import WriteFailureBanner from '../apply/WriteFailureBanner';
+import {useWriteFailureBanner} from '../apply/useWriteFailureBanner';
 import LoadDialogs, {type LoadMode} from '../loads/LoadDialogs';
-import OfferBanner from '../loads/OfferBanner';
+import {useOfferBanner} from '../loads/useOfferBanner';
 import type {ScreenProps} from '../routes';
 import {DISCARD_QUESTION} from './discardQuestion';
 import SessionSheet from './SessionSheet';
@@ -28,6 +29,8 @@ const FinishSummary = ({
   const names = useSessionNames(view?.session, productIds);
   const confirm = useConfirm();
   const [mode, setMode] = useState<LoadMode | null>(null);
+  const writeFailure = useWriteFailureBanner();
+  const offer = useOfferBanner(names?.tanks, () => setMode('weigh'));
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
@@ -78,8 +81,8 @@ const FinishSummary = ({
       subtitle={names.equipmentName}
       onBack={navigation.goBack}
       footer={<Buttons of={[saving('Next field', 'field'), saving('Save')]} />}>
-      <WriteFailureBanner />
-      <OfferBanner tanks={names.tanks} onPress={() => setMode('weigh')} />
+      {writeFailure && <Banner {...writeFailure} />}
+      {offer && <Banner {...offer} />}
       <SummaryDoubts
         records={records}
         names={names}

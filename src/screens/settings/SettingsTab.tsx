@@ -6,7 +6,8 @@ import Segmented from '../../components/Segmented';
 import {useAccount, useAccountState, useSettings} from '../../contexts';
 import {TABLES} from '../../core/records/tables';
 import AccountSection from '../account/AccountSection';
-import {optionsOf} from '../../components/options';
+import {capitalised, optionsOf} from '../../components/options';
+import {CATALOGS} from '../catalog/catalogs';
 import BackupSection from './BackupSection';
 import RecordingSection from './RecordingSection';
 import SharingSection from './SharingSection';
@@ -27,21 +28,14 @@ const SettingsTab = (): ReactElement => {
   const settings = useSettings();
   return (
     <Page title="Settings" subtitle={email}>
-      <ListCard
-        icon="tractor-variant"
-        title="Equipment"
-        onPress={() => navigation.navigate('EquipmentList')}
-      />
-      <ListCard
-        icon="land-fields"
-        title="Fields"
-        onPress={() => navigation.navigate('FieldList')}
-      />
-      <ListCard
-        icon="sprout"
-        title="Products"
-        onPress={() => navigation.navigate('ProductList')}
-      />
+      {(['equipment', 'fields', 'products'] as const).map(table => (
+        <ListCard
+          key={table}
+          icon={CATALOGS[table].icon}
+          title={capitalised(table)}
+          onPress={() => navigation.navigate('CatalogList', {table})}
+        />
+      ))}
       <ListCard icon="weight" title="Weight unit">
         <Segmented
           label="Weight unit"

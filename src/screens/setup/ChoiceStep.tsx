@@ -1,48 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import ActionButton, {type ButtonProps} from '../../components/ActionButton';
+import ActionButton from '../../components/ActionButton';
+import List from '../../components/List';
 import ListCard from '../../components/ListCard';
 import StepPage from '../../components/StepPage';
-import List from '../../components/List';
+import type {CatalogTable} from '../../database/catalog';
+import {CATALOGS} from '../catalog/catalogs';
 
-interface Props {
-  title: string;
+export interface Step {
+  /** 'equipment', 'field', 'tank0' or 'tank1'. */
+  key: string;
+  /** What the link under the choices adds to. */
+  table: CatalogTable;
   question: string;
   hint?: string;
-  step?: {at: number; of: number};
   choices: {id: string; name: string; detail: string}[];
-  selectedId: string | undefined;
-  add: ButtonProps;
-  /** Stands over the choices. */
-  header: ReactNode;
-  last: boolean;
-  onChoose: (id: string) => Promise<void>;
-  onBack: () => void;
-  onClose: () => void;
+  selectedId?: string;
 }
 
-const ChoiceStep = ({
-  choices,
-  selectedId,
-  add,
-  header,
-  last,
-  onChoose,
-  ...page
-}: Props): ReactElement => {
+interface Props extends Omit<Step, 'key'> {
+  title: string;
+  step?: {at: number; of: number};
+  /** Stands over the choices. */
+  header?: ReactNode;
+  onChoose: (id: string) => Promise<void>;
+  onBack?: () => void;
+}
+
+const ChoiceStep = (props: Props): ReactElement => {
+  const {table, choices, selectedId, step, onChoose} = props;
+  const navigation = useNavigation();
+  const {one, editor} = CATALOGS[table];
   const selected = choices.find(({id}) => id === selectedId);
+  const last = step?.at === step?.of;
   return (
     <StepPage
-      {...page}
+      {...props}
       scroll={false}
+      onBack={props.onBack ?? navigation.goBack}
+      onClose={navigation.goBack}
       nextLabel={last ? 'Start' : 'Next'}
       nextIcon={last ? 'check' : 'arrow-right'}
       nextDisabled={!selected}
       onNext={() => selected && onChoose(selected.id)}>
-      {header}
       <List
         items={choices}
         nameOf={choice => choice.name}
-        ending={<ActionButton kind="link" icon="plus" {...add} />}
+        header={props.header}
         renderItem={choice => (
           <ListCard
             title={choice.name}
@@ -51,6 +55,14 @@ const ChoiceStep = ({
             onPress={() => onChoose(choice.id)}
           />
         )}
+        ending={
+          <ActionButton
+            kind="link"
+            icon="plus"
+            label={`Add ${one}`}
+            onPress={() => navigation.navigate(editor, {})}
+          />
+        }
       />
     </StepPage>
   );

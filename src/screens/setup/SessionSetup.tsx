@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import Page from '../../components/Page';
-import Pending from '../../components/Pending';
 import {useFarm, useStored} from '../../contexts';
 import {listByName} from '../../database/catalog';
 import {latestJobs, workedPlaces} from '../../database/fieldWork';
@@ -27,26 +26,20 @@ const SessionSetup = ({
         fertilizer: await latestJobs(database, 'fertilizer', clock.wallMs()),
       },
       workedAt: await workedPlaces(database),
-      after: after
-        ? {
-            ...(await readSession(database, after.sessionId)),
-            change: after.change,
-          }
-        : null,
+      after: after && {
+        ...(await readSession(database, after.sessionId)),
+        ...after,
+      },
     }),
   );
-  if (query.data && splitting) {
-    return <SecondField {...query.data} onDone={navigation.goBack} />;
+  if (!query.data) {
+    return <Page onClose={navigation.goBack} pending={query} />;
   }
-  return query.data ? (
-    <SetupFlow
-      {...query.data}
-      onStarted={() => navigation.popTo('Tabs', {screen: 'Apply'})}
-    />
+  const toCab = (): void => navigation.popTo('Tabs', {screen: 'Apply'});
+  return splitting ? (
+    <SecondField {...query.data} />
   ) : (
-    <Page onClose={navigation.goBack}>
-      <Pending query={query} />
-    </Page>
+    <SetupFlow {...query.data} onStarted={toCab} />
   );
 };
 

@@ -1,20 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import Segmented from '../../components/Segmented';
+import Choice from '../../components/Choice';
 import {useFarm, useSettings, useStored} from '../../contexts';
-import type {LatLon} from '../../core/coverage/FixFilter';
-import type {
-  Equipment,
-  Field,
-  Product,
-  ProductKind,
-} from '../../core/records/types';
-import {fieldChoices, type FieldJob} from '../../core/session/fieldChoice';
+import type {Equipment, Product} from '../../core/records/types';
 import type {SessionRecords} from '../../core/session/records';
 import {lastSessionOf} from '../../database/sessions';
 import ChoiceStep from './ChoiceStep';
-import {equipmentStep, fieldStep, tankSteps} from './steps';
-import {useHere} from './useHere';
+import {equipmentStep, tankSteps} from './steps';
+import {useFieldStep, type FieldWork} from './useFieldStep';
 
 const TITLES = {field: 'Next field', product: 'Change product'};
 const KEEPING = [
@@ -22,34 +14,21 @@ const KEEPING = [
   {value: false, label: 'Other products'},
 ];
 
-interface Props {
+export interface Setup extends FieldWork {
   equipment: Equipment[];
-  fields: Field[];
   products: Product[];
-  jobs: Record<ProductKind, Map<string, FieldJob>>;
-  workedAt: Map<string, LatLon>;
   /** The saved session that this one carries on from, and the one thing to ask anew. */
-  after: (SessionRecords & {change: keyof typeof TITLES}) | null;
-  onStarted: () => void;
+  after?: SessionRecords & {change: keyof typeof TITLES};
 }
 
 /** One question a page. A tap answers it and moves on, and the last answer opens the session. */
-const SetupFlow = ({
-  equipment,
-  fields,
-  products,
-  jobs,
-  workedAt,
-  after,
-  onStarted,
-}: Props): ReactElement => {
-  const navigation = useNavigation();
+const SetupFlow = (setup: Setup & {onStarted: () => void}): ReactElement => {
+  const {equipment, products, after} = setup;
   const units = useSettings();
   const {recorder, scale} = useFarm();
   const [stepIndex, setStepIndex] = useState(0);
-  const [answers, setAnswers] = useState<Record<string, string | undefined>>(
-    {},
-  );
+  const [answers, setAnswers] = useState<Partial<Record<string, string>>>({});
+  const [keeping, setKeeping] = useState(true);
   const equipmentId =
     answers.equipment ??
     after?.session.equipmentId ??
@@ -63,44 +42,32 @@ const SetupFlow = ({
   const tanks = machine
     ? tankSteps(machine, products, units, lastTanks, answers.tank0)
     : [];
-  const [keeping, setKeeping] = useState(true);
   const mayKeep =
     after?.change === 'field' && lastTanks.length === tanks.length;
   const keepsProducts = mayKeep && keeping;
-  const here = useHere(
-    fields.length > 1 &&
-      (workedAt.size > 0 || fields.some(({lat}) => lat !== null)),
+  const field = useFieldStep(
+    setup,
+    machine?.type === 'spreader' ? 'fertilizer' : 'seed',
+    machine?.type === 'tender',
+    after?.session.fieldId,
   );
-  const kind = machine?.type === 'spreader' ? 'fertilizer' : 'seed';
-  const choices = fieldChoices(fields, jobs[kind], workedAt, here);
-  const delivery = machine?.type === 'tender';
   const steps = [
-    ...(!after && equipment.length !== 1
-      ? [equipmentStep(equipment, equipmentId)]
-      : []),
-    ...(after?.change === 'product'
-      ? []
-      : [
-          fieldStep(choices, units, {
-            delivery,
-            savedId: after?.session.fieldId,
-            nearestFirst: !!here?.prompt,
-          }),
-        ]),
-    ...(keepsProducts ? [] : tanks),
-  ];
+    !after && equipment.length !== 1
+      ? equipmentStep(equipment, equipmentId)
+      : [],
+    after?.change === 'product' ? [] : field,
+    keepsProducts ? [] : tanks,
+  ].flat();
   const at = Math.min(stepIndex, steps.length - 1);
-  const {key, suggestedId, add, ...step} = steps[at];
-  const lastStep = at === steps.length - 1;
+  const {key, ...step} = steps[at];
 
   const choose = async (id: string): Promise<void> => {
     // Products chosen for one machine are no answer for another.
     const kept = key === 'equipment' ? {field: answers.field} : answers;
     const all: typeof answers = {...kept, [key]: id};
     setAnswers(all);
-    if (!lastStep) {
-      setStepIndex(at + 1);
-      return;
+    if (at < steps.length - 1) {
+      return setStepIndex(at + 1);
     }
     await recorder.begin({
       equipmentId: machine.id,
@@ -109,9 +76,9 @@ const SetupFlow = ({
         (tank, index) =>
           (!keepsProducts && all[tank.key]) || lastTanks[index].productId,
       ),
-      carryOver: after !== null,
+      carryOver: !!after,
     });
-    onStarted();
+    setup.onStarted();
   };
   return (
     <ChoiceStep
@@ -119,15 +86,12 @@ const SetupFlow = ({
       {...step}
       title={after ? TITLES[after.change] : 'Start a field'}
       step={steps.length > 1 ? {at: at + 1, of: steps.length} : undefined}
-      selectedId={answers[key] ?? suggestedId}
-      add={{
-        label: add.label,
-        onPress: () => navigation.navigate(add.route, {}),
-      }}
+      selectedId={answers[key] ?? step.selectedId}
       header={
         mayKeep &&
         key === 'field' && (
-          <Segmented
+          <Choice
+            bare
             label="Products"
             options={KEEPING}
             value={keeping}
@@ -135,10 +99,8 @@ const SetupFlow = ({
           />
         )
       }
-      last={lastStep}
       onChoose={choose}
-      onBack={at ? () => setStepIndex(at - 1) : navigation.goBack}
-      onClose={navigation.goBack}
+      onBack={at ? () => setStepIndex(at - 1) : undefined}
     />
   );
 };
