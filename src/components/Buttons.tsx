@@ -7,18 +7,23 @@ export type ButtonList = (ButtonProps | false | null | undefined)[];
 
 interface Props extends Pick<ViewProps, 'style'> {
   of: ButtonList;
+  /** For those that name none of their own. */
+  kind?: ButtonProps['kind'];
+  /** One under another. */
+  stacked?: boolean;
 }
 
 /** Buttons side by side at equal widths, on more lines if they must be. */
-const Buttons = ({of, style}: Props): ReactElement => (
+const Buttons = ({of, kind, stacked, style}: Props): ReactElement => (
   <View style={[styles.buttons, style]}>
     {of.map(
       (button, index) =>
         button && (
           <ActionButton
             key={index}
+            kind={kind}
             {...button}
-            style={[styles.button, button.style]}
+            style={[styles.button, stacked && styles.whole, button.style]}
           />
         ),
     )}
@@ -28,6 +33,7 @@ const Buttons = ({of, style}: Props): ReactElement => (
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   button: {flexGrow: 1, flexBasis: 120},
+  whole: {flexBasis: '100%'},
 });
 
 export default Buttons;

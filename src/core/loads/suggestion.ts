@@ -75,15 +75,15 @@ export interface LoadPicks {
   shares?: LoadPart[];
 }
 
-export interface LoadPlan {
+export interface LoadPlan extends Pick<LoadSources, 'lots' | 'tendered'> {
   shares: LoadPart[];
   /** What the chosen lot takes. */
   rest: LoadPart;
   restKg: number;
   /** All that the chosen lot has, if that is too little for the rest. */
   likelyShareKg: number | null;
-  /** Likeliest first, without those that have had their share. */
-  likely: LotOption[];
+  /** So many of the `lots` could be meant, and come first. */
+  likelyCount: number;
   overdraws: Draw[];
 }
 
@@ -121,7 +121,9 @@ export function suggestLoad(
     rest,
     restKg,
     likelyShareKg: leftKg > 0 && leftKg < restKg ? leftKg : null,
-    likely,
+    lots: [...new Set([...likely, ...[...sources.lots].reverse()])],
+    likelyCount: likely.length,
+    tendered: sources.tendered,
     overdraws: overdrawsOf(
       drawsOn(sources.lots, [...shares, rest]),
       returnableKg,

@@ -1,9 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import Choice from '../../components/Choice';
 import Dialog from '../../components/Dialog';
 import TankCards from '../../components/live/TankCards';
-import Choice from '../../components/Choice';
+import {useFarm} from '../../contexts';
 import {answeredWith} from '../../core/loads/together';
+import type {Verdict} from '../../core/session/entries';
 import type {OfferView} from '../../core/session/view';
 import {useRecording} from '../apply/useRecording';
 import type {SessionNames} from '../session/useSessionNames';
@@ -33,6 +35,7 @@ const keyOf = ({tankIndex, id}: OfferView): string => `${tankIndex}.${id}`;
 
 /** Shows the one dialog about fills that is due: an offer, the running auger, or a typed load. */
 const LoadDialogs = ({names, mode, onMode, held}: Props): ReactElement => {
+  const {recorder} = useFarm();
   const focused = useIsFocused();
   const offers = useRecording(({view}) => view.offers) ?? [];
   const finishing = useRecording(({view}) => view.finishing);
@@ -63,6 +66,12 @@ const LoadDialogs = ({names, mode, onMode, held}: Props): ReactElement => {
     onMode(next);
   };
   const onClose = (): void => leave(offer ? offers.map(keyOf) : postponed);
+  const decline = (all: OfferView[], verdict: Verdict): Promise<unknown> => {
+    leave([]);
+    return Promise.all(
+      all.map(each => recorder.declineOffer(each.tankIndex, each.id, verdict)),
+    );
+  };
   const stop = (): void => setDone(offers.map(keyOf));
 
   const modes = (
@@ -93,7 +102,8 @@ const LoadDialogs = ({names, mode, onMode, held}: Props): ReactElement => {
         offers={answeredWith(offer, offers, oneProduct)}
         names={names}
         cover={flowing && filling}
-        onAnswered={() => leave([])}
+        onRecorded={() => leave([])}
+        onDecline={decline}
         onUnloaded={() => leave(postponed, 'unload')}
         onLater={onClose}
       />

@@ -62,8 +62,8 @@ const LoadForm = (props: Props): ReactElement | null => {
   if (!useIsFocused()) {
     return null;
   }
-  const sources = query.data ?? UNREAD;
-  const plan = suggestLoad(sources, {id, kg: kg ?? 0, unloading}, picks);
+  const load = {id, kg: kg ?? 0, unloading};
+  const plan = suggestLoad(query.data ?? UNREAD, load, picks);
   const {shares, rest, restKg, overdraws} = plan;
   const {unit} = names.tanks[tankIndex];
   const restWords = formatIn(restKg, unit).text;
@@ -103,8 +103,8 @@ const LoadForm = (props: Props): ReactElement | null => {
         )}
         {tank && query.data ? (
           <LotChoices
-            tank={tank}
-            sources={sources}
+            productId={tank.productIds[0]}
+            delivery={tank.delivery}
             plan={plan}
             names={names}
             unloading={unloading}

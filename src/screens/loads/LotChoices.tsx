@@ -4,13 +4,7 @@ import Buttons from '../../components/Buttons';
 import ListCard from '../../components/ListCard';
 import {useFarm} from '../../contexts';
 import {describeBalance, lotTitle} from '../../core/inventory/lots';
-import type {
-  LoadedTank,
-  LoadPicks,
-  LoadPlan,
-  LoadSources,
-  LotOption,
-} from '../../core/loads/suggestion';
+import type {LoadPicks, LoadPlan, LotOption} from '../../core/loads/suggestion';
 import type {SessionNames} from '../session/useSessionNames';
 import TenderChoice from './TenderChoice';
 
@@ -18,8 +12,8 @@ import TenderChoice from './TenderChoice';
 const LOTS_AT_FIRST = 3;
 
 interface Props {
-  tank: LoadedTank;
-  sources: LoadSources;
+  productId: string;
+  delivery: boolean;
   plan: LoadPlan;
   names: SessionNames;
   unloading: boolean;
@@ -28,36 +22,31 @@ interface Props {
 }
 
 const LotChoices = (props: Props): ReactElement => {
-  const {tank, sources, plan, names, unloading, onPick, onSplit} = props;
-  const {lots} = sources;
+  const {productId, delivery, plan, names, unloading, onPick, onSplit} = props;
+  const {lots} = plan;
   const {lotId, viaTender} = plan.rest;
   const navigation = useNavigation();
   const {backup} = useFarm();
   // Another phone may have drawn on these lots.
   useEffect(() => backup.resume(), [backup]);
   const [showAll, setShowAll] = useState(false);
-  const atFirst = Math.min(LOTS_AT_FIRST, plan.likely.length || 1);
-  const shown = [...new Set([...plan.likely, ...[...lots].reverse()])].filter(
+  const atFirst = Math.min(LOTS_AT_FIRST, plan.likelyCount || 1);
+  const shown = lots.filter(
     ({lot}, place) => showAll || place < atFirst || lot.id === lotId,
   );
   const detailOf = (option: LotOption): string => {
-    const {productId} = option.lot;
-    const show = (kg: number): string => names.weightOf(kg, productId);
+    const {productId: ownId} = option.lot;
+    const show = (kg: number): string => names.weightOf(kg, ownId);
     const onTender = `${option.onTenderKg ? show(option.onTenderKg) : 'None recorded'} on the tender`;
     const balance =
-      viaTender && !tank.delivery ? onTender : describeBalance(option, show);
-    return unloading
-      ? `${names.productOf(productId)?.name} · ${balance}`
-      : balance;
+      viaTender && !delivery ? onTender : describeBalance(option, show);
+    return unloading ? `${names.productOf(ownId)?.name} · ${balance}` : balance;
   };
-  const addLot = (): void =>
-    navigation.navigate('LotEdit', {productId: tank.productIds[0]});
+  const addLot = (): void => navigation.navigate('LotEdit', {productId});
   const canSplit = !unloading && lots.length > 1;
   return (
     <>
-      {sources.tendered && (
-        <TenderChoice {...props} {...tank} viaTender={viaTender} />
-      )}
+      {plan.tendered && <TenderChoice {...props} viaTender={viaTender} />}
       {shown.map(option => (
         <ListCard
           key={option.lot.id}
@@ -73,19 +62,12 @@ const LotChoices = (props: Props): ReactElement => {
         onPress={() => onPick({lotId: null})}
       />
       <Buttons
+        kind="link"
         of={[
           shown.length < lots.length
-            ? {
-                kind: 'link',
-                label: 'More lots',
-                onPress: () => setShowAll(true),
-              }
-            : {kind: 'link', label: 'Add a lot', onPress: addLot},
-          canSplit && {
-            kind: 'link',
-            label: 'Split over lots',
-            onPress: onSplit,
-          },
+            ? {label: 'More lots', onPress: () => setShowAll(true)}
+            : {label: 'Add a lot', onPress: addLot},
+          canSplit && {label: 'Split over lots', onPress: onSplit},
         ]}
       />
     </>

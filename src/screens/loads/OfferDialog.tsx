@@ -1,15 +1,18 @@
 import {useState, type ReactElement} from 'react';
-import type {ButtonProps} from '../../components/ActionButton';
+import AppText from '../../components/AppText';
 import Box from '../../components/Box';
 import Buttons from '../../components/Buttons';
-import AppText from '../../components/AppText';
 import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
 import {useFarm} from '../../contexts';
 import {sumOf} from '../../core/collections';
 import {numberInput} from '../../core/forms';
 import {dealParts} from '../../core/loads/together';
-import {TYPED_LOAD, type LoadPart} from '../../core/session/entries';
+import {
+  TYPED_LOAD,
+  type LoadPart,
+  type Verdict,
+} from '../../core/session/entries';
 import type {OfferView} from '../../core/session/view';
 import type {SessionNames} from '../session/useSessionNames';
 import LoadForm from './LoadForm';
@@ -25,7 +28,8 @@ export interface OfferProps {
   names: SessionNames;
   /** Shown in the question's place while more goes in. What has been picked is kept. */
   cover: ReactElement | false;
-  onAnswered: () => void;
+  onRecorded: () => void;
+  onDecline: (offers: OfferView[], verdict: Verdict) => unknown;
   onUnloaded: () => void;
   onLater: () => void;
   /** Back to the question that led here. */
@@ -40,15 +44,9 @@ function hintOf({kind, settled, unseen}: OfferView): string | false {
   return unseen && 'The scale was out of touch. Check the amount.';
 }
 
-const link = (label: string, onPress: ButtonProps['onPress']): ButtonProps => ({
-  kind: 'link',
-  label,
-  onPress,
-});
-
 /** A rise that the scale saw. Its amount follows the scale until the operator types another. */
 const OfferDialog = (props: OfferProps): ReactElement => {
-  const {names, onAnswered, onLater, onBack} = props;
+  const {names, onDecline, onLater, onBack} = props;
   const {recorder} = useFarm();
   const [apart, setApart] = useState(false);
   const [editing, setEditing] = useState(false);
@@ -68,17 +66,22 @@ const OfferDialog = (props: OfferProps): ReactElement => {
     const written = offers.map(({tankIndex, id}, index) =>
       recorder.recordLoad({tankIndex, offerId: id, parts: dealt[index]}),
     );
-    onAnswered();
+    props.onRecorded();
     return Promise.all(written);
   };
-  const decline = (verdict: 'notAFill' | 'zeroMoved') => (): unknown => {
-    onAnswered();
-    return Promise.all(
-      offers.map(each =>
-        recorder.declineOffer(each.tankIndex, each.id, verdict),
-      ),
-    );
-  };
+  const lines = [...offers]
+    .sort((a, b) => a.tankIndex - b.tankIndex)
+    .map(each => {
+      const {holds, room, toFinish} = figures[each.tankIndex];
+      return [
+        twin && offerWords(each, names.tanks),
+        holds && `Holds ${holds}`,
+        room && `room for ${room}`,
+        toFinish && `${toFinish} to finish`,
+      ]
+        .filter(Boolean)
+        .join(' · ');
+    });
   return (
     <LoadForm
       title={`${twin ? 'Both tanks' : label} filled`}
@@ -89,7 +92,7 @@ const OfferDialog = (props: OfferProps): ReactElement => {
       confirmLabel="Confirm"
       refusal={{
         label: onBack ? 'Go back' : 'Not a fill',
-        onPress: onBack ?? decline('notAFill'),
+        onPress: onBack ?? (() => onDecline(offers, 'notAFill')),
       }}
       onIncomplete={form.check}
       onRecord={record}
@@ -104,35 +107,24 @@ const OfferDialog = (props: OfferProps): ReactElement => {
         <AppText color="secondaryText" centered>
           {[product?.name, hintOf(offer)].filter(Boolean).join(' · ')}
         </AppText>
-        <Box row gap={12}>
-          {figures.map(({holds, room, toFinish}, index) => {
-            const fill = offers.find(each => each.tankIndex === index);
-            const words = [
-              fill && twin && offerWords(fill, names.tanks),
-              holds && `Holds ${holds}`,
-              room && `room for ${room}`,
-              toFinish && `${toFinish} to finish`,
-            ];
-            return (
-              fill && (
-                <AppText key={index} variant="caption" centered shrink>
-                  {words.filter(Boolean).join(twin ? '\n' : ' · ')}
-                </AppText>
-              )
-            );
-          })}
-        </Box>
+        <AppText variant="caption" centered>
+          {lines.join('\n')}
+        </AppText>
       </Box>
       {editing && <TextField label="Amount" autoFocus {...form.field('kg')} />}
       <Buttons
+        kind="link"
         of={[
-          twin
-            ? link('One at a time', () => setApart(true))
-            : !editing && link('Change amount', () => setEditing(true)),
-          link('Later', onLater),
+          !editing && {
+            label: twin ? 'One at a time' : 'Change amount',
+            onPress: () => (twin ? setApart(true) : setEditing(true)),
+          },
+          {label: 'Later', onPress: onLater},
           offer.unseen &&
-            offer.kind === 'rise' &&
-            link("The scale's zero moved", decline('zeroMoved')),
+            offer.kind === 'rise' && {
+              label: "The scale's zero moved",
+              onPress: () => onDecline(offers, 'zeroMoved'),
+            },
         ]}
       />
     </LoadForm>

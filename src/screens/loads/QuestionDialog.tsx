@@ -1,10 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {format} from 'date-fns/format';
 import {useState, type ReactElement} from 'react';
-import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
+import Buttons from '../../components/Buttons';
 import Dialog from '../../components/Dialog';
-import {useFarm} from '../../contexts';
 import type {OfferView} from '../../core/session/view';
 import {useRecording} from '../apply/useRecording';
 import {offerWords, signedAmount} from './loadWords';
@@ -49,7 +48,6 @@ function questionOf(
 const QuestionDialog = (props: OfferProps): ReactElement | null => {
   const {offers, names, onLater} = props;
   const [offer, twin] = offers;
-  const {recorder} = useFarm();
   const focused = useIsFocused();
   const lastFieldId = useRecording(({view}) => view.lastFieldId);
   const [filled, setFilled] = useState(false);
@@ -67,33 +65,21 @@ const QuestionDialog = (props: OfferProps): ReactElement | null => {
     if (answer === 'fill' || answer === 'unload') {
       return answer === 'fill' ? setFilled(true) : props.onUnloaded();
     }
-    props.onAnswered();
-    return Promise.all(
-      offers.map(each =>
-        recorder.declineOffer(each.tankIndex, each.id, answer),
-      ),
-    );
+    return props.onDecline(offers, answer);
   };
   const buttons = (Object.keys(answers) as Answer[])
     .sort((a, b) => Number(b === offer.likely) - Number(a === offer.likely))
-    .map(answer => (
-      <ActionButton
-        key={answer}
-        label={answers[answer]!}
-        kind={answer === offer.likely ? 'primary' : 'outline'}
-        onPress={() => give(answer)}
-      />
-    ));
+    .map(answer => ({
+      label: answers[answer]!,
+      kind: answer === offer.likely ? ('primary' as const) : undefined,
+      onPress: () => give(answer),
+    }));
+  const later = {label: 'Later', kind: 'link', onPress: onLater} as const;
   return focused ? (
     <Dialog
       title={title}
       onClose={onLater}
-      footer={
-        <>
-          {buttons}
-          <ActionButton kind="link" label="Later" onPress={onLater} />
-        </>
-      }>
+      footer={<Buttons stacked kind="outline" of={[...buttons, later]} />}>
       <AppText
         testID="offer-amount"
         variant={twin ? 'heading' : 'hero'}

@@ -11,11 +11,8 @@ interface Props {
 }
 
 /** Whether a load changes its lot's stock, or only passes between a tender and another machine. */
-const TenderChoice = ({
-  delivery,
-  unloading,
-  ...choice
-}: Props): ReactElement => {
+const TenderChoice = (props: Props): ReactElement => {
+  const {delivery, unloading} = props;
   const way = unloading ? 'To' : 'From';
   return delivery && unloading ? (
     <AppText variant="caption" centered>
@@ -25,8 +22,8 @@ const TenderChoice = ({
     <Choice
       bare
       label={`${way} where`}
-      value={choice.viaTender}
-      onChange={viaTender => choice.onPick({viaTender})}
+      value={props.viaTender}
+      onChange={viaTender => props.onPick({viaTender})}
       options={[
         {value: false, label: `${way} stock`},
         {value: true, label: `${way} ${delivery ? 'a machine' : 'the tender'}`},

@@ -1,6 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import TextField from '../../components/TextField';
 import Choice from '../../components/Choice';
+import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
 import {useFarm} from '../../contexts';
 import {withCheck} from '../../core/forms';

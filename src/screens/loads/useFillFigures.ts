@@ -1,6 +1,6 @@
 import {useLive} from '../../components/live/useLive';
-import {tankFigure} from '../../core/live/figures';
 import {sum} from '../../core/collections';
+import {tankFigure} from '../../core/live/figures';
 import {formatIn} from '../../core/units';
 import {useRecording} from '../apply/useRecording';
 import type {TankNames} from '../session/useSessionNames';

@@ -71,10 +71,14 @@ const FinishSummary = ({
     },
   });
   const load = (): void => setMode(view.scaleLive ? 'weigh' : 'type');
-  const discard = async (): Promise<void> => {
-    setClosing(view);
-    navigation.replace('SessionDetail', {id: await recorder.discard()});
-  };
+  const discard = (): void =>
+    confirm({
+      ...DISCARD_QUESTION,
+      onConfirm: async () => {
+        setClosing(view);
+        navigation.replace('SessionDetail', {id: await recorder.discard()});
+      },
+    });
   return (
     <Page
       title={names.fieldName}
@@ -91,14 +95,11 @@ const FinishSummary = ({
       />
       <SessionSheet records={records} names={names} editable />
       <Buttons
+        kind="outline"
         of={[
-          {label: 'Fill or unload', kind: 'outline', onPress: load},
+          {label: 'Fill or unload', onPress: load},
           saving('Change product', 'product'),
-          {
-            label: 'Discard',
-            kind: 'dangerOutline',
-            onPress: () => confirm({...DISCARD_QUESTION, onConfirm: discard}),
-          },
+          {label: 'Discard', kind: 'dangerOutline', onPress: discard},
         ]}
       />
       <LoadDialogs names={names} mode={mode} onMode={setMode} />

@@ -1,7 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import Banner from '../../components/Banner';
-import Choice from '../../components/Choice';
-import ConfirmDialog from '../../components/ConfirmDialog';
+import {useConfirm} from '../../components/ConfirmDialog';
 import {useFarm} from '../../contexts';
 import type {Side} from '../../core/session/boundaries';
 import {areParts, type Parts} from '../../core/session/split';
@@ -14,49 +13,32 @@ import type {SavedProps} from './withSavedSession';
 const PartBanner = (props: SavedProps & {side: Side}): ReactElement | null => {
   const {records, names, navigation, side} = props;
   const {database} = useFarm();
-  const [fieldId, setFieldId] = useState<string | null>(null);
+  const confirm = useConfirm();
   const [other] = useNeighbours(records)[side];
   const parts: Parts = side === 'before' ? [other, records] : [records, other];
   if (!other || !areParts(...parts)) {
     return null;
   }
   const {session, tanks} = other;
-  const fieldIds = [...new Set(parts.map(part => part.session.fieldId))];
+  const {fieldId} = parts[0].session;
   const show = (id: string): void => navigation.setParams({id});
+  const join = (): void =>
+    confirm({
+      title: 'Make them one session?',
+      message: `Their amounts, fills and areas are added up on ${names.fieldNameOf(fieldId)}.`,
+      confirmLabel: 'Join',
+      onConfirm: () => saveJoin(database, parts, fieldId).then(show),
+    });
   return (
-    <>
-      <Banner
-        icon="land-fields"
-        title={`Split with ${names.fieldNameOf(session.fieldId)}`}
-        message={`The ${side === 'after' ? 'later' : 'earlier'} part has ${names.amountsOf(tanks, appliedKgOf(other), ownAreaHa(session))}.`}
-        actions={[
-          {label: 'Open it', onPress: () => show(session.id)},
-          {label: 'Undo split', onPress: () => setFieldId(fieldIds[0])},
-        ]}
-      />
-      {fieldId !== null && (
-        <ConfirmDialog
-          title="Make them one session?"
-          message="Their amounts, fills and areas are added up."
-          confirmLabel="Join"
-          onCancel={() => setFieldId(null)}
-          onConfirm={async () => {
-            show(await saveJoin(database, parts, fieldId));
-            setFieldId(null);
-          }}>
-          <Choice
-            kind="chips"
-            label="Field"
-            options={fieldIds.map(value => ({
-              value,
-              label: names.fieldNameOf(value),
-            }))}
-            value={fieldId}
-            onChange={setFieldId}
-          />
-        </ConfirmDialog>
-      )}
-    </>
+    <Banner
+      icon="land-fields"
+      title={`Split with ${names.fieldNameOf(session.fieldId)}`}
+      message={`The ${side === 'after' ? 'later' : 'earlier'} part has ${names.amountsOf(tanks, appliedKgOf(other), ownAreaHa(session))}.`}
+      actions={[
+        {label: 'Open it', onPress: () => show(session.id)},
+        {label: 'Undo split', onPress: join},
+      ]}
+    />
   );
 };
 

@@ -1,12 +1,11 @@
 import {format} from 'date-fns/format';
 import {useState, type ReactElement} from 'react';
+import Banner from '../../components/Banner';
 import Buttons from '../../components/Buttons';
 import {useConfirm} from '../../components/ConfirmDialog';
-import Banner from '../../components/Banner';
 import Page from '../../components/Page';
 import Tags from '../../components/Tags';
 import {useFarm, useStored} from '../../contexts';
-import {isOpen} from '../../core/session/records';
 import {unsyncedSessionIds} from '../../database/reports';
 import {setSavedState} from '../../database/sessions';
 import {DISCARD_QUESTION} from './discardQuestion';
@@ -56,12 +55,6 @@ const SessionDetail = (props: SavedProps): ReactElement => {
           title="Discarded"
           message="It counts in no total. Its fills stay drawn from their lots."
           actions={[{label: 'Undo', onPress: undo}]}
-        />
-      )}
-      {isOpen(records.session) && (
-        <Banner
-          title="Still open"
-          message="Its amounts are known once it is finished."
         />
       )}
       <Tags

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import Banner from '../../components/Banner';
+import Choice from '../../components/Choice';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import TextField from '../../components/TextField';
 import {optionsByName} from '../../components/options';
 import Pending from '../../components/Pending';
-import Choice from '../../components/Choice';
+import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
 import {useFarm, useStored} from '../../contexts';
 import {drawsOn, overdrawsOf} from '../../core/loads/draws';

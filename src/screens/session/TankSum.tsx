@@ -113,8 +113,8 @@ const TankSum = (props: Props): ReactElement => {
       )}
       {editable && !open && (
         <Buttons
+          kind="link"
           of={(['fill', 'unload'] as const).map(kind => ({
-            kind: 'link',
             label: `Add ${kind}`,
             accessibilityLabel: `Add ${label} ${kind}`,
             onPress: () => setStock({kind}),

@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import TextField from '../../components/TextField';
 import SwitchRow from '../../components/SwitchRow';
+import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
 import {useFarm} from '../../contexts';
 import {followerOf, followers} from '../../core/session/boundaries';

@@ -51,7 +51,8 @@ const WeightPlot = (props: Props): ReactElement | null => {
   const baseKg = Math.max(0, lowKg - 0.1 * (topKg - lowKg) - 1);
   const heightOf = (kg: number): number =>
     (HEIGHT * Math.max(0, kg - baseKg)) / (topKg - baseKg);
-  const cutShare = cutAt && (cutAt - startedAt) / (finishedAt! - startedAt);
+  const columnMs = (finishedAt! - startedAt) / COLUMNS;
+  const cutColumn = cutAt && Math.floor((cutAt - startedAt) / columnMs);
   const range = `${formatIn(baseKg, unit).number} to ${formatIn(topKg, unit).text}`;
   return (
     <View
@@ -74,6 +75,7 @@ const WeightPlot = (props: Props): ReactElement | null => {
                 borderBottomWidth: heightOf(kg ?? 0),
                 borderBottomColor: paused ? outline : primary,
               },
+              index === cutColumn && [styles.cut, {backgroundColor: text}],
             ]}>
             {loadedKg !== 0 && (
               <Icon
@@ -85,15 +87,6 @@ const WeightPlot = (props: Props): ReactElement | null => {
             )}
           </View>
         ))}
-        {!!cutShare && (
-          <View
-            style={[
-              styles.cut,
-              {left: `${100 * cutShare}%`},
-              {backgroundColor: text, borderColor: surface},
-            ]}
-          />
-        )}
       </View>
       <Box row wrap spread>
         <AppText variant="caption">{timeIn(records, startedAt)}</AppText>
@@ -107,14 +100,7 @@ const styles = StyleSheet.create({
   columns: {flexDirection: 'row', paddingTop: MARK_SIZE + 4},
   column: {flex: 1, height: HEIGHT, alignItems: 'center'},
   mark: {position: 'absolute', top: -MARK_SIZE - 2, width: MARK_SIZE},
-  cut: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: 8,
-    marginLeft: -4,
-    borderWidth: 2,
-  },
+  cut: {borderBottomWidth: 0, marginHorizontal: 3},
 });
 
 export default WeightPlot;

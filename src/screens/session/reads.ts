@@ -1,5 +1,5 @@
-import {useStored} from '../../contexts';
 import {optionsByName} from '../../components/options';
+import {useStored} from '../../contexts';
 import {NO_FIELD} from '../../core/records/types';
 import {NO_FIELD_NAME} from '../../core/reports/report';
 import type {Neighbours} from '../../core/session/boundaries';
