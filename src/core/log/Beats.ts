@@ -26,7 +26,8 @@ export class Beats {
     const beats: Beat[] = [];
     for (;;) {
       const [first = []] = this.waiting;
-      const dueMs = (this.fromMs ??= first[0]?.atMs ?? null) ?? Infinity;
+      this.fromMs ??= first[0]?.atMs ?? null;
+      const dueMs = this.fromMs ?? Infinity;
       const due = first.findIndex(point => point.atMs >= dueMs + 0.9 * BEAT_MS);
       // Points on the two sides of a gap are not averaged.
       const gapped = due > 0 && first[due].atMs - first[due - 1].atMs > GAP_MS;
