@@ -50,12 +50,12 @@ class Day {
     }
   }
 
-  async work(fieldId, seconds = FIELD_S) {
+  async work(fieldId, seconds = FIELD_S, stopS = 15) {
     this.machine.resetTruth();
     this.machine.drive();
     await this.wait(seconds);
     this.machine.stop();
-    await this.wait(15);
+    await this.wait(stopS);
     this.truthKg[fieldId] = this.machine.truth.appliedKg.reduce(
       (sum, kg) => sum + kg,
       this.truthKg[fieldId] ?? 0,
@@ -213,6 +213,17 @@ describe('"Where did this go?"', () => {
     const day = await saveNorth(DRILL);
     await day.work('field', 150);
     await day.road();
+    await day.work('river', 150);
+    await openRiver(day);
+    await day.tap('On North 160', 'On this field');
+    await workRiver(day);
+  });
+
+  test('some on each field, though the machine never stopped between them', async () => {
+    const day = await saveNorth({...DRILL, passM: 5000});
+    await day.work('field', 150, 0);
+    day.machine.drive({metering: false});
+    await day.wait(180);
     await day.work('river', 150);
     await openRiver(day);
     await day.tap('On North 160', 'On this field');

@@ -45,13 +45,19 @@ export const isVoid = ({saidKg, seenKg, pendingKg, said}: Load): boolean =>
   !pendingKg &&
   seenKg < Math.min(5, saidKg / 2);
 
-/** The spans between fields in which, the operator said, the product went on the field before. */
-export const lastFieldSpans = (taps: Taps, {closeAt}: Course): Span[] =>
-  taps
+/** The time after a session's end in which, the operator said, the product still went on its field. */
+export function lastFieldSpans(taps: Taps, {closeAt}: Course): Span[] {
+  const nextEndAt =
+    taps.all('close').find(({at}) => at > closeAt)?.at ?? Infinity;
+  const times = taps
     .all('verdict')
-    .filter(({verdict, at}) => verdict === 'lastField' && at > closeAt)
-    .slice(0, 1)
-    .map(({span}) => span);
+    .filter(
+      ({verdict, at}) =>
+        verdict === 'lastField' && at > closeAt && at <= nextEndAt,
+    )
+    .flatMap(({span}) => span);
+  return times.length ? [[Math.min(...times), Math.max(...times)]] : [];
+}
 
 /** What of a change after a session's end is still that session's. */
 export function trailingKg(

@@ -2,12 +2,13 @@ import {accountOf, type TankAccount} from './account';
 import {lastOf} from './arithmetic';
 import {historyOf, timeOf, type History} from './changes';
 import type {Edges} from './Edges';
-import {endingOf, type Ending} from './ending';
+import {endingOf, lastFieldSpans, type Ending} from './ending';
 import type {LogMs, Said} from './entries';
 import {explain, type Explanation} from './explain';
 import {Ground} from './Ground';
 import {MIN_BAG_KG} from './labels';
 import {partsOf, type Bounds} from './parts';
+import {findMove} from './places';
 import {endAtOf, Taps, type Course} from './Taps';
 import type {Timeline} from './Timeline';
 
@@ -42,6 +43,28 @@ const CUTS: Said['kind'][] = [
   'end',
   'close',
 ];
+
+/** The moments at which a tank's weight is wanted. One is on the road between fields that were both worked with none open. */
+function cutsOf(
+  taps: Taps,
+  ground: Ground,
+  {course, previous}: Bounds,
+): LogMs[] {
+  const tapped = taps.said.flatMap(said =>
+    CUTS.includes(said.kind)
+      ? (said.kind === 'start' && said.span?.[0]) || said.at
+      : [],
+  );
+  const last = previous?.course;
+  const moved =
+    last && ground.workedM(last.closeAt, course.startAt)
+      ? findMove(ground, [last.startAt, course.startAt], last.closeAt, null)
+      : null;
+  const answered = last ? lastFieldSpans(taps, last).flat() : [];
+  return [
+    ...new Set([...tapped, ...answered, course.closeAt, moved?.at ?? Infinity]),
+  ].sort((a, b) => a - b);
+}
 
 /** Where the last session was given another end weight than the scale's, the difference lies just after its end. */
 function withStep({weights, changes}: History, at: LogMs, kg: number): History {
@@ -93,16 +116,7 @@ export function reckon(
         endsKg: between ? [] : subject.previous!.endsKg,
       }
     : null;
-  const cuts = [
-    ...new Set([
-      course.closeAt,
-      ...taps.said.flatMap(said =>
-        CUTS.includes(said.kind)
-          ? (said.kind === 'start' && said.span?.[0]) || said.at
-          : [],
-      ),
-    ]),
-  ].sort((a, b) => a - b);
+  const cuts = cutsOf(taps, ground, {course, previous});
   edges.renew(ground);
   const context = {taps, ground, delivery};
   const previousEndings: Books['previousEndings'] = [];
