@@ -25,8 +25,6 @@ class Day {
       prepare: adding(RIVER, HILL),
     });
     day.machine = day.app.machine;
-    // The fields are small so that the test is quick, and a heavy rate makes up for it.
-    day.machine.meter = 2;
     await day.tap(
       'Start a field',
       /North 160/,

@@ -8,7 +8,6 @@ const FITTED_LEGS = 150;
 /** Where much goes out, a change of rate bends the line by more than any slope could, and fewer legs serve better. */
 const HEAVY = {grossShare: 0.15, leastLegs: 30};
 const MIN_SIDE_LEGS = 15;
-const IDLE_M = 15;
 
 /** The true weights along stretches. A fit is kept for as long as it is asked for and its legs stay the same. */
 export class Edges {
@@ -42,10 +41,10 @@ export class Edges {
       this.used.get(key) ??
       this.kept.get(key) ??
       (Math.min(index - first, end - index) < MIN_SIDE_LEGS
-        ? this.fitSide(first, index, end, tank)
+        ? this.fit(first, index, end, tank)
         : joinEdges(
-            this.fitSide(first, index, index, tank),
-            this.fitSide(index, index, end, tank),
+            this.fit(first, index, index, tank),
+            this.fit(index, index, end, tank),
           ));
     this.used.set(key, edge);
     return edge;
@@ -64,34 +63,6 @@ export class Edges {
     return share < 1
       ? Math.max(HEAVY.leastLegs, Math.round(share * count))
       : count;
-  }
-
-  /** Beside a road, the road alone may say more than it does with the work beyond it. */
-  private fitSide(
-    first: number,
-    index: number,
-    end: number,
-    tank: number,
-  ): Edge {
-    const {workedBeforeM} = this;
-    const isIdle = (leg: number): boolean =>
-      Math.abs(workedBeforeM[leg] - workedBeforeM[index]) < IDLE_M;
-    let [near, far] = [
-      Math.min(Math.max(first, index), end),
-      Math.min(Math.max(first, index), end),
-    ];
-    while (near > first && isIdle(near - 1)) {
-      near--;
-    }
-    while (far < end && isIdle(far + 1)) {
-      far++;
-    }
-    const whole = this.fit(first, index, end, tank);
-    const road =
-      far - near >= MIN_SIDE_LEGS && far - near < end - first
-        ? this.fit(near, index, far, tank)
-        : whole;
-    return road.errorKg < whole.errorKg ? road : whole;
   }
 
   private fit(first: number, index: number, end: number, tank: number): Edge {

@@ -1,11 +1,11 @@
 import {sumOf} from '../collections';
 import {lastOf} from './arithmetic';
-import {sagShareAt, type Edge} from './edge';
 import type {Edges} from './Edges';
 import {endOf, type LogMs} from './entries';
 import type {Ground} from './Ground';
-import {plateausOf, type Plateau} from './plateaus';
-import type {Break, Gauge, Piece, Stretch, Timeline} from './Timeline';
+import type {Plateau} from './plateaus';
+import {stayAt, tiltsOf, type Stay} from './slope';
+import type {Stretch, Timeline} from './Timeline';
 
 /** A change in what a tank truly holds, by the calibration of the time. */
 export interface Change {
@@ -49,29 +49,25 @@ export interface History {
   changes: Change[];
 }
 
-/** A whole field can lie on a slope of 7°, and a machine can be parked on a bank of 15°. */
+/** A whole field can lie on a slope of 7°. */
 const FIELD_SAG = 0.008;
-const BANK_SAG = 0.035;
-const MIN_JUMP_KG = 30;
 const SAME_HILL_M = 300;
 
-/** A weight on the way to becoming a `Weight`, and how it was reached. */
-interface Mark {
-  fromAt: LogMs;
-  toAt: LogMs;
-  grossKg: number;
-  sagKg: number;
+/** A gross weight with the slope taken out, and how it was reached. Under way it lasts no time. */
+interface Mark
+  extends
+    Plateau,
+    Pick<Weight, 'sagKg' | 'given'>,
+    Pick<Change, 'place' | 'stopAt'> {
   errorKg: number;
-  scale: Gauge | null;
-  given: Weight['given'];
-  before: Break | null;
-  place: Change['place'];
-  stopAt: LogMs;
   /** What slope could hide in a comparison with another place. */
   slopeKg: number;
-  grainKg: number;
-  unsure: boolean;
-  suddenKg: number;
+}
+
+interface Context {
+  ground: Ground;
+  edges: Edges;
+  cuts: LogMs[];
 }
 
 const netOf = ({scale}: Mark, grossKg: number, tank: number): number =>
@@ -80,155 +76,122 @@ const netOf = ({scale}: Mark, grossKg: number, tank: number): number =>
     ? scale.hiddenKg[tank] + scale.taresKg[tank] * scale.factors[tank]
     : 0);
 
-const breakBefore = (piece: Piece): Break | null =>
-  piece.kind === 'stop' ? piece.stills[0].before : piece.before;
-
-/** Whether a stop's reading can be the edge's weight, read on some slope. */
-const agrees = (edge: Edge, {kg, grainKg}: Plateau, sag: number): boolean => {
-  const roomKg = Math.max(MIN_JUMP_KG / 2, 3 * edge.errorKg + grainKg);
-  return (
-    kg - edge.kg < roomKg && edge.kg - kg < 2 * roomKg + sag * Math.abs(kg)
-  );
-};
-
-/** Works out one tank's weights, slope taken out, at every stop and at each of `cuts`. */
-export function historyOf(
-  timeline: Timeline,
-  {ground, edges, cuts}: {ground: Ground; edges: Edges; cuts: LogMs[]},
+/** At its two ends, and at each cut between them. */
+function stretchMarks(
+  stretch: Stretch,
+  {ground, edges, cuts}: Context,
   tank: number,
-): History {
-  const pieces = timeline.pieces.filter(piece =>
-    piece.kind === 'stop'
-      ? (piece.stills[0].kg[tank] ?? null) !== null
-      : piece.to > piece.from &&
-        tank < timeline.legs.get(piece.from).kg!.length,
-  );
-  const marks: Mark[] = [];
-  const edgeOf = (piece: Piece | undefined, end: 'from' | 'to'): Edge | null =>
-    piece?.kind === 'stretch' ? edges.at(piece, piece[end], tank) : null;
-  /** The stop just marked stands for the start of the stretch after it. */
-  let departed = false;
-
-  const markStretch = (stretch: Stretch): void => {
-    const {from, to, scale} = stretch;
-    const mark = (index: number, at: LogMs): Mark => {
-      const {kg, errorKg} = edges.at(stretch, index, tank);
-      const begins = index === from;
-      return {
-        fromAt: at,
-        toAt: at,
-        grossKg: kg,
-        sagKg: 0,
-        errorKg,
-        scale,
-        given: null,
-        before: begins ? stretch.before : null,
-        place: begins ? 'jump' : 'way',
-        stopAt: (begins && lastOf(marks)?.stopAt) || at,
-        slopeKg: FIELD_SAG * Math.abs(kg),
-        grainKg: 0,
-        unsure: false,
-        suddenKg: 0,
-      };
+  lastStopAt: LogMs | undefined,
+): Mark[] {
+  const {from, to, scale, before} = stretch;
+  const [fromAt, toAt] = [
+    ground.legs.get(from).at,
+    endOf(ground.legs.get(to - 1)),
+  ];
+  const inner = cuts
+    .filter(cut => cut > fromAt && cut < toAt)
+    .map(cut => [ground.legAt(cut), cut])
+    .filter(([leg]) => leg > from && leg < to);
+  return [[from, fromAt], ...inner, [to, toAt]].map(([leg, at]) => {
+    const {kg, errorKg} = edges.at(stretch, leg, tank);
+    const begins = leg === from;
+    return {
+      fromAt: at,
+      toAt: at,
+      kg,
+      sagKg: 0,
+      errorKg,
+      scale,
+      given: null,
+      before: begins ? before : null,
+      place: begins ? 'jump' : 'way',
+      stopAt: (begins && lastStopAt) || at,
+      slopeKg: FIELD_SAG * Math.abs(kg),
+      grainKg: 0,
+      unsure: false,
+      suddenKg: 0,
     };
-    const [fromAt, toAt] = [
-      timeline.legs.get(from).at,
-      endOf(timeline.legs.get(to - 1)),
-    ];
-    if (!departed) {
-      marks.push(mark(from, fromAt));
-    }
-    for (const cut of cuts) {
-      const index = cut > fromAt && cut < toAt ? ground.legAt(cut) : from;
-      if (index > from && index < to) {
-        marks.push(mark(index, cut));
-      }
-    }
-    marks.push(mark(to, toAt));
-  };
-
-  pieces.forEach((piece, index) => {
-    if (piece.kind === 'stretch') {
-      markStretch(piece);
-      departed = false;
-      return;
-    }
-    const next = pieces[index + 1] as Piece | undefined;
-    const plateaus = plateausOf(piece, tank, cuts, next?.kind === 'stretch');
-    const [first, last] = [plateaus[0], lastOf(plateaus)!];
-    const into = breakBefore(piece) ? null : edgeOf(pieces[index - 1], 'to');
-    const outOf = next && !breakBefore(next) ? edgeOf(next, 'from') : null;
-    const arrived = into !== null && agrees(into, first, BANK_SAG);
-    const sides = arrived ? [{edge: into, readKg: first.kg}] : [];
-    // The way in may have shown the slope here, and then the way out has less room.
-    const knownSag = arrived
-      ? Math.min(
-          BANK_SAG,
-          sagShareAt(sides) + (3 * into.errorKg) / Math.abs(into.kg),
-        )
-      : BANK_SAG;
-    const levelled = {...last, kg: last.kg / (1 - sagShareAt(sides))};
-    departed =
-      outOf !== null &&
-      agrees(outOf, last, knownSag) &&
-      levelled.kg - outOf.kg <
-        MIN_JUMP_KG + 3 * Math.hypot(outOf.errorKg, into?.errorKg ?? 0);
-    if (departed) {
-      sides.push({edge: outOf!, readKg: last.kg});
-    }
-    const tilt = 1 - sagShareAt(sides);
-    if (arrived) {
-      marks.pop();
-    }
-    for (const plateau of plateaus) {
-      const {fromAt, toAt, kg, grainKg, scale, suddenKg, unsure} = plateau;
-      const begins = plateau === first;
-      marks.push({
-        fromAt,
-        toAt,
-        grossKg: kg / tilt,
-        sagKg: kg / tilt - kg,
-        errorKg: grainKg / 3,
-        grainKg,
-        unsure,
-        scale,
-        given: piece.given,
-        before: begins ? breakBefore(piece) : plateau.before,
-        place: begins ? (arrived ? 'way' : 'jump') : 'stop',
-        stopAt: first.fromAt,
-        slopeKg: (sides.length ? FIELD_SAG : 2 * FIELD_SAG) * Math.abs(kg),
-        suddenKg,
-      });
-    }
   });
-  return joined(marks, tank, (fromAt, toAt) =>
-    sumOf(ground.legsIn(fromAt, toAt), leg => leg.metres ?? 0),
+}
+
+const stopMarks = ({stop, plateaus, into, outOf}: Stay, tilt: number): Mark[] =>
+  plateaus.map((plateau, index) => ({
+    ...plateau,
+    kg: plateau.kg / tilt,
+    sagKg: plateau.kg / tilt - plateau.kg,
+    errorKg: plateau.grainKg / 3,
+    given: stop.given,
+    before: index ? plateau.before : stop.stills[0].before,
+    place: index ? 'stop' : into ? 'way' : 'jump',
+    stopAt: plateaus[0].fromAt,
+    slopeKg: (into || outOf ? 1 : 2) * FIELD_SAG * Math.abs(plateau.kg),
+  }));
+
+/** Works out each tank's weights, slope taken out, at every stop and at each cut. */
+export function historiesOf(
+  timeline: Timeline,
+  context: Context,
+  tankCount: number,
+): History[] {
+  const {ground} = context;
+  const tanks = Array.from({length: tankCount}, (_, tank) =>
+    timeline.pieces
+      .filter(piece =>
+        piece.kind === 'stop'
+          ? (piece.stills[0].kg[tank] ?? null) !== null
+          : piece.to > piece.from &&
+            tank < ground.legs.get(piece.from).kg!.length,
+      )
+      .map((piece, index, all) =>
+        piece.kind === 'stop'
+          ? stayAt([all[index - 1], piece, all[index + 1]], context, tank)
+          : piece,
+      ),
   );
+  const tilts = tiltsOf(
+    tanks.flat().filter(piece => 'stop' in piece),
+    ground,
+  );
+  return tanks.map((pieces, tank) => {
+    const marks: Mark[] = [];
+    // A stop weighs better than the driving beside it, so it stands for the ends that agree with it.
+    let departed = false;
+    for (const piece of pieces) {
+      if ('stop' in piece) {
+        marks.length -= piece.into ? 1 : 0;
+        marks.push(...stopMarks(piece, tilts.get(piece.stop)!));
+      } else {
+        const all = stretchMarks(piece, context, tank, lastOf(marks)?.stopAt);
+        marks.push(...all.slice(departed ? 1 : 0));
+      }
+      departed = 'stop' in piece && !!piece.outOf;
+    }
+    return joined(marks, tank, ground);
+  });
 }
 
 /** How far the slope can differ between two weights, from 0 on the same spot to 1 on any other ground. */
-function newGround(last: Mark, mark: Mark, drivenM: number): number {
+function newGround(last: Mark, mark: Mark, ground: Ground): number {
   if (mark.place === 'stop') {
     return Number(mark.unsure);
   }
+  if (!mark.before?.restarted || !mark.grainKg !== !last.grainKg) {
+    return 1;
+  }
   // A scale that restarts with no driving meanwhile is likely on the same spot. Under way, an edge is near its neighbour.
-  const alike = !mark.grainKg === !last.grainKg;
-  const measured = drivenM > 0 || mark.grainKg > 0;
-  return mark.before?.restarted && alike && measured
-    ? Math.min(1, drivenM / (mark.grainKg ? 10 : SAME_HILL_M))
-    : 1;
+  const drivenM = sumOf(
+    ground.legsIn(last.toAt, mark.fromAt),
+    leg => leg.metres ?? 0,
+  );
+  return Math.min(1, mark.grainKg ? drivenM / 10 : drivenM / SAME_HILL_M || 1);
 }
 
-function joined(
-  marks: Mark[],
-  tank: number,
-  drivenM: (fromAt: LogMs, toAt: LogMs) => number,
-): History {
+function joined(marks: Mark[], tank: number, ground: Ground): History {
   const weights: Weight[] = [];
   const changes: Change[] = [];
   marks.forEach((mark, index) => {
-    const {grossKg, sagKg, errorKg, given, before, stopAt} = mark;
-    const netKg = netOf(mark, grossKg, tank);
+    const {sagKg, errorKg, given, before, stopAt} = mark;
+    const netKg = netOf(mark, mark.kg, tank);
     const weight = {at: mark.toAt, netKg, sagKg, doubtKg: 3 * errorKg, given};
     const last = marks[index - 1] as Mark | undefined;
     if (!last) {
@@ -240,8 +203,7 @@ function joined(
     const slopeKg =
       given || last.given
         ? 0
-        : Math.max(mark.slopeKg, last.slopeKg) *
-          newGround(last, mark, before?.restarted ? drivenM(fromAt, toAt) : 0);
+        : Math.max(mark.slopeKg, last.slopeKg) * newGround(last, mark, ground);
     const change: Change = {
       place,
       fromAt,
@@ -261,7 +223,7 @@ function joined(
     const [old, now] = [last.scale, mark.scale];
     if (old && now && old !== now && old.scaleId === now.scaleId) {
       const sameLoadKg =
-        ((last.grossKg - old.hiddenKg[tank]) * now.factors[tank]) /
+        ((last.kg - old.hiddenKg[tank]) * now.factors[tank]) /
           old.factors[tank] +
         now.hiddenKg[tank];
       const kg = netOf(mark, sameLoadKg, tank) - fromKg;

@@ -11,6 +11,12 @@ export interface Edge {
   legKg: number;
 }
 
+/** What a stop read, beside the true weight that the driving next to it gives. */
+export interface Side {
+  edge: Edge;
+  readKg: number;
+}
+
 /** `x` is how far the work had come, counted from the moment in question. */
 export interface Point {
   x: number;
@@ -165,8 +171,8 @@ export function joinEdges(one: Edge, other: Edge): Edge {
   };
 }
 
-/** What a stop's reading is short of the true weight, as a share, given the edges that lead to it and from it. */
-export function sagShareAt(sides: {edge: Edge; readKg: number}[]): number {
+/** What the flattest of these stops read short of the true weight, as a share, given the edges that lead to and from them. */
+export function sagShareAt(sides: Side[], stops = 1): number {
   // A gap that one misjudged leg of work could make is poor evidence of a slope.
   const varianceOf = (edge: Edge): number =>
     edge.errorKg ** 2 + edge.legKg ** 2;
@@ -194,7 +200,7 @@ export function sagShareAt(sides: {edge: Edge; readKg: number}[]): number {
       odds: Math.log(chance / mean / cutOff) + (z < -6 ? (z * z - 36) / 2 : 0),
     };
   };
-  const field = given(usual + 1e-5, 1 - BANK.share);
-  const bank = given(usual + BANK.sagShare, BANK.share);
+  const field = given(usual / stops + 1e-5, 1 - BANK.share ** stops);
+  const bank = given((usual + BANK.sagShare) / stops, BANK.share ** stops);
   return (bank.odds > field.odds ? bank : field).sag;
 }
