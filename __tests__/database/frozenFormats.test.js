@@ -9,7 +9,7 @@ import {toWire} from '../../src/core/sync/wire';
 import {readSession} from '../../src/database/sessions';
 import {openFarm} from '../../src/tasks/openFarm';
 import RECORDS from '../fixtures/format-1/records.json';
-import {openServer} from '../server/harness';
+import {field, idsOf, openServer} from '../server/harness';
 import {afterThisTest} from '../support/cleanups';
 import {openDatabase} from '../support/database';
 import {openWorkspace} from '../support/farm';
@@ -32,9 +32,9 @@ async function openFrozenPhone(format, now) {
   return openDatabase({driver: new StrictDriver(fileEngine(path)), now});
 }
 
-function openFrozenServer() {
+function openFrozenServer(format) {
   const dataDir = copyToTempDir(
-    'format-1/server.sqlite',
+    `format-${format}/server.sqlite`,
     'planter-tracker.sqlite',
   );
   return openServer('SQLite', {location: {dataDir}});
@@ -133,18 +133,63 @@ test('a format 3 phone database keeps its saved field, and resumes the open one 
 
 describe('a format 1 server database', () => {
   test('signs its user in and gives back every record', async () => {
-    const server = await openFrozenServer();
+    const server = await openFrozenServer(1);
     const {status, token} = await server.client().signIn('grower@example.com');
     expect(status).toBe(200);
     expectEveryRecord((await server.client(token).pullAll()).records);
   });
 
   test('still answers its share code', async () => {
-    const server = await openFrozenServer();
+    const server = await openFrozenServer(1);
     expect(await server.client().call('GET', '/live/M5K6MSAZ')).toMatchObject({
       status: 200,
       deviceName: 'Planter',
       tanksKg: [700, 250],
+    });
+  });
+});
+
+// It holds the backup of the format 3 phone, which was left with this cursor.
+describe('a format 2 server database', () => {
+  const CURSOR =
+    'eyJoZWFkIjp7InNlcSI6NjgsIm5vbmNlIjoiOGxjTjdzdWQifSwicmVhZCI6WzY4LDY4LDY4LDY4XX0';
+  let client;
+
+  beforeEach(async () => {
+    const server = await openFrozenServer(2);
+    const {token} = await server.client().signIn('grower@example.com');
+    client = server.client(token);
+  });
+
+  test('gives back every record, with its log and the stamps of its parts', async () => {
+    const phone = await openFrozenPhone(3);
+    afterThisTest(() => phone.close());
+    const {records} = await client.pullAll('', '&all=true');
+    expect(records).toHaveLength(68);
+    for (const {table, record} of records) {
+      expect(toWire(table, await phone.get(table, record.id))).toMatchObject(
+        record,
+      );
+    }
+    const noted = await phone.select('SELECT * FROM recordNotes');
+    expect(noted).toHaveLength(3);
+    for (const {notedId, stamps} of noted) {
+      const entry = records.find(({record}) => record.id === notedId);
+      expect(entry.stamps).toMatchObject(JSON.parse(stamps));
+    }
+  });
+
+  test("goes on from a phone's cursor", async () => {
+    expect(await client.pull(CURSOR, '&all=true')).toMatchObject({records: []});
+    await client.push([field('new')]);
+    expect(idsOf(await client.pull(CURSOR, '&all=true'))).toEqual(['new']);
+  });
+
+  test('still answers its share code', async () => {
+    expect(await client.call('GET', '/live/B9JAE5NX')).toMatchObject({
+      tanksKg: [1319.6],
+      products: [{name: 'Urea'}],
+      untilEmpty: {areaHa: 6.5},
     });
   });
 });
