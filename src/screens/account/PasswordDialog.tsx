@@ -1,43 +1,37 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import {useForm} from '../../components/useForm';
-import {useFarm} from '../../contexts';
-import {
-  MIN_PASSWORD_LENGTH,
-  newPasswordInput,
-  passwordInput,
-} from '../../core/forms';
+import {newPasswordInput, passwordInput} from '../../core/forms';
 import PasswordField from './PasswordField';
 
-interface Props {
-  onChanged: () => void;
-  onCancel: () => void;
-}
+type Passwords = {password: string; newPassword: string};
 
-const PasswordDialog = ({onChanged, onCancel}: Props): ReactElement => {
-  const {server} = useFarm();
-  const form = useForm({
+type Props = Omit<ComponentProps<typeof ConfirmDialog>, 'onConfirm'> & {
+  /** Asks for a new password as well. */
+  changing?: boolean;
+  onConfirm: (passwords: Passwords) => Promise<void>;
+};
+
+/** A question that is answered with the account's password. */
+const PasswordDialog = ({changing, ...dialog}: Props): ReactElement => {
+  const form = useForm<Passwords>({
     password: passwordInput,
-    newPassword: newPasswordInput,
+    newPassword: () => !!changing && newPasswordInput,
   });
   return (
-    <ConfirmDialog
-      title="Change password"
-      message="Other phones on this account go on weighing, and need the new password to back up."
-      confirmLabel="Change"
-      onCancel={onCancel}
-      onConfirm={form.submit(async passwords => {
-        // A second try would call the old password wrong.
-        await server.call('PUT', '/account/password', passwords, {retries: 0});
-        onChanged();
-      })}>
-      <PasswordField label="Current password" {...form.field('password')} />
+    <ConfirmDialog {...dialog} onConfirm={form.submit(dialog.onConfirm)}>
+      {dialog.children}
       <PasswordField
-        label="New password"
-        autoComplete="new-password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
-        {...form.field('newPassword')}
+        label={changing ? 'Current password' : 'Password'}
+        {...form.field('password')}
       />
+      {changing && (
+        <PasswordField
+          isNew
+          label="New password"
+          {...form.field('newPassword')}
+        />
+      )}
     </ConfirmDialog>
   );
 };

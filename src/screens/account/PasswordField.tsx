@@ -1,17 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import IconButton from '../../components/IconButton';
 import TextField, {type FieldProps} from '../../components/TextField';
+import {MIN_PASSWORD_LENGTH} from '../../core/forms';
 
-const PasswordField = (
-  props: Omit<FieldProps, 'label'> & {label?: string},
-): ReactElement => {
+type Props = FieldProps & {isNew?: boolean};
+
+const PasswordField = ({isNew, ...field}: Props): ReactElement => {
   const [shown, setShown] = useState(false);
   return (
     <TextField
-      label="Password"
       secureTextEntry={!shown}
       autoCapitalize="none"
-      autoComplete="current-password"
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
       right={
         <IconButton
           icon={shown ? 'eye-off' : 'eye'}
@@ -19,7 +20,7 @@ const PasswordField = (
           onPress={() => setShown(!shown)}
         />
       }
-      {...props}
+      {...field}
     />
   );
 };

@@ -1,16 +1,12 @@
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View, type TextInput} from 'react-native';
+import {View, type TextInput} from 'react-native';
 import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
 import TextField from '../../components/TextField';
-import {TARGET} from '../../components/theme';
-import Touchable from '../../components/Touchable';
 import {useAction} from '../../components/useAction';
 import {useForm} from '../../components/useForm';
 import {useAccount, useAccountState} from '../../contexts';
 import {
   emailInput,
-  MIN_PASSWORD_LENGTH,
   newPasswordInput,
   passwordInput,
   serverUrlInput,
@@ -23,7 +19,7 @@ const SignInForm = ({refusal}: {refusal: ReactNode}): ReactElement => {
   const account = useAccount();
   const lastServerUrl = useAccountState(state => state.serverUrl);
   const [isNew, setIsNew] = useState(false);
-  const [changingServer, setChangingServer] = useState(false);
+  const [changingServer, setChangingServer] = useState(!lastServerUrl);
   const passwordBox = useRef<TextInput>(null);
   const form = useForm({
     email: emailInput,
@@ -51,13 +47,13 @@ const SignInForm = ({refusal}: {refusal: ReactNode}): ReactElement => {
       />
       <PasswordField
         ref={passwordBox}
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+        label="Password"
+        isNew={isNew}
         returnKeyType="go"
         onSubmitEditing={run}
         {...form.field('password')}
       />
-      {(changingServer || !lastServerUrl) && (
+      {changingServer && (
         <TextField
           label="Server address"
           inputMode="url"
@@ -75,7 +71,6 @@ const SignInForm = ({refusal}: {refusal: ReactNode}): ReactElement => {
         label={isNew ? 'Create account' : 'Sign in'}
         busy={busy}
         onPress={run}
-        style={styles.submit}
       />
       <View>
         <ActionButton
@@ -84,28 +79,17 @@ const SignInForm = ({refusal}: {refusal: ReactNode}): ReactElement => {
           onPress={() => setIsNew(!isNew)}
         />
         {isNew ? <PrivacyLink /> : <ForgottenPassword />}
-        {!changingServer && !!lastServerUrl && (
-          <Touchable
-            aria-label="Change server"
+        {!changingServer && (
+          <ActionButton
+            kind="link"
+            label={`Server: ${lastServerUrl.replace(/^https?:\/\//, '')} · Change`}
+            accessibilityLabel="Change server"
             onPress={() => setChangingServer(true)}
-            style={styles.server}>
-            <AppText variant="caption" centered>
-              {`Server: ${lastServerUrl.replace(/^https?:\/\//, '')} · `}
-              <AppText variant="caption" color="primary" style={styles.change}>
-                Change
-              </AppText>
-            </AppText>
-          </Touchable>
+          />
         )}
       </View>
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  submit: {marginTop: 8},
-  server: {minHeight: TARGET, justifyContent: 'center'},
-  change: {fontWeight: 'bold', textDecorationLine: 'underline'},
-});
 
 export default SignInForm;

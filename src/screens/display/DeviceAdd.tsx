@@ -4,7 +4,7 @@ import FormPage from '../../components/FormPage';
 import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
 import {useFarm} from '../../contexts';
-import {accept, textInput, withCheck, type Input} from '../../core/forms';
+import {accept, textInput, withCheck} from '../../core/forms';
 import {TABLES} from '../../core/records/tables';
 import {cleanShareCode, shareCodeProblem} from '../../core/sync/live';
 import {addFavourite} from '../../tasks/sharing/favourites';
@@ -12,7 +12,7 @@ import {addFavourite} from '../../tasks/sharing/favourites';
 const NOT_SHARED =
   'Nothing is shared under that code. Check it on the other phone.';
 
-const codeInput: Input<string> = withCheck(
+const codeInput = withCheck<string>(
   {
     stored: null,
     show: code => code,
@@ -45,7 +45,6 @@ const DeviceAdd = (): ReactElement => {
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"
-        autoCorrect={false}
         style={styles.code}
         {...code}
         error={form.values.shareCode === unshared ? NOT_SHARED : code.error}

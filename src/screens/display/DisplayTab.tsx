@@ -5,14 +5,13 @@ import ListPage from '../../components/ListPage';
 import {useFarm, useStored} from '../../contexts';
 import type {Favourite} from '../../core/records/types';
 import {spacedShareCode} from '../../core/sync/live';
-import {setRemoved} from '../../tasks/sharing/favourites';
 import FavouriteCard from './FavouriteCard';
 
 const DisplayTab = (): ReactElement => {
-  const farm = useFarm();
+  const {database} = useFarm();
   const navigation = useNavigation();
   const [removed, setLastRemoved] = useState<Favourite | null>(null);
-  const favourites = useStored('favourites', ['favourites'], database =>
+  const favourites = useStored('favourites', ['favourites'], () =>
     database.list('favourites', '1 ORDER BY addedAt, id'),
   );
   const add = {
@@ -23,9 +22,10 @@ const DisplayTab = (): ReactElement => {
       navigation.navigate('DeviceAdd');
     },
   } as const;
-  const change = (favourite: Favourite, gone: boolean) => async () => {
-    await setRemoved(farm, favourite, gone);
-    setLastRemoved(gone ? favourite : null);
+  const change = (favourite: Favourite, deleted: boolean) => async () => {
+    const from = {...favourite, deleted: !deleted};
+    await database.put('favourites', {...favourite, deleted}, from);
+    setLastRemoved(deleted ? favourite : null);
   };
 
   return (

@@ -3,14 +3,13 @@ import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import IconButton from '../../components/IconButton';
 import ListCard from '../../components/ListCard';
-import {useAction, type Action} from '../../components/useAction';
-import {messageOf} from '../../core/forms';
+import type {Action} from '../../components/useAction';
+import {useFarm} from '../../contexts';
 import type {Favourite} from '../../core/records/types';
 import {spacedShareCode} from '../../core/sync/live';
 import RemoteDevice from './RemoteDevice';
 import SwipeAway from './SwipeAway';
-import {useLiveDevices} from './useLiveDevices';
-import {useSoleName} from './useSoleName';
+import {useSighting} from './useSighting';
 
 interface Props {
   favourite: Favourite;
@@ -18,21 +17,20 @@ interface Props {
 }
 
 const FavouriteCard = ({favourite, onRemove}: Props): ReactElement => {
-  const {devices, error} = useLiveDevices(favourite.shareCode);
-  const removal = useAction(onRemove);
-  const soleName = useSoleName(favourite.shareCode, devices);
-  const title = favourite.label || soleName || 'Shared weights';
+  const {shareCode, label} = favourite;
+  const sighting = useSighting(shareCode);
+  const {devices, problem, soleName, answeredAtMs = 0} = sighting ?? {};
+  const sinceMs = useFarm().devices.clock.monotonicMs() - answeredAtMs;
+  const title = label || soleName || 'Shared weights';
   // The server lists the newest first, which would swap two working cabs at every poll.
   const byName = [...(devices ?? [])].sort((a, b) =>
     a.deviceName.localeCompare(b.deviceName),
   );
   return (
-    <SwipeAway
-      testID={`favourite-${favourite.shareCode}`}
-      onSwiped={removal.run}>
+    <SwipeAway testID={`favourite-${shareCode}`} onSwiped={onRemove}>
       <ListCard
         title={title}
-        detail={`Code ${spacedShareCode(favourite.shareCode)}`}
+        detail={`Code ${spacedShareCode(shareCode)}`}
         right={
           <IconButton
             icon="delete-outline"
@@ -43,7 +41,8 @@ const FavouriteCard = ({favourite, onRemove}: Props): ReactElement => {
         {byName.map((device, index) => (
           <RemoteDevice
             key={index}
-            device={device}
+            {...device}
+            ageMs={device.ageMs + sinceMs}
             named={byName.length > 1 || device.deviceName !== title}
           />
         ))}
@@ -61,13 +60,8 @@ const FavouriteCard = ({favourite, onRemove}: Props): ReactElement => {
             scale.
           </AppText>
         )}
-        {error ? (
-          <AppText color="error">{messageOf(error)}</AppText>
-        ) : (
-          devices === undefined && (
-            <AppText color="secondaryText">Getting weights…</AppText>
-          )
-        )}
+        {!sighting && <AppText color="secondaryText">Getting weights…</AppText>}
+        {!!problem && <AppText color="error">{problem}</AppText>}
       </ListCard>
     </SwipeAway>
   );

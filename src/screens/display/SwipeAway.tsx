@@ -1,55 +1,43 @@
-import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Box from '../../components/Box';
 import Icon from '../../components/Icon';
-import {RADIUS, useColors} from '../../components/theme';
+import {useAction, type Action} from '../../components/useAction';
 
 /** Far enough that a jolt of the cab while scrolling removes nothing. */
 const REMOVE_AT = 120;
 const START_AT = 20;
 
 interface Props {
-  onSwiped: () => void;
+  onSwiped: Action;
   testID: string;
   children: ReactNode;
 }
 
 const SwipeAway = ({onSwiped, testID, children}: Props): ReactElement => {
-  const colors = useColors();
+  const {run} = useAction(onSwiped);
   const [offset] = useState(() => new Animated.Value(0));
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .withTestId(testID)
-        .activeOffsetX([-START_AT, START_AT])
-        .failOffsetY([-START_AT, START_AT])
-        .onUpdate(({translationX}) => offset.setValue(translationX))
-        .onEnd(({translationX}, completed) => {
-          if (completed && Math.abs(translationX) >= REMOVE_AT) {
-            onSwiped();
-          }
-          Animated.timing(offset, {
-            toValue: 0,
-            duration: 150,
-            useNativeDriver: false,
-          }).start();
-        }),
-    [offset, onSwiped, testID],
-  );
-  const opacity = offset.interpolate({
-    inputRange: [-START_AT, 0, START_AT],
-    outputRange: [1, 0, 1],
-    extrapolate: 'clamp',
-  });
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .withTestId(testID)
+    .activeOffsetX([-START_AT, START_AT])
+    .failOffsetY([-START_AT, START_AT])
+    .onUpdate(({translationX}) => offset.setValue(translationX))
+    .onEnd(({translationX}, completed) => {
+      if (completed && Math.abs(translationX) >= REMOVE_AT) {
+        run();
+      }
+      const back = {toValue: 0, duration: 150, useNativeDriver: false};
+      Animated.timing(offset, back).start();
+    });
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View testID={testID} collapsable={false}>
-        <Animated.View
-          style={[styles.behind, {backgroundColor: colors.stop, opacity}]}>
-          <Icon name="delete" size={28} color={colors.onStop} />
-          <Icon name="delete" size={28} color={colors.onStop} />
-        </Animated.View>
+        <Box row spread color="stop" style={styles.behind}>
+          <Icon name="delete" size={28} />
+          <Icon name="delete" size={28} />
+        </Box>
         <Animated.View style={{transform: [{translateX: offset}]}}>
           {children}
         </Animated.View>
@@ -59,15 +47,8 @@ const SwipeAway = ({onSwiped, testID, children}: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  behind: {
-    position: 'absolute',
-    inset: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: 28,
-    borderRadius: RADIUS,
-  },
+  // Set in, so that no red shows at the corners of a card at rest.
+  behind: {position: 'absolute', inset: 2, paddingHorizontal: 28},
 });
 
 export default SwipeAway;

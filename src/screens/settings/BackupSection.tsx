@@ -3,11 +3,11 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
 import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
+import Banner, {type BannerProps} from '../../components/Banner';
 import type {IconName} from '../../components/glyphs';
 import ListCard from '../../components/ListCard';
 import {
+  useAccount,
   useAccountState,
   useFarm,
   useFocusedStore,
@@ -17,7 +17,8 @@ import type {TableName} from '../../core/records/types';
 import {formatCount, formatDate, formatNumber} from '../../core/units';
 import {refusedRecords} from '../../database/outgoing';
 import type {BackupState} from '../../tasks/backup/Backup';
-import SignInAgain from '../account/SignInAgain';
+import ForgottenPassword from '../account/ForgottenPassword';
+import PasswordDialog from '../account/PasswordDialog';
 
 const MAX_REFUSALS_SHOWN = 3;
 const NOUNS: Record<TableName, string> = {
@@ -36,83 +37,72 @@ const NOUNS: Record<TableName, string> = {
   samples: 'a weight sample',
 };
 
-function headline(backup: BackupState): [title: string, icon: IconName] {
-  const {waiting, waitingSamples, restoring, lastSuccessAt} = backup;
+function statusOf(
+  backup: BackupState,
+): [icon: IconName, title: string, detail: string] {
+  const {waiting, waitingSamples, restoring, lastSuccessAt: at} = backup;
   if (restoring) {
-    return ['Restoring your records', 'backup-restore'];
+    const part = `${formatNumber(restoring.received)} of ${formatNumber(restoring.total)}`;
+    const detail = `${part}. Fields and sessions come first, so you can carry on working.`;
+    return ['backup-restore', 'Restoring your records', detail];
   }
+  const last = at && `Last backup ${formatDate(at)}, ${format(at, 'HH:mm')}`;
   if (waiting > 0) {
-    const amount =
-      waiting > waitingSamples
-        ? formatCount(waiting, 'record')
-        : formatCount(waitingSamples, 'weight sample');
-    return [`${amount} waiting`, 'cloud-upload'];
+    const noun = waiting > waitingSamples ? 'record' : 'weight sample';
+    const title = `${formatCount(waiting, noun)} waiting`;
+    return ['cloud-upload', title, last || 'No backup yet'];
   }
-  return lastSuccessAt === null
-    ? ['Looking for your records', 'cloud-sync']
-    : ['Everything is backed up', 'cloud-check'];
+  const hint = 'Those from your other phones appear once the server answers.';
+  return last
+    ? ['cloud-check', 'Everything is backed up', last]
+    : ['cloud-sync', 'Looking for your records', hint];
 }
 
-function detailOf({restoring, lastSuccessAt, waiting}: BackupState): string {
-  if (restoring) {
-    return `${formatNumber(restoring.received)} of ${formatNumber(restoring.total)}`;
-  }
-  if (lastSuccessAt !== null) {
-    return `Last backup ${formatDate(lastSuccessAt)}, ${format(lastSuccessAt, 'HH:mm')}`;
-  }
-  return waiting
-    ? 'No backup yet'
-    : 'Those from your other phones appear once the server answers.';
-}
+const EXPIRED: BannerProps = {
+  tone: 'warning',
+  title: 'Your sign-in has expired',
+  message:
+    'Your records are safe on this phone. Backup and sharing resume when you sign in again.',
+};
+const OFFLINE: BannerProps = {
+  icon: 'cloud-off-outline',
+  message:
+    'You are offline. Records are saved on this phone, and back up by themselves when the signal returns.',
+};
 
 const BackupSection = (): ReactElement => {
+  const account = useAccount();
   const {backup} = useFarm();
   const state = useFocusedStore(backup.store, whole => whole);
-  const expired = useAccountState(account => account.expired);
+  const {expired, email} = useAccountState(whole => whole);
   const [signingIn, setSigningIn] = useState(false);
   const {data: refused = []} = useStored('refused', ['syncMeta'], database =>
     refusedRecords(database, MAX_REFUSALS_SHOWN),
   );
   const {online, problem, restoring} = state;
-  const [title, icon] = headline(state);
+  const [icon, title, detail] = statusOf(state);
+  const signIn = async ({password}: {password: string}): Promise<void> => {
+    await account.signInAgain(password);
+    setSigningIn(false);
+    backup.resume();
+  };
 
   return (
-    <ListCard
-      testID="backup-status"
-      icon={icon}
-      title={title}
-      detail={detailOf(state)}>
+    <ListCard testID="backup-status" icon={icon} title={title} detail={detail}>
       {restoring && (
-        <>
-          <View style={styles.progress}>
-            <ProgressBar
-              progress={restoring.received / restoring.total}
-              style={styles.progress}
-            />
-          </View>
-          <AppText variant="caption">
-            Fields and sessions come first, so you can carry on working.
-          </AppText>
-        </>
+        <View style={styles.progress}>
+          <ProgressBar
+            progress={restoring.received / restoring.total}
+            style={styles.progress}
+          />
+        </View>
       )}
-      {expired ? (
+      {(expired || !online) && <Banner {...(expired ? EXPIRED : OFFLINE)} />}
+      {!expired && online && problem !== null && (
         <Banner
           tone="warning"
-          title="Your sign-in has expired"
-          message="Your records are safe on this phone. Backup and sharing resume when you sign in again."
-        />
-      ) : online ? (
-        problem !== null && (
-          <Banner
-            tone="warning"
-            title="The last backup failed"
-            message={`${problem} Nothing is lost, and it tries again by itself.`}
-          />
-        )
-      ) : (
-        <Banner
-          icon="cloud-off-outline"
-          message="You are offline. Records are saved on this phone, and back up by themselves when the signal returns."
+          title="The last backup failed"
+          message={`${problem} Nothing is lost, and it tries again by itself.`}
         />
       )}
       {refused.map(({table, id, name, message}) => (
@@ -123,30 +113,25 @@ const BackupSection = (): ReactElement => {
           message={`It is still on this phone. Edit it to send it again. The reason given: ${message}.`}
         />
       ))}
-      {expired ? (
-        <ActionButton
-          label="Sign in again"
-          onPress={() => setSigningIn(true)}
-        />
-      ) : (
-        <ActionButton
-          kind="outline"
-          label="Back up now"
-          onPress={() => backup.backUpNow()}
-        />
-      )}
+      <ActionButton
+        kind={expired ? 'primary' : 'outline'}
+        label={expired ? 'Sign in again' : 'Back up now'}
+        onPress={() => (expired ? setSigningIn(true) : backup.backUpNow())}
+      />
       {signingIn && (
-        <SignInAgain
-          onClose={() => setSigningIn(false)}
-          onSignedIn={() => backup.resume()}
-        />
+        <PasswordDialog
+          title="Sign in again"
+          message={email}
+          confirmLabel="Sign in"
+          onConfirm={signIn}
+          onCancel={() => setSigningIn(false)}>
+          <ForgottenPassword />
+        </PasswordDialog>
       )}
     </ListCard>
   );
 };
 
-const styles = StyleSheet.create({
-  progress: {height: 8, borderRadius: 4},
-});
+const styles = StyleSheet.create({progress: {height: 8, borderRadius: 4}});
 
 export default BackupSection;

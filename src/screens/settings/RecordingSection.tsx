@@ -1,11 +1,10 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
-import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
+import Buttons from '../../components/Buttons';
 import Card from '../../components/Card';
-import ConfirmDialog from '../../components/ConfirmDialog';
-import Row from '../../components/Row';
+import {useConfirm} from '../../components/ConfirmDialog';
 import SwitchRow from '../../components/SwitchRow';
 import {useFarm} from '../../contexts';
 import {MAX_TRACE_MB} from '../../tasks/trace/Tracer';
@@ -13,7 +12,15 @@ import {MAX_TRACE_MB} from '../../tasks/trace/Tracer';
 const RecordingSection = (): ReactElement => {
   const {tracer} = useFarm();
   const {on, bytes, full, failure} = useStore(tracer.store);
-  const [deleting, setDeleting] = useState(false);
+  const confirm = useConfirm();
+  const askToDelete = (): void =>
+    confirm({
+      danger: true,
+      title: 'Delete the recording?',
+      message: 'Your fields and totals are not touched.',
+      confirmLabel: 'Delete',
+      onConfirm: () => tracer.erase(),
+    });
   const size = full
     ? 'It is full, and has stopped. Share it, then delete it.'
     : `${Math.max(0.1, bytes / 1e6).toFixed(1)} of ${MAX_TRACE_MB} MB used.`;
@@ -36,28 +43,20 @@ const RecordingSection = (): ReactElement => {
         />
       )}
       {bytes > 0 && (
-        <Row>
-          <ActionButton
-            kind="outline"
-            label="Delete"
-            accessibilityLabel="Delete the recording"
-            onPress={() => setDeleting(true)}
-          />
-          <ActionButton
-            label="Share"
-            accessibilityLabel="Share the recording"
-            onPress={() => tracer.share()}
-          />
-        </Row>
-      )}
-      {deleting && (
-        <ConfirmDialog
-          danger
-          title="Delete the recording?"
-          message="Your fields and totals are not touched."
-          confirmLabel="Delete"
-          onConfirm={() => tracer.erase().then(() => setDeleting(false))}
-          onCancel={() => setDeleting(false)}
+        <Buttons
+          of={[
+            {
+              kind: 'outline',
+              label: 'Delete',
+              accessibilityLabel: 'Delete the recording',
+              onPress: askToDelete,
+            },
+            {
+              label: 'Share',
+              accessibilityLabel: 'Share the recording',
+              onPress: () => tracer.share(),
+            },
+          ]}
         />
       )}
     </Card>

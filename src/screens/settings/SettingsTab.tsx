@@ -1,33 +1,35 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import Choice from '../../components/Choice';
 import ListCard from '../../components/ListCard';
+import {capitalised, optionsOf} from '../../components/options';
 import Page from '../../components/Page';
-import Segmented from '../../components/Segmented';
 import {useAccount, useAccountState, useSettings} from '../../contexts';
 import {TABLES} from '../../core/records/tables';
 import AccountSection from '../account/AccountSection';
-import {capitalised, optionsOf} from '../../components/options';
 import {CATALOGS} from '../catalog/catalogs';
 import BackupSection from './BackupSection';
 import RecordingSection from './RecordingSection';
 import SharingSection from './SharingSection';
 
-const WEIGHT_OPTIONS = TABLES.settings.weightUnit.values.map(value => ({
-  value,
-  label: value,
-}));
-const AREA_OPTIONS = [
+const {weightUnit, theme} = TABLES.settings;
+const WEIGHT_UNITS = weightUnit.values.map(value => ({value, label: value}));
+const AREA_UNITS = [
   {value: 'ac', label: 'Acres'},
   {value: 'ha', label: 'Hectares'},
+];
+const PREFERENCES = [
+  ['weightUnit', 'Weight unit', 'weight', WEIGHT_UNITS],
+  ['areaUnit', 'Area unit', 'ruler', AREA_UNITS],
+  ['theme', 'Theme', 'theme-light-dark', optionsOf(theme.values)],
 ] as const;
 
 const SettingsTab = (): ReactElement => {
   const navigation = useNavigation();
   const account = useAccount();
-  const email = useAccountState(state => state.user?.email);
   const settings = useSettings();
   return (
-    <Page title="Settings" subtitle={email}>
+    <Page title="Settings" subtitle={useAccountState(state => state.email)}>
       {(['equipment', 'fields', 'products'] as const).map(table => (
         <ListCard
           key={table}
@@ -36,30 +38,17 @@ const SettingsTab = (): ReactElement => {
           onPress={() => navigation.navigate('CatalogList', {table})}
         />
       ))}
-      <ListCard icon="weight" title="Weight unit">
-        <Segmented
-          label="Weight unit"
-          options={WEIGHT_OPTIONS}
-          value={settings.weightUnit}
-          onChange={weightUnit => account.changeSettings({weightUnit})}
-        />
-      </ListCard>
-      <ListCard icon="ruler" title="Area unit">
-        <Segmented
-          label="Area unit"
-          options={AREA_OPTIONS}
-          value={settings.areaUnit}
-          onChange={areaUnit => account.changeSettings({areaUnit})}
-        />
-      </ListCard>
-      <ListCard icon="theme-light-dark" title="Theme">
-        <Segmented
-          label="Theme"
-          options={optionsOf(TABLES.settings.theme.values)}
-          value={settings.theme}
-          onChange={theme => account.changeSettings({theme})}
-        />
-      </ListCard>
+      {PREFERENCES.map(([name, label, icon, options]) => (
+        <ListCard key={name} icon={icon} title={label}>
+          <Choice<string>
+            bare
+            label={label}
+            options={options}
+            value={settings[name]}
+            onChange={value => account.changeSettings({[name]: value})}
+          />
+        </ListCard>
+      ))}
       <SharingSection />
       <BackupSection />
       <RecordingSection />

@@ -1,10 +1,10 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
-import ConfirmDialog from '../../components/ConfirmDialog';
+import {useConfirm} from '../../components/ConfirmDialog';
 import SwitchRow from '../../components/SwitchRow';
 import {useFarm} from '../../contexts';
 import {spacedShareCode} from '../../core/sync/live';
@@ -12,8 +12,17 @@ import {spacedShareCode} from '../../core/sync/live';
 const SharingSection = (): ReactElement => {
   const {sharing} = useFarm();
   const {shareCode, revoking} = useStore(sharing.store);
-  const [asking, setAsking] = useState(false);
+  const confirm = useConfirm();
   const on = shareCode !== null;
+  const askToStop = (): void =>
+    confirm({
+      danger: true,
+      title: 'Stop sharing?',
+      message:
+        'This code will never work again, for any phone on this account. Sharing again makes a new one.',
+      confirmLabel: 'Stop sharing',
+      onConfirm: () => sharing.turnOff(),
+    });
 
   return (
     <Card>
@@ -21,12 +30,11 @@ const SharingSection = (): ReactElement => {
         label="Share live weights"
         icon={on ? 'broadcast' : 'broadcast-off'}
         on={on}
-        onPress={() => (on ? setAsking(true) : sharing.turnOn())}
+        onPress={() => (on ? askToStop() : sharing.turnOn())}
       />
       {on && (
         <AppText
-          variant="figure"
-          color="figure"
+          variant="hero"
           centered
           selectable
           testID="share-code"
@@ -37,7 +45,7 @@ const SharingSection = (): ReactElement => {
       )}
       <AppText variant="caption">
         {on
-          ? 'Anyone with this code can watch your tank weights in their Display tab. They see no records and can change nothing.'
+          ? 'Anyone with this code can watch your tank weights and products in their Display tab. They see no records or positions, and can change nothing.'
           : 'Get a code that lets a tender driver watch your tank weights.'}
       </AppText>
       {revoking && (
@@ -46,25 +54,10 @@ const SharingSection = (): ReactElement => {
           message="This phone has stopped sharing. The old code is cancelled as soon as the server can be reached."
         />
       )}
-      {asking && (
-        <ConfirmDialog
-          danger
-          title="Stop sharing?"
-          message="This code will never work again, for any phone on this account. Sharing again makes a new one."
-          confirmLabel="Stop sharing"
-          onCancel={() => setAsking(false)}
-          onConfirm={async () => {
-            await sharing.turnOff();
-            setAsking(false);
-          }}
-        />
-      )}
     </Card>
   );
 };
 
-const styles = StyleSheet.create({
-  code: {fontSize: 32, letterSpacing: 3},
-});
+const styles = StyleSheet.create({code: {fontSize: 32, letterSpacing: 3}});
 
 export default SharingSection;

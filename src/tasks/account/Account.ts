@@ -3,13 +3,13 @@ import {messageOf} from '../../core/forms';
 import {inTurn} from '../../core/inTurn';
 import type {Devices} from '../../core/ports/devices';
 import {DEFAULT_SETTINGS} from '../../core/records/settings';
-import type {Settings, User} from '../../core/records/types';
+import type {Settings} from '../../core/records/types';
 import {Database} from '../../database/Database';
 import {Notices} from '../notices/Notices';
 import {openFarm, type Farm} from '../openFarm';
-import {ServerClient} from '../ServerClient';
+import {hasStatus} from '../ServerClient';
 import {
-  requestDeletion,
+  clientOf,
   requestSignIn,
   revoke,
   type AuthRoute,
@@ -27,7 +27,7 @@ export interface AccountState {
   /** How the deletion of an account ended, for the sign-in screen. */
   deletionNote: string | null;
   farm: Farm | null;
-  user: User | null;
+  email?: string;
   serverUrl: string;
   /** The server refuses the token. Only backup and sharing wait on a new one. */
   expired: boolean;
@@ -39,8 +39,7 @@ export class Account {
   readonly store;
   readonly notices: Notices;
   private readonly farewells: Farewells;
-  /** The open farm's client reads its token from here, so a new token needs no reopening. */
-  private held: {signIn: SignIn} | null = null;
+  private signedIn: SignIn | null = null;
   private readonly inTurn = inTurn();
 
   constructor(
@@ -55,7 +54,6 @@ export class Account {
       problem: null,
       deletionNote: null,
       farm: null,
-      user: null,
       serverUrl: defaultServerUrl,
       expired: false,
       settings: DEFAULT_SETTINGS,
@@ -64,7 +62,7 @@ export class Account {
 
   /** Opens the cached sign-in, if any, without asking the server. Does nothing if a farm is open. */
   start(): Promise<void> {
-    this.farewells.resume();
+    void this.farewells.send();
     return this.inTurn(() => this.open());
   }
 
@@ -81,26 +79,21 @@ export class Account {
 
   /** Gets a new token for the open farm, which goes on weighing meanwhile. */
   async signInAgain(password: string): Promise<void> {
-    const {held, devices} = this;
-    if (!held) {
-      return;
-    }
-    const {serverUrl, user} = held.signIn;
-    const signIn = await requestSignIn(devices.network, 'login', {
-      serverUrl,
-      email: user.email,
-      password,
-    });
-    if (signIn.user.id !== user.id) {
-      revoke(devices.network, signIn);
+    const {network, keyValue} = this.devices;
+    const signedIn = this.signedIn!;
+    const {serverUrl, user} = signedIn;
+    const credentials = {serverUrl, email: user.email, password};
+    const renewed = await requestSignIn(network, 'login', credentials);
+    if (renewed.user.id !== user.id) {
+      revoke(network, renewed);
       throw new Error(
         'The server now has a different account under this email. Export your reports, then sign out and sign in.',
       );
     }
     await this.inTurn(async () => {
-      if (this.held === held) {
-        await remember(devices.keyValue, 'signIn', signIn);
-        held.signIn = signIn;
+      if (this.signedIn === signedIn) {
+        await remember(keyValue, 'signIn', renewed);
+        signedIn.token = renewed.token;
         this.store.setState({expired: false});
       }
     });
@@ -109,33 +102,33 @@ export class Account {
   /** Forgets the token. The account's records stay on the phone for its next sign-in. */
   signOut(): Promise<void> {
     return this.inTurn(async () => {
-      const {keyValue, network} = this.devices;
-      const signIn = this.held?.signIn;
+      const {signedIn, devices} = this;
       const sharing = this.store.getState().farm?.sharing.store.getState();
-      if (signIn && sharing?.revoking) {
-        await this.farewells.add({...signIn, shareCode: sharing.revokedCode});
+      if (signedIn && sharing?.revoking) {
+        await this.farewells.add({...signedIn, shareCode: sharing.revokedCode});
       }
-      await remember(keyValue, 'signIn', null);
+      await remember(devices.keyValue, 'signIn', null);
       await this.close();
-      if (signIn && !sharing?.revoking) {
-        revoke(network, signIn);
+      if (signedIn && !sharing?.revoking) {
+        revoke(devices.network, signedIn);
       }
     });
   }
 
   /** Removes the account from the server, and then its records from this phone. */
   async deleteAccount(password: string): Promise<void> {
+    const {devices} = this;
+    const signedIn = this.signedIn!;
+    // A fresh token is refused only if a first try, whose reply was lost, went through.
     await this.signInAgain(password);
-    const {devices, held} = this;
-    if (!held) {
-      return;
-    }
-    await requestDeletion(devices.network, held.signIn, password);
+    await clientOf(devices.network, signedIn)
+      .call('DELETE', '/account', {password})
+      .catch(error => hasStatus(error, 401) || Promise.reject(error));
     await this.inTurn(async () => {
       let deletionNote = 'Your account and its records have been deleted.';
       try {
         await this.close();
-        await eraseFarm(devices, held.signIn.user.id);
+        await eraseFarm(devices, signedIn.user.id);
       } catch (error) {
         deletionNote = `Your account has been deleted, but not this phone's copy (${messageOf(error)}). Uninstall the app to remove it.`;
       }
@@ -147,8 +140,8 @@ export class Account {
   /** For records that will not open: an empty database takes their place, and the backup fills it. */
   startFromBackup(): Promise<void> {
     return this.inTurn(async () => {
-      if (this.held && !this.store.getState().farm) {
-        await setAside(this.devices, this.held.signIn.user.id);
+      if (this.signedIn && !this.store.getState().farm) {
+        await setAside(this.devices, this.signedIn.user.id);
         await this.open();
       }
     });
@@ -175,53 +168,42 @@ export class Account {
         recall(devices.keyValue, 'settings'),
       ]);
       store.setState(state => ({
-        user: signIn?.user ?? null,
-        serverUrl: signIn?.serverUrl ?? serverUrl ?? state.serverUrl,
+        email: signIn?.user.email,
+        serverUrl: serverUrl ?? state.serverUrl,
         settings: settings ?? DEFAULT_SETTINGS,
       }));
-      this.held = signIn && {signIn};
-      const farm = this.held && (await this.openFarmOf(this.held));
+      this.signedIn = signIn;
+      const farm = signIn && (await this.openFarmOf(signIn));
       store.setState({phase: farm ? 'open' : 'signedOut', farm, problem: null});
     } catch (error) {
       store.setState({phase: 'failed', problem: messageOf(error)});
     }
   }
 
-  private async openFarmOf(held: {signIn: SignIn}): Promise<Farm> {
-    const {devices} = this;
-    const userId = held.signIn.user.id;
+  private async openFarmOf(signIn: SignIn): Promise<Farm> {
+    const {devices, notices: notifier} = this;
+    const {keyValue, network, clock} = devices;
+    const userId = signIn.user.id;
     const deviceId = await deviceIdOf(devices);
-    const server = new ServerClient(
-      devices.network,
-      () => ({url: held.signIn.serverUrl, token: held.signIn.token}),
-      () => this.held === held && this.expire(),
-    );
+    const server = clientOf(network, signIn, () => this.expire(signIn));
     const driver = await devices.openSql(
       await currentFileName(devices, userId),
     );
     try {
-      const database = await Database.open(driver, () =>
-        devices.clock.wallMs(),
-      );
-      await followSettings(database, devices.keyValue, settings =>
+      const database = await Database.open(driver, () => clock.wallMs());
+      await followSettings(database, keyValue, settings =>
         this.store.setState({settings}),
       );
-      return await openFarm({
-        database,
-        devices,
-        notifier: this.notices,
-        server,
-        userId,
-        deviceId,
-      });
+      const workspace = {database, devices, notifier, server, userId, deviceId};
+      return await openFarm(workspace);
     } catch (error) {
       await driver.close();
       throw error;
     }
   }
 
-  private expire(): void {
-    if (!this.store.getState().expired) {
+  private expire(signIn: SignIn): void {
+    if (this.signedIn === signIn && !this.store.getState().expired) {
       this.store.setState({expired: true});
       this.notices.notify(
         'Your sign-in has expired',
@@ -232,11 +214,10 @@ export class Account {
 
   private async close(): Promise<void> {
     const {farm} = this.store.getState();
-    this.held = null;
+    this.signedIn = null;
     this.store.setState({
       phase: 'signedOut',
       farm: null,
-      user: null,
       deletionNote: null,
       expired: false,
     });

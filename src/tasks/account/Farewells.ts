@@ -1,53 +1,36 @@
-import type {Stop} from '../../core/ports/common';
 import type {Devices} from '../../core/ports/devices';
 import {oneAtATime} from '../oneAtATime';
-import {hasStatus, ServerClient} from '../ServerClient';
-import {revoke} from './auth';
+import {hasStatus} from '../ServerClient';
+import {clientOf, revoke} from './auth';
 import {recall, remember, type Farewell} from './remembered';
 
 const RETRY_MS = 20_000;
 
 /** Cancels share codes that were turned off out of range by someone who has since signed out. */
 export class Farewells {
-  private stopRetrying: Stop | null = null;
-  private readonly sends = oneAtATime(() => this.sendAll());
+  readonly send = oneAtATime(() => this.sendAll().catch(() => {})).request;
 
-  constructor(private readonly devices: Devices) {}
-
-  /** Sends what an earlier launch left. */
-  resume(): void {
-    this.stopRetrying ??= this.devices.clock.every(RETRY_MS, () =>
-      this.resume(),
-    );
-    this.sends.request().catch(() => {});
+  constructor(private readonly devices: Devices) {
+    devices.clock.every(RETRY_MS, this.send);
   }
 
   async add(farewell: Farewell): Promise<void> {
     await this.change(all => [...all, farewell]);
-    this.resume();
+    void this.send();
   }
 
   private async sendAll(): Promise<void> {
     const {keyValue, network} = this.devices;
     for (const farewell of (await recall(keyValue, 'farewells')) ?? []) {
-      const {serverUrl: url, token, shareCode} = farewell;
-      try {
-        await new ServerClient(network, () => ({url, token})).call(
-          'PUT',
-          '/sharing',
-          {enabled: false, shareCode},
-        );
-      } catch (error) {
-        if (!hasStatus(error, 401)) {
-          continue;
-        }
+      const {token, shareCode} = farewell;
+      const done = await clientOf(network, farewell)
+        .call('PUT', '/sharing', {enabled: false, shareCode})
+        .then(() => true)
+        .catch(error => hasStatus(error, 401));
+      if (done) {
+        await this.change(all => all.filter(each => each.token !== token));
+        revoke(network, farewell);
       }
-      await this.change(all => all.filter(each => each.token !== token));
-      revoke(network, farewell);
-    }
-    if (!(await recall(keyValue, 'farewells'))) {
-      this.stopRetrying?.();
-      this.stopRetrying = null;
     }
   }
 

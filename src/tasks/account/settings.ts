@@ -6,11 +6,8 @@ import {remember} from './remembered';
 
 export type Preferences = Pick<Settings, 'weightUnit' | 'areaUnit' | 'theme'>;
 
-async function readSettings(database: Database): Promise<Settings> {
-  return (
-    (await database.get('settings', DEFAULT_SETTINGS.id)) ?? DEFAULT_SETTINGS
-  );
-}
+const readSettings = async (database: Database): Promise<Settings> =>
+  (await database.get('settings', DEFAULT_SETTINGS.id)) ?? DEFAULT_SETTINGS;
 
 /** Saves only the change, so that a new phone's defaults never replace the backed-up settings. */
 export async function saveSettings(

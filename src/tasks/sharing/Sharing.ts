@@ -30,7 +30,6 @@ export class Sharing {
   }));
   private readonly talks = oneAtATime(() => this.agreeWithServer());
   private stops: Stop[] = [];
-  private stopPublishing: Stop | null = null;
   private stopped = false;
   private online = true;
   private turningOn = false;
@@ -44,11 +43,11 @@ export class Sharing {
 
   async start(): Promise<void> {
     const {database, devices} = this.workspace;
-    this.show((await database.localState<SharingState>(SAVED_STATE)) ?? {});
+    const saved = await database.localState<SharingState>(SAVED_STATE);
+    this.store.setState(saved ?? {});
     this.stops = [
       devices.network.watchOnline(online => {
         this.online = online;
-        this.show({});
         this.ask();
       }),
       devices.phone.watchForeground(front => front && this.ask()),
@@ -57,13 +56,19 @@ export class Sharing {
           origin === 'sync' && tables.includes('settings') && this.ask(),
       ),
       devices.clock.every(RETRY_MS, () => this.unanswered && this.ask()),
+      publishWeights(
+        this.workspace,
+        this.scale,
+        this.recorder,
+        () => this.online && !this.stopped && !!this.store.getState().shareCode,
+        code => code !== this.store.getState().shareCode && this.ask(),
+      ),
     ];
   }
 
   async stop(): Promise<void> {
     this.stopped = true;
     this.stops.forEach(stop => stop());
-    this.show({});
   }
 
   /** Needs the server, which makes the code. */
@@ -128,29 +133,13 @@ export class Sharing {
 
   private async keep(change: Partial<SharingState>): Promise<void> {
     if (!this.stopped) {
-      this.show(change);
+      this.store.setState(change);
       const state = this.store.getState();
       await saveSettings(
         this.workspace.database,
         {shareEnabled: state.shareCode !== null, shareCode: state.shareCode},
         [localStateStatement(SAVED_STATE, state)],
       );
-    }
-  }
-
-  /** Changes the state, and starts or stops publishing to match. */
-  private show(change: Partial<SharingState>): void {
-    this.store.setState(change);
-    if (this.store.getState().shareCode && this.online && !this.stopped) {
-      this.stopPublishing ??= publishWeights(
-        this.workspace,
-        this.scale,
-        this.recorder,
-        code => code !== this.store.getState().shareCode && this.ask(),
-      );
-    } else {
-      this.stopPublishing?.();
-      this.stopPublishing = null;
     }
   }
 }

@@ -1,5 +1,7 @@
-import type {Favourite} from '../../core/records/types';
+import {messageOf} from '../../core/forms';
+import type {MonotonicMs} from '../../core/ports/common';
 import type {LiveDevice} from '../../core/sync/live';
+import {localStateStatement} from '../../database/statements';
 import {hasStatus, isUnanswered} from '../ServerClient';
 import type {Workspace} from '../Workspace';
 
@@ -12,27 +14,20 @@ export async function fetchLive(
   {server}: Workspace,
   shareCode: string,
 ): Promise<LiveDevice[] | null> {
-  try {
-    const {devices} = await server.call<{devices: LiveDevice[]}>(
-      'GET',
-      `/live/${encodeURIComponent(shareCode)}`,
-      undefined,
-      {timeoutMs: TIMEOUT_MS},
+  const path = `/live/${encodeURIComponent(shareCode)}`;
+  const {devices} = await server
+    .call<{devices: LiveDevice[]}>('GET', path, undefined, {
+      timeoutMs: TIMEOUT_MS,
+    })
+    .catch(error =>
+      hasStatus(error, 404) ? {devices: null} : Promise.reject(error),
     );
-    return devices.filter(
-      ({deviceName, ageMs}) =>
-        !devices.some(
-          other =>
-            other.deviceName === deviceName &&
-            other.ageMs < ageMs - HANDED_OVER_MS,
-        ),
+  const isHandedOver = ({deviceName, ageMs}: LiveDevice): unknown =>
+    devices?.some(
+      other =>
+        other.deviceName === deviceName && other.ageMs < ageMs - HANDED_OVER_MS,
     );
-  } catch (error) {
-    if (hasStatus(error, 404)) {
-      return null;
-    }
-    throw error;
-  }
+  return devices && devices.filter(device => !isHandedOver(device));
 }
 
 /** False if nothing is shared under the code. Out of range it is saved unchecked. */
@@ -41,12 +36,9 @@ export async function addFavourite(
   shareCode: string,
   label: string,
 ): Promise<boolean> {
-  const devices = await fetchLive(workspace, shareCode).catch(error => {
-    if (isUnanswered(error)) {
-      return [];
-    }
-    throw error;
-  });
+  const devices = await fetchLive(workspace, shareCode).catch(error =>
+    isUnanswered(error) ? [] : Promise.reject(error),
+  );
   if (devices) {
     const known = await workspace.database.get('favourites', shareCode);
     // The code is the id, so adding it twice, or on two phones, makes one card.
@@ -60,13 +52,36 @@ export async function addFavourite(
   return devices !== null;
 }
 
-export const setRemoved = (
-  {database}: Workspace,
-  favourite: Favourite,
-  deleted: boolean,
-): Promise<void> =>
-  database.put(
-    'favourites',
-    {...favourite, deleted},
-    {...favourite, deleted: !deleted},
-  );
+/** What a favourite's card shows. */
+export interface Sighting {
+  /** Undefined before the first answer; null once the code is no longer shared. */
+  devices?: LiveDevice[] | null;
+  answeredAtMs: MonotonicMs;
+  /** Why the latest call failed. */
+  problem?: string;
+  /** Of the one machine under the code. It is kept, so that a card that is no longer shared says whose it was. */
+  soleName: string;
+}
+
+/** Without an answer, the last sighting stands. */
+export async function lookAgain(
+  workspace: Workspace,
+  shareCode: string,
+  last: Sighting | undefined,
+): Promise<Sighting> {
+  const {database} = workspace;
+  const key = `cardName.${shareCode}`;
+  let soleName = last?.soleName ?? (await database.localState(key)) ?? '';
+  try {
+    const devices = await fetchLive(workspace, shareCode);
+    const name = devices?.length === 1 ? devices[0].deviceName : '';
+    if (devices?.length && name !== soleName) {
+      soleName = name;
+      database.save([], [localStateStatement(key, name)]).catch(() => {});
+    }
+    const answeredAtMs = workspace.devices.clock.monotonicMs();
+    return {devices, answeredAtMs, soleName};
+  } catch (error) {
+    return {answeredAtMs: 0, ...last, soleName, problem: messageOf(error)};
+  }
+}

@@ -1,45 +1,49 @@
 import {STALE_AFTER_MS} from '../../core/live/link';
 import type {Stop} from '../../core/ports/common';
-import type {Equipment} from '../../core/records/types';
 import {untilEmpty} from '../../core/session/untilEmpty';
 import {LIVE_INTERVAL_MS, type SharingReply} from '../../core/sync/live';
 import {productsOn} from '../../database/tankProducts';
 import type {Recorder} from '../recording/Recorder';
 import type {ScaleFeed} from '../scale/ScaleFeed';
-import {ServerError} from '../ServerClient';
+import {hasStatus} from '../ServerClient';
 import type {Workspace} from '../Workspace';
 
 const CHECK_EVERY_MS = 500;
 /** A weight that takes longer than this to arrive is no longer live. */
 const TIMEOUT_MS = 5000;
-const REST_AFTER_REFUSAL_MS = 20_000;
 const SHARING_IS_OFF = 403;
 
 /**
- * Publishes the scale's weights while they are live, until stopped. Nothing is queued or sent again.
+ * Publishes the scale's weights while they are live and `isOn`. Nothing is queued or sent again.
  * `onCode` hears which code the server holds for the account.
  */
 export function publishWeights(
   {database, devices: {clock}, server, deviceId}: Workspace,
   scale: ScaleFeed,
   recorder: Recorder,
+  isOn: () => boolean,
   onCode: (shareCode: string | null) => void,
 ): Stop {
   let measuredAtMs = -Infinity;
   let nextAtMs = -Infinity;
   let busy = false;
-  let stopped = false;
 
   const isLive = (): boolean =>
-    !stopped &&
+    isOn() &&
     scale.store.getState().link === 'connected' &&
     clock.monotonicMs() - measuredAtMs <= STALE_AFTER_MS;
 
-  async function send(asked: Equipment): Promise<void> {
-    const products = await productsOn(database, asked);
+  async function send(): Promise<void> {
+    const asked = scale.store.getState().equipment;
+    const products = asked && (await productsOn(database, asked));
     const {equipment, tanksKg: shownKg} = scale.store.getState();
     const tanksKg = shownKg.slice(0, [...shownKg, null].indexOf(null));
-    if (!isLive() || equipment?.id !== asked.id || !tanksKg.length) {
+    if (
+      !products ||
+      !isLive() ||
+      equipment?.id !== asked.id ||
+      !tanksKg.length
+    ) {
       return;
     }
     nextAtMs = clock.monotonicMs() + LIVE_INTERVAL_MS;
@@ -63,36 +67,23 @@ export function publishWeights(
     onCode(reply.shareCode);
   }
 
-  async function sendIfDue(): Promise<void> {
-    const {equipment} = scale.store.getState();
-    if (busy || !equipment || !isLive() || clock.monotonicMs() < nextAtMs) {
-      return;
+  function sendIfDue(): void {
+    if (!busy && isLive() && clock.monotonicMs() >= nextAtMs) {
+      busy = true;
+      // After any other failure, a newer weight follows in two seconds.
+      send()
+        .catch(error => hasStatus(error, SHARING_IS_OFF) && onCode(null))
+        .finally(() => (busy = false));
     }
-    busy = true;
-    try {
-      await send(equipment);
-    } catch (error) {
-      // With no answer there is nothing to do: a newer weight follows in two seconds.
-      const status = error instanceof ServerError ? error.status : null;
-      if (status === SHARING_IS_OFF) {
-        onCode(null);
-      } else if (status !== null && status < 500) {
-        nextAtMs = clock.monotonicMs() + REST_AFTER_REFUSAL_MS;
-      }
-    }
-    busy = false;
   }
 
+  // Readings drive it behind a locked screen, and the timer keeps the pace with a slow scale.
   const stops = [
-    // Readings drive it behind a locked screen, and the timer keeps the pace with a slow scale.
     scale.onReading(reading => {
       measuredAtMs = reading.atMs;
-      void sendIfDue();
+      sendIfDue();
     }),
     clock.every(CHECK_EVERY_MS, sendIfDue),
   ];
-  return () => {
-    stopped = true;
-    stops.forEach(stop => stop());
-  };
+  return () => stops.forEach(stop => stop());
 }
