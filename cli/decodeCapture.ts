@@ -18,7 +18,10 @@ function readAs(
   bytes: Uint8Array,
 ): {lines: LineDecoder; displays: Display[]} {
   const lines = new LineDecoder(format);
-  return {lines, displays: lines.accept(bytes, 0).concat(lines.onlyLine)};
+  const displays = lines.accept(bytes, 0);
+  // The one line of a capture has no second to bear it out.
+  const only = !lines.usual && lines.doubtful;
+  return {lines, displays: only ? [only] : displays};
 }
 
 /** What the display showed on each whole line of a capture. Throws the cause if that is nothing. */
@@ -53,7 +56,9 @@ export function decodeCapture(
       stable,
     }));
   if (!format || !readings.length) {
-    throw new Error(diagnose([...bytes.slice(-SAMPLE_BYTES)], format));
+    throw new Error(
+      diagnose([...bytes.slice(-SAMPLE_BYTES)], read.lines.format),
+    );
   }
   return {format, readings, dropped: read.lines.lineCount - readings.length};
 }

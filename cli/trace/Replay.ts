@@ -107,7 +107,8 @@ export class Replay {
       operator.tap(event);
       if (event.button === 'relaunch') {
         this.gate = new SequenceGate();
-        this.indicator = new IndicatorReader(this.indicator.state);
+        const {given, format, keys} = this.indicator;
+        this.indicator = new IndicatorReader({...given, format, keys});
         this.reader = new ScaleReader(
           this.setup.tanks.map(tank => tank.factor),
         );

@@ -154,6 +154,33 @@ test.each([
   },
 );
 
+const offsetLbAfter = (amounts, unit = 'lb') => {
+  const reader = new IndicatorReader({unit});
+  amounts.forEach((amount, at) =>
+    reader.accept(
+      Buffer.from(LINES['Digi-Star scoreboard']({amounts: [amount]})),
+      1000 * at,
+    ),
+  );
+  return Math.round(reader.keys[0].offsetKg / LB);
+};
+const BOUNCING_LB = [272, 264, 300, 270, 232, 228, 284, 244, 196, 250, 262];
+
+test.each([
+  ['ZERO', [26, -18, 46, -8, 52, 10], 262],
+  ['a pothole', [26, 170, 240, 260, 230, 280], 0],
+])(
+  '%s, not far beyond the bounce, is told by the mean that follows',
+  (_, after, lb) => {
+    expect(offsetLbAfter([...BOUNCING_LB, ...after])).toBe(lb);
+  },
+);
+
+test('flicker between zero and a step of 25 kg is no key', () => {
+  const held = kg => Array(8).fill(kg);
+  expect(offsetLbAfter([0, 25, 0, 25, 0, 25, 0].flatMap(held), 'kg')).toBe(0);
+});
+
 test.each([1500, 300, -600])(
   'ZERO at %d lb is followed though the display then swings below zero',
   shownLb => {
@@ -200,7 +227,7 @@ test.each([
     [...before, ...flicker].forEach((text, at) =>
       reader.accept(Buffer.from(`\x02${text}\r`), 200 * at),
     );
-    expect(reader.state.keys[0].offsetKg).toBe(0);
+    expect(reader.keys[0].offsetKg).toBe(0);
   },
 );
 

@@ -1,6 +1,7 @@
 /* eslint-disable no-bitwise -- a wire format */
 import type {MonotonicMs} from '../ports/common';
-import {FORMATS, type Display, type Format} from './formats';
+import {SILENCE_MS} from '../weighing/ScaleReader';
+import {displayOf, FORMATS, type Display, type Format} from './formats';
 
 const [STX, ETX, LF, CR] = [2, 3, 10, 13];
 const MAX_LINE_BYTES = 96;
@@ -9,168 +10,131 @@ const PROOF_LINES = 3;
 const KEPT_LINES = 7;
 const PADDED = / {2}|[+-] |(^|[^\d.])0\d/;
 
-export interface TimedDisplay extends Display {
-  atMs: MonotonicMs;
-}
-
 interface Line {
-  text: string;
+  /** As sent: bit 7 holds the parity of a 7-bit line. */
+  bytes: number[];
   endsWithEtx: boolean;
+  /** A line is timed by its start, since an adapter may keep its end back until the next line. */
   atMs: MonotonicMs;
   /** Nothing was heard before it, so its start may be missing. */
   first: boolean;
-  /** Null where no byte has bit 7, which holds the parity of a 7-bit line. */
-  bytes: number[] | null;
 }
 
-interface Parsed {
-  display: TimedDisplay;
+interface ReadLine extends Display, Pick<Line, 'atMs' | 'first'> {
   /** The line up to the end of its weight, where the format leaves that width open. */
   lead: string;
-  first: boolean;
 }
 
 const parityOf = (code: number): number =>
   (0x6996 >> ((code ^ (code >> 4)) & 15)) & 1;
 
 /** Bit 7 is fixed, or it is an even or an odd parity, throughout a sound line. */
-function hasSoundParity({text, bytes}: Line, from: number): boolean {
-  let [ones, odd] = [0, 0];
-  for (let index = from; bytes && index < text.length; index++) {
-    ones += bytes[index] >> 7;
-    odd += parityOf(bytes[index]);
-  }
-  const count = text.length - from;
-  return ones % count === 0 || odd % count === 0;
-}
+const hasSoundParity = (bytes: number[]): boolean =>
+  bytes.every(byte => byte >> 7 === bytes[0] >> 7) ||
+  bytes.every(byte => parityOf(byte) === parityOf(bytes[0]));
 
-function parse(format: Format, line: Line): Parsed | null {
+function read(format: Format, line: Line): ReadLine | null {
+  const {bytes, endsWithEtx, atMs, first} = line;
+  const hasParity = Math.max(...bytes) > 127;
+  const codes = hasParity ? bytes.map(byte => byte & 127) : bytes;
   const match =
-    line.endsWithEtx === !!format.endsWithEtx && format.pattern.exec(line.text);
-  const display =
-    match && hasSoundParity(line, match.index) && format.read(match);
+    endsWithEtx === !!format.endsWithEtx &&
+    format.pattern.exec(String.fromCharCode(...codes));
+  const sound =
+    match && (!hasParity || hasSoundParity(bytes.slice(match.index)));
+  const display = sound && displayOf(format, match.groups!);
   return display
-    ? {
-        display: {...display, atMs: line.atMs},
-        lead: match[1],
-        first: line.first,
-      }
+    ? Object.assign(display, {atMs, first, lead: match.groups!.lead ?? ''})
     : null;
 }
-
-const unitOf = ({display}: Parsed): string | null | undefined =>
-  display.scales[0]?.unit;
 
 /** Cuts an indicator's bytes into lines, finds their format, and reads each sound one. */
 export class LineDecoder {
   format: Format | null;
   /** Lines that have ended, sound or not. */
   lineCount = 0;
-  private codes: number[] = [];
-  /** A line is timed by its start, since an adapter may keep its end back until the next line. */
-  private begunAtMs: MonotonicMs = 0;
-  private first = true;
-  private unread: Line[] = [];
-  private usual: Parsed | null = null;
+  /** The last sound line, and one of an unproven width, until the next bears it out. */
+  usual: ReadLine | null = null;
+  doubtful: ReadLine | null = null;
   private padded = false;
-  /** A line of an unproven width, until the next one bears it out. */
-  private doubtful: Parsed | null = null;
+  private line: Line = {bytes: [], endsWithEtx: false, atMs: 0, first: true};
+  private unread: Line[] = [];
+  private heardAtMs = -Infinity;
 
-  constructor(formatName: string | null = null) {
+  constructor(formatName?: string | null) {
     this.format = FORMATS.find(({name}) => name === formatName) ?? null;
   }
 
   /** Lines that came before the format was known are given late, with the times that they came. */
-  accept(bytes: Uint8Array, atMs: MonotonicMs): TimedDisplay[] {
-    const displays: TimedDisplay[] = [];
+  accept(bytes: Uint8Array, atMs: MonotonicMs): ReadLine[] {
+    // Bytes are missing after a silence, so the line in hand must not be joined to the next.
+    if (atMs - this.heardAtMs > SILENCE_MS) {
+      this.line = {...this.line, bytes: [], first: true};
+    }
+    this.heardAtMs = atMs;
+    const displays: ReadLine[] = [];
     for (let index = 0; index < bytes.length; index++) {
-      const byte = bytes[index];
-      const code = byte & 127;
+      const {line} = this;
+      const code = bytes[index] & 127;
       // Cardinal's ETX follows a space; Digi-Star's is followed by a check character.
-      const endsWithEtx =
-        code === ETX && (this.codes[this.codes.length - 1] & 127) === 32;
-      if (code === CR || code === LF || endsWithEtx) {
-        if (this.codes.length) {
-          this.endLine(endsWithEtx, displays);
-        }
-        this.first = false;
+      const etx = code === ETX && (line.bytes[line.bytes.length - 1] & 127) === 32;
+      if (code === CR || code === LF || etx) {
+        line.endsWithEtx = etx;
+        displays.push(...(line.bytes.length ? this.readLine(line) : []));
+        this.line = {bytes: [], endsWithEtx: false, atMs, first: false};
         continue;
       }
-      if (code === STX || !this.codes.length) {
-        this.begunAtMs = atMs;
+      const length = line.bytes.push(bytes[index]);
+      if (code === STX || length === 1) {
+        line.atMs = atMs;
       }
-      if (this.codes.push(byte) > 2 * MAX_LINE_BYTES) {
-        this.codes = this.codes.slice(-MAX_LINE_BYTES);
+      if (length > 2 * MAX_LINE_BYTES) {
+        line.bytes = line.bytes.slice(-MAX_LINE_BYTES);
       }
     }
     return displays;
   }
 
-  /** The one line of a stream that has no second to bear it out. */
-  get onlyLine(): TimedDisplay[] {
-    return this.doubtful && !this.usual ? [this.doubtful.display] : [];
-  }
-
-  /** Bytes are missing from here, so the line in hand must not be joined to the next. */
-  interrupt(): void {
-    [this.codes, this.first] = [[], true];
-  }
-
-  private endLine(endsWithEtx: boolean, displays: TimedDisplay[]): void {
-    const {codes, first, begunAtMs: atMs} = this;
-    this.codes = [];
+  private readLine(line: Line): ReadLine[] {
     this.lineCount++;
-    const bytes = Math.max(...codes) > 127 ? codes : null;
-    const line = {
-      text: String.fromCharCode(...(bytes?.map(byte => byte & 127) ?? codes)),
-      bytes,
-      endsWithEtx,
-      atMs,
-      first,
-    };
-    const parsed = this.format && parse(this.format, line);
-    if (parsed) {
-      this.unread = [];
+    const known = this.format && read(this.format, line);
+    this.unread = known ? [] : [...this.unread.slice(1 - KEPT_LINES), line];
+    if (known) {
+      return this.checkWidth(known);
     }
-    for (const each of parsed ? [parsed] : this.recognise(line)) {
-      displays.push(...this.checkWidth(each));
-    }
-  }
-
-  private recognise(line: Line): Parsed[] {
-    this.unread = [...this.unread.slice(1 - KEPT_LINES), line];
-    for (const format of FORMATS.filter(each => parse(each, line))) {
-      const fitting = this.unread.flatMap(each => parse(format, each) ?? []);
-      const inARow = this.unread
-        .slice(-PROOF_LINES)
-        .every(each => parse(format, each));
+    for (const format of FORMATS.filter(each => read(each, line))) {
+      const lines = this.unread.map(each => read(format, each));
+      const fitting = lines.filter(each => each !== null);
+      const inARow = !lines.slice(-PROOF_LINES).includes(null);
       if (fitting.length >= PROOF_LINES && (inARow || !format.bare)) {
         [this.format, this.unread] = [format, []];
         [this.usual, this.padded, this.doubtful] = [null, false, null];
-        return fitting;
+        return fitting.flatMap(each => this.checkWidth(each));
       }
     }
     return [];
   }
 
   /** A line that has lost a byte can keep its shape, but not its width. */
-  private checkWidth(parsed: Parsed): TimedDisplay[] {
+  private checkWidth(line: ReadLine): ReadLine[] {
     const {doubtful, usual} = this;
-    this.doubtful = null;
-    this.padded ||= PADDED.test(parsed.lead);
-    const follows = (before: Parsed | null): boolean =>
+    this.padded ||= PADDED.test(line.lead);
+    const follows = (before: ReadLine | null): boolean =>
       before !== null &&
-      (before.lead.length === parsed.lead.length ||
+      (before.lead.length === line.lead.length ||
         (!this.padded &&
-          (!before.first || before.lead.length > parsed.lead.length))) &&
+          (before === usual ||
+            !before.first ||
+            before.lead.length > line.lead.length))) &&
       // Or "kg" has lost its first letter.
-      !(unitOf(parsed) === 'g' && unitOf(before) === 'kg');
-    const sound = !(parsed.first && !this.padded) && follows(usual);
+      !(line.scales[0]?.unit === 'g' && before.scales[0]?.unit === 'kg');
+    const sound = (this.padded || !line.first) && follows(usual);
     if (!sound && !follows(doubtful)) {
-      this.doubtful = parsed;
+      this.doubtful = line;
       return [];
     }
-    this.usual = {...parsed, first: false};
-    return sound ? [parsed.display] : [doubtful!.display, parsed.display];
+    this.usual = line;
+    this.doubtful = null;
+    return sound ? [line] : [doubtful!, line];
   }
 }

@@ -22,34 +22,39 @@ export interface Display {
   held?: boolean;
 }
 
+/** The named groups of a pattern. */
+type Parts = Partial<Record<string, string>>;
+
 export interface Format {
   name: string;
   /**
-   * Matches a line less its last byte. The first group runs up to the end of the weight, and a
-   * padded stream must keep it to one width. It is empty where the pattern fixes the width.
+   * Matches a line less its last byte, and names its `digits` and any `unit`, net or gross `tag`, `status`, and `check` of
+   * the `checked` text. A padded stream must keep `lead`, the line up to the end of the weight, to one width.
    */
   pattern: RegExp;
   /** Lines end with ETX, not with CR or LF. */
   endsWithEtx?: true;
   /** It also fits the weights on a printed ticket, so only an unbroken run of lines proves it. */
   bare?: true;
-  /** Null for a line that proves to be damaged. */
-  read(match: string[]): Display | null;
+  /** For a format that the names above cannot describe. Null for a line that proves to be damaged. */
+  read?(parts: Parts): Display | null;
 }
 
 const NUMBER = /^ *([+-]?) *(\d+\.?\d*|\.\d+)$/;
-const UNITS: Record<string, IndicatorUnit> = {l: 'lb', k: 'kg', g: 'g', t: 't'};
-
 /** An indicator fills its display with eights as it starts, and with nines for a fault. */
-const NO_WEIGHT = /8{6}|9{6}/;
+const NO_WEIGHT = /^\d*(8{6}|9{6})/;
+const UNITS: Record<string, IndicatorUnit> = {l: 'lb', k: 'kg', g: 'g', t: 't'};
+/** Any other tag is a menu or an error. */
+const TAGS = {net: /^(N[ETC]?|NET|L[UC])$/i, gross: /^(G[RSC]?|B|)$/i};
+/** Motion, or US for unstable; and invalid, out of range, or an error. */
+const STATUS = {moving: /[MU?]/i, fault: /[IOE]/i};
 
-function shown(
-  digits: string,
-  unit: string | null,
-  net: boolean | null,
-): Shown | null {
+function shown({digits = '', unit, tag, status = ''}: Parts): Shown | null {
   const [, sign, size] = NUMBER.exec(digits.replace(',', '.')) ?? [];
-  return size && !NO_WEIGHT.test(size.split('.')[0])
+  const net = tag === undefined ? null : TAGS.net.test(tag);
+  const fault =
+    STATUS.fault.test(status) || (tag && !net && !TAGS.gross.test(tag));
+  return size && !fault && !NO_WEIGHT.test(size)
     ? {
         amount: sign === '-' ? 0 - Number(size) : Number(size),
         unit: unit ? UNITS[unit[0].toLowerCase()] : null,
@@ -58,156 +63,127 @@ function shown(
     : null;
 }
 
-const one = (scale: Shown | null, stable: boolean | null = null): Display => ({
-  scales: [scale],
-  stable,
-});
-
-const isNet = (tag: string): boolean => /^[nl]/i.test(tag);
-
-function passesDigiStarCheck(text: string, check: string): boolean {
+/** What a line that fits the format's pattern shows. Null if it fails Digi-Star's check. */
+export function displayOf(format: Format, parts: Parts): Display | null {
+  const {checked = '', check, status} = parts;
   let xor = 0;
-  for (let index = 0; index < text.length; index++) {
-    xor ^= text.charCodeAt(index);
+  for (let index = 0; index < checked.length; index++) {
+    xor ^= checked.charCodeAt(index);
   }
-  return (xor & 63) + 64 === check.charCodeAt(0);
+  if (check && (xor & 63) + 64 !== check.charCodeAt(0)) {
+    return null;
+  }
+  const stable = status === undefined ? null : !STATUS.moving.test(status);
+  return format.read ? format.read(parts) : {scales: [shown(parts)], stable};
 }
 
 /** Motion puts a dash in place of the point, or else of the last digit, which is 0 on most steps. */
-function readScoreboard([, text]: string[]): Display {
+function readScoreboard({lead = ''}: Parts): Display {
   const mended =
-    text.length === 7
-      ? text.replace(/(\d)-(\d)$/, '$1.$2')
-      : text.replace(/^([ \d$-][ \d]*)-$/, (_, rest) => `${rest}0`);
-  const fits = text.length === 6 || mended.includes('.');
-  const scale = fits ? shown(mended.replace('$', ' '), null, null) : null;
-  return {
-    ...one(scale && {...scale, lostDigit: text.endsWith('-')}, mended === text),
-    held: text[0] === '$',
-  };
+    lead.length === 7
+      ? lead.replace(/(\d)-(\d)$/, '$1.$2')
+      : lead.replace(/^([ \d$-][ \d]*)-$/, (_, rest) => `${rest}0`);
+  const fits = lead.length === 6 || mended.includes('.');
+  const scale = fits ? shown({digits: mended.replace('$', ' ')}) : null;
+  const scales = [scale && {...scale, lostDigit: lead.endsWith('-')}];
+  return {scales, stable: mended === lead, held: lead[0] === '$'};
 }
 
-function readSeveralScales([, , text, check]: string[]): Display | null {
-  const fields = text
+function readSeveralScales({checked = ''}: Parts): Display | null {
+  const fields = checked
     .split(',')
     .map(field => /^[ >]([ \d.+-]{6,8})(LB|KG) (..)$/.exec(field));
-  return passesDigiStarCheck(text, check) && fields.every(Boolean)
-    ? {
-        scales: (fields as string[][]).map(([, digits, unit, tag]) =>
-          /^(GR|NE|LU|[GNL]C)$/.test(tag)
-            ? shown(digits, unit, isNet(tag))
-            : null,
-        ),
-        stable: null,
-      }
-    : null;
+  if (!fields.every(field => field !== null)) {
+    return null;
+  }
+  const scales = fields.map(([, digits, unit, tag]) => shown({digits, unit, tag}));
+  return {scales, stable: null};
 }
 
-const TOLEDO = /\x02()([ -\x7f])([ -\x7f])[ -\x7f]([ \d]{6})[ \d]{6}$/;
+const TOLEDO =
+  /\x02(?<a>[ -\x7f])(?<b>[ -\x7f])[ -\x7f](?<size>[ \d]{6})[ \d]{6}$/;
 
 function readToledo(
-  [, , a, b, digits]: string[],
-  zerosSent: boolean,
+  {a = '', b = '', size = ''}: Parts,
+  zerosSent = true,
 ): Display | null {
   const has = (bit: number): boolean => (b.charCodeAt(0) & (1 << bit)) !== 0;
   const point = (a.charCodeAt(0) & 7) - 2;
-  if (zerosSent && point < 0 && !digits.endsWith('0')) {
-    return null;
-  }
   const decimals = zerosSent ? Math.max(0, point) : point;
-  const scale = shown((has(1) ? '-' : '') + digits, has(4) ? 'k' : 'l', has(0));
-  return one(
-    scale && !has(2) ? {...scale, amount: scale.amount / 10 ** decimals} : null,
-    !has(3),
-  );
+  const [tag, unit] = [has(0) ? 'N' : 'G', has(4) ? 'kg' : 'lb'];
+  const scale = has(2)
+    ? null
+    : shown({digits: (has(1) ? '-' : '') + size, unit, tag});
+  const scales = [scale && {...scale, amount: scale.amount / 10 ** decimals}];
+  const lacksZero = zerosSent && point < 0 && !size.endsWith('0');
+  return lacksZero ? null : {scales, stable: !has(3)};
 }
 
 /** Where a stream fits two formats, the earlier one is taken. */
 export const FORMATS: Format[] = [
   {
     name: 'Digi-Star scoreboard',
-    pattern: /\x02([ \d$-][ \d.-]{5,6})$/,
+    pattern: /\x02(?<lead>[ \d$-][ \d.-]{5,6})$/,
     read: readScoreboard,
   },
   {
     name: 'Digi-Star 7',
     pattern:
-      /^([ \d.-]{6,7}),(LB|KG),([A-Z][A-Z+ -]),[ \d]+,[ \w/-]+,[ \d:]+[AP]?$/,
-    read: ([, digits, unit, tag]) =>
-      one(/GR|NE|LU/.test(tag) ? shown(digits, unit, isNet(tag)) : null),
+      /^(?<lead>(?<digits>[ \d.-]{6,7})),(?<unit>LB|KG),(?<tag>[A-Z][A-Z+ -]),[ \d]+,[ \w/-]+,[ \d:]+[AP]?$/,
   },
   {
     name: 'Digi-Star serial gross',
-    pattern: /\x02()(([ \d-]{6})(LB|KG) SG)\x03([@-\x7f])$/,
-    read: ([, , text, digits, unit, check]) =>
-      passesDigiStarCheck(text, check) ? one(shown(digits, unit, null)) : null,
+    pattern:
+      /\x02(?<checked>(?<digits>[ \d-]{6})(?<unit>LB|KG) SG)\x03(?<check>[@-\x7f])$/,
   },
   {
     name: 'Digi-Star several scales',
-    pattern: /\x02(([ >][ -~]{11,43}))\x03([@-\x7f])$/,
+    pattern: /\x02(?<lead>(?<checked>[ >][ -~]{11,43}))\x03(?<check>[@-\x7f])$/,
     read: readSeveralScales,
   },
   {
     name: 'Weigh-Tronix',
-    pattern: /( ([GN])([ +-][ \d.]{6,7})) (lb|kg|g|t) ?$/i,
-    read: ([, , tag, digits, unit]) => one(shown(digits, unit, isNet(tag))),
+    pattern:
+      /(?<lead> (?<tag>[GN])(?<digits>[ +-][ \d.]{6,7})) (?<unit>lb|kg|g|t) ?$/i,
   },
   {
     name: 'Rice Lake',
-    pattern: /\x02()([ +-][ \d.]{7})([LKGT])([GN])([ MIOZ])$/,
-    read: ([, , digits, unit, tag, status]) =>
-      one(
-        /[IO]/.test(status) ? null : shown(digits, unit, isNet(tag)),
-        status !== 'M',
-      ),
+    pattern:
+      /\x02(?<digits>[ +-][ \d.]{7})(?<unit>[LKGT])(?<tag>[GN])(?<status>[ MIOZ])$/,
   },
   {
     name: 'Cardinal',
-    pattern: /^([ +-][ \d.]{6,7})([ moe]) (lb|kg| ?g ?| ?t ?) ([gn]) {2}$/i,
+    pattern:
+      /^(?<lead>(?<digits>[ +-][ \d.]{6,7}))(?<status>[ moe]) (?: (?=[gt]))?(?<unit>lb|kg|[gt] ?) (?<tag>[gn]) {2}$/i,
     endsWithEtx: true,
-    read: ([, digits, status, unit, tag]) =>
-      one(
-        /[oe]/i.test(status) ? null : shown(digits, unit.trim(), isNet(tag)),
-        status === ' ',
-      ),
   },
-  {
-    name: 'Toledo continuous',
-    pattern: TOLEDO,
-    read: match => readToledo(match, true),
-  },
+  {name: 'Toledo continuous', pattern: TOLEDO, read: readToledo},
   // Manuals differ on whether a display in tens sends its fixed last zero.
   {
     name: 'Toledo continuous, in tens',
     pattern: TOLEDO,
-    read: match => readToledo(match, false),
+    read: parts => readToledo(parts, false),
   },
   {
     name: 'A&D style',
     pattern:
-      /((ST|US|OL),(?:(GS|NT),?)?( *[+-]? *[\d.]*)),? *(lbs?|kg|g|t) *$/i,
-    read: ([, , status, tag, digits, unit]) =>
-      one(
-        status === 'OL' ? null : shown(digits, unit, tag ? isNet(tag) : null),
-        status === 'ST',
-      ),
+      /(?<lead>(?<status>ST|US|OL),(?:(?<tag>GS|NT),?)?(?<digits> *[+-]? *[\d.]*)),? *(?<unit>lbs?|kg|g|t) *$/i,
   },
   {
     name: 'SparkFun OpenScale',
-    pattern: /^((?:\d+,)?(-?\d+(?:\.\d+)?|-?inf|nan|ovf)),(lbs|kg),[\w.,-]*$/,
-    read: ([, , digits, unit]) => one(shown(digits, unit, null)),
+    pattern:
+      /^(?<lead>(?:\d+,)?(?<digits>-?\d+(?:\.\d+)?|-?inf|nan|ovf)),(?<unit>lbs|kg),[\w.,-]*$/,
   },
   {
     name: 'Number and unit',
     bare: true,
-    pattern: /^\x02?( *[+-]? *\d+(?:\.\d*|,\d\d?)?) *(lbs?|kg|g|t) *$/i,
-    read: ([, digits, unit]) => one(shown(digits, unit, null)),
+    pattern:
+      /^\x02?(?<lead>(?<digits> *[+-]? *\d+(?:\.\d*|,\d\d?)?)) *(?<unit>lbs?|kg|g|t) *$/i,
   },
   {
     name: 'Ohaus style',
     bare: true,
-    pattern: /^( *[+-]? *[\d.]+) +(lb|kg|g|t)(?: *(\?))? *(G|B|N|NET)? *$/i,
-    read: ([, digits, unit, motion, tag = 'G']) =>
-      one(shown(digits, unit, isNet(tag)), !motion),
+    pattern:
+      /^(?<lead>(?<digits> *[+-]? *[\d.]+)) +(?<unit>lb|kg|g|t)(?<status> *\?|) *(?<tag>G|B|N|NET|) *$/i,
   },
 ];

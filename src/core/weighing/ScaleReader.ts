@@ -10,7 +10,7 @@ export const SILENCE_MS = 5000;
 
 /** Turns one scale's frames into what the cards, tare and the session all read. */
 export class ScaleReader {
-  private tanks: [GlitchFilter, MovingMedian, LevelFinder][] = [];
+  private tanks: {filter: GlitchFilter; median: MovingMedian; levels: LevelFinder}[] = [];
   private readonly steps: StepFinder[] = [];
   private lastAtMs = -Infinity;
 
@@ -22,15 +22,16 @@ export class ScaleReader {
       this.tanks = [];
     }
     this.lastAtMs = frame.atMs;
-    return {...frame, tanks: frame.raw.map((_, at) => this.read(frame, at))};
+    const tanks = frame.raw.map((_, tank) => this.read(frame, tank));
+    return Object.assign({tanks}, frame);
   }
 
   private read({atMs, raw, stable}: TimedFrame, tank: number): TankReading {
-    const [filter, median, levels] = (this.tanks[tank] ??= [
-      new GlitchFilter(),
-      new MovingMedian(MEDIAN_SPAN_MS),
-      new LevelFinder(),
-    ]);
+    const {filter, median, levels} = (this.tanks[tank] ??= {
+      filter: new GlitchFilter(),
+      median: new MovingMedian(MEDIAN_SPAN_MS),
+      levels: new LevelFinder(),
+    });
     const grossKg = raw[tank] * this.factors[tank];
     const stepKg = (this.steps[tank] ??= new StepFinder()).add(grossKg);
     const points = filter.add({atMs, grossKg}, stepKg);

@@ -33,8 +33,8 @@ export class StepFinder {
         this.fineCount++;
       } else if (tread && sizeKg <= 1.1 * MAX_STEP_KG) {
         this.treadCount++;
-        this.treadsKg = [sizeKg, ...this.treadsKg.slice(0, KEPT_TREADS - 1)];
-        this.treadKg = [...this.treadsKg].sort((a, b) => a - b)[1] ?? 0;
+        this.treadsKg = this.treadsKg.slice(1 - KEPT_TREADS).concat(sizeKg);
+        this.treadKg = new Float64Array(this.treadsKg).sort()[1] ?? 0;
       }
     }
     const mostKg = this.treadCount < SURE_TREADS ? this.leastKg : Infinity;

@@ -37,7 +37,7 @@ export function useAdapter(adapter: Address): Heard {
         const {length} = reader.accept(bytes, clock.monotonicMs());
         const scales = reader.display?.scales;
         if (length && scales?.every(shown => shown !== null)) {
-          [line, quietMs] = [{format: reader.state.format!, scales}, 0];
+          [line, quietMs] = [{format: reader.format!, scales}, 0];
         }
       },
     });

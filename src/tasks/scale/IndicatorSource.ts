@@ -12,7 +12,7 @@ export const laterThan = (notedAt: EpochMs, clock: Clock): EpochMs =>
 /** Reads a paired indicator, and keeps what its keys have done in step with the scale's record. */
 export class IndicatorSource {
   private reader: IndicatorReader;
-  private units: UnitWatch;
+  units: UnitWatch;
   private rekeyed = false;
 
   constructor(
@@ -25,12 +25,8 @@ export class IndicatorSource {
     this.units = new UnitWatch(setup.step);
   }
 
-  get unitInDoubt(): boolean {
-    return this.units.doubtful;
-  }
-
   get trouble(): string | null {
-    const {format} = this.reader.state;
+    const {format} = this.reader;
     return format === this.setup.format
       ? this.reader.trouble
       : `It now sends ${format}, not ${this.setup.format}, so it may be another machine's. Pair it again if it is this one's.`;
@@ -39,44 +35,36 @@ export class IndicatorSource {
   accept(bytes: Uint8Array, atMs: MonotonicMs): TimedFrame[] {
     const {reader, setup} = this;
     const frames = reader.accept(bytes, atMs);
-    if (reader.state.format !== setup.format) {
+    if (!frames.length || reader.format !== setup.format) {
       return [];
     }
-    const {keys} = reader.state;
-    const {scales, stable} = reader.display ?? {};
-    const unitless = scales?.[0]?.unit === null ? scales[0] : null;
-    const converted = !!unitless && keys[0].unit !== setup.keys[0].unit;
+    const {keys} = reader;
+    const {scales, stable} = reader.display!;
+    const unitless = scales[0]?.unit === null ? scales[0] : null;
+    const converted = unitless && keys[0].unit !== setup.keys[0].unit;
     if (converted) {
       this.units = new UnitWatch(null);
-    } else if (unitless && stable && frames.length) {
+    } else if (unitless && stable) {
       this.units.add(unitless.amount);
     }
     // A change that was only seen, and not followed, must not displace a key that another phone did follow.
-    if (
-      converted ||
-      this.units.step !== setup.step ||
-      keys.some(({offsetKg}, tank) => offsetKg !== setup.keys[tank].offsetKg)
-    ) {
+    const followed = keys.some(
+      (now, at) => now.offsetKg !== setup.keys[at].offsetKg,
+    );
+    if (converted || followed || this.units.step !== setup.step) {
       this.note();
       this.onKey();
     }
-    if (this.rekeyed && frames.length) {
-      frames[0].restarted = true;
-      this.rekeyed = false;
-    }
+    frames[0].restarted ||= this.rekeyed;
+    this.rekeyed = false;
     return frames;
   }
 
   /** Makes the keys, as this phone has them, the latest word. */
   note(): void {
-    const {setup} = this;
+    const {setup, reader, units} = this;
     const notedAt = laterThan(setup.notedAt, this.clock);
-    this.setup = {
-      ...setup,
-      keys: this.reader.state.keys,
-      step: this.units.step,
-      notedAt,
-    };
+    this.setup = {...setup, keys: reader.keys, step: units.step, notedAt};
   }
 
   /** Takes on what another phone has followed since. */

@@ -187,11 +187,11 @@ export class ScaleFeed {
   /** A part that is equal stays the same object, so that nothing renders for it. */
   private publish(shown?: Omit<Selection, 'claim'>): void {
     const old = this.store.getState();
-    const changed = Object.entries(liveState(shown ?? old, this.link)).filter(
-      ([name, part]) => !same(part, old[name as keyof LiveState]),
-    );
+    const next = liveState(shown ?? old, this.link);
+    const names = Object.keys(next) as (keyof LiveState)[];
+    const changed = names.filter(name => !same(next[name], old[name]));
     if (changed.length) {
-      this.store.setState(Object.fromEntries(changed));
+      this.store.setState(Object.fromEntries(changed.map(name => [name, next[name]])));
     }
   }
 }

@@ -137,7 +137,8 @@ export class ScaleLink {
       nowMs,
     )) {
       const reading = this.reader.add(frame);
-      [this.latest, this.heard] = [reading, true];
+      this.latest = reading;
+      this.heard = true;
       this.steady.add(reading);
       const lowsKg = reading.restarted ? [] : this.lowsKg;
       this.lowsKg = this.steady.tanks.map((weight, tank) =>

@@ -34,10 +34,8 @@ export function liveState(
 ): LiveState {
   const state = link?.state ?? (scale ? 'unchosen' : 'unpaired');
   const ageMs = state === 'connected' ? null : (link?.ageMs ?? null);
-  const shown = Array.from(
-    {length: equipment?.tankCount ?? 0},
-    (_, tank) => link?.steady.tanks[tank],
-  );
+  const tanks = [0, 1].slice(0, equipment?.tankCount ?? 0);
+  const shown = tanks.map(tank => link?.steady.tanks[tank]);
   return {
     equipment,
     scale,
@@ -52,6 +50,6 @@ export function liveState(
     scaleTankCount: link?.latest?.tanks.length ?? null,
     droppedFrames: link?.sequencer.dropped ?? 0,
     trouble: link?.trouble ?? null,
-    unitInDoubt: link?.indicator?.unitInDoubt ?? false,
+    unitInDoubt: !!link?.indicator?.units.doubtful,
   };
 }

@@ -1,5 +1,5 @@
 import type {Shown} from '../../core/indicators/formats';
-import type {IndicatorUnit} from '../../core/indicators/keys';
+import {unpressed, type IndicatorUnit} from '../../core/indicators/keys';
 import type {NearbyScale} from '../../core/ports/bluetooth';
 import {TABLES} from '../../core/records/tables';
 import type {Change, Draft, Equipment, Scale} from '../../core/records/types';
@@ -112,7 +112,7 @@ export async function pairAdapter(
     const kept = from?.indicator?.keys[tank];
     return kept
       ? {...kept, unit: shown.unit ? kept.unit : unit}
-      : {unit: shown.unit ?? unit, net: !!shown.net, offsetKg: 0, former: []};
+      : unpressed(shown, unit);
   });
   const {unitInDoubt} = site.scale.store.getState();
   const notedAt = laterThan(former?.notedAt ?? 0, devices.clock);
