@@ -12,7 +12,8 @@ export function provenWay<Way extends string>(
   return proofs.size === 1 ? [...proofs][0] : undefined;
 }
 
-export type DecimalMark = 'point' | 'comma';
+export const MARKS = ['point', 'comma'] as const;
+export type DecimalMark = (typeof MARKS)[number];
 
 /** `suffix` is what follows the number, such as "lb". */
 export type WrittenNumber = Readings<DecimalMark> & {suffix: string};

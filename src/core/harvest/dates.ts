@@ -1,9 +1,11 @@
+import {remembering} from '../collections';
 import type {EpochMs} from '../records/types';
 import {dateReadings, formatDate} from '../units';
-import type {Readings} from './cells';
+import {provenWay, type Readings} from './cells';
+import type {Ask} from './questions';
 
-export type DateOrder = 'day-first' | 'month-first';
-export type WrittenDay = Readings<DateOrder>;
+const ORDERS = ['day-first', 'month-first'] as const;
+type DateOrder = (typeof ORDERS)[number];
 
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/i;
 const TWO_SMALL_NUMBERS = /^(\d{1,2})\W+\d{1,2}\b/;
@@ -43,10 +45,13 @@ const spellOut = (text: string): string =>
     );
 
 /** Reads a date that has no time of day in it. One with no year is in `season`, or is null without that. */
-export function readDay(cell: string, season = NaN): WrittenDay | null {
+export function readDay(
+  cell: string,
+  season = NaN,
+): Readings<DateOrder> | null {
   const text = cell.normalize('NFKC').trim().replace(WEEKDAY, '').toUpperCase();
-  const days = /^(19[7-9]|2[01]\d)\d$/.test(text)
-    ? [undatedIn(Number(text))]
+  const days = /^(19[7-9]|2[01]\d)\d([.,]0)?$/.test(text)
+    ? [undatedIn(parseInt(text, 10))]
     : dateReadings(spellOut(text), undatedIn(season));
   const first = Number(TWO_SMALL_NUMBERS.exec(text)?.[1]);
   const dayFirst = days.find(at => new Date(at).getDate() === first);
@@ -64,10 +69,46 @@ export function readDay(cell: string, season = NaN): WrittenDay | null {
       };
 }
 
+/** Makes a function that gives the day of each of a file's `dates`. */
+export function dater(
+  dates: string[],
+  thisSeason: number,
+  ask: Ask,
+): (date: string, line: number) => EpochMs {
+  let season: number, order: DateOrder;
+  const askSeason = (): number =>
+    (season ??= ask({
+      kind: 'season',
+      label: 'Season',
+      text: 'Which season are the loads with no year from?',
+      options: Array.from({length: 10}, (_, age) => thisSeason - age).map(
+        value => ({value, label: String(value)}),
+      ),
+    }));
+  const dayOf = remembering(
+    date =>
+      readDay(date) ?? readDay(date, askSeason()) ?? readDay(`${season}`)!,
+  );
+  const guess = provenWay([...new Set(dates)].map(dayOf));
+  return (date, line) => {
+    const day = dayOf(date);
+    if (!order && day['day-first'] !== day['month-first']) {
+      order = ask({
+        kind: 'date-order',
+        label: 'Date order',
+        text: `Line ${line} is dated "${date.trim()}". Which day is that?`,
+        options: ORDERS.map(value => ({value, label: formatDate(day[value])})),
+        guess,
+      });
+    }
+    return day[order ?? 'day-first'];
+  };
+}
+
 /** Splits "2026-10-03T14:22:10" or "10/3/2026 2:22 PM" into its date and its time. */
-export function splitDateTime(cell: string): [date: string, time: string] {
-  const at = cell.search(/T?\d{1,2}:/);
-  return at < 0 ? [cell, ''] : [cell.slice(0, at), cell.slice(at)];
+export function splitDateTime(cell: string): {date: string; time: string} {
+  const at = cell.search(/T?\d{1,2}:|$/);
+  return {date: cell.slice(0, at), time: cell.slice(at)};
 }
 
 /** Minutes since midnight, or '' for no time. A spreadsheet drops the seconds on saving. */

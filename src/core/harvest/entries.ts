@@ -1,25 +1,40 @@
 import {remembering} from '../collections';
 import type {CsvRow} from '../csv/readCsv';
 import {nameKey} from '../forms/search';
-import {hasContent, readNumber, tidyName, type WrittenNumber} from './cells';
+import {TABLES} from '../records/tables';
+import {
+  hasContent,
+  MARKS,
+  readNumber,
+  tidyName,
+  type DecimalMark,
+  type WrittenNumber,
+} from './cells';
+import {cellOf, namesWeight, NO_COLUMN, type Columns} from './columns';
 import {readDay, splitDateTime} from './dates';
 import {unitNamed, type FileUnit} from './fileUnits';
-import {namesWeight, NO_COLUMN, type Columns} from './headings';
 import type {LeftOutRow} from './questions';
 import type {Sheet} from './sheet';
 
 /** A load as it is written, with no choice between readings made yet. */
-export interface Entry {
+export interface Entry extends Record<
+  'name' | 'crop' | 'date' | 'time',
+  string
+> {
   row: CsvRow;
-  name: string;
   weight: WrittenNumber;
   empty: WrittenNumber | null;
   unit?: FileUnit;
-  date: string;
-  time: string;
 }
 
-const TOTALS_ROW = 'is a totals row';
+const TOTALS = 'is a totals row';
+const HEADINGS = 'repeats the headings';
+const NOTE = 'is a note with no weight';
+
+/** It may be a load, so it is left out only if the user agrees. */
+export const isUnreadable = ({reason}: LeftOutRow): boolean =>
+  ![TOTALS, HEADINGS, NOTE].includes(reason);
+
 const SUMMARY_LABEL =
   /^\s*(?:(?:grand|sub|field)[ -]?)?(?:total[es]?|totaal|sum|summe|gesamt|all fields|average|avg|mean|count|number of loads)[\s:.]*$/i;
 const TOTAL_WORD = /\b(?:grand |sub-?)?totals?\b(?: for\b)?:?/i;
@@ -28,10 +43,6 @@ const SPLIT_THOUSANDS = /^-?\d{1,3},\d{3}(\.\d+)?$/;
 /** A total of unrounded loads differs a little from the sum of the rounded ones. */
 const ROUNDING_SHARE = 0.001;
 const LEAP_YEAR = 2000;
-
-/** Empty for a column that the file or the row does not have. */
-export const cellOf = ({cells}: CsvRow, column: number): string =>
-  column === NO_COLUMN ? '' : (cells[column]?.trim() ?? '');
 
 const isSummary = ({cells}: CsvRow): boolean =>
   cells.some(cell => SUMMARY_LABEL.test(cell));
@@ -45,8 +56,8 @@ function rowReader(
   const unitOf = remembering(unitNamed);
   const isDate = remembering(date => !!readDay(date, LEAP_YEAR));
   const widths = rows.slice(0, 99).map(row => row.cells.length);
-  const usualWidth = widths.sort((a, b) => a - b)[
-    Math.ceil(widths.length / 2) - 1
+  const usualWidth = widths.sort((a, b) => b - a)[
+    Math.floor(widths.length / 2)
   ];
 
   /** An unquoted 12,340 or "Smith, North" pushes the row's other cells out of their columns. */
@@ -62,7 +73,10 @@ function rowReader(
     const weight = numberOf(written);
     const empty = numberOf(cellOf(row, columns.empty));
     const name = nameOf(cellOf(row, columns.field));
-    const [date, time] = splitDateTime(cellOf(row, columns.date));
+    const crop = nameOf(
+      cellOf(row, columns.crop).slice(0, TABLES.harvestRecords.crop.maxLength),
+    );
+    const {date, time} = splitDateTime(cellOf(row, columns.date));
     const unitText = weight?.suffix || cellOf(row, columns.unit);
     const unit = unitText ? unitOf(unitText) : undefined;
     if (isShifted(row)) {
@@ -73,13 +87,11 @@ function rowReader(
         ? `has "${written}" where a weight should be`
         : 'has no weight';
     }
-    if (
-      name
-        ? SUMMARY_LABEL.test(name) ||
-          (!isDate(date) && SUMMARY_LABEL.test(row.cells[0]))
-        : isSummary(row)
-    ) {
-      return TOTALS_ROW;
+    const labelled =
+      SUMMARY_LABEL.test(name) ||
+      (!isDate(date) && SUMMARY_LABEL.test(row.cells[0]));
+    if (name ? labelled : isSummary(row)) {
+      return TOTALS;
     }
     if (!empty && columns.empty !== NO_COLUMN) {
       return `has no weight under "${headings[columns.empty]}"`;
@@ -89,105 +101,103 @@ function rowReader(
     }
     return date && !isDate(date)
       ? `has "${cellOf(row, columns.date)}" where a date should be`
-      : {row, name, weight, empty, unit, date, time};
+      : {row, name, crop, weight, empty, unit, date, time};
   };
 }
+
+type Sum = Record<DecimalMark, number>;
+
+const isSum = (weight: Sum, sum: Sum): boolean =>
+  MARKS.some(
+    mark => Math.abs(Math.abs(weight[mark]) / sum[mark] - 1) < ROUNDING_SHARE,
+  );
 
 /**
  * Fed a file's entries in order, tells the totals that a plain label does not give away: "North total", a sum
  * with no name, or a field's undated sum under its dated loads. A field that is called "Total Acres" stays a field.
  */
 function totalsFinder(fileIsDated: boolean): (entry: Entry) => boolean {
-  const keyOf = remembering(name => nameKey(name.replace(TOTAL_WORD, '')));
-  const nothing = (): number[] => [0, 0];
+  const nothing = (): Sum => ({point: 0, comma: 0});
   const sumFor = remembering(nothing);
+  const sumOf = remembering(name =>
+    sumFor(nameKey(name.replace(TOTAL_WORD, ''))),
+  );
   let [whole, stretch] = [nothing(), nothing()];
 
   return ({name, weight, date, row}) => {
-    const readings = [Math.abs(weight.point), Math.abs(weight.comma)];
-    const isSum = (sums: number[]): boolean =>
-      sums.some(
-        (sum, way) => Math.abs(readings[way] - sum) < sum * ROUNDING_SHARE,
-      );
-    const ofField = sumFor(keyOf(name));
+    const ofField = sumOf(name);
     const lacksDate = fileIsDated && !date;
-    const isTotal =
-      name && !TOTAL_WORD.test(name)
-        ? lacksDate && isSum(ofField)
-        : (row.cells.some(cell => TOTAL_WORD.test(cell)) &&
-            (lacksDate || !name || ofField[0] > 0)) ||
-          (!date && (isSum(stretch) || isSum(whole)));
+    const isPlain = name && !TOTAL_WORD.test(name);
+    const isTotal = isPlain
+      ? lacksDate && isSum(weight, ofField)
+      : (TOTAL_WORD.test(`${row.cells}`) &&
+          (lacksDate || !name || ofField.point > 0)) ||
+        (!date && (isSum(weight, stretch) || isSum(weight, whole)));
     if (isTotal) {
       stretch = nothing();
     } else {
-      for (const sums of TOTAL_WORD.test(name)
-        ? [whole, stretch]
-        : [whole, stretch, ofField]) {
-        sums[0] += readings[0];
-        sums[1] += readings[1];
-      }
+      (isPlain ? [whole, stretch, ofField] : [whole, stretch]).forEach(sum => {
+        sum.point += Math.abs(weight.point);
+        sum.comma += Math.abs(weight.comma);
+      });
     }
     return isTotal;
   };
 }
 
-const isNote = ({cells}: CsvRow, weight: string, width: number): boolean =>
-  /^\s*(#|\/\/) /.test(cells[0]) ||
-  (cells.filter(cell => cell.trim()).length === 1 &&
-    !weight &&
-    (cells.length === 1 || width > 2));
-
-const startsTable = ({cells}: CsvRow): boolean =>
-  !/\d/.test(cells.join()) &&
-  cells.filter(cell => cell.trim()).length > 1 &&
-  cells.some(cell => !unitNamed(cell) && namesWeight(cell));
-
-/** Tells loads from rows that are none, and from rows that may be loads but cannot be read. Only empty rows go unreported. */
+/** Tells loads from rows that are none, or cannot be read. Only empty rows go unreported. */
 export function readEntries(
   sheet: Sheet,
   columns: Columns,
-): {entries: Entry[]; others: LeftOutRow[]; unreadable: LeftOutRow[]} {
+): {entries: Entry[]; leftOut: LeftOutRow[]} {
   const {rows, headings} = sheet;
   const readings = rows.map(rowReader(sheet, columns));
   const isTotal = totalsFinder(
     readings.some(entry => typeof entry !== 'string' && entry.date),
   );
-  const repeatsHeadings = (row: CsvRow): boolean =>
-    [columns.field, columns.weight].every(column => {
+  // A summary under the loads, or a second export, may have other columns or units.
+  let inOtherTable = false;
+
+  const reasonFor = (row: CsvRow, fault: string): string => {
+    const filled = row.cells.filter(cell => cell.trim());
+    const repeatsHeadings = [columns.field, columns.weight].every(column => {
       const key = nameKey(cellOf(row, column));
       return key !== '' && nameKey(headings[column]).startsWith(key);
     });
+    const startsTable =
+      filled.length > 1 &&
+      !/\d/.test(`${filled}`) &&
+      filled.some(cell => !unitNamed(cell) && namesWeight(cell));
+    const isNote =
+      /^\s*(#|\/\/) /.test(row.cells[0]) ||
+      (filled.length === 1 &&
+        !cellOf(row, columns.weight) &&
+        (row.cells.length === 1 || headings.length > 2));
+    inOtherTable = !repeatsHeadings && (inOtherTable || startsTable);
+    if (repeatsHeadings) {
+      return HEADINGS;
+    }
+    if (isSummary(row) || isNote) {
+      return isSummary(row) ? TOTALS : NOTE;
+    }
+    return inOtherTable ? 'belongs to a table with other headings' : fault;
+  };
 
   const entries: Entry[] = [];
-  const [others, unreadable]: LeftOutRow[][] = [[], []];
-  // A summary under the loads, or a second export, may have other columns or units.
-  let inOtherTable = false;
+  const leftOut: LeftOutRow[] = [];
   rows.forEach((row, index) => {
     const entry = readings[index];
-    if (typeof entry !== 'string' && !inOtherTable) {
-      if (isTotal(entry)) {
-        others.push({row, reason: TOTALS_ROW});
-      } else if (entry.name) {
-        entries.push(entry);
-      } else {
-        unreadable.push({row, reason: 'has no field name'});
+    if (typeof entry === 'string' || inOtherTable) {
+      if (row.cells.some(hasContent)) {
+        leftOut.push({row, reason: reasonFor(row, String(entry))});
       }
-    } else if (repeatsHeadings(row)) {
-      inOtherTable = false;
-      others.push({row, reason: 'repeats the headings'});
-    } else if (row.cells.some(hasContent)) {
-      inOtherTable ||= startsTable(row);
-      if (isSummary(row)) {
-        others.push({row, reason: TOTALS_ROW});
-      } else if (isNote(row, cellOf(row, columns.weight), headings.length)) {
-        others.push({row, reason: 'is a note with no weight'});
-      } else {
-        const reason = inOtherTable
-          ? 'belongs to a table with other headings'
-          : String(entry);
-        unreadable.push({row, reason});
-      }
+    } else if (isTotal(entry)) {
+      leftOut.push({row, reason: TOTALS});
+    } else if (entry.name) {
+      entries.push(entry);
+    } else {
+      leftOut.push({row, reason: 'has no field name'});
     }
   });
-  return {entries, others, unreadable};
+  return {entries, leftOut};
 }

@@ -8,7 +8,7 @@ export const FILE_UNITS = {
   t: {
     name: 'Tonnes (1,000 kg)',
     kg: 1000,
-    spelling: 'm?t|tonnes?|metric ton(?:ne)?s?',
+    spelling: 'm?t|tonnes?|metric tons?',
   },
   'short-ton': {
     name: 'Short tons (2,000 lb)',
@@ -22,31 +22,28 @@ export const FILE_UNITS = {
 
 export type FileUnit = keyof typeof FILE_UNITS;
 
-function unitBetween(
-  before: string,
-  after: string,
-): (text: string) => FileUnit | undefined {
-  const patterns = Object.entries(FILE_UNITS).map(([unit, {spelling}]) => ({
-    unit: unit as FileUnit,
-    pattern: new RegExp(`${before}(?:${spelling})${after}`, 'i'),
-  }));
-  return text => patterns.find(({pattern}) => pattern.test(text))?.unit;
-}
+export const UNIT_KEYS = Object.keys(FILE_UNITS) as FileUnit[];
 
-const unitAmong = unitBetween('(?:^| )', '(?: |$)');
+const findUnit = (
+  words: string,
+  before: string,
+  after = '( |$)',
+): FileUnit | undefined =>
+  UNIT_KEYS.find(unit =>
+    words.match(`${before}(${FILE_UNITS[unit].spelling})${after}`),
+  );
 
 /** The unit named among the words of a heading. The "56 lb" of "bu at 56 lb" is not it. */
 export const unitIn = (words: string): FileUnit | undefined =>
-  unitAmong(words.replace(/\d\d ?(lbs?|kg)\b(\/bu\w*)?/, ''));
+  findUnit(words.replace(/\d\d ?(lbs?|kg)\b(\/bu\w*)?/, ''), '(^| )');
 
 /** The unit that is the whole of a cell: "lbs." or "(kg)". */
-export const unitNamed = unitBetween('^[\\s([]*', '[\\s.)\\]]*$');
+export const unitNamed = (cell: string): FileUnit | undefined =>
+  findUnit(wordsOf(cell.toLowerCase()), '^', '$');
 
-/** The unit that a title's words give to the weights: "all weights in kg". */
-export const unitOfWeights = unitBetween(
-  '\\b(?:units?|weights?) (?:are )?(?:in )?',
-  '(?: |$)',
-);
+/** The unit that a title gives to the weights: "All weights in kg". */
+export const unitOfWeights = (title: string): FileUnit | undefined =>
+  findUnit(wordsOf(title), '\\b(units?|weights?) (are )?(in )?');
 
 const {min, max} = TABLES.products.bushelWeightKg;
 /** No grain weighs this many kilograms a bushel, so a bare figure from here up is pounds. */
@@ -68,7 +65,7 @@ export function bushelKgIn(cell: string, heading = ''): number | undefined {
 
 /** From words such as "Bushels (56 lb)", if they give just one bushel weight. */
 export function statedBushelKg(text: string): number | undefined {
-  const match = BUSHEL_STATED.exec(text);
+  const match = BUSHEL_STATED.exec(text.normalize('NFKC'));
   const alone = text.match(new RegExp(AMOUNT, 'gi'))?.length === 1;
   return match && alone ? bushelKgIn(match[1] ?? match[2]) : undefined;
 }

@@ -1,7 +1,7 @@
 import {readCsv, splitLines, type CsvRow} from '../csv/readCsv';
 import {hasContent, readNumber, tidyName} from './cells';
+import {namesField, namesWeight} from './columns';
 import {unitNamed} from './fileUnits';
-import {namesField, namesWeight} from './headings';
 
 export const MAX_FILE_MB = 10;
 const MAX_LINES = 100_000;
@@ -36,14 +36,13 @@ const continuesHeadings = (row: CsvRow, above: CsvRow): boolean =>
   row.cells.join().toLowerCase() !== above.cells.join().toLowerCase() &&
   row.cells.some((cell, index) =>
     unitNamed(cell)
-      ? namesWeight(above.cells[index] ?? '')
+      ? namesWeight(above.cells[index])
       : namesWeight(cell) || /^\s*(lbs?|kg)\b/.test(cell),
   );
 
 const hasWeight = ({cells}: CsvRow, headings: CsvRow): boolean =>
   cells.some(
-    (cell, index) =>
-      readNumber(cell) && namesWeight(headings.cells[index] ?? ''),
+    (cell, index) => readNumber(cell) && namesWeight(headings.cells[index]),
   );
 
 /** The last row of headings above the first load; the rows above that are titles. */

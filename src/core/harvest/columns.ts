@@ -1,8 +1,14 @@
+import type {CsvRow} from '../csv/readCsv';
 import {wordsOf} from './cells';
-import {unitIn, unitOfWeights, type FileUnit} from './fileUnits';
+import {unitIn} from './fileUnits';
+import type {Ask} from './questions';
 
 /** The position of a column that the file does not have. */
 export const NO_COLUMN = -1;
+
+/** Empty for a column that the file or the row does not have. */
+export const cellOf = ({cells}: CsvRow, column: number): string =>
+  column === NO_COLUMN ? '' : (cells[column]?.trim() ?? '');
 
 /** Columns that are used when their headings are there. */
 const SIDE_HEADINGS = {
@@ -13,10 +19,12 @@ const SIDE_HEADINGS = {
   time: /\b(time|uhrzeit|zeit|heure|hora)\b/,
   ticket: /^(scale )?(ticket|load)( ?#| no| nr| id| number)?$/,
 };
+const MAIN_LABELS = {field: 'Field names', weight: 'Weights', date: 'Dates'};
 
+type Main = keyof typeof MAIN_LABELS;
 /** `empty` is the cart without its load, where `weight` is the cart with it. */
 export type Columns = Record<
-  'field' | 'weight' | 'empty' | 'date' | keyof typeof SIDE_HEADINGS,
+  Main | 'empty' | keyof typeof SIDE_HEADINGS,
   number
 >;
 
@@ -24,49 +32,37 @@ const FIELD = /\b(field|paddock|parcel|schlag|feld|champ|campo)(s|le|name)?\b/;
 const ABOUT_FIELD = /\b(area|acres?|ac|ha|size|total|notes?|yield|weight)\b/;
 const NET = /\b(net|nett|netto|neto)(weight|wt|gewicht)?\b/;
 const GROSS = /\b(gross|brutto|brut|bruto)(weight|wt|gewicht)?\b/;
-const TARE = /\b(tare|tara)(weight|wt|gewicht)?\b/;
+export const TARE = /\b(tare|tara)(weight|wt|gewicht)?\b/;
 const START = /\b(start|starting|begin|beginning|before|initial|full)\b/;
 const END = /\b(end|ending|finish|after|final|empty)\b/;
 const WEIGHT = /\b(weight|wt|mass|gewicht|poids|peso|amount|quantity|qty)\b/;
 const NOT_A_LOAD =
-  /[/%$€]|\b(per|test|avg|average|price|moisture|shrink|dockage|capacity|running|cumulative|units?|uom|einheit|date|time)\b/;
+  /[/%$€]|\b(per|test|avg|average|price|moisture|shrink|dockage|capacity|running|cumulative|units?|uom|einheit|date|time|(bu|bushel) (weight|wt))\b/;
 
-/** A weight of the cart with its load, and the one to take from it. */
-const PAIRS = [
-  [GROSS, TARE],
-  [START, END],
-];
-
-const pairOf = (words: string): RegExp[] | undefined =>
-  PAIRS.find(([full]) => full.test(words) && !NET.test(words));
+/** For a weight of the cart with its load, the heading of the one to take from it. */
+export const emptyOf = (words: string): RegExp | false =>
+  !NET.test(words) && (GROSS.test(words) ? TARE : START.test(words) && END);
 
 function fieldRank(words: string): number {
   if (FIELD.test(words) && !ABOUT_FIELD.test(words)) {
     return /#|\b(id|no|nr|number|code)\b/.test(words) ? 2 : 3;
   }
-  return /^(name|location|plot|block)$/.test(words) ? 1 : 0;
+  return +/^(name|location|plot|block)$/.test(words);
 }
 
 /** Net before any other weight, and a weighed amount before the bushels worked out from it. */
 function weightRank(words: string): number {
   const bare = words.replace(/\d ?(lbs?|kg)\/bu\w*/, '');
-  if (
-    [NOT_A_LOAD, SIDE_HEADINGS.bushelWeight, TARE].some(other =>
-      other.test(bare),
-    )
-  ) {
-    return 0;
-  }
   const unit = unitIn(words);
   const named = unit || [NET, GROSS, WEIGHT].some(word => word.test(words));
-  const rank = NET.test(words)
-    ? 7
-    : END.test(words)
-      ? 1
-      : pairOf(words)
-        ? 3
-        : 5;
-  return named ? rank + Number(unit !== 'bu') : 0;
+  if (!named || NOT_A_LOAD.test(bare) || TARE.test(bare)) {
+    return 0;
+  }
+  const weighed = unit === 'bu' ? 1 : 2;
+  if (END.test(words) && !NET.test(words)) {
+    return weighed;
+  }
+  return weighed + (emptyOf(words) ? 2 : 4) + (NET.test(words) ? 2 : 0);
 }
 
 function dateRank(words: string): number {
@@ -76,13 +72,9 @@ function dateRank(words: string): number {
   return +/^(day|harvested( at| on)?|time|when|year|season)$/.test(words);
 }
 
-export const namesField = (heading: string): boolean =>
-  fieldRank(wordsOf(heading)) > 0;
+export const namesField = (cell: string): boolean => !!fieldRank(wordsOf(cell));
 
-export const namesWeight = (heading: string): boolean =>
-  weightRank(wordsOf(heading)) > 0;
-
-export const namesTare = (heading = ''): boolean => TARE.test(wordsOf(heading));
+export const namesWeight = (cell = ''): boolean => !!weightRank(wordsOf(cell));
 
 /** Every column that shares the highest rank above zero. */
 function best(headings: string[], rank: (words: string) => number): number[] {
@@ -92,35 +84,40 @@ function best(headings: string[], rank: (words: string) => number): number[] {
 }
 
 function emptyColumn(headings: string[], weight: number): number {
-  const [, empty] = pairOf(headings[weight]) ?? [];
+  const empty = emptyOf(headings[weight]);
   return headings.findIndex(
-    words => empty?.test(words) && !NOT_A_LOAD.test(words),
+    each => empty && empty.test(each) && !NOT_A_LOAD.test(each),
   );
 }
 
 function guessWeight(headings: string[]): number | undefined {
   const columns = best(headings, weightRank);
-  const words = headings[columns[0]];
-  const units = new Set(columns.map(index => unitIn(headings[index])));
+  const rivals = columns.map(index => headings[index]);
   // "Net lb" and "Net kg" are one weight, but "Wet lb" and "Dry lb" are a choice.
-  const alone =
-    columns.length === 1 ||
-    (units.size === columns.length &&
-      !units.has(undefined) &&
-      !columns.some(index => /\b(wet|dry)\b/.test(headings[index])));
-  const has = (word: RegExp): boolean => headings.some(each => word.test(each));
+  const units = new Set(rivals.flatMap(words => unitIn(words) ?? []));
+  const same =
+    units.size === rivals.length && !/\b(wet|dry)\b/.test(`${rivals}`);
   // One of a pair without the other holds the cart too; so may a plain weight beside a tare.
-  const withCart = pairOf(words)
+  const withCart = emptyOf(rivals[0])
     ? emptyColumn(headings, columns[0]) === NO_COLUMN
-    : !NET.test(words) && has(TARE) && !has(GROSS);
-  return alone && !withCart ? columns[0] : undefined;
+    : !NET.test(rivals[0]) &&
+      TARE.test(`${headings}`) &&
+      !GROSS.test(`${headings}`);
+  return (rivals.length === 1 || same) && !withCart ? columns[0] : undefined;
 }
 
-/** `confirm` settles each of the three main columns, given a guess where one is safe. */
-export function findColumns(
-  headings: string[],
-  confirm: (name: 'field' | 'weight' | 'date', guess?: number) => number,
-): Columns {
+export function findColumns(headings: string[], ask: Ask): Columns {
+  const confirm = (name: Main, guess?: number): number =>
+    ask({
+      kind: `${name}-column`,
+      label: MAIN_LABELS[name],
+      text: `Which column has the ${name}s?`,
+      options: [
+        ...headings.map((label, value) => ({value, label})),
+        ...(name === 'date' ? [{value: NO_COLUMN, label: 'None'}] : []),
+      ],
+      guess,
+    });
   const words = headings.map(wordsOf);
   const fields = best(words, fieldRank);
   const field = confirm('field', fields.length === 1 ? fields[0] : undefined);
@@ -133,13 +130,3 @@ export function findColumns(
   const empty = emptyColumn(words, weight);
   return {field, weight, date, empty, ...Object.fromEntries(sides)};
 }
-
-/** The unit of a weight column: in its heading, else in the titles, else that of the gross weight. */
-export const statedUnit = (
-  headings: string[],
-  titles: string,
-  column: number,
-): FileUnit | undefined =>
-  unitIn(wordsOf(headings[column])) ??
-  unitOfWeights(wordsOf(titles)) ??
-  unitIn(headings.map(wordsOf).find(pairOf) ?? '');
