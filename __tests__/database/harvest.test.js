@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import {planImport} from '../../src/core/harvest/plan';
 import {hashOf} from '../../src/core/harvest/savedLoads';
-import {NO_FILTER} from '../../src/core/reports/report';
 import {deleteFromCatalog} from '../../src/database/catalog';
 import {
   listImports,
@@ -9,7 +8,7 @@ import {
   savedLoads,
   saveImport,
 } from '../../src/database/harvest';
-import {harvestComparison} from '../../src/database/reports';
+import {fieldTotals} from '../../src/database/reports';
 import {read} from '../core/harvest/cartFiles';
 import {openDatabase, openDriver} from '../support/database';
 import {saveBasics, saveRecord, saveSession} from './savedRecords';
@@ -46,14 +45,17 @@ async function importText(database, text, options = {}) {
   if (plan.newsCount > 0) {
     await saveImport(database, plan.loads, `${importId}.csv`, 1000);
   }
+  const outcomes = plan.names.flatMap(name => [...name.outcomes]);
   return {
     ...plan,
-    ...Object.fromEntries(plan.names.flatMap(name => name.counts)),
+    ...Object.fromEntries(outcomes.map(([words, {length}]) => [words, length])),
+    byWeightCount: plan.loads.filter(load => load.doubt === 'byWeight').length,
+    besideOthers: plan.loads.some(load => load.doubt === 'beside'),
   };
 }
 
 async function kgByField(database) {
-  const {items} = await harvestComparison(database, NO_FILTER);
+  const {items} = await fieldTotals(database, {harvest: true});
   return Object.fromEntries(
     items.map(({fieldId, crops}) => [fieldId, crops[0].weightKg]),
   );
@@ -385,12 +387,65 @@ describe('a later export of the same loads in another form', () => {
     const plan = await importText(database, `${load},2.0261E+11`);
     expect(plan).toMatchObject({newsCount: 0, byWeightCount: 0});
   });
+});
 
-  test('with other weights is added, but not without a warning', async () => {
+describe('a wet and a dry export of one harvest', () => {
+  const wet = HEADINGS + MONDAY + TUESDAY;
+  const dry =
+    'Field,Date,Time,Dry lb\nNorth 160,10/19/26,2:05 PM,41887.8\nNorth 160,10/19/26,2:50 PM,46297';
+  const untimed = text => text.replace(/,(Time|\d+:[^,]*)/g, '');
+
+  test.each([
+    ['wet', wet, dry],
+    ['dry', dry, wet],
+  ])(
+    'on two offline phones counts once, dry, when the %s one is first',
+    async (_, ...texts) => {
+      const phones = [await openPhone(), await openPhone()];
+      await importText(phones[0], texts[0], {importId: 'a'});
+      await importText(phones[1], texts[1], {importId: 'b'});
+      await exchange(...phones);
+      for (const phone of phones) {
+        expect(await harvestedKg(phone)).toBeCloseTo(19000 + 21000 + 19000, 0);
+      }
+    },
+  );
+
+  test('corrects the loads that have shrunk, until the dry one is removed', async () => {
     const database = await openPhone();
-    await importText(database, HEADINGS + MONDAY);
-    const dry = (HEADINGS + MONDAY + TUESDAY).replace(/000\n/g, '400\n');
-    expect((await importText(database, dry)).besideOthers).toBe(true);
+    await importText(database, wet);
+    expect(await importText(database, dry, {importId: 'dry'})).toMatchObject({
+      corrected: 1,
+      'already imported': 1,
+      besideOthers: false,
+    });
+    expect((await importText(database, `${wet}\n`)).newsCount).toBe(0);
+    await removeImport(database, 'dry', 2000);
+    expect(await harvestedKg(database)).toBe(60000);
+  });
+
+  test('with no times may be two carts, so both count, with a warning that stays', async () => {
+    const database = await openPhone();
+    await importText(database, untimed(wet));
+    expect((await importText(database, untimed(dry))).besideOthers).toBe(true);
+    expect((await fieldTotals(database, {harvest: true})).items).toMatchObject([
+      {crops: [{weightKg: expect.closeTo(100_000, 0), overlaps: true}]},
+    ]);
+  });
+
+  test.each([
+    ['one minute in common', MONDAY, ['14:05', '15:30']],
+    [
+      'midnight for every load',
+      MONDAY.replace(/14:\d\d/g, '00:00'),
+      ['00:00', '00:00'],
+    ],
+  ])('is not seen in two carts with %s', async (_, first, times) => {
+    const database = await openPhone();
+    await importText(database, HEADINGS + first);
+    const rows = times.map(time => `North 160,2026-10-19,${time},18000\n`);
+    await importText(database, HEADINGS + rows.join(''));
+    expect(await harvestedKg(database)).toBe(77000);
   });
 });
 
@@ -459,7 +514,7 @@ test('the comparison keeps seasons and crops apart', async () => {
     database,
     'Field,Date,Crop,kg\nNorth 160,2026-10-19,Corn,100\nNorth 160,2026-10-20,CORN,50\nNorth 160,2026-07-20,Rye,30\nNorth 160,2025-10-19,Beans,70',
   );
-  expect((await harvestComparison(database, NO_FILTER)).items).toMatchObject([
+  expect((await fieldTotals(database, {harvest: true})).items).toMatchObject([
     {
       season: 2026,
       inputs: [{totalKg: 1200}],

@@ -5,7 +5,7 @@ import {seasonOf, seasonStart} from '../core/reports/report';
 import type {FieldJob} from '../core/session/fieldChoice';
 import {UNTOUCHED_KG} from '../core/session/totals';
 import type {Database} from './Database';
-import {TANK_FILLS} from './reportFilter';
+import {TANK_FILLS} from './reportRows';
 
 /** Work on a field within this long is one job; after it, a second pass covers the field anew. */
 const SAME_JOB_DAYS = 14;

@@ -1,5 +1,5 @@
 import {groupBy, sumOf} from '../core/collections';
-import {tally} from '../core/harvest/repeats';
+import {fieldOf, tally} from '../core/harvest/repeats';
 import {
   unpack,
   type LoadRecord,
@@ -9,8 +9,8 @@ import type {Statement} from '../core/ports/storage';
 import {TABLES} from '../core/records/tables';
 import type {EpochMs} from '../core/records/types';
 import type {CropHarvest} from '../core/reports/fieldTotals';
-import type {ReportFilter} from '../core/reports/report';
 import type {Database} from './Database';
+import {overRows} from './statements';
 
 export interface HarvestImport {
   importId: string;
@@ -21,9 +21,6 @@ export interface HarvestImport {
   loadCount: number;
   weightKg: number;
 }
-
-/** Android binds at most 999 values in a statement. */
-const LOADS_PER_STATEMENT = 190;
 
 const markDirty = (importId: string): Statement => [
   `INSERT OR REPLACE INTO syncMeta (tableName, recordId, dirty, lastSyncedAt)
@@ -56,24 +53,23 @@ export async function savedLoads(
 /** One season's crops, field by field, the earliest first. */
 export async function cropsOf(
   database: Database,
-  filter: ReportFilter & {season: number},
+  season: number,
 ): Promise<CropHarvest[]> {
-  const {loads} = tally(await savedLoads(database, filter.season));
-  const wanted = [...loads.values()].filter(
-    ({fieldId}) => fieldId === (filter.fieldId ?? fieldId),
+  const groups = groupBy(
+    tally(await savedLoads(database, season)),
+    copies => fieldOf(copies) + copies[0].crop.toLowerCase(),
   );
-  return [
-    ...groupBy(wanted, load => load.fieldId + load.crop.toLowerCase()).values(),
-  ]
-    .sort(([a], [b]) => a.harvestedAt - b.harvestedAt)
-    .map(group => ({
-      fieldId: group[0].fieldId,
-      crop: group[0].crop,
-      weightKg: sumOf(group, load => load.weightKg),
+  return [...groups.values()]
+    .sort((a, b) => a[0][0].harvestedAt - b[0][0].harvestedAt)
+    .map(loads => ({
+      fieldId: fieldOf(loads[0]),
+      crop: loads[0][0].crop,
+      weightKg: sumOf(loads, copies => copies[0].weightKg),
+      overlaps: loads.some(copies => copies[0].doubt === 'beside'),
     }));
 }
 
-/** Many loads go in a statement, as a file may hold 100,000. Their stamp passes every earlier import's, whatever the clock says. */
+/** The loads' stamp passes every earlier import's, whatever the clock says. */
 export async function saveImport(
   database: Database,
   loads: LoadRecord[],
@@ -85,27 +81,19 @@ export async function saveImport(
   const [{latest}] = await database.select<{latest: number}>(
     'SELECT MAX(updatedAt) AS latest FROM harvestRecords',
   );
-  const statements: Statement[] = [];
-  for (let from = 0; from < loads.length; from += LOADS_PER_STATEMENT) {
-    const batch = loads.slice(from, from + LOADS_PER_STATEMENT);
-    statements.push([
-      `INSERT INTO harvestRecords (importedFrom, importId, updatedAt, deleted, id, fieldId, crop, weightKg, harvestedAt)
-       SELECT ?, ?, ?, 0, * FROM (VALUES ${batch.map(() => '(?, ?, ?, ?, ?)').join()})`,
-      [
-        name,
-        importId,
-        Math.max(Math.round(now), latest + 1),
-        ...batch.flatMap(load => [
-          load.id,
-          load.fieldId,
-          load.crop,
-          load.weightKg,
-          load.harvestedAt,
-        ]),
-      ],
-    ]);
-  }
-  await commit(database, [...statements, markDirty(importId)]);
+  const inserts = overRows(
+    loads.map(load => [
+      load.id,
+      load.fieldId,
+      load.crop,
+      load.weightKg,
+      load.harvestedAt,
+    ]),
+    values => `INSERT INTO harvestRecords (importedFrom, importId, updatedAt, deleted, id, fieldId, crop, weightKg, harvestedAt)
+      SELECT ?, ?, ?, 0, * FROM (${values})`,
+    [name, importId, Math.max(Math.round(now), latest + 1)],
+  );
+  await commit(database, [...inserts, markDirty(importId)]);
 }
 
 export const removeImport = (

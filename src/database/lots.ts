@@ -1,28 +1,24 @@
+import {groupBy, sumOf} from '../core/collections';
 import {
   balanceOf,
   OVERDRAW_TOLERANCE_KG,
   placesOf,
-  stockByProduct,
   type LotPlaces,
   type LotBalance,
-  type ProductStock,
 } from '../core/inventory/lots';
 import type {LotMove} from '../core/inventory/trace';
-import type {SqlValue} from '../core/ports/storage';
 import type {EpochMs, LotSource, Product, Session} from '../core/records/types';
 import {UNTOUCHED_KG} from '../core/session/totals';
 import {listByName} from './catalog';
 import type {Database} from './Database';
-import {readHoldings, updateTrace} from './lotTrace';
+import {readHoldings, TRACED_TABLES, updateTrace} from './lotTrace';
 import {fromRows, type Row} from './rows';
 
+/** The tables whose commits can change what is shown of a lot. */
+export const LOT_TABLES = [...TRACED_TABLES, 'lots', 'products'] as const;
+
 /** What became of a lot in one session. */
-export interface LotUse
-  extends
-    Pick<LotMove, 'drawnKg' | 'handedKg' | 'appliedKg'>,
-    Pick<Session, 'id' | 'startedAt' | 'state' | 'fieldId' | 'equipmentId'> {
-  delivery: 0 | 1;
-}
+export type LotUse = Session & LotMove;
 
 export interface SavedLot {
   balance: LotBalance;
@@ -45,40 +41,48 @@ const LOADED_KG = `((SELECT TOTAL(addedKg) FROM loadEvents WHERE lotId = lots.id
 async function balancesWhere(
   database: Database,
   clause: string,
-  params: SqlValue[],
+  id: string,
 ): Promise<LotBalance[]> {
   await updateTrace(database);
   const rows = await database.select<Row>(
     `SELECT *, ${LOADED_KG} AS loadedKg FROM lots WHERE ${clause} ORDER BY purchasedAt, id`,
-    params,
+    [id],
   );
-  const lots = fromRows(
-    'lots',
-    rows.map(({loadedKg: _, ...row}) => row),
+  return fromRows('lots', rows).map((lot, at) =>
+    balanceOf(lot, Number(rows[at].loadedKg)),
   );
-  return lots.map((lot, index) => balanceOf(lot, Number(rows[index].loadedKg)));
 }
 
 /** The lots of one product, or of all, oldest purchase first. */
 export const lotBalances = (
   database: Database,
-  productId?: string,
+  productId = '',
 ): Promise<LotBalance[]> =>
-  productId
-    ? balancesWhere(database, 'deleted = 0 AND productId = ?', [productId])
-    : balancesWhere(database, 'deleted = 0', []);
+  balancesWhere(database, "deleted = 0 AND ? IN ('', productId)", productId);
 
-/** A lot stays listed even if another phone has deleted its product. */
-export async function readStock(database: Database): Promise<ProductStock[]> {
+/**
+ * Every lot by product, even one that another phone has deleted. Those with something left come first, the newest first
+ * among them. A product's first lot gives its total.
+ */
+export async function readStock(
+  database: Database,
+): Promise<
+  {product: Product; productKg: number | null; balance: LotBalance}[]
+> {
+  const balances = (await lotBalances(database))
+    .reverse()
+    .sort((a, b) => Math.sign(b.remainingKg) - Math.sign(a.remainingKg));
+  const lotsOf = groupBy(balances, ({lot}) => lot.productId);
   const deleted = await database.select<Row>(
     'SELECT * FROM products WHERE deleted = 1',
   );
-  return stockByProduct(
-    [
-      ...(await listByName(database, 'products')),
-      ...fromRows('products', deleted),
-    ],
-    await lotBalances(database),
+  const products = await listByName(database, 'products');
+  return products.concat(fromRows('products', deleted)).flatMap(product =>
+    (lotsOf.get(product.id) ?? []).map((balance, index, lots) => ({
+      product,
+      productKg: index ? null : sumOf(lots, lot => lot.remainingKg),
+      balance,
+    })),
   );
 }
 
@@ -87,7 +91,7 @@ export async function readLot(
   database: Database,
   lotId: string,
 ): Promise<SavedLot> {
-  const [balance] = await balancesWhere(database, 'id = ?', [lotId]);
+  const [balance] = await balancesWhere(database, 'id = ?', lotId);
   if (!balance) {
     throw new Error('This lot is not on this phone yet.');
   }
@@ -114,22 +118,23 @@ export async function lotHistory(
      GROUP BY id ORDER BY 2 DESC`,
     [lotId],
   );
-  const appliedKg = uses.reduce((sum, use) => sum + use.appliedKg, 0);
-  const appliedKgByField = new Map<string, number>();
-  for (const {fieldId, appliedKg: kg} of uses) {
-    if (kg > UNTOUCHED_KG) {
-      appliedKgByField.set(fieldId, kg + (appliedKgByField.get(fieldId) ?? 0));
-    }
-  }
+  const appliedKg = (some: LotUse[]): number =>
+    sumOf(some, use => use.appliedKg);
+  const applied = uses.filter(use => use.appliedKg > UNTOUCHED_KG);
+  const byField = [...groupBy(applied, use => use.fieldId)];
+  const holdings = await readHoldings(database);
   return {
     ...saved,
-    places: placesOf(saved.balance, await readHoldings(database), appliedKg),
+    places: placesOf(saved.balance, holdings, appliedKg(uses)),
     uses: uses.filter(
       use => use.drawnKg || use.handedKg || use.appliedKg > UNTOUCHED_KG,
     ),
-    appliedKgByField,
+    appliedKgByField: new Map(byField.map(([id, own]) => [id, appliedKg(own)])),
   };
 }
+
+/** The moves that did something with a real lot. */
+export const MOVED = `lotId != '' AND (drawnKg != 0 OR handedKg != 0 OR appliedKg > ${UNTOUCHED_KG})`;
 
 /** What became of each lot in each of a session's tanks, which may differ from what its fills name. */
 export async function tracedLots(
@@ -138,8 +143,7 @@ export async function tracedLots(
 ): Promise<(LotMove & {lotId: string})[]> {
   await updateTrace(database);
   return database.select(
-    `SELECT * FROM lotMoves WHERE startedAt = (SELECT startedAt FROM sessions WHERE id = ?) AND sessionId = ?
-       AND lotId != '' AND (drawnKg != 0 OR handedKg != 0 OR appliedKg > ${UNTOUCHED_KG})`,
+    `SELECT * FROM lotMoves WHERE startedAt = (SELECT startedAt FROM sessions WHERE id = ?) AND sessionId = ? AND ${MOVED}`,
     [sessionId, sessionId],
   );
 }

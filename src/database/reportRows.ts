@@ -1,40 +1,27 @@
-import type {SqlValue} from '../core/ports/storage';
 import {groupBy} from '../core/collections';
-import type {Session} from '../core/records/types';
-import type {
-  ReportFilter,
-  ReportRow,
-  ReportTank,
-  SavedState,
+import type {SqlValue} from '../core/ports/storage';
+import {
+  seasonSpan,
+  type ReportFilter,
+  type ReportRow,
+  type SavedState,
 } from '../core/reports/report';
 import {sessionTotals} from '../core/session/totals';
 import type {Database} from './Database';
-import {inSeason, TANK_FILLS, where} from './reportFilter';
 
-type SessionRow = Omit<ReportRow['session'], 'flags' | 'measured'> &
-  Pick<Session, 'measuredAreaHa' | 'typedAreaHa'> & {
-    flags: string;
-    measured: string | null;
-    fieldAreaHa: number | null;
-  };
+/** The fills and unloads of the tank assignment that a query calls `tank`. */
+export const TANK_FILLS = `FROM loadEvents
+  WHERE sessionId = tank.sessionId AND tankIndex = tank.tankIndex AND deleted = 0`;
 
-export function chosenSessions(
-  filter: ReportFilter,
+export const chosenSessions = (
+  {season, fieldId, equipmentId, productId}: ReportFilter,
   state: SavedState,
-): [sql: string, params: SqlValue[]] {
-  const [clause, params] = where([
-    ['state = ?', state],
-    ...inSeason('startedAt', filter.season),
-    ['fieldId = ?', filter.fieldId],
-    ['equipmentId = ?', filter.equipmentId],
-    [
-      `EXISTS (SELECT 1 FROM tankAssignments
-         WHERE sessionId = sessions.id AND deleted = 0 AND productId = ?)`,
-      filter.productId,
-    ],
-  ]);
-  return [`FROM sessions WHERE deleted = 0 ${clause}`, params];
-}
+): [sql: string, params: SqlValue[]] => [
+  `FROM sessions WHERE deleted = 0 AND state = '${state}' AND startedAt BETWEEN ? AND ?
+     AND ? IN ('', fieldId) AND ? IN ('', equipmentId)
+     AND ? IN (SELECT '' UNION ALL SELECT productId FROM tankAssignments WHERE sessionId = sessions.id AND deleted = 0)`,
+  [...seasonSpan(season), fieldId ?? '', equipmentId ?? '', productId ?? ''],
+];
 
 /** Saved sessions with their totals, newest first. */
 export async function reportRows(
@@ -45,28 +32,25 @@ export async function reportRows(
 ): Promise<ReportRow[]> {
   const [from, params] = chosenSessions(filter, state);
   const chosen = `${from} ORDER BY startedAt DESC, rowid DESC ${limit}`;
-  const sessions = await database.select<SessionRow>(
-    `SELECT id, fieldId, equipmentId, delivery, startedAt, finishedAt, measuredAreaHa, typedAreaHa, flags,
+  const sessions = await database.select<ReportRow['session']>(
+    `SELECT id, fieldId, equipmentId, state, delivery, startedAt, finishedAt, measuredAreaHa, typedAreaHa, flags,
        measured, (SELECT areaHa FROM fields WHERE id = fieldId) AS fieldAreaHa ${chosen}`,
     params,
   );
-  const tankRows = await database.select<ReportTank & {sessionId: string}>(
+  const allTanks = await database.select<ReportRow['tanks'][0]>(
     `SELECT sessionId, tankIndex, lotId, productId, startKg, endKg, unmeteredKg, targetRateKgPerHa, rowShare, seedsPerKg,
        (SELECT TOTAL(addedKg) ${TANK_FILLS}) AS addedKg
      FROM tankAssignments tank WHERE deleted = 0 AND sessionId IN (SELECT id ${chosen})
      ORDER BY sessionId, tankIndex`,
     params,
   );
-  const tanksOf = groupBy(tankRows, tank => tank.sessionId);
-  return sessions.map(row => {
-    const session = {
-      ...row,
-      delivery: Boolean(row.delivery),
-      flags: JSON.parse(row.flags),
-      measured: row.measured && JSON.parse(row.measured),
-    };
-    const tanks = tanksOf.get(row.id) ?? [];
-    const totals = sessionTotals(session, tanks, row.fieldAreaHa ?? NaN);
+  const tanksOf = groupBy(allTanks, tank => tank.sessionId);
+  return sessions.map(session => {
+    session.delivery = Boolean(session.delivery);
+    session.flags = JSON.parse(`${session.flags}`);
+    session.measured = JSON.parse(`${session.measured}`);
+    const tanks = tanksOf.get(session.id) ?? [];
+    const totals = sessionTotals(session, tanks, session.fieldAreaHa ?? NaN);
     return {session, tanks, totals};
   });
 }

@@ -1,33 +1,32 @@
 import {groupBy, sumOf} from '../core/collections';
-import type {Records} from '../core/records/types';
 import {
   fieldsOfSeason,
-  type Pass,
   type FieldSeason,
+  type Pass,
 } from '../core/reports/fieldTotals';
-import type {Catalog, ReportFilter} from '../core/reports/report';
+import {
+  seasonOf,
+  seasonSpan,
+  seasonStart,
+  type Catalog,
+  type ReportFilter,
+} from '../core/reports/report';
 import {listByName} from './catalog';
 import type {Database} from './Database';
 import {cropsOf} from './harvest';
 import {updateTrace} from './lotTrace';
-import {chosenSeasons} from './reportChoices';
-import {inSeason, where} from './reportFilter';
-import {reportRows} from './reportRows';
+import {chosenSessions, reportRows} from './reportRows';
 import {fromRows, type Row} from './rows';
 
 export async function readCatalog(database: Database): Promise<Catalog> {
-  const byId = async <T extends keyof Catalog>(
-    table: T,
-  ): Promise<Map<string, Records[T]>> => {
+  const catalog: Record<string, unknown> = {};
+  for (const table of ['fields', 'products', 'equipment', 'lots'] as const) {
     const rows = await database.select<Row>(`SELECT * FROM ${table}`);
-    return new Map(fromRows(table, rows).map(record => [record.id, record]));
-  };
-  return {
-    fields: await byId('fields'),
-    products: await byId('products'),
-    equipment: await byId('equipment'),
-    lots: await byId('lots'),
-  };
+    catalog[table] = new Map(
+      fromRows(table, rows).map(each => [each.id, each]),
+    );
+  }
+  return catalog as Catalog;
 }
 
 /** Those of the sessions whose own record, tanks or fills have not been backed up. */
@@ -46,30 +45,57 @@ export async function unsyncedSessionIds(
   return new Set(rows.map(row => row.id));
 }
 
-/** One season's passes, newest first. A tender's is what no machine recorded taking from it. */
+/** Newest first. One index lookup finds each. */
+export async function listSeasons(
+  database: Database,
+): Promise<{all: number[]; lastWorked?: number; lastHarvested?: number}> {
+  const seasons = async (
+    column: string,
+    from: string,
+    before = 9e15,
+  ): Promise<number[]> => {
+    const [latest] = await database.select<{at: number}>(
+      `SELECT ${column} AS at FROM ${from} AND deleted = 0 AND ${column} < ? ORDER BY 1 DESC LIMIT 1`,
+      [before],
+    );
+    const season = latest && seasonOf(latest.at);
+    return latest
+      ? [season, ...(await seasons(column, from, seasonStart(season)))]
+      : [];
+  };
+  const worked = [
+    ...(await seasons('startedAt', "sessions WHERE state = 'finished'")),
+    ...(await seasons('startedAt', "sessions WHERE state = 'discarded'")),
+  ];
+  const harvested = await seasons('harvestedAt', 'harvestRecords WHERE 1');
+  const all = [...new Set([...worked, ...harvested])].sort((a, b) => b - a);
+  const lastWorked = all.find(season => worked.includes(season));
+  return {all, lastWorked, lastHarvested: harvested[0]};
+}
+
+/** One season's passes by any equipment, newest first. A tender's is what no machine recorded taking from it. */
 async function passesOf(
   database: Database,
-  filter: ReportFilter,
+  {season, fieldId, productId}: ReportFilter,
 ): Promise<Pass[]> {
   await updateTrace(database);
-  const [clause, params] = where(inSeason('startedAt', filter.season));
-  const untaken = groupBy(
-    await database.select<{sessionId: string; productId: string; kg: number}>(
-      `SELECT sessionId, productId, appliedKg AS kg FROM lotMoves JOIN tankAssignments USING (sessionId, tankIndex)
-       WHERE deleted = 0 AND sessionId IN (SELECT id FROM sessions WHERE state = 'finished' AND delivery = 1 ${clause})
-       ${clause}`,
-      [...params, ...params],
-    ),
-    move => move.sessionId + move.productId,
+  const filter = {season, fieldId, productId};
+  const [from, params] = chosenSessions(filter, 'finished');
+  const moves = await database.select<{key: string; appliedKg: number}>(
+    `SELECT sessionId || productId AS key, appliedKg FROM lotMoves JOIN tankAssignments USING (sessionId, tankIndex)
+     WHERE deleted = 0 AND startedAt BETWEEN ? AND ? AND sessionId IN (SELECT id ${from} AND delivery = 1)`,
+    [...seasonSpan(season), ...params],
   );
-  const all = {...filter, equipmentId: null};
-  return (await reportRows(database, all, 'finished')).flatMap(row =>
+  const untaken = groupBy(moves, move => move.key);
+  return (await reportRows(database, filter, 'finished')).flatMap(row =>
     row.totals.products.flatMap(total => {
-      const {id, delivery} = row.session;
-      const kg = delivery
-        ? sumOf(untaken.get(id + total.productId) ?? [], move => move.kg)
+      const kg = row.session.delivery
+        ? sumOf(
+            untaken.get(row.session.id + total.productId) ?? [],
+            move => move.appliedKg,
+          )
         : total.appliedKg;
-      const wanted = !filter.productId || total.productId === filter.productId;
+      const wanted = !productId || total.productId === productId;
       return wanted && kg > 0 && total.areaHa !== 0 ? {row, total, kg} : [];
     }),
   );
@@ -77,49 +103,30 @@ async function passesOf(
 
 export const FIELDS_PER_PART = 100;
 
-interface Part {
-  items: FieldSeason[];
-  /** The newest season that is left to read. */
-  next: number | null;
-}
-
-/** Whole seasons until they hold `FIELDS_PER_PART` fields: the newest first, and each season's fields by name. */
-async function fieldSeasons(
+/**
+ * Whole seasons, back from `newest`, until they hold `FIELDS_PER_PART` fields; `next` is the one to go on from. With
+ * `harvest`, every input stands beside the crops, so only the season and the field narrow it.
+ */
+export async function fieldTotals(
   database: Database,
-  filter: ReportFilter,
-  fromSeason: number | null,
-  withCrops: boolean,
-): Promise<Part> {
+  chosen: ReportFilter & {harvest?: boolean},
+  newest: number | null = null,
+): Promise<{items: FieldSeason[]; next: number | null}> {
+  const {harvest, fieldId} = chosen;
   const fields = await listByName(database, 'fields');
-  const seasons = await chosenSeasons(database, filter);
+  const seasons = chosen.season
+    ? [chosen.season]
+    : (await listSeasons(database)).all;
   const items: FieldSeason[] = [];
-  const newest = fromSeason ?? Infinity;
-  for (const season of seasons.filter(each => each <= newest)) {
+  for (const season of seasons.filter(each => each <= (newest ?? each))) {
     if (items.length >= FIELDS_PER_PART) {
       return {items, next: season};
     }
-    const passes = await passesOf(database, {...filter, season});
-    const crops = withCrops ? await cropsOf(database, {...filter, season}) : [];
-    items.push(...fieldsOfSeason({...filter, season}, fields, passes, crops));
+    const filter = harvest ? {fieldId, season} : {...chosen, season};
+    const passes = await passesOf(database, filter);
+    const crops = harvest ? await cropsOf(database, season) : [];
+    const own = crops.filter(crop => !fieldId || crop.fieldId === fieldId);
+    items.push(...fieldsOfSeason(filter, fields, passes, own));
   }
   return {items, next: null};
 }
-
-export const fieldTotals = (
-  database: Database,
-  filter: ReportFilter,
-  fromSeason: number | null = null,
-): Promise<Part> => fieldSeasons(database, filter, fromSeason, false);
-
-/** Every input beside the harvest, so only the season and the field narrow it. */
-export const harvestComparison = (
-  database: Database,
-  filter: ReportFilter,
-  fromSeason: number | null = null,
-): Promise<Part> =>
-  fieldSeasons(
-    database,
-    {...filter, productId: null, equipmentId: null},
-    fromSeason,
-    true,
-  );

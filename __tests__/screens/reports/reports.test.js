@@ -119,7 +119,7 @@ test('a large farm reaches its older records by a link at the end of each view',
   const seasons = () =>
     app.screen
       .UNSAFE_getByType(FlatList)
-      .props.data.flatMap(row => row.season ?? []);
+      .props.data.flatMap(row => (row.fieldId ? row.season : []));
   const latest = Array(extraFields + 1).fill(2026);
   for (const view of ['Fields', 'Harvest']) {
     await app.press(view);

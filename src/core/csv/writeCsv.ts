@@ -12,9 +12,6 @@ function textCell(text: string): string {
 const cell = (value: CsvValue): string =>
   typeof value === 'string' ? textCell(value) : String(value ?? '');
 
-export const csvLines = (rows: CsvValue[][]): string =>
-  rows.map(row => `${row.map(cell).join(',')}\r\n`).join('');
-
-/** Excel needs the BOM to read accents as UTF-8. More `csvLines` may follow. */
+/** Excel needs the BOM to read accents as UTF-8. */
 export const writeCsv = (rows: CsvValue[][]): string =>
-  `\uFEFF${csvLines(rows)}`;
+  `\uFEFF${rows.map(row => `${row.map(cell).join(',')}\r\n`).join('')}`;

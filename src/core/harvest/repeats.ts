@@ -7,6 +7,8 @@ type Pairs = Map<SavedLoad, SavedLoad>;
 
 /** A cart counts in steps of up to 50 lb or 20 kg, and rounds a load to those of the unit that it shows. */
 const OTHER_UNIT_KG = 22;
+/** Drying takes up to this share of a load. */
+const MAX_SHRINK = 0.3;
 /** Of the tolerance, so that the nearest weights are paired first. */
 const SHARES = [0.001, 0.1, 0.25, 0.5, 1];
 
@@ -56,115 +58,84 @@ function pairUp(
 }
 
 /** What two lists of loads both give, and so can be compared by. */
-function comparing(
-  loads: SavedLoad[],
-  earlier: SavedLoad[],
-): {
-  earlier: SavedLoad[];
-  dayOf: KeyOf;
-  marks: KeyOf[];
-  widestKg: number;
-  strictness: number;
-} {
+function comparing(own: SavedLoad[], earlier: SavedLoad[]) {
   const bothHave = (part: keyof SavedLoad): boolean =>
-    [loads, earlier].every(each => each.some(load => load[part]));
+    [own, earlier].every(loads => loads.some(load => load[part]));
   const dated = bothHave('day');
   const dayOf: KeyOf = load => (dated ? load.day : '');
-  const marks = (['minute', 'ticket'] as const).filter(bothHave).map(
-    (mark): KeyOf =>
-      load =>
-        dayOf(load) + load[mark],
-  );
-  const widestKg = roundingKg(loads, earlier);
+  const marks = (['minute', 'ticket'] as const)
+    .filter(bothHave)
+    .map(mark => (load: SavedLoad) => dayOf(load) + load[mark]);
+  // Some files give every load the same hour.
+  const timed =
+    dated &&
+    bothHave('minute') &&
+    earlier.some(load => load.minute !== earlier[0].minute);
+  const widestKg = roundingKg(own, earlier);
   const strictness = 2 * marks.length + Number(dated) + 1 / (1 + widestKg);
-  return {earlier, dayOf, marks, widestKg, strictness};
+  return {earlier, dayOf, marks, timed, widestKg, strictness};
 }
 
-export interface Tally {
-  /** Each load once, by its key, on the field that its latest import chose. */
-  loads: Map<string, SavedLoad>;
-  /** The key of the load that each repeat repeats. */
-  repeats: Map<string, string>;
-  /** Loads that match earlier ones with no time or ticket to confirm it. */
-  byWeight: Set<string>;
-  /** Files whose loads may be earlier ones with other weights, as they are of the same days. */
-  beside: Set<string | undefined>;
-}
-
-/** Takes out of the tally those of one import's loads on a field that earlier imports hold. */
-function dropRepeats(
-  own: SavedLoad[],
-  rivals: SavedLoad[][],
-  {loads, repeats, byWeight, beside}: Tally,
-): void {
-  const firstOf: KeyOf = ({key}) => repeats.get(key) ?? key;
-  const found = new Set<string>();
-  let [fresh, unmatched] = [own, 0];
+/** Joins one file's loads on a field to those of earlier files that they repeat. */
+function joinRepeats(own: SavedLoad[], rivals: SavedLoad[][]): void {
+  const isOwn = ({file}: SavedLoad): boolean => file === own[0].file;
+  let [fresh, beside] = [own, false];
   // The strictest goes first, so that a rough match takes no load from an exact one.
-  for (const {earlier, dayOf, marks, widestKg} of rivals
+  for (const {earlier, dayOf, marks, timed, widestKg} of rivals
     .map(rival => comparing(own, rival))
     .sort((a, b) => b.strictness - a.strictness)) {
     const days = groupBy(earlier, dayOf);
     const sameDays = own.filter(load => days.get(dayOf(load))?.pop()).length;
-    const sure = marks.length > 0;
-    const open = earlier.filter(load => !found.has(firstOf(load)));
-    const pairs = pairUp(
-      sameDays ? fresh : [],
-      open,
-      sure ? marks : [dayOf],
-      widestKg,
-    );
-    const matched = pairs.size + earlier.length - open.length;
+    const open = earlier.filter(load => !load.copies.some(isOwn));
+    const unmatched = ({size}: Pairs): number =>
+      sameDays - size - (earlier.length - open.length);
     // A second export matches nearly throughout. A second cart matches here and there, by chance.
-    if (!sure && matched <= sameDays / 2) {
-      pairs.clear();
+    const mostly = (some: Pairs): Pairs =>
+      unmatched(some) < sameDays / 2 ? some : new Map();
+    const sure = marks.length > 0;
+    let pairs = sure
+      ? pairUp(fresh, open, marks, widestKg)
+      : mostly(pairUp(fresh, open, [dayOf], widestKg));
+    if (timed && unmatched(pairs) > 0) {
+      const shrinkKg = MAX_SHRINK * earlier[earlier.length - 1].weightKg;
+      const dried = mostly(pairUp(fresh, open, [marks[0]], shrinkKg));
+      pairs = dried.size > pairs.size ? dried : pairs;
     }
-    unmatched += Math.max(0, sameDays - matched);
-    pairs.forEach(({key, fieldId, updatedAt, otherCart}, twin) => {
-      const first = loads.get(firstOf(twin))!;
-      if (!sure) {
-        byWeight.add(key);
-      }
-      if (sure || !otherCart) {
-        found.add(first.key);
-        repeats.set(key, first.key);
-        loads.delete(key);
-        if (updatedAt > first.updatedAt) {
-          loads.set(first.key, {...first, fieldId, updatedAt});
-        }
+    beside ||= unmatched(pairs) > 0;
+    pairs.forEach((load, {copies, weightKg}) => {
+      load.doubt ??= sure ? null : 'byWeight';
+      if (sure || !load.otherCart) {
+        const isDry =
+          load.weightKg < Math.min(weightKg, copies[0].weightKg) - widestKg;
+        copies.splice(isDry ? 0 : copies.length, 0, ...load.copies);
+        load.copies = copies;
       }
     });
-    fresh = fresh.filter(load => loads.has(load.key));
+    fresh = fresh.filter(load => load.copies.every(isOwn));
   }
-  if (unmatched > 0 && fresh.length > 0) {
-    beside.add(fresh[0].file);
-  }
+  fresh.forEach(load => (load.doubt ??= beside ? 'beside' : null));
 }
 
 /**
- * Works out which loads count, from every import's loads in the order of saving. A repeat has the field or
- * name, the day and the weight of an earlier load, and its time or ticket, as far as both files give these.
+ * Gives each load's records, from every import's in the order of saving. A repeat has the field or name, the day and
+ * the weight of an earlier load, and its time or ticket, as far as both files give these. Where most of the times
+ * agree but the weights do not, the lighter are the same loads dried.
  */
-export function tally(saved: SavedLoad[]): Tally {
-  const loads = new Map<string, SavedLoad>();
-  const result: Tally = {
-    loads,
-    repeats: new Map(),
-    byWeight: new Set(),
-    beside: new Set(),
-  };
+export function tally(saved: SavedLoad[]): SavedLoad[][] {
+  const latest = new Map<string, SavedLoad>();
   const released = saved.filter(load => !load.file);
   for (const load of released.concat(saved.filter(({file}) => file))) {
     // A file that is imported again keeps its turn, and takes the newer answers.
-    const first = loads.get(load.key);
-    loads.set(load.key, first ? {...load, importId: first.importId} : load);
+    load.copies = [load].concat(latest.get(load.key)?.copies ?? []);
+    load.doubt = null;
+    latest.set(load.key, load);
   }
 
   const batchesAt = remembering((): SavedLoad[][] => []);
-  for (const own of groupBy(
-    loads.values(),
-    load => load.importId + load.fieldId + load.season,
-  ).values()) {
+  const loads = [...latest.values()];
+  const batchOf: KeyOf = load =>
+    (load.file ?? load.importId) + load.fieldId + load.season;
+  for (const own of groupBy(loads, batchOf).values()) {
     const [{file, fieldId, season}] = own;
     const places = new Set([fieldId, ...own.map(load => load.name ?? fieldId)]);
     const lists = [...places].map(place => batchesAt(place + season));
@@ -175,9 +146,13 @@ export function tally(saved: SavedLoad[]): Tally {
       [own, ...rivals].forEach(list =>
         list.sort((a, b) => a.weightKg - b.weightKg),
       );
-      dropRepeats(own, rivals, result);
+      joinRepeats(own, rivals);
     }
     lists.forEach(list => list.push(own));
   }
-  return result;
+  return loads.filter(load => load.copies[0] === load).map(load => load.copies);
 }
+
+/** A load is on the field that its latest import chose. */
+export const fieldOf = (copies: SavedLoad[]): string =>
+  copies.reduce((a, b) => (b.updatedAt > a.updatedAt ? b : a)).fieldId;

@@ -17,6 +17,10 @@ export interface SavedLoad extends LoadRecord, Omit<Load, 'line'> {
   day: string;
   /** The same for one line of one file, however often it is imported into a season. */
   key: string;
+  /** Set by `tally`: every record of this load, shared by them all. The first one's weight counts. */
+  copies: SavedLoad[];
+  /** Set by `tally`: it matches an earlier load by weight alone, or stands beside unmatched ones of the same days. */
+  doubt: 'byWeight' | 'beside' | null;
 }
 
 /** A prime that keeps every step of the hash within a double's exact integers. */
@@ -33,22 +37,21 @@ export function hashOf(text: string): string {
   return hash.toString(32);
 }
 
+const calendarOf = remembering((at: number) => ({
+  season: seasonOf(at),
+  day: isUndated(at) ? '' : new Date(at).toDateString(),
+}));
+
 /** A record's id holds what the file says about the load, so every version of the app and the server passes that on. */
 export const idOf = (
-  prefix: string,
   load: Load,
+  prefix: string,
   name: string,
   file: string,
   otherCart: boolean,
 ): string =>
   `${prefix}_${load.minute}_${load.ticket}_${load.amount}_${name}_${load.line}_${file}_${+otherCart}`;
 
-const calendarOf = remembering((at: number) => ({
-  season: seasonOf(at),
-  day: isUndated(at) ? '' : new Date(at).toDateString(),
-}));
-
-/** Adds what the id holds to the record itself, as a season has thousands. */
 export function unpack(record: LoadRecord): SavedLoad {
   const parts = record.id.split('_');
   const {season, day} = calendarOf(record.harvestedAt);
@@ -62,5 +65,7 @@ export function unpack(record: LoadRecord): SavedLoad {
     season,
     day,
     key: parts[6] ? `${parts[6]} ${parts[5]} ${season}` : record.id,
+    copies: [],
+    doubt: null,
   });
 }

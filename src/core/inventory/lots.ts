@@ -1,5 +1,5 @@
 import {format} from 'date-fns/format';
-import type {EpochMs, InventoryLot, LotSource, Product} from '../records/types';
+import type {EpochMs, InventoryLot} from '../records/types';
 import {formatDate} from '../units';
 import {totalKg} from './layers';
 import type {Holdings} from './trace';
@@ -46,10 +46,7 @@ export function lotsInStock<Lot extends LotBalance>(
   ];
 }
 
-export const SOURCE_NAMES: Record<LotSource, string> = {
-  yard: 'Yard',
-  vendor: 'Vendor',
-};
+const SOURCE_NAMES = {yard: 'Yard', vendor: 'Vendor'};
 
 const lotSource = ({source, sourceName}: InventoryLot): string =>
   sourceName || SOURCE_NAMES[source];
@@ -59,9 +56,8 @@ export const describePurchase = ({source, purchasedAt}: InventoryLot): string =>
   `${SOURCE_NAMES[source]} · ${formatDate(purchasedAt)}`;
 
 /** "Co-op, 12 March" */
-export function lotOrigin(lot: InventoryLot): string {
-  return `${lotSource(lot)}, ${format(lot.purchasedAt, 'd MMMM')}`;
-}
+export const lotOrigin = (lot: InventoryLot): string =>
+  `${lotSource(lot)}, ${format(lot.purchasedAt, 'd MMMM')}`;
 
 /** "Co-op", or "Co-op · B4471" */
 export const lotName = (lot: InventoryLot, source = lotSource(lot)): string =>
@@ -98,14 +94,11 @@ export function purchaseObjection(
 export const dateObjection = (at: EpochMs, now: EpochMs): string | null =>
   at > now + YEAR_MS ? 'That is over a year from now. Check the year.' : null;
 
-/** Where what has left a lot's stock is. */
-export interface LotPlaces {
-  onTendersKg: number;
-  inMachinesKg: number;
-  appliedKg: number;
-  /** The rest. Below zero when the lot was given back more than it gave. */
-  spiltKg: number;
-}
+/** Where what has left a lot's stock is. Spilt is the rest: below zero when the lot was given back more than it gave. */
+export type LotPlaces = Record<
+  'onTendersKg' | 'inMachinesKg' | 'appliedKg' | 'spiltKg',
+  number
+>;
 
 export function placesOf(
   {lot, loadedKg}: LotBalance,
@@ -117,45 +110,4 @@ export function placesOf(
   const inMachinesKg = totalKg(Object.values(tanks).flat(), lot.id);
   const spiltKg = loadedKg - onTendersKg - inMachinesKg - appliedKg;
   return {onTendersKg, inMachinesKg, appliedKg, spiltKg: toWholeGrams(spiltKg)};
-}
-
-/** Lines that add up to the purchase. */
-export const describePlaces = (
-  {remainingKg, overdrawnKg}: LotBalance,
-  {onTendersKg, inMachinesKg, appliedKg, spiltKg}: LotPlaces,
-): [label: string, kg: number][] => [
-  ['In stock', remainingKg],
-  ['On tenders', onTendersKg],
-  ['In machines', inMachinesKg],
-  ['Applied', appliedKg],
-  [spiltKg < 0 ? 'Came from elsewhere' : 'Spilt or unrecorded', spiltKg],
-  ['Overdrawn', -overdrawnKg],
-];
-
-export interface ProductStock {
-  product: Product;
-  remainingKg: number;
-  /** Those with something left come first, and the newest first among them. */
-  lots: LotBalance[];
-}
-
-/** The products that have lots, in the order given. `balances` come oldest first. */
-export function stockByProduct(
-  products: Product[],
-  balances: LotBalance[],
-): ProductStock[] {
-  const newestFirst = [...balances].reverse();
-  return products
-    .map(product => {
-      const lots = newestFirst.filter(({lot}) => lot.productId === product.id);
-      return {
-        product,
-        remainingKg: lots.reduce((sum, lot) => sum + lot.remainingKg, 0),
-        lots: [
-          ...lots.filter(lot => lot.remainingKg > 0),
-          ...lots.filter(lot => lot.remainingKg === 0),
-        ],
-      };
-    })
-    .filter(stock => stock.lots.length > 0);
 }

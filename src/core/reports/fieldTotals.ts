@@ -5,17 +5,18 @@ import type {ProductTotal} from '../session/totals';
 import {STANDARD_BUSHELS} from '../units';
 import type {ReportFilter, ReportRow} from './report';
 
+type Rate = Pick<ProductTotal, 'areaHa' | 'rateKgPerHa'>;
+
 /** What a field was given of one product in one season. */
-export interface FieldInput extends Pick<
-  ProductTotal,
-  'productId' | 'areaHa' | 'rateKgPerHa' | 'targetRateKgPerHa'
-> {
+export interface FieldInput extends Rate {
+  productId: string;
+  targetRateKgPerHa?: number | null;
   /** What counts towards the field. */
   totalKg: number;
   /** What tenders brought that no machine recorded taking. */
-  deliveredKg: number;
+  deliveredKg?: number;
   /** Only tenders recorded this product here. */
-  byDelivery: boolean;
+  byDelivery?: boolean;
   firstAt: EpochMs;
   lastAt: EpochMs;
 }
@@ -24,6 +25,8 @@ export interface CropHarvest {
   fieldId: string;
   crop: string;
   weightKg: number;
+  /** It adds up imports of the same days whose loads differ: two carts', or wet and dry weights. */
+  overlaps: boolean;
 }
 
 export interface FieldSeason {
@@ -41,9 +44,7 @@ export interface Pass {
 }
 
 /** The rate over several areas together. */
-const overAll = (
-  parts: Pick<ProductTotal, 'areaHa' | 'rateKgPerHa'>[],
-): Pick<ProductTotal, 'areaHa' | 'rateKgPerHa'> => {
+const overAll = (parts: Rate[]): Rate => {
   const areaHa = sumOf(parts, part => part.areaHa);
   const kg = sumOf(parts, part => part.areaHa * part.rateKgPerHa);
   return {areaHa, rateKgPerHa: kg / areaHa};
@@ -96,37 +97,33 @@ export function fieldsOfSeason(
   const passesOn = groupBy(passes, pass => pass.row.session.fieldId);
   const cropsOn = groupBy(crops, crop => crop.fieldId);
   const ids = [...areasHa.keys(), ...passesOn.keys(), ...cropsOn.keys()];
-  return [...new Set(ids)]
-    .map(fieldId => ({
-      fieldId,
-      season,
-      inputs: [
-        ...groupBy(
-          passesOn.get(fieldId) ?? [],
-          pass => pass.total.productId,
-        ).values(),
-      ]
-        .filter(own => own.some(wanted))
-        .map(own => inputOf(own, areasHa.get(fieldId) ?? NaN, wanted)),
-      crops: cropsOn.get(fieldId) ?? [],
-    }))
-    .filter(field => field.inputs.length + field.crops.length > 0);
+  return [...new Set(ids)].flatMap(fieldId => {
+    const own = passesOn.get(fieldId) ?? [];
+    const inputs = [...groupBy(own, pass => pass.total.productId).values()]
+      .filter(some => some.some(wanted))
+      .map(some => inputOf(some, areasHa.get(fieldId) ?? NaN, wanted));
+    const field = {fieldId, season, inputs, crops: cropsOn.get(fieldId) ?? []};
+    return inputs.length + field.crops.length > 0 ? field : [];
+  });
 }
 
-/** Each product's total over these fields. */
-export const productTotals = (
-  fields: FieldSeason[],
-): Pick<FieldInput, 'productId' | 'totalKg' | 'areaHa' | 'rateKgPerHa'>[] =>
-  [
-    ...groupBy(
-      fields.flatMap(field => field.inputs).filter(input => input.totalKg > 0),
-      input => input.productId,
-    ),
-  ].map(([productId, inputs]) => ({
-    productId,
-    totalKg: sumOf(inputs, input => input.totalKg),
-    ...overAll(inputs),
-  }));
+/** Puts before each season's fields each product's total over them, as a field with no id. */
+export const withSeasonTotals = (all: FieldSeason[]): FieldSeason[] =>
+  [...groupBy(all, field => field.season)].flatMap(([season, fields]) => {
+    const used = fields
+      .flatMap(field => field.inputs)
+      .filter(input => input.totalKg > 0);
+    const inputs = [...groupBy(used, input => input.productId)].map(
+      ([productId, own]) => ({
+        ...overAll(own),
+        productId,
+        totalKg: sumOf(own, input => input.totalKg),
+        firstAt: Math.min(...own.map(input => input.firstAt)),
+        lastAt: Math.max(...own.map(input => input.lastAt)),
+      }),
+    );
+    return [{fieldId: '', season, inputs, crops: []}, ...fields];
+  });
 
 /**
  * A harvest's bushel: the standard one of its crop, or else that of the seed. Another crop may have been sown

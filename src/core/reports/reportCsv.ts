@@ -1,77 +1,31 @@
-import {sumOf} from '../collections';
-import {csvLines, writeCsv, type CsvValue} from '../csv/writeCsv';
+import {remembering, sumOf} from '../collections';
+import {writeCsv, type CsvValue} from '../csv/writeCsv';
 import {lotOrigin} from '../inventory/lots';
 import type {EpochMs, InventoryLot} from '../records/types';
 import {FLAG_WORDS} from '../session/flags';
-import type {AreaUsed} from '../session/totals';
-import {AC, LB, perArea, toUnit} from '../units';
+import {tankTotal, type ProductTotal} from '../session/totals';
+import {AC_PER_HA, LB_PER_KG} from '../units';
 import {
   fieldName,
   nameOf,
   seasonOf,
   type Catalog,
   type FlaggedRow,
-  type ReportRow,
-  type ReportTank,
+  type ReportFilter,
 } from './report';
 
-const LB_PER_AC = perArea(LB, AC);
+type Tank = FlaggedRow['tanks'][0];
+/** Each heading, with how its cell is worked out. */
+type Columns<Item> = Record<string, (item: Item) => CsvValue>;
 
-const PRODUCT_HEADINGS = [
-  'name',
-  'kg',
-  'lb',
-  'rate kg/ha',
-  'target kg/ha',
-  'rate lb/ac',
-  'target lb/ac',
-];
-const TANK_HEADINGS = [
-  'product',
-  'lots',
-  'start kg',
-  'fills kg',
-  'end kg',
-  'used kg',
-];
+const AREA_BASES = {measured: 'Measured', typed: 'Typed', field: 'Field'};
+const LB_AC_PER_KG_HA = LB_PER_KG / AC_PER_HA;
 
-const forBoth = (noun: string, headings: string[]): string[] =>
-  [1, 2].flatMap(nth => headings.map(heading => `${noun} ${nth} ${heading}`));
-
-const HEADINGS = [
-  'Field',
-  'Products',
-  'Applied kg',
-  'Applied lb',
-  'Delivered kg',
-  'Delivered lb',
-  'Started',
-  'Finished',
-  'Equipment',
-  'Area ha',
-  'Area ac',
-  'Area from',
-  'Flags',
-  ...forBoth('Product', PRODUCT_HEADINGS),
-  ...forBoth('Tank', TANK_HEADINGS),
-  ...forBoth('Tank', ['lot numbers']),
-];
-
-interface Export {
-  catalog: Catalog;
-  /** The product filter. */
-  productId: string | null;
-  lotIdsOf(sessionId: string, tank: ReportTank): string[];
-}
-
-const AREA_BASES: Record<AreaUsed['basis'], string> = {
-  measured: 'Measured',
-  typed: 'Typed',
-  field: 'Field',
-};
-
-const rounded = (value: number | null, scale = 100): number | null =>
-  value === null || isNaN(value) ? null : Math.round(value * scale) / scale;
+/** Empty for a figure that there is none of. */
+const rounded = (value: number | null, factor = 1, scale = 100): CsvValue =>
+  value === null || isNaN(value)
+    ? null
+    : Math.round(value * factor * scale) / scale;
 
 /** "2027-04-28 07:15" in the phone's time zone, which a spreadsheet reads as a date in any country. */
 function localDateTime(at: EpochMs): string {
@@ -79,104 +33,98 @@ function localDateTime(at: EpochMs): string {
   return new Date(at - offsetMs).toISOString().slice(0, 16).replace('T', ' ');
 }
 
-const kgAndLb = (kg: number): CsvValue[] => [
-  rounded(kg),
-  rounded(toUnit(kg, LB)),
-];
-
-const blanks = (headings: string[]): null[] => headings.map(() => null);
-
-function productCells(
-  {session, totals}: ReportRow,
-  index: number,
-  catalog: Catalog,
-): CsvValue[] {
-  const product = totals.products[index];
-  if (!product) {
-    return blanks(PRODUCT_HEADINGS);
+/** The columns once for each of a session's two products or tanks, and empty where it has only one. */
+const forBoth = <Item>(
+  noun: string,
+  itemOf: (row: FlaggedRow, index: number) => Item | undefined,
+  columns: Columns<Item>,
+): Columns<FlaggedRow> => {
+  const both: Columns<FlaggedRow> = {};
+  for (const index of [0, 1]) {
+    for (const [heading, cellOf] of Object.entries(columns)) {
+      both[`${noun} ${index + 1} ${heading}`] = row => {
+        const item = itemOf(row, index);
+        return item ? cellOf(item) : null;
+      };
+    }
   }
-  const name = nameOf(catalog.products.get(product.productId));
-  if (session.delivery) {
-    return [name, ...blanks(PRODUCT_HEADINGS.slice(1))];
-  }
-  const rates = [product.rateKgPerHa, product.targetRateKgPerHa];
-  return [
-    name,
-    ...kgAndLb(product.appliedKg),
-    ...rates.map(rate => rounded(rate, 1000)),
-    ...rates.map(rate => rounded(rate && toUnit(rate, LB_PER_AC), 1000)),
-  ];
-}
-
-function tankCells(
-  {tanks, totals}: ReportRow,
-  tankIndex: number,
-  lots: InventoryLot[],
-  catalog: Catalog,
-): CsvValue[] {
-  const index = tanks.findIndex(tank => tank.tankIndex === tankIndex);
-  if (index < 0) {
-    return blanks(TANK_HEADINGS);
-  }
-  const {productId, startKg, addedKg, endKg} = tanks[index];
-  return [
-    nameOf(catalog.products.get(productId)),
-    lots
-      .map(lot => `${lotOrigin(lot)} ${seasonOf(lot.purchasedAt)}`)
-      .join(' + '),
-    rounded(startKg),
-    rounded(addedKg),
-    rounded(endKg),
-    rounded(totals.tanks[index].appliedKg),
-  ];
-}
-
-function sessionCells(
-  row: FlaggedRow,
-  {catalog, productId, lotIdsOf}: Export,
-): CsvValue[] {
-  const {session, tanks, totals, flags} = row;
-  const {areaHa, basis} = totals.area;
-  const products = totals.products.filter(
-    product => !productId || product.productId === productId,
-  );
-  const weights = kgAndLb(sumOf(products, product => product.appliedKg));
-  const lots = [0, 1].map(index =>
-    tanks
-      .filter(tank => tank.tankIndex === index)
-      .flatMap(tank => lotIdsOf(session.id, tank))
-      .flatMap(id => catalog.lots.get(id) ?? []),
-  );
-  return [
-    fieldName(session.fieldId, catalog.fields.get(session.fieldId)),
-    products
-      .map(product => nameOf(catalog.products.get(product.productId)))
-      .join(' + '),
-    // Apart, so that adding up a column counts no kilogram twice.
-    ...(session.delivery ? [null, null, ...weights] : [...weights, null, null]),
-    localDateTime(session.startedAt),
-    session.finishedAt && localDateTime(session.finishedAt),
-    nameOf(catalog.equipment.get(session.equipmentId)),
-    ...(session.delivery
-      ? [null, null, null]
-      : [
-          rounded(areaHa, 1000),
-          rounded(toUnit(areaHa, AC), 1000),
-          AREA_BASES[basis],
-        ]),
-    flags.map(flag => FLAG_WORDS[flag].label).join(', '),
-    ...productCells(row, 0, catalog),
-    ...productCells(row, 1, catalog),
-    ...lots.flatMap((own, index) => tankCells(row, index, own, catalog)),
-    ...lots.map(own => own.flatMap(lot => lot.lotNumber || []).join(' + ')),
-  ];
-}
-
-export const REPORT_HEAD = writeCsv([HEADINGS]);
+  return both;
+};
 
 /** One line for each session. */
-export const reportLines = (rows: FlaggedRow[], source: Export): string =>
-  csvLines(rows.map(row => sessionCells(row, source)));
+export function reportCsv(
+  rows: FlaggedRow[],
+  {productId}: ReportFilter,
+  catalog: Catalog,
+  lotsOf: (tank: Tank) => InventoryLot[],
+): string {
+  const productName = (own: {productId: string}): string =>
+    nameOf(catalog.products.get(own.productId));
+  const lotWords = remembering(
+    (lot: InventoryLot) => `${lotOrigin(lot)} ${seasonOf(lot.purchasedAt)}`,
+  );
+  const chosen = ({totals}: FlaggedRow): ProductTotal[] =>
+    totals.products.filter(own => !productId || own.productId === productId);
+  // Apart, so that adding up a column counts no kilogram twice.
+  const totalKg = (row: FlaggedRow, delivered: boolean): number =>
+    row.session.delivery === delivered
+      ? sumOf(chosen(row), own => own.appliedKg)
+      : NaN;
+  const areaHa = ({session, totals}: FlaggedRow): number =>
+    session.delivery ? NaN : totals.area.areaHa;
+  const productOf = ({session, totals}: FlaggedRow, index: number) => {
+    const own = totals.products[index];
+    const none = {appliedKg: NaN, rateKgPerHa: NaN, targetRateKgPerHa: null};
+    return own && session.delivery ? {...none, productId: own.productId} : own;
+  };
+  const tankOf = ({tanks}: FlaggedRow, index: number): Tank | undefined =>
+    tanks.find(tank => tank.tankIndex === index);
+
+  const columns: Columns<FlaggedRow> = {
+    Field: ({session: {fieldId}}) =>
+      fieldName(fieldId, catalog.fields.get(fieldId)),
+    Products: row => chosen(row).map(productName).join(' + '),
+    'Applied kg': row => rounded(totalKg(row, false)),
+    'Applied lb': row => rounded(totalKg(row, false), LB_PER_KG),
+    'Delivered kg': row => rounded(totalKg(row, true)),
+    'Delivered lb': row => rounded(totalKg(row, true), LB_PER_KG),
+    Started: row => localDateTime(row.session.startedAt),
+    Finished: ({session: {finishedAt: at}}) => at && localDateTime(at),
+    Equipment: row => nameOf(catalog.equipment.get(row.session.equipmentId)),
+    'Area ha': row => rounded(areaHa(row), 1, 1000),
+    'Area ac': row => rounded(areaHa(row), AC_PER_HA, 1000),
+    'Area from': row =>
+      row.session.delivery ? null : AREA_BASES[row.totals.area.basis],
+    Flags: row => row.flags.map(flag => FLAG_WORDS[flag].label).join(', '),
+    ...forBoth('Product', productOf, {
+      name: productName,
+      kg: own => rounded(own.appliedKg),
+      lb: own => rounded(own.appliedKg, LB_PER_KG),
+      'rate kg/ha': own => rounded(own.rateKgPerHa, 1, 1000),
+      'target kg/ha': own => rounded(own.targetRateKgPerHa, 1, 1000),
+      'rate lb/ac': own => rounded(own.rateKgPerHa, LB_AC_PER_KG_HA, 1000),
+      'target lb/ac': own =>
+        rounded(own.targetRateKgPerHa, LB_AC_PER_KG_HA, 1000),
+    }),
+    ...forBoth('Tank', tankOf, {
+      product: productName,
+      lots: tank => lotsOf(tank).map(lotWords).join(' + '),
+      'start kg': tank => rounded(tank.startKg),
+      'fills kg': tank => rounded(tank.addedKg),
+      'end kg': tank => rounded(tank.endKg),
+      'used kg': tank => rounded(tankTotal(tank).appliedKg),
+    }),
+    ...forBoth('Tank', tankOf, {
+      'lot numbers': tank =>
+        lotsOf(tank)
+          .flatMap(lot => lot.lotNumber || [])
+          .join(' + '),
+    }),
+  };
+  const cells = Object.values(columns);
+  const lines = rows.map(row => cells.map(cellOf => cellOf(row)));
+  return writeCsv([Object.keys(columns), ...lines]);
+}
 
 export const reportFileName = (now: EpochMs): string =>
   `planter-tracker-${localDateTime(now).slice(0, 10)}.csv`;

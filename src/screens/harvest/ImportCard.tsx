@@ -1,5 +1,5 @@
-import {useState, type ReactElement} from 'react';
-import ConfirmDialog from '../../components/ConfirmDialog';
+import type {ReactElement} from 'react';
+import {useConfirm} from '../../components/ConfirmDialog';
 import IconButton from '../../components/IconButton';
 import ListCard from '../../components/ListCard';
 import {useFarm, useSettings} from '../../contexts';
@@ -7,43 +7,32 @@ import {describeDays} from '../../core/harvest/dates';
 import {formatCount, formatIn, plainWeightUnit} from '../../core/units';
 import {removeImport, type HarvestImport} from '../../database/harvest';
 
-const ImportCard = ({
-  importId,
-  fileName,
-  from,
-  to,
-  loadCount,
-  weightKg,
-}: HarvestImport): ReactElement => {
+const ImportCard = (saved: HarvestImport): ReactElement => {
+  const {importId, fileName, from, to, loadCount, weightKg} = saved;
   const {database, devices} = useFarm();
-  const units = useSettings();
-  const [asking, setAsking] = useState(false);
+  const weight = formatIn(weightKg, plainWeightUnit(useSettings())).text;
+  const confirm = useConfirm();
+  const ask = (): void =>
+    confirm({
+      danger: true,
+      title: 'Remove this import?',
+      message: `Its loads stop counting, apart from those that another import holds too. You can import ${fileName} again.`,
+      confirmLabel: 'Remove',
+      onConfirm: () => removeImport(database, importId, devices.clock.wallMs()),
+    });
   return (
     <ListCard
       title={fileName}
-      detail={`${describeDays(from, to)}\n${formatCount(loadCount, 'load')} · ${formatIn(weightKg, plainWeightUnit(units)).text}`}
+      detail={`${describeDays(from, to)}\n${formatCount(loadCount, 'load')} · ${weight}`}
       right={
         <IconButton
           icon="delete-outline"
           color="error"
           label={`Remove ${fileName}`}
-          onPress={() => setAsking(true)}
+          onPress={ask}
         />
-      }>
-      {asking && (
-        <ConfirmDialog
-          danger
-          title="Remove this import?"
-          message={`Its loads stop counting, apart from those that another import holds too. You can import ${fileName} again.`}
-          confirmLabel="Remove"
-          onCancel={() => setAsking(false)}
-          onConfirm={async () => {
-            await removeImport(database, importId, devices.clock.wallMs());
-            setAsking(false);
-          }}
-        />
-      )}
-    </ListCard>
+      }
+    />
   );
 };
 

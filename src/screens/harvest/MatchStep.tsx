@@ -1,22 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
-import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
-import Labelled from '../../components/Labelled';
+import Buttons from '../../components/Buttons';
+import Choice from '../../components/Choice';
 import List from '../../components/List';
 import ListCard from '../../components/ListCard';
 import {optionsByName} from '../../components/options';
-import Pending from '../../components/Pending';
 import Picker from '../../components/Picker';
-import Row from '../../components/Row';
-import Segmented from '../../components/Segmented';
 import StepPage from '../../components/StepPage';
 import {useFarm, useSettings, useStored} from '../../contexts';
 import {describeDays} from '../../core/harvest/dates';
 import {
   planImport,
-  type FieldMatches,
+  type ImportChoices,
   type PlannedName,
 } from '../../core/harvest/plan';
 import type {Harvest} from '../../core/harvest/readHarvest';
@@ -46,17 +43,16 @@ const LOOKALIKE_OPTIONS = [
 ];
 
 /** Matches the file's names to fields, shows what saving will do, and saves. */
-const MatchStep = ({
-  file,
-  harvest,
-  ...frame
-}: StepProps & {harvest: Harvest}): ReactElement => {
+const MatchStep = (props: StepProps & {harvest: Harvest}): ReactElement => {
+  const {file, harvest, ...frame} = props;
   const navigation = useNavigation();
   const {database, devices} = useFarm();
   const unit = plainWeightUnit(useSettings());
-  const [importId] = useState(devices.newId);
-  const [matches, setMatches] = useState<FieldMatches>(new Map());
-  const [otherCart, setOtherCart] = useState<boolean>();
+  const [choices, setChoices] = useState<ImportChoices>(() => ({
+    importId: devices.newId(),
+    file: file.hash,
+    matches: new Map(),
+  }));
   const {from, to} = harvest;
   const query = useStored('harvestToMatch', ['fields'], async () => ({
     fields: await listByName(database, 'fields'),
@@ -65,33 +61,28 @@ const MatchStep = ({
   }));
   const {data} = query;
   const plan = useMemo(
-    () =>
-      data &&
-      planImport(harvest, data, {
-        importId,
-        file: file.hash,
-        matches,
-        otherCart,
-      }),
-    [harvest, data, importId, file, matches, otherCart],
+    () => data && planImport(harvest, data, choices),
+    [harvest, data, choices],
   );
   if (!data || !plan) {
     return (
-      <StepPage {...frame} question="Checking the loads">
-        <Pending query={query} />
-      </StepPage>
+      <StepPage {...frame} question="Checking the loads" pending={query} />
     );
   }
 
+  const byWeight = plan.loads.filter(load => load.doubt === 'byWeight');
   const open = plan.names.filter(({fieldId}) => fieldId === undefined);
   const options = [
     {value: null, label: 'Skip these loads'},
     ...optionsByName(data.fields),
   ];
-  const match = (names: PlannedName[], fieldId: string | null): void =>
-    setMatches(
-      new Map([...matches, ...names.map(({name}) => [name, fieldId] as const)]),
-    );
+  const match = (names: PlannedName[], fieldId: string | null): void => {
+    const matches = new Map(choices.matches);
+    names.forEach(({name}) => matches.set(name, fieldId));
+    setChoices({...choices, matches});
+  };
+  const addField = (): void => navigation.navigate('FieldEdit', {});
+  const skipRest = (): void => match(open, null);
   const finish = async (): Promise<void> => {
     // The page stays on screen while it slides away, where a second tap must do nothing.
     if (plan.newsCount > 0 && navigation.isFocused()) {
@@ -107,32 +98,23 @@ const MatchStep = ({
   const header = (
     <>
       {open.length > 0 && (
-        <Row>
-          <ActionButton
-            kind="outline"
-            label="Add a field"
-            onPress={() => navigation.navigate('FieldEdit', {})}
-          />
-          <ActionButton
-            kind="outline"
-            label="Skip the rest"
-            onPress={() => match(open, null)}
-          />
-        </Row>
+        <Buttons
+          of={[
+            {kind: 'outline', label: 'Add a field', onPress: addField},
+            {kind: 'outline', label: 'Skip the rest', onPress: skipRest},
+          ]}
+        />
       )}
-      {plan.byWeightCount > 0 && (
-        <Labelled
-          label={`${formatCount(plan.byWeightCount, 'load')} matched by weight alone`}
-          hint="There is no time or ticket to compare with the earlier import.">
-          <Segmented
-            label="Loads matched by weight"
-            options={LOOKALIKE_OPTIONS}
-            value={plan.otherCart}
-            onChange={setOtherCart}
-          />
-        </Labelled>
+      {byWeight.length > 0 && (
+        <Choice
+          label={`${formatCount(byWeight.length, 'load')} matched by weight alone`}
+          hint="There is no time or ticket to compare with the earlier import."
+          options={LOOKALIKE_OPTIONS}
+          value={byWeight[0].otherCart}
+          onChange={otherCart => setChoices({...choices, otherCart})}
+        />
       )}
-      {plan.besideOthers && (
+      {plan.loads.some(load => load.doubt === 'beside') && (
         <Banner
           tone="warning"
           message="An earlier import has other loads for the same field and days. If these are the same grain, such as dry weights for wet, remove that import first."
@@ -144,8 +126,8 @@ const MatchStep = ({
     <ListCard
       icon={open.includes(planned) ? 'help-circle-outline' : undefined}
       title={planned.name}
-      detail={planned.counts
-        .map(([outcome, count]) => `${formatCount(count, 'load')} ${outcome}`)
+      detail={[...planned.outcomes]
+        .map(([words, {length}]) => `${formatCount(length, 'load')} ${words}`)
         .join('\n')}
       right={
         <AppText variant="strong">

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import Box from '../../components/Box';
 import FigureLine from '../../components/FigureLine';
 import {formatIn, type Unit} from '../../core/units';
 
@@ -10,16 +10,16 @@ interface Props {
 
 /** The lines that come to more than nothing. */
 const Amounts = ({lines, unit}: Props): ReactElement => (
-  <View>
+  <Box>
     {lines.map(([label, kg], index) => {
       const amount = {...formatIn(kg, unit), note: undefined};
       return (
-        amount.text !== formatIn(0, unit).text && (
+        amount.number !== '0' && (
           <FigureLine key={index} label={label} amount={amount} />
         )
       );
     })}
-  </View>
+  </Box>
 );
 
 export default Amounts;

@@ -1,15 +1,10 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import FigureLine from '../../components/FigureLine';
 import Tags from '../../components/Tags';
 import {useSettings} from '../../contexts';
-import {
-  describeBalance,
-  isLow,
-  type LotBalance,
-} from '../../core/inventory/lots';
-import type {Product} from '../../core/records/types';
+import {describeBalance, isLow} from '../../core/inventory/lots';
 import {
   formatIn,
   formatTyped,
@@ -17,53 +12,37 @@ import {
   productWeightUnit,
   seedsPer,
 } from '../../core/units';
+import type {SavedLot} from '../../database/lots';
 
-interface Props {
-  balance: LotBalance;
-  product: Product | null;
-}
-
-const LotFigures = ({balance, product}: Props): ReactElement => {
+const LotFigures = ({
+  balance,
+  product,
+}: Omit<SavedLot, 'used'>): ReactElement => {
   const units = useSettings();
   const {lot, loadedKg, remainingKg, overdrawnKg} = balance;
   const unit = productWeightUnit(units, product);
   // Whole kilograms were not typed as pounds, so their pounds have no digits to keep.
   const format = Number.isInteger(lot.purchasedKg) ? formatIn : formatTyped;
-  const purchased = format(lot.purchasedKg, unit);
-  const show = (kg: number): string =>
-    loadedKg === 0 ? purchased.text : formatIn(kg, unit).text;
+  const purchased = {...format(lot.purchasedKg, unit), note: undefined};
+  const size =
+    lot.seedsPerKg &&
+    formatTyped(lot.seedsPerKg, seedsPer(plainWeightUnit(units)));
+  const label = overdrawnKg > 0 ? 'Overdrawn' : 'Less than 10% left';
+  const marked = overdrawnKg > 0 || (remainingKg > 0 && isLow(balance));
   return (
     <>
       <AppText variant="heading" color="figure">
-        {describeBalance(balance, show)}
-      </AppText>
-      <View>
-        <FigureLine
-          label="Purchased"
-          amount={{...purchased, note: undefined}}
-        />
-        <FigureLine label="Loaded" amount={formatIn(loadedKg, unit)} />
-        {!!lot.seedsPerKg && (
-          <FigureLine
-            label="Seed size"
-            amount={formatTyped(
-              lot.seedsPerKg,
-              seedsPer(plainWeightUnit(units)),
-            )}
-          />
+        {describeBalance(
+          balance,
+          kg => (loadedKg ? formatIn(kg, unit) : purchased).text,
         )}
-      </View>
-      <Tags
-        tags={[
-          overdrawnKg > 0 && {label: 'Overdrawn', icon: 'alert', warning: true},
-          remainingKg > 0 &&
-            isLow(balance) && {
-              label: 'Less than 10% left',
-              icon: 'alert',
-              warning: true,
-            },
-        ]}
-      />
+      </AppText>
+      <Box>
+        <FigureLine label="Purchased" amount={purchased} />
+        <FigureLine label="Loaded" amount={formatIn(loadedKg, unit)} />
+        {!!size && <FigureLine label="Seed size" amount={size} />}
+      </Box>
+      <Tags tags={[marked && {label, icon: 'alert', warning: true}]} />
     </>
   );
 };

@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import {useSettings} from '../../contexts';
+import {nameOf} from '../../core/reports/report';
 import {
-  formatRate,
+  formatIn,
   formatTyped,
   formatWeight,
   rateUnitOf,
@@ -12,57 +14,46 @@ import {
 import TableRow from './TableRow';
 
 interface Props {
-  name: string;
-  product: Bushelled;
+  of: (Bushelled & {name: string}) | undefined;
   kg: number;
   /** NaN where there is no area to divide by. */
   rateKgPerHa: number;
   targetRateKgPerHa?: number | null;
-  remark?: string | false;
+  remarks?: (string | false)[];
 }
 
 /** An amount of a product or crop, with its rate over its target. */
-const AmountRow = ({
-  name,
-  product,
-  kg,
-  rateKgPerHa,
-  targetRateKgPerHa,
-  remark,
-}: Props): ReactElement => {
+const AmountRow = ({of, kg, remarks = [], ...rates}: Props): ReactElement => {
   const units = useSettings();
-  const amount = formatWeight(kg, units, product);
-  const smallPrint = [remark, amount.note].filter(Boolean).join(' · ');
-  const rated = !isNaN(rateKgPerHa);
+  const amount = formatWeight(kg, units, of);
+  const unit = rateUnitOf(units, of);
+  const rate = isNaN(rates.rateKgPerHa)
+    ? ''
+    : formatIn(rates.rateKgPerHa, unit).text;
+  const target = rate && rates.targetRateKgPerHa;
+  const smallPrint = [...remarks, amount.note].filter(Boolean).join(' · ');
   return (
-    <View>
-      <TableRow>
-        <AppText>{name}</AppText>
-        <AppText variant="strong">{amount.text}</AppText>
-        {rated && (
-          <AppText>{formatRate(rateKgPerHa, units, product).text}</AppText>
-        )}
-      </TableRow>
-      <View style={styles.under}>
-        {rated && !!targetRateKgPerHa && (
+    <Box>
+      <TableRow cells={[nameOf(of), amount.text, rate]} />
+      <Box gap={8} style={styles.under}>
+        {!!target && (
           <AppText variant="caption">
-            target{' '}
-            {formatTyped(targetRateKgPerHa, rateUnitOf(units, product)).number}
+            target {formatTyped(target, unit).number}
           </AppText>
         )}
         {!!smallPrint && (
-          <AppText variant="caption" style={styles.remark}>
+          <AppText variant="caption" style={styles.remarks}>
             {smallPrint}
           </AppText>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 };
 
 const styles = StyleSheet.create({
-  under: {flexDirection: 'row-reverse', gap: 8},
-  remark: {flex: 1},
+  under: {flexDirection: 'row-reverse'},
+  remarks: {flex: 1},
 });
 
 export default AmountRow;

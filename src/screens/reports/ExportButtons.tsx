@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import ActionButton from '../../components/ActionButton';
 import Banner from '../../components/Banner';
-import Row from '../../components/Row';
+import Buttons from '../../components/Buttons';
 import {useFarm} from '../../contexts';
 import type {ReportFilter} from '../../core/reports/report';
 import {reportFileName} from '../../core/reports/reportCsv';
@@ -22,14 +21,12 @@ const ExportButtons = ({filter}: {filter: ReportFilter}): ReactElement => {
 
   return (
     <>
-      <Row>
-        <ActionButton label="Export CSV" onPress={() => send('saveCsv')} />
-        <ActionButton
-          kind="outline"
-          label="Share"
-          onPress={() => send('share')}
-        />
-      </Row>
+      <Buttons
+        of={[
+          {label: 'Export CSV', onPress: () => send('saveCsv')},
+          {label: 'Share', kind: 'outline', onPress: () => send('share')},
+        ]}
+      />
       {saved && (
         <Banner
           tone="good"

@@ -13,6 +13,7 @@ import {
 import AmountRow from './AmountRow';
 
 interface Props {
+  /** One field's, or with no `fieldId` those of all the season's fields. */
   totals: FieldSeason;
   catalog: Catalog;
   /** Follows the inputs. */
@@ -21,46 +22,41 @@ interface Props {
 
 const dayOf = (at: number): string => format(at, 'd MMM');
 
-/** What a field was given in a season, with the dates and the area of each product. */
-const FieldCard = ({
-  totals: {fieldId, season, inputs},
-  catalog,
-  children,
-}: Props): ReactElement => {
+/** What was put on in a season, with the dates and the area of each product. */
+const FieldCard = ({totals, catalog, children}: Props): ReactElement => {
   const units = useSettings();
+  const {fieldId, season, inputs} = totals;
   const field = catalog.fields.get(fieldId);
+  const area = field && formatTyped(field.areaHa, areaUnitOf(units)).text;
   const rows = inputs
     .map(input => ({input, product: catalog.products.get(input.productId)}))
     .sort((a, b) => nameOf(a.product).localeCompare(nameOf(b.product)));
   return (
     <ListCard
-      testID={`field-${fieldId}-${season}`}
-      title={nameOf(field)}
-      detail={`${season}${field ? ` · ${formatTyped(field.areaHa, areaUnitOf(units)).text}` : ''}`}>
+      testID={fieldId ? `field-${fieldId}-${season}` : `season-${season}`}
+      title={fieldId ? nameOf(field) : `Totals for ${season}`}
+      detail={fieldId && [season, area].filter(Boolean).join(' · ')}>
       {rows.map(({input, product}) => {
-        const {totalKg, areaHa, deliveredKg} = input;
+        const {totalKg, areaHa, deliveredKg = 0, byDelivery = false} = input;
+        const rated = totalKg > 0 && !isNaN(areaHa);
         const delivered = formatWeight(deliveredKg, units, product).text;
-        const days = new Set([input.firstAt, input.lastAt].map(dayOf));
-        const remarks = [
-          [...days].join(' to '),
-          input.byDelivery
-            ? 'as delivered by tender'
-            : totalKg > 0 &&
-              !isNaN(areaHa) &&
-              `over ${formatArea(areaHa, units).text}`,
-          !input.byDelivery &&
-            deliveredKg > 0 &&
-            `${delivered} delivered by tender, not added`,
-        ];
         return (
           <AmountRow
-            name={nameOf(product)}
             key={input.productId}
-            product={product}
+            of={product}
             kg={totalKg}
-            rateKgPerHa={totalKg > 0 ? input.rateKgPerHa : NaN}
+            rateKgPerHa={rated ? input.rateKgPerHa : NaN}
             targetRateKgPerHa={input.targetRateKgPerHa}
-            remark={remarks.filter(Boolean).join(' · ')}
+            remarks={[
+              [...new Set([input.firstAt, input.lastAt].map(dayOf))].join(
+                ' to ',
+              ),
+              byDelivery && 'as delivered by tender',
+              !byDelivery && rated && `over ${formatArea(areaHa, units).text}`,
+              !byDelivery &&
+                deliveredKg > 0 &&
+                `${delivered} delivered by tender, not added`,
+            ]}
           />
         );
       })}

@@ -1,58 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import ActionButton from '../../components/ActionButton';
 import ListPage from '../../components/ListPage';
 import {useStoredParts} from '../../contexts';
-import {groupBy} from '../../core/collections';
+import {withSeasonTotals} from '../../core/reports/fieldTotals';
 import {fieldTotals} from '../../database/reports';
+import CropRows from '../harvest/CropRows';
 import ExportButtons from './ExportButtons';
 import FieldCard from './FieldCard';
-import {
-  NO_SESSIONS,
-  olderSeasonsLink,
-  SESSION_TABLES,
-  type ViewProps,
-} from './reportView';
-import SeasonCard from './SeasonCard';
-import TableHeadings from './TableHeadings';
+import {NO_SESSIONS, SESSION_TABLES, type ViewProps} from './SessionsView';
+import TableRow from './TableRow';
 
-const FieldsView = ({filter, catalog, header}: ViewProps): ReactElement => {
+const NOTHING_TO_COMPARE = {
+  icon: 'barley',
+  title: 'Nothing to compare',
+  message:
+    "Import your grain cart's CSV to see each field's harvest beside its inputs, or widen the filters.",
+} as const;
+
+/** Each field's inputs: under the season's totals, or over its harvest. */
+const FieldsView = ({
+  filter,
+  catalog,
+  header,
+  harvest,
+}: ViewProps): ReactElement => {
+  const navigation = useNavigation();
   const query = useStoredParts(
-    ['fieldTotals', filter],
-    SESSION_TABLES,
-    (database, fromSeason) => fieldTotals(database, filter, fromSeason),
+    ['fieldTotals', filter, harvest],
+    [...SESSION_TABLES, 'harvestRecords'],
+    (database, newest) => fieldTotals(database, {...filter, harvest}, newest),
   );
-  // Each season's fields follow their totals.
-  const items =
-    query.data &&
-    [...groupBy(query.data, field => field.season).values()].flatMap(fields => [
-      fields,
-      ...fields,
-    ]);
+  const {data} = query;
   return (
     <ListPage
       title="Reports"
       query={query}
-      items={items}
-      keyOf={item =>
-        Array.isArray(item) ? `${item[0].season}` : item.season + item.fieldId
+      items={harvest ? data : data && withSeasonTotals(data)}
+      keyOf={totals => totals.season + totals.fieldId}
+      renderItem={totals => (
+        <FieldCard totals={totals} catalog={catalog}>
+          {harvest && <CropRows totals={totals} catalog={catalog} />}
+        </FieldCard>
+      )}
+      more={
+        query.hasNextPage && {
+          label: 'Show older seasons',
+          onPress: () => query.fetchNextPage({cancelRefetch: false}),
+        }
       }
-      renderItem={item =>
-        Array.isArray(item) ? (
-          <SeasonCard fields={item} catalog={catalog} />
-        ) : (
-          <FieldCard totals={item} catalog={catalog} />
-        )
-      }
-      more={olderSeasonsLink(query)}
-      empty={NO_SESSIONS}
+      empty={harvest ? NOTHING_TO_COMPARE : NO_SESSIONS}
       header={
         <>
           {header}
-          {!!query.data?.length && (
-            <>
-              <ExportButtons filter={filter} />
-              <TableHeadings />
-            </>
+          {harvest && (
+            <ActionButton
+              icon="file-import"
+              label="Import harvest"
+              onPress={() => navigation.navigate('HarvestImport')}
+            />
           )}
+          {!harvest && !!data?.length && <ExportButtons filter={filter} />}
+          {!!data?.length && <TableRow />}
         </>
       }
     />

@@ -1,80 +1,81 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useEffect, useState, type ReactElement} from 'react';
+import Choice from '../../components/Choice';
+import {optionsByName, optionsOf} from '../../components/options';
 import Page from '../../components/Page';
-import Pending from '../../components/Pending';
-import Segmented from '../../components/Segmented';
+import Picker from '../../components/Picker';
+import Row from '../../components/Row';
 import {useStored} from '../../contexts';
-import {NO_FILTER, type ReportFilter} from '../../core/reports/report';
-import {filterChoices} from '../../database/reportChoices';
-import {readCatalog} from '../../database/reports';
-import HarvestView from '../harvest/HarvestView';
+import type {ReportFilter} from '../../core/reports/report';
+import {listByName} from '../../database/catalog';
+import {listSeasons} from '../../database/reports';
 import type {TabParams} from '../routes';
+import {useCatalog} from '../session/useSessionNames';
 import FieldsView from './FieldsView';
-import Filters from './Filters';
 import SessionsView from './SessionsView';
 
-const VIEWS = {
-  Sessions: SessionsView,
-  Fields: FieldsView,
-  Harvest: HarvestView,
+const VIEWS = optionsOf(['sessions', 'fields', 'harvest']);
+const FILTERS = {
+  season: {label: 'Season', all: 'All seasons'},
+  fieldId: {label: 'Field', all: 'All fields'},
+  productId: {label: 'Product', all: 'All products'},
+  equipmentId: {label: 'Equipment', all: 'All equipment'},
 };
-type ViewName = keyof typeof VIEWS;
-
-const VIEW_OPTIONS = (Object.keys(VIEWS) as ViewName[]).map(name => ({
-  value: name,
-  label: name,
-}));
 
 const ReportsTab = ({
   route: {params},
 }: BottomTabScreenProps<TabParams, 'Reports'>): ReactElement => {
-  const [viewName, setViewName] = useState<ViewName>('Sessions');
-  const [chosen, setChosen] = useState<Partial<ReportFilter>>({});
+  const [view, setView] = useState(VIEWS[0].value);
+  const [chosen, setChosen] = useState<ReportFilter>({});
   useEffect(() => params && setChosen(params), [params]);
-  const query = useStored(
+  const catalog = useCatalog();
+  const choices = useStored(
     'reportChoices',
-    ['fields', 'products', 'equipment', 'lots', 'sessions', 'harvestRecords'],
-    async database => ({
-      catalog: await readCatalog(database),
-      choices: await filterChoices(database),
-    }),
+    ['fields', 'products', 'equipment', 'sessions', 'harvestRecords'],
+    async database => {
+      const {all, ...latest} = await listSeasons(database);
+      return {
+        ...latest,
+        season: all.map(value => ({value, label: String(value)})),
+        fieldId: optionsByName(await listByName(database, 'fields')),
+        productId: optionsByName(await listByName(database, 'products')),
+        equipmentId: optionsByName(await listByName(database, 'equipment')),
+      };
+    },
   );
-  if (!query.data) {
-    return (
-      <Page title="Reports">
-        <Pending query={query} />
-      </Page>
-    );
+  const {data} = choices;
+  if (!data || !catalog.data) {
+    return <Page title="Reports" pending={data ? catalog : choices} />;
   }
 
-  const {catalog, choices} = query.data;
-  const {seasons} = choices;
-  const comparing = viewName === 'Harvest';
-  const season = (comparing && seasons.lastHarvested) || seasons.lastWorked;
-  const filter = {...NO_FILTER, season, ...chosen};
-  const View = VIEWS[viewName];
-  return (
-    <View
-      filter={filter}
-      catalog={catalog}
-      header={
-        <>
-          <Segmented
-            label="Report"
-            options={VIEW_OPTIONS}
-            value={viewName}
-            onChange={setViewName}
-          />
-          <Filters
-            filter={filter}
-            onChange={change => setChosen({...chosen, ...change})}
-            choices={choices}
-            short={comparing}
-          />
-        </>
-      }
+  const harvest = view === 'harvest';
+  const season = (harvest && data.lastHarvested) || data.lastWorked;
+  const filter = {season, ...chosen};
+  const picker = (key: keyof ReportFilter): ReactElement => (
+    <Picker<string | number | null>
+      key={key}
+      label={FILTERS[key].label}
+      options={[{value: null, label: FILTERS[key].all}, ...data[key]]}
+      value={filter[key] ?? null}
+      prompt={key === 'season' ? String(filter.season) : 'Deleted'}
+      onChange={value => setChosen({...chosen, [key]: value})}
     />
   );
+  const header = (
+    <>
+      <Choice
+        bare
+        label="Report"
+        options={VIEWS}
+        value={view}
+        onChange={setView}
+      />
+      <Row>{[picker('season'), picker('fieldId')]}</Row>
+      {!harvest && <Row>{[picker('productId'), picker('equipmentId')]}</Row>}
+    </>
+  );
+  const View = view === 'sessions' ? SessionsView : FieldsView;
+  return <View {...{filter, header, harvest}} catalog={catalog.data} />;
 };
 
 export default ReportsTab;

@@ -10,29 +10,24 @@ import {
   type FlaggedRow,
 } from '../../core/reports/report';
 import {FLAG_WORDS} from '../../core/session/flags';
-import type {AreaUsed} from '../../core/session/totals';
 import {formatArea, formatDate} from '../../core/units';
 import AmountRow from './AmountRow';
 
 interface Props {
   row: FlaggedRow;
   catalog: Catalog;
-  discarded: boolean;
-  unsynced: boolean;
+  unsynced?: boolean;
 }
 
-const AREA_WORDS: Record<AreaUsed['basis'], string> = {
+const AREA_WORDS = {
   measured: 'covered',
   typed: 'as typed',
   field: 'in the whole field',
 };
 
-const SessionCard = ({
-  row: {session, totals, flags},
-  catalog,
-  discarded,
-  unsynced,
-}: Props): ReactElement => {
+const SessionCard = ({row, catalog, unsynced}: Props): ReactElement => {
+  const {session, totals, flags} = row;
+  const discarded = session.state === 'discarded';
   const navigation = useNavigation();
   const units = useSettings();
   const {areaHa, basis} = totals.area;
@@ -48,9 +43,8 @@ const SessionCard = ({
       {!discarded &&
         totals.products.map(total => (
           <AmountRow
-            name={nameOf(catalog.products.get(total.productId))}
             key={total.productId}
-            product={catalog.products.get(total.productId)}
+            of={catalog.products.get(total.productId)}
             kg={total.appliedKg}
             rateKgPerHa={hasRate ? total.rateKgPerHa : NaN}
             targetRateKgPerHa={total.targetRateKgPerHa}
@@ -65,7 +59,7 @@ const SessionCard = ({
             icon: flag === 'corrected' ? 'pencil' : 'alert',
             warning: flag !== 'corrected',
           })),
-          unsynced && {label: 'Not backed up', icon: 'cloud-off-outline'},
+          !!unsynced && {label: 'Not backed up', icon: 'cloud-off-outline'},
         ]}
       />
     </ListCard>

@@ -1,16 +1,37 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import ActionButton from '../../components/ActionButton';
 import Banner from '../../components/Banner';
 import ListPage from '../../components/ListPage';
 import {useStored} from '../../contexts';
-import type {SavedState} from '../../core/reports/report';
+import type {
+  Catalog,
+  ReportFilter,
+  SavedState,
+} from '../../core/reports/report';
 import {formatCount, formatNumber} from '../../core/units';
+import {TRACED_TABLES} from '../../database/lotTrace';
 import {unsyncedSessionIds} from '../../database/reports';
 import {SESSIONS_PER_PAGE, sessionTable} from '../../database/sessionTable';
 import ExportButtons from './ExportButtons';
-import {NO_SESSIONS, SESSION_TABLES, type ViewProps} from './reportView';
 import SessionCard from './SessionCard';
-import TableHeadings from './TableHeadings';
+import TableRow from './TableRow';
+
+/** What the Reports tab hands to each of its views. */
+export interface ViewProps {
+  filter: ReportFilter;
+  catalog: Catalog;
+  /** The view switch and the filters. */
+  header: ReactNode;
+  harvest: boolean;
+}
+
+export const SESSION_TABLES = [...TRACED_TABLES, 'fields', 'lots'] as const;
+
+export const NO_SESSIONS = {
+  icon: 'chart-bar',
+  title: 'No finished sessions',
+  message: 'Finish a field on the Apply tab, or widen the filters.',
+} as const;
 
 const START = {state: 'finished' as SavedState, page: 0, filterKey: ''};
 
@@ -47,8 +68,7 @@ const SessionsView = ({filter, catalog, header}: ViewProps): ReactElement => {
         <SessionCard
           row={row}
           catalog={catalog}
-          discarded={discarded}
-          unsynced={unsynced?.has(row.session.id) ?? false}
+          unsynced={unsynced?.has(row.session.id)}
         />
       )}
       more={
@@ -85,7 +105,7 @@ const SessionsView = ({filter, catalog, header}: ViewProps): ReactElement => {
               onPress={show(state, page - 1)}
             />
           )}
-          {!discarded && rows.length > 0 && <TableHeadings />}
+          {!discarded && rows.length > 0 && <TableRow />}
         </>
       }
     />

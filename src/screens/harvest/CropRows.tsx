@@ -6,65 +6,63 @@ import {bushelOfCrop, type FieldSeason} from '../../core/reports/fieldTotals';
 import type {Catalog} from '../../core/reports/report';
 import {formatRate, formatTyped, plainWeightUnit} from '../../core/units';
 import AmountRow from '../reports/AmountRow';
-import FieldCard from '../reports/FieldCard';
 
 interface Props {
   totals: FieldSeason;
   catalog: Catalog;
 }
 
-/** A field's inputs over its harvest. */
-const ComparisonCard = ({totals, catalog}: Props): ReactElement => {
+const OVERLAP =
+  'Adds up imports of the same days. If they are wet and dry weights of one harvest, remove one.';
+
+/** A field's harvest, to stand under its inputs. */
+const CropRows = ({totals, catalog}: Props): ReactElement => {
   const units = useSettings();
   const {fieldId, inputs, crops} = totals;
   const areaHa = catalog.fields.get(fieldId)?.areaHa ?? NaN;
   const sown = inputs.flatMap(
-    ({productId}) => catalog.products.get(productId) ?? [],
+    each => catalog.products.get(each.productId) ?? [],
   );
 
   /** Whoever farms in acres compares yields in bushels, whatever unit they weigh in. */
   const inBushels = (
-    bushelWeightKg: number | null,
+    bushelWeightKg: number,
     kgPerHa: number,
   ): string | false => {
-    if (!bushelWeightKg) {
-      return false;
-    }
     const basis = `${formatTyped(bushelWeightKg, plainWeightUnit(units)).text} a bushel`;
-    const rate = formatRate(
-      kgPerHa,
-      {...units, weightUnit: 'bu'},
-      {bushelWeightKg},
-    );
+    const bushels = {...units, weightUnit: 'bu'} as const;
+    const rate = formatRate(kgPerHa, bushels, {bushelWeightKg}).text;
     return units.weightUnit === 'bu'
       ? `At ${basis}`
-      : units.areaUnit === 'ac' && kgPerHa > 0 && `${rate.text} at ${basis}`;
+      : units.areaUnit === 'ac' && kgPerHa > 0 && `${rate} at ${basis}`;
   };
 
   return (
-    <FieldCard totals={totals} catalog={catalog}>
-      {inputs.length === 0 && (
+    <>
+      {!inputs.length && (
         <AppText variant="caption">No inputs recorded</AppText>
       )}
       <Divider bold />
-      {crops.map(({crop, weightKg}) => {
-        const bushel = bushelOfCrop(crop, sown);
+      {crops.map(({crop, weightKg, overlaps}) => {
+        const {bushelWeightKg} = bushelOfCrop(crop, sown);
         return (
           <AmountRow
             key={crop}
-            name={crop ? `Harvest: ${crop}` : 'Harvest'}
-            product={bushel}
+            of={{name: crop ? `Harvest: ${crop}` : 'Harvest', bushelWeightKg}}
             kg={weightKg}
             rateKgPerHa={weightKg / areaHa}
-            remark={inBushels(bushel.bushelWeightKg, weightKg / areaHa)}
+            remarks={[
+              !!bushelWeightKg && inBushels(bushelWeightKg, weightKg / areaHa),
+              overlaps && OVERLAP,
+            ]}
           />
         );
       })}
-      {crops.length === 0 && (
+      {!crops.length && (
         <AppText variant="caption">No harvest imported</AppText>
       )}
-    </FieldCard>
+    </>
   );
 };
 
-export default ComparisonCard;
+export default CropRows;
