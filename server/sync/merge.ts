@@ -1,11 +1,6 @@
 import {TABLE_NAMES, TABLES} from '../../src/core/records/tables';
 import type {EpochMs, TableName} from '../../src/core/records/types';
-import {
-  combine,
-  OTHER_PARTS,
-  stampOf,
-  type Stamps,
-} from '../../src/core/sync/parts';
+import {combine, OTHER_PARTS, type Stamps} from '../../src/core/sync/parts';
 import type {WireEntry, WireRecord} from '../../src/core/sync/wire';
 import {digest} from '../digest';
 import type {Schema} from '../store/schema';
@@ -80,7 +75,7 @@ function mergeParts(
       .map((side, index) => ({
         value: values[index],
         rules: Number(side === only),
-        at: stampOf(side.stamps, part),
+        at: side.stamps[part] ?? side.stamps[OTHER_PARTS],
       }))
       .filter(({value}) => value !== undefined)
       .sort(

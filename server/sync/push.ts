@@ -1,5 +1,5 @@
 import type {EpochMs, Session, TableName} from '../../src/core/records/types';
-import {claimOf, compareClaims} from '../../src/core/sync/claim';
+import {claimOf, type Claim} from '../../src/core/sync/claim';
 import type {PushReply, WireEntry} from '../../src/core/sync/wire';
 import type {Backend} from '../Backend';
 import {idRule} from '../columnRules';
@@ -33,6 +33,16 @@ function sessionIdOf({table, record, claim}: WireEntry): string | undefined {
   }
   return table === 'sessions' ? record.id : undefined;
 }
+
+const strength = ({finished, takenOver}: Claim): number =>
+  (finished ? 2 : 0) + (takenOver ? 1 : 0);
+
+/**
+ * Above 0 when `a` is the stronger, below when `b` is, and 0 when time must decide. A phone that was taken
+ * over out of range goes on stamping its copy, so between two phones the later stamp proves nothing.
+ */
+const compareClaims = (a: Claim, b: Claim): number =>
+  (a.takeOvers ?? NaN) - (b.takeOvers ?? NaN) || strength(a) - strength(b);
 
 /** How the sender's hold on a session compares with the stored one. Null if they are one phone's. */
 function precedenceOf(entry: WireEntry, session: Stored): number | null {

@@ -13,7 +13,6 @@ export function useAccount(): Account {
   return account;
 }
 
-/** `useAccountState(state => state.expired)`. SignInAgain is the dialog that mends that. */
 export function useAccountState<Part>(
   select: (state: AccountState) => Part,
 ): Part {

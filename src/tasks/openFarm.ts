@@ -2,6 +2,7 @@ import {Backup} from './backup/Backup';
 import {Recorder} from './recording/Recorder';
 import {reviewLateLogs} from './recording/reviewLateLogs';
 import {ScaleFeed} from './scale/ScaleFeed';
+import {publishWeights} from './sharing/publishWeights';
 import {Sharing} from './sharing/Sharing';
 import {Tracer} from './trace/Tracer';
 import {watchStock} from './watchStock';
@@ -25,7 +26,7 @@ export async function openFarm(workspace: Workspace): Promise<Farm> {
     workspace,
     reviewLateLogs(workspace, () => !!recorder.store.getState().state),
   );
-  const sharing = new Sharing(workspace, scale, recorder);
+  const sharing = new Sharing(workspace);
   const tracer = new Tracer(workspace, scale, recorder);
   const tasks = [scale, recorder, backup, sharing, tracer];
   const stopTasks = async (): Promise<void> => {
@@ -42,9 +43,11 @@ export async function openFarm(workspace: Workspace): Promise<Farm> {
     throw error;
   }
   const stopWatching = watchStock(workspace);
+  const stopPublishing = publishWeights(workspace, scale, recorder, sharing);
 
   const close = async (): Promise<void> => {
     stopWatching();
+    stopPublishing();
     await stopTasks();
     await workspace.database.close();
   };

@@ -18,8 +18,6 @@ export interface Records extends Declared {}
 export type Synced = Pick<Field, 'id' | 'updatedAt' | 'deleted'>;
 
 export type Settings = Records['settings'];
-export type WeightUnit = Settings['weightUnit'];
-export type AreaUnit = Settings['areaUnit'];
 export type Scale = Records['scales'];
 export type TankSetup = NonNullable<NonNullable<Scale['tankSetups']>[number]>;
 export type IndicatorSetup = NonNullable<Scale['indicator']>;
@@ -35,7 +33,6 @@ export type LoadEvent = Records['loadEvents'];
 export type TankAssignment = Records['tankAssignments'];
 export type Note = NonNullable<TankAssignment['notes']>[number];
 export type Session = Records['sessions'];
-export type SessionState = Session['state'];
 export type OpenState = (typeof OPEN_STATES)[number];
 export type SessionFlag = Session['flags'][number];
 export type PauseSpan = Session['pauses'][number];

@@ -22,9 +22,6 @@ const GOES_WITH: Record<string, string> = {
 export const same = (a: unknown, b: unknown): boolean =>
   a === b || JSON.stringify(a) === JSON.stringify(b);
 
-export const stampOf = (stamps: Stamps, part: string): EpochMs =>
-  stamps[part] ?? stamps[OTHER_PARTS];
-
 function combineColumn(
   part: string,
   column: Column,

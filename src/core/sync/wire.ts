@@ -1,4 +1,5 @@
-import {columnsOf, TABLE_NAMES} from '../records/tables';
+import {remembering} from '../collections';
+import {columnsOf} from '../records/tables';
 import type {Records, Synced, TableName} from '../records/types';
 import type {Claim} from './claim';
 import type {Stamps} from './parts';
@@ -47,13 +48,8 @@ export interface PullReply {
 
 const MAX_DATE_MS = 8.64e15;
 
-const TIME_COLUMNS = Object.fromEntries(
-  TABLE_NAMES.map(table => [
-    table,
-    columnsOf(table)
-      .filter(([, {kind}]) => kind === 'time')
-      .map(([name]) => name),
-  ]),
+const timeColumnsOf = remembering((table: TableName) =>
+  columnsOf(table).filter(([, {kind}]) => kind === 'time'),
 );
 
 function convertTimes<From>(
@@ -62,7 +58,7 @@ function convertTimes<From>(
   convert: (time: From) => unknown,
 ): unknown {
   const converted: Record<string, unknown> = {...record};
-  for (const name of TIME_COLUMNS[table]) {
+  for (const [name] of timeColumnsOf(table)) {
     if (converted[name] !== null && converted[name] !== undefined) {
       converted[name] = convert(converted[name] as From);
     }

@@ -18,7 +18,7 @@ import {
 import {Farewells} from './Farewells';
 import {currentFileName, eraseFarm, setAside} from './farmFiles';
 import {deviceIdOf, recall, remember, type SignIn} from './remembered';
-import {followSettings, saveSettings, type Preferences} from './settings';
+import {followSettings, saveSettings} from './settings';
 
 export interface AccountState {
   phase: 'starting' | 'signedOut' | 'open' | 'failed';
@@ -147,7 +147,7 @@ export class Account {
     });
   }
 
-  changeSettings(change: Partial<Preferences>): Promise<void> {
+  changeSettings(change: Partial<Settings>): Promise<void> {
     return this.inTurn(async () => {
       const {farm} = this.store.getState();
       if (farm) {

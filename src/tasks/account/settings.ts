@@ -4,8 +4,6 @@ import type {Settings} from '../../core/records/types';
 import type {Database} from '../../database/Database';
 import {remember} from './remembered';
 
-export type Preferences = Pick<Settings, 'weightUnit' | 'areaUnit' | 'theme'>;
-
 const readSettings = async (database: Database): Promise<Settings> =>
   (await database.get('settings', DEFAULT_SETTINGS.id)) ?? DEFAULT_SETTINGS;
 

@@ -4,10 +4,7 @@ import type {SharingReply} from '../../core/sync/live';
 import {localStateStatement} from '../../database/statements';
 import {saveSettings} from '../account/settings';
 import {oneAtATime} from '../oneAtATime';
-import type {Recorder} from '../recording/Recorder';
-import type {ScaleFeed} from '../scale/ScaleFeed';
 import type {Workspace} from '../Workspace';
-import {publishWeights} from './publishWeights';
 
 interface SharingState {
   /** Null while sharing is off. */
@@ -32,14 +29,9 @@ export class Sharing {
   private stops: Stop[] = [];
   private stopped = false;
   private online = true;
-  private turningOn = false;
   private unanswered = false;
 
-  constructor(
-    private readonly workspace: Workspace,
-    private readonly scale: ScaleFeed,
-    private readonly recorder: Recorder,
-  ) {}
+  constructor(private readonly workspace: Workspace) {}
 
   async start(): Promise<void> {
     const {database, devices} = this.workspace;
@@ -56,13 +48,6 @@ export class Sharing {
           origin === 'sync' && tables.includes('settings') && this.ask(),
       ),
       devices.clock.every(RETRY_MS, () => this.unanswered && this.ask()),
-      publishWeights(
-        this.workspace,
-        this.scale,
-        this.recorder,
-        () => this.online && !this.stopped && !!this.store.getState().shareCode,
-        code => code !== this.store.getState().shareCode && this.ask(),
-      ),
     ];
   }
 
@@ -71,31 +56,34 @@ export class Sharing {
     this.stops.forEach(stop => stop());
   }
 
+  /** The code to publish under, if this is a time to. */
+  get liveCode(): string | null {
+    return this.online && !this.stopped
+      ? this.store.getState().shareCode
+      : null;
+  }
+
   /** Needs the server, which makes the code. */
   async turnOn(): Promise<void> {
-    this.turningOn = true;
-    try {
+    if (this.store.getState().revoking) {
       await this.talks.request();
-    } finally {
-      this.turningOn = false;
     }
+    await this.workspace.server.call('PUT', '/sharing', {enabled: true});
+    await this.talks.request();
   }
 
   /** Stops publishing at once. The code is revoked as soon as the server can be reached. */
   async turnOff(): Promise<void> {
-    const {shareCode, revokedCode} = this.store.getState();
-    this.turningOn = false;
-    const kept = this.keep({
-      shareCode: null,
-      revoking: true,
-      revokedCode: shareCode ?? revokedCode,
-    });
+    const state = this.store.getState();
+    const revokedCode = state.shareCode ?? state.revokedCode;
+    const kept = this.keep({shareCode: null, revoking: true, revokedCode});
     this.ask();
     await kept;
   }
 
-  private ask(): void {
-    if (this.online) {
+  /** Asks the server what the code is, in the background. */
+  ask(): void {
+    if (this.online && !this.stopped) {
       this.unanswered = false;
       this.talks.request().catch(() => (this.unanswered = true));
     }
@@ -103,9 +91,6 @@ export class Sharing {
 
   private async agreeWithServer(): Promise<void> {
     const {server} = this.workspace;
-    if (this.stopped) {
-      return;
-    }
     const before = this.store.getState();
     if (before.revoking) {
       // Named, so that a newer code made on another phone meanwhile is left alone.
@@ -113,20 +98,12 @@ export class Sharing {
       await server.call('PUT', '/sharing', {enabled: false, shareCode});
       await this.keep({revoking: false});
     }
-    const {turningOn} = this;
-    const {shareCode} = await (turningOn
-      ? server.call<SharingReply>('PUT', '/sharing', {enabled: true})
-      : server.call<SharingReply>('GET', '/sharing'));
-    const {revoking, revokedCode} = this.store.getState();
-    if (shareCode && (shareCode === revokedCode || (turningOn && revoking))) {
-      await this.keep({
-        shareCode: null,
-        revoking: true,
-        revokedCode: shareCode,
-      });
-      return this.agreeWithServer();
-    }
-    if (!revoking && shareCode !== this.store.getState().shareCode) {
+    const {shareCode} = await server.call<SharingReply>('GET', '/sharing');
+    const now = this.store.getState();
+    if (shareCode && shareCode === now.revokedCode) {
+      await this.keep({shareCode: null, revoking: true});
+      this.ask();
+    } else if (!now.revoking && shareCode !== now.shareCode) {
       await this.keep({shareCode});
     }
   }

@@ -7,29 +7,26 @@ import type {Recorder} from '../recording/Recorder';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import {hasStatus} from '../ServerClient';
 import type {Workspace} from '../Workspace';
+import type {Sharing} from './Sharing';
 
 const CHECK_EVERY_MS = 500;
 /** A weight that takes longer than this to arrive is no longer live. */
 const TIMEOUT_MS = 5000;
 const SHARING_IS_OFF = 403;
 
-/**
- * Publishes the scale's weights while they are live and `isOn`. Nothing is queued or sent again.
- * `onCode` hears which code the server holds for the account.
- */
+/** Publishes the scale's weights while they are live and sharing is on. Nothing is queued or sent again. */
 export function publishWeights(
   {database, devices: {clock}, server, deviceId}: Workspace,
   scale: ScaleFeed,
   recorder: Recorder,
-  isOn: () => boolean,
-  onCode: (shareCode: string | null) => void,
+  sharing: Sharing,
 ): Stop {
   let measuredAtMs = -Infinity;
   let nextAtMs = -Infinity;
   let busy = false;
 
   const isLive = (): boolean =>
-    isOn() &&
+    !!sharing.liveCode &&
     scale.store.getState().link === 'connected' &&
     clock.monotonicMs() - measuredAtMs <= STALE_AFTER_MS;
 
@@ -64,7 +61,9 @@ export function publishWeights(
       timeoutMs: TIMEOUT_MS,
       retries: 0,
     });
-    onCode(reply.shareCode);
+    if (reply.shareCode !== sharing.liveCode) {
+      sharing.ask();
+    }
   }
 
   function sendIfDue(): void {
@@ -72,7 +71,7 @@ export function publishWeights(
       busy = true;
       // After any other failure, a newer weight follows in two seconds.
       send()
-        .catch(error => hasStatus(error, SHARING_IS_OFF) && onCode(null))
+        .catch(error => hasStatus(error, SHARING_IS_OFF) && sharing.ask())
         .finally(() => (busy = false));
     }
   }
