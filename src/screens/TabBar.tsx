@@ -4,20 +4,30 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {useContext, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import AppText from './AppText';
-import Box from './Box';
-import Card from './Card';
-import type {IconName} from './glyphs';
-import Icon from './Icon';
-import {CAB_TEXT_SCALE, MAX_PAGE_WIDTH} from './theme';
-import Touchable from './Touchable';
+import AppText from '../components/AppText';
+import Box from '../components/Box';
+import Card from '../components/Card';
+import type {IconName} from '../components/glyphs';
+import Icon from '../components/Icon';
+import {CAB_TEXT_SCALE, MAX_PAGE_WIDTH} from '../components/theme';
+import Touchable from '../components/Touchable';
+
+const ICONS: Record<string, IconName> = {
+  Apply: 'tractor-variant',
+  Display: 'monitor-dashboard',
+  Inventory: 'warehouse',
+  Reports: 'chart-bar',
+  Settings: 'cog',
+};
 
 const LIFT = 15;
 
-const FloatingTabBar = (
-  props: BottomTabBarProps & {icons: Record<string, IconName>},
-): ReactElement => {
-  const {state, navigation, insets, icons} = props;
+/** Floats over the page, which keeps clear of the height that it reports. */
+const TabBar = ({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement => {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const tabs = state.routes.map(({key, name}, index) => {
     const active = index === state.index;
@@ -31,7 +41,7 @@ const FloatingTabBar = (
         maxTextScale={CAB_TEXT_SCALE}
         style={styles.tab}>
         <Box disc={40} color={active ? 'tabDisc' : 'tabBar'}>
-          <Icon name={icons[name]} color={active ? 'onTabDisc' : 'text'} />
+          <Icon name={ICONS[name]} color={active ? 'onTabDisc' : 'text'} />
         </Box>
         <AppText size={12} bold={active} numberOfLines={1}>
           {name}
@@ -62,4 +72,4 @@ const styles = StyleSheet.create({
   tab: {flex: 1, alignItems: 'center', paddingVertical: 4},
 });
 
-export default FloatingTabBar;
+export default TabBar;
