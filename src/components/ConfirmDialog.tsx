@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useDialog, type DialogProps} from './Dialog';
 import type {Action} from './useAction';
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -2,7 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import ActionButton from './ActionButton';
-import {useConfirm} from './ConfirmDialog';
+import {useConfirm, type Question} from './ConfirmDialog';
 import Page, {type PageProps} from './Page';
 import type {Action} from './useAction';
 
@@ -11,17 +11,8 @@ export interface FormPageProps extends PageProps {
   dirty: boolean;
   /** The page goes back afterwards, unless this throws or resolves to false, as `form.submit` does for a bad field. */
   onSave: Action;
-  /** Adds a delete button at the end. The page goes back after deleting. */
-  deletion?: {
-    /** "Delete field" */
-    label: string;
-    /** "Delete North 160?" */
-    question: string;
-    message?: string;
-    /** Runs before the question. It throws the reason if the record must stay. */
-    check?: Action;
-    onDelete: Action;
-  };
+  /** Adds a delete button, which asks first. `check` throws the reason if the record must stay. The page goes back after deleting. */
+  deletion?: Omit<Question, 'confirmLabel'> & {label: string; check?: Action};
 }
 
 export const NOT_SAVED = 'Not saved yet. Check the entries marked in red.';
@@ -78,12 +69,12 @@ const FormPage = (props: FormPageProps): ReactElement => {
           label={deletion.label}
           onPress={async () => {
             await deletion.check?.();
+            const onConfirm = leaveAfter(deletion.onConfirm);
             confirm({
+              ...deletion,
               danger: true,
-              title: deletion.question,
-              message: deletion.message,
               confirmLabel: 'Delete',
-              onConfirm: leaveAfter(deletion.onDelete),
+              onConfirm,
             });
           }}
         />

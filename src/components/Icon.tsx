@@ -6,14 +6,14 @@ import {useLook, type ColorName} from './theme';
 interface Props extends Pick<TextProps, 'style'> {
   name: IconName;
   /** The default is the ground's ink, or else the action colour. */
-  color?: ColorName | (string & {});
+  color?: ColorName;
   size?: number;
 }
 
 /** Paper is given this in place of its icon package, so it must not import Paper, and may be asked for any name or colour. */
 const Icon = ({name, color, size = 24, style}: Props): ReactElement => {
   const {colors, ink = 'primary'} = useLook();
-  const paint = colors[(color ?? ink) as ColorName] ?? color;
+  const paint = colors[color ?? ink] ?? color;
   return (
     <Text
       aria-hidden

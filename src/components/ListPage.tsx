@@ -1,13 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import ActionButton from './ActionButton';
+import ActionButton, {type ButtonProps} from './ActionButton';
 import EmptyState, {type EmptyStateProps} from './EmptyState';
 import List, {type ListProps} from './List';
 import Page, {type PageProps} from './Page';
 import Pending, {type PendingQuery} from './Pending';
-
-/** Under the last item, while there are more to read. */
-export type MoreLink = {label: string; onPress: () => unknown} | false;
 
 interface Props<Item> extends PageProps, Omit<ListProps<Item>, 'items'> {
   /** Undefined until they have been read. */
@@ -16,7 +13,8 @@ interface Props<Item> extends PageProps, Omit<ListProps<Item>, 'items'> {
   query: PendingQuery;
   /** Null when the header already says why there are none. */
   empty: EmptyStateProps | null;
-  more?: MoreLink;
+  /** A link under the last item, while there are more to read. */
+  more?: ButtonProps | false;
 }
 
 /** A page that is one virtualised list. */

@@ -58,13 +58,15 @@ const TankCard = ({slot, shape, fontSize, digitsEm}: Props): ReactElement => {
       style={styles.card}>
       {shape === 'row' ? (
         <>
-          <Box row gap={4}>
+          <Box row gap={4} style={styles.stage}>
             <Box fill style={styles.words}>
               {names}
               <TankMark slot={slot} />
             </Box>
-            {digits}
-            {unit}
+            <Box row gap={2} style={styles.weight}>
+              {digits}
+              {unit}
+            </Box>
           </Box>
           <TankGauge slot={slot} />
         </>
@@ -95,10 +97,11 @@ const TankCard = ({slot, shape, fontSize, digitsEm}: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  card: {gap: 0, padding: CARD_PADDING, paddingTop: 4},
-  name: {flexShrink: 1, maxWidth: '100%', paddingHorizontal: 4},
+  card: {flexGrow: 1, gap: 0, padding: CARD_PADDING, paddingTop: 4},
+  name: {flexShrink: 1, maxWidth: '100%', paddingHorizontal: 2},
   words: {alignItems: 'flex-start', paddingBottom: 2},
   stage: {flexGrow: 1},
+  weight: {alignItems: 'baseline'},
   inDial: {position: 'absolute'},
 });
 

@@ -49,8 +49,7 @@ const TankCards = (props: Props): ReactElement => {
   const digitsEm = useDigitsEm(slots);
   const room = {width, screenHeight: screen.height, tankCount, compact};
   const layout = {digitsEm, ...cardLayout({...room, digitsEm})};
-  const stacked = layout.shape === 'row';
-  const grows = !compact && !stacked && slots.some(slot => slot.capacityKg);
+  const grows = !compact && slots.some(slot => slot.capacityKg);
   const note = slots.find(slot => slot.unit.note)?.unit.note;
   return (
     <Box
@@ -59,7 +58,7 @@ const TankCards = (props: Props): ReactElement => {
       style={grows && styles.growing}
       // A hidden screen measures 0.
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
-      <Box gap={4} style={!stacked && styles.sideBySide}>
+      <Box style={layout.shape === 'row' ? styles.stack : styles.pair}>
         {slots.map(slot => (
           <TankCard key={slot.index} slot={slot} {...layout} />
         ))}
@@ -78,7 +77,8 @@ const TankCards = (props: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   growing: {flexGrow: 1, maxHeight: 300},
-  sideBySide: {flexGrow: 1, flexDirection: 'row', gap: CARD_GAP},
+  stack: {flexGrow: 1, gap: 4},
+  pair: {flexGrow: 1, flexDirection: 'row', gap: CARD_GAP},
 });
 
 export default TankCards;

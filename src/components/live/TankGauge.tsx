@@ -53,12 +53,13 @@ const TankGauge = ({slot, size, labelled}: Props): ReactElement | null => {
 };
 
 const styles = StyleSheet.create({
-  ring: {alignItems: 'center', justifyContent: 'center'},
+  ring: {alignItems: 'center', justifyContent: 'center', margin: 'auto'},
   bar: {
     alignSelf: 'stretch',
     flexDirection: 'row',
     height: BAR_HEIGHT,
     marginHorizontal: 4,
+    marginVertical: 'auto',
     borderRadius: BAR_HEIGHT / 2,
     overflow: 'hidden',
   },

@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import Box from '../../components/Box';
 import Mark, {type MarkLook} from '../../components/live/Mark';
 import {useLive} from '../../components/live/useLive';
+import {CAB_TEXT_SCALE} from '../../components/theme';
 import type {LinkState} from '../../core/live/link';
 import {useCabScreen} from './useCabScreen';
 
@@ -30,8 +31,8 @@ const ApplyHeader = ({title, subtitle}: Props): ReactElement => {
   const {short} = useCabScreen();
   const mark = MARKS[useLive(state => state.link)];
   return (
-    <Box row gap={8} maxTextScale={1}>
-      <Box fill>
+    <Box row gap={8} maxTextScale={CAB_TEXT_SCALE}>
+      <Box fill maxTextScale={1}>
         <AppText bold size={short ? 16 : 22} role="heading" numberOfLines={1}>
           {title}
         </AppText>

@@ -30,7 +30,7 @@ export function useCabBanner(props: CabBannerProps): BannerProps | null {
   const link = useLinkBanner(props);
   const offer = useOfferBanner(tanks, () => props.onLoadMode('weigh'));
   const mayResume = useLive(state => isInTouch(state.link)) && !props.filling;
-  const {pausedBy, fallen, move, applying, uneven} =
+  const {pausedBy, fallen, moved, applying, uneven} =
     useRecording(({view}) => {
       const flow = view.products[0].estimate?.uneven;
       return {
@@ -41,10 +41,9 @@ export function useCabBanner(props: CabBannerProps): BannerProps | null {
             ? formatIn(fallenKg, tanks[index].unit).text
             : [],
         ),
-        move: view.move && {
-          cause: view.move.cause,
-          time: format(view.move.at, 'HH:mm'),
-        },
+        moved:
+          view.move &&
+          `${view.move.cause === 'elsewhere' ? 'Work began on other ground after' : 'Its area was covered by'} ${format(view.move.at, 'HH:mm')}.`,
         applying: view.session.state === 'applying',
         uneven:
           flow &&
@@ -88,16 +87,13 @@ export function useCabBanner(props: CabBannerProps): BannerProps | null {
   if (offer) {
     return offer;
   }
-  if (move) {
+  if (moved) {
     const split = (): void =>
       navigation.navigate('SessionSetup', {splitting: true});
     return {
       icon: 'map-marker',
       title: `Still in ${fieldName}?`,
-      message:
-        move.cause === 'elsewhere'
-          ? `Work began on other ground after ${move.time}.`
-          : `Its area was covered by ${move.time}.`,
+      message: moved,
       actions: [
         {label: 'Yes', onPress: () => recorder.stayInField()},
         {label: 'New field', onPress: split},

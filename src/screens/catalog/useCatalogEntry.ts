@@ -55,10 +55,10 @@ export function useCatalogEntry<T extends CatalogTable>(
       deletion: saved
         ? {
             label: `Delete ${noun}`,
-            question: `Delete ${saved.name}?`,
+            title: `Delete ${saved.name}?`,
             message: 'It is removed from every phone on this account.',
             check: () => checkDeletable(database, table, saved),
-            onDelete: () => deleteFromCatalog(database, table, saved),
+            onConfirm: () => deleteFromCatalog(database, table, saved),
           }
         : undefined,
     },

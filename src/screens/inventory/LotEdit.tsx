@@ -106,9 +106,9 @@ const LotEdit = ({
       deletion={
         lot && {
           label: 'Delete lot',
-          question: `Delete ${lotTitle(lot)}?`,
+          title: `Delete ${lotTitle(lot)}?`,
           message: 'It leaves the inventory. Its fills stay in your reports.',
-          onDelete: () => database.put('lots', {...lot, deleted: true}, lot),
+          onConfirm: () => database.put('lots', {...lot, deleted: true}, lot),
         }
       }>
       {saved?.used ? (

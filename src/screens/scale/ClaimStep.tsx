@@ -5,7 +5,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import LinkBanner from '../../components/live/LinkBanner';
 import TankCards from '../../components/live/TankCards';
 import {useLive} from '../../components/live/useLive';
-import NumberField from '../../components/NumberField';
+import TextField from '../../components/TextField';
 import StepPage from '../../components/StepPage';
 import {useForm} from '../../components/useForm';
 import {useFarm, useSettings} from '../../contexts';
@@ -161,7 +161,7 @@ const ClaimStep = ({tank, claim, onUndone, ...flow}: Props): ReactElement => {
       nextLabel={taring ? 'Set' : 'Calibrate'}
       nextIcon="check"
       nextDisabled={!!waiting}>
-      <NumberField label={field} editable={!waiting} {...form.field('kg')} />
+      <TextField label={field} editable={!waiting} {...form.field('kg')} />
       {readings}
     </StepPage>
   );

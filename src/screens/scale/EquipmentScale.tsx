@@ -1,10 +1,10 @@
-import {Fragment, useState, type ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
-import ConfirmDialog from '../../components/ConfirmDialog';
+import Buttons from '../../components/Buttons';
+import {useConfirm} from '../../components/ConfirmDialog';
 import Labelled from '../../components/Labelled';
 import ListCard from '../../components/ListCard';
-import Row from '../../components/Row';
 import {useFarm, useSettings, useStored} from '../../contexts';
 import {hasZero, netKgOf, setupOf} from '../../core/live/calibration';
 import type {Equipment} from '../../core/records/types';
@@ -22,7 +22,7 @@ interface Props {
 const EquipmentScale = ({equipment, onOpen}: Props): ReactElement | null => {
   const farm = useFarm();
   const unit = plainWeightUnit(useSettings());
-  const [unpairing, setUnpairing] = useState(false);
+  const confirm = useConfirm();
   const scaleId = equipment?.scaleId ?? '';
   const {data: scale} = useStored(['scale', scaleId], ['scales'], database =>
     database.get('scales', scaleId),
@@ -44,6 +44,13 @@ const EquipmentScale = ({equipment, onOpen}: Props): ReactElement | null => {
     hasZero(scale, tank)
       ? `tare ${formatIn(-netKgOf(scale, tank, 0), unit).text}`
       : 'not tared';
+  const unpair = (): void =>
+    confirm({
+      title: `Unpair ${name}?`,
+      message: `No phone will weigh ${equipment.name} until it is paired again. ${indicator ? 'Its tare and calibration in the app are lost.' : 'The scale keeps its tare and calibration.'}`,
+      confirmLabel: 'Unpair',
+      onConfirm: () => unpairScale(farm, equipment.id),
+    });
   return (
     <Labelled label="Scale">
       <ListCard
@@ -63,39 +70,21 @@ const EquipmentScale = ({equipment, onOpen}: Props): ReactElement | null => {
             )}
           </Fragment>
         ))}
-        <Row>
-          <ActionButton
-            kind="outline"
-            label="Tare"
-            onPress={() => onOpen('TareScale')}
-          />
-          <ActionButton
-            kind="outline"
-            label="Calibrate"
-            onPress={() => onOpen('CalibrateScale')}
-          />
-        </Row>
-        <Row>
-          <ActionButton kind="link" label="Pair another scale" onPress={pair} />
-          <ActionButton
-            kind="link"
-            label="Unpair"
-            onPress={() => setUnpairing(true)}
-          />
-        </Row>
-      </ListCard>
-      {unpairing && (
-        <ConfirmDialog
-          title={`Unpair ${name}?`}
-          message={`No phone will weigh ${equipment.name} until it is paired again. ${indicator ? 'Its tare and calibration in the app are lost.' : 'The scale keeps its tare and calibration.'}`}
-          confirmLabel="Unpair"
-          onConfirm={async () => {
-            await unpairScale(farm, equipment.id);
-            setUnpairing(false);
-          }}
-          onCancel={() => setUnpairing(false)}
+        <Buttons
+          kind="outline"
+          of={[
+            {label: 'Tare', onPress: () => onOpen('TareScale')},
+            {label: 'Calibrate', onPress: () => onOpen('CalibrateScale')},
+          ]}
         />
-      )}
+        <Buttons
+          kind="link"
+          of={[
+            {label: 'Pair another scale', onPress: pair},
+            {label: 'Unpair', onPress: unpair},
+          ]}
+        />
+      </ListCard>
     </Labelled>
   );
 };

@@ -1,3 +1,0 @@
-import TextField from './TextField';
-
-export default TextField;
