@@ -3,15 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import MapView, {Marker} from 'react-native-maps';
 
 /** About a kilometre, which shows a quarter section and its roads. */
-const SPAN_DEGREES = 0.01;
-
-interface Props {
-  lat: number;
-  lon: number;
-}
+const SPAN = {latitudeDelta: 0.01, longitudeDelta: 0.01};
 
 /** A picture of where the pin is. It takes no touches, so the page scrolls over it. */
-const FieldMap = ({lat, lon}: Props): ReactElement => {
+const FieldMap = ({lat, lon}: {lat: number; lon: number}): ReactElement => {
   const pin = {latitude: lat, longitude: lon};
   return (
     <View
@@ -23,11 +18,7 @@ const FieldMap = ({lat, lon}: Props): ReactElement => {
       <MapView
         style={StyleSheet.absoluteFill}
         mapType="hybrid"
-        region={{
-          ...pin,
-          latitudeDelta: SPAN_DEGREES,
-          longitudeDelta: SPAN_DEGREES,
-        }}
+        region={{...pin, ...SPAN}}
         toolbarEnabled={false}>
         <Marker coordinate={pin} />
       </MapView>

@@ -76,8 +76,8 @@ test("the manual's vectors and ids are the code's", () => {
   expect(slowChecksum(Buffer.from('123456789'))).toBe(0x29b1);
   expect(manual.match(/[\da-f]{8}-[\da-f-]{27}/g)).toEqual([
     gatt.SCALE_SERVICE_UUID,
-    gatt.FRAME_CHARACTERISTIC_UUID,
-    gatt.SERIAL_CHARACTERISTIC_UUID,
+    gatt.FRAME_UUID,
+    gatt.SERIAL_UUID,
   ]);
 });
 

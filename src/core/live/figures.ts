@@ -2,19 +2,13 @@ import {sumOf} from '../collections';
 import {formatNumber, toUnit, type Unit} from '../units';
 import type {LinkState} from './link';
 
-/** The part of the live state that the cards read. */
-interface LiveTanks {
-  link: LinkState;
-  tanksKg: (number | null)[];
-  resolutionsKg: number[];
+interface Weight {
+  kg: number;
+  resolutionKg: number;
 }
 
 /** A weight on a card, and where it came from. */
-export interface Figure {
-  kg: number;
-  resolutionKg: number;
-  source: 'live' | 'old' | 'typed';
-}
+export type Figure = Weight & {source: 'live' | 'old' | 'typed'};
 
 export const NO_FIGURE = '–';
 
@@ -25,39 +19,28 @@ const MARK_EM = 0.3;
 
 /** A typed weight stands in only where there is no live one. */
 export function tankFigure(
-  {link, tanksKg, resolutionsKg}: LiveTanks,
+  live: {link: LinkState; tanksKg: (number | null)[]; resolutionsKg: number[]},
   tankIndex: number,
   typedKg: number | null,
 ): Figure | null {
-  const kg = tanksKg[tankIndex] ?? null;
-  const live = kg !== null && link === 'connected';
-  if (!live && typedKg !== null) {
+  const kg = live.tanksKg[tankIndex] ?? null;
+  const source = kg !== null && live.link === 'connected' ? 'live' : 'old';
+  if (source === 'old' && typedKg !== null) {
     return {kg: typedKg, resolutionKg: 0, source: 'typed'};
   }
-  return kg === null
-    ? null
-    : {
-        kg,
-        resolutionKg: resolutionsKg[tankIndex],
-        source: live ? 'live' : 'old',
-      };
+  const resolutionKg = live.resolutionsKg[tankIndex];
+  return kg === null ? null : {kg, resolutionKg, source};
 }
 
 /** In the unit, at the finest round step that the noise allows: from 1 lb, 1 kg or 0.1 bu up. */
-export function steppedAmount(
-  {kg, resolutionKg}: Omit<Figure, 'source'>,
-  unit: Unit,
-): number {
+export function steppedAmount({kg, resolutionKg}: Weight, unit: Unit): number {
   const finest = unit.symbol === 'bu' ? 0.1 : 1;
   const wanted = toUnit(resolutionKg, unit) / finest;
   const step = finest * (STEPS.find(each => each >= wanted) ?? 1000);
   return Math.round(toUnit(kg, unit) / step) * step;
 }
 
-export const digitsOf = (
-  figure: Omit<Figure, 'source'> | null,
-  unit: Unit,
-): string =>
+export const digitsOf = (figure: Weight | null, unit: Unit): string =>
   figure ? formatNumber(steppedAmount(figure, unit), 1) : NO_FIGURE;
 
 /** Where the cards share the total's unit, it is the sum of their digits, so that it adds up by eye. */
@@ -66,18 +49,12 @@ export function totalDigits(
   tankUnits: Unit[],
   unit: Unit,
 ): string {
-  return tankUnits.every(each => each.perBase === unit.perBase)
-    ? formatNumber(
-        sumOf(figures, figure => steppedAmount(figure, unit)),
-        1,
-      )
-    : digitsOf(
-        {
-          kg: sumOf(figures, ({kg}) => kg),
-          resolutionKg: sumOf(figures, each => each.resolutionKg),
-        },
-        unit,
-      );
+  const kg = sumOf(figures, figure => figure.kg);
+  const resolutionKg = sumOf(figures, figure => figure.resolutionKg);
+  const amount = tankUnits.every(each => each.perBase === unit.perBase)
+    ? sumOf(figures, figure => steppedAmount(figure, unit))
+    : steppedAmount({kg, resolutionKg}, unit);
+  return formatNumber(amount, 1);
 }
 
 const LEAST_SPLIT_KG = 5;

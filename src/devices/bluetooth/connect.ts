@@ -1,8 +1,8 @@
 import {
   decodeSerial,
-  FRAME_CHARACTERISTIC_UUID,
+  FRAME_UUID,
   SCALE_SERVICE_UUID,
-  SERIAL_CHARACTERISTIC_UUID,
+  SERIAL_UUID,
 } from '../../core/frames/gatt';
 import {ADAPTERS} from '../../core/indicators/adapters';
 import type {Address, LinkListener} from '../../core/ports/bluetooth';
@@ -38,10 +38,10 @@ async function findChannel(
   const {value} = await manager().readCharacteristicForDevice(
     deviceId,
     SCALE_SERVICE_UUID,
-    SERIAL_CHARACTERISTIC_UUID,
+    SERIAL_UUID,
   );
   return decodeSerial(fromBase64(value)) === id
-    ? {service: SCALE_SERVICE_UUID, characteristic: FRAME_CHARACTERISTIC_UUID}
+    ? {service: SCALE_SERVICE_UUID, characteristic: FRAME_UUID}
     : undefined;
 }
 

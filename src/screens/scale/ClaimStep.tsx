@@ -1,16 +1,16 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import Banner from '../../components/Banner';
-import ConfirmDialog from '../../components/ConfirmDialog';
+import {useConfirm} from '../../components/ConfirmDialog';
 import LinkBanner from '../../components/live/LinkBanner';
 import TankCards from '../../components/live/TankCards';
 import {useLive} from '../../components/live/useLive';
-import TextField from '../../components/TextField';
 import StepPage from '../../components/StepPage';
+import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
 import {useFarm, useSettings} from '../../contexts';
 import {numberInput} from '../../core/forms';
-import type {Adjustment, Claim} from '../../core/live/calibration';
+import type {Claim} from '../../core/live/calibration';
 import {formatIn, plainWeightUnit} from '../../core/units';
 import {
   proposeAdjustment,
@@ -33,23 +33,18 @@ interface Props {
 /** Takes the operator's word on one tank, waits for it to settle, asks about a large change, and saves. */
 const ClaimStep = ({tank, claim, onUndone, ...flow}: Props): ReactElement => {
   const farm = useFarm();
+  const confirm = useConfirm();
+  const {equipmentId, tankIndex, label} = tank;
   const unit = plainWeightUnit(useSettings());
   const form = useForm({kg: numberInput({min: 0, max: 100_000}, unit)});
   const connected = useLive(state => state.link === 'connected');
   const taring = claim.kind === 'holds';
   const [typing, setTyping] = useState(!taring);
   const [waiting, setWaiting] = useState<AbortController | null>(null);
-  const [doubtful, setDoubtful] = useState<Adjustment | null>(null);
   // The step stays after its tare, or a double tap would go on to tare the next tank.
   const [outcome, setOutcome] = useState<string | null>(null);
   useEffect(() => () => waiting?.abort(), [waiting]);
 
-  const save = async (adjustment: Adjustment): Promise<void> => {
-    await saveAdjustment(farm, tank.equipmentId, adjustment);
-    setDoubtful(null);
-    setTyping(false);
-    setOutcome(adjustment.outcome);
-  };
   const adjust = async (kg: number): Promise<void> => {
     const wait = new AbortController();
     setWaiting(wait);
@@ -57,17 +52,25 @@ const ClaimStep = ({tank, claim, onUndone, ...flow}: Props): ReactElement => {
     const adjustment = await proposeAdjustment(farm, job).finally(() =>
       setWaiting(now => (now === wait ? null : now)),
     );
-    if (adjustment) {
-      await (adjustment.warning ? setDoubtful : save)(adjustment);
+    const onConfirm = async (): Promise<void> => {
+      await saveAdjustment(farm, equipmentId, adjustment!);
+      setTyping(false);
+      setOutcome(adjustment!.outcome);
+    };
+    if (adjustment?.warning) {
+      const title = `A big change to ${label}`;
+      const message = adjustment.warning;
+      confirm({title, message, confirmLabel: 'Change it', onConfirm});
+    } else if (adjustment) {
+      await onConfirm();
     }
   };
   const undo = async (): Promise<void> => {
-    await undoAdjustment(farm, tank.equipmentId, tank.tankIndex);
+    await undoAdjustment(farm, equipmentId, tankIndex);
     setOutcome(null);
     onUndone?.();
   };
 
-  const {label} = tank;
   const page = {...flow, title: taring ? 'Tare' : 'Calibrate'};
   const readings = (
     <>
@@ -81,15 +84,6 @@ const ClaimStep = ({tank, claim, onUndone, ...flow}: Props): ReactElement => {
       )}
       <TankCards compact />
       {!(waiting && connected) && <LinkBanner inSetup />}
-      {doubtful && (
-        <ConfirmDialog
-          title={`A big change to ${label}`}
-          message={doubtful.warning!}
-          confirmLabel="Change it"
-          onConfirm={() => save(doubtful)}
-          onCancel={() => setDoubtful(null)}
-        />
-      )}
     </>
   );
   if (outcome) {

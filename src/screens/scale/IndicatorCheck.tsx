@@ -21,12 +21,8 @@ interface Props {
 }
 
 /** Has the operator vouch for an adapter, since nothing that it sends says whose it is. */
-const IndicatorCheck = ({
-  equipment,
-  adapter,
-  onBack,
-  onPaired,
-}: Props): ReactElement => {
+const IndicatorCheck = (props: Props): ReactElement => {
+  const {equipment, adapter, onBack, onPaired} = props;
   const farm = useFarm();
   const {line, trouble} = useAdapter(adapter);
   const [unit, setUnit] = useState<IndicatorUnit | null>(null);
@@ -35,10 +31,8 @@ const IndicatorCheck = ({
     setUnit(null);
     setChosen([]);
   };
-  const page = {
-    title: 'Pair scale',
-    onBack: unit || chosen.length ? startAgain : onBack,
-  };
+  const answered = unit || chosen.length;
+  const page = {title: 'Pair scale', onBack: answered ? startAgain : onBack};
 
   if (!line) {
     return (

@@ -1,7 +1,6 @@
 import type {ComponentType, ReactElement} from 'react';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
-import Pending from '../../components/Pending';
 import {useFarm, useStored} from '../../contexts';
 import type {Equipment} from '../../core/records/types';
 import type {Site} from '../../tasks/scale/ScaleFeed';
@@ -28,17 +27,16 @@ export const gated = (
     return query.isSuccess ? (
       <Flow {...props} equipment={query.data} />
     ) : (
-      <Page title={title} onClose={goBack}>
-        {query.error ? (
-          <EmptyState
-            icon="lock"
-            title="Not now"
-            message={query.error.message}
-            actions={[{label: 'Go back', onPress: goBack}]}
-          />
-        ) : (
-          <Pending query={query} />
-        )}
+      <Page
+        title={title}
+        onClose={goBack}
+        pending={query.error ? undefined : query}>
+        <EmptyState
+          icon="lock"
+          title="Not now"
+          message={query.error?.message}
+          actions={[{label: 'Go back', onPress: goBack}]}
+        />
       </Page>
     );
   };

@@ -9,15 +9,14 @@ export interface WeighedTank extends TankRef {
 }
 
 /** The tanks that the scale has load cells for; all of them until it has been heard. */
-export function useWeighedTanks(equipment: Equipment): WeighedTank[] {
-  const scale = useLive(state => state.scale);
-  const count = useLive(state => state.scaleTankCount ?? Infinity);
-  return equipment.tankLabels
-    .slice(0, Math.min(count, equipment.tankCount))
-    .map((label, tankIndex) => ({
-      equipmentId: equipment.id,
-      tankIndex,
-      label,
-      zeroed: !!scale && hasZero(scale, tankIndex),
-    }));
-}
+export const useWeighedTanks = (equipment: Equipment): WeighedTank[] =>
+  useLive(({scale, scaleTankCount}) =>
+    equipment.tankLabels
+      .slice(0, Math.min(scaleTankCount ?? Infinity, equipment.tankCount))
+      .map((label, tankIndex) => ({
+        equipmentId: equipment.id,
+        tankIndex,
+        label,
+        zeroed: !!scale && hasZero(scale, tankIndex),
+      })),
+  );

@@ -132,10 +132,8 @@ export class ScaleLink {
     const nowMs = this.devices.clock.monotonicMs();
     this.upSinceMs ??= nowMs;
     this.events.onBytes(bytes);
-    for (const frame of (this.indicator ?? this.sequencer).accept(
-      bytes,
-      nowMs,
-    )) {
+    const source = this.indicator ?? this.sequencer;
+    for (const frame of source.accept(bytes, nowMs)) {
       const reading = this.reader.add(frame);
       this.latest = reading;
       this.heard = true;
