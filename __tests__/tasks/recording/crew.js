@@ -2,6 +2,7 @@ import {isDeepStrictEqual} from 'util';
 import {Machine} from '../../../demo/rig/Machine';
 import {Random} from '../../../demo/rig/Random';
 import {equipmentFor, taredScaleFor} from '../../../demo/sample/machineRecords';
+import {lastSessionOf} from '../../../src/database/sessions';
 import {openSessions} from '../../../src/tasks/scale/selection';
 import {openTestFarm} from '../../support/farm';
 import {openRig} from '../../support/rig';
@@ -83,6 +84,10 @@ export class Crew {
 
   tell(line) {
     this.story.push(line);
+  }
+
+  siteOf(hand) {
+    return this.yard.find(({rider}) => rider === hand);
   }
 
   pick(items) {
@@ -275,6 +280,27 @@ export class Crew {
       await (hand.cab.status && this.save(hand));
     }
     await this.agree();
+    for (const site of this.yard) {
+      await this.weighAgain(site);
+    }
+  }
+
+  /** What went out after the last phone left a machine was never weighed. Its next start finds it, and gives it back. */
+  async weighAgain(site) {
+    const hand = site.rider ?? this.hands.find(each => !this.siteOf(each));
+    const {recorder, farm} = hand.cab;
+    const last = await lastSessionOf(farm.database, site.id);
+    if (last?.session.flags.includes('estimatedEnd')) {
+      await this.board(hand, site);
+      await this.openField(hand, site);
+      await this.pass(CHANGE_S);
+      for (const {id, kg, likely} of hand.cab.view.offers) {
+        this.tell(`${hand.name} answers ${Math.round(kg)} ${likely}`);
+        await recorder.declineOffer(0, id, likely);
+      }
+      await this.save(hand);
+      await this.agree();
+    }
   }
 
   /** Where the phones differ from each other, or from the truth by over 1%. */

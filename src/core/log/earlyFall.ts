@@ -34,9 +34,17 @@ function fallIn(early: Explained[], parts: Parts): Fall {
   const worked =
     workedM(early, parts) > MIN_WORK_M &&
     productOf(falls) > MIN_FALL_KG.inField;
-  const kg = worked
-    ? productOf(falls)
-    : clearFallKg(falls, MIN_FALL_KG.betweenFields);
+  // An end that was estimated with the scale out of touch is in more doubt than the weight that follows it.
+  const unweighed =
+    parts.previous?.course.ends[tank]?.source === 'accepted' &&
+    falls.some(
+      ({place, fromAt}) => place === 'silence' && fromAt < parts.fromAt,
+    ) &&
+    productOf(falls) > MIN_FALL_KG.betweenFields;
+  const kg =
+    worked || unweighed
+      ? productOf(falls)
+      : clearFallKg(falls, MIN_FALL_KG.betweenFields);
   if (!kg) {
     return {
       kg,
