@@ -6,18 +6,10 @@ import {
   declineOffer,
   recordLoad,
 } from '../../src/core/session/entries';
-import type {LiveSession} from '../../src/core/session/LiveSession';
-import {
-  beginSession,
-  closeSession,
-  forgetSession,
-  resumeSession,
-  splitSession,
-} from '../../src/core/session/opening';
-import {plainTankPlan} from '../../src/core/session/plan';
+import {LiveSession} from '../../src/core/session/LiveSession';
 import type {SessionRecords} from '../../src/core/session/records';
 import {Reviser} from '../../src/core/session/revision';
-import {moveOf, offersOf} from '../../src/core/session/view';
+import {offersOf} from '../../src/core/session/view';
 import {
   LOOK_BACK_MS,
   type Weigher,
@@ -67,7 +59,11 @@ export class Operator {
         fieldId: 'replay',
       };
       this.take(
-        beginSession(weigher, {...names, productIds}, this.saved.length > 0),
+        LiveSession.begin(
+          weigher,
+          {...names, productIds},
+          this.saved.length > 0,
+        ),
         fieldHa ?? 0,
       );
     } else if (!live) {
@@ -139,7 +135,7 @@ export class Operator {
     this.reviser = new Reviser();
     if (open) {
       this.take(
-        resumeSession(this.weigher, open, 'appClosed', null),
+        LiveSession.resume(this.weigher, open, 'appClosed'),
         this.fieldHa,
       );
     }
@@ -150,31 +146,31 @@ export class Operator {
     const rowShare = halves && tanks.length === 2 ? 0.5 : 1;
     this.live = live;
     this.fieldHa = fieldHa;
-    live.replan({
+    live.meters.replan({
       widthM,
       fieldHa,
-      tanks: tanks.map(({product, targetKgPerHa}) => ({
-        ...plainTankPlan(product, targetKgPerHa, rowShare),
+      tanks: tanks.map(({targetKgPerHa}, tank) => ({
+        ...live.plan.tanks[tank],
+        rowShare,
+        targetKgPerHa,
         toCoverHa: fieldHa,
       })),
     });
   }
 
-  private finish(first: LiveSession): void {
-    let live = first;
+  private finish(live: LiveSession): void {
     live.finish();
     live.base.tanks.forEach((_, tank) => acceptEstimate(live, tank));
     this.answerOffers(live);
     this.revise();
-    while (moveOf(live)) {
-      const split = splitSession(live, {id: this.newId(), fieldId: 'replay'});
-      this.saved.push(split.closed);
-      this.take((live = split.live), 0);
+    while (live.moves.find(live)) {
+      this.saved.push(live.split(this.newId(), 'replay'));
+      this.take(live, 0);
     }
-    const closed = closeSession(live, 'finished');
+    const closed = live.close('finished');
     this.saved.push(closed);
     this.store();
-    forgetSession(this.weigher, closed);
+    this.weigher.passed(closed);
     this.weigher.recall(this.recall());
     this.live = null;
   }

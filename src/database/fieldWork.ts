@@ -1,6 +1,11 @@
 import {subDays} from 'date-fns/subDays';
 import type {LatLon} from '../core/coverage/FixFilter';
-import type {EpochMs, Product, ProductKind} from '../core/records/types';
+import type {
+  EpochMs,
+  Product,
+  ProductKind,
+  Session,
+} from '../core/records/types';
 import {seasonOf, seasonStart} from '../core/reports/report';
 import type {FieldJob} from '../core/session/fieldChoice';
 import {UNTOUCHED_KG} from '../core/session/totals';
@@ -13,16 +18,15 @@ const SAME_JOB_DAYS = 14;
 /** The area of a field that has lately had this product. Any seed counts for another, as ground is planted once. */
 export async function coveredHa(
   database: Database,
-  fieldId: string,
-  product: Pick<Product, 'id' | 'kind'>,
-  now: EpochMs,
+  {fieldId, startedAt}: Pick<Session, 'fieldId' | 'startedAt'>,
+  {id, kind}: Product,
 ): Promise<number> {
   const [{areaHa}] = await database.select<{areaHa: number}>(
     `SELECT TOTAL(IFNULL(typedAreaHa, measuredAreaHa)) AS areaHa FROM sessions
      WHERE fieldId = ? AND deleted = 0 AND +state = 'finished' AND delivery = 0 AND startedAt >= ?
        AND EXISTS (SELECT 1 FROM tankAssignments JOIN products ON products.id = productId
          WHERE sessionId = sessions.id AND (productId = ? OR (kind = 'seed' AND kind = ?)))`,
-    [fieldId, subDays(now, SAME_JOB_DAYS).getTime(), product.id, product.kind],
+    [fieldId, subDays(startedAt, SAME_JOB_DAYS).getTime(), id, kind],
   );
   return areaHa;
 }

@@ -1,5 +1,5 @@
 import {pagesOf, type Page} from '../core/log/pages';
-import type {Draft, EpochMs, Session} from '../core/records/types';
+import type {EpochMs, Session} from '../core/records/types';
 import {LOOK_BACK_MS} from '../core/session/Weigher';
 import type {Database} from './Database';
 
@@ -10,7 +10,7 @@ const MAX_PAGES = 2000;
 export async function readPages(
   database: Database,
   equipmentId: string,
-  previous: Pick<Draft<Session>, 'id' | 'finishedAt'> | null,
+  previous: Pick<Session, 'id' | 'finishedAt'> | undefined,
   untilAt: EpochMs | null = null,
 ): Promise<Page[]> {
   // Dates alone would not do, since a phone's clock can be set back.
@@ -57,7 +57,7 @@ export async function lastArrival(
 /** Two phones' clocks may be this far apart. */
 const SKEW_MS = 10 * 60_000;
 /** A phone is not out of signal for longer than this many of its machines' fields. */
-const REVIEWED_SESSIONS = 50;
+export const REVIEWED_SESSIONS = 50;
 
 export interface SharedSession {
   id: string;

@@ -1,12 +1,12 @@
 import type {SqlValue} from '../core/ports/storage';
 import type {Neighbours, Side} from '../core/session/boundaries';
 import {corrected} from '../core/session/correction';
-import type {PlotSample} from '../core/session/plot';
-import {changesOf, isOpen, type SessionRecords} from '../core/session/records';
+import {PLOT_COLUMNS, type PlotSample} from '../core/session/plot';
+import {editsOf, isOpen, type SessionRecords} from '../core/session/records';
 import type {Database} from './Database';
 import {fromRows} from './rows';
 
-const PLOT_SPANS = 360;
+type Saved = SessionRecords['session'];
 
 export async function readSession(
   database: Database,
@@ -53,9 +53,17 @@ export async function lastSessionOf(
   return last ? readSession(database, last.id) : null;
 }
 
+export async function readPrevious(
+  database: Database,
+  {previousId}: Saved,
+): Promise<SessionRecords | null> {
+  const previous = await database.get('sessions', previousId ?? '');
+  return previous && readSession(database, previous.id);
+}
+
 async function readSide(
   database: Database,
-  {id, equipmentId, previousId}: SessionRecords['session'],
+  {id, equipmentId, previousId}: Saved,
   side: Side,
 ): Promise<SessionRecords[]> {
   const [next] = await (side === 'before'
@@ -65,57 +73,56 @@ async function readSide(
         'equipmentId = ? AND previousId = ? ORDER BY startedAt LIMIT 1',
         [equipmentId, id],
       ));
-  return next
-    ? [
-        await readSession(database, next.id),
-        ...(next.state === 'discarded'
-          ? await readSide(database, next, side)
-          : []),
-      ]
-    : [];
+  const further =
+    next?.state === 'discarded' ? await readSide(database, next, side) : [];
+  return next ? [await readSession(database, next.id), ...further] : [];
 }
 
 export const readNeighbours = async (
   database: Database,
-  session: SessionRecords['session'],
+  session: Saved,
 ): Promise<Neighbours> => ({
   before: await readSide(database, session, 'before'),
   after: await readSide(database, session, 'after'),
 });
 
-/** The parts of a split session have their samples in common, and each has those of its own time. */
-function ownSamples(session: SessionRecords['session']): [string, SqlValue[]] {
-  const {id, equipmentId, partOf, startedAt, finishedAt} = session;
-  return partOf
+/** The parts of a split session have their samples in common. */
+const ownersOf = ({id, equipmentId, partOf}: Saved): [string, SqlValue[]] =>
+  partOf
     ? [
-        `FROM samples WHERE deleted = 0 AND at BETWEEN ? AND ?
-         AND sessionId IN (SELECT id FROM sessions WHERE equipmentId = ? AND partOf = ?)`,
-        [startedAt, finishedAt ?? Number.MAX_SAFE_INTEGER, equipmentId, partOf],
+        'sessionId IN (SELECT id FROM sessions WHERE equipmentId = ? AND partOf = ?)',
+        [equipmentId, partOf],
       ]
-    : ['FROM samples WHERE deleted = 0 AND sessionId = ?', [id]];
-}
+    : ['sessionId = ?', [id]];
 
+/** Each part has those of its own time. */
 export function readSamples(
   database: Database,
-  session: SessionRecords['session'],
+  session: Saved,
 ): Promise<PlotSample[]> {
-  const [own, params] = ownSamples(session);
+  const {partOf, startedAt, finishedAt} = session;
+  const [owners, params] = ownersOf(session);
   return database.select(
-    `SELECT tankIndex, kg, at, mode ${own} ORDER BY at`,
-    params,
+    `SELECT tankIndex, kg, at, mode FROM samples WHERE ${owners} AND at BETWEEN ? AND ? AND deleted = 0 ORDER BY at`,
+    [...params, partOf ? startedAt : 0, (partOf && finishedAt) || 1e15],
   );
 }
 
-/** Each tank's last sample in each of a few hundred equal spans, which is all that a plot can show. */
+/** Each tank's last sample by the end of each column of a saved session's plot. The index finds them without reading the rest. */
 export function readPlotSamples(
   database: Database,
-  session: SessionRecords['session'],
+  session: Saved,
 ): Promise<PlotSample[]> {
-  const [own, params] = ownSamples(session);
+  const {startedAt, finishedAt} = session;
+  const [owners, params] = ownersOf(session);
   return database.select(
-    `SELECT tankIndex, kg, MAX(at) AS at, mode ${own}
-     GROUP BY tankIndex, at / (SELECT 1 + (MAX(at) - MIN(at)) / ${PLOT_SPANS} ${own}) ORDER BY 3`,
-    [...params, ...params],
+    `WITH RECURSIVE columns(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM columns LIMIT ${PLOT_COLUMNS})
+     SELECT tankIndex, kg, at, mode FROM samples WHERE id IN (
+       SELECT (SELECT id FROM samples WHERE sessionId = tank.sessionId AND tankIndex = tank.tankIndex AND deleted = 0
+               AND at <= ${startedAt} + n * ${finishedAt! - startedAt} / ${PLOT_COLUMNS} ORDER BY at DESC LIMIT 1)
+       FROM tankAssignments AS tank, columns WHERE ${owners})
+     ORDER BY at`,
+    params,
   );
 }
 
@@ -134,7 +141,7 @@ export function saveCorrections(
         ({session}) => session.id === edited.session.id,
       )!;
       const records = !isOpen(from.session) && corrected(from, edited);
-      return records ? changesOf(records, from) : [];
+      return records ? editsOf([from], [records]) : [];
     }),
   );
 }

@@ -1,66 +1,74 @@
+import type {EpochMs} from '../core/records/types';
 import {logCutter, sampleCutter, type Cutter} from '../core/session/cuts';
-import {changesOf, type SessionRecords} from '../core/session/records';
-import {isSplitOff, joined, type Parts} from '../core/session/split';
+import {editsOf, type SessionRecords} from '../core/session/records';
+import {joined, type Parts} from '../core/session/split';
+import type {Memory} from '../core/session/Weigher';
 import type {Database} from './Database';
 import {readPages} from './log';
-import {readSamples, readSession} from './sessions';
+import {readPrevious, readSamples, readSession} from './sessions';
+
+/** What bears on a saved session, with the log up to `untilAt`. Null until its equipment is on this phone. */
+export async function readMemory(
+  database: Database,
+  session: SessionRecords['session'],
+  untilAt: EpochMs | null,
+): Promise<Required<Memory> | null> {
+  const equipment = await database.get('equipment', session.equipmentId);
+  const previous = await readPrevious(database, session);
+  const pages = await readPages(
+    database,
+    session.equipmentId,
+    previous?.session,
+    untilAt,
+  );
+  return equipment && {equipment, previous, pages};
+}
 
 export async function readCutter(
   database: Database,
   whole: SessionRecords,
 ): Promise<Cutter> {
   const {session} = whole;
-  const {equipmentId, fieldId, startedAt, finishedAt} = session;
-  const equipment = await database.get('equipment', equipmentId);
-  const field = await database.get('fields', fieldId);
-  const previous =
-    session.previousId && (await database.get('sessions', session.previousId));
-  const pages = await readPages(
-    database,
-    equipmentId,
-    previous || {id: '', finishedAt: startedAt},
-    finishedAt,
-  );
-  const sizes = {widthM: equipment?.widthM ?? null, fieldHa: field?.areaHa};
+  const memory = await readMemory(database, session, session.finishedAt);
+  const field = await database.get('fields', session.fieldId);
   return (
-    logCutter(whole, pages, sizes) ??
+    (memory && logCutter(whole, memory, field?.areaHa)) ??
     sampleCutter(whole, await readSamples(database, session))
   );
 }
 
-/** A saved session, after those that were split off it. Deleted loads are included. */
+/** A saved session, after those that were split off it since, and so have no taps of their own in the log. Deleted loads are included. */
 export async function readParts(
   database: Database,
   id: string,
 ): Promise<SessionRecords[]> {
   const last = await readSession(database, id, {withDeletedLoads: true});
   const {previousId, partOf} = last.session;
-  const before = partOf && (await database.get('sessions', previousId ?? ''));
-  return before && before.partOf === partOf && isSplitOff(before)
-    ? [...(await readParts(database, before.id)), last]
-    : [last];
+  const splitOff = previousId?.startsWith(`${partOf}.`);
+  return [...(splitOff ? await readParts(database, previousId!) : []), last];
 }
 
-async function checkUnchanged(
+async function replace(
   database: Database,
-  opened: SessionRecords,
+  opened: SessionRecords[],
+  edited: SessionRecords[],
 ): Promise<void> {
-  const stored = await readSession(database, opened.session.id);
-  if (JSON.stringify(stored) !== JSON.stringify(opened)) {
-    throw new Error(
-      'This session has just been changed. Check the amounts and try again.',
-    );
+  for (const records of opened) {
+    const stored = await readSession(database, records.session.id);
+    if (JSON.stringify(stored) !== JSON.stringify(records)) {
+      throw new Error(
+        'This session has just been changed. Check the amounts and try again.',
+      );
+    }
   }
+  await database.save(editsOf(opened, edited));
 }
 
-export async function saveSplit(
+export const saveSplit = (
   database: Database,
   whole: SessionRecords,
   parts: Parts,
-): Promise<void> {
-  await checkUnchanged(database, whole);
-  await database.save(parts.flatMap(part => changesOf(part, whole)));
-}
+): Promise<void> => replace(database, [whole], parts);
 
 /** Undoes a split, whether it was made in the cab or afterwards. Resolves to the id of the one session. */
 export async function saveJoin(
@@ -68,24 +76,14 @@ export async function saveJoin(
   parts: Parts,
   fieldId: string,
 ): Promise<string> {
-  const [first, second] = parts;
-  await Promise.all(parts.map(part => checkUnchanged(database, part)));
-  const sameProducts = first.tanks.every(
-    (tank, index) => tank.productId === second.tanks[index].productId,
+  const [first, second] = parts.map(({tanks}) =>
+    tanks.map(tank => tank.productId).join(),
   );
-  if (!sameProducts) {
+  if (first !== second) {
     throw new Error(
       'The two parts now have different products. Correct one of them first.',
     );
   }
-  const gone = {
-    session: {...first.session, deleted: true},
-    tanks: first.tanks.map(tank => ({...tank, deleted: true})),
-    loads: [],
-  };
-  await database.save([
-    ...changesOf(joined(parts, fieldId), ...parts),
-    ...changesOf(gone),
-  ]);
-  return second.session.id;
+  await replace(database, parts, [joined(parts, fieldId)]);
+  return parts[1].session.id;
 }

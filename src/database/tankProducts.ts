@@ -19,13 +19,10 @@ export async function productsOn(
     [...OPEN_STATES, id, id],
   );
   const some = await database.list('products', '1 LIMIT 2');
+  const only = some.length === 1 ? some[0] : null;
   return Promise.all(
     Array.from({length: tankCount}, (_, index) =>
-      tanks[index]
-        ? database.get('products', tanks[index].productId)
-        : some.length === 1
-          ? some[0]
-          : null,
+      tanks[index] ? database.get('products', tanks[index].productId) : only,
     ),
   );
 }

@@ -157,7 +157,7 @@ test('wherever it is cut, the parts add up and the first only grows', async () =
   }
   for (const share of [0.05, 0.3, 0.5, 0.7, 0.95]) {
     const secondHa = share * whole.session.measuredAreaHa;
-    const cut = cutByArea(whole, cutter, secondHa, 64);
+    const cut = cutByArea(whole, secondHa, 64);
     const parts = split(whole, cut, FIELDS, null);
     expectToAddUp(parts, whole);
     expect(appliedKgOf(parts[1])).toEqual([

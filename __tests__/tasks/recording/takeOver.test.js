@@ -89,8 +89,7 @@ test.each([
     const {database} = second.farm;
     const whole = await readSession(database, id);
     const cutter = await readCutter(database, whole);
-    const cut =
-      how === 'by area' ? cutByArea(whole, cutter, 5, 5) : cutter.cutAt(at);
+    const cut = how === 'by area' ? cutByArea(whole, 5, 5) : cutter.cutAt(at);
     const parts = split(whole, cut, ['field', 'field'], null);
     await saveSplit(database, whole, parts);
     rig.phone.set({online: true});
@@ -230,8 +229,8 @@ describe('a field that changes hands', () => {
     const second = await takeOver(id);
     await spread(second, 100);
     const saved = await second.save();
-    const edited = withLoad(saved, 0, 'by-hand');
-    Object.assign(edited.loads.at(-1), {addedKg: 400, lotId: 'lot'});
+    const fill = {id: 'by-hand', tankIndex: 0, addedKg: 400, lotId: 'lot'};
+    const edited = withLoad(saved, fill);
     await saveCorrections(second.farm.database, [edited], [saved]);
     await reconnect();
     await expectField([first, second], 900, 400);

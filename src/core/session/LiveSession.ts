@@ -1,15 +1,14 @@
 import type {PauseCause} from '../log/entries';
 import type {Books} from '../log/reckon';
 import type {MonotonicMs} from '../ports/common';
-import type {Draft, LoadEvent} from '../records/types';
 import type {Reading} from '../weighing/readings';
+import {cache} from './cache';
 import {MoveWatcher} from './MoveWatcher';
-import type {Plan} from './plan';
-import type {SessionRecords} from './records';
-import {recordsOf, standingOf, type Standing} from './recordsOf';
-import {Sampler} from './Sampler';
-import type {ProductMeters} from './ProductMeters';
-import type {Weigher} from './Weigher';
+import {plannedColumns, storedPlan, type Plan} from './plan';
+import {ProductMeters} from './ProductMeters';
+import {newRecords, type NewSession, type SessionRecords} from './records';
+import {recordsOf, type Closing} from './recordsOf';
+import type {Standing, Weigher} from './Weigher';
 
 export const SCALE_LOST_MS = 10_000;
 /** A scale that never calls its weight stable has settled once that has held for this long. */
@@ -19,25 +18,56 @@ const EXCLUDE_WITHIN_MS = 120_000;
 
 /** An open session: its taps, which go into the machine's log, and its records, which come out of it. Only `apply` enters applying. */
 export class LiveSession {
-  readonly sampler = new Sampler();
+  readonly meters: ProductMeters;
   readonly moves = new MoveWatcher();
-  /** Every load that has been in the records, so that one which hindsight takes away is deleted. */
-  private readonly known = new Map<string, Draft<LoadEvent>>();
-  private shown: {books: Books; records: SessionRecords} | null = null;
-  private stood: {tapped: Weigher['tapped']; standing: Standing} | null = null;
-  private applyingSinceMs: MonotonicMs = 0;
-  /** Applying began with the scale in touch, or it has been since. */
-  private expectsFrames = false;
+  private readonly shown = cache<SessionRecords>();
+  private appliedAtMs: MonotonicMs = 0;
   private excludedUntil = -Infinity;
 
   /** `base` has what the log does not decide: the field, the products and a typed area. */
   constructor(
     readonly weigher: Weigher,
     public base: SessionRecords,
-    readonly meters: ProductMeters,
   ) {
-    weigher.open = {sessionId: base.session.id, tankCount: base.tanks.length};
-    base.loads.forEach(load => this.known.set(load.id, load));
+    weigher.open = base;
+    const plan = storedPlan(base, weigher.equipment.widthM);
+    this.meters = new ProductMeters(weigher.odometer, plan);
+  }
+
+  /** Picking the field and the equipment takes a session from draft to loading. */
+  static begin(
+    weigher: Weigher,
+    opening: Omit<NewSession, 'startedAt' | 'delivery'>,
+    carryOver: boolean,
+  ): LiveSession {
+    const {equipment, previous, nowMs} = weigher;
+    const startedAt = weigher.dateAt(nowMs);
+    const delivery = equipment.type === 'tender';
+    weigher.say({kind: 'start', sessionId: opening.id, carryOver});
+    const records = newRecords({...opening, startedAt, delivery}, previous);
+    return new LiveSession(weigher, records);
+  }
+
+  /** Carries on a session that was not being recorded for a while, or not by this phone. It never comes back applying. */
+  static resume(
+    weigher: Weigher,
+    records: SessionRecords,
+    cause: Exclude<PauseCause, 'scaleLost'>,
+  ): LiveSession {
+    const live = new LiveSession(weigher, records);
+    const now = weigher.dateAt(weigher.nowMs);
+    // Once the machine has moved on, taps would be about a later session.
+    if (live.standing.course.overtaken) {
+      return live;
+    }
+    if (cause === 'appClosed') {
+      const closedAt = Math.min(now, (weigher.log.ownLastAt ?? now) + 1000);
+      weigher.say({kind: 'pause', cause}, closedAt);
+    } else {
+      weigher.say({kind: 'pause', cause}, now);
+      live.reopen();
+    }
+    return live;
   }
 
   get plan(): Plan {
@@ -49,69 +79,30 @@ export class LiveSession {
   }
 
   get standing(): Standing {
-    const {tapped} = this.weigher;
-    if (this.stood?.tapped !== tapped) {
-      this.stood = {tapped, standing: standingOf(tapped)};
-    }
-    return this.stood.standing;
+    return this.weigher.standing;
   }
 
   get applying(): boolean {
     return this.standing.state === 'applying';
   }
 
-  /** As the summary would show them, with the loads that are gone marked deleted. */
   get records(): SessionRecords {
-    return this.current().records;
-  }
-
-  /** The session as it would be saved now. A discarded one keeps its weights too, so that it can be brought back. */
-  closedRecords(
-    state: 'finished' | 'discarded',
-    books = this.weigher.books(true),
-  ): SessionRecords {
-    return this.recordsFrom(books, state);
+    const {books, base, plan} = this;
+    return this.shown([books, base, plan], () => this.recordsFrom(books, null));
   }
 
   edit(changes: Partial<SessionRecords['session']>): void {
     this.base = {...this.base, session: {...this.base.session, ...changes}};
-    this.shown = null;
-  }
-
-  replan(plan: Plan): void {
-    this.meters.replan(plan);
-    this.shown = null;
   }
 
   addReading(reading: Reading): void {
-    const {weigher, meters} = this;
     this.pauseIfScaleLost(reading.atMs);
-    weigher.addReading(reading);
-    this.expectsFrames = true;
-    const {state, finishing} = this.standing;
-    const {scale} = weigher.log.timeline;
-    const at = weigher.dateAt(reading.atMs);
-    this.base.tanks.forEach((_, index) => {
-      const {
-        points = [],
-        medianGrossKg = null,
-        noiseKg = 0,
-      } = reading.tanks[index] ?? {};
-      if (state === 'applying') {
-        meters.addPoints(index, points);
-      }
-      if (medianGrossKg !== null && scale) {
-        const netKg =
-          medianGrossKg - scale.taresKg[index] * scale.factors[index];
-        this.sampler.offer(
-          this.base.session,
-          index,
-          {at, netKg, noiseKg},
-          state === 'applying',
-        );
-      }
-    });
-    if (finishing) {
+    this.weigher.addReading(reading);
+    if (this.applying) {
+      this.base.tanks.forEach((_, index) =>
+        this.meters.addPoints(index, reading.tanks[index]?.points ?? []),
+      );
+    } else if (this.standing.finishing) {
       this.takeSettledEnds();
     }
   }
@@ -126,37 +117,24 @@ export class LiveSession {
     }
   }
 
-  /** The caller vouches that no frame from before `atMs` is still on its way. */
+  /** The caller vouches that no frame from before `atMs` is still on its way. A scale that was lost before Apply pauses nothing. */
   pauseIfScaleLost(atMs: MonotonicMs): void {
-    const lostAtMs =
-      (this.weigher.segment.reading?.atMs ?? Infinity) + SCALE_LOST_MS;
-    if (this.expectsFrames && atMs > lostAtMs && this.applying) {
-      this.interrupt('scaleLost', Math.max(lostAtMs, this.applyingSinceMs));
+    const {weigher, appliedAtMs} = this;
+    const lostAtMs = (weigher.segment.reading?.atMs ?? atMs) + SCALE_LOST_MS;
+    if (atMs > lostAtMs && lostAtMs >= appliedAtMs && this.applying) {
+      const at = weigher.dateAt(lostAtMs);
+      weigher.say({kind: 'pause', cause: 'scaleLost'}, at);
     }
-  }
-
-  /** A pause that the operator did not ask for. */
-  interrupt(cause: PauseCause, atMs: MonotonicMs): void {
-    this.weigher.say({kind: 'pause', cause}, this.weigher.dateAt(atMs));
-    this.shown = null;
   }
 
   /** False while a tank has no start weight. */
   apply(): boolean {
-    const {weigher} = this;
-    const {nowMs, segment} = weigher;
-    const {tanks, course} = weigher.books(true);
-    if (
-      this.applying ||
-      course.overtaken ||
-      tanks.some(tank => tank.startKg === null)
-    ) {
-      return this.applying;
+    const {tanks, course} = this.weigher.books(true);
+    const weighed = tanks.every(tank => tank.startKg !== null);
+    if (weighed && !this.applying && !course.overtaken) {
+      this.weigher.say({kind: 'apply'});
+      this.appliedAtMs = this.weigher.nowMs;
     }
-    weigher.say({kind: 'apply'});
-    this.applyingSinceMs = nowMs;
-    this.expectsFrames =
-      nowMs - (segment.reading?.atMs ?? -Infinity) <= SCALE_LOST_MS;
     return this.applying;
   }
 
@@ -186,27 +164,54 @@ export class LiveSession {
 
   /** Goes back from the summary to the session. */
   reopen(): void {
-    if (this.standing.finishing && !this.weigher.tapped.course.overtaken) {
+    const {finishing, course} = this.standing;
+    if (finishing && !course.overtaken) {
       this.weigher.say({kind: 'reopen'});
     }
+  }
+
+  /** Returns this field as it stood when the work left it, and goes on from that moment as another session, `id`. */
+  split(id: string, fieldId: string): SessionRecords {
+    const {weigher, base} = this;
+    const at = this.moves.find(this)?.at;
+    if (at === undefined) {
+      throw new Error('The work no longer seems to have left this field.');
+    }
+    const books = weigher.reckon({ends: [], closeAt: at});
+    const closed = this.recordsFrom(books, 'finished');
+    const {id: splits, deviceId, equipmentId, delivery} = base.session;
+    const partOf = base.session.partOf ?? splits;
+    closed.session = {...closed.session, typedAreaHa: null, partOf};
+    const start = {sessionId: id, carryOver: true, splits};
+    weigher.say({kind: 'start', ...start, span: [at, at]});
+    weigher.passed(closed);
+    const productIds = base.tanks.map(tank => tank.productId);
+    const same = {deviceId, equipmentId, delivery, partOf, productIds};
+    const startedAt = weigher.log.dateOf(at);
+    this.base = newRecords({...same, id, fieldId, startedAt}, closed);
+    weigher.open = this.base;
+    return closed;
+  }
+
+  /** Says in the log that the session is saved. Tell the weigher that it has `passed` once these records are stored. */
+  close(state: Closing): SessionRecords {
+    const records = this.recordsFrom(this.weigher.books(true), state);
+    const late = this.standing.course.overtaken || undefined;
+    this.weigher.say({kind: 'close', sessionId: records.session.id, late});
+    return records;
   }
 
   private takeSettledEnds(): void {
     const {weigher} = this;
     const {reading, standing} = weigher.segment;
-    const {ends, overtaken} = weigher.tapped.course;
+    const {ends, overtaken} = this.standing.course;
     if (!reading || !standing || !weigher.scaleLive || overtaken) {
       return;
     }
     this.base.tanks.forEach((_, tank) => {
       const {level, stepKg} = reading.tanks[tank] ?? {};
-      if (
-        level &&
-        !ends[tank] &&
-        (level.stable ||
-          stepKg ||
-          reading.atMs - level.sinceMs > UNFLAGGED_SETTLE_MS)
-      ) {
+      const held = level && reading.atMs - level.sinceMs > UNFLAGGED_SETTLE_MS;
+      if (level && !ends[tank] && (level.stable || stepKg || held)) {
         weigher.say({kind: 'end', tank, source: 'settled'});
       }
     });
@@ -235,41 +240,12 @@ export class LiveSession {
     });
   }
 
-  private current(): NonNullable<LiveSession['shown']> {
-    const books = this.weigher.books();
-    if (this.shown?.books !== books) {
-      const records = this.recordsFrom(books, null);
-      this.shown = {books, records};
-      const {lat, lon} = records.session;
-      this.base.session = {...this.base.session, lat, lon};
-    }
-    return this.shown;
-  }
-
-  private recordsFrom(
-    books: Books,
-    closing: 'finished' | 'discarded' | null,
-  ): SessionRecords {
-    const {weigher, plan, known} = this;
-    const dateOf = (at: number): number => weigher.log.dateOf(at);
-    const records = recordsOf(
-      this.base,
-      books,
-      {plan, now: weigher.now, dateOf},
-      closing,
-    );
-    const gone = [...known.values()].filter(
-      ({id}) => !records.loads.some(load => load.id === id),
-    );
-    if (!closing) {
-      records.loads.forEach(load => known.set(load.id, load));
-    }
-    return {
-      ...records,
-      loads: [
-        ...records.loads,
-        ...gone.map(load => ({...load, deleted: true})),
-      ],
-    };
+  private recordsFrom(books: Books, closing: Closing | null): SessionRecords {
+    const records = recordsOf(this.base, this.weigher, books, closing);
+    const tanks = records.tanks.map((tank, index) => ({
+      ...tank,
+      ...plannedColumns(this.plan.tanks[index], books.tanks[index].usedKg),
+    }));
+    return {...records, tanks};
   }
 }

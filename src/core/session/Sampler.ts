@@ -1,4 +1,7 @@
-import type {Draft, EpochMs, Session, WeightSample} from '../records/types';
+import {rounded} from '../log/arithmetic';
+import type {Change} from '../records/types';
+import type {Reading} from '../weighing/readings';
+import type {LiveSession} from './LiveSession';
 
 export const SAMPLE_INTERVAL_S = 5;
 /** Out of applying mode only changes are kept, so a night in the shed stores nothing. */
@@ -6,49 +9,34 @@ const MIN_IDLE_CHANGE_KG = 5;
 
 /** Picks the weights that are stored: one for each tank every 5 s while applying. */
 export class Sampler {
-  private waiting: Draft<WeightSample>[] = [];
-  private readonly last: {slot: number; kg: number}[] = [];
+  private readonly last: {sessionId: string; slot: number; kg: number}[] = [];
 
-  offer(
-    session: Pick<Session, 'id' | 'startedAt'>,
-    tankIndex: number,
-    {at, netKg, noiseKg}: {at: EpochMs; netKg: number; noiseKg: number},
-    applying: boolean,
-  ): void {
-    const slot = Math.floor(
-      (at - session.startedAt) / (1000 * SAMPLE_INTERVAL_S),
-    );
-    const last = this.last[tankIndex];
-    if (slot === last?.slot) {
-      return;
-    }
-    const kg = Math.round(10 * netKg) / 10;
-    if (
-      !applying &&
-      last &&
-      Math.abs(kg - last.kg) < MIN_IDLE_CHANGE_KG + noiseKg
-    ) {
-      last.slot = slot;
-      return;
-    }
-    this.last[tankIndex] = {slot, kg};
-    this.waiting.push({
-      id: `${session.id}.${tankIndex}.${slot}`,
-      sessionId: session.id,
-      tankIndex,
-      kg,
-      at,
-      mode: applying ? 'applying' : 'idle',
+  samplesOf({weigher, base, applying}: LiveSession, read: Reading): Change[] {
+    const {id: sessionId, startedAt} = base.session;
+    const {scale} = weigher.log.timeline;
+    const at = weigher.dateAt(read.atMs);
+    const slot = Math.floor((at - startedAt) / (1000 * SAMPLE_INTERVAL_S));
+    return base.tanks.flatMap((_, tankIndex): Change[] => {
+      const {medianGrossKg = null, noiseKg} = read.tanks[tankIndex] ?? {};
+      const last = this.last[tankIndex];
+      const begun = last?.sessionId === sessionId;
+      if (medianGrossKg === null || !scale || (begun && last.slot === slot)) {
+        return [];
+      }
+      const tareKg = scale.taresKg[tankIndex] * scale.factors[tankIndex];
+      const kg = rounded(medianGrossKg - tareKg, 1);
+      const same =
+        begun && Math.abs(kg - last.kg) < MIN_IDLE_CHANGE_KG + noiseKg;
+      if (same && !applying) {
+        last.slot = slot;
+        return [];
+      }
+      this.last[tankIndex] = {sessionId, slot, kg};
+      const id = `${sessionId}.${tankIndex}.${slot}`;
+      const mode = applying ? 'applying' : 'idle';
+      return [
+        {table: 'samples', record: {id, sessionId, tankIndex, kg, at, mode}},
+      ];
     });
-  }
-
-  get count(): number {
-    return this.waiting.length;
-  }
-
-  take(): Draft<WeightSample>[] {
-    const {waiting} = this;
-    this.waiting = [];
-    return waiting;
   }
 }

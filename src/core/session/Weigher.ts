@@ -1,15 +1,16 @@
 import {Odometer} from '../coverage/Odometer';
+import {lastOf} from '../log/arithmetic';
 import {Edges} from '../log/Edges';
-import type {Calibration, LogMs, Words} from '../log/entries';
+import type {Calibration, LogMs, PauseCause, Words} from '../log/entries';
 import {MachineLog, type Anchor, type Owner} from '../log/MachineLog';
 import type {Page} from '../log/pages';
-import {reckon, type Books, type Subject} from '../log/reckon';
+import {reckon, type Books} from '../log/reckon';
 import {Segment} from '../log/Segment';
-import {Taps, type Course} from '../log/Taps';
-import type {Timeline} from '../log/Timeline';
+import {Taps, type Course, type Spell} from '../log/Taps';
 import type {MonotonicMs} from '../ports/common';
-import type {EpochMs, Equipment} from '../records/types';
+import type {EpochMs, Equipment, OpenState} from '../records/types';
 import type {Reading} from '../weighing/readings';
+import {cache} from './cache';
 import type {SessionRecords} from './records';
 
 /** Hindsight about the end of a session needs this much of the log before it. */
@@ -17,18 +18,41 @@ export const LOOK_BACK_MS = 35 * 60_000;
 /** No field stays open and untouched for this long, so the phone's date is wrong. */
 const MAX_BREAK_MS = 60 * 86_400_000;
 /** With nothing new but more of the same, the books wait: the longer it has gone on, the longer. */
-const RECKON = {
-  leastMs: 5000,
-  idleMs: 15_000,
-  workingMs: 60_000,
-  ageShare: 0.2,
-};
+const WAIT = {leastMs: 5000, idleMs: 15_000, workingMs: 60_000, ageShare: 0.2};
 
 /** What is stored of a machine. */
 export interface Memory {
   equipment: Pick<Equipment, 'type' | 'tankCount' | 'widthM'>;
-  pages: Page[];
   previous: SessionRecords | null;
+  /** Left out, the log stays as it is. */
+  pages?: Page[];
+}
+
+/** What the taps alone say of a session. */
+export interface Standing extends Pick<Books, 'taps' | 'course'> {
+  state: OpenState;
+  /** Why it paused by itself; null once the operator has applied again. */
+  pausedBy: PauseCause | null;
+  /** Finish field has been tapped, and the summary is open. */
+  finishing: boolean;
+  spells: Spell[];
+}
+
+export function standingOf(taps: Taps, course: Course): Standing {
+  const {startAt, closeAt, finishAt, overtaken, start} = course;
+  const spells = taps.spells.filter(
+    spell => spell.toAt > startAt && spell.fromAt < closeAt,
+  );
+  const last = lastOf(spells);
+  const resting = last || start.carried?.applyingS ? 'paused' : 'loading';
+  return {
+    taps,
+    course,
+    state: last?.toAt === Infinity && !overtaken ? 'applying' : resting,
+    pausedBy: last?.endedBy ?? null,
+    finishing: finishAt < Infinity || overtaken,
+    spells,
+  };
 }
 
 export const anchorOf = (previous: SessionRecords | null): Anchor | null =>
@@ -56,35 +80,27 @@ export class Weigher {
   nowMs: MonotonicMs;
   equipment!: Memory['equipment'];
   previous: SessionRecords | null = null;
-  /** The session that this phone records. */
-  open: {sessionId: string; tankCount: number} | null = null;
+  /** The session that the books are of, as it was opened. */
+  open: SessionRecords | null = null;
   private clockMs: number;
   private saidAt = -Infinity;
   private calibration = '';
-  private readFor = '';
-  private edges: {of: Timeline; edges: Edges} | null = null;
-  private reckoned: {
-    books: Books;
-    timeline: Timeline;
-    revision: number;
+  private readonly edges = cache<Edges>();
+  private readonly stood = cache<Standing>();
+  private readonly reckoned = cache<{
     sinceMs: MonotonicMs;
     dueMs: MonotonicMs;
-  } | null = null;
-  private read: {
-    taps: Taps;
-    course: Course;
-    count: number;
-    open: Weigher['open'];
-  } | null = null;
+    books?: Books;
+  }>();
 
   /** `openSince` is when the field began that this phone had open, if it had one. */
   constructor(
     owner: Owner,
-    memory: Memory & {lastSeq: number; openSince: EpochMs | null},
+    memory: Memory & {lastSeq?: number; openSince?: EpochMs | null},
     now: {wallMs: EpochMs; monotonicMs: MonotonicMs},
   ) {
     this.nowMs = now.monotonicMs;
-    this.log = new MachineLog(owner, memory.lastSeq);
+    this.log = new MachineLog(owner, memory.lastSeq ?? 0);
     this.recall(memory);
     const lastAt = memory.openSince && (this.log.ownLastAt ?? memory.openSince);
     const breakMs = now.wallMs - (lastAt ?? now.wallMs);
@@ -97,6 +113,14 @@ export class Weigher {
     );
   }
 
+  /** One that only reads a saved session's log. */
+  static of(saved: SessionRecords, memory: Memory): Weigher {
+    const nobody = {equipmentId: '', deviceId: '', newId: () => ''};
+    const weigher = new Weigher(nobody, memory, {wallMs: 0, monotonicMs: 0});
+    weigher.open = saved;
+    return weigher;
+  }
+
   get scaleLive(): boolean {
     return this.segment.hears(this.nowMs);
   }
@@ -104,6 +128,15 @@ export class Weigher {
   /** The machine's clock, which the books go by. */
   get now(): LogMs {
     return this.log.timeOf(Math.max(this.dateAt(this.nowMs), this.saidAt));
+  }
+
+  /** It costs next to nothing to read, as the books do not. */
+  get standing(): Standing {
+    const {said} = this.log.timeline;
+    return this.stood([said, said.length, this.open], () => {
+      const taps = new Taps(said);
+      return standingOf(taps, this.courseIn(taps));
+    });
   }
 
   /** It runs on the monotonic clock, so a change of the phone's date moves nothing. */
@@ -121,30 +154,19 @@ export class Weigher {
     }
   }
 
-  /** Takes up what is stored, which another phone or a correction may have changed. With no pages, the log stays as it is. */
-  recall({
-    equipment,
-    pages,
-    previous,
-  }: Omit<Memory, 'pages'> & Partial<Memory>): void {
+  /** Takes up what is stored, which another phone or a correction may have changed. */
+  recall({equipment, previous, pages}: Memory): void {
     this.equipment = equipment;
     this.previous = previous;
-    this.reckoned = null;
     if (pages) {
       this.log.read(pages, anchorOf(previous), equipment.widthM);
-      this.readFor = this.bearingOf({equipment, previous});
     }
   }
 
-  /** Whether the log would read otherwise with these, so that its pages are needed. */
-  needsPages(memory: Omit<Memory, 'pages'>): boolean {
-    return this.bearingOf(memory) !== this.readFor;
-  }
-
-  /** This phone has saved the machine's last session. */
-  passed(previous: SessionRecords): void {
-    this.log.pass(anchorOf(previous)!);
-    this.recall({equipment: this.equipment, previous});
+  /** This phone has saved its open session. */
+  passed(closed: SessionRecords): void {
+    this.log.pass(anchorOf(closed)!);
+    [this.previous, this.open] = [closed, null];
   }
 
   calibrate(calibration: Calibration): void {
@@ -152,11 +174,8 @@ export class Weigher {
     if (text !== this.calibration) {
       this.calibration = text;
       this.segment.close(this.nowMs);
-      this.log.append({
-        kind: 'scale',
-        at: this.dateAt(this.nowMs),
-        ...calibration,
-      });
+      const at = this.dateAt(this.nowMs);
+      this.log.append({kind: 'scale', at, ...calibration});
     }
   }
 
@@ -175,87 +194,40 @@ export class Weigher {
     this.log.append({...words, at});
   }
 
-  /** The taps alone, which cost next to nothing to read. */
-  get tapped(): Pick<Books, 'taps' | 'course'> {
-    const {said} = this.log.timeline;
-    if (
-      this.read?.taps.said !== said ||
-      this.read.count !== said.length ||
-      this.read.open !== this.open
-    ) {
-      const taps = new Taps(said);
-      this.read = {
-        taps,
-        course: this.courseIn(taps),
-        count: said.length,
-        open: this.open,
-      };
-    }
-    return this.read;
-  }
-
   /** The books as they stand. For a tap, `fresh` takes in the last seconds too. */
   books(fresh = false): Books {
+    const {nowMs, previous, equipment, open} = this;
     const {timeline} = this.log;
-    const {reckoned, nowMs} = this;
-    const same =
-      reckoned?.timeline === timeline &&
-      reckoned.revision === timeline.revision;
     if (fresh) {
-      this.segment.close(this.nowMs);
-    } else if (same && nowMs < reckoned.dueMs) {
-      return reckoned.books;
+      this.segment.close(nowMs);
     }
-    const books = this.reckon(taps => this.courseIn(taps));
-    const sinceMs = same ? reckoned.sinceMs : nowMs;
-    // While a measured area grows, the amounts can be carried forward by it.
-    const carried =
-      books.taps.applyingIn([Infinity, Infinity]) && timeline.work.totalM > 0;
-    const waitMs = Math.min(
-      carried ? RECKON.workingMs : RECKON.idleMs,
-      RECKON.ageShare * (nowMs - sinceMs),
+    const kept = this.reckoned(
+      [timeline, timeline.revision, previous, equipment, open],
+      () => ({sinceMs: nowMs, dueMs: nowMs}),
     );
-    const dueMs = nowMs + Math.max(RECKON.leastMs, waitMs);
-    this.reckoned = {
-      books,
-      timeline,
-      revision: timeline.revision,
-      sinceMs,
-      dueMs,
-    };
-    return books;
-  }
-
-  /** The books of the open session, had it ended at that moment. */
-  booksUntil(closeAt: LogMs): Books {
-    return this.reckon(taps => ({...this.courseIn(taps), ends: [], closeAt}));
-  }
-
-  private bearingOf({equipment, previous}: Omit<Memory, 'pages'>): string {
-    return JSON.stringify([
-      equipment.widthM,
-      this.log.anchored ? anchorOf(previous) : previous?.session.id,
-    ]);
-  }
-
-  /** A Save that was never stored, or was another phone's, has not closed a session that is open here. */
-  private courseIn(taps: Taps): Course {
-    const course = this.open && taps.courseOf(this.open.sessionId);
-    return course
-      ? {...course, closeAt: course.overtaken ? course.closeAt : Infinity}
-      : startingAt(this.now);
-  }
-
-  private reckon(courseIn: Subject['courseIn']): Books {
-    const {previous, equipment, log} = this;
-    const {timeline} = log;
-    if (this.edges?.of !== timeline) {
-      this.edges = {of: timeline, edges: new Edges(timeline)};
+    if (!kept.books || fresh || nowMs >= kept.dueMs) {
+      kept.books = this.reckon();
+      // While a measured area grows, the amounts can be carried forward by it.
+      const carried =
+        this.standing.state === 'applying' && timeline.work.totalM > 0;
+      const waitMs = Math.min(
+        carried ? WAIT.workingMs : WAIT.idleMs,
+        WAIT.ageShare * (nowMs - kept.sinceMs),
+      );
+      kept.dueMs = nowMs + Math.max(WAIT.leastMs, waitMs);
     }
-    return reckon(timeline, this.edges.edges, {
-      courseIn,
-      tankCount: this.open?.tankCount ?? equipment.tankCount,
-      delivery: equipment.type === 'tender',
+    return kept.books;
+  }
+
+  /** The books of the open session, with any of its `cuts` moved. */
+  reckon(cuts?: Partial<Course>): Books {
+    const {previous, equipment, log, open} = this;
+    const {timeline} = log;
+    const edges = this.edges([timeline], () => new Edges(timeline));
+    return reckon(timeline, edges, {
+      courseIn: taps => ({...this.courseIn(taps), ...cuts}),
+      tankCount: open?.tanks.length ?? equipment.tankCount,
+      delivery: open?.session.delivery ?? equipment.type === 'tender',
       previous: previous && {
         ...anchorOf(previous)!,
         fixed:
@@ -264,5 +236,13 @@ export class Weigher {
             previous.session.measured !== null),
       },
     });
+  }
+
+  /** A Save that was never stored, or was another phone's, has not closed a session that is open here. */
+  private courseIn(taps: Taps): Course {
+    const course = this.open && taps.courseOf(this.open.session.id);
+    return course
+      ? {...course, closeAt: course.overtaken ? course.closeAt : Infinity}
+      : startingAt(this.now);
   }
 }

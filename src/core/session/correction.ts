@@ -1,10 +1,14 @@
 import {sumOf} from '../collections';
 import {lotsInStock, type LotBalance} from '../inventory/lots';
 import {lastOf} from '../log/arithmetic';
+import {MAX_NOTES} from '../records/tables';
 import type {LoadEvent, MeasuredValues, Product} from '../records/types';
 import type {SessionRecords} from './records';
 
-export function measuredValues({
+/** Marks a part that was corrected in the knowledge of its split, where the values first saved cannot show that. */
+export const AS_PART = 'asPart';
+
+function measuredValues({
   session,
   tanks,
   loads,
@@ -23,6 +27,9 @@ export function measuredValues({
       .map(({tankIndex, lotId, addedKg}) => ({tankIndex, lotId, addedKg})),
   };
 }
+
+export const firstSaved = (records: SessionRecords): MeasuredValues =>
+  records.session.measured ?? measuredValues(records);
 
 const fingerprint = (records: SessionRecords): string =>
   JSON.stringify([
@@ -53,54 +60,42 @@ export function corrected(
   if (fingerprint(opened) === fingerprint(edited)) {
     return null;
   }
-  const measured = opened.session.measured ?? measuredValues(opened);
-  return {
-    session: {...edited.session, measured},
-    tanks: edited.tanks.map((tank, index) => ({
-      ...tank,
-      notes:
-        tank.notes &&
-        tank.notes.filter(
-          ({on}) => figureOf(opened, index, on) === figureOf(edited, index, on),
-        ),
-    })),
-    loads: edited.loads,
-  };
+  const {partOf, measured} = opened.session;
+  const marks =
+    partOf && measured ? [{on: 'applied', cause: AS_PART, kg: 0}] : [];
+  const tanks = edited.tanks.map((tank, index) => {
+    const standing = (tank.notes ?? []).filter(
+      ({on, cause}) =>
+        cause !== AS_PART &&
+        figureOf(opened, index, on) === figureOf(edited, index, on),
+    );
+    return {...tank, notes: [...marks, ...standing].slice(0, MAX_NOTES)};
+  });
+  const session = {...edited.session, measured: firstSaved(opened)};
+  return {session, tanks, loads: edited.loads};
 }
 
-/**
- * Another product brings its own target, and the tank's loads move to the likeliest of its lots. Spills stay, and so
- * do unloads of a product that the tank held before.
- */
+/** The tank's loads move to the likeliest lot of its new product. Spills stay, and so do unloads of a product that it held before. */
 export function withProduct(
   records: SessionRecords,
   tankIndex: number,
-  {id, targetRateKgPerHa}: Product,
+  {id: productId}: Product,
   balances: LotBalance[],
 ): SessionRecords {
-  const lotsOf = (productId: string): LotBalance[] =>
-    balances.filter(({lot}) => lot.productId === productId);
+  const lotsOf = (id: string): LotBalance[] =>
+    balances.filter(({lot}) => lot.productId === id);
   const oldLots = lotsOf(records.tanks[tankIndex].productId);
   const moved = records.loads.filter(
     load =>
       load.tankIndex === tankIndex &&
       (load.addedKg >= 0 || oldLots.some(({lot}) => lot.id === load.lotId)),
   );
-  const [likely] = lotsInStock(
-    lotsOf(id),
-    sumOf(moved, load => load.addedKg),
-  );
-  const lotId = likely?.lot.id ?? null;
-  const seeds = {
-    seedsPerKg: likely?.lot.seedsPerKg ?? null,
-    endSeedsPerKg: null,
-  };
+  const movedKg = sumOf(moved, load => load.addedKg);
+  const lotId = lotsInStock(lotsOf(productId), movedKg)[0]?.lot.id ?? null;
   return {
     ...records,
     tanks: records.tanks.map(tank =>
-      tank.tankIndex === tankIndex
-        ? {...tank, productId: id, lotId, targetRateKgPerHa, ...seeds}
-        : tank,
+      tank.tankIndex === tankIndex ? {...tank, productId, lotId} : tank,
     ),
     loads: records.loads.map(load =>
       moved.includes(load) ? {...load, lotId} : load,

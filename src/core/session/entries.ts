@@ -1,4 +1,5 @@
-import type {LoadPart, Verdict} from '../log/entries';
+import {sumOf} from '../collections';
+import type {LoadPart, SaidOf, Verdict} from '../log/entries';
 import type {Offer} from '../log/offers';
 import {followers} from './boundaries';
 import type {LiveSession} from './LiveSession';
@@ -13,17 +14,11 @@ const MAX_TANK_KG = 100_000;
 export const TYPED_WEIGHT = {min: 0, max: MAX_TANK_KG};
 export const TYPED_LOAD = {min: 0.01, max: MAX_TANK_KG};
 
-export interface LoadEntry {
-  tankIndex: number;
-  /** Negative amounts are unloads. */
-  parts: LoadPart[];
-  /** The offer that this answers; null for a typed amount. */
-  offerId: number | null;
-  /** A typed fill that went in before the start weight was taken. */
-  inStartWeight?: boolean;
-  /** Whether an unload that the scale has not just seen came out earlier. Left out, the likelier is taken. */
-  alreadyOut?: boolean;
-}
+/** With no `offerId`, the amount was typed. */
+export type LoadEntry = {tankIndex: number; offerId: number | null} & Pick<
+  SaidOf<'load'>,
+  'parts' | 'inStartWeight' | 'alreadyOut'
+>;
 
 /** As the screen has it. */
 const findOffer = (
@@ -37,31 +32,23 @@ const findOffer = (
 const AS_OFFERED = 0.002;
 
 export function recordLoad(
-  {weigher}: LiveSession,
-  {tankIndex: tank, offerId, ...entry}: LoadEntry,
+  {weigher, standing}: LiveSession,
+  {tankIndex: tank, offerId, parts, inStartWeight, alreadyOut}: LoadEntry,
 ): void {
-  const {parts, inStartWeight, alreadyOut} = entry;
   const offer = offerId === null ? null : findOffer(weigher, tank, offerId);
-  const recorded = weigher
-    .books()
-    .taps.all('load')
+  const recorded = standing.taps
+    .all('load')
     .some(load => load.parts[0].id === parts[0].id);
   if (offer === undefined || recorded) {
     return;
   }
-  const kg = parts.reduce((sum, part) => sum + part.addedKg, 0);
+  const kg = sumOf(parts, part => part.addedKg);
   const answers = offer && {
     span: offer.span,
     weighedKg: Math.abs(kg / offer.kg - 1) < AS_OFFERED ? kg : offer.kg,
   };
-  weigher.say({
-    kind: 'load',
-    tank,
-    parts,
-    inStartWeight,
-    alreadyOut,
-    ...answers,
-  });
+  const load = {tank, parts, inStartWeight, alreadyOut};
+  weigher.say({kind: 'load', ...load, ...answers});
 }
 
 /** Returns the offer that it settled, if it was still waiting. */
@@ -83,23 +70,12 @@ export function removeLoad(
   {weigher, books, base}: LiveSession,
   loadId: string,
 ): void {
-  const bag = books.tanks
-    .flatMap(tank => tank.bags)
-    .find(
-      ({tankIndex, span}) =>
-        bagId(base.session.id, tankIndex, weigher.log.dateOf(span[1])) ===
-        loadId,
-    );
-  weigher.say(
-    bag
-      ? {
-          kind: 'verdict',
-          tank: bag.tankIndex,
-          span: bag.span,
-          verdict: 'notAFill',
-        }
-      : {kind: 'takeBack', loadId},
-  );
+  for (const {tankIndex: tank, span} of books.tanks.flatMap(({bags}) => bags)) {
+    if (bagId(base.session.id, tank, weigher.log.dateOf(span[1])) === loadId) {
+      return weigher.say({kind: 'verdict', tank, span, verdict: 'notAFill'});
+    }
+  }
+  weigher.say({kind: 'takeBack', loadId});
 }
 
 /** A typed weight is the start weight until there is one, the end weight in the summary, else the present one. */
@@ -113,12 +89,8 @@ export function typeWeight(
     weigher.say({kind: 'weight', tank, netKg, typed: true});
   }
   if (standing.finishing) {
-    weigher.say({
-      kind: 'end',
-      tank,
-      source: 'typed',
-      ...(scaleLive && {netKg}),
-    });
+    const overScale = scaleLive && {netKg};
+    weigher.say({kind: 'end', tank, source: 'typed', ...overScale});
   }
 }
 
@@ -144,7 +116,7 @@ export function followCorrection(
     return;
   }
   const {records} = live;
-  const [moved] = followers(was, now, {before: [], after: [records]}, 'after');
+  const [moved] = followers(was, now, [records], 'after');
   moved?.tanks.forEach((tank, index) => {
     if (tank !== records.tanks[index]) {
       typeStartWeight(live, index, tank.startKg!);
@@ -156,11 +128,8 @@ export function acceptEstimate(
   {weigher, books, standing}: LiveSession,
   tank: number,
 ): void {
-  if (
-    standing.finishing &&
-    !books.course.ends[tank] &&
-    books.tanks[tank].ending
-  ) {
+  const {finishing, course} = standing;
+  if (finishing && !course.ends[tank] && books.tanks[tank].ending) {
     weigher.say({kind: 'end', tank, source: 'accepted'});
   }
 }

@@ -1,5 +1,6 @@
 import {TABLES} from '../records/tables';
 import type {Equipment, ProductKind, TankAssignment} from '../records/types';
+import type {SessionRecords} from './records';
 import {meanSeedsPerKg, type SeedMix} from './seedMix';
 
 /** What a tank is meant to do. Its amounts never depend on this. */
@@ -13,7 +14,7 @@ export interface TankPlan {
   targetSeedsPerHa: number | null;
   seed: SeedMix | null;
   /** Its weight for the average lot. With no better target it sizes a fill, but is too rough for the band. */
-  roughKgPerHa?: number;
+  roughKgPerHa?: number | null;
   /** What earlier sessions have left of the field. */
   toCoverHa: number;
 }
@@ -24,18 +25,21 @@ export interface Plan {
   tanks: TankPlan[];
 }
 
-/** A tank of which only the product and its target are known. */
-export const plainTankPlan = (
-  productId: string,
-  targetKgPerHa: number | null,
-  rowShare = 1,
-): TankPlan => ({
-  productId,
-  rowShare,
-  targetKgPerHa,
-  targetSeedsPerHa: null,
-  seed: null,
-  toCoverHa: 0,
+/** It serves until the machine's, the field's and the products' records have been read. */
+export const storedPlan = (
+  {tanks}: SessionRecords,
+  widthM: number | null,
+): Plan => ({
+  widthM,
+  fieldHa: 0,
+  tanks: tanks.map(({productId, rowShare, targetRateKgPerHa}) => ({
+    productId,
+    rowShare: rowShare ?? 1,
+    targetKgPerHa: targetRateKgPerHa,
+    targetSeedsPerHa: null,
+    seed: null,
+    toCoverHa: 0,
+  })),
 });
 
 /** Until its owner says otherwise, a planter's tanks feed half the rows each. */

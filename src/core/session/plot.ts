@@ -1,7 +1,10 @@
+import {sumOf} from '../collections';
+import {lastOf} from '../log/arithmetic';
 import type {WeightSample} from '../records/types';
-import {SAMPLE_INTERVAL_S} from './Sampler';
 import type {SessionRecords} from './records';
+import {SAMPLE_INTERVAL_S} from './Sampler';
 
+export const PLOT_COLUMNS = 72;
 /** Samples come every 5 s while applying, so a longer wait than this is a gap in the record. */
 const MAX_SAMPLE_WAIT_MS = 3 * SAMPLE_INTERVAL_S * 1000;
 
@@ -15,54 +18,37 @@ interface PlotColumn {
   loadedKg: number;
 }
 
-/** One tank's weight over its session, in columns of equal time. */
+/** One tank's weight over its saved session, in columns of equal time. */
 export function plotColumns(
   {session, loads}: SessionRecords,
   samples: PlotSample[],
   tankIndex: number,
-  count: number,
 ): PlotColumn[] {
-  const own = samples.filter(sample => sample.tankIndex === tankIndex);
-  const {startedAt, pauses} = session;
-  const endAt = Math.max(
-    session.finishedAt ?? 0,
-    own[own.length - 1]?.at ?? 0,
-    startedAt + 1,
-  );
-  const columnMs = (endAt - startedAt) / count;
+  const {startedAt, finishedAt, pauses} = session;
+  const columnMs = (finishedAt! + 1 - startedAt) / PLOT_COLUMNS;
   const columnOf = (at: number): number =>
-    Math.min(count - 1, Math.max(0, Math.floor((at - startedAt) / columnMs)));
-  let next = 0;
-  return Array.from({length: count}, (_, column): PlotColumn => {
-    const fromAt = startedAt + column * columnMs;
-    const first = next;
-    while (next < own.length && columnOf(own[next].at) <= column) {
-      next++;
-    }
-    const inside = own.slice(first, next);
+    Math.min(
+      PLOT_COLUMNS - 1,
+      Math.max(0, Math.floor((at - startedAt) / columnMs)),
+    );
+  const ownSamples = samples.filter(each => each.tankIndex === tankIndex);
+  const ownLoads = loads.filter(each => each.tankIndex === tankIndex);
+  return Array.from({length: PLOT_COLUMNS}, (_, column) => {
+    const last = lastOf(ownSamples.filter(({at}) => columnOf(at) <= column));
     // Out of applying mode only changes are stored, so the last weight stands until the next.
-    const before = own[first - 1];
     const stands =
-      before &&
-      (before.mode === 'idle' || fromAt - before.at <= MAX_SAMPLE_WAIT_MS);
+      last &&
+      (last.mode === 'idle' ||
+        columnOf(last.at + MAX_SAMPLE_WAIT_MS) >= column);
     return {
-      kg: inside.length
-        ? inside.reduce((sum, {kg}) => sum + kg, 0) / inside.length
-        : stands
-          ? before.kg
-          : null,
+      kg: stands ? last.kg : null,
       paused: pauses.some(
         ({fromS, toS}) =>
           columnOf(startedAt + fromS * 1000) <= column &&
           column <= columnOf(startedAt + (toS ?? Infinity) * 1000),
       ),
-      loadedKg: loads.reduce(
-        (sum, load) =>
-          sum +
-          (load.tankIndex === tankIndex && columnOf(load.at) === column
-            ? load.addedKg
-            : 0),
-        0,
+      loadedKg: sumOf(ownLoads, ({at, addedKg}) =>
+        columnOf(at) === column ? addedKg : 0,
       ),
     };
   });

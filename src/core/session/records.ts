@@ -15,23 +15,35 @@ export interface SessionRecords {
 export const isOpen = ({state}: SessionRecords['session']): boolean =>
   state !== 'finished' && state !== 'discarded';
 
-/** With the `opened` versions that an edit was made on, only what differs from them is saved. */
-export function changesOf(
-  {session, tanks, loads}: SessionRecords,
-  ...opened: SessionRecords[]
+export const flaggedRevised = (session: Draft<Session>): Draft<Session> => ({
+  ...session,
+  flags: [...new Set([...session.flags, 'revised' as const])],
+});
+
+export const changesOf = ({
+  session,
+  tanks,
+  loads,
+}: SessionRecords): Change[] => [
+  ...loads.map((record): Change => ({table: 'loadEvents', record})),
+  ...tanks.map((record): Change => ({table: 'tankAssignments', record})),
+  {table: 'sessions', record: session},
+];
+
+/** Saves only what differs from the versions that were `opened`, so that another phone's edits survive. What is gone from them is deleted. */
+export function editsOf(
+  opened: SessionRecords[],
+  edited: SessionRecords[],
 ): Change[] {
-  const before = opened.flatMap(records => changesOf(records));
-  const change = (table: Change['table'], record: Change['record']): Change => {
-    const from = before.find(
-      old => old.table === table && old.record.id === record.id,
-    )?.record;
-    return {table, record, from} as Change;
-  };
-  return [
-    ...loads.map(load => change('loadEvents', load)),
-    ...tanks.map(tank => change('tankAssignments', tank)),
-    change('sessions', session),
-  ];
+  const [before, after] = [opened, edited].map(all => all.flatMap(changesOf));
+  const findIn = (changes: Change[], {table, record}: Change) =>
+    changes.find(each => each.table === table && each.record.id === record.id);
+  const gone = before
+    .filter(old => !findIn(after, old))
+    .map(old => ({...old, record: {...old.record, deleted: true}}) as Change);
+  return [...after, ...gone].map(
+    change => ({...change, from: findIn(before, change)?.record}) as Change,
+  );
 }
 
 export interface NewSession extends Pick<

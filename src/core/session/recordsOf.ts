@@ -1,19 +1,13 @@
 import {sumOf} from '../collections';
 import {lastOf, rounded} from '../log/arithmetic';
-import type {LogMs, PauseCause} from '../log/entries';
+import type {LogMs, Said, Span} from '../log/entries';
 import {MIN_FILL_KG} from '../log/labels';
 import type {Books} from '../log/reckon';
 import {endAtOf, type Spell} from '../log/Taps';
 import {MAX_NOTES, MAX_PAUSES, TABLES} from '../records/tables';
-import type {
-  Draft,
-  LoadEvent,
-  OpenState,
-  PauseSpan,
-  SessionFlag,
-} from '../records/types';
-import {plannedColumns, type Plan} from './plan';
+import type {EpochMs, PauseSpan, SessionFlag} from '../records/types';
 import type {SessionRecords} from './records';
+import {standingOf, type Weigher} from './Weigher';
 
 /** A session's place is its first position, if that comes within five minutes of work. */
 const FIRST_FIX_LEGS = 60;
@@ -21,49 +15,20 @@ const M2_PER_HA = 10_000;
 /** With more than this share of the product on unmeasured ground, the measured area says little. */
 const PARTIAL_SHARE = 0.5;
 
-export interface Standing {
-  state: OpenState;
-  /** Why it paused by itself; null once the operator has applied again. */
-  pausedBy: PauseCause | null;
-  /** Finish field has been tapped, and the summary is open. */
-  finishing: boolean;
-  spells: Spell[];
-}
+export type Closing = 'finished' | 'discarded';
 
-export function standingOf({
-  course,
-  taps,
-}: Pick<Books, 'course' | 'taps'>): Standing {
-  const {startAt, closeAt, finishAt, overtaken, start} = course;
-  const spells = taps.spells.filter(
-    spell => spell.toAt > startAt && spell.fromAt < closeAt,
-  );
-  const last = lastOf(spells);
-  const begun = last || start.carried?.applyingS;
-  return {
-    state:
-      last?.toAt === Infinity && !overtaken
-        ? 'applying'
-        : begun
-          ? 'paused'
-          : 'loading',
-    pausedBy: last?.endedBy ?? null,
-    finishing: finishAt < Infinity || overtaken,
-    spells,
-  };
-}
-
-/** When the last of its tanks was weighed, or Infinity while it is open. */
-const cutOf = ({course, tanks}: Books): LogMs =>
-  Math.max(...tanks.map((_, tank) => endAtOf(course, tank)));
-
-export const workSpanOf = (books: Books): [LogMs, LogMs] => [
-  Math.min(...books.tanks.map(tank => tank.workFromAt)),
-  cutOf(books),
+/** It ends when the last of its tanks was weighed, or at Infinity while it is open. */
+export const workSpanOf = ({course, tanks}: Books): Span => [
+  Math.min(...tanks.map(tank => tank.workFromAt)),
+  Math.max(...tanks.map((_, tank) => endAtOf(course, tank))),
 ];
 
 export const hectares = (metres: number, widthM: number | null): number =>
   (metres * (widthM ?? 0)) / M2_PER_HA;
+
+/** The driving that an area takes, if that is known. */
+export const metresOf = (ha: number, widthM: number | null): number | null =>
+  widthM && ha > 0 ? (ha * M2_PER_HA) / widthM : null;
 
 export function areaHaOf(books: Books, widthM: number | null): number | null {
   const areaHa =
@@ -72,57 +37,59 @@ export function areaHaOf(books: Books, widthM: number | null): number | null {
   return areaHa >= TABLES.sessions.measuredAreaHa.min ? areaHa : null;
 }
 
+export const bagId = (sessionId: string, tank: number, at: EpochMs): string =>
+  `${sessionId}.${tank}.bag.${Math.floor(at / 60_000)}`;
+
+function flagOf(said: Said): SessionFlag | false | undefined {
+  switch (said.kind) {
+    case 'pause':
+      return said.cause;
+    case 'verdict':
+      return said.verdict === 'zeroMoved' && 'zeroMoved';
+    case 'startWeight':
+      return 'typedWeight';
+    case 'weight':
+      return said.typed && 'typedWeight';
+    case 'load':
+      return !said.span && said.parts[0].addedKg > 0 && 'typedWeight';
+  }
+}
+
 function flagsOf(
-  books: Books,
+  {course, taps, tanks}: Books,
   measured: boolean,
   closing: boolean,
 ): SessionFlag[] {
-  const {course, taps, tanks} = books;
-  const flags = taps.said.flatMap((said): SessionFlag[] => {
-    if (said.at < course.startAt || said.at > course.closeAt) {
-      return [];
-    }
-    const typed =
-      said.kind === 'startWeight' ||
-      (said.kind === 'weight' && said.typed) ||
-      (said.kind === 'load' && !said.span && said.parts[0].addedKg > 0);
-    return [
-      ...(said.kind === 'pause' && said.cause ? [said.cause] : []),
-      ...(typed ? (['typedWeight'] as const) : []),
-      ...(said.kind === 'verdict' && said.verdict === 'zeroMoved'
-        ? (['zeroMoved'] as const)
-        : []),
-    ];
-  });
-  const sources = tanks.map(
-    (_, tank) =>
-      course.ends[tank]?.source ??
-      (course.closeAt < course.finishAt ? 'settled' : 'accepted'),
-  );
+  const {startAt, finishAt, closeAt, ends} = course;
+  const untaken = closeAt < finishAt ? 'settled' : 'accepted';
+  const sources = tanks.map((_, tank) => ends[tank]?.source ?? untaken);
   const blind =
     sumOf(tanks, tank => tank.unmeteredKg) >
     PARTIAL_SHARE * sumOf(tanks, tank => tank.usedKg) + 5;
-  const derived: [SessionFlag, boolean][] = [
-    ['typedWeight', sources.includes('typed')],
-    ['estimatedEnd', closing && sources.includes('accepted')],
-    ['partialArea', measured && blind],
+  const flags: ReturnType<typeof flagOf>[] = [
+    ...taps.said.filter(({at}) => at >= startAt && at <= closeAt).map(flagOf),
+    sources.includes('typed') && 'typedWeight',
+    closing && sources.includes('accepted') && 'estimatedEnd',
+    measured && blind && 'partialArea',
   ];
-  return [...flags, ...derived.flatMap(([flag, holds]) => (holds ? flag : []))];
+  return flags.filter(flag => !!flag);
 }
 
-/** The spec's records of a session, as its log has it. `closing` gives it its end. */
+/** The spec's records of a session, as its log has it. `closing` gives it its end; a discarded one has that too, so that it can be brought back. */
 export function recordsOf(
   {session, tanks}: SessionRecords,
+  {log, now, equipment}: Weigher,
   books: Books,
-  context: {plan: Plan; now: LogMs; dateOf(at: LogMs): LogMs},
-  closing: 'finished' | 'discarded' | null,
+  closing: Closing | null,
 ): SessionRecords {
-  const {plan, now, dateOf} = context;
-  const {course, ground} = books;
+  const {course, ground, taps} = books;
   const {carried} = course.start;
-  const {state, spells, finishing} = standingOf(books);
+  const {state, spells, finishing} = standingOf(taps, course);
+  // Two phones' dates may differ, so pauses go by the log's own clock.
+  const zeroAt =
+    course.startAt - (log.dateOf(course.startAt) - session.startedAt);
   const secondsAt = (at: LogMs): number =>
-    Math.max(0, dateOf(at) - session.startedAt) / 1000;
+    Math.max(0, Math.round(at - zeroAt)) / 1000;
   const pauses = spells.flatMap(({toAt, endedBy}, index): PauseSpan[] => {
     const next = spells[index + 1] as Spell | undefined;
     // The pause that Finish itself began is no break in the work.
@@ -133,37 +100,29 @@ export function recordsOf(
   const resumedS = spells.length ? secondsAt(spells[0].fromAt) : null;
   const earlier =
     carried?.pauses.map(span => ({...span, toS: span.toS ?? resumedS})) ?? [];
-  const measuredAreaHa = session.delivery ? null : areaHaOf(books, plan.widthM);
+  const areaHa = session.delivery ? null : areaHaOf(books, equipment.widthM);
   const firstLeg = ground.legAt(
     Math.max(course.startAt, spells[0]?.fromAt ?? Infinity),
   );
-  const place =
-    session.lat === null
-      ? ground.legs
-          .slice(firstLeg, firstLeg + FIRST_FIX_LEGS)
-          .find(leg => leg.lat !== null)
-      : undefined;
+  const firstLegs = ground.legs.slice(firstLeg, firstLeg + FIRST_FIX_LEGS);
+  const place = [session, ...firstLegs].find(({lat}) => lat !== null);
 
-  const loads: Draft<LoadEvent>[] = [...(carried?.loads ?? [])];
-  const takenBack = books.taps.all('takeBack').map(said => said.loadId);
+  const loads = [...(carried?.loads ?? [])];
   const assignments = tanks.map((tank, tankIndex) => {
     const account = books.tanks[tankIndex];
-    const {startKg, ending, usedKg, notes} = account;
-    const lotAt = (at: LogMs): string | null =>
-      lastOf(account.loads.filter(load => load.addedKg > 0 && load.at <= at))
-        ?.lotId ?? tank.lotId;
-    // A session that is split off, or worked out again, has nobody to ask: what is open gets its likeliest answer.
+    const {startKg, ending, usedKg, unmeteredKg} = account;
+    const fills = account.loads.filter(load => load.addedKg > 0);
     const open = account.offers.filter(
       ({kind, span}) => kind !== 'fall' && span[1] <= (ending?.at ?? 0),
     );
+    // A session that is split off, or worked out again, has nobody to ask: what is open gets its likeliest answer.
     const assumed = closing === 'finished' ? open : [];
-    const fillsAssumed = [
+    const bags = [
       ...(finishing || closing ? account.bags : []),
       ...assumed.filter(offer => offer.likely === 'fill'),
-    ];
-    const bags = fillsAssumed.map(({kg, span: [, at]}) => ({
-      id: bagId(session.id, tankIndex, dateOf(at)),
-      lotId: lotAt(at),
+    ].map(({kg, span: [, at]}) => ({
+      id: bagId(session.id, tankIndex, log.dateOf(at)),
+      lotId: lastOf(fills.filter(fill => fill.at <= at))?.lotId ?? tank.lotId,
       addedKg: rounded(kg, 1),
       viaTender: false,
       guessed: 'both' as const,
@@ -173,55 +132,42 @@ export function recordsOf(
       likely === 'zeroMoved' || likely === 'notAFill' ? kg : 0,
     );
     for (const load of [...account.loads, ...bags]) {
-      loads.push({
-        ...load,
-        sessionId: session.id,
-        tankIndex,
-        at: dateOf(load.at),
-      });
+      const at = log.dateOf(load.at);
+      loads.push({...load, sessionId: session.id, tankIndex, at});
     }
     // Kept out of a discarded session's end weight, its offers come up again in the next.
-    const offeredKg =
-      closing === 'discarded' ? sumOf(open, offer => offer.kg) : 0;
-    const fills = account.loads.filter(load => load.addedKg > 0);
+    const offeredKg = closing === 'discarded' ? sumOf(open, ({kg}) => kg) : 0;
+    const bagNotes = bags.map(({id, addedKg: kg}) => ({
+      on: id,
+      cause: kg > MIN_FILL_KG ? 'assumed' : 'bag',
+      kg,
+    }));
     return {
       ...tank,
-      ...plannedColumns(plan.tanks[tankIndex], usedKg),
-      lotId: fills.length ? lastOf(fills)!.lotId : tank.lotId,
+      lotId: (lastOf(fills) ?? tank).lotId,
       startKg: startKg === null ? null : startKg + strayKg,
-      endKg: ending && (closing || finishing) ? ending.kg - offeredKg : null,
-      unmeteredKg:
-        measuredAreaHa === null ? 0 : Math.min(usedKg, account.unmeteredKg),
-      notes: [
-        ...notes,
-        ...bags.map(({id, addedKg: kg}) => ({
-          on: id,
-          cause: kg > MIN_FILL_KG ? 'assumed' : 'bag',
-          kg,
-        })),
-      ]
+      endKg: ending && closing ? ending.kg - offeredKg : null,
+      unmeteredKg: areaHa === null ? 0 : Math.min(usedKg, unmeteredKg),
+      notes: [...account.notes, ...bagNotes]
         .slice(0, MAX_NOTES)
         .map(note => ({...note, kg: rounded(note.kg, 1)})),
     };
   });
-  const kept = carried
-    ? session.flags.filter(flag => flag !== 'partialArea')
-    : [];
+  const flags = new Set([
+    ...session.flags.filter(flag => carried && flag !== 'partialArea'),
+    ...flagsOf(books, areaHa !== null, !!closing),
+  ]);
+  const [, cutAt] = workSpanOf(books);
+  const endedAt = log.dateOf(cutAt < Infinity ? cutAt : now);
+  const takenBack = taps.all('takeBack').map(said => said.loadId);
   return {
     session: {
       ...session,
       ...(place && {lat: place.lat, lon: place.lon}),
       state: closing ?? state,
-      finishedAt:
-        closing &&
-        Math.max(session.startedAt, dateOf(Math.min(now, cutOf(books)))),
-      measuredAreaHa,
-      flags: [
-        ...new Set([
-          ...kept,
-          ...flagsOf(books, measuredAreaHa !== null, !!closing),
-        ]),
-      ],
+      finishedAt: closing && Math.max(session.startedAt, endedAt),
+      measuredAreaHa: areaHa,
+      flags: [...flags],
       pauses: [...earlier, ...pauses].slice(-MAX_PAUSES),
     },
     tanks: assignments,
@@ -230,6 +176,3 @@ export function recordsOf(
       .sort((a, b) => a.at - b.at),
   };
 }
-
-export const bagId = (sessionId: string, tank: number, at: LogMs): string =>
-  `${sessionId}.${tank}.bag.${Math.floor(at / 60_000)}`;

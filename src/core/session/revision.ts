@@ -5,25 +5,22 @@ import {followsScale, reweighed} from '../log/fills';
 import type {Books} from '../log/reckon';
 import {VISIT_MS} from '../log/visitors';
 import {MAX_NOTES} from '../records/tables';
-import type {SessionRecords} from './records';
+import {flaggedRevised, type SessionRecords} from './records';
 import {hectares} from './recordsOf';
-import {tankTotal, withAddedKg} from './totals';
+import {appliedKgOf} from './totals';
 import type {Weigher} from './Weigher';
 
 /** A saved end weight is left alone for less than this. */
 const WORTH = {kg: 1, share: 0.002};
 /** From here on the session is flagged, and the operator is told. */
 const MATTERS = {kg: 3, share: 0.01};
-
-const LOOK_EVERY_MS = 30_000;
+/** At once for a step at the tank, and now and then for the slow evidence of the road. */
+const LOOK_EVERY_MS = {standing: 3000, driving: 30_000};
 
 export interface Revision {
   records: SessionRecords;
   matters: boolean;
 }
-
-const beyond = (kg: number, appliedKg: number, limit: typeof WORTH): boolean =>
-  Math.abs(kg) > Math.max(limit.kg, limit.share * appliedKg);
 
 /** A fill that was confirmed with somebody on the frame gives up their weight once they step off. */
 function lightened(
@@ -31,23 +28,18 @@ function lightened(
   {pasts, previous, previousEndings}: Books,
   tank: number,
 ): SessionRecords['loads'] {
-  const parts = pasts[tank].loads
-    .filter(
-      load =>
-        followsScale(load) &&
-        load.saidKg - load.seenKg > MATTERS.kg &&
-        load.said.span![0] > previousEndings[tank]!.at - VISIT_MS &&
-        endsWith(load, previous!.course, tank),
-    )
-    .flatMap(load =>
-      isVoid(load)
-        ? load.parts.map(part => ({...part, deleted: true}))
-        : reweighed(load),
-    );
-  return saved.map(old => ({
-    ...old,
-    ...parts.find(part => part.id === old.id),
-  }));
+  const lighter = pasts[tank].loads.filter(
+    load =>
+      followsScale(load) &&
+      load.saidKg - load.seenKg > MATTERS.kg &&
+      load.said.span![0] > previousEndings[tank]!.at - VISIT_MS &&
+      endsWith(load, previous!.course, tank),
+  );
+  const gone = lighter.filter(isVoid).flatMap(load => load.parts);
+  const parts = lighter.flatMap(reweighed);
+  return saved
+    .filter(old => !gone.some(part => part.id === old.id))
+    .map(old => ({...old, ...parts.find(part => part.id === old.id)}));
 }
 
 /**
@@ -55,67 +47,53 @@ function lightened(
  * Finish under way, or work that went on after it. Null if that changes nothing worth having.
  */
 function revised(
-  saved: SessionRecords,
+  {previous: saved, equipment, log}: Weigher,
   books: Books,
-  widthM: number | null,
 ): Revision | null {
   const {previous, previousEndings, taps, ground} = books;
-  const totalsKg = withAddedKg(saved.tanks, saved.loads).map(
-    tank => tankTotal(tank).appliedKg,
-  );
-  const movesKg = saved.tanks.map(
-    ({endKg}, tank) => (previousEndings[tank]?.kg ?? NaN) - (endKg ?? NaN),
-  );
-  const exceeds =
-    (limit: typeof WORTH) =>
-    (kg: number, tank: number): boolean =>
-      beyond(kg, totalsKg[tank], limit);
-  if (!previous || !movesKg.some(exceeds(WORTH))) {
+  if (!previous || saved?.session.state !== 'finished') {
     return null;
   }
   const [worked] = lastFieldSpans(taps, previous.course);
-  let {loads} = saved;
+  const totalsKg = appliedKgOf(saved);
+  const movesKg = saved.tanks.map(
+    ({endKg}, tank) => (previousEndings[tank]?.kg ?? NaN) - (endKg ?? NaN),
+  );
+  const [worth, matters] = [WORTH, MATTERS].map(({kg, share}) =>
+    movesKg.map(
+      (by, tank) => Math.abs(by) > Math.max(kg, share * totalsKg[tank]),
+    ),
+  );
+  // Only the operator's word moves an end that was corrected, or that the log does not hold.
+  const fixed = !worked && (saved.session.measured || log.anchored);
+  if (fixed || !worth.includes(true)) {
+    return null;
+  }
+  let {loads, session} = saved;
   const tanks = saved.tanks.map((tank, index) => {
-    if (!exceeds(WORTH)(movesKg[index], index)) {
+    if (!worth[index]) {
       return tank;
     }
     const {kg: endKg, visitorKg} = previousEndings[index]!;
     const notes = tank.notes ?? [];
-    const cause = worked
-      ? 'afterFinish'
-      : visitorKg > MATTERS.kg
-        ? 'visitor'
-        : 'later';
-    const kg = rounded(
-      movesKg[index] + sumOf(notes, note => (note.on === 'end' ? note.kg : 0)),
-      1,
-    );
+    const seen = visitorKg > MATTERS.kg ? 'visitor' : 'later';
+    const notedKg = sumOf(notes, note => (note.on === 'end' ? note.kg : 0));
+    const kg = rounded(movesKg[index] + notedKg, 1);
+    const note = {on: 'end', cause: worked ? 'afterFinish' : seen, kg};
+    const others = notes.filter(({on}) => on !== 'end');
     loads = lightened(loads, books, index);
-    return {
-      ...tank,
-      endKg,
-      notes: [
-        {on: 'end', cause, kg},
-        ...notes.filter(({on}) => on !== 'end'),
-      ].slice(0, MAX_NOTES),
-    };
+    return {...tank, endKg, notes: [note, ...others].slice(0, MAX_NOTES)};
   });
-  const {flags, measuredAreaHa} = saved.session;
-  const matters = movesKg.some(exceeds(MATTERS));
-  const grows =
-    worked &&
-    !saved.tanks.some(tank =>
-      tank.notes?.some(note => note.cause === 'afterFinish'),
-    );
-  const session = {
-    ...saved.session,
-    flags: matters ? [...new Set([...flags, 'revised' as const])] : flags,
-    measuredAreaHa:
-      measuredAreaHa &&
-      measuredAreaHa +
-        (grows ? hectares(ground.workedM(...worked), widthM) : 0),
-  };
-  return {records: {session, tanks, loads}, matters};
+  const grown = saved.tanks.some(({notes}) =>
+    notes?.some(note => note.cause === 'afterFinish'),
+  );
+  if (worked && !grown && session.measuredAreaHa) {
+    const moreHa = hectares(ground.workedM(...worked), equipment.widthM);
+    session = {...session, measuredAreaHa: session.measuredAreaHa + moreHa};
+  }
+  const told = matters.includes(true);
+  session = told ? flaggedRevised(session) : session;
+  return {records: {session, tanks, loads}, matters: told};
 }
 
 /** Keeps a machine's last saved session true to the log, for as long as the log can still bear on it. */
@@ -123,41 +101,21 @@ export class Reviser {
   private lookedAt = -Infinity;
   private endsKg = '';
 
-  /** At once for a step at the tank, and now and then for the slow evidence of the road. */
-  isDue(weigher: Weigher): boolean {
-    const {now, previous, segment} = weigher;
-    const recent =
-      !!previous &&
-      now - weigher.log.timeOf(previous.session.finishedAt ?? 0) <
-        VISIT_MS + LOOK_EVERY_MS;
-    return (
-      recent &&
-      weigher.scaleLive &&
-      now - this.lookedAt >= (segment.standing ? 3000 : LOOK_EVERY_MS)
-    );
+  isDue({now, log, previous, segment, scaleLive}: Weigher): boolean {
+    const savedMs = now - log.timeOf(previous?.session.finishedAt ?? 0);
+    const everyMs = LOOK_EVERY_MS[segment.standing ? 'standing' : 'driving'];
+    const recent = !!previous && savedMs < VISIT_MS + LOOK_EVERY_MS.driving;
+    return recent && scaleLive && now - this.lookedAt >= everyMs;
   }
 
   /** The weigher takes up what is returned, which is then to be stored. */
   revise(weigher: Weigher): Revision | null {
-    const {previous, equipment, log} = weigher;
     const books = weigher.books();
-    const given =
-      !!books.previous &&
-      lastFieldSpans(books.taps, books.previous.course).length > 0;
     // Only new evidence counts, or two phones that know different things would undo each other.
-    const endsKg = books.previousEndings
-      .map(ending => ending?.kg.toFixed(0))
-      .join();
-    const news = endsKg !== this.endsKg;
+    const endsKg = books.previousEndings.map(end => end?.kg.toFixed(0)).join();
+    const revision = endsKg === this.endsKg ? null : revised(weigher, books);
     [this.lookedAt, this.endsKg] = [weigher.now, endsKg];
-    const open =
-      previous?.session.state === 'finished' &&
-      (given || (!previous.session.measured && !log.anchored));
-    const revision =
-      news && open ? revised(previous, books, equipment.widthM) : null;
-    if (revision) {
-      weigher.recall({equipment, previous: revision.records});
-    }
+    weigher.previous = revision?.records ?? weigher.previous;
     return revision;
   }
 }

@@ -1,32 +1,19 @@
-import {tankTotal, withAddedKg, type TankWeights} from './totals';
+import {sum} from '../collections';
+import type {SessionRecords} from './records';
+import {appliedKgOf} from './totals';
 
-type Tank = Pick<TankWeights, 'tankIndex' | 'productId' | 'startKg' | 'endKg'>;
-
-interface RoundedSum {
-  startKg: number;
-  /** The tank's own fills and unloads, in order. */
-  loadsKg: number[];
-  endKg: number;
-  appliedKg: number;
-}
-
-const total = (values: number[]): number =>
-  values.reduce((sum, value) => sum + value, 0);
-
-/** Rounds each term to a whole step so that they add up to the rounded `sum`. The odd step goes to the term that rounding moved furthest. */
-function roundTerms(terms: number[], step: number, sum: number): number[] {
-  const exact = terms.map(term => term / step);
-  const rounded = exact.map(Math.round);
-  let shortfall = Math.round(sum / step) - total(rounded);
-  while (shortfall !== 0) {
-    const direction = Math.sign(shortfall);
-    const errors = exact.map(
-      (value, index) => direction * (value - rounded[index]),
+/** Rounds each term to a whole step so that they add up to the rounded `total`. The odd step goes to the term that rounding moved furthest. */
+function roundTerms(terms: number[], step: number, total: number): number[] {
+  const steps = terms.map(term => Math.round(term / step));
+  const shortfall = Math.round(total / step) - sum(steps);
+  const way = Math.sign(shortfall);
+  for (let turn = 0; turn < Math.abs(shortfall); turn++) {
+    const errors = terms.map(
+      (term, index) => way * (term / step - steps[index]),
     );
-    rounded[errors.indexOf(Math.max(...errors))] += direction;
-    shortfall -= direction;
+    steps[errors.indexOf(Math.max(...errors))] += way;
   }
-  return rounded.map(steps => steps * step);
+  return steps.map(count => count * step);
 }
 
 /**
@@ -34,28 +21,22 @@ function roundTerms(terms: number[], step: number, sum: number): number[] {
  * its amount, and the amounts of one product's tanks add up to that product's.
  */
 export function roundedSum(
-  {tankIndex, productId, startKg, endKg}: Tank,
-  tanks: Tank[],
-  loads: {tankIndex: number; addedKg: number}[],
+  tank: SessionRecords['tanks'][number],
+  tanks: SessionRecords['tanks'],
+  loads: SessionRecords['loads'],
   stepKg: number,
-): RoundedSum {
-  const sameProduct = tanks.filter(tank => tank.productId === productId);
-  const place = sameProduct.findIndex(tank => tank.tankIndex === tankIndex);
-  const amountsKg = withAddedKg(sameProduct, loads).map(
-    tank => tankTotal(tank).appliedKg,
-  );
-  const appliedKg = roundTerms(amountsKg, stepKg, total(amountsKg))[place];
+): {startKg: number; loadsKg: number[]; endKg: number; appliedKg: number} {
+  const alike = tanks.filter(({productId}) => productId === tank.productId);
+  const place = alike.findIndex(each => each.tankIndex === tank.tankIndex);
+  const amountsKg = appliedKgOf({tanks: alike, loads});
+  const appliedKg = roundTerms(amountsKg, stepKg, sum(amountsKg))[place];
+  const own = loads.filter(load => load.tankIndex === tank.tankIndex);
   const termsKg = [
-    startKg ?? 0,
-    -(endKg ?? 0),
-    ...loads
-      .filter(load => load.tankIndex === tankIndex)
-      .map(load => load.addedKg),
+    tank.startKg ?? 0,
+    -(tank.endKg ?? 0),
+    ...own.map(load => load.addedKg),
   ];
-  const [fromKg, lessKg, ...loadsKg] = roundTerms(
-    termsKg,
-    stepKg,
-    total(termsKg) + appliedKg - amountsKg[place],
-  );
-  return {startKg: fromKg, loadsKg, endKg: -lessKg, appliedKg};
+  const totalKg = sum(termsKg) + appliedKg - amountsKg[place];
+  const [startKg, lessKg, ...loadsKg] = roundTerms(termsKg, stepKg, totalKg);
+  return {startKg, loadsKg, endKg: -lessKg, appliedKg};
 }

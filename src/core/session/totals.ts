@@ -134,8 +134,18 @@ export const withAddedKg = <Tank extends {tankIndex: number}>(
   }));
 
 /** What went out of each of a session's tanks. */
-export const appliedKgOf = ({tanks, loads}: SessionRecords): number[] =>
+export const appliedKgOf = ({
+  tanks,
+  loads,
+}: Omit<SessionRecords, 'session'>): number[] =>
   withAddedKg(tanks, loads).map(tank => tankTotal(tank).appliedKg);
+
+/** Each tank's start weight, with these of its loads. */
+export const heldKgOf = (
+  tanks: SessionRecords['tanks'],
+  loads: SessionRecords['loads'],
+): number[] =>
+  withAddedKg(tanks, loads).map(tank => (tank.startKg ?? 0) + tank.addedKg);
 
 /** How far a rate is from its target, in whole percent. */
 export const percentOff = (kgPerHa: number, targetKgPerHa: number): number =>

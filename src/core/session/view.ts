@@ -3,25 +3,21 @@ import {lastOf} from '../log/arithmetic';
 import type {EndSource, PauseCause} from '../log/entries';
 import {MIN_FILL_KG} from '../log/labels';
 import type {Offer} from '../log/offers';
-import {sameGround, type Move} from '../log/places';
+import {sameGround} from '../log/places';
 import type {Books} from '../log/reckon';
-import type {
-  Draft,
-  EpochMs,
-  LoadEvent,
-  OpenState,
-  Session,
-  TankAssignment,
-} from '../records/types';
+import type {EpochMs, OpenState} from '../records/types';
 import type {Advice} from './advice';
 import type {LiveSession} from './LiveSession';
-import {areaHaOf, hectares} from './recordsOf';
+import type {MoveView} from './MoveWatcher';
+import type {SessionRecords} from './records';
+import {hectares} from './recordsOf';
+import {withAddedKg} from './totals';
 import type {Weigher} from './Weigher';
 
 /** A rise that has not grown for this long has ended, whether or not the weight is still. */
 const ENDED_MS = 6000;
 
-export interface OfferView extends Omit<Offer, 'span'> {
+export interface OfferView extends Offer {
   /** When the weight began to change. */
   at: EpochMs;
   /** False while the weight is still going up. */
@@ -29,7 +25,7 @@ export interface OfferView extends Omit<Offer, 'span'> {
 }
 
 export interface TankView {
-  assignment: Draft<TankAssignment>;
+  assignment: SessionRecords['tanks'][number];
   /** Set while the tank's weight comes from the operator rather than the scale. */
   typedKg: number | null;
   addedKg: number;
@@ -43,19 +39,13 @@ export interface TankView {
   end: {kg: number; source: EndSource | 'estimate'; ageS: number} | null;
 }
 
-/** Work that seems to have gone on in another field. */
-export interface MoveView {
-  at: EpochMs;
-  cause: Move['cause'];
-  /** On the summary: each tank's amount and the area, before that moment and after. */
-  parts: {appliedKg: number[]; areaHa: number | null}[] | null;
-}
+export type {MoveView};
 
 export type SaveBlock = 'offer' | 'endWeight' | 'move';
 
 /** All that the screens show of an open session. */
 export interface SessionView extends Advice {
-  session: Omit<Draft<Session>, 'state'> & {state: OpenState};
+  session: SessionRecords['session'] & {state: OpenState};
   widthM: number | null;
   /** Finish field has been tapped, and the summary is open. */
   finishing: boolean;
@@ -65,7 +55,7 @@ export interface SessionView extends Advice {
   tanks: TankView[];
   /** Empty while applying, when a rise is remembered but not shown. */
   offers: OfferView[];
-  loads: Draft<LoadEvent>[];
+  loads: SessionRecords['loads'];
   move: MoveView | null;
   /** The field of the machine's last session, if that was saved. */
   lastFieldId: string | null;
@@ -108,50 +98,41 @@ export function offersOf(
   books = weigher.books(),
 ): OfferView[] {
   const {reading, standing} = weigher.segment;
-  return books.tanks.flatMap(tank =>
-    tank.offers.map(offer => {
-      const {span, kind, tankIndex, ...rest} = offer;
-      return {
-        ...rest,
-        kind,
-        tankIndex,
-        likely:
-          kind === 'fall' ? likelyFate(offer, books, weigher) : offer.likely,
-        at: weigher.log.dateOf(span[0]),
-        settled:
-          !weigher.scaleLive ||
-          !standing ||
-          !!reading?.tanks[tankIndex]?.level ||
-          weigher.now - span[1] > ENDED_MS,
-      };
-    }),
-  );
+  const flowing = ({tankIndex, span}: Offer): boolean =>
+    weigher.scaleLive &&
+    standing &&
+    !reading?.tanks[tankIndex]?.level &&
+    weigher.now - span[1] <= ENDED_MS;
+  return books.tanks
+    .flatMap(tank => tank.offers)
+    .map(offer => ({
+      ...offer,
+      ...(offer.kind === 'fall' && {likely: likelyFate(offer, books, weigher)}),
+      at: weigher.log.dateOf(offer.span[0]),
+      settled: !flowing(offer),
+    }));
 }
 
 export function idleView(weigher: Weigher): IdleView {
-  const books = weigher.books();
-  const offers = offersOf(weigher, books);
-  const fall = (tank: number): OfferView | undefined =>
-    offers.find(
-      ({kind, tankIndex, likely, unseen}) =>
-        kind === 'fall' && tankIndex === tank && !unseen && likely !== 'unload',
-    );
+  const offers = offersOf(weigher);
+  const falls = offers.filter(
+    ({kind, likely, unseen}) =>
+      kind === 'fall' && !unseen && likely !== 'unload',
+  );
   return {
-    fallenKg: books.tanks.map((_, tank) => Math.round(-(fall(tank)?.kg ?? 0))),
+    fallenKg: weigher
+      .books()
+      .tanks.map((_, tank) =>
+        Math.round(-(falls.find(fall => fall.tankIndex === tank)?.kg ?? 0)),
+      ),
     offers: offers.filter(
       ({kind, likely}) => kind === 'jump' && likely === 'zeroMoved',
     ),
   };
 }
 
-export function adviceOf({
-  books,
-  records,
-  meters,
-  weigher,
-  applying,
-  plan,
-}: LiveSession): Advice {
+export function adviceOf(live: LiveSession): Advice {
+  const {books, records, meters, weigher, applying, plan} = live;
   const {flags, measuredAreaHa, delivery} = records.session;
   const {ground, pasts} = books;
   // The books are made up only now and then. Work since then has gone at the rate of the work before it.
@@ -179,71 +160,29 @@ export function adviceOf({
   });
 }
 
-export function moveOf(live: LiveSession): Move | null {
-  const {books, standing, plan, weigher, base} = live;
-  return base.session.delivery
-    ? null
-    : live.moves.moveIn(books, plan, weigher.now, standing.finishing);
-}
-
-const partsByBooks = new WeakMap<Books, MoveView['parts']>();
-
-function moveView(live: LiveSession): MoveView | null {
-  const {books, weigher, plan, standing} = live;
-  const move = moveOf(live);
-  if (move && standing.finishing && !partsByBooks.has(books)) {
-    const first = weigher.booksUntil(move.at);
-    const [firstHa, allHa] = [first, books].map(each =>
-      areaHaOf(each, plan.widthM),
-    );
-    partsByBooks.set(books, [
-      {appliedKg: first.tanks.map(tank => tank.usedKg), areaHa: firstHa},
-      {
-        appliedKg: books.tanks.map(
-          ({usedKg}, tank) => usedKg - first.tanks[tank].usedKg,
-        ),
-        areaHa: allHa && allHa - (firstHa ?? 0),
-      },
-    ]);
-  }
-  return (
-    move && {
-      at: weigher.log.dateOf(move.at),
-      cause: move.cause,
-      parts: partsByBooks.get(books) ?? null,
-    }
-  );
-}
-
 function tankView(
   {books, records, standing, weigher}: LiveSession,
   index: number,
 ): TankView {
   const {ending, unseenKg, fallenKg} = books.tanks[index];
-  const {ends, overtaken} = books.course;
-  const assignment = records.tanks[index];
-  const source = ends[index]?.source ?? (overtaken ? 'settled' : 'estimate');
-  const ageS =
-    source === 'estimate' && ending
-      ? Math.max(0, Math.floor((weigher.now - ending.weight.at) / 1000))
-      : 0;
+  const {finishing, course} = standing;
+  const {scaleLive, now, previous} = weigher;
+  const source =
+    course.ends[index]?.source ?? (course.overtaken ? 'settled' : 'estimate');
+  const aged = ending && source === 'estimate' && !scaleLive;
+  const ageS = aged ? Math.max(0, now - ending.weight.at) / 1000 : 0;
   const toUnloadKg = Math.round(ending?.toUnloadKg ?? 0);
   return {
-    assignment: {...assignment, endKg: null},
-    typedKg:
-      ending?.weight.given && !weigher.scaleLive
-        ? ending.kg + toUnloadKg
-        : null,
-    addedKg: sumOf(records.loads, load =>
-      load.tankIndex === index && !load.deleted ? load.addedKg : 0,
-    ),
+    assignment: records.tanks[index],
+    typedKg: ending?.weight.given && !scaleLive ? ending.kg + toUnloadKg : null,
+    addedKg: withAddedKg(records.tanks, records.loads)[index].addedKg,
     unseenKg: unseenKg > MIN_FILL_KG ? unseenKg : 0,
-    fallenKg: standing.finishing && source === 'estimate' ? 0 : fallenKg,
+    fallenKg: finishing && source === 'estimate' ? 0 : fallenKg,
     toUnloadKg: toUnloadKg > MIN_FILL_KG ? toUnloadKg : 0,
-    previousProductId: weigher.previous?.tanks[index]?.productId ?? null,
+    previousProductId: previous?.tanks[index]?.productId ?? null,
     end:
-      standing.finishing && assignment.endKg !== null
-        ? {kg: assignment.endKg, source, ageS: weigher.scaleLive ? 0 : ageS}
+      finishing && ending
+        ? {kg: ending.kg, source, ageS: Math.floor(ageS)}
         : null,
   };
 }
@@ -257,34 +196,33 @@ export function saveBlock(live: LiveSession): SaveBlock | null {
   const ended = tanks.every(
     ({ending}, tank) => ending && (course.ends[tank] || course.overtaken),
   );
-  return ended ? moveOf(live) && 'move' : 'endWeight';
+  return ended ? live.moves.find(live) && 'move' : 'endWeight';
 }
 
 export function sessionView(live: LiveSession): SessionView {
-  const {weigher, records, books, standing} = live;
+  const {weigher, records, standing} = live;
   const {state, finishing, pausedBy, spells} = standing;
-  const {startAt, start} = books.course;
-  const {now} = weigher;
+  const {startAt, start} = standing.course;
+  const {now, log, previous, scaleLive} = weigher;
   const applyingMs = sumOf(
     spells,
     spell => Math.min(now, spell.toAt) - Math.max(startAt, spell.fromAt),
   );
+  const move = live.moves.find(live);
   return {
     session: {...records.session, state},
     widthM: live.plan.widthM,
     finishing,
     pausedBy,
     applyingS: Math.floor((start.carried?.applyingS ?? 0) + applyingMs / 1000),
-    scaleLive: weigher.scaleLive,
+    scaleLive,
     tanks: records.tanks.map((_, index) => tankView(live, index)),
     ...adviceOf(live),
-    offers: state === 'applying' ? [] : offersOf(weigher, books),
-    loads: records.loads.filter(load => !load.deleted),
-    move: moveView(live),
+    offers: state === 'applying' ? [] : offersOf(weigher),
+    loads: records.loads,
+    move: move && {...move, at: log.dateOf(move.at)},
     lastFieldId:
-      weigher.previous?.session.state === 'finished'
-        ? weigher.previous.session.fieldId
-        : null,
+      previous?.session.state === 'finished' ? previous.session.fieldId : null,
     saveBlock: saveBlock(live),
   };
 }

@@ -68,7 +68,7 @@ const SessionSplit = (props: SavedProps): ReactElement => {
   const cut = useMemo(
     () =>
       byArea
-        ? cutter && ha && cutByArea(whole, cutter, ha, firstHa ?? ha)
+        ? cutter && ha && cutByArea(whole, ha, firstHa ?? ha)
         : cutter?.cutAt(at),
     [byArea, ha, firstHa, at, cutter, whole],
   );

@@ -5,7 +5,7 @@ import SwitchRow from '../../components/SwitchRow';
 import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
 import {useFarm} from '../../contexts';
-import {followerOf, followers} from '../../core/session/boundaries';
+import {followers} from '../../core/session/boundaries';
 import {TYPED_WEIGHT} from '../../core/session/entries';
 import {isOpen} from '../../core/session/records';
 import {appliedKgOf} from '../../core/session/totals';
@@ -41,10 +41,11 @@ const WeightDialog = (props: Props): ReactElement => {
   }));
   const edited = {...records, tanks};
 
-  const neighbours = useNeighbours(records);
   const side = kind === 'start' ? 'before' : 'after';
+  const neighbours = useNeighbours(records)[side];
   const moves = followers(records, edited, neighbours, side);
-  const {stored, moved} = followerOf(moves, neighbours, side) ?? {};
+  const moved = moves.find(({session}) => session.state !== 'discarded');
+  const stored = moved && neighbours[moves.indexOf(moved)];
   // With no scale, another start weight is more likely a fill that was not recorded.
   const [follows, setFollows] = useState(
     () => !open || !!recorder.store.getState().status?.view.scaleLive,
@@ -69,7 +70,7 @@ const WeightDialog = (props: Props): ReactElement => {
       );
     }
     const edits = follows ? [edited, ...moves] : [edited];
-    await saveCorrections(database, edits, [records, ...neighbours[side]]);
+    await saveCorrections(database, edits, [records, ...neighbours]);
     onClose();
   });
   return (

@@ -13,7 +13,6 @@ import {formatIn} from '../../core/units';
 import {readPlotSamples} from '../../database/sessions';
 import type {NamedSession} from './useSessionNames';
 
-const COLUMNS = 72;
 const HEIGHT = 96;
 const MARK_SIZE = 16;
 
@@ -40,7 +39,7 @@ const WeightPlot = (props: Props): ReactElement | null => {
     ['samples'],
     database => readPlotSamples(database, records.session),
   ).data;
-  const columns = plotColumns(records, samples ?? [], tankIndex, COLUMNS);
+  const columns = plotColumns(records, samples ?? [], tankIndex);
   const weightsKg = columns.flatMap(column => column.kg ?? []);
   const topKg = Math.max(...weightsKg);
   if (topKg <= 0) {
@@ -51,7 +50,7 @@ const WeightPlot = (props: Props): ReactElement | null => {
   const baseKg = Math.max(0, lowKg - 0.1 * (topKg - lowKg) - 1);
   const heightOf = (kg: number): number =>
     (HEIGHT * Math.max(0, kg - baseKg)) / (topKg - baseKg);
-  const columnMs = (finishedAt! - startedAt) / COLUMNS;
+  const columnMs = (finishedAt! - startedAt) / columns.length;
   const cutColumn = cutAt && Math.floor((cutAt - startedAt) / columnMs);
   const range = `${formatIn(baseKg, unit).number} to ${formatIn(topKg, unit).text}`;
   return (

@@ -1,5 +1,7 @@
+import {sum} from '../../core/collections';
 import type {Notifier} from '../../core/ports/devices';
-import type {IdleView, SessionView} from '../../core/session/view';
+import type {SessionView} from '../../core/session/view';
+import type {Shown} from './Recording';
 
 const REMIND_AGAIN_MS = 120_000;
 const FURTHER_FALL_KG = 5;
@@ -10,61 +12,40 @@ export class Alerts {
   private warnedLow: number[] = [];
   private reminded: {atMs: number; fallenKg: number} | null = null;
 
-  constructor(private readonly notifier: Notifier) {}
+  constructor(private readonly alarm: Notifier['notify']) {}
 
-  review(
-    {pausedBy, tanks, session, finishing, products}: SessionView,
-    nowMs: number,
-  ): void {
+  review({status, idle}: Shown, nowMs: number): void {
+    const {
+      pausedBy,
+      session,
+      finishing,
+      products = [],
+      tanks = [],
+    } = status?.view ?? {};
     if (pausedBy === 'scaleLost' && this.pausedBy === null) {
-      this.notifier.notify(
+      this.alarm(
         'Scale lost',
         'The session is paused. Tap Apply when the scale is back.',
       );
     }
     this.pausedBy = pausedBy;
 
-    if (session.state === 'applying') {
-      const low = products.flatMap(({supplies}) =>
-        supplies.flatMap(supply => (supply.low ? supply.tankIndexes : [])),
+    const applying = session?.state === 'applying';
+    const low = products.flatMap(({supplies}) =>
+      supplies.flatMap(supply => (supply.low ? supply.tankIndexes : [])),
+    );
+    if (applying && low.some(tank => !this.warnedLow.includes(tank))) {
+      this.alarm(
+        'A tank is nearly empty',
+        'It will not last another round. Fill at the headland.',
       );
-      if (low.some(tankIndex => !this.warnedLow.includes(tankIndex))) {
-        this.notifier.notify(
-          'A tank is nearly empty',
-          'It will not last another round. Fill at the headland.',
-        );
-      }
-      this.warnedLow = low;
     }
+    this.warnedLow = applying ? low : this.warnedLow;
 
-    // A tender's job is to get lighter.
-    const quiet = session.state === 'applying' || session.delivery || finishing;
-    this.remind(
-      tanks.map(tank => (quiet ? 0 : tank.fallenKg)),
-      nowMs,
-      'Weight is falling. Tap Apply',
-      'The rate is shown only while applying.',
-    );
-  }
-
-  reviewIdle({fallenKg}: IdleView, nowMs: number): void {
-    this.remind(
-      fallenKg,
-      nowMs,
-      'Weight is falling. Start a field',
-      'What has gone out is kept for it.',
-    );
-  }
-
-  private remind(
-    fallsKg: number[],
-    nowMs: number,
-    title: string,
-    body: string,
-  ): void {
-    const fallenKg = fallsKg.reduce((sum, kg) => sum + kg, 0);
+    const fallenKg = sum(idle?.fallenKg ?? tanks.map(tank => tank.fallenKg));
     const {reminded} = this;
-    if (!fallenKg) {
+    // A tender's job is to get lighter.
+    if (!fallenKg || applying || finishing || session?.delivery) {
       this.reminded = null;
     } else if (
       !reminded ||
@@ -72,7 +53,10 @@ export class Alerts {
         fallenKg > reminded.fallenKg + FURTHER_FALL_KG)
     ) {
       this.reminded = {atMs: nowMs, fallenKg};
-      this.notifier.notify(title, body);
+      const [tap, why] = idle
+        ? ['Start a field', 'What has gone out is kept for it.']
+        : ['Tap Apply', 'The rate is shown only while applying.'];
+      this.alarm(`Weight is falling. ${tap}`, why);
     }
   }
 }

@@ -3,9 +3,7 @@ import type {LiveSession} from '../../core/session/LiveSession';
 import {changesOf, type SessionRecords} from '../../core/session/records';
 import type {Weigher} from '../../core/session/Weigher';
 import type {Database} from '../../database/Database';
-import {localStateStatement} from '../../database/statements';
 import {oneAtATime} from '../oneAtATime';
-import {CHECKPOINT} from './legacy';
 
 /** Twelve hours of two tanks, should the phone's storage stay full. Amounts do not depend on samples. */
 const MAX_SAMPLES = 17_280;
@@ -15,57 +13,66 @@ const ROUTINE_MS = 60_000;
 const LOG_MS = {busy: 15_000, parked: 600_000};
 
 /** What must be written at once if it changes. Weights sharpen by grams for minutes. */
-function essenceOf({table, record}: Change): string {
-  if (table === 'tankAssignments') {
-    return JSON.stringify([
-      record.lotId,
-      record.startKg && Math.round(record.startKg),
-    ]);
-  }
-  return JSON.stringify(
-    table === 'loadEvents'
-      ? [record.sessionId, record.deleted, Math.round(record.addedKg)]
-      : {...record, measuredAreaHa: null},
-  );
-}
-
-const keyOf = ({table, record}: Change): string => `${table} ${record.id}`;
+const essenceOf = (
+  {session, tanks, loads}: SessionRecords,
+  nowMs: number,
+): string =>
+  JSON.stringify([
+    {...session, measuredAreaHa: null},
+    session.state === 'applying' && Math.floor(nowMs / ROUTINE_MS),
+    tanks.map(({lotId, startKg}) => [lotId, startKg && Math.round(startKg)]),
+    loads.map(({id, addedKg}) => [id, Math.round(addedKg)]),
+  ]);
 
 /**
  * Writes a machine's log with its open session's records and samples, in one transaction. Each write holds
  * whatever differs from the last that succeeded, so the next one makes good a failure.
  */
 export class Journal {
-  live: LiveSession | null = null;
   private readonly writes = oneAtATime(() => this.commit());
-  private readonly written = new Map<string, string>();
   private waiting: Change[] = [];
-  private samples: Change[] = [];
-  private compared: SessionRecords | undefined;
-  private closing: SessionRecords | null = null;
-  private last = {revision: 0, atMs: -Infinity, routineAtMs: -Infinity};
+  private logged = {revision: 0, atMs: -Infinity};
+  /** The open session, with what was last written of it. */
+  private open: {
+    live: LiveSession;
+    essence?: string;
+    loads: SessionRecords['loads'];
+    closed?: SessionRecords;
+  } | null = null;
 
   constructor(
     private readonly database: Database,
     private readonly weigher: Weigher,
   ) {}
 
+  get live(): LiveSession | null {
+    return this.open?.live ?? null;
+  }
+
+  set live(live: LiveSession | null) {
+    this.open = live && {live, loads: live.base.loads};
+  }
+
   get behind(): boolean {
+    const {open, logged} = this;
     const {log, nowMs, segment} = this.weigher;
-    const waitMs = segment.standing && !this.live ? LOG_MS.parked : LOG_MS.busy;
+    const waitMs = segment.standing && !open ? LOG_MS.parked : LOG_MS.busy;
+    const logDue =
+      log.timeline.revision !== logged.revision ||
+      nowMs - logged.atMs >= waitMs;
     return (
       this.waiting.length > 0 ||
-      !!this.live?.sampler.count ||
-      (log.hasNews &&
-        (log.timeline.revision !== this.last.revision ||
-          nowMs - this.last.atMs >= waitMs)) ||
-      this.hasChanged()
+      (log.hasNews && logDue) ||
+      (!!open && open.essence !== essenceOf(open.live.records, nowMs))
     );
   }
 
   /** They join the next write. */
-  add(...changes: Change[]): void {
-    this.waiting.push(...changes);
+  add(changes: Change[]): void {
+    const full = this.waiting.length > MAX_SAMPLES;
+    this.waiting.push(
+      ...changes.filter(({table}) => !full || table !== 'samples'),
+    );
   }
 
   write(): Promise<void> {
@@ -74,75 +81,46 @@ export class Journal {
 
   /** Writes these in place of the open session's records. If that fails, the session is still open. */
   async close(records: SessionRecords): Promise<void> {
-    this.closing = records;
+    const open = this.open!;
+    open.closed = records;
     try {
       await this.write();
-      this.live = null;
-      this.written.clear();
+      this.open = null;
     } finally {
-      this.closing = null;
+      open.closed = undefined;
     }
   }
 
   private async commit(): Promise<void> {
-    const {live, weigher, waiting, closing} = this;
-    const {log, nowMs} = weigher;
-    const routine =
-      !!live?.applying && nowMs - this.last.routineAtMs >= ROUTINE_MS;
-    const changed = closing ? changesOf(closing) : this.unwritten(routine);
-    const taken = (live?.sampler.take() ?? []).map((record): Change => ({
-      table: 'samples',
-      record,
-    }));
-    const samples = [...this.samples, ...taken].slice(-MAX_SAMPLES);
-    const pages = log.toWrite();
-    const changes = [
-      ...waiting,
-      ...changed,
-      ...pages.records.map((record): Change => ({table: 'logPages', record})),
-      ...samples,
-    ];
+    const {open} = this;
+    const {log, nowMs} = this.weigher;
     const {revision} = log.timeline;
-    [this.waiting, this.samples] = [[], []];
-    if (!changes.length) {
-      return;
+    const pages = log.toWrite();
+    const taken = this.waiting.length;
+    const changes = [
+      ...this.waiting,
+      ...pages.records.map((record): Change => ({table: 'logPages', record})),
+    ];
+    const records = open && (open.closed ?? open.live.records);
+    const essence = records && essenceOf(records, nowMs);
+    const changed = records && essence !== open.essence;
+    if (changed) {
+      changes.push(...changesOf(records));
+      // A load that hindsight has taken away. One that stays with the first part of a split is among the changes.
+      for (const load of open.loads) {
+        if (!changes.some(({record}) => record.id === load.id)) {
+          changes.push({table: 'loadEvents', record: {...load, deleted: true}});
+        }
+      }
     }
-    try {
-      const first = live && !this.written.size;
-      await this.database.save(
-        changes,
-        first ? [localStateStatement(CHECKPOINT, null)] : [],
-      );
-    } catch (error) {
-      [this.waiting, this.samples] = [[...waiting, ...this.waiting], samples];
-      throw error;
+    if (changes.length) {
+      await this.database.save(changes);
+      this.waiting.splice(0, taken);
+      pages.done();
+      this.logged = {revision, atMs: nowMs};
     }
-    pages.done();
-    changed.forEach(change =>
-      this.written.set(keyOf(change), essenceOf(change)),
-    );
-    this.last = {
-      revision,
-      atMs: nowMs,
-      routineAtMs: routine ? nowMs : this.last.routineAtMs,
-    };
-  }
-
-  private hasChanged(): boolean {
-    const records = this.live?.records;
-    const changed =
-      records !== this.compared && this.unwritten(false).length > 0;
-    this.compared = changed ? undefined : records;
-    return changed;
-  }
-
-  private unwritten(routine: boolean): Change[] {
-    const records = this.live?.records;
-    const tanks = records?.tanks.map(tank => ({...tank, endKg: null})) ?? [];
-    return (records ? changesOf({...records, tanks}) : []).filter(
-      change =>
-        (routine && change.table !== 'loadEvents') ||
-        this.written.get(keyOf(change)) !== essenceOf(change),
-    );
+    if (changed) {
+      Object.assign(open, {essence, loads: records.loads});
+    }
   }
 }

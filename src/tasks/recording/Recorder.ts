@@ -1,7 +1,6 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {createStore} from 'zustand/vanilla';
 import type {Stop} from '../../core/ports/common';
-import type {Notifier} from '../../core/ports/devices';
 import type {OpenState} from '../../core/records/types';
 import {
   acceptEstimate,
@@ -9,43 +8,27 @@ import {
   removeLoad,
   typeStartWeight,
   typeWeight,
-  type LoadEntry,
   type Verdict,
 } from '../../core/session/entries';
-import type {LiveSession} from '../../core/session/LiveSession';
-import {
-  beginSession,
-  closeSession,
-  forgetSession,
-  splitSession,
-} from '../../core/session/opening';
-import {changesOf} from '../../core/session/records';
-import {saveBlock, type IdleView} from '../../core/session/view';
+import {LiveSession} from '../../core/session/LiveSession';
+import {changesOf, isOpen, type NewSession} from '../../core/session/records';
+import type {Closing} from '../../core/session/recordsOf';
+import {saveBlock} from '../../core/session/view';
 import {readSession} from '../../database/sessions';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import {openSessions} from '../scale/selection';
 import type {Workspace} from '../Workspace';
+import {Alerts} from './Alerts';
 import {Attendant} from './Attendant';
-import type {Recording, RecordingStatus} from './Recording';
+import type {Recording, Shown} from './Recording';
 
-interface RecorderState {
-  state: OpenState | null;
-  /** Parts that have not changed keep their identity, so only what shows a change is drawn again. */
-  status: RecordingStatus | null;
-  /** Set in its place while the phone is on a machine with no field open. */
-  idle: IdleView | null;
-}
-
-export interface SessionChoice {
-  equipmentId: string;
-  fieldId: string;
-  /** One for each tank. */
-  productIds: string[];
+export interface SessionChoice extends Pick<
+  NewSession,
+  'equipmentId' | 'fieldId' | 'productIds'
+> {
   /** It follows straight on from the last session, whose end weights can stand in for a silent scale. */
   carryOver?: boolean;
 }
-
-const NOTHING: RecorderState = {state: null, status: null, idle: null};
 
 const SAVE_REFUSALS = {
   move: 'Say first whether this is one field or two.',
@@ -56,7 +39,40 @@ const SAVE_REFUSALS = {
 
 /** The operator's taps on the session that this phone records, from its set-up to Save. There is one at a time. */
 export class Recorder {
-  readonly store = createStore<RecorderState>(() => NOTHING);
+  /** Parts that have not changed keep their identity, so only what shows a change is drawn again. */
+  readonly store = createStore<Shown & {state: OpenState | null}>(() => ({
+    state: null,
+    status: null,
+    idle: null,
+  }));
+  /** False while a tank has no start weight. */
+  readonly apply = this.tap(live => live.apply());
+  readonly pause = this.tap(live => live.pause());
+  readonly finish = this.tap(live => live.finish());
+  readonly reopen = this.tap(live => live.reopen());
+  readonly recordLoad = this.tap(recordLoad);
+  readonly removeLoad = this.tap(removeLoad);
+  readonly typeWeight = this.tap(typeWeight);
+  readonly typeStartWeight = this.tap(typeStartWeight);
+  readonly acceptEstimate = this.tap(acceptEstimate);
+  /** Null goes back to the measured area. */
+  readonly typeArea = this.tap((live, typedAreaHa: number | null) =>
+    live.edit({typedAreaHa}),
+  );
+  /** For a session that was begun on the wrong field. */
+  readonly moveTo = this.tap((live, fieldId: string) => live.edit({fieldId}));
+  /** The work that seemed to be elsewhere is on this field after all. */
+  readonly stayInField = this.tap(live =>
+    live.weigher.say({kind: 'sameField'}),
+  );
+  /** Saves the field as it stood when the work left it, and carries on in `fieldId` from there. From the cab, this is its Apply. */
+  readonly splitTo = this.tap((live, fieldId: string) => {
+    const closed = live.split(this.workspace.devices.newId(), fieldId);
+    this.current.recording.journal.add(changesOf(closed));
+    if (!live.standing.finishing) {
+      live.apply();
+    }
+  });
   private readonly attendant: Attendant;
   private opening = false;
   private closing: Promise<string> | null = null;
@@ -67,21 +83,19 @@ export class Recorder {
     private readonly scale: ScaleFeed,
   ) {
     const {notifier, devices} = workspace;
-    const alarm: Notifier['notify'] = (title, body) =>
+    const alerts = new Alerts((title, body) =>
       this.shown
         ? devices.phone.buzz(title, body)
-        : notifier.notify(title, body);
-    this.attendant = new Attendant({...workspace, alarm}, scale, shown =>
-      this.store.setState(
-        old =>
-          replaceEqualDeep(old, {
-            ...NOTHING,
-            ...shown,
-            state: shown?.status?.view.session.state ?? null,
-          }),
-        true,
-      ),
+        : notifier.notify(title, body),
     );
+    this.attendant = new Attendant(workspace, scale, shown => {
+      const state = shown.status?.view.session.state ?? null;
+      alerts.review(shown, devices.clock.monotonicMs());
+      this.store.setState(
+        old => replaceEqualDeep(old, {...shown, state}),
+        true,
+      );
+    });
   }
 
   start(): Promise<void> {
@@ -100,125 +114,42 @@ export class Recorder {
     };
   }
 
-  async begin({carryOver = false, ...choice}: SessionChoice): Promise<void> {
+  begin({carryOver = false, ...choice}: SessionChoice): Promise<void> {
     const {database, devices, deviceId} = this.workspace;
     return this.open(choice.equipmentId, async recording => {
-      if (
-        (await openSessions(database)).some(
-          open => open.equipmentId === choice.equipmentId,
-        )
-      ) {
-        const {name} = (await database.get('equipment', choice.equipmentId))!;
+      const {weigher, equipmentId} = recording;
+      const open = await openSessions(database);
+      if (open.some(session => session.equipmentId === equipmentId)) {
+        const {name} = (await database.get('equipment', equipmentId))!;
         throw new Error(
           `${name} has a field open on another phone. Take it over on the Apply tab.`,
         );
       }
-      const {weigher} = recording;
       weigher.nowMs = devices.clock.monotonicMs();
       weigher.setDate(Math.round(devices.clock.wallMs()));
-      await this.attendant.take(
-        recording,
-        beginSession(
-          weigher,
-          {...choice, id: devices.newId(), deviceId},
-          carryOver,
-        ),
-      );
+      const opening = {...choice, id: devices.newId(), deviceId};
+      const live = LiveSession.begin(weigher, opening, carryOver);
+      await this.attendant.take(recording, live);
     });
   }
 
-  async takeOver(sessionId: string): Promise<void> {
-    const {database} = this.workspace;
-    const records = await readSession(database, sessionId);
-    if (
-      !records.tanks.length ||
-      !(await openSessions(database)).some(open => open.id === sessionId)
-    ) {
+  async takeOver(id: string): Promise<void> {
+    const {session, tanks} = await readSession(this.workspace.database, id);
+    if (!tanks.length || session.deleted || !isOpen(session)) {
       throw new Error('That session is no longer open.');
     }
-    return this.open(records.session.equipmentId, recording =>
-      this.attendant.resume(recording, records, 'takenOver'),
+    return this.open(session.equipmentId, recording =>
+      this.attendant.resume(recording, id, 'takenOver'),
     );
-  }
-
-  /** False while a tank has no start weight. */
-  apply(): Promise<boolean> {
-    return this.act(live => live.apply());
-  }
-
-  pause(): Promise<void> {
-    return this.act(live => live.pause());
-  }
-
-  finish(): Promise<void> {
-    return this.act(live => live.finish());
-  }
-
-  reopen(): Promise<void> {
-    return this.act(live => live.reopen());
-  }
-
-  recordLoad(entry: LoadEntry): Promise<void> {
-    return this.act(live => recordLoad(live, entry));
-  }
-
-  removeLoad(id: string): Promise<void> {
-    return this.act(live => removeLoad(live, id));
   }
 
   /** A moved zero can be answered with no field open. */
   async declineOffer(
-    tankIndex: number,
-    offerId: number,
+    tank: number,
+    id: number,
     verdict: Verdict,
   ): Promise<void> {
-    await this.attendant.recording?.decline(tankIndex, offerId, verdict);
-  }
-
-  typeWeight(tankIndex: number, netKg: number): Promise<void> {
-    return this.act(live => typeWeight(live, tankIndex, netKg));
-  }
-
-  typeStartWeight(tankIndex: number, netKg: number): Promise<void> {
-    return this.act(live => typeStartWeight(live, tankIndex, netKg));
-  }
-
-  acceptEstimate(tankIndex: number): Promise<void> {
-    return this.act(live => acceptEstimate(live, tankIndex));
-  }
-
-  /** Null goes back to the measured area. */
-  typeArea(typedAreaHa: number | null): Promise<void> {
-    return this.act(live => live.edit({typedAreaHa}));
-  }
-
-  /** For a session that was begun on the wrong field. */
-  async moveTo(fieldId: string): Promise<void> {
-    const {recording, live} = this.current;
-    live.edit({fieldId});
-    await this.attendant.take(recording, live);
-  }
-
-  /** The work that seemed to be elsewhere is on this field after all. */
-  stayInField(): Promise<void> {
-    return this.act(live => live.weigher.say({kind: 'sameField'}));
-  }
-
-  /** Saves the field as it stood when the work left it, and carries on in `fieldId` from there. From the cab, this is its Apply. */
-  async splitTo(fieldId: string): Promise<void> {
-    const {recording, live} = this.current;
-    const next = await recording.act(() => {
-      const split = splitSession(live, {
-        id: this.workspace.devices.newId(),
-        fieldId,
-      });
-      recording.journal.add(...changesOf(split.closed));
-      if (!split.live.standing.finishing) {
-        split.live.apply();
-      }
-      return (recording.journal.live = split.live);
-    });
-    await this.attendant.take(recording, next);
+    await this.attendant.recording?.decline(tank, id, verdict);
   }
 
   /** Resolves to the saved session's id. If the write fails, the session stays open. */
@@ -243,11 +174,14 @@ export class Recorder {
     return {recording, live: recording.live};
   }
 
-  private async act<Result>(
-    change: (live: LiveSession) => Result,
-  ): Promise<Result> {
-    const {recording, live} = this.current;
-    return recording.act(() => change(live));
+  /** Makes a tap of a change to the open session. */
+  private tap<Args extends unknown[], Result>(
+    change: (live: LiveSession, ...args: Args) => Result,
+  ): (...args: Args) => Promise<Result> {
+    return async (...args) => {
+      const {recording, live} = this.current;
+      return recording.act(() => change(live, ...args));
+    };
   }
 
   private async open(
@@ -273,12 +207,12 @@ export class Recorder {
     }
   }
 
-  private close(state: 'finished' | 'discarded'): Promise<string> {
+  private close(state: Closing): Promise<string> {
     const {recording, live} = this.current;
     const close = async (): Promise<string> => {
-      const records = closeSession(live, state);
+      const records = live.close(state);
       await recording.journal.close(records);
-      await recording.act(() => forgetSession(live.weigher, records));
+      await recording.act(() => live.weigher.passed(records));
       return records.session.id;
     };
     return (this.closing ??= close().finally(() => (this.closing = null)));

@@ -1,11 +1,10 @@
 import {messageOf} from '../../core/forms';
 import type {MonotonicMs, Stop} from '../../core/ports/common';
-import type {Notifier} from '../../core/ports/devices';
-import type {Scale} from '../../core/records/types';
 import {declineOffer, type Verdict} from '../../core/session/entries';
 import type {LiveSession} from '../../core/session/LiveSession';
-import {changesOf} from '../../core/session/records';
+import {editsOf} from '../../core/session/records';
 import {Reviser} from '../../core/session/revision';
+import {Sampler} from '../../core/session/Sampler';
 import {
   idleView,
   sessionView,
@@ -13,20 +12,15 @@ import {
   type SessionView,
 } from '../../core/session/view';
 import type {Weigher} from '../../core/session/Weigher';
+import type {Reading} from '../../core/weighing/readings';
 import type {ScaleFeed} from '../scale/ScaleFeed';
 import type {Workspace} from '../Workspace';
-import {Alerts} from './Alerts';
 import {Journal} from './Journal';
 import {Lookout, type LocationStatus} from './Lookout';
 
 const PULSE_MS = 1000;
 /** Frames that queued while the app was held up arrive within this of its running again. */
 const BACKLOG_GRACE_MS = 2000;
-
-export interface Cab extends Workspace {
-  /** For what has a banner of its own on the Apply tab. */
-  alarm: Notifier['notify'];
-}
 
 export interface RecordingStatus {
   view: SessionView;
@@ -35,80 +29,63 @@ export interface RecordingStatus {
   writeFailure: string | null;
 }
 
-export type Shown =
-  {status: RecordingStatus; idle: null} | {status: null; idle: IdleView};
+export interface Shown {
+  status: RecordingStatus | null;
+  /** Set in its place while the phone is on a machine with no field open. */
+  idle: IdleView | null;
+}
 
 /** One machine's log and its open session, if it has one: fed by the scale and the phone's location, and written down as they go. */
 export class Recording {
   readonly journal: Journal;
-  private readonly alerts: Alerts;
   private readonly lookout: Lookout;
   private readonly reviser = new Reviser();
-  private stops: Stop[] = [];
+  private readonly sampler = new Sampler();
+  private stops: Stop[];
   private foreground = true;
   private pulsedAtMs: MonotonicMs;
   private patientUntilMs: MonotonicMs = 0;
   private writeFailure: string | null = null;
 
   constructor(
-    private readonly workspace: Cab,
+    private readonly workspace: Workspace,
     private readonly scale: ScaleFeed,
     readonly equipmentId: string,
     readonly weigher: Weigher,
     private readonly onShow: (shown: Shown) => void,
   ) {
-    this.journal = new Journal(workspace.database, weigher);
-    this.alerts = new Alerts({notify: workspace.alarm});
-    this.lookout = new Lookout(workspace.devices, fix => {
+    const {database, devices} = workspace;
+    this.journal = new Journal(database, weigher);
+    this.pulsedAtMs = this.nowMs;
+    // Timers stall behind a locked screen, so frames and fixes drive the pulse too.
+    this.lookout = new Lookout(devices, fix => {
       weigher.odometer.addFix(fix);
       this.pulseIfDue();
     });
-    this.pulsedAtMs = this.nowMs;
+    this.stops = [
+      () => this.lookout.rest(),
+      devices.clock.every(PULSE_MS, () => this.pulse()),
+      devices.phone.watchForeground(foreground => {
+        this.foreground = foreground;
+        this.awaitBacklog();
+      }),
+      scale.onReading(reading => this.addReading(reading)),
+    ];
   }
 
   get live(): LiveSession | null {
     return this.journal.live;
   }
 
-  start(): void {
-    const {clock, phone} = this.workspace.devices;
-    const {scale, weigher, lookout} = this;
-    const isOwn = (): boolean =>
-      scale.store.getState().equipment?.id === this.equipmentId;
-    // Timers stall behind a locked screen, so frames and fixes drive the pulse too.
-    this.stops = [
-      () => lookout.rest(),
-      clock.every(PULSE_MS, () => this.pulse()),
-      phone.watchForeground(foreground => {
-        this.foreground = foreground;
-        this.awaitBacklog();
-      }),
-      scale.onReading(reading => {
-        if (isOwn()) {
-          this.followCalibration(scale.store.getState().scale);
-          lookout.wake(this.live !== null);
-          (this.live ?? weigher).addReading(reading);
-          this.awaitBacklog();
-          this.pulseIfDue();
-          if (this.live?.sampler.count) {
-            void this.write();
-          }
-        }
-      }),
-    ];
-  }
-
   async stop(): Promise<void> {
-    this.stops.forEach(stop => stop());
-    this.stops = [];
+    this.stops.splice(0).forEach(stop => stop());
     this.weigher.segment.close(this.nowMs);
     await this.write();
   }
 
   /** Carries out a tap at once, and resolves when it is on disk or its failure is on screen. */
   async act<Result>(change: () => Result): Promise<Result> {
-    const {weigher} = this;
-    weigher.nowMs = this.nowMs;
+    this.weigher.nowMs = this.nowMs;
     const result = change();
     if (this.live && this.stops.length) {
       this.lookout.wake(true);
@@ -123,34 +100,41 @@ export class Recording {
   decline(tankIndex: number, offerId: number, verdict: Verdict): Promise<void> {
     return this.act(() => {
       const offer = declineOffer(this.weigher, tankIndex, offerId, verdict);
-      const scale = this.mended ?? this.scale.store.getState().scale;
-      if (offer && verdict === 'zeroMoved' && scale) {
-        const tareOffsetsKg = [...scale.tareOffsetsKg];
+      const from = this.scale.store.getState().scale;
+      if (offer && verdict === 'zeroMoved' && from) {
+        const tareOffsetsKg = [...from.tareOffsetsKg];
         tareOffsetsKg[tankIndex] +=
-          offer.kg / scale.calibrationFactors[tankIndex];
-        this.mended = {...scale, tareOffsetsKg};
-        this.journal.add({table: 'scales', record: this.mended, from: scale});
+          offer.kg / from.calibrationFactors[tankIndex];
+        const record = {...from, tareOffsetsKg};
+        this.journal.add([{table: 'scales', record, from}]);
       }
     });
   }
-
-  /** The scale's record with a mended tare, until the feed has read that back. */
-  private mended: Scale | null = null;
-  private calibrated: Scale | null = null;
 
   private get nowMs(): MonotonicMs {
     return this.workspace.devices.clock.monotonicMs();
   }
 
-  private followCalibration(scale: Scale | null): void {
-    if (scale && scale !== this.calibrated) {
-      [this.calibrated, this.mended] = [scale, null];
-      this.weigher.calibrate({
-        scaleId: scale.id,
-        taresKg: scale.tareOffsetsKg,
-        factors: scale.calibrationFactors,
-      });
+  private addReading(reading: Reading): void {
+    const {live, weigher} = this;
+    const {equipment, scale} = this.scale.store.getState();
+    if (equipment?.id !== this.equipmentId || !scale) {
+      return;
     }
+    weigher.calibrate({
+      scaleId: scale.id,
+      taresKg: scale.tareOffsetsKg,
+      factors: scale.calibrationFactors,
+    });
+    this.lookout.wake(live !== null);
+    (live ?? weigher).addReading(reading);
+    const samples = live ? this.sampler.samplesOf(live, reading) : [];
+    if (samples.length) {
+      this.journal.add(samples);
+      void this.write();
+    }
+    this.awaitBacklog();
+    this.pulseIfDue();
   }
 
   private awaitBacklog(): void {
@@ -192,17 +176,9 @@ export class Recording {
   }
 
   private revise(): void {
-    const saved = this.weigher.previous;
+    const saved = this.weigher.previous!;
     const revision = this.reviser.revise(this.weigher);
-    if (saved && revision) {
-      const before = changesOf(saved);
-      this.journal.add(
-        ...changesOf(revision.records).map(
-          (change, index) =>
-            ({...change, from: before[index].record}) as typeof change,
-        ),
-      );
-    }
+    this.journal.add(revision ? editsOf([saved], [revision.records]) : []);
     if (revision?.matters) {
       this.workspace.notifier.notify(
         'The last field was revised',
@@ -220,21 +196,13 @@ export class Recording {
   }
 
   private publish(): void {
-    const {live, weigher, nowMs, writeFailure} = this;
-    if (!this.stops.length) {
-      return;
-    }
-    if (live) {
-      const view = sessionView(live);
-      this.alerts.review(view, nowMs);
+    const {live, weigher, writeFailure} = this;
+    const {location} = this.lookout;
+    if (this.stops.length) {
       this.onShow({
-        status: {view, writeFailure, location: this.lookout.location},
-        idle: null,
+        status: live && {view: sessionView(live), writeFailure, location},
+        idle: live ? null : idleView(weigher),
       });
-    } else {
-      const idle = idleView(weigher);
-      this.alerts.reviewIdle(idle, nowMs);
-      this.onShow({status: null, idle});
     }
   }
 }

@@ -1,17 +1,16 @@
-import {reaccounted} from '../../core/session/reaccount';
-import {changesOf} from '../../core/session/records';
-import {hasStrayLoad, revisedParts, wholeOf} from '../../core/session/split';
+import {reaccounted, restarted} from '../../core/session/reaccount';
+import {editsOf} from '../../core/session/records';
 import type {Database} from '../../database/Database';
 import {
-  readPages,
+  REVIEWED_SESSIONS,
   sharedSessions,
   type SharedSession,
 } from '../../database/log';
-import {readParts} from '../../database/splits';
+import {readPrevious} from '../../database/sessions';
+import {readMemory, readParts} from '../../database/splits';
 import {localStateStatement} from '../../database/statements';
 import {oneAtATime} from '../oneAtATime';
 import type {Workspace} from '../Workspace';
-import {readPrevious} from './readMemory';
 
 const NEWS = ['logPages', 'sessions', 'tankAssignments', 'loadEvents'];
 const REVIEWED = 'reviewedLogs';
@@ -21,31 +20,17 @@ const MAX_REVISIONS = 3;
 /** `revisions` counts those made on these logs. */
 type Reviewed = Record<string, SharedSession & {revisions: number}>;
 
-/** False if its figures stand. */
-async function revise(
-  database: Database,
-  {id, nextAt}: SharedSession,
-): Promise<boolean> {
-  const parts = await readParts(database, id);
-  const saved = wholeOf(parts);
-  const {equipmentId} = saved.session;
-  const previous = await readPrevious(database, equipmentId, saved.session);
-  const equipment = await database.get('equipment', equipmentId);
-  const pages = await readPages(
-    database,
-    equipmentId,
-    previous?.session ?? null,
-    nextAt,
+async function reviewSplits(database: Database): Promise<void> {
+  const corrected = await database.list(
+    'sessions',
+    `state = 'finished' AND partOf NOT NULL AND measured NOT NULL ORDER BY startedAt DESC LIMIT ${REVIEWED_SESSIONS}`,
   );
-  const split = parts.length > 1;
-  const records =
-    (equipment && reaccounted(saved, {equipment, pages, previous})) ??
-    (split && hasStrayLoad(parts[parts.length - 1]) ? saved : null);
-  if (records) {
-    const revised = split ? revisedParts(parts, records) : [records];
-    await database.save(revised.flatMap(part => changesOf(part, ...parts)));
+  for (const {id} of corrected) {
+    const parts = await readParts(database, id);
+    const previous = await readPrevious(database, parts[0].session);
+    const anew = restarted(parts, previous);
+    await (anew && database.save(editsOf(parts, anew)));
   }
-  return !!records;
 }
 
 async function review({
@@ -53,24 +38,26 @@ async function review({
   deviceId,
   notifier,
 }: Workspace): Promise<void> {
+  await reviewSplits(database);
   const before = (await database.localState<Reviewed>(REVIEWED)) ?? {};
   const reviewed: Reviewed = {};
   let [looked, revised] = [false, false];
   for (const shared of await sharedSessions(database, deviceId)) {
-    const last = before[shared.id];
-    const sameLogs = last?.logs === shared.logs;
-    let revisions = sameLogs ? last.revisions : 0;
-    if (
-      !(sameLogs && last.amounts === shared.amounts) &&
-      revisions < MAX_REVISIONS
-    ) {
+    const {id, nextAt, logs, amounts} = shared;
+    const last = before[id]?.logs === logs ? before[id] : undefined;
+    let revisions = last?.revisions ?? 0;
+    if (last?.amounts !== amounts && revisions < MAX_REVISIONS) {
       looked = true;
-      if (await revise(database, shared)) {
+      const parts = await readParts(database, id);
+      const memory = await readMemory(database, parts[0].session, nextAt);
+      const anew = memory && reaccounted(parts, memory);
+      if (anew) {
+        await database.save(editsOf(parts, anew));
         revised = true;
         revisions++;
       }
     }
-    reviewed[shared.id] = {...shared, revisions};
+    reviewed[id] = {...shared, revisions};
   }
   if (looked) {
     await database.save([], [localStateStatement(REVIEWED, reviewed)]);
