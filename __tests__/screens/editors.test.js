@@ -96,6 +96,18 @@ describe('fields', () => {
     expect((await app.database.get('fields', 'field')).lat).toBeGreaterThan(0);
   });
 
+  test('with no position the editor says so, and sets no pin', async () => {
+    const app = await openSettings(
+      {seed: true, switches: {location: 'unavailable'}},
+      'Fields',
+      'North 160',
+      'Use my location',
+    );
+    await app.advance(25);
+    app.see(/^The phone could not find its position/);
+    expect(app.screen.queryByLabelText('Remove pin')).toBeNull();
+  });
+
   test('one of 300 is found by any of its words, in the list and in a picker', async () => {
     const names = Array.from({length: 300}, (_, index) => `Section ${index}`);
     const app = await openSettings(
@@ -158,6 +170,15 @@ describe('products', () => {
     await app.type('Target rate', '8000');
     await pressEach(app, 'Fertilizer', 'Save');
     app.see('Fertilizer · Target 8,000 lb/ac');
+  });
+
+  test('a population that fertilizer does not show cannot keep it from being saved', async () => {
+    const app = await openSettings({}, 'Products', 'Add product');
+    await typeEach(app, {Name: 'Urea', 'Target population': 'lots'});
+    await pressEach(app, 'Fertilizer', 'Save');
+    expect(await app.database.list('products')).toMatchObject([
+      {name: 'Urea', kind: 'fertilizer'},
+    ]);
   });
 
   test('a product with a lot says why it stays', async () => {
