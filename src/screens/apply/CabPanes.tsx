@@ -21,7 +21,7 @@ const CabPanes = (
   const banner = useCabBanner(props);
   const productIds =
     useRecording(({view}) => view.products.map(each => each.productId)) ?? [];
-  const delivery = useRecording(({view}) => view.session.delivery);
+  const delivery = !!useRecording(({view}) => view.session.delivery);
   // Two products have a column each, in the order of their tanks.
   const columns = productIds.map((productId, index) => {
     const half = productIds.length > 1;
@@ -29,7 +29,12 @@ const CabPanes = (
     return (
       <Box key={productId} fill gap={gap}>
         {!delivery && <RateBand {...column} />}
-        <Usage {...column} tanks={names.tanks} brief={!!banner} />
+        <Usage
+          {...column}
+          tanks={names.tanks}
+          delivery={delivery}
+          brief={!!banner}
+        />
       </Box>
     );
   });

@@ -41,7 +41,7 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
   const [crampedSize, roomySize] = [short ? 30 : 36, large ? 64 : 44];
   const fontSize =
     (cramped ? crampedSize : roomySize) * (words.rate.length > 5 ? 0.75 : 1);
-  const size = cramped ? 14 : 16;
+  const wordsSize = cramped ? 14 : 16;
   const verdictSize = cramped ? 18 : 22;
   const line = !half && [styles.line, styles.apart];
   const band = (
@@ -51,7 +51,7 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
       maxTextScale={cramped ? 1 : undefined}
       style={[styles.band, short && styles.short]}>
       {half && !tiny && (
-        <AppText size={size} numberOfLines={1}>
+        <AppText size={wordsSize} numberOfLines={1}>
           {product?.name}
         </AppText>
       )}
@@ -64,7 +64,7 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
               style={{fontSize, lineHeight: fontSize + 2}}>
               {words.rate}
             </AppText>
-            <AppText size={size}>{words.unit}</AppText>
+            <AppText size={wordsSize}>{words.unit}</AppText>
           </View>
         )}
         <View style={styles.verdict}>
@@ -78,11 +78,11 @@ const RateBand = ({index, product, half}: ColumnProps): ReactElement | null => {
         </View>
       </View>
       <View style={line}>
-        <AppText size={size}>
+        <AppText size={wordsSize}>
           {words.target}
           {words.stretch && ` · ${half ? '' : 'last '}${words.stretch}`}
         </AppText>
-        <AppText size={size} variant={words.mend && 'link'}>
+        <AppText size={wordsSize} variant={words.mend && 'link'}>
           {words.aside}
         </AppText>
       </View>

@@ -13,6 +13,8 @@ import {useRecording} from './useRecording';
 
 interface Props extends ColumnProps {
   tanks: TankNames[];
+  /** A tender's, which has no band to name the product. */
+  delivery: boolean;
   /** A banner needs the room of what can wait. */
   brief: boolean;
 }
@@ -21,7 +23,7 @@ const Tile = memo(StatTile);
 
 /** What has been used of one product, how far the rest will go, and what the field still needs. */
 const Usage = (props: Props): ReactElement | null => {
-  const {index, product, half, tanks, brief} = props;
+  const {index, product, half, tanks, delivery, brief} = props;
   const units = useSettings();
   const {short, tiny} = useCabScreen();
   const words = useRecording(({view}) =>
@@ -30,7 +32,8 @@ const Usage = (props: Props): ReactElement | null => {
   if (!words) {
     return null;
   }
-  const {verb, used, range, warning, toLoad} = words;
+  const {used, range, warning, toLoad} = words;
+  const verb = delivery ? 'Delivered' : 'Used';
   const needs = toLoad && !brief && !(half && tiny) && (
     <AppText variant="caption" maxFontSizeMultiplier={1} centered={!half}>
       {half ? toLoad : `${toLoad} to finish the field`}
@@ -38,10 +41,10 @@ const Usage = (props: Props): ReactElement | null => {
   );
   const color = warning ? 'amberBand' : 'surface';
   if (half || short) {
-    const ranged = range && (warning || !(half && brief && short));
+    const crowded = half && brief && short;
     return (
       <Card accessible color={color} maxTextScale={1} style={styles.card}>
-        {half && verb === 'Delivered' && (
+        {half && delivery && (
           <AppText variant="caption" numberOfLines={1}>
             {product?.name}
           </AppText>
@@ -50,24 +53,19 @@ const Usage = (props: Props): ReactElement | null => {
           <AppText testID="used" variant="caption">
             <AppText variant="title">{used}</AppText> {verb.toLowerCase()}
           </AppText>
-          {ranged && (
-            <AppText
-              variant="caption"
-              shrink
-              bold={!!warning}
-              role={warning ? 'alert' : undefined}>
-              {warning ??
-                (range.tank
-                  ? `${range.tank} empty in ${range.area}`
-                  : `${range.area} until empty`)}
+          {warning ? (
+            <AppText size={14} bold shrink role="alert">
+              {warning}
             </AppText>
+          ) : (
+            range &&
+            !crowded && <AppText variant="caption">{range.line}</AppText>
           )}
         </View>
         {needs}
       </Card>
     );
   }
-  const until = range?.tank ? `Until ${range.tank} is empty` : 'Until empty';
   return (
     <>
       <Row>
@@ -78,7 +76,7 @@ const Usage = (props: Props): ReactElement | null => {
           label={`${verb} this session`}
         />
         {range && !warning && (
-          <Tile icon="land-fields" value={range.area} label={until} />
+          <Tile icon="land-fields" value={range.area} label={range.label} />
         )}
         {warning && (
           <Card color={color} centered style={styles.card}>

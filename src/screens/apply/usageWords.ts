@@ -4,10 +4,9 @@ import type {SessionView} from '../../core/session/view';
 import {formatWeight, roughArea, type Units} from '../../core/units';
 
 interface UsageWords {
-  verb: string;
   used: string;
-  /** `tank` names the one that will be empty first, where that is not plain. */
-  range: {area: string; tank: string | null} | null;
+  /** How far the rest will go, as a tile's value and label, and in one line. */
+  range: {area: string; label: string; line: string} | null;
   /** "Right empty in 1.6 ac", once that is near. */
   warning: string | null;
   toLoad: string | null;
@@ -26,12 +25,10 @@ export function usageWords(
   const labelOf = ({tankIndexes}: Supply): string =>
     tanks[tankIndexes[0]].label;
   const first = shortest(supplies);
-  const range = first && {
-    area: roughArea(first.rangeHa, units).text,
-    tank: standsOut(first, supplies) ? labelOf(first) : null,
-  };
-  const named =
-    range?.tank ?? (first && view.products.length > 1 ? labelOf(first) : null);
+  const area = first ? roughArea(first.rangeHa, units).text : '';
+  // The tank that will be empty first is named only where that is not plain.
+  const tank = first && standsOut(first, supplies) && labelOf(first);
+  const warned = tank || (first && view.products.length > 1 && labelOf(first));
   const lacking = supplies
     .filter(supply => supply.toLoadKg)
     .map(
@@ -40,11 +37,14 @@ export function usageWords(
     );
   const enough = first?.toLoadKg === 0 ? 'Enough on board' : null;
   return {
-    verb: view.session.delivery ? 'Delivered' : 'Used',
     used: weight(usedKg),
-    range,
+    range: first && {
+      area,
+      label: tank ? `Until ${tank} is empty` : 'Until empty',
+      line: tank ? `${tank} empty in ${area}` : `${area} until empty`,
+    },
     warning: first?.low
-      ? `${named ? `${named} empty` : 'Empty'} in ${range?.area}`
+      ? `${warned ? `${warned} empty` : 'Empty'} in ${area}`
       : null,
     toLoad: lacking.length ? `Load ${lacking.join(' and ')}` : enough,
   };

@@ -57,7 +57,7 @@ const EquipmentEdit = ({
     ),
   }));
   const tanks = [useForm(first), useForm(second)].slice(0, tankCount);
-  const dirty = [form, ...tanks].some(each => each.dirty);
+  const forms = [form, ...tanks];
 
   const save = async (): Promise<void> => {
     const values = form.check();
@@ -65,22 +65,20 @@ const EquipmentEdit = ({
     if (!values || checked.length < tanks.length) {
       throw new Error(NOT_SAVED);
     }
-    if (dirty) {
-      const tankLabels = checked.map(tank => tank.label);
-      const capacitiesKg = checked.map(tank => tank.capacityKg);
-      await saveEquipment(
-        database,
-        {id, ...values, tankLabels, capacitiesKg},
-        saved,
-      );
-      // The editor stays open under the scale's pages, and must show what was saved.
-      await reread();
-      [form, ...tanks].forEach(each => each.reset());
-    }
+    const tankLabels = checked.map(tank => tank.label);
+    const capacitiesKg = checked.map(tank => tank.capacityKg);
+    await saveEquipment(
+      database,
+      {id, ...values, tankLabels, capacitiesKg},
+      saved,
+    );
+    // The editor stays open under the scale's pages, and must show what was saved.
+    await reread();
+    forms.forEach(each => each.reset());
   };
 
   return (
-    <FormPage {...page} dirty={dirty} onSave={save}>
+    <FormPage {...page} dirty={forms.some(each => each.dirty)} onSave={save}>
       <TextField label="Name" autoCapitalize="words" {...form.field('name')} />
       <Choice
         kind="chips"

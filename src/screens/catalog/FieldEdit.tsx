@@ -19,11 +19,9 @@ const FieldEdit = ({route}: ScreenProps<'FieldEdit'>): ReactElement => {
     areaHa: numberInput(TABLES.fields.areaHa, areaUnitOf(units), saved?.areaHa),
     pin: choiceInput({lat: saved?.lat ?? null, lon: saved?.lon ?? null}),
   });
-  const save = form.submit(async ({pin, ...values}) => {
-    if (form.dirty) {
-      await database.put('fields', {id, ...values, ...pin}, saved);
-    }
-  });
+  const save = form.submit(({pin, ...values}) =>
+    database.put('fields', {id, ...values, ...pin}, saved),
+  );
   return (
     <FormPage {...page} dirty={form.dirty} onSave={save}>
       <TextField label="Name" autoCapitalize="words" {...form.field('name')} />

@@ -53,11 +53,9 @@ const ProductEdit = ({route}: ScreenProps<'ProductEdit'>): ReactElement => {
   const [crop, setCrop] = useState<(typeof STANDARD_BUSHELS)[number]>();
   const isStandard =
     crop && bushel.show(crop.kg) === bushel.show(bushelWeightKg);
-  const save = form.submit(async values => {
-    if (form.dirty) {
-      await database.put('products', {id, ...values}, saved);
-    }
-  });
+  const save = form.submit(values =>
+    database.put('products', {id, ...values}, saved),
+  );
 
   return (
     <FormPage {...page} dirty={form.dirty} onSave={save}>
