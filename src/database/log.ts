@@ -56,8 +56,8 @@ export async function lastArrival(
 
 /** Two phones' clocks may be this far apart. */
 const SKEW_MS = 10 * 60_000;
-/** A phone is not out of signal for longer than this many of its machines' fields. */
-export const REVIEWED_SESSIONS = 50;
+/** Ten machines take over two weeks to finish this many fields, and a phone is not out of signal for longer. */
+export const REVIEWED_SESSIONS = 500;
 
 export interface SharedSession {
   id: string;

@@ -3,6 +3,7 @@ import {cutByArea} from '../../../src/core/session/cuts';
 import {split} from '../../../src/core/session/split';
 import {readSession, saveCorrections} from '../../../src/database/sessions';
 import {readCutter, saveSplit} from '../../../src/database/splits';
+import {saveSession} from '../../database/savedRecords';
 import {openTestFarm} from '../../support/farm';
 import {openRig} from '../../support/rig';
 import {about, Cab, openCab} from './cab';
@@ -104,7 +105,7 @@ test.each([
   },
 );
 
-test("a fill that the new phone watched go in never gives way to the old phone's", async () => {
+test("a fill that the new phone watched go in never gives way to the old phone's, however much the crew has done since", async () => {
   const {first, second, rig, id} = await twoPhones();
   await first.weigh(800);
   await first.acceptOffer();
@@ -116,6 +117,14 @@ test("a fill that the new phone watched go in never gives way to the old phone's
   await second.acceptOffer();
   await second.applyDownTo(100);
   await second.save();
+  for (let field = 0; field < 60; field++) {
+    await saveSession(second.farm.database, {
+      id: `later-${field}`,
+      equipmentId: 'other',
+      startedAt: rig.wallMs,
+      tanks: [{}],
+    });
+  }
   rig.phone.set({online: true});
   await rig.advance(300);
   expect((await second.read(id)).appliedKg).toEqual(about(1900));
