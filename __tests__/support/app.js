@@ -9,8 +9,8 @@ import {seedRecords} from './seed';
 
 /** A save refreshes a query, which draws a screen that has queries of its own, and so on. */
 const SETTLE_ROUNDS = 5;
-/** The screen is drawn this many times during one `advance`, at most. */
-const ADVANCE_DRAWS = 10;
+/** While time passes, the screen is drawn this often, as in the demo, and at each server call. */
+const STRETCH_S = 5;
 
 const nextTimer = () => new Promise(resolve => setTimeout(resolve, 0));
 
@@ -42,9 +42,8 @@ class TestApp {
   }
 
   async advance(seconds) {
-    const stretchS = Math.ceil(seconds / ADVANCE_DRAWS);
-    for (let leftS = seconds; leftS > 0; leftS -= stretchS) {
-      await act(() => this.rig.advance(Math.min(leftS, stretchS)));
+    for (let leftS = seconds; leftS > 0; leftS -= STRETCH_S) {
+      await act(() => this.rig.advance(Math.min(leftS, STRETCH_S)));
     }
     await this.act(() => {});
   }

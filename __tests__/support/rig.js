@@ -8,6 +8,9 @@ import {memoryParts} from './memoryParts';
 
 export const START_MS = Date.parse('2026-04-20T12:00:00Z');
 
+/** Unlike a turn of the event loop, this gives React no chance to draw. */
+const promisesSettled = () => new Promise(resolve => process.nextTick(resolve));
+
 class TestRig extends Rig {
   server = null;
   /** What takes real time: the server's work, and the opening of a database. */
@@ -34,8 +37,12 @@ class TestRig extends Rig {
     await this.settle();
     for (let step = Math.round(seconds / STEP_S); step > 0; step--) {
       this.step();
-      await this.settle();
+      await promisesSettled();
+      if (this.pending.size) {
+        await this.settle();
+      }
     }
+    await this.settle();
   }
 
   /** Waits for saves and server calls, however long they take, while rig time stands still. */

@@ -6,12 +6,17 @@ export interface MemoryEngine extends Engine {
   toBytes(): Uint8Array;
 }
 
+/** No other connection exists and no disk is behind it, so a write needs no lock, journal file or sync. */
+const PRAGMAS =
+  'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF';
+
 /** SQLite compiled to WebAssembly, for Jest and the browser. It starts from `bytes`, or empty. */
 export async function memoryEngine(
   bytes?: Uint8Array,
   config?: SqlJsConfig,
 ): Promise<MemoryEngine> {
   const database = new (await initSqlJs(config)).Database(bytes);
+  database.run(PRAGMAS);
   return {
     prepare(sql) {
       const statement = database.prepare(sql);
@@ -31,7 +36,12 @@ export async function memoryEngine(
         free: () => statement.free(),
       };
     },
-    toBytes: () => database.export(),
+    toBytes() {
+      // Exporting reopens the database.
+      const file = database.export();
+      database.run(PRAGMAS);
+      return file;
+    },
     close: () => database.close(),
   };
 }
