@@ -25,3 +25,11 @@ test('local names, keys and text are not uses', () => {
     ),
   ).toEqual([]);
 });
+
+test('a use is placed on its line of the bundle, after modules with none', () => {
+  const bundle = [
+    '__d(function () {\n  one();\n});',
+    '__d(function () {\n  list.toSorted();\n});',
+  ].join('\n');
+  expect(findMissingBuiltIns(bundle)).toMatchObject([{line: 5, column: 2}]);
+});

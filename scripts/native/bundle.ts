@@ -42,18 +42,11 @@ export function checkBundle(
   scratch: string,
 ): string[] {
   const bundle = join(scratch, `${platform}.js`);
+  process.env.COMPILED_DIR = scratch;
   reactNative(
-    ...[
-      'bundle',
-      '--platform',
-      platform,
-      '--dev',
-      'false',
-      '--minify',
-      'false',
-      '--entry-file',
-      'index.js',
-    ],
+    ...['bundle', '--config', join(__dirname, 'metro.config.js')],
+    ...['--platform', platform, '--entry-file', 'index.js'],
+    ...['--dev', 'false', '--minify', 'false'],
     ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
   );
   run(`node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`, [

@@ -19,6 +19,12 @@ const MISSING_STATICS = [
 /** The second is date-fns's, and rests on Intl.RelativeTimeFormat. */
 const MISSING_METHODS = ['toSorted', 'intlFormatDistance'];
 const GLOBAL_OBJECT = /^(global|globalThis|self|window)$/;
+const MENTIONS_ONE = new RegExp(
+  [...MISSING_GLOBALS, ...MISSING_STATICS, ...MISSING_METHODS]
+    .map(name => name.split('.').pop())
+    .join('|'),
+);
+const START_OF_MODULE = /^(?=__d\(function)/m;
 
 interface Use {
   name: string;
@@ -29,7 +35,12 @@ interface Use {
 }
 
 /** Where code uses a built-in that Node has and Hermes lacks, which no test under Node would notice. */
-export function findMissingBuiltIns(code: string): Use[] {
+export function findMissingBuiltIns(bundle: string): Use[] {
+  // Parsing is slow, so a module that names none of them is blanked, which keeps the line numbers.
+  const code = bundle
+    .split(START_OF_MODULE)
+    .map(part => (MENTIONS_ONE.test(part) ? part : part.replace(/.+/g, '')))
+    .join('');
   const uses: Use[] = [];
   const note = (name: string, {node, parentPath}: NodePath): void => {
     const {line, column} = node.loc!.start;
