@@ -8,14 +8,21 @@ import {chromium} from 'playwright-core';
 import {Phone} from './Phone.mjs';
 
 const ROOT = join(import.meta.dirname, '../..');
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The first is Chromium without its own window, which is quicker. */
+const BROWSER_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium() {
+  const folders = process.env.PATH.split(delimiter);
   const found =
     process.env.CHROMIUM ??
-    process.env.PATH.split(delimiter)
-      .flatMap(folder => BROWSER_NAMES.map(name => join(folder, name)))
-      .find(existsSync);
+    BROWSER_NAMES.flatMap(name =>
+      folders.map(folder => join(folder, name)),
+    ).find(existsSync);
   if (!found) {
     throw new Error('Install Chromium, or set CHROMIUM to its path.');
   }
