@@ -105,7 +105,7 @@ test.each([
   },
 );
 
-test("a fill that the new phone watched go in never gives way to the old phone's, however much the crew has done since", async () => {
+test("a fill that the new phone watched go in never gives way to the old phone's", async () => {
   const {first, second, rig, id} = await twoPhones();
   await first.weigh(800);
   await first.acceptOffer();
@@ -114,6 +114,21 @@ test("a fill that the new phone watched go in never gives way to the old phone's
   await second.recorder.takeOver(id);
   await rig.advance(20);
   await second.weigh(700);
+  await second.acceptOffer();
+  await second.applyDownTo(100);
+  await second.save();
+  rig.phone.set({online: true});
+  await rig.advance(300);
+  expect((await second.read(id)).appliedKg).toEqual(about(1900));
+});
+
+test('a late log still counts after the crew has saved sixty more fields', async () => {
+  const {first, second, rig, id} = await twoPhones();
+  await first.weigh(800);
+  await first.acceptOffer();
+  rig.phone.set({bluetooth: 'off'});
+  await second.recorder.takeOver(id);
+  await rig.advance(20);
   await second.acceptOffer();
   await second.applyDownTo(100);
   await second.save();
@@ -127,7 +142,7 @@ test("a fill that the new phone watched go in never gives way to the old phone's
   }
   rig.phone.set({online: true});
   await rig.advance(300);
-  expect((await second.read(id)).appliedKg).toEqual(about(1900));
+  expect((await second.read(id)).appliedKg).toEqual(about(1400));
 });
 
 describe('a field that changes hands', () => {
