@@ -22,7 +22,7 @@ const REFUSED = 'syncMeta INDEXED BY refusedRecords';
 const IS_REFUSED = 'dirty = 1 AND refusal IS NOT NULL';
 const ROWS_PER_TRANSACTION = 5000;
 
-export const ALL_BUT_SAMPLES = TABLE_NAMES.filter(table => table !== 'samples');
+const ALL_BUT_SAMPLES = TABLE_NAMES.filter(table => table !== 'samples');
 
 /** Refused records are counted too: they are not backed up. */
 export async function countWaiting(

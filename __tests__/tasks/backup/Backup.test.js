@@ -147,6 +147,19 @@ test('a backlog of samples is counted now and then, not at every save', async ()
   expect(cab.state().waitingSamples).toBe(5002);
 });
 
+test('a backlog is shown at the next launch, and is gone once it has been sent', async () => {
+  const first = await launch();
+  first.phone.set({online: false});
+  await first.save(many(5000, sample));
+  await rig.settle();
+  first.phone.kill();
+  const second = await launch(first.phone);
+  expect(second.state().waitingSamples).toBe(5000);
+  second.phone.set({online: true});
+  await rig.settle();
+  expect(second.state().waiting).toBe(0);
+});
+
 test('a new phone restores everything, sessions first, with progress', async () => {
   const cab = await launch();
   await cab.save(many(2500, sample));

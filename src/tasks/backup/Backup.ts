@@ -2,11 +2,11 @@ import {createStore} from 'zustand/vanilla';
 import {sum} from '../../core/collections';
 import {messageOf} from '../../core/forms';
 import type {MonotonicMs, Stop} from '../../core/ports/common';
+import {TABLE_NAMES} from '../../core/records/tables';
 import type {EpochMs} from '../../core/records/types';
 import {BULK_TABLES} from '../../core/sync/wire';
 import type {Commit} from '../../database/Database';
 import {
-  ALL_BUT_SAMPLES,
   countWaiting,
   retryRefused,
   type WaitingCounts,
@@ -34,8 +34,8 @@ const LAST_SUCCESS = 'backup.lastSuccessAt';
 /** Samples and other phones' changes wait for this, so that the radio can sleep in between. */
 const ROUTINE_MS = 120_000;
 const RETRY_MS = [2000, 4000, 8000, ...Array<number>(15).fill(20_000)];
-/** Counting more samples than this at every save would slow the taps in the cab. */
-const BACKLOG_SAMPLES = 5000;
+/** Counting more of a table's records than this at every save would slow the taps in the cab. */
+const BACKLOG_RECORDS = 5000;
 const RECOUNT_BACKLOG_MS = 30_000;
 
 /** Decides when to back up, and tells the screens how it stands. */
@@ -50,8 +50,10 @@ export class Backup {
   }));
   private readonly runs = oneAtATime(() => this.attempt());
   /** A failure leaves the last count on show. */
-  private readonly counts = oneAtATime(() => this.count().catch(() => {}));
+  private readonly recounts = oneAtATime(() => this.count().catch(() => {}));
   private readonly exchange: Exchange;
+  /** The outgoing queue. Its copy in key-value storage spares a launch from counting a backlog. */
+  private counts: WaitingCounts = {};
   private stops: Stop[] = [];
   private stopTimer: Stop | null = null;
   private stopped = false;
@@ -76,8 +78,9 @@ export class Backup {
       restoring: await database.localState<Restoring>(RESTORING),
     });
     const kept = recall(devices.keyValue, `outbox.${userId}`);
-    this.showWaiting((await kept.catch(() => null)) ?? {});
-    void this.counts.request();
+    this.counts = (await kept.catch(() => null)) ?? {};
+    this.recountAtMs = devices.clock.monotonicMs() + RECOUNT_BACKLOG_MS;
+    void this.recounts.request();
     this.stops = [
       database.subscribe(commit => this.onCommit(commit)),
       devices.network.watchOnline(online => {
@@ -95,7 +98,7 @@ export class Backup {
     this.exchange.abandon();
     await this.runs.idle();
     this.stopTimer?.();
-    await this.counts.idle();
+    await this.recounts.idle();
   }
 
   /** Tries refused records again too. The outcome is in the store. */
@@ -112,20 +115,17 @@ export class Backup {
   }
 
   private onCommit({tables, origin}: Commit): void {
-    if (origin === 'sync') {
-      void this.counts.request();
-    } else if (tables.includes('syncMeta')) {
-      void this.counts.request();
-      const urgent = tables.some(
-        table => table !== 'syncMeta' && !BULK_TABLES.includes(table),
-      );
-      // Timers stall behind a locked screen, while samples still arrive.
-      if (
-        urgent ||
-        this.workspace.devices.clock.monotonicMs() >= this.dueAtMs
-      ) {
-        this.resume();
-      }
+    const edited = origin === 'edit' && tables.includes('syncMeta');
+    const urgent = tables.some(
+      table => table !== 'syncMeta' && !BULK_TABLES.includes(table),
+    );
+    // Timers stall behind a locked screen, while samples still arrive.
+    const due = this.workspace.devices.clock.monotonicMs() >= this.dueAtMs;
+    if (edited || origin === 'sync') {
+      void this.recounts.request();
+    }
+    if (edited && (urgent || due)) {
+      this.resume();
     }
   }
 
@@ -155,35 +155,33 @@ export class Backup {
       this.failures++;
       outcome = {problem: messageOf(error)};
     }
-    await this.counts.request();
+    await this.recounts.request();
     this.store.setState(outcome);
     const delayMs = RETRY_MS[this.failures - 1] ?? ROUTINE_MS;
     this.dueAtMs = devices.clock.monotonicMs() + delayMs;
     this.stopTimer = devices.clock.every(delayMs, () => this.resume());
   }
 
-  /** Rebuilds the outgoing queue from syncMeta. Its copy in key-value storage is what the next launch shows first. */
+  /** Rebuilds the outgoing queue from syncMeta. */
   private async count(): Promise<void> {
     const {database, devices, userId} = this.workspace;
     const nowMs = devices.clock.monotonicMs();
-    let samples = this.store.getState().waitingSamples;
-    if (samples < BACKLOG_SAMPLES || nowMs >= this.recountAtMs) {
+    const due = nowMs >= this.recountAtMs;
+    if (due) {
       this.recountAtMs = nowMs + RECOUNT_BACKLOG_MS;
-      samples = (await countWaiting(database, ['samples'])).samples ?? 0;
     }
-    const counts = {
-      ...(await countWaiting(database, ALL_BUT_SAMPLES)),
-      samples,
-    };
-    this.showWaiting(counts);
-    await remember(devices.keyValue, `outbox.${userId}`, counts);
-  }
-
-  private showWaiting(counts: WaitingCounts): void {
+    const backlogs = Object.fromEntries(
+      Object.entries(this.counts).filter(
+        ([, n]) => !due && n >= BACKLOG_RECORDS,
+      ),
+    );
+    const others = TABLE_NAMES.filter(table => !backlogs[table]);
+    this.counts = {...backlogs, ...(await countWaiting(database, others))};
     this.store.setState({
       // The log grows whenever the scale is in touch, and goes ahead of the records that rest on it.
-      waiting: sum(Object.values({...counts, logPages: 0})),
-      waitingSamples: counts.samples ?? 0,
+      waiting: sum(Object.values({...this.counts, logPages: 0})),
+      waitingSamples: this.counts.samples ?? 0,
     });
+    await remember(devices.keyValue, `outbox.${userId}`, this.counts);
   }
 }
