@@ -5,6 +5,7 @@ import type {
   Session,
   TankAssignment,
 } from '../records/types';
+import {same} from '../sync/parts';
 
 export interface SessionRecords {
   session: Draft<Session>;
@@ -41,9 +42,11 @@ export function editsOf(
   const gone = before
     .filter(old => !findIn(after, old))
     .map(old => ({...old, record: {...old.record, deleted: true}}) as Change);
-  return [...after, ...gone].map(
-    change => ({...change, from: findIn(before, change)?.record}) as Change,
-  );
+  return [...after, ...gone]
+    .map(
+      change => ({...change, from: findIn(before, change)?.record}) as Change,
+    )
+    .filter(({record, from}) => !same(record, from));
 }
 
 export interface NewSession extends Pick<

@@ -1,28 +1,15 @@
 import {sum} from '../collections';
-import type {Session, TankAssignment} from '../records/types';
+import type {Session} from '../records/types';
 import type {SessionRecords} from './records';
 
 /** Two weighings of an untouched tank differ by this much: no application one way, and no fault the other. */
 export const UNTOUCHED_KG = 1;
 
-export type TankWeights = Pick<
-  TankAssignment,
-  | 'tankIndex'
-  | 'productId'
-  | 'startKg'
-  | 'endKg'
-  | 'unmeteredKg'
-  | 'targetRateKgPerHa'
-  | 'rowShare'
-  | 'seedsPerKg'
-> & {
-  /** The sum of the tank's fills, less its unloads. */
-  addedKg: number;
-};
-
+/** `addedKg` is the sum of the tank's fills, less its unloads. */
+type TankWeights = SessionRecords['tanks'][number] & {addedKg: number};
 type SessionArea = Pick<Session, 'measuredAreaHa' | 'typedAreaHa' | 'flags'>;
 
-export interface TankTotal {
+interface TankTotal {
   appliedKg: number;
   /** The sum came out below zero, so it counts as 0 and the scale wants checking. */
   negative: boolean;

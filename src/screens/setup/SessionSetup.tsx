@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import Page from '../../components/Page';
 import {useFarm, useStored} from '../../contexts';
 import {listByName} from '../../database/catalog';
-import {latestJobs, workedPlaces} from '../../database/fieldWork';
+import {readFieldWork} from '../../database/fieldWork';
 import {readSession} from '../../database/sessions';
 import type {ScreenProps} from '../routes';
 import SecondField from './SecondField';
@@ -19,13 +19,8 @@ const SessionSetup = ({
     ['equipment', 'fields', 'products', 'sessions'],
     async database => ({
       equipment: await listByName(database, 'equipment'),
-      fields: await listByName(database, 'fields'),
       products: await listByName(database, 'products'),
-      jobs: {
-        seed: await latestJobs(database, 'seed', clock.wallMs()),
-        fertilizer: await latestJobs(database, 'fertilizer', clock.wallMs()),
-      },
-      workedAt: await workedPlaces(database),
+      ...(await readFieldWork(database, clock.wallMs())),
       after: after && {
         ...(await readSession(database, after.sessionId)),
         ...after,

@@ -2,11 +2,12 @@ import {useState, type ReactElement} from 'react';
 import Choice from '../../components/Choice';
 import {useFarm, useSettings, useStored} from '../../contexts';
 import type {Equipment, Product} from '../../core/records/types';
+import type {FieldWork} from '../../core/session/fieldChoice';
 import type {SessionRecords} from '../../core/session/records';
 import {lastSessionOf} from '../../database/sessions';
 import ChoiceStep from './ChoiceStep';
 import {equipmentStep, tankSteps} from './steps';
-import {useFieldStep, type FieldWork} from './useFieldStep';
+import {useFieldStep} from './useFieldStep';
 
 const TITLES = {field: 'Next field', product: 'Change product'};
 const KEEPING = [

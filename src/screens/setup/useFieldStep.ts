@@ -2,24 +2,17 @@ import {format} from 'date-fns/format';
 import {useEffect, useState} from 'react';
 import {useFarm, useSettings} from '../../contexts';
 import type {LatLon} from '../../core/coverage/FixFilter';
-import {NO_FIELD, type Field, type ProductKind} from '../../core/records/types';
+import {NO_FIELD, type ProductKind} from '../../core/records/types';
 import {NO_FIELD_NAME} from '../../core/reports/report';
 import {
   fieldChoices,
-  likeliestFirst,
   nearestOf,
   type FieldChoice,
-  type FieldJob,
+  type FieldWork,
 } from '../../core/session/fieldChoice';
 import {areaUnitOf, formatTyped, progressWords} from '../../core/units';
 import {findPin} from '../../tasks/findPin';
 import type {Step} from './ChoiceStep';
-
-export interface FieldWork {
-  fields: Field[];
-  jobs: Record<ProductKind, Map<string, FieldJob>>;
-  workedAt: Map<string, LatLon>;
-}
 
 /** Enough to tell one field from the next. */
 const ACCURACY_M = 200;
@@ -34,11 +27,12 @@ const ANY_FIELD = {
 
 /** Asks for a field, the likeliest first. `savedId` is the one that has just been saved. */
 export function useFieldStep(
-  {fields, jobs, workedAt}: FieldWork,
+  work: FieldWork,
   kind: ProductKind,
   delivery = false,
   savedId?: string,
 ): Step {
+  const {fields, workedAt} = work;
   const {devices} = useFarm();
   const units = useSettings();
   const [here, setHere] = useState<(LatLon & {prompt: boolean}) | null>(null);
@@ -58,23 +52,22 @@ export function useFieldStep(
     }
   }, [devices, worthLocating]);
 
-  const progressOf = ({field, job, unfinished}: FieldChoice): string => {
+  const progressOf = ({field, lastAt, doneHa}: FieldChoice): string => {
     const area = formatTyped(field.areaHa, areaUnitOf(units)).text;
-    if (!job) {
-      return area;
+    if (doneHa) {
+      return progressWords(doneHa, field.areaHa, units);
     }
-    return unfinished
-      ? progressWords(job.doneHa!, field.areaHa, units)
-      : `${DONE_WORDS[job.kind]} ${format(job.lastAt, 'd MMM')} · ${area}`;
+    return lastAt
+      ? `${DONE_WORDS[kind]} ${format(lastAt, 'd MMM')} · ${area}`
+      : area;
   };
-  const all = fieldChoices(fields, jobs[kind], workedAt, here);
+  const all = fieldChoices(work, kind, here);
   const nearest = nearestOf(all, savedId);
-  const choices = likeliestFirst(all, here?.prompt ? nearest : undefined).map(
-    choice => ({
-      ...choice.field,
-      detail: `${choice === nearest ? 'Nearest · ' : ''}${progressOf(choice)}`,
-    }),
-  );
+  const first = nearest && here?.prompt ? [nearest] : [];
+  const choices = [...new Set([...first, ...all])].map(choice => ({
+    ...choice.field,
+    detail: `${choice === nearest ? 'Nearest · ' : ''}${progressOf(choice)}`,
+  }));
   const saved = fields.find(({id}) => id === savedId);
   return {
     key: 'field',

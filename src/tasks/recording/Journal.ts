@@ -2,6 +2,7 @@ import type {Change} from '../../core/records/types';
 import type {LiveSession} from '../../core/session/LiveSession';
 import {changesOf, type SessionRecords} from '../../core/session/records';
 import type {Weigher} from '../../core/session/Weigher';
+import {same} from '../../core/sync/parts';
 import type {Database} from '../../database/Database';
 import {oneAtATime} from '../oneAtATime';
 
@@ -105,10 +106,15 @@ export class Journal {
     const essence = records && essenceOf(records, nowMs);
     const changed = records && essence !== open.essence;
     if (changed) {
-      changes.push(...changesOf(records));
+      // Any fill that is written has the stock checked again.
+      const loads = records.loads.filter(
+        load => !open.loads.some(old => same(old, load)),
+      );
+      changes.push(...changesOf({...records, loads}));
       // A load that hindsight has taken away. One that stays with the first part of a split is among the changes.
+      const kept = [...records.loads, ...changes.map(({record}) => record)];
       for (const load of open.loads) {
-        if (!changes.some(({record}) => record.id === load.id)) {
+        if (!kept.some(({id}) => id === load.id)) {
           changes.push({table: 'loadEvents', record: {...load, deleted: true}});
         }
       }
