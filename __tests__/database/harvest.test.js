@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {planImport} from '../../src/core/harvest/plan';
+import {outcomesOf, planImport} from '../../src/core/harvest/plan';
 import {hashOf} from '../../src/core/harvest/savedLoads';
 import {deleteFromCatalog} from '../../src/database/catalog';
 import {
@@ -45,10 +45,9 @@ async function importText(database, text, options = {}) {
   if (plan.newsCount > 0) {
     await saveImport(database, plan.loads, `${importId}.csv`, 1000);
   }
-  const outcomes = plan.names.flatMap(name => [...name.outcomes]);
   return {
     ...plan,
-    ...Object.fromEntries(outcomes.map(([words, {length}]) => [words, length])),
+    ...Object.fromEntries(plan.names.flatMap(outcomesOf)),
     byWeightCount: plan.loads.filter(load => load.doubt === 'byWeight').length,
     besideOthers: plan.loads.some(load => load.doubt === 'beside'),
   };

@@ -257,7 +257,7 @@ test('a session saved while the lots are being traced is not missed, nor one who
 
 test('only the sessions that ran past the end of a lot are marked, until it is mended', async () => {
   const marked = async () =>
-    (await sessionTable(database, NO_FILTER)).rows
+    (await sessionTable(database, NO_FILTER)).items
       .filter(row => row.flags.includes('overdrawn'))
       .map(row => row.session.id);
   await planter(0, {fills: [4000]});

@@ -1,10 +1,6 @@
 import {bushelOfCrop} from '../../src/core/reports/fieldTotals';
 import {NO_FILTER} from '../../src/core/reports/report';
-import {
-  fieldTotals,
-  listSeasons,
-  unsyncedSessionIds,
-} from '../../src/database/reports';
+import {fieldTotals, listSeasons, isUnsynced} from '../../src/database/reports';
 import {
   exportReport,
   SESSIONS_PER_PAGE,
@@ -37,7 +33,7 @@ const save = (id, tanks, session) =>
 const totals = async filter =>
   (await fieldTotals(database, {...NO_FILTER, ...filter})).items;
 const listed = async filter =>
-  (await sessionTable(database, {...NO_FILTER, ...filter})).rows.map(
+  (await sessionTable(database, {...NO_FILTER, ...filter})).items.map(
     row => row.session.id,
   );
 const exported = async filter =>
@@ -75,7 +71,7 @@ test('discarded and open sessions, and deleted fills, are never counted or expor
   expect((await totals())[0].inputs[0].totalKg).toBe(100);
   expect(await exported()).toHaveLength(1);
   expect(
-    (await sessionTable(database, NO_FILTER, 'discarded')).rows,
+    (await sessionTable(database, NO_FILTER, 'discarded')).items,
   ).toMatchObject([{session: {id: 'discarded'}}]);
 });
 
@@ -129,22 +125,16 @@ test('the pages hold every session once, also of those that began together', asy
   for (let n = 0; n < count; n++) {
     await save(`session ${n}`, [{startKg: 1}]);
   }
-  const ids = [];
-  for (const page of [0, 1]) {
-    const {rows, counts} = await sessionTable(
-      database,
-      NO_FILTER,
-      'finished',
-      page,
-    );
-    expect(counts).toEqual({finished: count, discarded: 0});
-    expect(rows.every(row => row.tanks.length === 1)).toBe(true);
-    ids.push(...rows.map(row => row.session.id));
-  }
-  expect(new Set(ids).size).toBe(count);
-  expect(await sessionTable(database, NO_FILTER, 'discarded', 7)).toMatchObject(
-    {state: 'finished', page: 0},
-  );
+  const first = await sessionTable(database, NO_FILTER);
+  const last = await sessionTable(database, NO_FILTER, 'finished', first.next);
+  const rows = [...first.items, ...last.items];
+  expect([first.items.length, rows.length, last.next]).toEqual([
+    SESSIONS_PER_PAGE,
+    count,
+    null,
+  ]);
+  expect(rows.every(row => row.tanks.length === 1)).toBe(true);
+  expect(new Set(rows.map(row => row.session.id)).size).toBe(count);
 });
 
 describe("a field's rate", () => {
@@ -337,7 +327,7 @@ test('a session is unsynced while it, a tank or a fill of it is', async () => {
       ],
     ],
   );
-  expect(await unsyncedSessionIds(database, ['a', 'b', 'c', 'd'])).toEqual(
-    new Set(['a', 'b', 'c']),
-  );
+  expect(
+    await Promise.all([...'abcd'].map(id => isUnsynced(database, id))),
+  ).toEqual([true, true, true, false]);
 });

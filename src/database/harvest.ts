@@ -1,13 +1,9 @@
 import {groupBy, sumOf} from '../core/collections';
 import {fieldOf, tally} from '../core/harvest/repeats';
-import {
-  unpack,
-  type LoadRecord,
-  type SavedLoad,
-} from '../core/harvest/savedLoads';
+import {hashOf, idOf, unpack, type SavedLoad} from '../core/harvest/savedLoads';
 import type {Statement} from '../core/ports/storage';
 import {TABLES} from '../core/records/tables';
-import type {EpochMs} from '../core/records/types';
+import type {EpochMs, HarvestRecord} from '../core/records/types';
 import type {CropHarvest} from '../core/reports/fieldTotals';
 import type {Database} from './Database';
 import {overRows} from './statements';
@@ -42,7 +38,7 @@ export async function savedLoads(
   from: number,
   to = from,
 ): Promise<SavedLoad[]> {
-  const records = await database.select<LoadRecord>(
+  const records = await database.select<HarvestRecord>(
     `SELECT id, updatedAt, importId, fieldId, crop, weightKg, harvestedAt FROM harvestRecords
      WHERE deleted = 0 AND harvestedAt >= ? AND harvestedAt < ? ORDER BY updatedAt, id`,
     [+new Date(from, 0), +new Date(to + 1, 0)],
@@ -72,18 +68,19 @@ export async function cropsOf(
 /** The loads' stamp passes every earlier import's, whatever the clock says. */
 export async function saveImport(
   database: Database,
-  loads: LoadRecord[],
+  loads: SavedLoad[],
   fileName: string,
   now: EpochMs,
 ): Promise<void> {
   const [{importId}] = loads;
+  const prefix = hashOf(importId);
   const name = fileName.slice(-TABLES.harvestRecords.importedFrom.maxLength);
   const [{latest}] = await database.select<{latest: number}>(
     'SELECT MAX(updatedAt) AS latest FROM harvestRecords',
   );
   const inserts = overRows(
     loads.map(load => [
-      load.id,
+      idOf(prefix, load),
       load.fieldId,
       load.crop,
       load.weightKg,

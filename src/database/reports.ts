@@ -29,20 +29,18 @@ export async function readCatalog(database: Database): Promise<Catalog> {
   return catalog as Catalog;
 }
 
-/** Those of the sessions whose own record, tanks or fills have not been backed up. */
-export async function unsyncedSessionIds(
+/** Whether a session's own record, tanks or fills have yet to be backed up. */
+export async function isUnsynced(
   database: Database,
-  ids: string[],
-): Promise<Set<string>> {
-  const dirty = (table: string, sessionId: string): string =>
-    `EXISTS (SELECT 1 FROM ${table} part CROSS JOIN syncMeta
-       WHERE part.${sessionId} = sessions.id AND tableName = '${table}' AND recordId = part.id AND dirty = 1)`;
-  const rows = await database.select<{id: string}>(
-    `SELECT id FROM sessions WHERE id IN (${ids.map(() => '?').join()}) AND (${dirty('sessions', 'id')}
-       OR ${dirty('tankAssignments', 'sessionId')} OR ${dirty('loadEvents', 'sessionId')})`,
-    ids,
+  id: string,
+): Promise<boolean> {
+  const dirty = (table: string, column: string): string =>
+    `SELECT 1 FROM ${table} CROSS JOIN syncMeta WHERE ${column} = ? AND tableName = '${table}' AND recordId = id AND dirty = 1`;
+  const rows = await database.select(
+    `${dirty('sessions', 'id')} UNION ${dirty('tankAssignments', 'sessionId')} UNION ${dirty('loadEvents', 'sessionId')}`,
+    [id, id, id],
   );
-  return new Set(rows.map(row => row.id));
+  return rows.length > 0;
 }
 
 /** Newest first. One index lookup finds each. */

@@ -3,7 +3,6 @@ import {
   seasonSpan,
   type FlaggedRow,
   type ReportFilter,
-  type ReportRow,
   type SavedState,
 } from '../core/reports/report';
 import {reportCsv} from '../core/reports/reportCsv';
@@ -15,10 +14,13 @@ import {readCatalog} from './reports';
 
 export const SESSIONS_PER_PAGE = 200;
 
-async function withFlags(
+async function flaggedRows(
   database: Database,
-  rows: ReportRow[],
+  filter: ReportFilter,
+  state: SavedState,
+  limit = '',
 ): Promise<FlaggedRow[]> {
+  const rows = await reportRows(database, filter, state, limit);
   const overdrawing = await overdrawingSessionIds(
     database,
     rows[rows.length - 1]?.session.startedAt ?? 0,
@@ -31,43 +33,32 @@ async function withFlags(
   });
 }
 
-interface SessionPage {
-  rows: FlaggedRow[];
-  /** How many sessions pass the filter. */
-  counts: Record<SavedState, number>;
-  /** Those shown, which differ from those asked for when the sessions have gone. */
-  state: SavedState;
-  page: number;
-}
-
-/** A page of the table, counted from 0. */
+/** A page of the table from the given row on, and where the `next` begins. */
 export async function sessionTable(
   database: Database,
   filter: ReportFilter,
-  wantedState: SavedState = 'finished',
-  wantedPage = 0,
-): Promise<SessionPage> {
-  const [finished, params] = chosenSessions(filter, 'finished');
-  const [discarded] = chosenSessions(filter, 'discarded');
-  const [counts] = await database.select<SessionPage['counts']>(
-    `SELECT (SELECT COUNT(*) ${finished}) AS finished, (SELECT COUNT(*) ${discarded}) AS discarded`,
-    [...params, ...params],
-  );
-  const state = counts[wantedState] > 0 ? wantedState : 'finished';
-  const page = wantedPage * SESSIONS_PER_PAGE < counts[state] ? wantedPage : 0;
-  const limit = `LIMIT ${SESSIONS_PER_PAGE} OFFSET ${page * SESSIONS_PER_PAGE}`;
-  const rows = await reportRows(database, filter, state, limit);
-  return {rows: await withFlags(database, rows), counts, state, page};
+  state: SavedState = 'finished',
+  from = 0,
+): Promise<{items: FlaggedRow[]; next: number | null}> {
+  const limit = `LIMIT ${SESSIONS_PER_PAGE + 1} OFFSET ${from}`;
+  const items = await flaggedRows(database, filter, state, limit);
+  const older = items.splice(SESSIONS_PER_PAGE);
+  return {items, next: older.length ? from + SESSIONS_PER_PAGE : null};
+}
+
+export async function countDiscarded(
+  database: Database,
+  filter: ReportFilter,
+): Promise<number> {
+  const [from, params] = chosenSessions(filter, 'discarded');
+  return (await database.select(`SELECT id ${from}`, params)).length;
 }
 
 export async function exportReport(
   database: Database,
   filter: ReportFilter,
 ): Promise<string> {
-  const rows = await withFlags(
-    database,
-    await reportRows(database, filter, 'finished'),
-  );
+  const rows = await flaggedRows(database, filter, 'finished');
   const moves = await database.select<{tank: string; lotId: string}>(
     `SELECT sessionId || tankIndex AS tank, lotId FROM lotMoves WHERE startedAt BETWEEN ? AND ? AND ${MOVED}`,
     seasonSpan(filter.season),

@@ -107,19 +107,30 @@ test('a discarded session is reached by a link of its own, and opens', async () 
   expect(app.screen.queryByText('Show finished sessions')).toBeNull();
 });
 
+test('the finished sessions return when the last discarded one is brought back', async () => {
+  const app = await openReports();
+  await app.press('Show 1 discarded session');
+  await app.act(() =>
+    saveSession(app.database, {id: 'mistake', tanks: [{startKg: 999}]}),
+  );
+  expect(listed(app)).toEqual(['evening', 'mistake', 'morning']);
+});
+
 test('a large farm reaches its older records by a link at the end of each view', async () => {
   const extraFields = Math.max(FIELDS_PER_PART, SESSIONS_PER_PAGE);
   const app = await openReports({extraFields, switches: {online: false}});
   await app.press('Season: 2026');
   await app.press('All seasons');
-  await app.press('Show older sessions (3)');
-  expect(listed(app)).toEqual(['evening', 'morning', 'old']);
-
   // Only the first few rows are mounted, so the rest are read from the list itself.
-  const seasons = () =>
-    app.screen
-      .UNSAFE_getByType(FlatList)
-      .props.data.flatMap(row => (row.fieldId ? row.season : []));
+  const rows = () => app.screen.UNSAFE_getByType(FlatList).props.data;
+  await app.press('Show older sessions');
+  expect(
+    rows()
+      .slice(SESSIONS_PER_PAGE)
+      .map(row => row.session.id),
+  ).toEqual(['evening', 'morning', 'old']);
+
+  const seasons = () => rows().flatMap(row => (row.fieldId ? row.season : []));
   const latest = Array(extraFields + 1).fill(2026);
   for (const view of ['Fields', 'Harvest']) {
     await app.press(view);

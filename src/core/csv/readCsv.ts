@@ -4,73 +4,54 @@ export interface CsvRow {
   cells: string[];
 }
 
-/** A quoted cell with its padding, or else a plain one; then the separator, unless the row ends. */
-function cellPattern(separator: string): RegExp {
-  const end = `([${separator}]|$)`;
-  return new RegExp(
-    ` *"([^"]*(?:""[^"]*)*)" *${end}|([^${separator}]*)${end}`,
-    'y',
-  );
-}
-
-const OPEN_QUOTE = /^ *"[^"]*(?:""[^"]*)*$/;
-
-/** Null when the text ends inside a quoted cell. A quote in the middle of a cell is part of its text. */
-function splitQuoted(text: string, pattern: RegExp): string[] | null {
-  const cells: string[] = [];
-  pattern.lastIndex = 0;
-  for (;;) {
-    const match = pattern.exec(text)!;
-    const quoted = match[1];
-    if (quoted === undefined) {
-      // A line break outside quotes means that an opening quote was never closed.
-      if (
-        match[3].includes('\n') ||
-        (match[3].includes('"') && OPEN_QUOTE.test(text.slice(match.index)))
-      ) {
-        return null;
-      }
-      cells.push(match[3]);
-    } else {
-      cells.push(quoted.includes('"') ? quoted.replace(/""/g, '"') : quoted);
-    }
-    if (!match[2] && !match[4]) {
-      return cells;
-    }
-  }
-}
-
 /** A quoted cell that runs over more lines than this has lost its closing quote. */
 const MAX_ROW_LINES = 50;
 
 /** Splits off the BOM and line ends of any kind. */
 export const splitLines = (text: string): string[] =>
-  text.replace(/^\uFEFF/, '').split(text.includes('\r') ? /\r\n?|\n/ : '\n');
+  text.replace(/^\uFEFF/, '').split(/\r\n?|\n/);
 
 /** Reads RFC 4180 rows, leaving out empty lines. A line break inside a cell becomes \n. */
 export function readCsv(lines: string[], separator: string): CsvRow[] {
-  const pattern = cellPattern(separator);
+  const quotedCell = RegExp(
+    `[${separator}] *"([^"]*(?:""[^"]*)*)" *(?=[${separator}]|$)`,
+  );
+  // A line break outside quotes also means that an opening quote was never closed.
+  const unclosed = RegExp(`\n|[${separator}] *"[^"]*(?:""[^"]*)*$`);
+
+  /** Null when a quoted cell is still open. A quote in the middle of a cell is part of its text. */
+  const cellsOf = (text: string): string[] | null => {
+    const parts = (separator + text).split(quotedCell);
+    const cells: string[] = [];
+    for (let at = 0; at < parts.length; at++) {
+      if (at % 2) {
+        cells.push(parts[at].replaceAll('""', '"'));
+      } else if (unclosed.test(parts[at])) {
+        return null;
+      } else if (parts[at]) {
+        cells.push(...parts[at].slice(1).split(separator));
+      }
+    }
+    return cells;
+  };
+
   const rows: CsvRow[] = [];
   for (let index = 0; index < lines.length; index++) {
     const line = index + 1;
     let text = lines[index];
-    if (text === '') {
-      continue;
-    }
-    let cells = text.includes('"')
-      ? splitQuoted(text, pattern)
-      : text.split(separator);
+    let cells = text.includes('"') ? cellsOf(text) : text.split(separator);
     while (!cells) {
-      index++;
-      if (index === lines.length || index - line >= MAX_ROW_LINES) {
+      if (++index === lines.length || index - line >= MAX_ROW_LINES) {
         throw new Error(
           `Line ${line} opens a quote (") that is never closed. Remove or close it, and save the file again.`,
         );
       }
       text += `\n${lines[index]}`;
-      cells = splitQuoted(text, pattern);
+      cells = cellsOf(text);
     }
-    rows.push({line, cells});
+    if (text) {
+      rows.push({line, cells});
+    }
   }
   return rows;
 }

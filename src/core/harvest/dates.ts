@@ -45,10 +45,7 @@ const spellOut = (text: string): string =>
     );
 
 /** Reads a date that has no time of day in it. One with no year is in `season`, or is null without that. */
-export function readDay(
-  cell: string,
-  season = NaN,
-): Readings<DateOrder> | null {
+function readDay(cell: string, season = NaN): Readings<DateOrder> | null {
   const text = cell.normalize('NFKC').trim().replace(WEEKDAY, '').toUpperCase();
   const days = /^(19[7-9]|2[01]\d)\d([.,]0)?$/.test(text)
     ? [undatedIn(parseInt(text, 10))]
@@ -69,9 +66,13 @@ export function readDay(
       };
 }
 
-/** Makes a function that gives the day of each of a file's `dates`. */
+/** A date with no year is put in a leap year. */
+export const readAnyDay = (cell: string): Readings<DateOrder> | null =>
+  readDay(cell, 2000);
+
+/** Makes a function that gives the day of a date in a column of these `cells`. */
 export function dater(
-  dates: string[],
+  cells: string[],
   thisSeason: number,
   ask: Ask,
 ): (date: string, line: number) => EpochMs {
@@ -89,16 +90,18 @@ export function dater(
     date =>
       readDay(date) ?? readDay(date, askSeason()) ?? readDay(`${season}`)!,
   );
-  const guess = provenWay([...new Set(dates)].map(dayOf));
   return (date, line) => {
     const day = dayOf(date);
     if (!order && day['day-first'] !== day['month-first']) {
+      const dates = new Set(
+        [...new Set(cells)].map(cell => splitDateTime(cell).date),
+      );
       order = ask({
         kind: 'date-order',
         label: 'Date order',
         text: `Line ${line} is dated "${date.trim()}". Which day is that?`,
         options: ORDERS.map(value => ({value, label: formatDate(day[value])})),
-        guess,
+        guess: provenWay([...dates].map(readAnyDay)),
       });
     }
     return day[order ?? 'day-first'];

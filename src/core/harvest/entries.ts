@@ -11,7 +11,7 @@ import {
   type WrittenNumber,
 } from './cells';
 import {cellOf, namesWeight, NO_COLUMN, type Columns} from './columns';
-import {readDay, splitDateTime} from './dates';
+import {readAnyDay, splitDateTime} from './dates';
 import {unitNamed, type FileUnit} from './fileUnits';
 import type {LeftOutRow} from './questions';
 import type {Sheet} from './sheet';
@@ -42,7 +42,6 @@ const SPLIT_NUMBER = /^-?\d+,\d+(\.\d+)?$/;
 const SPLIT_THOUSANDS = /^-?\d{1,3},\d{3}(\.\d+)?$/;
 /** A total of unrounded loads differs a little from the sum of the rounded ones. */
 const ROUNDING_SHARE = 0.001;
-const LEAP_YEAR = 2000;
 
 const isSummary = ({cells}: CsvRow): boolean =>
   cells.some(cell => SUMMARY_LABEL.test(cell));
@@ -54,7 +53,7 @@ function rowReader(
 ): (row: CsvRow) => Entry | string {
   const [nameOf, numberOf] = [remembering(tidyName), remembering(readNumber)];
   const unitOf = remembering(unitNamed);
-  const isDate = remembering(date => !!readDay(date, LEAP_YEAR));
+  const isDate = remembering(readAnyDay);
   const widths = rows.slice(0, 99).map(row => row.cells.length);
   const usualWidth = widths.sort((a, b) => b - a)[
     Math.floor(widths.length / 2)
@@ -145,15 +144,16 @@ function totalsFinder(fileIsDated: boolean): (entry: Entry) => boolean {
   };
 }
 
-/** Tells loads from rows that are none, or cannot be read. Only empty rows go unreported. */
-export function readEntries(
+/** Makes a function that, fed the rows in order, gives each one's entry or why it is left out. That is '' for an empty row. */
+export function entryReader(
   sheet: Sheet,
   columns: Columns,
-): {entries: Entry[]; leftOut: LeftOutRow[]} {
+): (row: CsvRow) => Entry | string {
   const {rows, headings} = sheet;
-  const readings = rows.map(rowReader(sheet, columns));
+  const read = rowReader(sheet, columns);
+  const isDated = (row: CsvRow): boolean => !!(read(row) as Entry).date;
   const isTotal = totalsFinder(
-    readings.some(entry => typeof entry !== 'string' && entry.date),
+    columns.date !== NO_COLUMN && rows.some(isDated),
   );
   // A summary under the loads, or a second export, may have other columns or units.
   let inOtherTable = false;
@@ -183,21 +183,14 @@ export function readEntries(
     return inOtherTable ? 'belongs to a table with other headings' : fault;
   };
 
-  const entries: Entry[] = [];
-  const leftOut: LeftOutRow[] = [];
-  rows.forEach((row, index) => {
-    const entry = readings[index];
+  return row => {
+    const entry = read(row);
     if (typeof entry === 'string' || inOtherTable) {
-      if (row.cells.some(hasContent)) {
-        leftOut.push({row, reason: reasonFor(row, String(entry))});
-      }
-    } else if (isTotal(entry)) {
-      leftOut.push({row, reason: TOTALS});
-    } else if (entry.name) {
-      entries.push(entry);
-    } else {
-      leftOut.push({row, reason: 'has no field name'});
+      return row.cells.some(hasContent) ? reasonFor(row, String(entry)) : '';
     }
-  });
-  return {entries, leftOut};
+    if (isTotal(entry)) {
+      return TOTALS;
+    }
+    return entry.name ? entry : 'has no field name';
+  };
 }

@@ -1,9 +1,9 @@
-import {groupBy, sumOf} from '../collections';
+import {groupBy} from '../collections';
 import {nameKey} from '../forms/search';
 import type {Field} from '../records/types';
 import type {Harvest} from './readHarvest';
 import {fieldOf, tally} from './repeats';
-import {hashOf, idOf, unpack, type SavedLoad} from './savedLoads';
+import {hashOf, withOrigin, type SavedLoad} from './savedLoads';
 
 export interface ImportChoices {
   importId: string;
@@ -18,9 +18,7 @@ export interface PlannedName {
   name: string;
   /** Undefined until the user has chosen. */
   fieldId?: string | null;
-  weightKg: number;
-  /** Its loads, by what saving does with them, in words. */
-  outcomes: Map<string, unknown[]>;
+  loads: SavedLoad[];
 }
 
 export interface ImportPlan {
@@ -42,7 +40,7 @@ function outcomeOf(load: SavedLoad): string {
   if (fieldOf(earlier) !== load.fieldId) {
     return 'moved from another field';
   }
-  const before = earlier.find(copy => copy.key === load.key);
+  const before = earlier.find(copy => copy.file === load.file);
   const same = before
     ? before.weightKg === load.weightKg &&
       before.day === load.day &&
@@ -57,48 +55,38 @@ export function planImport(
   {fields, saved}: {fields: Field[]; saved: SavedLoad[]},
   {importId, file, matches, otherCart}: ImportChoices,
 ): ImportPlan {
-  const prefix = hashOf(importId);
   const byName = groupBy(fields, field => nameKey(field.name));
   const lastWent = new Map(saved.map(load => [load.name, load.fieldId]));
   otherCart ??= saved.some(load => load.file === file && load.otherCart);
 
-  const named = harvest.names.map(({name, loads}) => {
+  const names = harvest.names.map(({name, loads}) => {
     const hash = hashOf(nameKey(name));
     const [namesake, rival] = byName.get(nameKey(name)) ?? [];
     const usual =
       fields.find(({id}) => id === lastWent.get(hash)) ??
       (rival ? undefined : namesake);
     const fieldId = matches.has(name) ? matches.get(name) : usual?.id;
-    const drafts = loads.map(load =>
-      unpack({
-        id: idOf(load, prefix, hash, file, otherCart),
-        updatedAt: Infinity,
-        importId,
-        fieldId: fieldId ?? '',
-        crop: load.crop,
-        weightKg: load.weightKg,
-        harvestedAt: load.harvestedAt,
-      }),
-    );
-    return {name, fieldId, drafts, plain: !!usual && usual === namesake};
+    const origin = {
+      importId,
+      file,
+      otherCart,
+      name: hash,
+      fieldId: fieldId ?? '',
+      updatedAt: Infinity,
+    };
+    const drafts = loads.map(load => withOrigin(load, origin));
+    return {name, fieldId, loads: drafts, plain: !!usual && usual === namesake};
   });
-  const loads = named.flatMap(({fieldId, drafts}) => (fieldId ? drafts : []));
+  const loads = names.flatMap(each => (each.fieldId ? each.loads : []));
   tally(saved.concat(loads));
-  const names = named
-    .sort((a, b) => Number(a.plain) - Number(b.plain))
-    .map(({name, fieldId, drafts}) => {
-      const unmatched = fieldId === null ? 'skipped' : 'to match';
-      const outcomes = groupBy(drafts, fieldId ? outcomeOf : () => unmatched);
-      return {
-        name,
-        fieldId,
-        outcomes,
-        weightKg: sumOf(drafts, load => load.weightKg),
-      };
-    });
-  const repeats = sumOf(
-    names,
-    each => each.outcomes.get(REPEATED)?.length ?? 0,
-  );
-  return {names, loads, newsCount: loads.length - repeats};
+  const newsCount = loads.filter(load => outcomeOf(load) !== REPEATED).length;
+  names.sort((a, b) => Number(a.plain) - Number(b.plain));
+  return {names, loads, newsCount};
+}
+
+/** What saving does with a name's loads, in words, and to how many. */
+export function outcomesOf({fieldId, loads}: PlannedName): [string, number][] {
+  return fieldId
+    ? [...groupBy(loads, outcomeOf)].map(([words, own]) => [words, own.length])
+    : [[fieldId === null ? 'skipped' : 'to match', loads.length]];
 }

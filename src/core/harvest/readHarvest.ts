@@ -1,14 +1,15 @@
 import {groupBy, remembering, sumOf} from '../collections';
+import type {CsvRow} from '../csv/readCsv';
 import {nameKey} from '../forms/search';
 import {TABLES} from '../records/tables';
 import type {EpochMs} from '../records/types';
 import {wordsOf} from './cells';
 import {cellOf, findColumns, TARE} from './columns';
 import {dater, readMinute} from './dates';
-import {isUnreadable, readEntries} from './entries';
+import {entryReader, isUnreadable} from './entries';
 import type {Ask, LeftOutRow} from './questions';
 import type {Sheet} from './sheet';
-import {weigh} from './weights';
+import {weigher} from './weights';
 
 export interface Load {
   line: number;
@@ -33,21 +34,22 @@ export interface Harvest {
   weightsFrom: string;
 }
 
-type NamedLoad = Load & {name: string; farm: string};
+type RowLoad = Load & {name: string; row: CsvRow};
 
 /** On saving, a spreadsheet drops a ticket's leading zeros, and turns a long one into 1.23457E+11. */
 const readTicket = (cell: string): string =>
   cell.includes('E+') ? '' : cell.replace(/^[\W0]+|[\W_]/g, '').slice(-20);
 
 /** Where two farms each have a "North", the names become "North (Hill)" and "North (River)". */
-function byName(all: NamedLoad[]): Harvest['names'] {
+function byName(all: RowLoad[], farmColumn: number): Harvest['names'] {
   const keyOf = remembering(nameKey);
+  const farmOf = ({row}: RowLoad): string => cellOf(row, farmColumn);
   return [...groupBy(all, load => keyOf(load.name)).values()].flatMap(named => {
     const [{name}] = named;
-    const farms = groupBy(named, load => keyOf(load.farm));
+    const farms = groupBy(named, load => keyOf(farmOf(load)));
     return farms.size - Number(farms.has('')) > 1
       ? [...farms.values()].map(loads => ({
-          name: `${name} (${loads[0].farm || 'no farm'})`,
+          name: `${name} (${farmOf(loads[0]) || 'no farm'})`,
           loads,
         }))
       : {name, loads: named};
@@ -64,37 +66,48 @@ export function readHarvest(
   const [heading, less] = [columns.weight, columns.empty].map(
     column => sheet.headings[column],
   );
-  const {entries, leftOut} = readEntries(sheet, columns);
-  const weights = weigh(sheet, columns, entries, ask);
-  const dates = entries.map(entry => entry.date);
+  const entryOf = entryReader(sheet, columns);
+  const weigh = weigher(sheet, columns, ask);
+  const dates = sheet.rows.map(row => cellOf(row, columns.date));
   const dayOf = dater(dates, thisSeason, ask);
   const minuteOf = remembering(readMinute);
-  // Some carts write each unload as the fall in their own weight. A tare above its gross weight is a mistake.
-  const falls =
-    sumOf(weights, ({amount}) => Math.sign(amount)) < 0 &&
-    !TARE.test(wordsOf(less ?? ''));
 
-  const loads: NamedLoad[] = [];
-  entries.forEach(({row, name, crop, date, time}, index) => {
-    const {amount: written, unitKg} = weights[index];
-    const amount = falls ? -written : written;
-    if (amount < 0) {
-      const side = falls ? 'above zero, unlike the others' : 'below zero';
-      leftOut.push({row, reason: `has a net weight ${side} (${written})`});
-    } else if (amount * unitKg > TABLES.harvestRecords.weightKg.max) {
-      leftOut.push({row, reason: 'is too heavy to be a load'});
-    } else {
-      loads.push({
+  const signed: RowLoad[] = [];
+  const leftOut: LeftOutRow[] = [];
+  for (const row of sheet.rows) {
+    const entry = entryOf(row);
+    if (typeof entry !== 'string') {
+      const {amount, unitKg} = weigh(entry);
+      signed.push({
+        row,
         line: row.line,
-        name,
-        farm: cellOf(row, columns.farm),
-        crop,
+        name: entry.name,
+        crop: entry.crop,
         amount,
-        weightKg: amount * unitKg,
-        harvestedAt: dayOf(date, row.line),
-        minute: minuteOf(time || cellOf(row, columns.time)),
+        weightKg: Math.abs(amount) * unitKg,
+        harvestedAt: dayOf(entry.date, row.line),
+        minute: minuteOf(entry.time || cellOf(row, columns.time)),
         ticket: readTicket(cellOf(row, columns.ticket)),
       });
+    } else if (entry) {
+      leftOut.push({row, reason: entry});
+    }
+  }
+
+  // Some carts write each unload as the fall in their own weight. A tare above its gross weight is a mistake.
+  const falls =
+    sumOf(signed, load => Math.sign(load.amount)) < 0 &&
+    !TARE.test(wordsOf(less ?? ''));
+  const loads = signed.filter(load => {
+    const {row, amount, weightKg} = load;
+    load.amount = Math.abs(amount);
+    if (falls ? amount > 0 : amount < 0) {
+      const side = falls ? 'above zero, unlike the others' : 'below zero';
+      leftOut.push({row, reason: `has a net weight ${side} (${amount})`});
+    } else if (weightKg > TABLES.harvestRecords.weightKg.max) {
+      leftOut.push({row, reason: 'is too heavy to be a load'});
+    } else {
+      return true;
     }
   });
 
@@ -120,7 +133,7 @@ export function readHarvest(
   }
   const days = [...new Set(loads.map(load => load.harvestedAt))];
   return {
-    names: byName(loads),
+    names: byName(loads, columns.farm),
     leftOut,
     from: Math.min(...days),
     to: Math.max(...days),

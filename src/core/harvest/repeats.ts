@@ -116,28 +116,35 @@ function joinRepeats(own: SavedLoad[], rivals: SavedLoad[][]): void {
   fresh.forEach(load => (load.doubt ??= beside ? 'beside' : null));
 }
 
+/** A file that is imported again keeps its turn, and each of its lines takes the newer answers. */
+function latestOf(ofFile: SavedLoad[]): SavedLoad[] {
+  const lines = new Map<unknown, SavedLoad>();
+  for (const load of ofFile) {
+    const before = lines.get(load.line || load);
+    load.copies = before ? [load, ...before.copies] : [load];
+    load.doubt = null;
+    lines.set(load.line || load, load);
+  }
+  return [...lines.values()];
+}
+
 /**
  * Gives each load's records, from every import's in the order of saving. A repeat has the field or name, the day and
  * the weight of an earlier load, and its time or ticket, as far as both files give these. Where most of the times
  * agree but the weights do not, the lighter are the same loads dried.
  */
 export function tally(saved: SavedLoad[]): SavedLoad[][] {
-  const latest = new Map<string, SavedLoad>();
-  const released = saved.filter(load => !load.file);
-  for (const load of released.concat(saved.filter(({file}) => file))) {
-    // A file that is imported again keeps its turn, and takes the newer answers.
-    load.copies = [load].concat(latest.get(load.key)?.copies ?? []);
-    load.doubt = null;
-    latest.set(load.key, load);
-  }
-
+  const files = [...groupBy(saved, load => load.file ?? load.importId).values()]
+    .sort(([a], [b]) => Number(!!a.file) - Number(!!b.file))
+    .flatMap(all =>
+      [...groupBy(all, load => load.season).values()].map(latestOf),
+    );
   const batchesAt = remembering((): SavedLoad[][] => []);
-  const loads = [...latest.values()];
-  const batchOf: KeyOf = load =>
-    (load.file ?? load.importId) + load.fieldId + load.season;
-  for (const own of groupBy(loads, batchOf).values()) {
+  for (const own of files.flatMap(all => [
+    ...groupBy(all, load => load.fieldId).values(),
+  ])) {
     const [{file, fieldId, season}] = own;
-    const places = new Set([fieldId, ...own.map(load => load.name ?? fieldId)]);
+    const places = new Set(own.map(load => load.name ?? fieldId)).add(fieldId);
     const lists = [...places].map(place => batchesAt(place + season));
     const rivals = [...new Set(lists.flat())].filter(
       ([load]) => file && load.file !== file,
@@ -150,7 +157,10 @@ export function tally(saved: SavedLoad[]): SavedLoad[][] {
     }
     lists.forEach(list => list.push(own));
   }
-  return loads.filter(load => load.copies[0] === load).map(load => load.copies);
+  return files
+    .flat()
+    .filter(load => load.copies[0] === load)
+    .map(load => load.copies);
 }
 
 /** A load is on the field that its latest import chose. */

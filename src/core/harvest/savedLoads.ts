@@ -4,19 +4,22 @@ import {seasonOf} from '../reports/report';
 import {isUndated} from './dates';
 import type {Load} from './readHarvest';
 
-export type LoadRecord = Omit<HarvestRecord, 'importedFrom' | 'deleted'>;
-
-export interface SavedLoad extends LoadRecord, Omit<Load, 'line'> {
+/** What one import says of all its loads under one name. */
+interface Origin extends Pick<
+  HarvestRecord,
+  'importId' | 'updatedAt' | 'fieldId'
+> {
   /** Hashes of the field's name in the file, and of the file's text. The first release saved no `file`, and no repeats. */
   name: string;
   file?: string;
   /** The user said that loads which match earlier ones by weight alone are other loads. */
   otherCart: boolean;
+}
+
+export interface SavedLoad extends Load, Origin {
   season: number;
   /** Empty for an undated load. */
   day: string;
-  /** The same for one line of one file, however often it is imported into a season. */
-  key: string;
   /** Set by `tally`: every record of this load, shared by them all. The first one's weight counts. */
   copies: SavedLoad[];
   /** Set by `tally`: it matches an earlier load by weight alone, or stands beside unmatched ones of the same days. */
@@ -42,30 +45,26 @@ const calendarOf = remembering((at: number) => ({
   day: isUndated(at) ? '' : new Date(at).toDateString(),
 }));
 
-/** A record's id holds what the file says about the load, so every version of the app and the server passes that on. */
-export const idOf = (
-  load: Load,
-  prefix: string,
-  name: string,
-  file: string,
-  otherCart: boolean,
-): string =>
-  `${prefix}_${load.minute}_${load.ticket}_${load.amount}_${name}_${load.line}_${file}_${+otherCart}`;
+/** Adds to the load itself, as a file may have 100,000. */
+export const withOrigin = (
+  load: Partial<Load>,
+  origin: Partial<Origin & Load>,
+): SavedLoad =>
+  Object.assign(load, origin, calendarOf(load.harvestedAt!)) as SavedLoad;
 
-export function unpack(record: LoadRecord): SavedLoad {
+/** A record's id holds what the file says about the load, so every version of the app and the server passes that on. */
+export const idOf = (prefix: string, load: SavedLoad): string =>
+  `${prefix}_${load.minute}_${load.ticket}_${load.amount}_${load.name}_${load.line}_${load.file}_${+load.otherCart}`;
+
+export function unpack(record: HarvestRecord): SavedLoad {
   const parts = record.id.split('_');
-  const {season, day} = calendarOf(record.harvestedAt);
-  return Object.assign(record, {
+  return withOrigin(record, {
     minute: parts[1],
     ticket: parts[2],
     amount: Number(parts[3]),
     name: parts[4],
+    line: Number(parts[6] && parts[5]),
     file: parts[6],
     otherCart: parts[7] === '1',
-    season,
-    day,
-    key: parts[6] ? `${parts[6]} ${parts[5]} ${season}` : record.id,
-    copies: [],
-    doubt: null,
   });
 }

@@ -1,6 +1,14 @@
 import {remembering} from '../collections';
+import type {CsvRow} from '../csv/readCsv';
 import {formatNumber, LB_PER_KG} from '../units';
-import {MARKS, provenWay, readNumber, wordsOf, type DecimalMark} from './cells';
+import {
+  MARKS,
+  provenWay,
+  readNumber,
+  wordsOf,
+  type DecimalMark,
+  type WrittenNumber,
+} from './cells';
 import {cellOf, emptyOf, type Columns} from './columns';
 import type {Entry} from './entries';
 import * as units from './fileUnits';
@@ -52,16 +60,30 @@ function whichBushel(crop: string, guess?: number): Question<number> {
   };
 }
 
+const isUnsure = (number: WrittenNumber | null): boolean =>
+  number?.point !== number?.comma;
+
 /**
- * For a weight such as 12,340, unless another weight has `proven` the matter. The file's other numbers or its
+ * For a weight such as 12,340, unless another weight proves the matter. The file's other numbers or its
  * separator suggest a mark, which is taken only if it also makes a believable load.
  */
 function whichMark(
   {rows, separator}: Sheet,
-  {line, written, unit}: {line: number; written: string; unit: units.FileUnit},
-  proven?: DecimalMark,
+  {weight, empty}: Columns,
+  row: CsvRow,
+  unit: units.FileUnit,
 ): Question<DecimalMark> {
-  const numbers = rows.slice(0, 200).flatMap(row => row.cells.map(readNumber));
+  const weightsOf = (each: CsvRow): string[] => [
+    cellOf(each, weight),
+    cellOf(each, empty),
+  ];
+  const proven = provenWay<DecimalMark>(
+    [...new Set(rows.flatMap(weightsOf))].map(readNumber),
+  );
+  const written = weightsOf(row).find(cell => isUnsure(readNumber(cell)))!;
+  const numbers = rows
+    .slice(0, 200)
+    .flatMap(({cells}) => cells.map(readNumber));
   const byHabit = separator === ',' || (separator === '\t' && unit === 'lb');
   const likely =
     provenWay<DecimalMark>(numbers) ?? (byHabit ? 'point' : undefined);
@@ -71,7 +93,7 @@ function whichMark(
   return {
     kind: 'decimal-mark',
     label: 'Numbers',
-    text: `Line ${line} has "${written}". Which number is that?`,
+    text: `Line ${row.line} has "${written}". Which number is that?`,
     options: MARKS.map(value => ({
       value,
       label: written.replace(
@@ -83,13 +105,12 @@ function whichMark(
   };
 }
 
-/** Gives each entry's signed net weight in its own unit, and the size of that unit. */
-export function weigh(
+/** Makes a function that gives an entry's signed net weight in its own unit, and the size of that unit. */
+export function weigher(
   sheet: Sheet,
   columns: Columns,
-  entries: Entry[],
   ask: Ask,
-): {amount: number; unitKg: number}[] {
+): (entry: Entry) => {amount: number; unitKg: number} {
   const {headings, titles} = sheet;
   const stated = units.statedBushelKg(
     `${headings[columns.weight]} | ${titles}`,
@@ -102,15 +123,11 @@ export function weigh(
   );
   let usualUnit: units.FileUnit, ton: units.FileUnit, mark: DecimalMark;
 
-  return entries.map(({row, weight, empty, crop, unit: own}) => {
+  return ({row, weight, empty, crop, unit: own}) => {
     const named = own ?? (usualUnit ??= ask(whichUnit(sheet, columns.weight)));
     const unit = named === 'ton' ? (ton ??= ask(WHICH_TON)) : named;
-    const unsure = weight.point !== weight.comma;
-    if (!mark && (unsure || empty?.point !== empty?.comma)) {
-      const written = cellOf(row, unsure ? columns.weight : columns.empty);
-      const all = entries.flatMap(each => [each.weight, each.empty]);
-      const example = {line: row.line, written, unit};
-      mark = ask(whichMark(sheet, example, provenWay<DecimalMark>(all)));
+    if (!mark && (isUnsure(weight) || isUnsure(empty))) {
+      mark = ask(whichMark(sheet, columns, row, unit));
     }
     const net = weight[mark ?? 'point'] - (empty?.[mark ?? 'point'] ?? 0);
     return {
@@ -119,5 +136,5 @@ export function weigh(
         units.FILE_UNITS[unit].kg ??
         bushelKgOf(crop)(cellOf(row, columns.bushelWeight)),
     };
-  });
+  };
 }

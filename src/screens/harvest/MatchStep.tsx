@@ -10,8 +10,10 @@ import {optionsByName} from '../../components/options';
 import Picker from '../../components/Picker';
 import StepPage from '../../components/StepPage';
 import {useFarm, useSettings, useStored} from '../../contexts';
+import {sumOf} from '../../core/collections';
 import {describeDays} from '../../core/harvest/dates';
 import {
+  outcomesOf,
   planImport,
   type ImportChoices,
   type PlannedName,
@@ -126,12 +128,17 @@ const MatchStep = (props: StepProps & {harvest: Harvest}): ReactElement => {
     <ListCard
       icon={open.includes(planned) ? 'help-circle-outline' : undefined}
       title={planned.name}
-      detail={[...planned.outcomes]
-        .map(([words, {length}]) => `${formatCount(length, 'load')} ${words}`)
+      detail={outcomesOf(planned)
+        .map(([words, count]) => `${formatCount(count, 'load')} ${words}`)
         .join('\n')}
       right={
         <AppText variant="strong">
-          {formatIn(planned.weightKg, unit).text}
+          {
+            formatIn(
+              sumOf(planned.loads, load => load.weightKg),
+              unit,
+            ).text
+          }
         </AppText>
       }>
       <Picker

@@ -1,5 +1,5 @@
 import {format} from 'date-fns/format';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import ListCard from '../../components/ListCard';
 import {useSettings} from '../../contexts';
 import type {FieldSeason} from '../../core/reports/fieldTotals';
@@ -10,20 +10,20 @@ import {
   formatTyped,
   formatWeight,
 } from '../../core/units';
+import CropRows from '../harvest/CropRows';
 import AmountRow from './AmountRow';
 
 interface Props {
   /** One field's, or with no `fieldId` those of all the season's fields. */
   totals: FieldSeason;
   catalog: Catalog;
-  /** Follows the inputs. */
-  children?: ReactNode;
+  harvest: boolean;
 }
 
 const dayOf = (at: number): string => format(at, 'd MMM');
 
 /** What was put on in a season, with the dates and the area of each product. */
-const FieldCard = ({totals, catalog, children}: Props): ReactElement => {
+const FieldCard = ({totals, catalog, harvest}: Props): ReactElement => {
   const units = useSettings();
   const {fieldId, season, inputs} = totals;
   const field = catalog.fields.get(fieldId);
@@ -60,7 +60,7 @@ const FieldCard = ({totals, catalog, children}: Props): ReactElement => {
           />
         );
       })}
-      {children}
+      {harvest && <CropRows totals={totals} catalog={catalog} />}
     </ListCard>
   );
 };

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import ListCard from '../../components/ListCard';
 import Tags, {type Tag} from '../../components/Tags';
-import {useSettings} from '../../contexts';
+import {useSettings, useStored} from '../../contexts';
 import {
   fieldName,
   nameOf,
@@ -11,12 +11,12 @@ import {
 } from '../../core/reports/report';
 import {FLAG_WORDS} from '../../core/session/flags';
 import {formatArea, formatDate} from '../../core/units';
+import {isUnsynced} from '../../database/reports';
 import AmountRow from './AmountRow';
 
 interface Props {
   row: FlaggedRow;
   catalog: Catalog;
-  unsynced?: boolean;
 }
 
 const AREA_WORDS = {
@@ -25,21 +25,25 @@ const AREA_WORDS = {
   field: 'in the whole field',
 };
 
-const SessionCard = ({row, catalog, unsynced}: Props): ReactElement => {
+const SessionCard = ({row, catalog}: Props): ReactElement => {
   const {session, totals, flags} = row;
   const discarded = session.state === 'discarded';
   const navigation = useNavigation();
   const units = useSettings();
+  const {id} = session;
+  const unsynced = useStored(['unsynced', id], ['syncMeta'], database =>
+    isUnsynced(database, id),
+  ).data;
   const {areaHa, basis} = totals.area;
   const hasRate = !session.delivery && !discarded && !isNaN(areaHa);
   const equipment = nameOf(catalog.equipment.get(session.equipmentId));
   const area = `${formatArea(areaHa, units).text} ${AREA_WORDS[basis]}`;
   return (
     <ListCard
-      testID={`session-${session.id}`}
+      testID={`session-${id}`}
       title={fieldName(session.fieldId, catalog.fields.get(session.fieldId))}
       detail={`${formatDate(session.startedAt)} · ${equipment}${hasRate ? `\n${area}` : ''}`}
-      onPress={() => navigation.navigate('SessionDetail', {id: session.id})}>
+      onPress={() => navigation.navigate('SessionDetail', {id})}>
       {!discarded &&
         totals.products.map(total => (
           <AmountRow

@@ -6,7 +6,7 @@ import {useConfirm} from '../../components/ConfirmDialog';
 import Page from '../../components/Page';
 import Tags from '../../components/Tags';
 import {useFarm, useStored} from '../../contexts';
-import {unsyncedSessionIds} from '../../database/reports';
+import {isUnsynced} from '../../database/reports';
 import {setSavedState} from '../../database/sessions';
 import {DISCARD_QUESTION} from './discardQuestion';
 import MeasuredCard from './MeasuredCard';
@@ -22,8 +22,8 @@ const SessionDetail = (props: SavedProps): ReactElement => {
   const [correcting, setCorrecting] = useState(false);
   const editable = finished && correcting;
   const confirm = useConfirm();
-  const unsynced = useStored(['unsynced', id], ['syncMeta'], async () =>
-    (await unsyncedSessionIds(database, [id])).has(id),
+  const unsynced = useStored(['unsynced', id], ['syncMeta'], () =>
+    isUnsynced(database, id),
   ).data;
   const undo = (): Promise<void> => setSavedState(database, id, 'finished');
   const discard = (): void =>
