@@ -9,12 +9,10 @@ interface Props extends Pick<ViewProps, 'style'> {
   of: ButtonList;
   /** For those that name none of their own. */
   kind?: ButtonProps['kind'];
-  /** One under another. */
-  stacked?: boolean;
 }
 
 /** Buttons side by side at equal widths, on more lines if they must be. */
-const Buttons = ({of, kind, stacked, style}: Props): ReactElement => (
+const Buttons = ({of, kind, style}: Props): ReactElement => (
   <View style={[styles.buttons, style]}>
     {of.map(
       (button, index) =>
@@ -23,7 +21,7 @@ const Buttons = ({of, kind, stacked, style}: Props): ReactElement => (
             key={index}
             kind={kind}
             {...button}
-            style={[styles.button, stacked && styles.whole, button.style]}
+            style={[styles.button, button.style]}
           />
         ),
     )}
@@ -33,7 +31,6 @@ const Buttons = ({of, kind, stacked, style}: Props): ReactElement => (
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   button: {flexGrow: 1, flexBasis: 120},
-  whole: {flexBasis: '100%'},
 });
 
 export default Buttons;

@@ -69,19 +69,18 @@ const OfferDialog = (props: OfferProps): ReactElement => {
     props.onRecorded();
     return Promise.all(written);
   };
-  const lines = [...offers]
-    .sort((a, b) => a.tankIndex - b.tankIndex)
-    .map(each => {
-      const {holds, room, toFinish} = figures[each.tankIndex];
-      return [
-        twin && offerWords(each, names.tanks),
-        holds && `Holds ${holds}`,
-        room && `room for ${room}`,
-        toFinish && `${toFinish} to finish`,
-      ]
-        .filter(Boolean)
-        .join(' · ');
-    });
+  const wordsOf = (each: OfferView): string => {
+    const {holds, room, toFinish} = figures[each.tankIndex];
+    const amounts = [
+      holds && `Holds ${holds}`,
+      room && `room for ${room}`,
+      toFinish && `${toFinish} to finish`,
+    ].filter(Boolean);
+    return twin
+      ? [offerWords(each, names.tanks), ...amounts].join('\n')
+      : amounts.join(' · ');
+  };
+  const leftFirst = [...offers].sort((a, b) => a.tankIndex - b.tankIndex);
   return (
     <LoadForm
       title={`${twin ? 'Both tanks' : label} filled`}
@@ -107,9 +106,13 @@ const OfferDialog = (props: OfferProps): ReactElement => {
         <AppText color="secondaryText" centered>
           {[product?.name, hintOf(offer)].filter(Boolean).join(' · ')}
         </AppText>
-        <AppText variant="caption" centered>
-          {lines.join('\n')}
-        </AppText>
+        <Box row gap={20}>
+          {leftFirst.map(each => (
+            <AppText key={each.tankIndex} variant="caption" centered shrink>
+              {wordsOf(each)}
+            </AppText>
+          ))}
+        </Box>
       </Box>
       {editing && <TextField label="Amount" autoFocus {...form.field('kg')} />}
       <Buttons

@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {format} from 'date-fns/format';
 import {useState, type ReactElement} from 'react';
+import type {ButtonProps} from '../../components/ActionButton';
 import AppText from '../../components/AppText';
-import Buttons from '../../components/Buttons';
 import Dialog from '../../components/Dialog';
 import type {OfferView} from '../../core/session/view';
 import {useRecording} from '../apply/useRecording';
@@ -69,17 +69,15 @@ const QuestionDialog = (props: OfferProps): ReactElement | null => {
   };
   const buttons = (Object.keys(answers) as Answer[])
     .sort((a, b) => Number(b === offer.likely) - Number(a === offer.likely))
-    .map(answer => ({
+    .map((answer): ButtonProps => ({
       label: answers[answer]!,
-      kind: answer === offer.likely ? ('primary' as const) : undefined,
+      kind: answer === offer.likely ? 'primary' : 'outline',
+      style: {flexBasis: '100%'},
       onPress: () => give(answer),
     }));
-  const later = {label: 'Later', kind: 'link', onPress: onLater} as const;
+  buttons.push({label: 'Later', kind: 'link', onPress: onLater});
   return focused ? (
-    <Dialog
-      title={title}
-      onClose={onLater}
-      footer={<Buttons stacked kind="outline" of={[...buttons, later]} />}>
+    <Dialog title={title} onClose={onLater} buttons={buttons}>
       <AppText
         testID="offer-amount"
         variant={twin ? 'heading' : 'hero'}

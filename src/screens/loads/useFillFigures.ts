@@ -17,8 +17,13 @@ interface FillWords {
 
 /** Each tank's figures for a fill. They go by the live weight, so that they count down with the auger. */
 export function useFillFigures(tanks: TankNames[]): FillWords[] {
-  const capacitiesKg = useLive(state => state.equipment?.capacitiesKg);
-  const heldKg = [useHeldKg(0), useHeldKg(1)];
+  const typedKg = useRecording(({view}) =>
+    view.tanks.map(tank => tank.typedKg),
+  );
+  const {capacitiesKg, heldKg} = useLive(state => ({
+    capacitiesKg: state.equipment?.capacitiesKg,
+    heldKg: typedKg?.map((kg, index) => tankFigure(state, index, kg)?.kg) ?? [],
+  }));
   const needs = useRecording(({view}) =>
     view.products.flatMap(product =>
       product.supplies.map(({tankIndexes, needKg}) => ({tankIndexes, needKg})),
@@ -27,7 +32,7 @@ export function useFillFigures(tanks: TankNames[]): FillWords[] {
   return tanks.map(({unit}, index) => {
     const kg = heldKg[index];
     const show = (amountKg: number | null | undefined): string | null =>
-      kg === null || typeof amountKg !== 'number'
+      kg === undefined || typeof amountKg !== 'number'
         ? null
         : formatIn(Math.max(0, amountKg), unit).text;
     const capacityKg = capacitiesKg?.[index];
@@ -41,9 +46,4 @@ export function useFillFigures(tanks: TankNames[]): FillWords[] {
       shared: tankIndexes.length > 1,
     };
   });
-}
-
-function useHeldKg(index: number): number | null {
-  const typedKg = useRecording(({view}) => view.tanks[index]?.typedKg ?? null);
-  return useLive(state => tankFigure(state, index, typedKg)?.kg ?? null);
 }

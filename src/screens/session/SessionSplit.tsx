@@ -1,12 +1,12 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
+import Buttons from '../../components/Buttons';
 import Card from '../../components/Card';
 import Choice from '../../components/Choice';
 import Page from '../../components/Page';
 import Picker from '../../components/Picker';
 import PickerDialog from '../../components/PickerDialog';
-import Row from '../../components/Row';
 import TextField from '../../components/TextField';
 import {useForm} from '../../components/useForm';
 import {useFarm, useSettings, useStored} from '../../contexts';
@@ -25,7 +25,7 @@ const WAYS = [
   {value: false, label: 'At a time'},
   {value: true, label: 'By area'},
 ];
-const STEPS_MIN = [1, 5, 30];
+const STEPS_MIN = [-1, -5, -30, 1, 5, 30];
 const MINUTE_MS = 60_000;
 /** Each part lasts at least this long. */
 const MARGIN_MS = 1000;
@@ -51,6 +51,12 @@ const SessionSplit = (props: SavedProps): ReactElement => {
     Math.min(finishedAt! - MARGIN_MS, movedAt ?? cutter?.likelyAt ?? 0),
   );
   const time = timeIn(whole, at);
+  const steps = STEPS_MIN.map(minutes => ({
+    label: `${minutes < 0 ? '−' : '+'}${Math.abs(minutes)} min`,
+    accessibilityLabel: `${Math.abs(minutes)} min ${minutes < 0 ? 'earlier' : 'later'}`,
+    style: {flexBasis: '30%' as const},
+    onPress: () => setMovedAt(at + minutes * MINUTE_MS),
+  }));
 
   const areaUnit = areaUnitOf(useSettings());
   const wholeHa = ownAreaHa(whole.session) ?? Infinity;
@@ -67,9 +73,7 @@ const SessionSplit = (props: SavedProps): ReactElement => {
 
   const cut = useMemo(
     () =>
-      byArea
-        ? cutter && ha && cutByArea(whole, ha, firstHa ?? ha)
-        : cutter?.cutAt(at),
+      byArea ? ha && cutByArea(whole, ha, firstHa ?? ha) : cutter?.cutAt(at),
     [byArea, ha, firstHa, at, cutter, whole],
   );
   const parts = cut ? split(whole, cut, [firstId, secondId], previous) : null;
@@ -112,20 +116,7 @@ const SessionSplit = (props: SavedProps): ReactElement => {
         />
       )}
       {!byArea && <WeightPlot {...props} tankIndex={0} cutAt={at} />}
-      {!byArea &&
-        [-1, 1].map(way => (
-          <Row key={way}>
-            {STEPS_MIN.map(minutes => (
-              <ActionButton
-                key={minutes}
-                kind="outline"
-                label={`${way < 0 ? '−' : '+'}${minutes} min`}
-                accessibilityLabel={`${minutes} min ${way < 0 ? 'earlier' : 'later'}`}
-                onPress={() => setMovedAt(at + way * minutes * MINUTE_MS)}
-              />
-            ))}
-          </Row>
-        ))}
+      {!byArea && <Buttons kind="outline" of={steps} />}
       <Card testID="part-0">
         <AppText variant="strong">
           {(byArea ? 'First field' : `Until ${time}`) + first}

@@ -23,14 +23,18 @@ const SumLine = (props: Props): ReactElement => {
   const line = (
     <Box row gap={8} style={onPress && styles.target}>
       <Box fill style={styles.words}>
-        <AppText variant={variant}>{label}</AppText>
+        <Box row gap={6}>
+          <AppText variant={variant} shrink>
+            {label}
+          </AppText>
+          {onPress && <Icon name={props.icon ?? 'pencil'} size={18} />}
+        </Box>
         {details.filter(Boolean).map((detail, index) => (
           <AppText key={index} variant="caption">
             {detail}
           </AppText>
         ))}
       </Box>
-      {onPress && <Icon name={props.icon ?? 'pencil'} size={18} />}
       <AppText variant={variant}>{amount}</AppText>
     </Box>
   );

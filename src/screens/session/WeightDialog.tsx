@@ -58,17 +58,17 @@ const WeightDialog = (props: Props): ReactElement => {
       appliedKgOf(version),
     ),
   );
+  const outcome = follows
+    ? `It is the same weight. ${name} goes from ${was} to ${now}.`
+    : `${name} stays at ${was}.`;
 
   const type = (index: number, kg: number): Promise<void> =>
     kind === 'start'
       ? recorder.typeStartWeight(index, kg)
       : recorder.typeWeight(index, kg);
   const save = form.submit(async weightsKg => {
-    if (open) {
-      await Promise.all(
-        tankIndexes.map(index => type(index, weightsKg[index])),
-      );
-    }
+    const typed = open ? tankIndexes : [];
+    await Promise.all(typed.map(index => type(index, weightsKg[index])));
     const edits = follows ? [edited, ...moves] : [edited];
     await saveCorrections(database, edits, [records, ...neighbours]);
     onClose();
@@ -88,23 +88,20 @@ const WeightDialog = (props: Props): ReactElement => {
           {...form.field(index)}
         />
       ))}
-      {stored && isOpen(stored.session) && (
-        <AppText>{name} is still open, and starts from this weight.</AppText>
-      )}
       {stored && !isOpen(stored.session) && (
-        <>
-          <SwitchRow
-            icon="link-variant"
-            label={`Move the ${kind === 'end' ? 'start' : 'end'} of ${name} too`}
-            on={follows}
-            onPress={() => setFollows(!follows)}
-          />
-          <AppText>
-            {follows
-              ? `It is the same weight. ${name} goes from ${was} to ${now}.`
-              : `${name} stays at ${was}.`}
-          </AppText>
-        </>
+        <SwitchRow
+          icon="link-variant"
+          label={`Move the ${kind === 'end' ? 'start' : 'end'} of ${name} too`}
+          on={follows}
+          onPress={() => setFollows(!follows)}
+        />
+      )}
+      {stored && (
+        <AppText>
+          {isOpen(stored.session)
+            ? `${name} is still open, and starts from this weight.`
+            : outcome}
+        </AppText>
       )}
     </ConfirmDialog>
   );

@@ -59,7 +59,7 @@ const WeightPlot = (props: Props): ReactElement | null => {
       accessible
       role="img"
       aria-label={`Weight over time, ${range}`}>
-      <Box row wrap spread>
+      <Box row wrap spread style={styles.legend}>
         <AppText variant="caption">{range}</AppText>
         <AppText variant="caption">Arrow: fill · Grey: paused</AppText>
       </Box>
@@ -96,6 +96,7 @@ const WeightPlot = (props: Props): ReactElement | null => {
 };
 
 const styles = StyleSheet.create({
+  legend: {marginTop: 8},
   columns: {flexDirection: 'row', paddingTop: MARK_SIZE + 4},
   column: {flex: 1, height: HEIGHT, alignItems: 'center'},
   mark: {position: 'absolute', top: -MARK_SIZE - 2, width: MARK_SIZE},

@@ -4,9 +4,9 @@ import {NO_FIELD} from '../../core/records/types';
 import {NO_FIELD_NAME} from '../../core/reports/report';
 import type {Neighbours} from '../../core/session/boundaries';
 import type {SessionRecords} from '../../core/session/records';
-import {listByName} from '../../database/catalog';
 import {TRACED_TABLES} from '../../database/lotTrace';
 import {readNeighbours} from '../../database/sessions';
+import {useByName} from '../catalog/catalogs';
 
 export const useNeighbours = ({session}: SessionRecords): Neighbours =>
   useStored(
@@ -19,9 +19,7 @@ export const useNeighbours = ({session}: SessionRecords): Neighbours =>
 export function useFieldOptions({
   session,
 }: SessionRecords): ReturnType<typeof optionsByName> {
-  const fields = useStored('fieldChoices', ['fields'], database =>
-    listByName(database, 'fields'),
-  ).data;
+  const fields = useByName('fields').data ?? [];
   const none = session.delivery ? [{id: NO_FIELD, name: NO_FIELD_NAME}] : [];
-  return optionsByName([...none, ...(fields ?? [])]);
+  return optionsByName([...none, ...fields]);
 }
