@@ -1,4 +1,5 @@
 import {openApp} from '../support/app';
+import {textOf} from '../support/textOf';
 
 test('Check 7: a session finished in airplane mode is saved unsynced, and syncs within 30 s of going online', async () => {
   const app = await openApp({seed: true, weights: [1000, 800]});
@@ -20,7 +21,7 @@ test('Check 7: a session finished in airplane mode is saved unsynced, and syncs 
   await app.press('Back');
   await app.openTab('Settings');
   expect(status()).toHaveTextContent(/records waiting.*You are offline/);
-  const before = app.screen.getByText(/^Last backup/).props.children;
+  const before = textOf(app.screen.getByText(/^Last backup/));
 
   await app.set({online: true});
   await app.advance(30);

@@ -3,12 +3,13 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import {textOf} from '../support/textOf';
 
 /** Turns sharing on, and gives the code as the screen shows it. */
 export async function shareFrom(app) {
   await app.openTab('Settings');
   await app.press('Share live weights');
-  return app.screen.getByTestId('share-code').props.children;
+  return textOf(app.screen.getByTestId('share-code'));
 }
 
 export async function addDevice(app, code, name = '') {

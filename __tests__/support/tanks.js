@@ -1,5 +1,4 @@
-const textOf = node =>
-  typeof node === 'string' ? node : node.children.map(textOf).join('');
+import {textOf} from './textOf';
 
 const all = (app, testID) => app.screen.queryAllByTestId(testID).map(textOf);
 

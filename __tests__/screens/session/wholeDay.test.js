@@ -1,6 +1,7 @@
 import {appliedKgOf} from '../../../src/core/session/totals';
 import {readSession} from '../../../src/database/sessions';
 import {openApp} from '../../support/app';
+import {textOf} from '../../support/textOf';
 import {adding, choice, loads, RIVER, stock} from './work';
 
 const HILL = {...RIVER, record: {...RIVER.record, id: 'hill', name: 'Hill'}};
@@ -44,7 +45,7 @@ class Day {
   async wait(seconds) {
     await this.app.advance(seconds);
     for (const text of this.app.screen.queryAllByText(SLIP_WORDS)) {
-      this.seen.add([text.props.children].flat().join(''));
+      this.seen.add(textOf(text));
     }
   }
 

@@ -1,0 +1,3 @@
+/** What an element reads as, however its text is nested. */
+export const textOf = node =>
+  typeof node === 'string' ? node : node.children.map(textOf).join('');
