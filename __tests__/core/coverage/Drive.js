@@ -107,7 +107,6 @@ export class Drive {
     const tilt = Math.cos((this.slopeDeg * hills * Math.PI) / 180);
     const grossKg = this.grossKg * (tilt + 0.007 * random.normal());
     this.sumKg += grossKg;
-    this.onReading?.({atMs: this.nowMs, grossKg});
     if (this.nowMs % LEG_MS === 0) {
       this.endLeg();
     }
@@ -116,20 +115,20 @@ export class Drive {
   endLeg() {
     const {odometer, nowMs, weighed, applying} = this;
     const travel = odometer.take(nowMs);
-    const grossKg = weighed ? (this.sumKg * STEP_MS) / LEG_MS : null;
+    const kg = weighed ? [(this.sumKg * STEP_MS) / LEG_MS] : null;
     this.sumKg = 0;
     if (travel?.metres !== 0 || odometer.motionAt(nowMs) !== 'standing') {
       const leg = {
-        atS: nowMs / 1000,
+        at: nowMs - LEG_MS,
         seconds: LEG_MS / 1000,
-        travel: travel && !weighed ? {...travel, lat: null, lon: null} : travel,
-        grossKg,
+        kg,
         errorKg: 0.001 * this.grossKg,
-        joined: true,
-        applying,
+        ...(travel ?? {metres: null, turnedDeg: 0}),
+        ...(!(travel && weighed) && {lat: null, lon: null}),
       };
       this.legs.push(leg);
-      this.finder.add(leg);
+      this.finder.add(leg, {joined: true, applying});
+      this.onLeg?.();
     }
   }
 

@@ -1,9 +1,12 @@
 import {Machine} from '../../../demo/rig/Machine';
 import {PRESETS} from '../../../demo/rig/presets';
 import {Odometer} from '../../../src/core/coverage/Odometer';
+import {Segment} from '../../../src/core/log/Segment';
+import {Timeline} from '../../../src/core/log/Timeline';
 import {RateMeter} from '../../../src/core/rate/RateMeter';
+import {ScaleReader} from '../../../src/core/weighing/ScaleReader';
 
-/** A simulated machine at work, with a meter on its first product. */
+/** A simulated machine at work, with its log and a meter on its first product. */
 export class Day {
   /** While one of these is a list, that stream queues in it. */
   late = {frames: null, fixes: null};
@@ -12,7 +15,6 @@ export class Day {
   constructor({preset, targetKgPerHa, hasWidth = true, ...options}) {
     const {tanks, widthM} = PRESETS[preset];
     const own = preset === 'planter' ? tanks : tanks.slice(0, 1);
-    this.tankCount = own.length;
     this.kgPerHa = own.reduce((sum, tank) => sum + tank.rateKgPerHa, 0);
     this.machine = new Machine({
       preset,
@@ -23,13 +25,20 @@ export class Day {
     });
     this.machine.setWeights(tanks.map(tank => 0.7 * tank.capacityKg));
     this.odometer = new Odometer();
-    this.meter = new RateMeter(
+    this.reader = new ScaleReader(tanks.map(() => 1));
+    this.timeline = new Timeline(widthM);
+    this.timeline.add({kind: 'apply', at: 0});
+    this.segment = new Segment(
       this.odometer,
-      hasWidth ? widthM : null,
-      own.length,
+      atMs => atMs,
+      entry => this.timeline.add(entry),
     );
-    this.meter.targetKgPerHa =
-      targetKgPerHa === undefined ? this.kgPerHa : targetKgPerHa;
+    this.meter = new RateMeter([...own.keys()]);
+    this.meter.set({
+      widthM: hasWidth ? widthM : null,
+      targetKgPerHa: targetKgPerHa === undefined ? this.kgPerHa : targetKgPerHa,
+      gains: own.map(() => 1),
+    });
     this.machine.drive();
   }
 
@@ -44,7 +53,14 @@ export class Day {
           this.deliver('fixes', () => this.odometer.addFix(fix));
         }
       }
-      return this.meter.estimate(this.machine.nowMs);
+      if (!this.late.frames) {
+        this.segment.pulse(this.machine.nowMs);
+      }
+      return this.meter.estimate(
+        this.timeline.work,
+        0,
+        this.machine.nowMs - this.odometer.locatedMs,
+      );
     });
   }
 
@@ -74,10 +90,8 @@ export class Day {
     );
   }
 
-  addFrame(atMs, {raw}) {
-    raw
-      .slice(0, this.tankCount)
-      .forEach((grossKg, tank) => this.meter.addPoint(tank, {atMs, grossKg}));
+  addFrame(atMs, {raw, stable = false}) {
+    this.segment.add(this.reader.add({atMs, raw, stable, restarted: false}));
   }
 
   deliver(stream, send) {

@@ -2,7 +2,7 @@ import {RateMeter} from '../../../src/core/rate/RateMeter';
 import {Drive} from '../coverage/Drive';
 import {verdictsOf} from './Day';
 
-/** An accurate spreader. `shown` gives the colours of each second of some driving. */
+/** An accurate spreader. `shown` gives the colours of each leg of some driving. */
 function spreader() {
   const drive = new Drive({
     widthM: 24,
@@ -11,15 +11,10 @@ function spreader() {
     grossKg: 5000,
     slopeDeg: 1,
   });
-  const meter = new RateMeter(drive.odometer, drive.widthM, 1);
-  meter.targetKgPerHa = 200;
+  const meter = new RateMeter([0]);
+  meter.set({widthM: drive.widthM, targetKgPerHa: 200, gains: [1]});
   const estimates = [];
-  drive.onReading = point => {
-    meter.addPoint(0, point);
-    if (point.atMs % 1000 === 0) {
-      estimates.push(meter.estimate(point.atMs));
-    }
-  };
+  drive.onLeg = () => estimates.push(meter.estimate(drive.finder, 0, 0));
   const shown = driving => {
     const from = estimates.length;
     driving();

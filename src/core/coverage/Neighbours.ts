@@ -1,14 +1,4 @@
-import type {Ground, Stretch} from './stretch';
-
-const RANK = {alone: 0, near: 1, beside: 2, covered: 3};
-
-function raise(stretch: Stretch, ground: Ground): boolean {
-  const raised = RANK[ground] > RANK[stretch.ground];
-  if (raised) {
-    stretch.ground = ground;
-  }
-  return raised;
-}
+import type {Stretch} from './stretch';
 
 /** In widths, across the course: nearer is the same ground, and further is no neighbour. A narrow machine's reach allows for the receiver's wander. */
 const APART = {least: 0.5, most: 1.6, leastReachM: 14};
@@ -19,35 +9,29 @@ const SAME_PASS_STRETCHES = 6;
 /** Keeps a yard that is crossed all day from slowing the search. */
 const CELL_STRETCHES = 24;
 const CELLS_IN_A_ROW = 2 ** 15;
+/** From the corner nearest to a place to the four cells around that corner. */
+const AROUND = [0, 1, CELLS_IN_A_ROW, CELLS_IN_A_ROW + 1];
 
-/** Finds the earlier stretches that a new one runs beside or over. */
+/** Finds the stretches that lie near or beside each other, on a grid, and sets their `ground`. */
 export class Neighbours {
   private readonly cells = new Map<number, Stretch[]>();
-  private readonly cellM: number;
+  private readonly reachM: number;
 
   constructor(private readonly widthM: number) {
-    this.cellM = 2 * Math.max(APART.leastReachM, APART.most * widthM);
+    this.reachM = Math.max(APART.leastReachM, APART.most * widthM);
   }
 
-  /** Returns the index of the earliest stretch whose ground it changes. */
-  add(stretch: Stretch): number {
-    stretch.ground = 'alone';
-    const x = stretch.x / this.cellM;
-    const y = stretch.y / this.cellM;
+  add(stretch: Stretch): void {
+    const x = stretch.x / this.reachM / 2;
+    const y = stretch.y / this.reachM / 2;
     const corner = Math.round(x) * CELLS_IN_A_ROW + Math.round(y);
-    const earliest = Math.min(
-      this.search(corner, stretch),
-      this.search(corner - 1, stretch),
-      this.search(corner - CELLS_IN_A_ROW, stretch),
-      this.search(corner - CELLS_IN_A_ROW - 1, stretch),
-    );
+    stretch.ground = 'alone';
+    for (const offset of AROUND) {
+      this.cells.get(corner - offset)?.forEach(old => this.meet(old, stretch));
+    }
     const key = Math.floor(x) * CELLS_IN_A_ROW + Math.floor(y);
     const cell = this.cells.get(key) ?? [];
-    if (cell.push(stretch) > CELL_STRETCHES) {
-      cell.shift();
-    }
-    this.cells.set(key, cell);
-    return earliest;
+    this.cells.set(key, [...cell.slice(1 - CELL_STRETCHES), stretch]);
   }
 
   forgetBefore(index: number): void {
@@ -58,31 +42,25 @@ export class Neighbours {
     });
   }
 
-  private search(key: number, stretch: Stretch): number {
-    const {widthM} = this;
-    let earliest = Infinity;
-    for (const other of this.cells.get(key) ?? []) {
-      const {course} = other;
-      const x = stretch.x - other.x;
-      const y = stretch.y - other.y;
-      const widths = Math.abs(x * course.y - y * course.x) / widthM;
-      if (
-        2 * widths * widthM > this.cellM ||
-        Math.abs(x * course.x + y * course.y) >
-          Math.max(other.metres, stretch.metres) ||
-        stretch.index - other.index <= SAME_PASS_STRETCHES
-      ) {
-        continue;
-      }
-      const cosine = course.x * stretch.course.x + course.y * stretch.course.y;
-      const parallel = Math.abs(cosine) > PARALLEL && !other.turnShare;
-      const ground = parallel && widths > APART.least ? 'beside' : 'near';
-      if (raise(other, ground)) {
-        earliest = Math.min(earliest, other.index);
-      }
-      const crosses = !parallel && widths < APART.least && other.workedM > 0;
-      raise(stretch, crosses && !other.turnShare ? 'covered' : ground);
+  private meet(old: Stretch, stretch: Stretch): void {
+    const {course} = old;
+    const [x, y] = [stretch.x - old.x, stretch.y - old.y];
+    const acrossM = Math.abs(x * course.y - y * course.x);
+    const alongM = Math.abs(x * course.x + y * course.y);
+    if (
+      acrossM > this.reachM ||
+      alongM > Math.max(old.metres, stretch.metres) ||
+      stretch.index - old.index <= SAME_PASS_STRETCHES
+    ) {
+      return;
     }
-    return earliest;
+    const cosine = course.x * stretch.course.x + course.y * stretch.course.y;
+    const beside =
+      Math.abs(cosine) > PARALLEL &&
+      !old.turnShare &&
+      acrossM > APART.least * this.widthM;
+    for (const each of [old, stretch]) {
+      each.ground = beside || each.ground === 'beside' ? 'beside' : 'near';
+    }
   }
 }

@@ -1,148 +1,128 @@
+import {sumOf} from '../collections';
 import type {Stretch} from './stretch';
 
+/** Less steering in a leg than the first is none, the second is clear of a heading's noise, and the third is sure. */
+const STEERING_DEG = {none: 12, likely: 25, sure: 50};
 /** Half way between a field's corner, which is worked, and a U-turn. */
 const REVERSAL_DEG = 135;
-/** Less steering than the first is no part of a turn, and more than the second may be the start of one. */
-const STRAIGHT_DEG = 12;
-const BEGUN_DEG = 35;
-/** A reversal that takes longer than this is a curve. One that skips two passes fits in it. */
-const LONGEST_TURN = {widths: 4, leastM: 40};
-/** A radius of 6 m. A heading changes faster only when the machine backs up. */
-const FULL_LOCK_DEG_PER_M = 9.5;
+/** A machine that steers through more than this has swung out first, as in a bulb turn. */
+const BULB_DEG = 205;
+/** The swing hides in the legs on either side, where steering left and right cancel. It fills about this much of each. */
+const SWING_SHARE = 0.25;
+/** The longest straight inside a turn, as when passes are skipped or the machine backs into a corner. */
+const STRAIGHT = {widths: 4, leastM: 40};
+/** At a radius of 6 m, and what a heading seems to do when the machine backs up. */
+const DEG_PER_M = {fullLock: 9.5, backing: 13};
 /** Circling that goes on is marked this far back only. */
 const LONGEST_STRETCHES = 40;
-/** Two turns this close are one manoeuvre, such as backing into a corner. */
-const SHUNT_M = 30;
-/** Steering that belongs to a turn is clear of a heading's noise, and a fair part of the turn's sharpest. */
-const STEERING = {leastDeg: 25, sharpness: 0.2};
-/** An implement is lifted and lowered within this many widths of the steering. */
-const HEADLAND_WIDTHS = 1.5;
 
-const sharpnessOf = ({turnedDeg, metres}: Stretch): number =>
-  Math.min(FULL_LOCK_DEG_PER_M, Math.abs(turnedDeg) / Math.max(1, metres));
+const degOf = ({leg}: Stretch): number => leg.turnedDeg;
+
+const sharpnessOf = (stretch: Stretch): number =>
+  Math.abs(degOf(stretch)) / Math.max(1, stretch.metres);
+
+/** The degrees in a metre of half a circle between two passes. */
+const uTurnSharpness = (apartM: number): number => 360 / Math.PI / apartM;
+
+function sweptDeg(stretches: Stretch[]): number {
+  let deg = 0;
+  const headings = stretches.map(stretch => (deg += degOf(stretch)));
+  return Math.max(0, ...headings) - Math.min(0, ...headings);
+}
 
 /** Marks the headland turns among a route's stretches. Curves and single corners are not turns. */
 export class Turns {
-  /** The latest turn: the indexes of its first and last steering, and its most degrees in a metre. */
-  private turn = {first: -Infinity, last: -Infinity, sharpest: 0};
-  private sinceTurnM = Infinity;
+  /** The index of the first stretch that may yet prove to be in a turn. */
+  unsettledFrom = 0;
+  /** The latest steering, by its first and last index. It is a turn once it has reversed the machine. */
+  private manoeuvre = {first: 0, last: -Infinity, isTurn: false};
+  private straightM = Infinity;
 
   constructor(
     private readonly stretches: Stretch[],
     private readonly widthM: number,
   ) {}
 
-  /** The index of the first stretch that may yet prove to be in a turn. */
-  get unsettledFrom(): number {
-    const {index: newest, turnedDeg: newestDeg} =
-      this.stretches[this.stretches.length - 1];
-    let from = Math.abs(newestDeg) < STRAIGHT_DEG ? newest + 1 : newest;
-    const reach = Math.max(
-      this.turn.last + 1,
-      this.backFrom(newest, this.longestM),
-    );
-    for (let index = newest, deg = 0; index >= reach; index--) {
-      const {turnedDeg} = this.at(index)!;
-      deg += turnedDeg;
-      if (Math.abs(deg) > BEGUN_DEG && Math.abs(turnedDeg) > BEGUN_DEG / 2) {
-        from = index - 1;
-      }
-    }
-    return from;
-  }
-
-  private get longestM(): number {
-    return Math.max(LONGEST_TURN.leastM, LONGEST_TURN.widths * this.widthM);
-  }
-
   /** Takes in the newest stretch. Returns the index of the earliest that it changed. */
   follow(newest: Stretch): number {
     const {index} = newest;
-    newest.inHeadland = this.sinceTurnM < HEADLAND_WIDTHS * this.widthM;
-    this.sinceTurnM += newest.metres;
-    // Steering passes through straight ahead in a bulb turn, so one stretch may lie between.
-    if (index - this.turn.last <= 2 && this.steers(index)) {
-      this.turn.first = Math.max(this.turn.first, index - LONGEST_STRETCHES);
-      this.turn.last = index;
-    } else if (!this.findReversal(index) && index > this.turn.last + 1) {
-      return index;
+    const deg = Math.abs(degOf(newest));
+    const steers = deg >= STEERING_DEG.likely;
+    const goesOn = this.goesOn(newest);
+    if (steers && goesOn) {
+      const first = Math.max(this.manoeuvre.first, index - LONGEST_STRETCHES);
+      this.manoeuvre = {...this.manoeuvre, first, last: index};
+    } else if (steers) {
+      this.manoeuvre = {first: index, last: index, isTurn: false};
     }
-    if (this.turn.last === index) {
-      this.sinceTurnM = 0;
+    this.straightM = steers ? 0 : this.straightM + newest.metres;
+    const {first, last} = this.manoeuvre;
+    const marks = index <= last + 1;
+    if (marks) {
+      this.mark();
     }
-    return this.mark();
+    const pending = (steers || goesOn) && !this.manoeuvre.isTurn;
+    const settledTo = deg < STEERING_DEG.none ? index + 1 : index;
+    this.unsettledFrom = pending ? first - 1 : settledTo;
+    return marks ? first - 1 : index;
   }
 
-  private at(index: number): Stretch | undefined {
-    return this.stretches[index - this.stretches[0].index];
-  }
-
-  private steers(index: number): boolean {
-    const stretch = this.at(index);
+  /** One straight leg ends no manoeuvre. More do, unless it is left half done or the steering after them is sure. */
+  private goesOn(newest: Stretch): boolean {
+    const {first, last, isTurn} = this.manoeuvre;
+    const {widths, leastM} = STRAIGHT;
+    if (newest.index - last <= 2) {
+      return true;
+    }
     return (
-      stretch !== undefined &&
-      Math.abs(stretch.turnedDeg) >= STEERING.leastDeg &&
-      sharpnessOf(stretch) >= STEERING.sharpness * this.turn.sharpest
+      this.straightM < Math.max(leastM, widths * this.widthM) &&
+      Math.abs(
+        isTurn ? degOf(newest) : sumOf(this.span(first - 1, last + 1), degOf),
+      ) > STEERING_DEG.sure
     );
   }
 
-  /** Starts a turn if a reversal ends with this stretch. */
-  private findReversal(last: number): boolean {
-    const before = this.turn;
-    let leftM = this.longestM + this.at(last)!.metres;
-    let [first, deg, sharpest] = [last + 1, 0, 0];
-    while (Math.abs(deg) < REVERSAL_DEG) {
-      const stretch = this.at(--first);
-      if (!stretch || first <= before.last || leftM < 0) {
-        return false;
-      }
-      deg += stretch.turnedDeg;
-      leftM -= stretch.metres;
-      sharpest = Math.max(sharpest, sharpnessOf(stretch));
-    }
-    this.turn = {first, last, sharpest};
-    while (
-      first > before.last + 1 &&
-      (this.steers(first - 1) || this.steers(first - 2))
-    ) {
-      first--;
-    }
-    const shunts = this.backFrom(first, SHUNT_M) <= before.last;
-    this.turn.first = shunts ? before.last - 1 : first;
-    return true;
+  private span(first: number, last: number): Stretch[] {
+    const oldest = this.stretches[0].index;
+    return this.stretches.slice(Math.max(0, first - oldest), last + 1 - oldest);
   }
 
-  /** The index of the stretch that lies `metres` before another, or of the oldest. */
-  private backFrom(index: number, metres: number): number {
-    while (metres > 0 && this.at(index - 1)) {
-      metres -= this.at(--index)!.metres;
+  private mark(): void {
+    const {first, last} = this.manoeuvre;
+    const steered = this.span(first, last);
+    // Steering starts and ends part of the way through a stretch.
+    const touched = this.span(first - 1, last + 1);
+    const deg = sweptDeg(touched);
+    if (deg < REVERSAL_DEG) {
+      return;
     }
-    return index;
+    this.manoeuvre.isTurn = true;
+    const isBulb =
+      deg > BULB_DEG &&
+      steered.every(each => sharpnessOf(each) < DEG_PER_M.backing);
+    // A turn that is over within two legs is one half circle, however tight.
+    const sharpness =
+      steered.length > 2
+        ? Math.min(DEG_PER_M.fullLock, uTurnSharpness(this.widthM))
+        : uTurnSharpness(this.spacingM(touched));
+    for (const stretch of touched) {
+      const {index} = stretch;
+      const end = steered[index <= first ? 0 : steered.length - 1];
+      if (isBulb) {
+        stretch.turnShare = steered.includes(stretch) ? 1 : SWING_SHARE;
+      } else if (index > first && index < last) {
+        stretch.turnShare = 1;
+      } else if (degOf(stretch) * degOf(end) > 0) {
+        stretch.turnShare = Math.min(1, sharpnessOf(stretch) / sharpness);
+      }
+    }
   }
 
-  private mark(): number {
-    const {first, last} = this.turn;
-    // A turn that fills no stretch is sharper than any of them shows.
-    const uTurn = Math.min(FULL_LOCK_DEG_PER_M, 360 / Math.PI / this.widthM);
-    const sharpest = Math.max(this.turn.sharpest, last - first < 2 ? uTurn : 0);
-    const from = this.backFrom(first, HEADLAND_WIDTHS * this.widthM);
-    for (let index = from; index <= last + 1; index++) {
-      const stretch = this.at(index);
-      if (!stretch) {
-        continue;
-      }
-      stretch.inHeadland = true;
-      // Steering starts and ends part of the way through a stretch.
-      const inside = index > first && index < last;
-      const end = this.at(index <= first ? first : last) ?? stretch;
-      if (
-        inside ||
-        (index >= first - 1 && stretch.turnedDeg * end.turnedDeg > 0)
-      ) {
-        const share = inside ? 1 : Math.min(1, sharpnessOf(stretch) / sharpest);
-        stretch.turnShare = Math.max(stretch.turnShare, share);
-      }
-    }
-    return from;
+  /** How far apart the passes before and after a turn lie, in whole widths. */
+  private spacingM([from, ...rest]: Stretch[]): number {
+    const to = rest.pop() ?? from;
+    const {x, y} = from.course;
+    const apartM = Math.abs((to.x - from.x) * y - (to.y - from.y) * x);
+    return this.widthM * Math.max(1, Math.round(apartM / this.widthM));
   }
 }

@@ -1,17 +1,15 @@
+import type {Leg} from '../log/entries';
 import {Norms} from './Norms';
 import {Route} from './Route';
-import type {Leg, Stretch} from './stretch';
 import {FIRST_STORIES, tell, type Story} from './stories';
-
-export type {Leg, Stretch};
+import type {Setting, Stretch} from './stretch';
 
 /** Sets the scale of turns where the width is not known. */
 const USUAL_WIDTH_M = 12;
 /** A turn has shown by the time that this many more legs have come. */
 const LEARNING_LAG = 6;
-/** What is learnt later is applied to this many legs back, and no more often than this. */
-const HINDSIGHT = {legs: 500, everyLegs: 50, rateChange: 1.2};
-
+/** A first pass shows only when the second lies beside it, and the rate only after both, so the latest legs are gone over again: often at first, and then every so many. */
+const HINDSIGHT = {legs: 300, everyLegs: 75};
 /** Work that has stopped must start again, so a dip in the newest legs does not end it more cheaply than one in the middle. */
 const IDLE_END_COST = 2;
 
@@ -19,84 +17,59 @@ const IDLE_END_COST = 2;
 export class WorkFinder {
   /** For each leg added, the metres of it that were worked. Later legs may revise earlier entries. */
   readonly workedM: number[] = [];
-  private sumM = 0;
-  private readonly route: Route;
+  totalM = 0;
+  readonly route: Route;
   readonly norms = new Norms();
   /** For each stretch of the route: the stories that end there, and the one that `workedM` follows. */
   private readonly told: {stories: Story[]; chosen: number}[] = [];
-  private review = {at: 0, from: Infinity, kgPerM: 0};
+  private reviewAt = 0;
 
   constructor(widthM: number | null) {
     this.route = new Route(widthM ?? USUAL_WIDTH_M);
   }
 
-  get totalM(): number {
-    return this.sumM;
-  }
-
-  /** The index of the first stretch that may yet prove to be in a turn. */
-  get unsettledFrom(): number {
-    return this.route.turns.unsettledFrom;
-  }
-
-  /** Returns what is known of the leg, which later legs add to. */
-  add(leg: Leg): Stretch {
+  add(leg: Leg, setting: Setting): void {
     const {route, norms, told} = this;
-    const stretch = route.add(leg);
     const {stretches} = route;
-    this.workedM.push(0);
+    const index = this.workedM.push(0) - 1;
+    let from = route.add(leg, setting);
+    if (index >= this.reviewAt) {
+      this.reviewAt = index + Math.min(HINDSIGHT.everyLegs, index / 4);
+      from = Math.min(from, index - HINDSIGHT.legs);
+    }
+    if (index >= LEARNING_LAG) {
+      norms.learn(stretches[stretches.length - 1 - LEARNING_LAG]);
+    }
     told.splice(0, told.length + 1 - stretches.length);
-    norms.learn(stretches, stretches.length - 1 - LEARNING_LAG);
-    const from = Math.min(route.changedFrom, this.reviewFrom(stretch.index));
-    const first = Math.max(
-      from - stretches[0].index,
-      stretches[0].index ? 1 : 0,
-    );
-    for (let at = first; at < stretches.length; at++) {
+    const oldest = stretches[0].index;
+    // The stories that led to the oldest stretch are gone, unless it is the first.
+    for (
+      let at = Math.max(from - oldest, oldest ? 1 : 0);
+      at < stretches.length;
+      at++
+    ) {
       const stories = told[at - 1]?.stories ?? FIRST_STORIES;
+      const before: Stretch = stretches[at - 1] ?? stretches[at];
       told[at] = {
-        stories: tell(stories, stretches[at - 1], stretches[at], norms),
+        stories: tell(stories, before, stretches[at], norms),
         chosen: -1,
       };
     }
     this.choose();
-    return stretch;
-  }
-
-  /** A first pass shows only when the second lies beside it, and the rate only after both. */
-  private reviewFrom(index: number): number {
-    const {review} = this;
-    const {kgPerM} = this.norms;
-    review.from = Math.min(review.from, this.route.passFrom);
-    if (index - review.at < Math.min(HINDSIGHT.everyLegs, review.at / 4)) {
-      return Infinity;
-    }
-    const changed =
-      Math.max(kgPerM / review.kgPerM, review.kgPerM / kgPerM) >
-      HINDSIGHT.rateChange;
-    this.review = {
-      at: index,
-      from: Infinity,
-      kgPerM: changed ? kgPerM : review.kgPerM,
-    };
-    return Math.max(changed ? 0 : review.from, index - HINDSIGHT.legs);
   }
 
   /** Follows the likeliest story back until it meets the one that was followed before. */
   private choose(): void {
     const {told} = this;
-    const costs = told[told.length - 1].stories.map(
+    let at = told.length - 1;
+    const costs = told[at].stories.map(
       ({cost, working}) => cost + (working ? 0 : IDLE_END_COST),
     );
     let chosen = costs.indexOf(Math.min(...costs));
-    for (
-      let at = told.length - 1;
-      at >= 0 && told[at].chosen !== chosen;
-      at--
-    ) {
+    for (; at >= 0 && told[at].chosen !== chosen; at--) {
       const stretch = this.route.stretches[at];
       const {workedM, from} = told[at].stories[chosen];
-      this.sumM += workedM - stretch.workedM;
+      this.totalM += workedM - stretch.workedM;
       this.workedM[stretch.index] = stretch.workedM = workedM;
       told[at].chosen = chosen;
       chosen = from;

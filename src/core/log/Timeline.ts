@@ -233,19 +233,11 @@ export class Timeline {
 
   private addLeg(leg: Leg): void {
     const {legs, pieces} = this;
-    const {seconds, kg, errorKg, metres, turnedDeg, lat, lon} = leg;
+    const {kg, metres} = leg;
     const index = legs.push(leg);
     this.blindLegs.push(this.blindLegs[index] + Number(metres === null));
     this.moved = true;
-    this.work.add({
-      atS: endOf(leg) / 1000,
-      seconds,
-      travel: metres === null ? null : {metres, turnedDeg, lat, lon},
-      grossKg: kg && sumOf(kg, each => each),
-      errorKg,
-      joined: this.joined,
-      applying: this.applying,
-    });
+    this.work.add(leg, {joined: this.joined, applying: this.applying});
     this.joined = kg !== null;
     if (!kg) {
       return;

@@ -1,18 +1,14 @@
-import {loadOf} from '../coverage/Norms';
-import type {Odometer} from '../coverage/Odometer';
-import type {MonotonicMs} from '../ports/common';
-import type {Point} from '../weighing/readings';
-import {judgeBand, type Band, type Verdict} from './band';
-import {Drawdown} from './Drawdown';
-import type {Sample} from './sample';
-import {GROUNDS, LEAD_GROUND} from './grounds';
-import {likeliest} from './hypothesis';
-import {minuteRate, type MinuteRate} from './minute';
-import {Passes, type Gap, type PassSlice} from './Passes';
-import {Slicer} from './Slicer';
-import {addLead, findUneven, firstShareOf, type Uneven} from './uneven';
-
-export type {Verdict};
+import {sum, sumOf} from '../collections';
+import {keepNewest, lastIndexUpTo} from '../coverage/history';
+import {loadOf} from '../coverage/noise';
+import type {Norms} from '../coverage/Norms';
+import type {Stretch} from '../coverage/stretch';
+import type {WorkFinder} from '../coverage/WorkFinder';
+import {endOf, type LogMs} from '../log/entries';
+import {judgeBand, type Band} from './band';
+import {noFit, refit, stepNoiseKg, type Fit, type Sample} from './fit';
+import {minuteRate, steadyRate, type MinuteRate} from './rates';
+import {findUneven, firstShareOf, refitLead, type Uneven} from './uneven';
 
 export interface RateEstimate {
   /** The last 60 s of work. It holds through stops and turns. */
@@ -27,6 +23,14 @@ export interface RateEstimate {
   firstShare: number;
 }
 
+interface Settings {
+  /** That the product covers. */
+  widthM: number | null;
+  targetKgPerHa: number | null;
+  /** What each tank's fall is multiplied by. */
+  gains: number[];
+}
+
 const NOTHING: RateEstimate = {
   minute: null,
   band: null,
@@ -34,185 +38,206 @@ const NOTHING: RateEstimate = {
   uneven: null,
   firstShare: 0.5,
 };
-/** A refill cannot be planned by a rate that is less certain than this, or rests on less work. */
-const STEADY = {errorShare: 0.1, slices: 10};
+/** The grounds run from nearly level to about 8°. Tilt all but cancels in the difference between two tanks, so one kind serves there. */
+const UNWEIGHED = {
+  total: noFit([0.0001, 0.0005, 0.0018, 0.005]),
+  lead: noFit([0.0005]),
+};
 /** With no location for this long, a colour would vouch for work that was not measured. */
 const STALE_MS = 60_000;
 /** After this much driving with nothing going out, the colour of the last pass no longer stands. */
-const LIFTED_SLICES = 8;
+const LIFTED_S = 24;
 /** However rough the ground, a step of this much across a stop is not taken for noise. */
 const HALF_A_BAG_KG = 10;
-/** Across a stop or a turn a step is likely; between two slices of work, potholes must not pass for one. */
+/** Across a stop or a turn a step is likely; between two legs of work, potholes must not pass for one. */
 const STEP_SIGMAS = {acrossBreak: 4, atWork: 6};
 /** A meter stuck open puts out no more than this many times the usual rate. */
 const MAX_RATE_RATIO = 4;
-/** It is not known just where an implement was lifted and lowered: by a share of a plain turn, by more of any way beyond that, and at a corner. */
-const LIFT_DOUBT = {
-  share: 0.18,
-  plainWidths: 3,
-  beyond: 0.7,
-  mostM: 60,
-  cornerM: 15,
-};
+/** It is not known just where an implement was lifted and lowered: by about this share of the way between. */
+const LIFT_DOUBT = 0.2;
+/** A leg that proves to have been on a lane is taken back for five minutes. */
+const RECALLED_LEGS = 60;
+/** A leg with less of a turn in it than this is within the noise of a heading, and a shorter one than this is mostly bounce. */
+const TOUCHES_TURN = 0.2;
+const SHORTEST_LEG_S = 2;
 const M2_PER_HA = 10_000;
 
-/** The application rate of one product, from its tanks' weights and the area worked. */
+/**
+ * Driving with nothing going out is a fault where a pass should be, and a trip anywhere else.
+ * Until a field has shown, a slow lane cannot be told from a meter that was never engaged.
+ */
+function isPass(stretch: Stretch, norms: Norms): boolean {
+  const {workedM, turnShare, ground, applying} = stretch;
+  const inField = ground === 'beside' || !norms.known;
+  const due = applying && inField && norms.paceOf(stretch) === 'working';
+  return turnShare < TOUCHES_TURN && (workedM > 0 || due);
+}
+
+/** The application rate of one product, from its tanks' weights on the passes of the machine's log. */
 export class RateMeter {
-  targetKgPerHa: number | null = null;
-  private readonly slicer: Slicer;
-  private readonly passes: Passes;
-  private readonly total = new Drawdown(GROUNDS);
-  /** The first tank's weight less the second's. */
-  private readonly lead: Drawdown | null;
+  private settings: Settings = {widthM: null, targetKgPerHa: null, gains: []};
+  /** What was known after each of the latest legs of work. `lead` is of the first tank's weight less the second's. */
+  private readonly fits: {stretch: Stretch; total: Fit; lead: Fit}[] = [];
+  private readonly excluded: {fromAt: LogMs; toAt: LogMs}[] = [];
   private latest = NOTHING;
-  /** The last `steadyKgPerHa` that was known. */
-  private measuredKgPerHa = 0;
+  private judged: Fit | undefined;
+  /** The last steady rate that was known. */
+  private measuredKgPerM = 0;
 
-  constructor(
-    private readonly odometer: Odometer,
-    private readonly widthM: number | null,
-    tankCount: number,
-  ) {
-    this.slicer = new Slicer(tankCount);
-    this.passes = new Passes(odometer, widthM);
-    this.lead = tankCount === 2 ? new Drawdown([LEAD_GROUND]) : null;
+  constructor(private readonly tankIndexes: number[]) {}
+
+  private get haPerM(): number {
+    return (this.settings.widthM ?? 0) / M2_PER_HA;
   }
 
-  /** A glitch-filtered gross weight, given only while applying. */
-  addPoint(tank: number, point: Point): void {
-    this.slicer.add(tank, point);
+  set(settings: Settings): void {
+    this.settings = settings;
+    this.judged = undefined;
   }
 
-  /** The weight rose or jumped in this span, which may lie up to two minutes back. */
-  exclude(fromMs: MonotonicMs, toMs: MonotonicMs): void {
-    this.passes.exclude(fromMs, toMs);
-    this.forget(fromMs, toMs);
+  /** The weight rose or jumped in this span of the last few minutes. */
+  exclude(fromAt: LogMs, toAt: LogMs): void {
+    this.excluded.push({fromAt, toAt});
+    keepNewest(this.excluded, RECALLED_LEGS);
+    this.fits.splice(
+      1 + lastIndexUpTo(this.fits, each => endOf(each.stretch.leg), fromAt),
+    );
   }
 
-  estimate(nowMs: MonotonicMs): RateEstimate {
-    const {odometer, slicer, passes, widthM} = this;
-    if (!widthM) {
+  /** Takes in the legs that are new, of those since `startAt`. */
+  estimate(
+    {route, norms}: WorkFinder,
+    startAt: LogMs,
+    unlocatedMs: number,
+  ): RateEstimate {
+    const {fits} = this;
+    if (!this.haPerM) {
       return NOTHING;
     }
-    for (const slice of slicer.take(Math.min(nowMs, odometer.settledMs))) {
-      passes.add(slice).forEach(each => this.add(each, widthM));
-      const recalled = passes.recall();
-      if (recalled) {
-        this.forget(recalled.fromMs, Infinity);
+    while (fits.length && !isPass(fits[fits.length - 1].stretch, norms)) {
+      fits.pop();
+    }
+    let way: Stretch[] = [];
+    for (const stretch of route.settledAfter(
+      fits[fits.length - 1]?.stretch.leg.at ?? startAt,
+    )) {
+      way.push(stretch);
+      if (isPass(stretch, norms) && this.isSound(stretch)) {
+        this.add(way, norms);
+        way = [];
       }
     }
+    this.judge();
+    const lifted = way.filter(each => !each.turnShare && !isPass(each, norms));
     const stale =
-      slicer.newestMs - odometer.locatedMs > STALE_MS ||
-      passes.liftedSlices >= LIFTED_SLICES;
+      unlocatedMs > STALE_MS ||
+      sumOf(lifted, ({leg}) => (leg.metres ? leg.seconds : 0)) > LIFTED_S;
     return stale ? {...this.latest, band: null} : this.latest;
   }
 
-  private forget(fromMs: MonotonicMs, toMs: MonotonicMs): void {
-    const {fit} = this.total;
-    this.total.remove(fromMs, toMs);
-    this.lead?.remove(fromMs, toMs);
-    if (this.total.fit !== fit) {
-      this.judge();
-    }
+  /** The first leg after a stop may hold a jolt, or all the way that was made with no location. */
+  private isSound({leg, applying, afterStop}: Stretch): boolean {
+    const whole = !!leg.kg && !!leg.metres && leg.seconds > SHORTEST_LEG_S;
+    return (
+      whole && applying && !afterStop && !this.isExcluded(leg.at, endOf(leg))
+    );
   }
 
-  private add(
-    {slice, metres, drivenM, workedM, gap, atCorner}: PassSlice,
-    widthM: number,
-  ): void {
-    const {total, lead} = this;
-    const haPerM = widthM / M2_PER_HA;
-    const usualKgPerHa = Math.max(
-      this.targetKgPerHa ?? 0,
-      this.measuredKgPerHa,
+  private isExcluded(fromAt: LogMs, toAt: LogMs): boolean {
+    return this.excluded.some(
+      span => span.fromAt < toAt && span.toAt >= fromAt,
     );
-    const before = total.newest;
-    const skippedM =
-      before && gap !== 'none' ? drivenM - before.drivenM - metres : 0;
-    const {share, plainWidths, beyond, mostM, cornerM} = LIFT_DOUBT;
-    const plainM = Math.min(skippedM, plainWidths * widthM);
-    const doubtM =
-      Math.min(mostM, share * plainM + beyond * (skippedM - plainM)) +
-      (atCorner ? cornerM : 0);
-    const sample = {
-      toMs: slice.toMs,
-      ha: metres * haPerM,
-      metres,
-      workedHa: workedM * haPerM,
-      drivenM,
-      doubtHa: doubtM * haPerM,
-      kg: slice.totalKg,
-      scatterKg2: slice.varianceKg2,
-      roundingKg2: slice.roundingKg2,
-      loadKg: loadOf(slice.totalKg),
-      usualKgPerHa,
-      mendedKgPerHa: this.targetKgPerHa ?? this.measuredKgPerHa,
+  }
+
+  /** `way` leads from the last leg that was added, and ends with the one to add. */
+  private add(way: Stretch[], norms: Norms): void {
+    const {fits, tankIndexes} = this;
+    const {gains, targetKgPerHa} = this.settings;
+    const skipped = way.slice(0, -1);
+    const stretch = way[way.length - 1];
+    const before = fits[fits.length - 1] ?? {stretch, ...UNWEIGHED};
+    const [from, to] = [before.stretch.leg, stretch.leg];
+    const fallsKg = tankIndexes.map(
+      (tank, index) => gains[index] * (from.kg![tank] - to.kg![tank]),
+    );
+    // Weights are means, so they lie in the middle of their legs.
+    const ownM = (before.stretch.metres + stretch.metres) / 2;
+    const skippedM = sumOf(skipped, each => each.metres);
+    const sample: Sample = {
+      kg: sum(fallsKg),
+      metres:
+        ownM +
+        sumOf(skipped, each =>
+          isPass(each, norms) ? each.metres : each.workedM,
+        ),
+      seconds: to.seconds,
+      drivenM: ownM + skippedM,
+      errorKg: to.errorKg,
+      doubtM: LIFT_DOUBT * skippedM,
+      loadKg: loadOf(sumOf(tankIndexes, tank => to.kg![tank])),
+      usualKgPerM: Math.max(
+        (targetKgPerHa ?? 0) * this.haPerM,
+        this.measuredKgPerM,
+      ),
       joined: false,
     };
     sample.joined =
-      before !== undefined &&
-      gap !== 'break' &&
-      !this.steps(before, sample, gap);
-    total.add(sample);
-    if (lead) {
-      addLead(lead, sample, slice.tanksKg[0] - slice.tanksKg[1]);
-    }
-    this.judge();
+      fits.length > 0 &&
+      way.every(
+        each => each.joined && each.applying && each.leg.metres !== null,
+      ) &&
+      !this.isExcluded(endOf(from), to.at) &&
+      !this.steps(sample, before.total, way);
+    const total = refit(before.total, sample);
+    const lead =
+      fallsKg.length > 1
+        ? refitLead(before.lead, sample, fallsKg)
+        : before.lead;
+    fits.push({stretch, total, lead});
+    keepNewest(fits, RECALLED_LEGS);
   }
 
   /** Whether the weight has moved by more than work and noise explain. */
-  private steps(before: Sample, sample: Sample, gap: Gap): boolean {
-    const dropKg = before.kg - sample.kg;
-    const usualKg =
-      (this.latest.steadyKgPerHa ?? sample.usualKgPerHa) *
-      (sample.workedHa - before.workedHa);
-    const noiseKg = this.total.fit.stepNoiseKg;
-    if (gap === 'none') {
-      const limitKg = STEP_SIGMAS.atWork * noiseKg;
-      return dropKg < -limitKg || dropKg > MAX_RATE_RATIO * usualKg + limitKg;
+  private steps(sample: Sample, fit: Fit, way: Stretch[]): boolean {
+    const {kg, metres, usualKgPerM} = sample;
+    const usualKg = (this.measuredKgPerM || usualKgPerM) * metres;
+    const noiseKg = stepNoiseKg(fit, sample);
+    const stopped = way.some(each => each.afterStop);
+    if (stopped || way.length > 1) {
+      const mostKg = stopped ? HALF_A_BAG_KG : Infinity;
+      return (
+        Math.abs(kg - usualKg) >
+        Math.min(mostKg, STEP_SIGMAS.acrossBreak * noiseKg)
+      );
     }
-    const mostKg = gap === 'stop' ? HALF_A_BAG_KG : Infinity;
+    const limitKg = STEP_SIGMAS.atWork * noiseKg;
     return (
-      Math.abs(dropKg - usualKg) >
-      Math.min(mostKg, STEP_SIGMAS.acrossBreak * noiseKg)
+      kg < -limitKg || kg > MAX_RATE_RATIO * usualKgPerM * metres + limitKg
     );
   }
 
   private judge(): void {
-    const {lead, latest, targetKgPerHa} = this;
-    const {fit} = this.total;
-    if (!fit.slices) {
+    const {latest, haPerM} = this;
+    const {targetKgPerHa} = this.settings;
+    const {total, lead} = this.fits[this.fits.length - 1] ?? UNWEIGHED;
+    if (total === this.judged) {
+      return;
+    }
+    this.judged = total;
+    if (!total.seconds) {
       this.latest = {...NOTHING, minute: latest.minute};
       return;
     }
-    const {rr} = likeliest(fit.hypotheses);
-    const r = fit.hypotheses.reduce(
-      (sum, each) => sum + each.chance * each.r,
-      0,
-    );
-    const steadyKgPerHa =
-      fit.slices >= STEADY.slices && Math.sqrt(rr) < STEADY.errorShare * r
-        ? r
-        : null;
-    this.measuredKgPerHa = steadyKgPerHa ?? this.measuredKgPerHa;
+    const steady = steadyRate(total);
+    this.measuredKgPerM = steady ?? this.measuredKgPerM;
     this.latest = {
-      minute: minuteRate(fit.hypotheses),
+      minute: minuteRate(total, haPerM),
       band: targetKgPerHa
-        ? judgeBand(fit, targetKgPerHa, latest.band?.verdict)
+        ? judgeBand(total, targetKgPerHa, haPerM, latest.band?.verdict)
         : null,
-      steadyKgPerHa,
-      firstShare:
-        lead && steadyKgPerHa
-          ? firstShareOf(lead.fit.hypotheses, steadyKgPerHa)
-          : 0.5,
-      uneven:
-        lead && this.measuredKgPerHa
-          ? findUneven(
-              lead.fit.hypotheses,
-              this.measuredKgPerHa,
-              latest.uneven !== null,
-            )
-          : null,
+      steadyKgPerHa: steady && steady / haPerM,
+      firstShare: steady ? firstShareOf(lead.hypotheses, steady) : 0.5,
+      uneven: findUneven(lead.hypotheses, this.measuredKgPerM, !!latest.uneven),
     };
   }
 }

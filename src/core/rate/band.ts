@@ -1,6 +1,11 @@
-import type {Fit} from './fit';
-import {chanceBelow} from './hypothesis';
-import {MINUTE_SLICES} from './Slicer';
+import {sumOf} from '../collections';
+import {
+  chanceBelow,
+  MINUTE_S,
+  TILT_LENGTH_M,
+  type Fit,
+  type Hypothesis,
+} from './fit';
 
 export type Verdict = 'under' | 'on' | 'over';
 
@@ -11,66 +16,95 @@ export interface Band {
   windowS: number;
 }
 
-const VERDICTS: Verdict[] = ['under', 'on', 'over'];
-/** Between and around them, as shares of the target. */
-const EDGES = [0, 0.9, 1.1, Infinity];
-/** The chance that a colour needs to be shown. A slope passes for a high rate more easily than for a low one. */
-const SHOWN = {under: 0.42, on: 0.45, over: 0.7};
-/** The chance that it needs to stay, while no other has what it needs. */
+/** Each colour's limits as shares of the target, and the chance that it needs to be shown. A slope passes for a high rate more easily than for a low one. */
+const COLOURS = [
+  {verdict: 'under', low: -Infinity, high: 0.9, needs: 0.42},
+  {verdict: 'on', low: 0.9, high: 1.1, needs: 0.45},
+  {verdict: 'over', low: 1.1, high: Infinity, needs: 0.7},
+] as const;
+/** The chance that a colour needs to stay, while no other has what it needs. */
 const HELD_CHANCE = 0.3;
 /** Green goes once it is this likely that the rate has left the band in the last few minutes. */
-const TURNED = {chance: 0.4, slices: 3 * MINUTE_SLICES};
+const TURNED = {chance: 0.4, seconds: 3 * MINUTE_S};
 /** Until this much has been worked, a long hill can pass for a wrong rate, and amber needs more. */
 const SURVEY = {metres: 1000, certainStretches: 7};
+/** Two such errors are the ±10% of the band. */
+const CERTAIN_SHARE = 0.05;
+
+/** The shortest stretch whose own weights could tell the colours apart. */
+function certainSeconds({
+  last,
+  bounce,
+  tiltVariance,
+  metres,
+  seconds: workedS,
+}: Fit): number {
+  const {loadKg, usualKgPerM, seconds} = last!;
+  const legM = (seconds * metres) / workedS;
+  // The variance that white noise would need in a sample to tilt a long line as bounce and ground do.
+  const noise = bounce.variance + (0.67 * tiltVariance * TILT_LENGTH_M) / legM;
+  const certainShare = (CERTAIN_SHARE * usualKgPerM * legM) / loadKg;
+  // The slope of a line through n points has a variance of 12 / n³ times theirs.
+  return seconds * Math.cbrt((12 * noise) / certainShare ** 2);
+}
 
 /** Null until a colour is likely enough. */
 export function judgeBand(
-  {hypotheses, slices, metres, certainSlices}: Fit,
+  fit: Fit,
   targetKgPerHa: number,
+  haPerM: number,
   shown: Verdict | undefined,
 ): Band | null {
-  if (slices < MINUTE_SLICES) {
+  const {hypotheses, seconds, metres} = fit;
+  if (seconds < MINUTE_S) {
     return null;
   }
-  const stretchSlices = Math.min(slices, certainSlices);
+  const certainS = certainSeconds(fit);
   const surveyed = Math.min(
     1,
     metres / SURVEY.metres,
-    slices / certainSlices / SURVEY.certainStretches,
+    seconds / certainS / SURVEY.certainStretches,
   );
+  const target = targetKgPerHa * haPerM;
+  const partIn = (
+    {low, high}: (typeof COLOURS)[number],
+    each: Hypothesis,
+  ): number =>
+    chanceBelow(each, high * target) - chanceBelow(each, low * target);
 
-  const edges = EDGES.map(share => share * targetKgPerHa);
-  const chancesBelow = hypotheses.map(each => [
-    0,
-    chanceBelow(each, edges[1]),
-    chanceBelow(each, edges[2]),
-    each.chance,
-  ]);
-  let turnedChance = 0;
-  const choices = VERDICTS.map((verdict, edge) => {
-    const [low, high] = edges.slice(edge);
-    let [chance, kgPerHa, age] = [0, 0, 0];
-    hypotheses.forEach((each, index) => {
-      const part = chancesBelow[index][edge + 1] - chancesBelow[index][edge];
-      chance += part;
-      if (verdict !== 'on' && each.age < Math.min(slices, TURNED.slices)) {
-        turnedChance += part;
-      }
-      kgPerHa += part * Math.max(low, Math.min(high, each.r));
-      age += part * Math.min(stretchSlices, each.age);
-    });
-    const minutes = Math.max(1, Math.round(age / chance / MINUTE_SLICES));
-    const band = {verdict, kgPerHa: kgPerHa / chance, windowS: 60 * minutes};
-    const doubt = (1 - SHOWN[verdict]) * (verdict === 'on' ? 1 : surveyed ** 2);
-    return {band, chance, needed: 1 - doubt};
-  });
-  const chosen =
-    choices.find(({chance, needed}) => chance > needed) ??
-    choices.find(
-      ({band, chance}) => band.verdict === shown && chance > HELD_CHANCE,
+  const chances = COLOURS.map(colour =>
+    sumOf(hypotheses, each => partIn(colour, each)),
+  );
+  const colour =
+    COLOURS.find(
+      ({verdict, needs}, index) =>
+        1 - chances[index] <
+        (1 - needs) * (verdict === 'on' ? 1 : surveyed ** 2),
+    ) ??
+    COLOURS.find(
+      ({verdict}, index) => verdict === shown && chances[index] > HELD_CHANCE,
     );
-  return !chosen ||
-    (chosen.band.verdict === 'on' && turnedChance > TURNED.chance)
-    ? null
-    : chosen.band;
+  const recent = hypotheses.filter(
+    ({ageS}) => ageS < Math.min(seconds, TURNED.seconds),
+  );
+  if (
+    !colour ||
+    (colour.verdict === 'on' &&
+      sumOf(recent, each => each.chance - partIn(colour, each)) > TURNED.chance)
+  ) {
+    return null;
+  }
+  const {verdict, low, high} = colour;
+  const meanOf = (valueOf: (each: Hypothesis) => number): number =>
+    sumOf(hypotheses, each => partIn(colour, each) * valueOf(each)) /
+    chances[COLOURS.indexOf(colour)];
+  const share = meanOf(({line}) =>
+    Math.max(0, low, Math.min(high, line.r / target)),
+  );
+  const stretchS = meanOf(({ageS}) => Math.min(seconds, certainS, ageS));
+  return {
+    verdict,
+    kgPerHa: share * targetKgPerHa,
+    windowS: MINUTE_S * Math.max(1, Math.round(stretchS / MINUTE_S)),
+  };
 }

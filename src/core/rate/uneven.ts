@@ -1,6 +1,12 @@
-import type {Drawdown} from './Drawdown';
-import type {Sample} from './sample';
-import {chanceBelow, likeliest, type Hypothesis} from './hypothesis';
+import {
+  chanceBelow,
+  likeliest,
+  refit,
+  stepNoiseKg,
+  type Fit,
+  type Hypothesis,
+  type Sample,
+} from './fit';
 
 export interface Uneven {
   fasterTank: number;
@@ -17,46 +23,50 @@ const USUAL_LEAD = 0.08;
 const STEP_SIGMAS = 5;
 
 /**
- * Adds the difference between the tanks. A jolt that the glitch filter took out
- * of one tank only is small beside their total and large here, so it takes a new level.
+ * Follows the difference between the tanks. A jolt that the glitch filter took out of
+ * one tank only is small beside their total and large here, so it takes a new level.
  */
-export function addLead(lead: Drawdown, total: Sample, leadKg: number): void {
-  const before = lead.newest;
-  const joined =
-    total.joined &&
-    before !== undefined &&
-    Math.abs(leadKg - before.kg) <=
-      total.usualKgPerHa * Math.abs(total.workedHa - before.workedHa) +
-        STEP_SIGMAS * lead.fit.stepNoiseKg;
-  lead.add({...total, kg: leadKg, mendedKgPerHa: 0, joined});
+export function refitLead(lead: Fit, total: Sample, fallsKg: number[]): Fit {
+  const kg = fallsKg[0] - fallsKg[1];
+  const mostKg =
+    total.usualKgPerM * total.metres + STEP_SIGMAS * stepNoiseKg(lead, total);
+  return refit(lead, {
+    ...total,
+    kg,
+    joined: total.joined && Math.abs(kg) <= mostKg,
+  });
 }
 
 /** The first tank's part of the drop. It stays near a half until the weights show otherwise. */
-export function firstShareOf(lead: Hypothesis[], totalKgPerHa: number): number {
-  const usualVariance = (USUAL_LEAD * totalKgPerHa) ** 2;
-  const leadKgPerHa = lead.reduce(
-    (sum, {chance, r, rr}) => sum + (chance * r) / (1 + rr / usualVariance),
+export function firstShareOf(lead: Hypothesis[], totalKgPerM: number): number {
+  const usualVariance = (USUAL_LEAD * totalKgPerM) ** 2;
+  const leadKgPerM = lead.reduce(
+    (sum, {chance, line: {r, rr}}) =>
+      sum + (chance * r) / (1 + rr / usualVariance),
     0,
   );
-  return Math.max(0, Math.min(1, (1 + leadKgPerHa / totalKgPerHa) / 2));
+  return Math.max(0, Math.min(1, (1 + leadKgPerM / totalKgPerM) / 2));
 }
 
-/** `lead` is of the first tank's weight less the second's, and `totalKgPerHa` the rate of both. */
+/** `lead` is of the first tank's weight less the second's, and `totalKgPerM` the rate of both. */
 export function findUneven(
   lead: Hypothesis[],
-  totalKgPerHa: number,
+  totalKgPerM: number,
   wasUneven: boolean,
 ): Uneven | null {
-  const {r} = likeliest(lead);
-  const edgeKgPerHa = Math.sign(r) * UNEVEN_LEAD * totalKgPerHa;
+  if (!lead.length || !totalKgPerM) {
+    return null;
+  }
+  const {r} = likeliest(lead).line;
+  const edgeKgPerM = Math.sign(r) * UNEVEN_LEAD * totalKgPerM;
   const below = lead.reduce(
-    (sum, each) => sum + chanceBelow(each, edgeKgPerHa),
+    (sum, each) => sum + chanceBelow(each, edgeKgPerM),
     0,
   );
   return (r > 0 ? 1 - below : below) > (wasUneven ? SURE.kept : SURE.raised)
     ? {
         fasterTank: r > 0 ? 0 : 1,
-        share: Math.min(1, (1 + Math.abs(r) / totalKgPerHa) / 2),
+        share: Math.min(1, (1 + Math.abs(r) / totalKgPerM) / 2),
       }
     : null;
 }

@@ -31,7 +31,7 @@ export class LiveSession {
   ) {
     weigher.open = base;
     const plan = storedPlan(base, weigher.equipment.widthM);
-    this.meters = new ProductMeters(weigher.odometer, plan);
+    this.meters = new ProductMeters(plan);
   }
 
   /** Picking the field and the equipment takes a session from draft to loading. */
@@ -98,11 +98,7 @@ export class LiveSession {
   addReading(reading: Reading): void {
     this.pauseIfScaleLost(reading.atMs);
     this.weigher.addReading(reading);
-    if (this.applying) {
-      this.base.tanks.forEach((_, index) =>
-        this.meters.addPoints(index, reading.tanks[index]?.points ?? []),
-      );
-    } else if (this.standing.finishing) {
+    if (this.standing.finishing) {
       this.takeSettledEnds();
     }
   }
@@ -113,7 +109,7 @@ export class LiveSession {
       if (!this.weigher.segment.standing) {
         this.excludeJumps();
       }
-      this.meters.refresh(this.weigher.nowMs);
+      this.meters.refresh(this.weigher);
     }
   }
 
@@ -219,7 +215,7 @@ export class LiveSession {
 
   /** Keeps a fill on the go, a rider or a moved zero out of the live rate. */
   private excludeJumps(): void {
-    const {now, nowMs} = this.weigher;
+    const {now} = this.weigher;
     const sinceAt = Math.max(this.excludedUntil, now - EXCLUDE_WITHIN_MS);
     this.books.pasts.forEach(({changes}, tank) => {
       for (
@@ -229,11 +225,7 @@ export class LiveSession {
       ) {
         const {place, restarted, fromAt, toAt, kg, doubtKg} = changes[index];
         if (restarted || (place === 'jump' && Math.abs(kg) > doubtKg)) {
-          this.meters.exclude(
-            tank,
-            nowMs - (now - fromAt),
-            nowMs - (now - toAt),
-          );
+          this.meters.exclude(tank, fromAt, toAt);
           this.excludedUntil = Math.max(this.excludedUntil, toAt);
         }
       }

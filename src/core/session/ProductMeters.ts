@@ -1,69 +1,97 @@
-import type {Odometer} from '../coverage/Odometer';
-import type {MonotonicMs} from '../ports/common';
-import type {Point} from '../weighing/readings';
-import {advise, type Advice, type Progress} from './advice';
+import {sum, sumOf} from '../collections';
+import type {LogMs} from '../log/entries';
+import {RateMeter} from '../rate/RateMeter';
+import {advise, type Advice, type ProductRate, type Progress} from './advice';
 import type {Plan} from './plan';
-import {ProductMeter} from './ProductMeter';
+import type {Weigher} from './Weigher';
 
-const REFRESH_MS = 1000;
+interface Product {
+  meter: RateMeter;
+  rate: ProductRate;
+  firstSeedsPerKg: number | null;
+}
+
+const mean = (values: number[]): number => sum(values) / values.length;
+
+/**
+ * A product that stays in its tanks keeps its meter. A planter meters seeds, not weight, so each tank is weighed
+ * as if it still held the seed that the session began with: a lighter lot is then no change of rate.
+ */
+function productIn(plan: Plan, productId: string, before: Product[]): Product {
+  const tankIndexes = plan.tanks.flatMap((tank, index) =>
+    tank.productId === productId ? [index] : [],
+  );
+  const old = before.find(
+    ({rate}) =>
+      rate.productId === productId &&
+      rate.tankIndexes.join() === tankIndexes.join(),
+  );
+  const plans = tankIndexes.map(index => plan.tanks[index]);
+  const counts = plans.map(({seed}) => seed?.seedsPerKg ?? NaN);
+  const firstSeedsPerKg = old?.firstSeedsPerKg ?? (mean(counts) || null);
+  const gains = counts.map(count => count / (firstSeedsPerKg ?? NaN) || 1);
+  const rowShare = Math.min(
+    1,
+    sumOf(plans, tank => tank.rowShare),
+  );
+  const targetKgPerHa =
+    mean(plans.map(tank => tank.targetKgPerHa ?? NaN)) || null;
+  const meter = old?.meter ?? new RateMeter(tankIndexes);
+  meter.set({
+    widthM:
+      plan.widthM &&
+      (plan.widthM * rowShare) / mean(gains.map(gain => 1 / gain)),
+    targetKgPerHa,
+    gains,
+  });
+  const rate = {
+    productId,
+    tankIndexes,
+    rowShare,
+    targetKgPerHa,
+    seedsPerKg: 1 / mean(counts.map(count => 1 / count)) || null,
+    targetSeedsPerHa: plans[0].targetSeedsPerHa,
+    estimate: old?.rate.estimate ?? null,
+  };
+  return {meter, rate, firstSeedsPerKg};
+}
 
 /** A rate meter for each product of a plan, and the advice that follows from them. */
 export class ProductMeters {
-  private meters: ProductMeter[] = [];
+  private products: Product[] = [];
   private advice: Advice | null = null;
-  private refreshedSecond = -Infinity;
 
-  constructor(
-    private readonly odometer: Odometer,
-    public plan: Plan,
-  ) {
+  constructor(public plan: Plan) {
     this.replan(plan);
   }
 
-  /** A product that stays in its tanks keeps the rate measured so far, unless the width changes. */
   replan(plan: Plan): void {
     this.plan = plan;
-    const productIds = plan.tanks.map(tank => tank.productId);
-    this.meters = [...new Set(productIds)].map(productId => {
-      const tankIndexes = productIds.flatMap((id, index) =>
-        id === productId ? [index] : [],
+    const productIds = new Set(plan.tanks.map(tank => tank.productId));
+    this.products = [...productIds].map(id =>
+      productIn(plan, id, this.products),
+    );
+  }
+
+  exclude(tankIndex: number, fromAt: LogMs, toAt: LogMs): void {
+    this.products
+      .find(({rate}) => rate.tankIndexes.includes(tankIndex))
+      ?.meter.exclude(fromAt, toAt);
+  }
+
+  refresh({log, standing, odometer, nowMs}: Weigher): void {
+    for (const {meter, rate} of this.products) {
+      rate.estimate = meter.estimate(
+        log.timeline.work,
+        standing.course.startAt,
+        nowMs - odometer.locatedMs,
       );
-      const meter =
-        this.meters.find(
-          old =>
-            old.widthM === plan.widthM &&
-            old.productId === productId &&
-            old.tankIndexes.join() === tankIndexes.join(),
-        ) ??
-        new ProductMeter(this.odometer, plan.widthM, productId, tankIndexes);
-      meter.replan(tankIndexes.map(index => plan.tanks[index]));
-      return meter;
-    });
-  }
-
-  addPoints(tankIndex: number, points: Point[]): void {
-    this.meterOf(tankIndex).addPoints(tankIndex, points);
-  }
-
-  exclude(tankIndex: number, fromMs: MonotonicMs, toMs: MonotonicMs): void {
-    this.meterOf(tankIndex).exclude(fromMs, toMs);
-  }
-
-  refresh(nowMs: MonotonicMs): void {
-    const second = Math.floor(nowMs / REFRESH_MS);
-    if (second > this.refreshedSecond) {
-      this.refreshedSecond = second;
-      this.meters.forEach(meter => meter.refresh(nowMs));
     }
   }
 
   advise(progress: Progress): Advice {
-    const rates = this.meters.map(meter => meter.rate);
+    const rates = this.products.map(({rate}) => rate);
     this.advice = advise(this.plan, rates, progress, this.advice);
     return this.advice;
-  }
-
-  private meterOf(tankIndex: number): ProductMeter {
-    return this.meters.find(meter => meter.tankIndexes.includes(tankIndex))!;
   }
 }
