@@ -159,6 +159,7 @@ describe('questions', () => {
     ['ton', 'Field,Tons\nNorth,10', 'short-ton', 9071.9],
     ['decimal-mark', 'Field;Net kg\nNorth;12,340', 'point', 12340],
     ['decimal-mark', 'Field,Net kg\nNorth,12.340', 'comma', 12340],
+    ['decimal-mark', 'Field,kg\nNorth,12.340\nAverage,17.5', 'comma', 12340],
     ['decimal-mark', 'Field,Net t\nNorth,"12,340"', 'comma', 12340],
     ['bushel-weight', 'Field,Bushels\nNorth,10', 25.4, 254],
     ['date-order', 'Field,kg,Date\nNorth,100,03/10/2026', 'day-first', 100],
@@ -188,6 +189,7 @@ describe('questions', () => {
     ['Bushel weight: 25.4 kg\nField,Bushels\nNorth,100', 2540],
     ['Field,Gross (t),Tare (t),Net\nNorth,3,1,2', 2000],
     ['Field:,All,Weight:,Net\nPrinted,2026\nField,Net kg\nNorth,100', 100],
+    ['Field,Bushels （56 lb）,Year\nNorth,100,2026.0', 2540.1],
     ['Field,Net lb,Net kg\nNorth,2204.62,1000', 1000],
   ])('does not ask what %j settles', (text, kg) => {
     expect(totals(text)).toEqual({North: kg});

@@ -70,9 +70,9 @@ function readDay(cell: string, season = NaN): Readings<DateOrder> | null {
 export const readAnyDay = (cell: string): Readings<DateOrder> | null =>
   readDay(cell, 2000);
 
-/** Makes a function that gives the day of a date in a column of these `cells`. */
+/** Makes a function that gives the day of each of a file's `dates`. */
 export function dater(
-  cells: string[],
+  dates: string[],
   thisSeason: number,
   ask: Ask,
 ): (date: string, line: number) => EpochMs {
@@ -93,15 +93,12 @@ export function dater(
   return (date, line) => {
     const day = dayOf(date);
     if (!order && day['day-first'] !== day['month-first']) {
-      const dates = new Set(
-        [...new Set(cells)].map(cell => splitDateTime(cell).date),
-      );
       order = ask({
         kind: 'date-order',
         label: 'Date order',
         text: `Line ${line} is dated "${date.trim()}". Which day is that?`,
         options: ORDERS.map(value => ({value, label: formatDate(day[value])})),
-        guess: provenWay([...dates].map(readAnyDay)),
+        guess: provenWay([...new Set(dates)].map(readAnyDay)),
       });
     }
     return day[order ?? 'day-first'];

@@ -144,17 +144,14 @@ function totalsFinder(fileIsDated: boolean): (entry: Entry) => boolean {
   };
 }
 
-/** Makes a function that, fed the rows in order, gives each one's entry or why it is left out. That is '' for an empty row. */
-export function entryReader(
+/** Tells loads from rows that are none, or cannot be read. Only empty rows go unreported. */
+export function readEntries(
   sheet: Sheet,
   columns: Columns,
-): (row: CsvRow) => Entry | string {
+): {entries: Entry[]; leftOut: LeftOutRow[]} {
   const {rows, headings} = sheet;
-  const read = rowReader(sheet, columns);
-  const isDated = (row: CsvRow): boolean => !!(read(row) as Entry).date;
-  const isTotal = totalsFinder(
-    columns.date !== NO_COLUMN && rows.some(isDated),
-  );
+  const readings = rows.map(rowReader(sheet, columns));
+  const isTotal = totalsFinder(readings.some(each => (each as Entry).date));
   // A summary under the loads, or a second export, may have other columns or units.
   let inOtherTable = false;
 
@@ -183,14 +180,20 @@ export function entryReader(
     return inOtherTable ? 'belongs to a table with other headings' : fault;
   };
 
-  return row => {
-    const entry = read(row);
+  const leftOut: LeftOutRow[] = [];
+  const entries = readings.filter((entry, index): entry is Entry => {
+    const row = rows[index];
     if (typeof entry === 'string' || inOtherTable) {
-      return row.cells.some(hasContent) ? reasonFor(row, String(entry)) : '';
+      if (row.cells.some(hasContent)) {
+        leftOut.push({row, reason: reasonFor(row, String(entry))});
+      }
+      return false;
     }
-    if (isTotal(entry)) {
-      return TOTALS;
+    const reason = isTotal(entry) ? TOTALS : !entry.name && 'has no field name';
+    if (reason) {
+      leftOut.push({row, reason});
     }
-    return entry.name ? entry : 'has no field name';
-  };
+    return !reason;
+  });
+  return {entries, leftOut};
 }

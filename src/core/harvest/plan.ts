@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy, sumOf} from '../collections';
 import {nameKey} from '../forms/search';
 import type {Field} from '../records/types';
 import type {Harvest} from './readHarvest';
@@ -18,6 +18,7 @@ export interface PlannedName {
   name: string;
   /** Undefined until the user has chosen. */
   fieldId?: string | null;
+  weightKg: number;
   loads: SavedLoad[];
 }
 
@@ -75,7 +76,9 @@ export function planImport(
       updatedAt: Infinity,
     };
     const drafts = loads.map(load => withOrigin(load, origin));
-    return {name, fieldId, loads: drafts, plain: !!usual && usual === namesake};
+    const weightKg = sumOf(loads, load => load.weightKg);
+    const plain = !!usual && usual === namesake;
+    return {name, fieldId, weightKg, loads: drafts, plain};
   });
   const loads = names.flatMap(each => (each.fieldId ? each.loads : []));
   tally(saved.concat(loads));

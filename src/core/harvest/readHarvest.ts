@@ -6,7 +6,7 @@ import type {EpochMs} from '../records/types';
 import {wordsOf} from './cells';
 import {cellOf, findColumns, TARE} from './columns';
 import {dater, readMinute} from './dates';
-import {entryReader, isUnreadable} from './entries';
+import {isUnreadable, readEntries} from './entries';
 import type {Ask, LeftOutRow} from './questions';
 import type {Sheet} from './sheet';
 import {weigher} from './weights';
@@ -66,33 +66,27 @@ export function readHarvest(
   const [heading, less] = [columns.weight, columns.empty].map(
     column => sheet.headings[column],
   );
-  const entryOf = entryReader(sheet, columns);
-  const weigh = weigher(sheet, columns, ask);
-  const dates = sheet.rows.map(row => cellOf(row, columns.date));
+  const {entries, leftOut} = readEntries(sheet, columns);
+  const weigh = weigher(sheet, columns, entries, ask);
+  const dates = entries.map(entry => entry.date);
   const dayOf = dater(dates, thisSeason, ask);
   const minuteOf = remembering(readMinute);
 
-  const signed: RowLoad[] = [];
-  const leftOut: LeftOutRow[] = [];
-  for (const row of sheet.rows) {
-    const entry = entryOf(row);
-    if (typeof entry !== 'string') {
-      const {amount, unitKg} = weigh(entry);
-      signed.push({
-        row,
-        line: row.line,
-        name: entry.name,
-        crop: entry.crop,
-        amount,
-        weightKg: Math.abs(amount) * unitKg,
-        harvestedAt: dayOf(entry.date, row.line),
-        minute: minuteOf(entry.time || cellOf(row, columns.time)),
-        ticket: readTicket(cellOf(row, columns.ticket)),
-      });
-    } else if (entry) {
-      leftOut.push({row, reason: entry});
-    }
-  }
+  const signed = entries.map(entry => {
+    const {row, name, crop, date, time} = entry;
+    const {amount, unitKg} = weigh(entry);
+    return {
+      row,
+      line: row.line,
+      name,
+      crop,
+      amount,
+      weightKg: Math.abs(amount) * unitKg,
+      harvestedAt: dayOf(date, row.line),
+      minute: minuteOf(time || cellOf(row, columns.time)),
+      ticket: readTicket(cellOf(row, columns.ticket)),
+    };
+  });
 
   // Some carts write each unload as the fall in their own weight. A tare above its gross weight is a mistake.
   const falls =

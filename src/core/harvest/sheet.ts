@@ -6,7 +6,8 @@ import {unitNamed} from './fileUnits';
 export const MAX_FILE_MB = 10;
 const MAX_LINES = 100_000;
 const MAX_LINE_LENGTH = 5000;
-const HEADING_SEARCH_LINES = 60;
+/** The headings are looked for in so many. */
+const TOP_LINES = 60;
 const SEPARATORS = ['\t', ';', '|', ','];
 const SAVE_AS_CSV = 'Open it in a spreadsheet and save it as "CSV UTF-8".';
 
@@ -19,16 +20,10 @@ export interface Sheet {
   titles: string;
 }
 
-const filled = ({cells}: CsvRow): string[] => cells.filter(hasContent);
+const filled = ({cells}: CsvRow): number => cells.filter(hasContent).length;
 
 const hasNumber = ({cells}: CsvRow): boolean =>
   cells.some(cell => readNumber(cell)?.suffix === '');
-
-const isHeadingRow = (row: CsvRow): boolean =>
-  !hasNumber(row) &&
-  filled(row).length > 1 &&
-  row.cells.some(namesField) &&
-  row.cells.some(namesWeight);
 
 /** "Gross, Tare, Net" under "Weight", or a row of units. */
 const continuesHeadings = (row: CsvRow, above: CsvRow): boolean =>
@@ -40,18 +35,23 @@ const continuesHeadings = (row: CsvRow, above: CsvRow): boolean =>
       : namesWeight(cell) || /^\s*(lbs?|kg)\b/.test(cell),
   );
 
-const hasWeight = ({cells}: CsvRow, headings: CsvRow): boolean =>
-  cells.some(
-    (cell, index) => readNumber(cell) && namesWeight(headings.cells[index]),
-  );
-
 /** The last row of headings above the first load; the rows above that are titles. */
-function findHeadings(top: CsvRow[]): number {
-  let found = -1;
-  for (const [index, row] of top.entries()) {
-    if (isHeadingRow(row)) {
-      found = index;
-    } else if (found >= 0 && hasWeight(row, top[found])) {
+function findHeadings(top: CsvRow[]): CsvRow | undefined {
+  let found: CsvRow | undefined;
+  for (const row of top) {
+    const {cells} = row;
+    if (
+      cells.some(namesField) &&
+      cells.some(namesWeight) &&
+      filled(row) > 1 &&
+      !hasNumber(row)
+    ) {
+      found = row;
+    } else if (
+      found?.cells.some(
+        (above, at) => namesWeight(above) && readNumber(cells[at] ?? ''),
+      )
+    ) {
       break;
     }
   }
@@ -59,82 +59,61 @@ function findHeadings(top: CsvRow[]): number {
 }
 
 /** For headings that are not known words: the first row as wide as the table, which may be a load. */
-function findTableTop(top: CsvRow[]): number {
-  const widths = top.map(row => filled(row).length).sort((a, b) => a - b);
-  const usual = widths[Math.floor(widths.length / 2)];
-  return usual > 1 ? top.findIndex(row => filled(row).length >= usual) : -1;
+function findTableTop(top: CsvRow[]): CsvRow | undefined {
+  const usual = top.map(filled).sort((a, b) => a - b)[
+    Math.floor(top.length / 2)
+  ];
+  return top.find(row => usual > 1 && filled(row) >= usual);
 }
 
-function findSeparator(lines: string[]): string | undefined {
-  // Quotes only balance under the right separator, and titles need no unquoting to be told from headings.
-  const top = lines
-    .slice(0, HEADING_SEARCH_LINES)
-    .map(line => line.replace(/"/g, ''));
+/** Why the text is no list of loads, if it is not. */
+function objectionTo(text: string, lines: string[]): string | false {
+  const long = lines.findIndex(line => line.length > MAX_LINE_LENGTH);
+  if (/^(PK[^\w\s]{2}|%PDF|\s*<)/.test(text) || text.includes('\x1A\uFFFD')) {
+    return `This is a spreadsheet or a document, not a CSV file. ${SAVE_AS_CSV}`;
+  }
+  if (text.includes('\uFFFD') || text.includes('\0')) {
+    return `This file is not UTF-8 text. ${SAVE_AS_CSV}`;
+  }
+  if (lines.length > MAX_LINES + 1) {
+    return 'This file has over 100,000 lines. Split it, and import each part.';
+  }
   return (
-    SEPARATORS.find(each => findHeadings(readCsv(top, each)) >= 0) ??
-    SEPARATORS.find(each => findTableTop(readCsv(top, each)) >= 0)
+    long >= 0 &&
+    `Line ${long + 1} has over 5,000 characters, so this is not a list of loads. ${SAVE_AS_CSV}`
   );
 }
 
-function toLines(text: string): string[] {
-  if (/^(PK[^\w\s]{2}|%PDF|\s*<)/.test(text) || text.includes('\x1A\uFFFD')) {
-    throw new Error(
-      `This is a spreadsheet or a document, not a CSV file. ${SAVE_AS_CSV}`,
-    );
-  }
-  if (text.includes('\uFFFD') || text.includes('\0')) {
-    throw new Error(`This file is not UTF-8 text. ${SAVE_AS_CSV}`);
-  }
-  const lines = splitLines(text);
-  if (lines.length > MAX_LINES + 1) {
-    throw new Error(
-      'This file has over 100,000 lines. Split it, and import each part.',
-    );
-  }
-  const long = lines.findIndex(line => line.length > MAX_LINE_LENGTH);
-  if (long >= 0) {
-    throw new Error(
-      `Line ${long + 1} has over 5,000 characters, so this is not a list of loads. ${SAVE_AS_CSV}`,
-    );
-  }
-  return lines;
-}
-
 export function readSheet(text: string): Sheet {
-  const lines = toLines(text);
-  const separator = findSeparator(lines);
-  const all = separator ? readCsv(lines, separator) : [];
-  const top = all.slice(0, HEADING_SEARCH_LINES);
-  const known = findHeadings(top);
-  const start = known >= 0 ? known : findTableTop(top);
-  if (!separator || start < 0) {
+  const lines = splitLines(text);
+  const objection = objectionTo(text, lines);
+  if (objection) {
+    throw new Error(objection);
+  }
+  // Quotes only balance under the right separator, and titles need no unquoting to be told from headings.
+  const bare = lines.slice(0, TOP_LINES).map(line => line.replace(/"/g, ''));
+  const separator =
+    SEPARATORS.find(each => findHeadings(readCsv(bare, each))) ??
+    SEPARATORS.find(each => findTableTop(readCsv(bare, each)));
+  const rows = separator ? readCsv(lines, separator) : [];
+  const top = rows.slice(0, TOP_LINES);
+  const first = findHeadings(top) ?? findTableTop(top);
+  if (!separator || !first) {
     throw new Error(
       'This file has no table of loads. It needs a column of field names and a column of weights.',
     );
   }
-  const [first, second] = all.slice(start, start + 2);
-  const headingRows = hasNumber(first)
-    ? []
-    : second && continuesHeadings(second, first)
-      ? [first, second]
-      : [first];
-  const rows = all.slice(start + headingRows.length);
-  if (!rows.some(row => filled(row).length > 0)) {
+  const titles = rows.splice(0, rows.indexOf(first)).flatMap(row => row.cells);
+  const depth = rows[1] && continuesHeadings(rows[1], first) ? 2 : 1;
+  const over = rows.splice(0, hasNumber(first) ? 0 : depth);
+  if (!rows.some(filled)) {
     throw new Error('This file has headings but no loads under them.');
   }
-  return {
-    separator,
-    headings: first.cells.map(
-      (_, index) =>
-        tidyName(headingRows.map(row => row.cells[index]).join(' ')) ||
-        `Column ${index + 1}`,
-    ),
-    rows,
-    titles: top
-      .slice(0, start)
-      .flatMap(row => row.cells)
-      .join(' '),
-  };
+  const headings = first.cells.map(
+    (_, at) =>
+      tidyName(over.map(row => row.cells[at]).join(' ')) || `Column ${at + 1}`,
+  );
+  return {separator, headings, rows, titles: titles.join(' ')};
 }
 
 /** For use before any of the file is read. */

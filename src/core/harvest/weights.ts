@@ -1,14 +1,6 @@
 import {remembering} from '../collections';
-import type {CsvRow} from '../csv/readCsv';
 import {formatNumber, LB_PER_KG} from '../units';
-import {
-  MARKS,
-  provenWay,
-  readNumber,
-  wordsOf,
-  type DecimalMark,
-  type WrittenNumber,
-} from './cells';
+import {MARKS, provenWay, readNumber, wordsOf, type DecimalMark} from './cells';
 import {cellOf, emptyOf, type Columns} from './columns';
 import type {Entry} from './entries';
 import * as units from './fileUnits';
@@ -60,27 +52,16 @@ function whichBushel(crop: string, guess?: number): Question<number> {
   };
 }
 
-const isUnsure = (number: WrittenNumber | null): boolean =>
-  number?.point !== number?.comma;
-
 /**
  * For a weight such as 12,340, unless another weight proves the matter. The file's other numbers or its
  * separator suggest a mark, which is taken only if it also makes a believable load.
  */
 function whichMark(
   {rows, separator}: Sheet,
-  {weight, empty}: Columns,
-  row: CsvRow,
-  unit: units.FileUnit,
+  entries: Entry[],
+  {line, written, unit}: {line: number; written: string; unit: units.FileUnit},
 ): Question<DecimalMark> {
-  const weightsOf = (each: CsvRow): string[] => [
-    cellOf(each, weight),
-    cellOf(each, empty),
-  ];
-  const proven = provenWay<DecimalMark>(
-    [...new Set(rows.flatMap(weightsOf))].map(readNumber),
-  );
-  const written = weightsOf(row).find(cell => isUnsure(readNumber(cell)))!;
+  const weights = entries.flatMap(({weight, empty}) => [weight, empty]);
   const numbers = rows
     .slice(0, 200)
     .flatMap(({cells}) => cells.map(readNumber));
@@ -93,7 +74,7 @@ function whichMark(
   return {
     kind: 'decimal-mark',
     label: 'Numbers',
-    text: `Line ${row.line} has "${written}". Which number is that?`,
+    text: `Line ${line} has "${written}". Which number is that?`,
     options: MARKS.map(value => ({
       value,
       label: written.replace(
@@ -101,7 +82,7 @@ function whichMark(
         value === own ? ' and $1/1000' : '$1',
       ),
     })),
-    guess: proven ?? (believable ? likely : undefined),
+    guess: provenWay<DecimalMark>(weights) ?? (believable ? likely : undefined),
   };
 }
 
@@ -109,6 +90,7 @@ function whichMark(
 export function weigher(
   sheet: Sheet,
   columns: Columns,
+  entries: Entry[],
   ask: Ask,
 ): (entry: Entry) => {amount: number; unitKg: number} {
   const {headings, titles} = sheet;
@@ -126,8 +108,10 @@ export function weigher(
   return ({row, weight, empty, crop, unit: own}) => {
     const named = own ?? (usualUnit ??= ask(whichUnit(sheet, columns.weight)));
     const unit = named === 'ton' ? (ton ??= ask(WHICH_TON)) : named;
-    if (!mark && (isUnsure(weight) || isUnsure(empty))) {
-      mark = ask(whichMark(sheet, columns, row, unit));
+    const unsure = weight.point !== weight.comma;
+    if (!mark && (unsure || empty?.point !== empty?.comma)) {
+      const written = cellOf(row, unsure ? columns.weight : columns.empty);
+      mark = ask(whichMark(sheet, entries, {line: row.line, written, unit}));
     }
     const net = weight[mark ?? 'point'] - (empty?.[mark ?? 'point'] ?? 0);
     return {

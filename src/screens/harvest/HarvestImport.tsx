@@ -9,14 +9,14 @@ import {checkSize, MAX_FILE_MB, readSheet} from '../../core/harvest/sheet';
 import {listImports} from '../../database/harvest';
 import type {ScreenProps} from '../routes';
 import ImportCard from './ImportCard';
-import type {CartFile} from './MatchStep';
+import type {StepProps} from './MatchStep';
 import ReadingStep from './ReadingStep';
 
 const HarvestImport = ({
   navigation,
 }: ScreenProps<'HarvestImport'>): ReactElement => {
   const {devices} = useFarm();
-  const [file, setFile] = useState<CartFile | null>(null);
+  const [file, setFile] = useState<StepProps['file']>();
   const imports =
     useStored('imports', ['harvestRecords'], listImports).data ?? [];
   const frame = {title: 'Import harvest', onClose: navigation.goBack};
@@ -31,7 +31,7 @@ const HarvestImport = ({
   };
 
   return file ? (
-    <ReadingStep {...frame} onBack={() => setFile(null)} file={file} />
+    <ReadingStep {...frame} onBack={() => setFile(undefined)} file={file} />
   ) : (
     <StepPage
       {...frame}

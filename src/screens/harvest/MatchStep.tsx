@@ -7,10 +7,10 @@ import Choice from '../../components/Choice';
 import List from '../../components/List';
 import ListCard from '../../components/ListCard';
 import {optionsByName} from '../../components/options';
+import type {HeaderProps} from '../../components/PageHeader';
 import Picker from '../../components/Picker';
 import StepPage from '../../components/StepPage';
 import {useFarm, useSettings, useStored} from '../../contexts';
-import {sumOf} from '../../core/collections';
 import {describeDays} from '../../core/harvest/dates';
 import {
   outcomesOf,
@@ -26,17 +26,10 @@ import {listByName} from '../../database/catalog';
 import {savedLoads, saveImport} from '../../database/harvest';
 import LeftOutCard from './LeftOutCard';
 
-export interface CartFile {
-  name: string;
-  sheet: Sheet;
-  hash: string;
-}
-
-export interface StepProps {
-  title: string;
-  onClose: () => void;
+/** What each step after the first is handed. */
+export interface StepProps extends Pick<HeaderProps, 'title' | 'onClose'> {
   onBack: () => void;
-  file: CartFile;
+  file: {name: string; sheet: Sheet; hash: string};
 }
 
 const LOOKALIKE_OPTIONS = [
@@ -50,6 +43,7 @@ const MatchStep = (props: StepProps & {harvest: Harvest}): ReactElement => {
   const navigation = useNavigation();
   const {database, devices} = useFarm();
   const unit = plainWeightUnit(useSettings());
+  const show = (kg: number): string => formatIn(kg, unit).text;
   const [choices, setChoices] = useState<ImportChoices>(() => ({
     importId: devices.newId(),
     file: file.hash,
@@ -131,16 +125,7 @@ const MatchStep = (props: StepProps & {harvest: Harvest}): ReactElement => {
       detail={outcomesOf(planned)
         .map(([words, count]) => `${formatCount(count, 'load')} ${words}`)
         .join('\n')}
-      right={
-        <AppText variant="strong">
-          {
-            formatIn(
-              sumOf(planned.loads, load => load.weightKg),
-              unit,
-            ).text
-          }
-        </AppText>
-      }>
+      right={<AppText variant="strong">{show(planned.weightKg)}</AppText>}>
       <Picker
         label={`Field for ${planned.name}`}
         prompt="Choose a field"
