@@ -24,16 +24,15 @@ export interface DialogProps {
   message?: string;
   /** Android's back button. A tap outside does nothing, since a bump in the cab makes those. */
   onClose: () => void;
-  /** These stay in view while the rest scrolls, and so does the footer under them. */
+  /** These stay in view while the rest scrolls. */
   buttons?: ButtonList;
-  footer?: ReactNode;
   /** False when the children hold a list of their own. */
   scroll?: boolean;
   children?: ReactNode;
 }
 
 const Sheet = (props: DialogProps): ReactElement => {
-  const {title, message, onClose, buttons, footer, scroll = true} = props;
+  const {title, message, onClose, buttons, scroll = true} = props;
   const {top, bottom} = useSafeAreaInsets();
   const margins = {marginTop: top + GAP, marginBottom: bottom + GAP};
   const close = useEffectEvent(onClose);
@@ -75,7 +74,6 @@ const Sheet = (props: DialogProps): ReactElement => {
             <Box style={styles.footer}>
               {failure}
               {buttons && <Buttons of={buttons} />}
-              {footer}
             </Box>
           </Box>
         )}

@@ -76,7 +76,7 @@ const TankCards = (props: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  growing: {flexGrow: 1, maxHeight: 300},
+  growing: {flexGrow: 1, maxHeight: 324},
   stack: {flexGrow: 1, gap: 4},
   pair: {flexGrow: 1, flexDirection: 'row', gap: CARD_GAP},
 });

@@ -16,7 +16,8 @@ const SessionSetup = ({
   const {clock} = useFarm().devices;
   const query = useStored(
     ['setup', after?.sessionId],
-    ['equipment', 'fields', 'products', 'sessions'],
+    // Not sessions: opening one would read every field's work again, for a page that is leaving.
+    ['equipment', 'fields', 'products'],
     async database => ({
       equipment: await listByName(database, 'equipment'),
       products: await listByName(database, 'products'),
