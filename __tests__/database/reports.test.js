@@ -1,4 +1,4 @@
-import {bushelOfCrop} from '../../src/core/reports/fieldTotals';
+import {bushelKgOfCrop} from '../../src/core/reports/fieldTotals';
 import {NO_FILTER} from '../../src/core/reports/report';
 import {fieldTotals, listSeasons, isUnsynced} from '../../src/database/reports';
 import {
@@ -219,9 +219,7 @@ test.each([
     {kind: 'seed', name: 'Sorghum 84', bushelWeightKg: 25},
     {kind: 'fertilizer', name: 'Urea', bushelWeightKg: null},
   ];
-  expect(bushelOfCrop(crop, sown).bushelWeightKg).toEqual(
-    kg && expect.closeTo(kg),
-  );
+  expect(bushelKgOfCrop(crop, sown)).toEqual(kg && expect.closeTo(kg));
 });
 
 test('each filter narrows the table, the totals and the export alike', async () => {

@@ -5,6 +5,7 @@ import type {Statement} from '../core/ports/storage';
 import {TABLES} from '../core/records/tables';
 import type {EpochMs, HarvestRecord} from '../core/records/types';
 import type {CropHarvest} from '../core/reports/fieldTotals';
+import {seasonSpan} from '../core/reports/report';
 import type {Database} from './Database';
 import {overRows} from './statements';
 
@@ -32,16 +33,22 @@ const commit = (database: Database, statements: Statement[]): Promise<void> =>
     origin: 'edit',
   });
 
-/** Every import's loads of these seasons, repeats included, in the order of saving. */
+const DURING =
+  'FROM harvestRecords WHERE deleted = 0 AND harvestedAt BETWEEN ? AND ?';
+
+/** Every import's loads of these seasons, repeats included, in the order of saving. Or their sums, field by field. */
 export async function savedLoads(
   database: Database,
   from: number,
-  to = from,
+  to: number,
+  summed = false,
 ): Promise<SavedLoad[]> {
+  const figures = summed
+    ? `TOTAL(weightKg) AS weightKg, MIN(harvestedAt) AS harvestedAt ${DURING} GROUP BY fieldId, LOWER(crop)`
+    : `weightKg, harvestedAt ${DURING} ORDER BY updatedAt, id`;
   const records = await database.select<HarvestRecord>(
-    `SELECT id, updatedAt, importId, fieldId, crop, weightKg, harvestedAt FROM harvestRecords
-     WHERE deleted = 0 AND harvestedAt >= ? AND harvestedAt < ? ORDER BY updatedAt, id`,
-    [+new Date(from, 0), +new Date(to + 1, 0)],
+    `SELECT id, updatedAt, importId, fieldId, crop, ${figures}`,
+    [seasonSpan(from)[0], seasonSpan(to)[1]],
   );
   return records.map(unpack);
 }
@@ -51,8 +58,13 @@ export async function cropsOf(
   database: Database,
   season: number,
 ): Promise<CropHarvest[]> {
+  // One import holds no repeats, nor do those of the first release, whose ids have fewer parts.
+  const [{mayRepeat}] = await database.select<{mayRepeat: number}>(
+    `SELECT MIN(importId) != MAX(importId) AND MAX(id GLOB '*_*_*_*_*_*_*') AS mayRepeat ${DURING}`,
+    seasonSpan(season),
+  );
   const groups = groupBy(
-    tally(await savedLoads(database, season)),
+    tally(await savedLoads(database, season, season, !mayRepeat)),
     copies => fieldOf(copies) + copies[0].crop.toLowerCase(),
   );
   return [...groups.values()]

@@ -8,6 +8,7 @@ import {
 } from '../core/reports/report';
 import {sessionTotals} from '../core/session/totals';
 import type {Database} from './Database';
+import {updateTrace} from './lotTrace';
 
 /** The fills and unloads of the tank assignment that a query calls `tank`. */
 export const TANK_FILLS = `FROM loadEvents
@@ -30,6 +31,7 @@ export async function reportRows(
   state: SavedState,
   limit = '',
 ): Promise<ReportRow[]> {
+  await updateTrace(database);
   const [from, params] = chosenSessions(filter, state);
   const chosen = `${from} ORDER BY startedAt DESC, rowid DESC ${limit}`;
   const sessions = await database.select<ReportRow['session']>(
@@ -39,9 +41,11 @@ export async function reportRows(
   );
   const allTanks = await database.select<ReportRow['tanks'][0]>(
     `SELECT sessionId, tankIndex, lotId, productId, startKg, endKg, unmeteredKg, targetRateKgPerHa, rowShare, seedsPerKg,
-       (SELECT TOTAL(addedKg) ${TANK_FILLS}) AS addedKg
-     FROM tankAssignments tank WHERE deleted = 0 AND sessionId IN (SELECT id ${chosen})
-     ORDER BY sessionId, tankIndex`,
+       (SELECT TOTAL(addedKg) ${TANK_FILLS}) AS addedKg,
+       (SELECT TOTAL(appliedKg) FROM lotMoves WHERE delivery AND startedAt = chosen.startedAt
+          AND sessionId = chosen.id AND tankIndex = tank.tankIndex) AS untakenKg
+     FROM (SELECT id, startedAt, delivery ${chosen}) chosen CROSS JOIN tankAssignments tank
+     WHERE deleted = 0 AND sessionId = chosen.id ORDER BY sessionId, tankIndex`,
     params,
   );
   const tanksOf = groupBy(allTanks, tank => tank.sessionId);

@@ -1,12 +1,6 @@
-import {groupBy, sumOf} from '../core/collections';
-import {
-  fieldsOfSeason,
-  type FieldSeason,
-  type Pass,
-} from '../core/reports/fieldTotals';
+import {fieldsOfSeason, type FieldSeason} from '../core/reports/fieldTotals';
 import {
   seasonOf,
-  seasonSpan,
   seasonStart,
   type Catalog,
   type ReportFilter,
@@ -14,8 +8,7 @@ import {
 import {listByName} from './catalog';
 import type {Database} from './Database';
 import {cropsOf} from './harvest';
-import {updateTrace} from './lotTrace';
-import {chosenSessions, reportRows} from './reportRows';
+import {reportRows} from './reportRows';
 import {fromRows, type Row} from './rows';
 
 export async function readCatalog(database: Database): Promise<Catalog> {
@@ -71,34 +64,6 @@ export async function listSeasons(
   return {all, lastWorked, lastHarvested: harvested[0]};
 }
 
-/** One season's passes by any equipment, newest first. A tender's is what no machine recorded taking from it. */
-async function passesOf(
-  database: Database,
-  {season, fieldId, productId}: ReportFilter,
-): Promise<Pass[]> {
-  await updateTrace(database);
-  const filter = {season, fieldId, productId};
-  const [from, params] = chosenSessions(filter, 'finished');
-  const moves = await database.select<{key: string; appliedKg: number}>(
-    `SELECT sessionId || productId AS key, appliedKg FROM lotMoves JOIN tankAssignments USING (sessionId, tankIndex)
-     WHERE deleted = 0 AND startedAt BETWEEN ? AND ? AND sessionId IN (SELECT id ${from} AND delivery = 1)`,
-    [...seasonSpan(season), ...params],
-  );
-  const untaken = groupBy(moves, move => move.key);
-  return (await reportRows(database, filter, 'finished')).flatMap(row =>
-    row.totals.products.flatMap(total => {
-      const kg = row.session.delivery
-        ? sumOf(
-            untaken.get(row.session.id + total.productId) ?? [],
-            move => move.appliedKg,
-          )
-        : total.appliedKg;
-      const wanted = !productId || total.productId === productId;
-      return wanted && kg > 0 && total.areaHa !== 0 ? {row, total, kg} : [];
-    }),
-  );
-}
-
 export const FIELDS_PER_PART = 100;
 
 /**
@@ -121,10 +86,14 @@ export async function fieldTotals(
       return {items, next: season};
     }
     const filter = harvest ? {fieldId, season} : {...chosen, season};
-    const passes = await passesOf(database, filter);
+    const rows = await reportRows(
+      database,
+      {...filter, equipmentId: null},
+      'finished',
+    );
     const crops = harvest ? await cropsOf(database, season) : [];
     const own = crops.filter(crop => !fieldId || crop.fieldId === fieldId);
-    items.push(...fieldsOfSeason(filter, fields, passes, own));
+    items.push(...fieldsOfSeason(filter, fields, rows, own));
   }
   return {items, next: null};
 }

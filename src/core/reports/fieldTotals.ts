@@ -37,11 +37,21 @@ export interface FieldSeason {
 }
 
 /** One session's part in a field's input. */
-export interface Pass {
+interface Pass {
   row: ReportRow;
   total: ProductTotal;
   kg: number;
 }
+
+/** A tender's part is what no machine recorded taking from it. */
+const passesOf = (row: ReportRow): Pass[] =>
+  row.totals.products.flatMap(total => {
+    const own = row.tanks.filter(tank => tank.productId === total.productId);
+    const kg = row.session.delivery
+      ? sumOf(own, tank => tank.untakenKg)
+      : total.appliedKg;
+    return kg > 0 && total.areaHa !== 0 ? {row, total, kg} : [];
+  });
 
 /** The rate over several areas together. */
 const overAll = (parts: Rate[]): Rate => {
@@ -84,21 +94,22 @@ function inputOf(
   };
 }
 
-/** The fields that have passes or crops, in the order given. Any that a restore has yet to bring come last. */
+/** The fields that have inputs or crops, in the order given. Any that a restore has yet to bring come last. */
 export function fieldsOfSeason(
-  {season, equipmentId}: ReportFilter & {season: number},
+  {season, productId, equipmentId}: ReportFilter & {season: number},
   fields: Field[],
-  passes: Pass[],
+  rows: ReportRow[],
   crops: CropHarvest[],
 ): FieldSeason[] {
-  const wanted = ({row}: Pass): boolean =>
-    !equipmentId || row.session.equipmentId === equipmentId;
+  const wanted = ({row, total}: Pass): boolean =>
+    (!equipmentId || row.session.equipmentId === equipmentId) &&
+    (!productId || total.productId === productId);
   const areasHa = new Map(fields.map(field => [field.id, field.areaHa]));
-  const passesOn = groupBy(passes, pass => pass.row.session.fieldId);
+  const rowsOn = groupBy(rows, row => row.session.fieldId);
   const cropsOn = groupBy(crops, crop => crop.fieldId);
-  const ids = [...areasHa.keys(), ...passesOn.keys(), ...cropsOn.keys()];
+  const ids = [...areasHa.keys(), ...rowsOn.keys(), ...cropsOn.keys()];
   return [...new Set(ids)].flatMap(fieldId => {
-    const own = passesOn.get(fieldId) ?? [];
+    const own = rowsOn.get(fieldId)?.flatMap(passesOf) ?? [];
     const inputs = [...groupBy(own, pass => pass.total.productId).values()]
       .filter(some => some.some(wanted))
       .map(some => inputOf(some, areasHa.get(fieldId) ?? NaN, wanted));
@@ -129,10 +140,7 @@ export const withSeasonTotals = (all: FieldSeason[]): FieldSeason[] =>
  * A harvest's bushel: the standard one of its crop, or else that of the seed. Another crop may have been sown
  * in the same season, so the seed has to bear the crop's name, unless the file gave none.
  */
-export function bushelOfCrop(
-  crop: string,
-  sown: Product[],
-): Pick<Product, 'bushelWeightKg'> {
+export function bushelKgOfCrop(crop: string, sown: Product[]): number | null {
   const name = crop
     .toLowerCase()
     .replace(/\bsoy.*|^beans?$/, 'soybeans')
@@ -148,7 +156,5 @@ export function bushelOfCrop(
       )
       .map(seed => seed.bushelWeightKg),
   );
-  return {
-    bushelWeightKg: standard?.kg ?? (ofSeed.size === 1 ? [...ofSeed][0] : null),
-  };
+  return standard?.kg ?? (ofSeed.size === 1 ? [...ofSeed][0] : null);
 }

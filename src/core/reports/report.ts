@@ -27,7 +27,8 @@ export type Catalog = {
 
 export interface ReportRow {
   session: Omit<Session, 'pauses'> & {fieldAreaHa: number | null};
-  tanks: (TankAssignment & {addedKg: number})[];
+  /** `untakenKg` left a tender for its field, and no machine recorded taking it. */
+  tanks: (TankAssignment & {addedKg: number; untakenKg: number})[];
   totals: SessionTotals;
 }
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Divider} from 'react-native-paper';
 import AppText from '../../components/AppText';
 import {useSettings} from '../../contexts';
-import {bushelOfCrop, type FieldSeason} from '../../core/reports/fieldTotals';
+import {bushelKgOfCrop, type FieldSeason} from '../../core/reports/fieldTotals';
 import type {Catalog} from '../../core/reports/report';
 import {formatRate, formatTyped, plainWeightUnit} from '../../core/units';
 import AmountRow from '../reports/AmountRow';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 const OVERLAP =
-  'Adds up imports of the same days. If they are wet and dry weights of one harvest, remove one.';
+  'Adds up imports of the same days. If they are wet and dry weights of one harvest, remove one under Import harvest.';
 
 /** A field's harvest, to stand under its inputs. */
 const CropRows = ({totals, catalog}: Props): ReactElement => {
@@ -44,7 +44,7 @@ const CropRows = ({totals, catalog}: Props): ReactElement => {
       )}
       <Divider bold />
       {crops.map(({crop, weightKg, overlaps}) => {
-        const {bushelWeightKg} = bushelOfCrop(crop, sown);
+        const bushelWeightKg = bushelKgOfCrop(crop, sown);
         return (
           <AmountRow
             key={crop}

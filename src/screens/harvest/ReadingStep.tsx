@@ -9,7 +9,7 @@ import {messageOf} from '../../core/forms';
 import type {Question} from '../../core/harvest/questions';
 import {readHarvest, type Harvest} from '../../core/harvest/readHarvest';
 import type {Sheet} from '../../core/harvest/sheet';
-import {bushelOfCrop} from '../../core/reports/fieldTotals';
+import {bushelKgOfCrop} from '../../core/reports/fieldTotals';
 import {seasonOf} from '../../core/reports/report';
 import LeftOutCard from './LeftOutCard';
 import MatchStep, {type StepProps} from './MatchStep';
@@ -31,9 +31,7 @@ function read(
     const harvest = readHarvest(sheet, season, question => {
       const {text, guess, crop} = question;
       const value =
-        answers[text] ??
-        guess ??
-        (crop ? bushelOfCrop(crop, []).bushelWeightKg : null);
+        answers[text] ?? guess ?? (crop ? bushelKgOfCrop(crop, []) : null);
       asked.set(text, {...question, value});
       if (value === null) {
         throw new Error('');

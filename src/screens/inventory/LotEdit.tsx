@@ -140,7 +140,6 @@ const LotEdit = ({
       />
       {offered.some(name => name !== sourceName) && (
         <Choice
-          bare
           kind="chips"
           label="Used before"
           options={offered.map(value => ({value, label: value}))}
