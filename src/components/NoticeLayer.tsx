@@ -11,10 +11,7 @@ import {MAX_PAGE_WIDTH} from './theme';
 const NoticeLayer = ({notices}: {notices: Notices}): ReactElement | null => {
   const notice = useStore(notices.store, state => state.notices[0]);
   const {top} = useSafeAreaInsets();
-  useEffect(
-    () => notice && notices.dismissOnceSeen(notice.id),
-    [notice, notices],
-  );
+  useEffect(() => notice && notices.dismissOnceSeen(notice), [notice, notices]);
 
   return notice ? (
     <Box style={[styles.notice, {top: top + 6}]} edge="onAmberBand">
@@ -24,7 +21,7 @@ const NoticeLayer = ({notices}: {notices: Notices}): ReactElement | null => {
         icon="bell"
         title={notice.title}
         message={notice.body}
-        onDismiss={() => notices.dismiss(notice.id)}
+        onDismiss={() => notices.dismiss(notice)}
       />
     </Box>
   ) : null;

@@ -14,7 +14,7 @@ test('a notice raised behind a locked screen waits to be seen, and then goes', (
   });
   const waiting = () => notices.store.getState().notices;
   notices.notify('Scale lost', 'Paused');
-  notices.dismissOnceSeen(waiting()[0].id);
+  notices.dismissOnceSeen(waiting()[0]);
 
   jest.advanceTimersByTime(3_600_000);
   setForeground(true);
