@@ -167,8 +167,7 @@ export class KeyFollower {
     const sudden = line.amount
       ? large &&
         jumpKg > 2.5 * bounceKg &&
-        missKg <= Math.max(this.slackKg(guess, line), jumpKg / 10) &&
-        (clear || guess.unit === marked.unit)
+        missKg <= Math.max(this.slackKg(guess, line), jumpKg / 10)
       : jumpKg > Math.max(1.6 * stepKg, 2 * bounceKg);
     // After a damaged line, the display is back where it was.
     if (!sudden || (next && this.missKg(marked, next) < jumpKg / 5)) {
