@@ -15,15 +15,20 @@ import {
   withTankLot,
 } from '../../core/session/correction';
 import {TYPED_LOAD, TYPED_WEIGHT} from '../../core/session/entries';
-import {listByName} from '../../database/catalog';
 import {hasTender} from '../../database/loadSources';
 import {lotBalances} from '../../database/lots';
 import {replanned} from '../../database/plans';
 import {saveCorrections} from '../../database/sessions';
+import {useByName} from '../catalog/catalogs';
 import {overdrawWords} from '../loads/loadWords';
 import TenderChoice from '../loads/TenderChoice';
 import type {NamedSession} from './useSessionNames';
 import {weightInput} from './weightInput';
+
+const MISSED_HINTS = {
+  fill: 'It adds to the amount applied.',
+  unload: 'If it came out after Finish, lower the end weight too.',
+};
 
 export interface StockEdit {
   kind: 'product' | 'fill' | 'unload';
@@ -38,12 +43,12 @@ type Props = NamedSession &
 const StockDialog = (props: Props): ReactElement => {
   const {records, names, kind, tankIndex, load, onClose} = props;
   const {database, devices} = useFarm();
-  const query = useStored('stockChoices', ['lots', 'products'], async () => ({
-    products: await listByName(database, 'products'),
+  const query = useStored('stockChoices', ['lots'], async () => ({
     lots: await lotBalances(database),
     tendered: await hasTender(database),
   }));
-  const {products = [], lots = [], tendered} = query.data ?? {};
+  const {lots = [], tendered} = query.data ?? {};
+  const products = useByName('products').data ?? [];
   const tank = records.tanks[tankIndex];
   const {label, unit} = names.tanks[tankIndex];
   const [id] = useState(() => load?.id ?? devices.newId());
@@ -88,10 +93,6 @@ const StockDialog = (props: Props): ReactElement => {
       onClose();
     }
   };
-  const addingHint =
-    kind === 'unload'
-      ? 'If it came out after Finish, lower the end weight too.'
-      : undefined;
   return (
     <ConfirmDialog
       title={`${label} ${kind}`}
@@ -113,7 +114,7 @@ const StockDialog = (props: Props): ReactElement => {
       ) : (
         <TextField
           label="Amount"
-          hint={load ? '0 removes it.' : addingHint}
+          hint={load ? '0 removes it.' : MISSED_HINTS[kind]}
           {...form.field('kg')}
         />
       )}

@@ -45,8 +45,11 @@ const TankSum = (props: Props): ReactElement => {
   const sourceOf = ({lotId, viaTender}: Load): string =>
     names.lotNameOf(lotId) +
     (viaTender ? ` · ${session.delivery ? 'from a machine' : 'tender'}` : '');
-  const traced = useStored(['traced', tank.id], TRACED_TABLES, database =>
-    readOverruling(database, tank),
+  // While the field is open, the tender's phone may well have yet to back up.
+  const traced = useStored(
+    ['traced', tank.id, open],
+    TRACED_TABLES,
+    async database => (open ? [] : readOverruling(database, tank)),
   ).data?.map(
     load =>
       `${show(Math.abs(load.addedKg))} ${load.addedKg < 0 ? 'went to' : 'came from'} ${sourceOf(load)}`,
@@ -109,7 +112,7 @@ const TankSum = (props: Props): ReactElement => {
         amount={tank.endKg === null ? 'Not known' : show(sum.appliedKg)}
       />
       {overruled && (
-        <SumLine label="As counted in Inventory" details={traced} />
+        <SumLine label="As Inventory counts it so far" details={traced} />
       )}
       {editable && !open && (
         <Buttons
