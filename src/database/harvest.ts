@@ -23,7 +23,7 @@ const markDirty = (importId: string): Statement => [
   `INSERT OR REPLACE INTO syncMeta (tableName, recordId, dirty, lastSyncedAt)
    SELECT 'harvestRecords', id, 1,
      (SELECT lastSyncedAt FROM syncMeta WHERE tableName = 'harvestRecords' AND recordId = id)
-   FROM harvestRecords WHERE importId = ? AND deleted = 0`,
+   FROM harvestRecords WHERE importId = ? AND deleted = 0 ORDER BY id`,
   [importId],
 ];
 

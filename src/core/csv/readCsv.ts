@@ -26,7 +26,7 @@ export function readCsv(lines: string[], separator: string): CsvRow[] {
     for (let at = 0; at < parts.length; at++) {
       if (at % 2) {
         cells.push(parts[at].replaceAll('""', '"'));
-      } else if (unclosed.test(parts[at])) {
+      } else if (parts[at] && unclosed.test(parts[at])) {
         return null;
       } else if (parts[at]) {
         cells.push(...parts[at].slice(1).split(separator));

@@ -1,7 +1,6 @@
 import {remembering} from '../collections';
 import type {CsvRow} from '../csv/readCsv';
 import {nameKey} from '../forms/search';
-import {TABLES} from '../records/tables';
 import {
   hasContent,
   MARKS,
@@ -17,11 +16,11 @@ import type {LeftOutRow} from './questions';
 import type {Sheet} from './sheet';
 
 /** A load as it is written, with no choice between readings made yet. */
-export interface Entry extends Record<
-  'name' | 'crop' | 'date' | 'time',
-  string
-> {
+export interface Entry {
   row: CsvRow;
+  name: string;
+  date: string;
+  time: string;
   weight: WrittenNumber;
   empty: WrittenNumber | null;
   unit?: FileUnit;
@@ -53,11 +52,11 @@ function rowReader(
 ): (row: CsvRow) => Entry | string {
   const [nameOf, numberOf] = [remembering(tidyName), remembering(readNumber)];
   const unitOf = remembering(unitNamed);
-  const isDate = remembering(readAnyDay);
+  const [isDate, split] = [remembering(readAnyDay), remembering(splitDateTime)];
+  const isLabel = remembering(cell => SUMMARY_LABEL.test(cell));
   const widths = rows.slice(0, 99).map(row => row.cells.length);
-  const usualWidth = widths.sort((a, b) => b - a)[
-    Math.floor(widths.length / 2)
-  ];
+  widths.sort((a, b) => b - a);
+  const usualWidth = widths[Math.floor(widths.length / 2)];
 
   /** An unquoted 12,340 or "Smith, North" pushes the row's other cells out of their columns. */
   const isShifted = ({cells}: CsvRow): boolean =>
@@ -72,10 +71,7 @@ function rowReader(
     const weight = numberOf(written);
     const empty = numberOf(cellOf(row, columns.empty));
     const name = nameOf(cellOf(row, columns.field));
-    const crop = nameOf(
-      cellOf(row, columns.crop).slice(0, TABLES.harvestRecords.crop.maxLength),
-    );
-    const {date, time} = splitDateTime(cellOf(row, columns.date));
+    const {date, time} = split(cellOf(row, columns.date));
     const unitText = weight?.suffix || cellOf(row, columns.unit);
     const unit = unitText ? unitOf(unitText) : undefined;
     if (isShifted(row)) {
@@ -86,9 +82,7 @@ function rowReader(
         ? `has "${written}" where a weight should be`
         : 'has no weight';
     }
-    const labelled =
-      SUMMARY_LABEL.test(name) ||
-      (!isDate(date) && SUMMARY_LABEL.test(row.cells[0]));
+    const labelled = isLabel(name) || (!isDate(date) && isLabel(row.cells[0]));
     if (name ? labelled : isSummary(row)) {
       return TOTALS;
     }
@@ -100,7 +94,7 @@ function rowReader(
     }
     return date && !isDate(date)
       ? `has "${cellOf(row, columns.date)}" where a date should be`
-      : {row, name, crop, weight, empty, unit, date, time};
+      : {row, name, weight, empty, unit, date, time};
   };
 }
 

@@ -3,7 +3,7 @@ import type {CsvRow} from '../csv/readCsv';
 import {nameKey} from '../forms/search';
 import {TABLES} from '../records/tables';
 import type {EpochMs} from '../records/types';
-import {wordsOf} from './cells';
+import {tidyName, wordsOf} from './cells';
 import {cellOf, findColumns, TARE} from './columns';
 import {dater, readMinute} from './dates';
 import {isUnreadable, readEntries} from './entries';
@@ -33,6 +33,8 @@ export interface Harvest {
   /** The weight column's heading, and that of any weight taken from it. */
   weightsFrom: string;
 }
+
+const RULES = TABLES.harvestRecords;
 
 type RowLoad = Load & {name: string; row: CsvRow};
 
@@ -71,10 +73,14 @@ export function readHarvest(
   const dates = entries.map(entry => entry.date);
   const dayOf = dater(dates, thisSeason, ask);
   const minuteOf = remembering(readMinute);
+  const cropOf = remembering(cell =>
+    tidyName(cell).slice(0, RULES.crop.maxLength),
+  );
 
   const signed = entries.map(entry => {
-    const {row, name, crop, date, time} = entry;
-    const {amount, unitKg} = weigh(entry);
+    const {row, name, date, time} = entry;
+    const crop = cropOf(cellOf(row, columns.crop));
+    const {amount, unitKg} = weigh(entry, crop);
     return {
       row,
       line: row.line,
@@ -98,7 +104,7 @@ export function readHarvest(
     if (falls ? amount > 0 : amount < 0) {
       const side = falls ? 'above zero, unlike the others' : 'below zero';
       leftOut.push({row, reason: `has a net weight ${side} (${amount})`});
-    } else if (weightKg > TABLES.harvestRecords.weightKg.max) {
+    } else if (weightKg > RULES.weightKg.max) {
       leftOut.push({row, reason: 'is too heavy to be a load'});
     } else {
       return true;

@@ -61,7 +61,8 @@ function whichMark(
   entries: Entry[],
   {line, written, unit}: {line: number; written: string; unit: units.FileUnit},
 ): Question<DecimalMark> {
-  const weights = entries.flatMap(({weight, empty}) => [weight, empty]);
+  const weights = entries.map(each => each.weight);
+  const empties = entries.map(each => each.empty);
   const numbers = rows
     .slice(0, 200)
     .flatMap(({cells}) => cells.map(readNumber));
@@ -82,7 +83,9 @@ function whichMark(
         value === own ? ' and $1/1000' : '$1',
       ),
     })),
-    guess: provenWay<DecimalMark>(weights) ?? (believable ? likely : undefined),
+    guess:
+      provenWay<DecimalMark>(empties.concat(weights)) ??
+      (believable ? likely : undefined),
   };
 }
 
@@ -92,7 +95,7 @@ export function weigher(
   columns: Columns,
   entries: Entry[],
   ask: Ask,
-): (entry: Entry) => {amount: number; unitKg: number} {
+): (entry: Entry, crop: string) => {amount: number; unitKg: number} {
   const {headings, titles} = sheet;
   const stated = units.statedBushelKg(
     `${headings[columns.weight]} | ${titles}`,
@@ -105,7 +108,7 @@ export function weigher(
   );
   let usualUnit: units.FileUnit, ton: units.FileUnit, mark: DecimalMark;
 
-  return ({row, weight, empty, crop, unit: own}) => {
+  return ({row, weight, empty, unit: own}, crop) => {
     const named = own ?? (usualUnit ??= ask(whichUnit(sheet, columns.weight)));
     const unit = named === 'ton' ? (ton ??= ask(WHICH_TON)) : named;
     const unsure = weight.point !== weight.comma;
