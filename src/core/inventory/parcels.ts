@@ -9,7 +9,7 @@ export const SAME_STOP_MS = 3_600_000;
 /** A fill may be typed in at the end of the day. */
 export const SAME_DAY_MS = 12 * 3_600_000;
 /** Bounds the search for the fills that add up to a weight. */
-const MAX_SUMS = 2000;
+const SEARCH_SIZE = 400_000;
 
 /** Product on a tender, which a machine's fill may have come from. */
 export interface Parcel extends Layer {
@@ -93,13 +93,15 @@ function sweep(fills: Load[], parcels: Parcel[], slackMs = 0): void {
 
 /** The fills that come closest to `kg` together. Of two such sets it is the smaller, and less said to be the tender's. */
 function closestTo(kg: number, fills: Load[]): Load[] {
+  // Among dozens of fills many sets fit, so their sums need not be told apart finely.
+  const stepKg = (kg * fills.length ** 2) / SEARCH_SIZE;
   const none = {kg: 0, cost: 0, fills: [] as Load[]};
   const bySum = new Map([[0, none]]);
   for (const fill of fills) {
     for (const set of [...bySum.values()].filter(each => each.kg < kg)) {
       const sumKg = set.kg + fill.addedKg;
       const cost = set.cost + (fill.viaTender ? 2 : 1);
-      const step = Math.round((sumKg / kg) * MAX_SUMS);
+      const step = Math.ceil(sumKg / stepKg);
       if (cost < (bySum.get(step)?.cost ?? Infinity)) {
         bySum.set(step, {kg: sumKg, cost, fills: [...set.fills, fill]});
       }
