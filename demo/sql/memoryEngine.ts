@@ -16,9 +16,14 @@ export async function memoryEngine(
   config?: SqlJsConfig,
 ): Promise<MemoryEngine> {
   const database = new (await initSqlJs(config)).Database(bytes);
-  database.run(PRAGMAS);
+  // As on a phone, a damaged file fails at its first statement and not on opening.
+  let tuned = false;
   return {
     prepare(sql) {
+      if (!tuned) {
+        database.run(PRAGMAS);
+        tuned = true;
+      }
       const statement = database.prepare(sql);
       return {
         run(params) {
@@ -38,9 +43,8 @@ export async function memoryEngine(
     },
     toBytes() {
       // Exporting reopens the database.
-      const file = database.export();
-      database.run(PRAGMAS);
-      return file;
+      tuned = false;
+      return database.export();
     },
     close: () => database.close(),
   };
