@@ -146,7 +146,7 @@ export class Operator {
     const rowShare = halves && tanks.length === 2 ? 0.5 : 1;
     this.live = live;
     this.fieldHa = fieldHa;
-    live.meters.replan({
+    live.replan({
       widthM,
       fieldHa,
       tanks: tanks.map(({targetKgPerHa}, tank) => ({

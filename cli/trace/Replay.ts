@@ -2,6 +2,7 @@ import {IndicatorReader} from '../../src/core/indicators/IndicatorReader';
 import {sumOf} from '../../src/core/collections';
 import type {Books} from '../../src/core/log/reckon';
 import type {MonotonicMs} from '../../src/core/ports/common';
+import {shortest} from '../../src/core/session/advice';
 import {tankTotal, withAddedKg} from '../../src/core/session/totals';
 import {adviceOf} from '../../src/core/session/view';
 import type {TimedFrame} from '../../src/core/weighing/readings';
@@ -172,7 +173,7 @@ export class Replay {
     live?.advance();
     operator.reviseIfDue();
     if (live?.applying && t % RATE_INTERVAL_MS === 0) {
-      for (const {productId: product, estimate, rangeHa} of adviceOf(live)
+      for (const {productId: product, estimate, supplies} of adviceOf(live)
         .products) {
         const minuteKgPerHa = estimate?.minute?.kgPerHa ?? null;
         this.rates.push({
@@ -180,7 +181,7 @@ export class Replay {
           product,
           minuteKgPerHa,
           band: estimate?.band?.verdict ?? null,
-          haLeft: rangeHa,
+          haLeft: shortest(supplies)?.rangeHa ?? null,
         });
       }
     }

@@ -1,7 +1,7 @@
 import type {SqlValue} from '../core/ports/storage';
 import type {Neighbours, Side} from '../core/session/boundaries';
 import {corrected} from '../core/session/correction';
-import {PLOT_COLUMNS, type PlotSample} from '../core/session/plot';
+import type {PlotSample} from '../core/session/plot';
 import {editsOf, isOpen, type SessionRecords} from '../core/session/records';
 import type {Database} from './Database';
 import {fromRows} from './rows';
@@ -108,19 +108,20 @@ export function readSamples(
   );
 }
 
-/** Each tank's last sample by the end of each column of a saved session's plot. The index finds them without reading the rest. */
-export function readPlotSamples(
+/** Each tank's last sample by each of `count` evenly spaced moments of a saved session. The index finds them without reading the rest. */
+export function readSpacedSamples(
   database: Database,
   session: Saved,
+  count: number,
 ): Promise<PlotSample[]> {
   const {startedAt, finishedAt} = session;
   const [owners, params] = ownersOf(session);
   return database.select(
-    `WITH RECURSIVE columns(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM columns LIMIT ${PLOT_COLUMNS})
+    `WITH RECURSIVE moments(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM moments LIMIT ${count})
      SELECT tankIndex, kg, at, mode FROM samples WHERE id IN (
        SELECT (SELECT id FROM samples WHERE sessionId = tank.sessionId AND tankIndex = tank.tankIndex AND deleted = 0
-               AND at <= ${startedAt} + n * ${finishedAt! - startedAt} / ${PLOT_COLUMNS} ORDER BY at DESC LIMIT 1)
-       FROM tankAssignments AS tank, columns WHERE ${owners})
+               AND at <= ${startedAt} + n * ${finishedAt! - startedAt} / ${count} ORDER BY at DESC LIMIT 1)
+       FROM tankAssignments AS tank, moments WHERE ${owners})
      ORDER BY at`,
     params,
   );

@@ -5,7 +5,10 @@ import {joined, type Parts} from '../core/session/split';
 import type {Memory} from '../core/session/Weigher';
 import type {Database} from './Database';
 import {readPages} from './log';
-import {readPrevious, readSamples, readSession} from './sessions';
+import {readPrevious, readSession, readSpacedSamples} from './sessions';
+
+/** All those of two hours. A longer session is still cut to a thousandth of its length. */
+const CUT_SAMPLES = 1440;
 
 /** What bears on a saved session, with the log up to `untilAt`. Null until its equipment is on this phone. */
 export async function readMemory(
@@ -33,7 +36,7 @@ export async function readCutter(
   const field = await database.get('fields', session.fieldId);
   return (
     (memory && logCutter(whole, memory, field?.areaHa)) ??
-    sampleCutter(whole, await readSamples(database, session))
+    sampleCutter(whole, await readSpacedSamples(database, session, CUT_SAMPLES))
   );
 }
 

@@ -1,3 +1,4 @@
+import {groupBy} from '../collections';
 import type {PauseCause} from '../log/entries';
 import type {Books} from '../log/reckon';
 import type {MonotonicMs} from '../ports/common';
@@ -5,7 +6,7 @@ import type {Reading} from '../weighing/readings';
 import {cache} from './cache';
 import {MoveWatcher} from './MoveWatcher';
 import {plannedColumns, storedPlan, type Plan} from './plan';
-import {ProductMeters} from './ProductMeters';
+import {ProductMeter} from './ProductMeter';
 import {newRecords, type NewSession, type SessionRecords} from './records';
 import {recordsOf, type Closing} from './recordsOf';
 import type {Standing, Weigher} from './Weigher';
@@ -13,16 +14,14 @@ import type {Standing, Weigher} from './Weigher';
 export const SCALE_LOST_MS = 10_000;
 /** A scale that never calls its weight stable has settled once that has held for this long. */
 const UNFLAGGED_SETTLE_MS = 5000;
-/** The rate meter can forget what lies no further back. */
-const EXCLUDE_WITHIN_MS = 120_000;
 
 /** An open session: its taps, which go into the machine's log, and its records, which come out of it. Only `apply` enters applying. */
 export class LiveSession {
-  readonly meters: ProductMeters;
+  readonly meters: ProductMeter[];
+  plan!: Plan;
   readonly moves = new MoveWatcher();
   private readonly shown = cache<SessionRecords>();
   private appliedAtMs: MonotonicMs = 0;
-  private excludedUntil = -Infinity;
 
   /** `base` has what the log does not decide: the field, the products and a typed area. */
   constructor(
@@ -30,8 +29,10 @@ export class LiveSession {
     public base: SessionRecords,
   ) {
     weigher.open = base;
-    const plan = storedPlan(base, weigher.equipment.widthM);
-    this.meters = new ProductMeters(plan);
+    this.meters = [...groupBy(base.tanks, tank => tank.productId).values()].map(
+      tanks => new ProductMeter(tanks.map(tank => tank.tankIndex)),
+    );
+    this.replan(storedPlan(base, weigher.equipment.widthM));
   }
 
   /** Picking the field and the equipment takes a session from draft to loading. */
@@ -70,10 +71,6 @@ export class LiveSession {
     return live;
   }
 
-  get plan(): Plan {
-    return this.meters.plan;
-  }
-
   get books(): Books {
     return this.weigher.books();
   }
@@ -95,6 +92,11 @@ export class LiveSession {
     this.base = {...this.base, session: {...this.base.session, ...changes}};
   }
 
+  replan(plan: Plan): void {
+    this.plan = plan;
+    this.meters.forEach(meter => meter.replan(plan));
+  }
+
   addReading(reading: Reading): void {
     this.pauseIfScaleLost(reading.atMs);
     this.weigher.addReading(reading);
@@ -106,10 +108,7 @@ export class LiveSession {
   /** Moves the books and the rates on. Call it each second. */
   advance(): void {
     if (this.applying) {
-      if (!this.weigher.segment.standing) {
-        this.excludeJumps();
-      }
-      this.meters.refresh(this.weigher);
+      this.meters.forEach(meter => meter.refresh(this.weigher));
     }
   }
 
@@ -209,25 +208,6 @@ export class LiveSession {
       const held = level && reading.atMs - level.sinceMs > UNFLAGGED_SETTLE_MS;
       if (level && !ends[tank] && (level.stable || stepKg || held)) {
         weigher.say({kind: 'end', tank, source: 'settled'});
-      }
-    });
-  }
-
-  /** Keeps a fill on the go, a rider or a moved zero out of the live rate. */
-  private excludeJumps(): void {
-    const {now} = this.weigher;
-    const sinceAt = Math.max(this.excludedUntil, now - EXCLUDE_WITHIN_MS);
-    this.books.pasts.forEach(({changes}, tank) => {
-      for (
-        let index = changes.length - 1;
-        changes[index]?.toAt > sinceAt;
-        index--
-      ) {
-        const {place, restarted, fromAt, toAt, kg, doubtKg} = changes[index];
-        if (restarted || (place === 'jump' && Math.abs(kg) > doubtKg)) {
-          this.meters.exclude(tank, fromAt, toAt);
-          this.excludedUntil = Math.max(this.excludedUntil, toAt);
-        }
       }
     });
   }

@@ -13,14 +13,9 @@ const MIN_FLOW_SHARE = 0.35;
 /** A machine that has yet to be loaded needs no warning. */
 const BARE_KG = 5;
 
-export interface TankLevel {
-  /** Null until the tank has a weight. */
-  heldKg: number | null;
-  usedKg: number;
-}
-
 export interface Progress {
-  tanks: TankLevel[];
+  /** `heldKg` is null until the tank has a weight. */
+  tanks: {heldKg: number | null; usedKg: number}[];
   /** This session's area; null where it is not wholly measured. */
   coveredHa: number | null;
   /** A tender's load covers no ground. */
@@ -56,16 +51,6 @@ export interface ProductAdvice extends ProductRate {
   usedKg: number;
   /** Empty with no rate or no weight to go by. */
   supplies: Supply[];
-  /** Until it runs out in any row. */
-  rangeHa: number | null;
-}
-
-export interface Advice {
-  products: ProductAdvice[];
-  /** The supply that ends the run. */
-  firstEmpty: Supply | null;
-  /** Earlier sessions of the same job included. `doneHa` is null where no area is measured. */
-  field: {doneHa: number | null; areaHa: number};
 }
 
 /** Each half's part of the weight that is going out. The meter compares seeds, and the halves may hold different lots. */
@@ -77,7 +62,8 @@ function flowShares(plans: TankPlan[], firstShare = 0.5): number[] {
   return flows.map(flow => Math.max(MIN_FLOW_SHARE, flow / sum(flows)));
 }
 
-function suppliesOf(
+/** How far a product's tanks will go, and what the field still needs. `before` is what this replaces. */
+export function suppliesOf(
   {tankIndexes, rowShare, targetKgPerHa, estimate}: ProductRate,
   plan: Plan,
   {tanks, coveredHa, delivery}: Progress,
@@ -128,36 +114,3 @@ export const shortest = (supplies: Supply[]): Supply | null =>
 /** Whether it is worth naming: another will go clearly further. */
 export const standsOut = (first: Supply, supplies: Supply[]): boolean =>
   supplies.some(each => each.rangeHa > 1.15 * first.rangeHa);
-
-/** How far the tanks will go, and what the field still needs. `before` is the advice that this replaces. */
-export function advise(
-  plan: Plan,
-  rates: ProductRate[],
-  progress: Progress,
-  before: Advice | null,
-): Advice {
-  const {tanks, coveredHa} = progress;
-  const products = rates.map((rate, index) => {
-    const supplies = suppliesOf(
-      rate,
-      plan,
-      progress,
-      before?.products[index]?.supplies ?? [],
-    );
-    return {
-      ...rate,
-      usedKg: sum(rate.tankIndexes.map(tank => tanks[tank].usedKg)),
-      supplies,
-      rangeHa: shortest(supplies)?.rangeHa ?? null,
-    };
-  });
-  const earlierHa = plan.fieldHa - plan.tanks[0].toCoverHa;
-  return {
-    products,
-    firstEmpty: shortest(products.flatMap(product => product.supplies)),
-    field: {
-      doneHa: coveredHa === null ? null : earlierHa + coveredHa,
-      areaHa: plan.fieldHa,
-    },
-  };
-}

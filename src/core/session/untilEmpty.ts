@@ -1,5 +1,5 @@
 import type {LiveWeights} from '../sync/live';
-import {standsOut} from './advice';
+import {shortest, standsOut} from './advice';
 import type {SessionView} from './view';
 
 /** A pace needs a turn or two in it. */
@@ -10,26 +10,22 @@ export function untilEmpty({
   session,
   applyingS,
   products,
-  firstEmpty,
 }: SessionView): LiveWeights['untilEmpty'] {
-  if (!firstEmpty) {
-    return null;
-  }
   const supplies = products.flatMap(product => product.supplies);
+  const first = shortest(supplies);
   const {state, measuredAreaHa, flags} = session;
   const paced =
     state === 'applying' &&
     applyingS >= PACE_KNOWN_S &&
     !flags.includes('partialArea');
-  return {
-    tankIndex: standsOut(firstEmpty, supplies)
-      ? firstEmpty.tankIndexes[0]
-      : null,
-    areaHa: firstEmpty.rangeHa,
-    minutes:
-      paced && measuredAreaHa
-        ? (firstEmpty.rangeHa / measuredAreaHa) * (applyingS / 60)
-        : null,
-    enough: supplies.every(supply => supply.toLoadKg === 0),
-  };
+  const minutesPerHa =
+    paced && measuredAreaHa && applyingS / 60 / measuredAreaHa;
+  return (
+    first && {
+      tankIndex: standsOut(first, supplies) ? first.tankIndexes[0] : null,
+      areaHa: first.rangeHa,
+      minutes: minutesPerHa ? first.rangeHa * minutesPerHa : null,
+      enough: supplies.every(supply => supply.toLoadKg === 0),
+    }
+  );
 }

@@ -6,7 +6,7 @@ import type {Offer} from '../log/offers';
 import {sameGround} from '../log/places';
 import type {Books} from '../log/reckon';
 import type {EpochMs, OpenState} from '../records/types';
-import type {Advice} from './advice';
+import type {ProductAdvice} from './advice';
 import type {LiveSession} from './LiveSession';
 import type {MoveView} from './MoveWatcher';
 import type {SessionRecords} from './records';
@@ -39,7 +39,11 @@ export interface TankView {
   end: {kg: number; source: EndSource | 'estimate'; ageS: number} | null;
 }
 
-export type {MoveView};
+interface Advice {
+  products: ProductAdvice[];
+  /** Earlier sessions of the same job included. `doneHa` is null where no area is measured. */
+  field: {doneHa: number | null; areaHa: number};
+}
 
 export type SaveBlock = 'offer' | 'endWeight' | 'move';
 
@@ -137,27 +141,26 @@ export function adviceOf(live: LiveSession): Advice {
   const {ground, pasts} = books;
   // The books are made up only now and then. Work since then has gone at the rate of the work before it.
   const {workedM} = weigher.log.timeline.work;
-  const aheadM = applying
-    ? sumOf(workedM.slice(ground.workedBeforeM.length - 1), metres => metres)
-    : 0;
-  return meters.advise({
-    tanks: books.tanks.map(({ending, usedKg}, tank) => {
-      const last = lastOf(pasts[tank].changes);
-      const lastM =
-        last?.place === 'way' ? ground.workedM(last.fromAt, last.toAt) : 0;
-      const aheadKg =
-        lastM > aheadM ? Math.max(0, (-last!.kg * aheadM) / lastM) : 0;
-      return {
-        heldKg: ending && ending.kg + ending.toUnloadKg - aheadKg,
-        usedKg: usedKg + aheadKg,
-      };
-    }),
-    coveredHa:
-      measuredAreaHa === null || flags.includes('partialArea')
-        ? null
-        : measuredAreaHa + hectares(aheadM, plan.widthM),
-    delivery,
+  const laterM = workedM.slice(ground.workedBeforeM.length - 1);
+  const aheadM = applying ? sumOf(laterM, metres => metres) : 0;
+  const tanks = books.tanks.map(({ending, usedKg}, tank) => {
+    const last = lastOf(pasts[tank].changes);
+    const lastM =
+      last?.place === 'way' ? ground.workedM(last.fromAt, last.toAt) : 0;
+    const aheadKg =
+      lastM > aheadM ? Math.max(0, (-last!.kg * aheadM) / lastM) : 0;
+    const heldKg = ending && ending.kg + ending.toUnloadKg - aheadKg;
+    return {heldKg, usedKg: usedKg + aheadKg};
   });
+  const measuredHa = flags.includes('partialArea') ? null : measuredAreaHa;
+  const coveredHa = measuredHa && measuredHa + hectares(aheadM, plan.widthM);
+  const earlierHa = plan.fieldHa - plan.tanks[0].toCoverHa;
+  return {
+    products: meters.map(each =>
+      each.advise(plan, {tanks, coveredHa, delivery}),
+    ),
+    field: {doneHa: coveredHa && earlierHa + coveredHa, areaHa: plan.fieldHa},
+  };
 }
 
 function tankView(

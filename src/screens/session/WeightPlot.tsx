@@ -7,10 +7,10 @@ import Box from '../../components/Box';
 import Icon from '../../components/Icon';
 import {useColors} from '../../components/theme';
 import {useStored} from '../../contexts';
-import {plotColumns} from '../../core/session/plot';
+import {PLOT_COLUMNS, plotColumns} from '../../core/session/plot';
 import type {SessionRecords} from '../../core/session/records';
 import {formatIn} from '../../core/units';
-import {readPlotSamples} from '../../database/sessions';
+import {readSpacedSamples} from '../../database/sessions';
 import type {NamedSession} from './useSessionNames';
 
 const HEIGHT = 96;
@@ -37,7 +37,7 @@ const WeightPlot = (props: Props): ReactElement | null => {
   const samples = useStored(
     ['samples', id, startedAt, finishedAt],
     ['samples'],
-    database => readPlotSamples(database, records.session),
+    database => readSpacedSamples(database, records.session, PLOT_COLUMNS),
   ).data;
   const columns = plotColumns(records, samples ?? [], tankIndex);
   const weightsKg = columns.flatMap(column => column.kg ?? []);

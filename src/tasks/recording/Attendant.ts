@@ -82,7 +82,7 @@ export class Attendant {
 
   /** Makes this the open session. */
   async take(recording: Recording, live: LiveSession): Promise<void> {
-    live.meters.replan(await readPlan(this.workspace.database, live.records));
+    live.replan(await readPlan(this.workspace.database, live.records));
     await recording.act(() => (recording.journal.live = live));
   }
 
@@ -172,7 +172,7 @@ export class Attendant {
     }
     await this.recall(recording, recording.live?.base.session);
     const {live} = recording;
-    live?.meters.replan(await readPlan(database, live.records));
+    live?.replan(await readPlan(database, live.records));
     await recording.act(() => {});
     this.tellIfOvertaken(recording);
   }
