@@ -1,6 +1,6 @@
 import {lastOf} from '../log/arithmetic';
 import {followers} from './boundaries';
-import {firstSaved, AS_PART} from './correction';
+import {AS_PART, firstSaved} from './correction';
 import {flaggedRevised, type SessionRecords} from './records';
 import {recordsOf} from './recordsOf';
 import {areaPart, joined} from './split';
@@ -9,7 +9,7 @@ import {Weigher, type Memory} from './Weigher';
 
 /*
  * What another phone's news does to a saved session. `parts` is that session with its deleted loads, after any that
- * were split off it. Each function returns the parts anew, or null if they stand.
+ * were split off it. The two exports return the parts anew, or null if they stand.
  */
 
 /** Two readings of the same log differ by less. */
@@ -163,7 +163,7 @@ const startsOf = ({tanks}: {tanks: {startKg: number | null}[]}): string =>
  * Once a phone that did not know of a split has corrected the start weight. That lands on the last part, which kept
  * the id, and is moved to the part that it was meant for. `previous` is the session before them all.
  */
-export function restarted(
+export function withLateStart(
   parts: SessionRecords[],
   previous: SessionRecords | null,
 ): SessionRecords[] | null {

@@ -1,4 +1,4 @@
-import {reaccounted, restarted} from '../../core/session/reaccount';
+import {reaccounted, withLateStart} from '../../core/session/reaccount';
 import {editsOf} from '../../core/session/records';
 import type {Database} from '../../database/Database';
 import {
@@ -28,7 +28,7 @@ async function reviewSplits(database: Database): Promise<void> {
   for (const {id} of corrected) {
     const parts = await readParts(database, id);
     const previous = await readPrevious(database, parts[0].session);
-    const anew = restarted(parts, previous);
+    const anew = withLateStart(parts, previous);
     await (anew && database.save(editsOf(parts, anew)));
   }
 }
