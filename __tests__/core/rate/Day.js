@@ -56,11 +56,12 @@ export class Day {
       if (!this.late.frames) {
         this.segment.pulse(this.machine.nowMs);
       }
-      return this.meter.estimate(
-        this.timeline.work,
-        0,
-        this.machine.nowMs - this.odometer.locatedMs,
-      );
+      return this.meter.estimate({
+        work: this.timeline.work,
+        startAt: 0,
+        unlocatedMs: this.machine.nowMs - this.odometer.locatedMs,
+        stepKg: this.segment.reading?.tanks[0].stepKg ?? 0,
+      });
     });
   }
 

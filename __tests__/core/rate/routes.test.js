@@ -14,7 +14,15 @@ function spreader() {
   const meter = new RateMeter([0]);
   meter.set({widthM: drive.widthM, targetKgPerHa: 200, gains: [1]});
   const estimates = [];
-  drive.onLeg = () => estimates.push(meter.estimate(drive.finder, 0, 0));
+  drive.onLeg = () =>
+    estimates.push(
+      meter.estimate({
+        work: drive.finder,
+        startAt: 0,
+        unlocatedMs: 0,
+        stepKg: 0,
+      }),
+    );
   const shown = driving => {
     const from = estimates.length;
     driving();

@@ -29,15 +29,13 @@ const MIN_INTERVAL_MS = 750;
 const WORST_ACCURACY_M = 50;
 /** A phone in a swaying cab is never placed better, whatever it claims. */
 const BEST_ACCURACY_M = 2;
-/** A fix that claims this many times the usual error is a stray. */
-const STRAY_RATIO = 3;
 /** Accuracy and jitter are averaged over about this many fixes. */
 const ACCURACY_FIXES = 5;
 const JITTER_FIXES = 20;
 /** Jitter is the mean miss of a straight-line forecast; wander is at least this multiple of it. */
 const WANDER_PER_JITTER = 2.2;
-/** A miss is a jump if it is this many times the jitter, within these bounds in wanders. */
-const JUMP = {jitters: 7, leastWanders: 1.5, mostWanders: 2.5};
+/** A miss of more than this many wanders is a jump. */
+const JUMP_WANDERS = 1.8;
 /** With these a machine can brake, turn back or set off between two fixes. */
 const MAX_SWERVE_MPS2 = 1.5;
 const SET_OFF_MPS = 3;
@@ -86,42 +84,32 @@ export class FixFilter {
 
   /** Null for a fix that is left out. */
   add(fix: Fix): Position | null {
-    const tooSoon = this.last && fix.atMs - this.last.atMs < MIN_INTERVAL_MS;
+    const {last} = this;
+    const tooSoon = last && fix.atMs - last.atMs < MIN_INTERVAL_MS;
     const usable =
       Number.isFinite(fix.atMs + fix.lat + fix.lon) &&
       fix.accuracyM <= WORST_ACCURACY_M;
-    if (tooSoon || !usable || this.isStray(fix)) {
+    if (tooSoon || !usable) {
       return null;
     }
-    const {last} = this;
+    const claimedM = Math.max(BEST_ACCURACY_M, fix.accuracyM);
+    this.accuracyM += (claimedM - this.accuracyM) / (last ? ACCURACY_FIXES : 1);
     if (!last || this.advance(stepBetween(last, fix), fix.atMs - last.atMs)) {
       this.trusted = fix;
     }
-    const speedMps = believableSpeed(fix, this.last);
     this.last = fix;
     return {
       atMs: fix.atMs,
-      x: this.place.x,
-      y: this.place.y,
+      ...this.place,
       lat: this.trusted.lat,
       lon: this.trusted.lon,
       wanderM: this.wanderM(),
-      speedMps,
+      speedMps: believableSpeed(fix, last),
     };
   }
 
   private wanderM(): number {
     return Math.max(this.accuracyM, WANDER_PER_JITTER * this.jitterM);
-  }
-
-  /** Strays raise the usual error too, so a lasting loss of accuracy is soon accepted. */
-  private isStray(fix: Fix): boolean {
-    const claimedM = Math.max(BEST_ACCURACY_M, fix.accuracyM);
-    const usualM = this.accuracyM || claimedM;
-    const limitM = STRAY_RATIO * usualM;
-    this.accuracyM =
-      usualM + (Math.min(claimedM, limitM) - usualM) / ACCURACY_FIXES;
-    return claimedM > limitM;
   }
 
   /** A jump is a step that fits neither the course so far nor the step before it. The course is held instead, and the answer is false. */
@@ -144,15 +132,9 @@ export class FixFilter {
       SET_OFF_MPS + 2 * Math.hypot(this.velocity.x, this.velocity.y),
     );
     const wanderM = this.wanderM();
-    const noiseM = Math.min(
-      JUMP.mostWanders * wanderM,
-      Math.max(
-        JUMP.leastWanders * wanderM,
-        JUMP.jitters * this.jitterM * seconds,
-      ),
-    );
     const possible = metresBetween(reported, AT_REST) <= MAX_MPS;
-    const fits = possible && missM <= noiseM + swerveMps * seconds;
+    const fits =
+      possible && missM <= JUMP_WANDERS * wanderM + swerveMps * seconds;
     if (fits) {
       this.velocity = reported;
     }

@@ -38,10 +38,16 @@ export interface Step {
   rate: Wander;
 }
 
-/** Strays from `usual` by about `spread`, and changes much over `lengthM`. */
+/** Something that strays from `usual` by about `spread`, and changes much over `lengthM`. */
+export interface Swell {
+  usual: number;
+  spread: number;
+  lengthM: number;
+}
+
 export function wanderOver(
   metres: number,
-  {usual, spread, lengthM}: {usual: number; spread: number; lengthM: number},
+  {usual, spread, lengthM}: Swell,
 ): Wander {
   const fade = Math.exp(-metres / lengthM);
   return {usual, fade, drift: (1 - fade ** 2) * spread ** 2};

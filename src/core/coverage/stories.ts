@@ -20,14 +20,14 @@ export interface Story {
 /** The costs of starting or ending work, and of taking up the other habit in turns. */
 const SWITCH = {atBreak: 2.4, elsewhere: 13, habit: 5};
 /** The steering and the change of speed that make a break. */
-const BREAK = {deg: 40, speedRatio: 1.5};
+const BREAK = {deg: 40, speedRatio: 1.3};
 /** The cost of product going out in turns: once, and for each stretch of turn. Planters and drills are lifted, and a spreader that is shut off mostly slows. */
 const THROUGH_TURNS = {first: 1.5, spreading: -0.1, otherwise: 0.25};
 const SPREADING = {mps: 2.8, kgPerM: 0.1};
 /** What 100 m of work costs more than 100 m of mere driving, by what the route shows. */
 const LEAN = {
   ground: {alone: 0.6, near: 0, beside: -1.1},
-  pace: {slow: 3, working: 0, fast: 4},
+  pace: {slow: 4, working: 0, fast: 4},
   applying: -0.2,
   paused: 0.6,
 };

@@ -6,7 +6,7 @@ import type {Stretch} from '../coverage/stretch';
 import type {WorkFinder} from '../coverage/WorkFinder';
 import {endOf, type LogMs} from '../log/entries';
 import {judgeBand, type Band} from './band';
-import {noFit, refit, stepNoiseKg, type Fit, type Sample} from './fit';
+import {hills, noFit, refit, stepNoiseKg, type Fit, type Sample} from './fit';
 import {minuteRate, steadyRate, type MinuteRate} from './rates';
 import {findUneven, firstShareOf, refitLead, type Uneven} from './uneven';
 
@@ -31,6 +31,16 @@ interface Settings {
   gains: number[];
 }
 
+interface Machine {
+  work: WorkFinder;
+  /** When the field was begun. */
+  startAt: LogMs;
+  /** The time since the last fix. */
+  unlocatedMs: number;
+  /** That the scale reads in, or 0. */
+  stepKg: number;
+}
+
 const NOTHING: RateEstimate = {
   minute: null,
   band: null,
@@ -40,8 +50,14 @@ const NOTHING: RateEstimate = {
 };
 /** The grounds run from nearly level to about 8°. Tilt all but cancels in the difference between two tanks, so one kind serves there. */
 const UNWEIGHED = {
-  total: noFit([0.0001, 0.0005, 0.0018, 0.005]),
-  lead: noFit([0.0005]),
+  total: noFit([
+    hills(0.0001, 100),
+    hills(0.0004, 200),
+    hills(0.0012, 200),
+    hills(0.003, 160),
+    hills(0.006, 160),
+  ]),
+  lead: noFit([hills(0.0005, 200)]),
 };
 /** With no location for this long, a colour would vouch for work that was not measured. */
 const STALE_MS = 60_000;
@@ -49,12 +65,12 @@ const STALE_MS = 60_000;
 const LIFTED_S = 24;
 /** However rough the ground, a step of this much across a stop is not taken for noise. */
 const HALF_A_BAG_KG = 10;
-/** Across a stop or a turn a step is likely; between two legs of work, potholes must not pass for one. */
-const STEP_SIGMAS = {acrossBreak: 4, atWork: 6};
+/** Across a stop a step is likely; between two legs of work, potholes must not pass for one. */
+const STEP_SIGMAS = {acrossStop: 4, atWork: 6};
 /** A meter stuck open puts out no more than this many times the usual rate. */
 const MAX_RATE_RATIO = 4;
-/** It is not known just where an implement was lifted and lowered: by about this share of the way between. */
-const LIFT_DOUBT = 0.2;
+/** It is not known just where an implement was lifted and lowered: by a share of a plain turn, and by more of any way beyond that. */
+const LIFT_DOUBT = {share: 0.14, plainWidths: 3, beyond: 0.6};
 /** A leg that proves to have been on a lane is taken back for five minutes. */
 const RECALLED_LEGS = 60;
 /** A leg with less of a turn in it than this is within the noise of a heading, and a shorter one than this is mostly bounce. */
@@ -71,6 +87,17 @@ function isPass(stretch: Stretch, norms: Norms): boolean {
   const inField = ground === 'beside' || !norms.known;
   const due = applying && inField && norms.paceOf(stretch) === 'working';
   return turnShare < TOUCHES_TURN && (workedM > 0 || due);
+}
+
+/** Whether the weight has moved by more than work and noise explain. */
+function steps(sample: Sample, fit: Fit, stopped: boolean): boolean {
+  const {kg, metres, usualKgPerM} = sample;
+  const noiseKg = stepNoiseKg(fit, sample);
+  const limitKg = stopped
+    ? Math.min(HALF_A_BAG_KG, STEP_SIGMAS.acrossStop * noiseKg)
+    : STEP_SIGMAS.atWork * noiseKg;
+  const mostKg = (stopped ? 1 : MAX_RATE_RATIO) * usualKgPerM * metres;
+  return kg < -limitKg || kg > mostKg + limitKg;
 }
 
 /** The application rate of one product, from its tanks' weights on the passes of the machine's log. */
@@ -104,12 +131,9 @@ export class RateMeter {
     );
   }
 
-  /** Takes in the legs that are new, of those since `startAt`. */
-  estimate(
-    {route, norms}: WorkFinder,
-    startAt: LogMs,
-    unlocatedMs: number,
-  ): RateEstimate {
+  /** Takes in the legs that are new. */
+  estimate(machine: Machine): RateEstimate {
+    const {route, norms} = machine.work;
     const {fits} = this;
     if (!this.haPerM) {
       return NOTHING;
@@ -119,18 +143,18 @@ export class RateMeter {
     }
     let way: Stretch[] = [];
     for (const stretch of route.settledAfter(
-      fits[fits.length - 1]?.stretch.leg.at ?? startAt,
+      fits[fits.length - 1]?.stretch.leg.at ?? machine.startAt,
     )) {
       way.push(stretch);
       if (isPass(stretch, norms) && this.isSound(stretch)) {
-        this.add(way, norms);
+        this.add(way, machine);
         way = [];
       }
     }
     this.judge();
     const lifted = way.filter(each => !each.turnShare && !isPass(each, norms));
     const stale =
-      unlocatedMs > STALE_MS ||
+      machine.unlocatedMs > STALE_MS ||
       sumOf(lifted, ({leg}) => (leg.metres ? leg.seconds : 0)) > LIFTED_S;
     return stale ? {...this.latest, band: null} : this.latest;
   }
@@ -150,9 +174,9 @@ export class RateMeter {
   }
 
   /** `way` leads from the last leg that was added, and ends with the one to add. */
-  private add(way: Stretch[], norms: Norms): void {
+  private add(way: Stretch[], {work, stepKg}: Machine): void {
     const {fits, tankIndexes} = this;
-    const {gains, targetKgPerHa} = this.settings;
+    const {gains, targetKgPerHa, widthM} = this.settings;
     const skipped = way.slice(0, -1);
     const stretch = way[way.length - 1];
     const before = fits[fits.length - 1] ?? {stretch, ...UNWEIGHED};
@@ -163,22 +187,25 @@ export class RateMeter {
     // Weights are means, so they lie in the middle of their legs.
     const ownM = (before.stretch.metres + stretch.metres) / 2;
     const skippedM = sumOf(skipped, each => each.metres);
+    const plainM = LIFT_DOUBT.plainWidths * widthM!;
+    const targetKgPerM = (targetKgPerHa ?? 0) * this.haPerM;
     const sample: Sample = {
       kg: sum(fallsKg),
       metres:
         ownM +
         sumOf(skipped, each =>
-          isPass(each, norms) ? each.metres : each.workedM,
+          isPass(each, work.norms) ? each.metres : each.workedM,
         ),
       seconds: to.seconds,
       drivenM: ownM + skippedM,
       errorKg: to.errorKg,
-      doubtM: LIFT_DOUBT * skippedM,
+      roundingKg2: (tankIndexes.length * stepKg ** 2) / 12,
+      doubtM:
+        LIFT_DOUBT.share * skippedM +
+        LIFT_DOUBT.beyond * Math.max(0, skippedM - plainM),
       loadKg: loadOf(sumOf(tankIndexes, tank => to.kg![tank])),
-      usualKgPerM: Math.max(
-        (targetKgPerHa ?? 0) * this.haPerM,
-        this.measuredKgPerM,
-      ),
+      usualKgPerM: Math.max(targetKgPerM, this.measuredKgPerM),
+      mendedKgPerM: targetKgPerM || this.measuredKgPerM,
       joined: false,
     };
     sample.joined =
@@ -187,7 +214,11 @@ export class RateMeter {
         each => each.joined && each.applying && each.leg.metres !== null,
       ) &&
       !this.isExcluded(endOf(from), to.at) &&
-      !this.steps(sample, before.total, way);
+      !steps(
+        sample,
+        before.total,
+        way.some(each => each.afterStop),
+      );
     const total = refit(before.total, sample);
     const lead =
       fallsKg.length > 1
@@ -195,25 +226,6 @@ export class RateMeter {
         : before.lead;
     fits.push({stretch, total, lead});
     keepNewest(fits, RECALLED_LEGS);
-  }
-
-  /** Whether the weight has moved by more than work and noise explain. */
-  private steps(sample: Sample, fit: Fit, way: Stretch[]): boolean {
-    const {kg, metres, usualKgPerM} = sample;
-    const usualKg = (this.measuredKgPerM || usualKgPerM) * metres;
-    const noiseKg = stepNoiseKg(fit, sample);
-    const stopped = way.some(each => each.afterStop);
-    if (stopped || way.length > 1) {
-      const mostKg = stopped ? HALF_A_BAG_KG : Infinity;
-      return (
-        Math.abs(kg - usualKg) >
-        Math.min(mostKg, STEP_SIGMAS.acrossBreak * noiseKg)
-      );
-    }
-    const limitKg = STEP_SIGMAS.atWork * noiseKg;
-    return (
-      kg < -limitKg || kg > MAX_RATE_RATIO * usualKgPerM * metres + limitKg
-    );
   }
 
   private judge(): void {

@@ -2,7 +2,7 @@ import {sumOf} from '../collections';
 import {
   chanceBelow,
   MINUTE_S,
-  TILT_LENGTH_M,
+  certainSeconds,
   type Fit,
   type Hypothesis,
 } from './fit';
@@ -18,35 +18,16 @@ export interface Band {
 
 /** Each colour's limits as shares of the target, and the chance that it needs to be shown. A slope passes for a high rate more easily than for a low one. */
 const COLOURS = [
-  {verdict: 'under', low: -Infinity, high: 0.9, needs: 0.42},
-  {verdict: 'on', low: 0.9, high: 1.1, needs: 0.45},
-  {verdict: 'over', low: 1.1, high: Infinity, needs: 0.7},
+  {verdict: 'under', low: -Infinity, high: 0.9, needs: 0.4},
+  {verdict: 'on', low: 0.9, high: 1.1, needs: 0.4},
+  {verdict: 'over', low: 1.1, high: Infinity, needs: 0.75},
 ] as const;
 /** The chance that a colour needs to stay, while no other has what it needs. */
 const HELD_CHANCE = 0.3;
 /** Green goes once it is this likely that the rate has left the band in the last few minutes. */
 const TURNED = {chance: 0.4, seconds: 3 * MINUTE_S};
-/** Until this much has been worked, a long hill can pass for a wrong rate, and amber needs more. */
-const SURVEY = {metres: 1000, certainStretches: 7};
-/** Two such errors are the ±10% of the band. */
-const CERTAIN_SHARE = 0.05;
-
-/** The shortest stretch whose own weights could tell the colours apart. */
-function certainSeconds({
-  last,
-  bounce,
-  tiltVariance,
-  metres,
-  seconds: workedS,
-}: Fit): number {
-  const {loadKg, usualKgPerM, seconds} = last!;
-  const legM = (seconds * metres) / workedS;
-  // The variance that white noise would need in a sample to tilt a long line as bounce and ground do.
-  const noise = bounce.variance + (0.67 * tiltVariance * TILT_LENGTH_M) / legM;
-  const certainShare = (CERTAIN_SHARE * usualKgPerM * legM) / loadKg;
-  // The slope of a line through n points has a variance of 12 / n³ times theirs.
-  return seconds * Math.cbrt((12 * noise) / certainShare ** 2);
-}
+/** Until this many certain stretches have been worked, a long hill can pass for a wrong rate, and amber needs more. */
+const SURVEY_STRETCHES = 6;
 
 /** Null until a colour is likely enough. */
 export function judgeBand(
@@ -55,16 +36,12 @@ export function judgeBand(
   haPerM: number,
   shown: Verdict | undefined,
 ): Band | null {
-  const {hypotheses, seconds, metres} = fit;
-  if (seconds < MINUTE_S) {
+  const {hypotheses, seconds} = fit;
+  if (seconds + fit.last!.seconds < MINUTE_S) {
     return null;
   }
   const certainS = certainSeconds(fit);
-  const surveyed = Math.min(
-    1,
-    metres / SURVEY.metres,
-    seconds / certainS / SURVEY.certainStretches,
-  );
+  const surveyed = Math.min(1, seconds / certainS / SURVEY_STRETCHES);
   const target = targetKgPerHa * haPerM;
   const partIn = (
     {low, high}: (typeof COLOURS)[number],

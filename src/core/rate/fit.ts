@@ -6,6 +6,7 @@ import {
   wanderOver,
   type Line,
   type Step,
+  type Swell,
 } from '../coverage/line';
 import {FIRST_NOISE, withBow, type Fall, type Noise} from '../coverage/noise';
 
@@ -16,9 +17,12 @@ export interface Sample extends Fall {
   /** The standard error of the metres worked. */
   doubtM: number;
   errorKg: number;
+  roundingKg2: number;
   loadKg: number;
   /** What a change of rate is measured against. */
   usualKgPerM: number;
+  /** However far a fault has taken the rate, it may come back to this in one change. */
+  mendedKgPerM: number;
   /** Nothing but work has changed the weight. */
   joined: boolean;
 }
@@ -35,11 +39,9 @@ export interface Hypothesis {
 /** All that is known after a sample. It never changes, so an earlier one can be gone back to. */
 export interface Fit {
   /** For each kind of ground, when the rate may last have changed, newest first. All the chances add up to 1. */
-  grounds: {tiltShare: number; changes: Hypothesis[]}[];
+  grounds: {tilt: Swell; changes: Hypothesis[]}[];
   hypotheses: Hypothesis[];
   bounce: Noise;
-  /** The mean square of the grounds' `tiltShare`, by their chances. */
-  tiltVariance: number;
   last: Sample | null;
   /** The falls added up, and the work that they took. */
   kg: number;
@@ -49,15 +51,17 @@ export interface Fit {
 
 export const MINUTE_S = 60;
 const LEG_S = 5;
-/** The distance over which tilt changes much. */
-export const TILT_LENGTH_M = 150;
-/** The chances in a leg that the rate changes, and that the ground becomes another kind. */
-const CHANCE = {change: 0.005, newGround: 0.0002};
-/** Standard deviations, as shares of the usual rate: of a change, and of a leg's drift without one. */
-const CHANGE_SHARE = 0.19;
-const DRIFT_SHARE = 0.0004;
+/** The chance in a leg that the rate changes. It is lowered where certainty takes longer than `quickS`: there no warning can be quick, and a false one would last. */
+const CHANGE = {most: 0.012, least: 0.0033, quickS: 130};
+/** The chance in a leg that the ground becomes another kind. */
+const NEW_GROUND_CHANCE = 0.0002;
+/** The standard deviation of a change, as a share of the usual rate. */
+const CHANGE_SHARE = 0.18;
 /** Bounce is measured between neighbouring legs, which share some of it, above all on a damped scale. */
 const LASTING_BOUNCE = 1.3;
+/** A coarse scale rests on one step for many legs, which all err alike. */
+const LASTING_ROUNDING = 0.6;
+/** In shares of the load, as a few readings may scatter little by luck. */
 const LEAST_GUESS = 0.0003;
 /** Lost frames move a leg's mean along the line, by about this many metres. */
 const TIMING_M = 1.2;
@@ -67,29 +71,32 @@ const KEPT_CHANGES = 4;
 const UNSEEN_S = 18;
 /** In variances. One wild leg cannot rule a hypothesis out. */
 const MAX_MISS = 30;
+/** Two such errors are the ±10% of the band. */
+const CERTAIN_SHARE = 0.05;
+/** The part of a hill's length over which its errors add up within such a stretch. */
+const LASTING_TILT = 0.67;
 /** Keeps a merge from dividing by zero. */
 const LEAST_CHANCE = 1e-100;
 /** More than any machine puts out. */
 const ANY_KG_PER_M = 30;
 
-/** Knows nothing of the weight or the rate. Each `tiltShare` is a kind of ground: the standard deviation, as a share of the load, by which its slopes make the cells read light. */
-export const noFit = (tiltShares: number[]): Fit => ({
-  grounds: tiltShares.map(tiltShare => {
-    const line = {
-      ...BLANK_LINE,
-      t: -tiltShare,
-      tt: tiltShare ** 2,
-      rr: ANY_KG_PER_M ** 2,
-    };
-    const chance = 1 / tiltShares.length;
-    return {
-      tiltShare,
-      changes: [{chance, ageS: MINUTE_S, formerKgPerM: 0, line}],
-    };
+/** Ground whose slopes make the cells read light by about this share of the load. */
+export const hills = (share: number, lengthM: number): Swell => ({
+  usual: -share,
+  spread: share,
+  lengthM,
+});
+
+/** Knows nothing of the weight or the rate. */
+export const noFit = (tilts: Swell[]): Fit => ({
+  grounds: tilts.map(tilt => {
+    const [tt, rr] = [tilt.spread ** 2, ANY_KG_PER_M ** 2];
+    const line = {...BLANK_LINE, t: tilt.usual, tt, rr};
+    const chance = 1 / tilts.length;
+    return {tilt, changes: [{chance, ageS: MINUTE_S, formerKgPerM: 0, line}]};
   }),
   hypotheses: [],
   bounce: FIRST_NOISE,
-  tiltVariance: Infinity,
   last: null,
   kg: 0,
   seconds: 0,
@@ -98,6 +105,12 @@ export const noFit = (tiltShares: number[]): Fit => ({
 
 export const chanceOf = (hypotheses: Hypothesis[]): number =>
   sumOf(hypotheses, each => each.chance);
+
+const meanOverGrounds = (
+  {grounds}: Fit,
+  valueOf: (tilt: Swell) => number,
+): number =>
+  sumOf(grounds, ({tilt, changes}) => chanceOf(changes) * valueOf(tilt));
 
 export const likeliest = (hypotheses: Hypothesis[]): Hypothesis =>
   hypotheses.reduce((best, each) => (each.chance > best.chance ? each : best));
@@ -111,7 +124,22 @@ export const chanceBelow = (
 
 /** The standard deviation of the step from one sample's weight to the next. */
 export const stepNoiseKg = (fit: Fit, {loadKg}: Sample): number =>
-  loadKg * Math.sqrt(2 * fit.bounce.variance + fit.tiltVariance);
+  loadKg *
+  Math.sqrt(
+    2 * fit.bounce.variance + meanOverGrounds(fit, tilt => tilt.spread ** 2),
+  );
+
+/** The shortest stretch whose own weights could tell the colours apart. */
+export function certainSeconds(fit: Fit): number {
+  const {loadKg, usualKgPerM, seconds} = fit.last!;
+  const legM = (seconds * fit.metres) / fit.seconds;
+  // The variance that white noise would need in a sample to tilt a long line as bounce and ground do.
+  const lasting = meanOverGrounds(fit, tilt => tilt.spread ** 2 * tilt.lengthM);
+  const variance = fit.bounce.variance + (LASTING_TILT * lasting) / legM;
+  const certainShare = (CERTAIN_SHARE * usualKgPerM * legM) / loadKg;
+  // The slope of a line through n points has a variance of 12 / n³ times theirs.
+  return seconds * Math.cbrt((12 * variance) / certainShare ** 2);
+}
 
 function merge(one: Hypothesis, other: Hypothesis): Hypothesis {
   const chance = one.chance + other.chance;
@@ -128,14 +156,19 @@ function merge(one: Hypothesis, other: Hypothesis): Hypothesis {
 function branch(
   changes: Hypothesis[],
   top: Hypothesis,
-  {usualKgPerM}: Sample,
+  changeChance: number,
+  {usualKgPerM, mendedKgPerM}: Sample,
 ): Hypothesis[] {
   const {line} = likeliest(changes);
+  const spread = Math.max(
+    CHANGE_SHARE * usualKgPerM,
+    Math.abs(line.r - mendedKgPerM) / 2,
+  );
   const changed = {
-    chance: CHANCE.change * chanceOf(changes),
+    chance: changeChance * chanceOf(changes),
     ageS: 0,
     formerKgPerM: line.r,
-    line: {...line, rr: line.rr + (CHANGE_SHARE * usualKgPerM) ** 2},
+    line: {...line, rr: line.rr + spread ** 2},
   };
   const kept = [changed, ...changes];
   if (kept.length > KEPT_CHANGES) {
@@ -147,7 +180,7 @@ function branch(
     kept.splice(closest, 2, merge(kept[closest], kept[closest + 1]));
   }
   const peer = kept.slice(1).filter(({ageS}) => ageS <= top.ageS).length;
-  kept[peer] = merge(kept[peer], {...top, chance: CHANCE.newGround});
+  kept[peer] = merge(kept[peer], {...top, chance: NEW_GROUND_CHANCE});
   return kept;
 }
 
@@ -174,51 +207,39 @@ export function refit(old: Fit, sample: Sample): Fit {
     doubtKg2: (usualKgPerM * sample.doubtM) ** 2,
     bounceKg2:
       (LASTING_BOUNCE * bounce.variance * loadKg ** 2 * LEG_S) / seconds +
+      LASTING_ROUNDING * sample.roundingKg2 +
       (TIMING_M * usualKgPerM) ** 2,
-    rate: {usual: 0, fade: 1, drift: (DRIFT_SHARE * usualKgPerM) ** 2},
+    rate: {usual: 0, fade: 1, drift: 0},
   };
+  const quickness = old.seconds && CHANGE.quickS / certainSeconds(old);
+  const changeChance = Math.max(
+    CHANGE.least,
+    CHANGE.most * Math.min(1, quickness) ** 2,
+  );
   const top = likeliest(old.grounds.map(({changes}) => likeliest(changes)));
-  const grounds = old.grounds.map(({tiltShare, changes}) => {
-    const tilt = wanderOver(sample.drivenM, {
-      usual: -tiltShare,
-      spread: tiltShare,
-      lengthM: TILT_LENGTH_M,
+  const grounds = old.grounds.map(({tilt, changes}) => {
+    const tilting = wanderOver(sample.drivenM, tilt);
+    const followed = branch(changes, top, changeChance, sample).map(each => {
+      const {line, miss, variance} = follow(each.line, step, tilting);
+      const likelihood =
+        Math.exp(-Math.min(miss, MAX_MISS) / 2) / Math.sqrt(variance);
+      const chance = each.chance * (joined ? likelihood : 1) + LEAST_CHANCE;
+      const {ageS, formerKgPerM} = each;
+      return {chance, ageS: ageS + seconds, formerKgPerM, line};
     });
-    const weighed = ({
-      chance,
-      ageS,
-      formerKgPerM,
-      line,
-    }: Hypothesis): Hypothesis => {
-      const next = follow(line, step, tilt);
-      const likelihood = joined
-        ? Math.exp(-Math.min(next.miss, MAX_MISS) / 2) /
-          Math.sqrt(next.variance)
-        : 1;
-      return {
-        chance: chance * likelihood + LEAST_CHANCE,
-        ageS: ageS + seconds,
-        formerKgPerM,
-        line: next.line,
-      };
-    };
-    return {tiltShare, changes: branch(changes, top, sample).map(weighed)};
+    return {tilt, changes: followed};
   });
   const hypotheses = grounds.flatMap(({changes}) => changes);
   const total = chanceOf(hypotheses);
   if (!hypotheses.every(({line}) => line.rr > 0 && total > 0)) {
     // A wild weight has broken the arithmetic.
-    return noFit(grounds.map(each => each.tiltShare));
+    return noFit(grounds.map(each => each.tilt));
   }
   hypotheses.forEach(each => (each.chance /= total));
   return {
     grounds,
     hypotheses,
     bounce,
-    tiltVariance: sumOf(
-      grounds,
-      each => chanceOf(each.changes) * each.tiltShare ** 2,
-    ),
     last: sample,
     kg: step.kg,
     seconds: old.seconds + (joined ? seconds : 0),

@@ -33,6 +33,7 @@ export function refitLead(lead: Fit, total: Sample, fallsKg: number[]): Fit {
   return refit(lead, {
     ...total,
     kg,
+    mendedKgPerM: 0,
     joined: total.joined && Math.abs(kg) <= mostKg,
   });
 }

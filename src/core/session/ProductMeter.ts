@@ -60,11 +60,12 @@ export class ProductMeter {
     if (!segment.standing) {
       this.excludeJumps(weigher);
     }
-    this.rate.estimate = this.meter.estimate(
-      log.timeline.work,
-      standing.course.startAt,
-      nowMs - odometer.locatedMs,
-    );
+    this.rate.estimate = this.meter.estimate({
+      work: log.timeline.work,
+      startAt: standing.course.startAt,
+      unlocatedMs: nowMs - odometer.locatedMs,
+      stepKg: segment.reading?.tanks[0].stepKg ?? 0,
+    });
   }
 
   advise(plan: Plan, progress: Progress): ProductAdvice {
