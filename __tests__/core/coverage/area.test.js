@@ -89,6 +89,16 @@ describe('turns of other shapes are left out', () => {
           .arc(270 * side, 7)
           .arc(-45 * side, 7),
     ],
+    [
+      'wide bulb',
+      12,
+      0.025,
+      (drive, side) =>
+        drive
+          .arc(-37 * side, 10)
+          .arc(254 * side, 10)
+          .arc(-37 * side, 10),
+    ],
     ['narrow', 3, 0.008, (drive, side) => drive.arc(180 * side)],
     ['at full lock', 3, 0.008, (drive, side) => drive.arc(180 * side, 6)],
     ['wide', 36, 0.01, (drive, side) => drive.arc(180 * side)],

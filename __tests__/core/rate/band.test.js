@@ -115,6 +115,14 @@ test('with no target there are rates and no band', () => {
   expect(steadyKgPerHa / day.kgPerHa).toBeCloseTo(1, 1);
 });
 
+test('with no target, a meter that is engaged late still gets its rate', () => {
+  const day = new Day({preset: 'spreader', targetKgPerHa: null, calm: true});
+  day.machine.meter = 0;
+  day.run(200);
+  day.machine.meter = 1;
+  expect(day.worstMinute([day.after(600)])).toBeLessThan(0.05);
+});
+
 test('with no width there is no rate', () => {
   expect(
     new Day({preset: 'spreader', hasWidth: false}).after(300),

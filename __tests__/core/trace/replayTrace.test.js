@@ -139,6 +139,39 @@ describe('a day of two fields', () => {
   });
 });
 
+describe('the rate of a drill', () => {
+  function ratesAfter(interrupt) {
+    const day = new Day('drill', 9);
+    day.wait(20);
+    day.tap('start');
+    day.tap('apply');
+    day.drive(900);
+    const fromT = day.machine.nowMs;
+    interrupt(day);
+    day.drive(300);
+    day.tap('finish');
+    const {rates} = replayTrace(
+      textOf([{type: 'setup', ...day.setup}, ...day.events]),
+    );
+    return rates.filter(({t, product}) => t > fromT && product === 'Seed');
+  }
+
+  test('is still on target straight after a relaunch', () => {
+    const [first] = ratesAfter(day => {
+      day.tap('relaunch');
+      day.drive(10);
+      day.tap('apply');
+    });
+    expect(first.band).toBe('on');
+  });
+
+  test('is not dented by a fill on the go', () => {
+    const rates = ratesAfter(day => day.machine.fill(0, 400, 15));
+    const errors = rates.map(rate => Math.abs(rate.minuteKgPerHa / 110 - 1));
+    expect(Math.max(...errors)).toBeLessThan(0.1);
+  });
+});
+
 describe('a trace that asks for much', () => {
   const WEEK_MS = 7 * 86_400_000;
   const frame = (t, seq) => ({t, type: 'frame', seq, raw: [900], stable: true});

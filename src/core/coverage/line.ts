@@ -17,8 +17,8 @@ export const BLANK_LINE = {
   tt: 0,
 };
 
-/** Something that wanders: over a step it keeps `fade` of its distance from `usual`, and its variance gains `drift`. */
-interface Wander {
+/** Over one step, it keeps `fade` of its distance from `usual`, and its variance gains `drift`. */
+interface WanderStep {
   usual: number;
   fade: number;
   drift: number;
@@ -35,11 +35,11 @@ export interface Step {
   /** The variances of what went out unseen, and of the reading. */
   doubtKg2: number;
   bounceKg2: number;
-  rate: Wander;
+  rate: WanderStep;
 }
 
 /** Something that strays from `usual` by about `spread`, and changes much over `lengthM`. */
-export interface Swell {
+export interface Wander {
   usual: number;
   spread: number;
   lengthM: number;
@@ -47,8 +47,8 @@ export interface Swell {
 
 export function wanderOver(
   metres: number,
-  {usual, spread, lengthM}: Swell,
-): Wander {
+  {usual, spread, lengthM}: Wander,
+): WanderStep {
   const fade = Math.exp(-metres / lengthM);
   return {usual, fade, drift: (1 - fade ** 2) * spread ** 2};
 }
@@ -57,7 +57,7 @@ export function wanderOver(
 export function follow(
   old: Line,
   {work, kg, loadKg, joined, doubtKg2, bounceKg2, rate}: Step,
-  tilt: Wander,
+  tilt: WanderStep,
 ): {line: Line; miss: number; variance: number} {
   const r = rate.usual + rate.fade * (old.r - rate.usual);
   const t = tilt.usual + tilt.fade * (old.t - tilt.usual);

@@ -1,11 +1,6 @@
-import {sumOf} from '../collections';
-import {
-  chanceBelow,
-  MINUTE_S,
-  certainSeconds,
-  type Fit,
-  type Hypothesis,
-} from './fit';
+import {sum, sumOf} from '../collections';
+import {certainSeconds, MINUTE_S, type Fit} from './fit';
+import {chanceBelow, type Hypothesis} from './hypotheses';
 
 export type Verdict = 'under' | 'on' | 'over';
 
@@ -37,44 +32,41 @@ export function judgeBand(
   shown: Verdict | undefined,
 ): Band | null {
   const {hypotheses, seconds} = fit;
+  // The first leg only gave the line its level, and is not in `seconds`.
   if (seconds + fit.last!.seconds < MINUTE_S) {
     return null;
   }
   const certainS = certainSeconds(fit);
   const surveyed = Math.min(1, seconds / certainS / SURVEY_STRETCHES);
   const target = targetKgPerHa * haPerM;
-  const partIn = (
-    {low, high}: (typeof COLOURS)[number],
-    each: Hypothesis,
-  ): number =>
-    chanceBelow(each, high * target) - chanceBelow(each, low * target);
-
-  const chances = COLOURS.map(colour =>
-    sumOf(hypotheses, each => partIn(colour, each)),
-  );
-  const colour =
-    COLOURS.find(
-      ({verdict, needs}, index) =>
-        1 - chances[index] <
-        (1 - needs) * (verdict === 'on' ? 1 : surveyed ** 2),
-    ) ??
-    COLOURS.find(
-      ({verdict}, index) => verdict === shown && chances[index] > HELD_CHANCE,
+  const colours = COLOURS.map(({verdict, low, high, needs}) => {
+    const parts = hypotheses.map(
+      each =>
+        chanceBelow(each, high * target) - chanceBelow(each, low * target),
     );
-  const recent = hypotheses.filter(
-    ({ageS}) => ageS < Math.min(seconds, TURNED.seconds),
-  );
-  if (
-    !colour ||
-    (colour.verdict === 'on' &&
-      sumOf(recent, each => each.chance - partIn(colour, each)) > TURNED.chance)
-  ) {
+    const chance = sum(parts);
+    const mostDoubt = (1 - needs) * (verdict === 'on' ? 1 : surveyed ** 2);
+    return {verdict, low, high, parts, chance, earned: 1 - chance < mostDoubt};
+  });
+  const colour =
+    colours.find(({earned}) => earned) ??
+    colours.find(
+      ({verdict, chance}) => verdict === shown && chance > HELD_CHANCE,
+    );
+  if (!colour) {
     return null;
   }
-  const {verdict, low, high} = colour;
+  const {verdict, low, high, parts, chance} = colour;
+  const turnedChance = sumOf(hypotheses, (each, index) =>
+    each.ageS < Math.min(seconds, TURNED.seconds)
+      ? each.chance - parts[index]
+      : 0,
+  );
+  if (verdict === 'on' && turnedChance > TURNED.chance) {
+    return null;
+  }
   const meanOf = (valueOf: (each: Hypothesis) => number): number =>
-    sumOf(hypotheses, each => partIn(colour, each) * valueOf(each)) /
-    chances[COLOURS.indexOf(colour)];
+    sumOf(hypotheses, (each, index) => parts[index] * valueOf(each)) / chance;
   const share = meanOf(({line}) =>
     Math.max(0, low, Math.min(high, line.r / target)),
   );

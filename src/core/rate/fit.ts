@@ -1,14 +1,13 @@
 import {sumOf} from '../collections';
 import {
   BLANK_LINE,
-  blend,
   follow,
   wanderOver,
-  type Line,
   type Step,
-  type Swell,
+  type Wander,
 } from '../coverage/line';
 import {FIRST_NOISE, withBow, type Fall, type Noise} from '../coverage/noise';
+import {branch, chanceOf, likeliest, type Hypothesis} from './hypotheses';
 
 /** One leg of a pass. The fall is since the sample before, over the metres worked. */
 export interface Sample extends Fall {
@@ -16,6 +15,7 @@ export interface Sample extends Fall {
   drivenM: number;
   /** The standard error of the metres worked. */
   doubtM: number;
+  /** The scatter within the leg, and the variance of rounding to the scale's steps. */
   errorKg: number;
   roundingKg2: number;
   loadKg: number;
@@ -27,19 +27,10 @@ export interface Sample extends Fall {
   joined: boolean;
 }
 
-/** One account of what the tanks have been doing. Its rate is in kg/m. */
-export interface Hypothesis {
-  chance: number;
-  /** The work since the rate last changed, and the rate before that. */
-  ageS: number;
-  formerKgPerM: number;
-  line: Line;
-}
-
 /** All that is known after a sample. It never changes, so an earlier one can be gone back to. */
 export interface Fit {
   /** For each kind of ground, when the rate may last have changed, newest first. All the chances add up to 1. */
-  grounds: {tilt: Swell; changes: Hypothesis[]}[];
+  grounds: {tilt: Wander; changes: Hypothesis[]}[];
   hypotheses: Hypothesis[];
   bounce: Noise;
   last: Sample | null;
@@ -53,8 +44,6 @@ export const MINUTE_S = 60;
 const LEG_S = 5;
 /** The chance in a leg that the rate changes. It is lowered where certainty takes longer than `quickS`: there no warning can be quick, and a false one would last. */
 const CHANGE = {most: 0.012, least: 0.0033, quickS: 130};
-/** The chance in a leg that the ground becomes another kind. */
-const NEW_GROUND_CHANCE = 0.0002;
 /** The standard deviation of a change, as a share of the usual rate. */
 const CHANGE_SHARE = 0.18;
 /** Bounce is measured between neighbouring legs, which share some of it, above all on a damped scale. */
@@ -65,10 +54,6 @@ const LASTING_ROUNDING = 0.6;
 const LEAST_GUESS = 0.0003;
 /** Lost frames move a leg's mean along the line, by about this many metres. */
 const TIMING_M = 1.2;
-/** The hypotheses of one kind of ground. */
-const KEPT_CHANGES = 4;
-/** Added to ages before they are compared, as no change shows in its first few legs. */
-const UNSEEN_S = 18;
 /** In variances. One wild leg cannot rule a hypothesis out. */
 const MAX_MISS = 30;
 /** Two such errors are the ±10% of the band. */
@@ -81,14 +66,14 @@ const LEAST_CHANCE = 1e-100;
 const ANY_KG_PER_M = 30;
 
 /** Ground whose slopes make the cells read light by about this share of the load. */
-export const hills = (share: number, lengthM: number): Swell => ({
+export const hills = (share: number, lengthM: number): Wander => ({
   usual: -share,
   spread: share,
   lengthM,
 });
 
 /** Knows nothing of the weight or the rate. */
-export const noFit = (tilts: Swell[]): Fit => ({
+export const noFit = (tilts: Wander[]): Fit => ({
   grounds: tilts.map(tilt => {
     const [tt, rr] = [tilt.spread ** 2, ANY_KG_PER_M ** 2];
     const line = {...BLANK_LINE, t: tilt.usual, tt, rr};
@@ -103,24 +88,11 @@ export const noFit = (tilts: Swell[]): Fit => ({
   metres: 0,
 });
 
-export const chanceOf = (hypotheses: Hypothesis[]): number =>
-  sumOf(hypotheses, each => each.chance);
-
 const meanOverGrounds = (
   {grounds}: Fit,
-  valueOf: (tilt: Swell) => number,
+  valueOf: (tilt: Wander) => number,
 ): number =>
   sumOf(grounds, ({tilt, changes}) => chanceOf(changes) * valueOf(tilt));
-
-export const likeliest = (hypotheses: Hypothesis[]): Hypothesis =>
-  hypotheses.reduce((best, each) => (each.chance > best.chance ? each : best));
-
-/** The chance that the hypothesis holds and the rate is below a limit. A logistic curve stands in for the normal one. */
-export const chanceBelow = (
-  {chance, line}: Hypothesis,
-  kgPerM: number,
-): number =>
-  chance / (1 + Math.exp((1.702 * (line.r - kgPerM)) / Math.sqrt(line.rr)));
 
 /** The standard deviation of the step from one sample's weight to the next. */
 export const stepNoiseKg = (fit: Fit, {loadKg}: Sample): number =>
@@ -139,49 +111,6 @@ export function certainSeconds(fit: Fit): number {
   const certainShare = (CERTAIN_SHARE * usualKgPerM * legM) / loadKg;
   // The slope of a line through n points has a variance of 12 / n³ times theirs.
   return seconds * Math.cbrt((12 * variance) / certainShare ** 2);
-}
-
-function merge(one: Hypothesis, other: Hypothesis): Hypothesis {
-  const chance = one.chance + other.chance;
-  const p = one.chance / chance;
-  return {
-    chance,
-    ageS: p * one.ageS + (1 - p) * other.ageS,
-    formerKgPerM: p * one.formerKgPerM + (1 - p) * other.formerKgPerM,
-    line: blend(one.line, other.line, p),
-  };
-}
-
-/** Adds the chances that the rate changes just now, and that the machine comes here from the likeliest ground. */
-function branch(
-  changes: Hypothesis[],
-  top: Hypothesis,
-  changeChance: number,
-  {usualKgPerM, mendedKgPerM}: Sample,
-): Hypothesis[] {
-  const {line} = likeliest(changes);
-  const spread = Math.max(
-    CHANGE_SHARE * usualKgPerM,
-    Math.abs(line.r - mendedKgPerM) / 2,
-  );
-  const changed = {
-    chance: changeChance * chanceOf(changes),
-    ageS: 0,
-    formerKgPerM: line.r,
-    line: {...line, rr: line.rr + spread ** 2},
-  };
-  const kept = [changed, ...changes];
-  if (kept.length > KEPT_CHANGES) {
-    // The two closest in age are merged, so that recent changes are dated finely and old ones coarsely.
-    const ratios = changes.map(
-      ({ageS}, index) => (ageS + UNSEEN_S) / (kept[index].ageS + UNSEEN_S),
-    );
-    const closest = ratios.indexOf(Math.min(...ratios));
-    kept.splice(closest, 2, merge(kept[closest], kept[closest + 1]));
-  }
-  const peer = kept.slice(1).filter(({ageS}) => ageS <= top.ageS).length;
-  kept[peer] = merge(kept[peer], {...top, chance: NEW_GROUND_CHANCE});
-  return kept;
 }
 
 /** The scatter within a leg is the first guess, though the frame's ringing makes it read high. */
@@ -212,14 +141,17 @@ export function refit(old: Fit, sample: Sample): Fit {
     rate: {usual: 0, fade: 1, drift: 0},
   };
   const quickness = old.seconds && CHANGE.quickS / certainSeconds(old);
-  const changeChance = Math.max(
-    CHANGE.least,
-    CHANGE.most * Math.min(1, quickness) ** 2,
-  );
   const top = likeliest(old.grounds.map(({changes}) => likeliest(changes)));
+  const change = {
+    chance: Math.max(CHANGE.least, CHANGE.most * Math.min(1, quickness) ** 2),
+    spread: Math.max(
+      CHANGE_SHARE * usualKgPerM,
+      Math.abs(top.line.r - sample.mendedKgPerM) / 2,
+    ),
+  };
   const grounds = old.grounds.map(({tilt, changes}) => {
     const tilting = wanderOver(sample.drivenM, tilt);
-    const followed = branch(changes, top, changeChance, sample).map(each => {
+    const followed = branch(changes, top, change).map(each => {
       const {line, miss, variance} = follow(each.line, step, tilting);
       const likelihood =
         Math.exp(-Math.min(miss, MAX_MISS) / 2) / Math.sqrt(variance);

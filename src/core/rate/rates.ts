@@ -1,5 +1,6 @@
 import {sumOf} from '../collections';
-import {MINUTE_S, type Fit, type Hypothesis} from './fit';
+import {MINUTE_S, type Fit} from './fit';
+import type {Hypothesis} from './hypotheses';
 
 export interface MinuteRate {
   kgPerHa: number;

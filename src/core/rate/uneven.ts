@@ -1,12 +1,6 @@
-import {
-  chanceBelow,
-  likeliest,
-  refit,
-  stepNoiseKg,
-  type Fit,
-  type Hypothesis,
-  type Sample,
-} from './fit';
+import {sumOf} from '../collections';
+import {refit, stepNoiseKg, type Fit, type Sample} from './fit';
+import {chanceBelow, likeliest, type Hypothesis} from './hypotheses';
 
 export interface Uneven {
   fasterTank: number;
@@ -30,21 +24,16 @@ export function refitLead(lead: Fit, total: Sample, fallsKg: number[]): Fit {
   const kg = fallsKg[0] - fallsKg[1];
   const mostKg =
     total.usualKgPerM * total.metres + STEP_SIGMAS * stepNoiseKg(lead, total);
-  return refit(lead, {
-    ...total,
-    kg,
-    mendedKgPerM: 0,
-    joined: total.joined && Math.abs(kg) <= mostKg,
-  });
+  const joined = total.joined && Math.abs(kg) <= mostKg;
+  return refit(lead, {...total, kg, mendedKgPerM: 0, joined});
 }
 
 /** The first tank's part of the drop. It stays near a half until the weights show otherwise. */
 export function firstShareOf(lead: Hypothesis[], totalKgPerM: number): number {
   const usualVariance = (USUAL_LEAD * totalKgPerM) ** 2;
-  const leadKgPerM = lead.reduce(
-    (sum, {chance, line: {r, rr}}) =>
-      sum + (chance * r) / (1 + rr / usualVariance),
-    0,
+  const leadKgPerM = sumOf(
+    lead,
+    ({chance, line}) => (chance * line.r) / (1 + line.rr / usualVariance),
   );
   return Math.max(0, Math.min(1, (1 + leadKgPerM / totalKgPerM) / 2));
 }
@@ -60,10 +49,7 @@ export function findUneven(
   }
   const {r} = likeliest(lead).line;
   const edgeKgPerM = Math.sign(r) * UNEVEN_LEAD * totalKgPerM;
-  const below = lead.reduce(
-    (sum, each) => sum + chanceBelow(each, edgeKgPerM),
-    0,
-  );
+  const below = sumOf(lead, each => chanceBelow(each, edgeKgPerM));
   return (r > 0 ? 1 - below : below) > (wasUneven ? SURE.kept : SURE.raised)
     ? {
         fasterTank: r > 0 ? 0 : 1,

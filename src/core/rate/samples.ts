@@ -1,0 +1,75 @@
+import {sumOf} from '../collections';
+import type {Norms} from '../coverage/Norms';
+import type {Stretch} from '../coverage/stretch';
+import {stepNoiseKg, type Fit, type Sample} from './fit';
+
+/** A leg with less of a turn in it than this is within the noise of a heading. */
+const TOUCHES_TURN = 0.2;
+/** A shorter leg is mostly bounce. */
+const SHORTEST_LEG_S = 2;
+/** It is not known just where an implement was lifted and lowered: by a share of a plain turn, and by more of any way beyond that. */
+const LIFT_DOUBT = {share: 0.14, plainWidths: 3, beyond: 0.6};
+/** However rough the ground, a step of this much across a stop is not taken for noise. */
+const HALF_A_BAG_KG = 10;
+/** Across a stop a step is likely; between two legs of work, potholes must not pass for one. */
+const STEP_SIGMAS = {acrossStop: 4, atWork: 6};
+/** A meter stuck open puts out no more than this many times the usual rate. */
+const MAX_RATE_RATIO = 4;
+
+/**
+ * Driving with nothing going out is a fault where a pass should be, and a trip anywhere else.
+ * Until a field has shown, a slow lane cannot be told from a meter that was never engaged.
+ */
+export function isPass(stretch: Stretch, norms: Norms): boolean {
+  const {workedM, turnShare, ground, applying} = stretch;
+  const inField = ground === 'beside' || !norms.known;
+  const due = applying && inField && norms.paceOf(stretch) === 'working';
+  return turnShare < TOUCHES_TURN && (workedM > 0 || due);
+}
+
+/** The first leg after a stop may hold a jolt, or all the way that was made with no location. */
+export const isMeasured = ({leg, applying, afterStop}: Stretch): boolean =>
+  applying &&
+  !afterStop &&
+  !!leg.kg &&
+  !!leg.metres &&
+  leg.seconds > SHORTEST_LEG_S;
+
+/** The ground between two weights, which are means and so lie in the middle of the first and last stretch. */
+export function groundOver(
+  way: Stretch[],
+  norms: Norms,
+  widthM: number,
+): Pick<Sample, 'metres' | 'drivenM' | 'doubtM'> {
+  const endsM = (way[0].metres + way[way.length - 1].metres) / 2;
+  const skipped = way.slice(1, -1);
+  const skippedM = sumOf(skipped, each => each.metres);
+  const workedM = sumOf(skipped, each =>
+    isPass(each, norms) ? each.metres : each.workedM,
+  );
+  const {share, plainWidths, beyond} = LIFT_DOUBT;
+  const beyondM = Math.max(0, skippedM - plainWidths * widthM);
+  return {
+    metres: endsM + workedM,
+    drivenM: endsM + skippedM,
+    doubtM: share * skippedM + beyond * beyondM,
+  };
+}
+
+/** Whether nothing but work and noise has moved the weight on the way to a sample. */
+export function joins(fit: Fit, way: Stretch[], sample: Sample): boolean {
+  const {kg, metres, usualKgPerM} = sample;
+  const stopped = way.some(each => each.afterStop);
+  const noiseKg = stepNoiseKg(fit, sample);
+  const limitKg = stopped
+    ? Math.min(HALF_A_BAG_KG, STEP_SIGMAS.acrossStop * noiseKg)
+    : STEP_SIGMAS.atWork * noiseKg;
+  const mostKg = (stopped ? 1 : MAX_RATE_RATIO) * usualKgPerM * metres;
+  return (
+    way.every(
+      each => each.joined && each.applying && each.leg.metres !== null,
+    ) &&
+    kg >= -limitKg &&
+    kg <= mostKg + limitKg
+  );
+}
