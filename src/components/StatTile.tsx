@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from './AppText';
-import Box from './Box';
 import Card from './Card';
 import type {IconName} from './glyphs';
 import Icon from './Icon';
@@ -33,17 +32,18 @@ const StatTile = ({icon, value, label, testID}: Props): ReactElement => (
       size={value.length > ROOMY_LENGTH ? 21 : 26}>
       {value}
     </AppText>
-    <Box row gap={4}>
+    <View style={styles.label}>
       <Icon name={icon} size={18} />
       <AppText variant="caption" centered shrink>
         {label}
       </AppText>
-    </Box>
+    </View>
   </Card>
 );
 
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, gap: 2, paddingHorizontal: 6, paddingVertical: 12},
+  label: {flexDirection: 'row', alignItems: 'center', gap: 4},
 });
 
 export default StatTile;

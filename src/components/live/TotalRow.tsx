@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {NO_FIGURE, splitPercent, totalDigits} from '../../core/live/figures';
 import type {Unit} from '../../core/units';
 import AppText from '../AppText';
-import Box from '../Box';
 import {figureOf, type TankSlot} from './tankSlot';
 import {useLive} from './useLive';
 
@@ -33,7 +32,7 @@ const TotalRow = ({slots, unit}: Props): ReactElement => {
     MAX_LABELS_LENGTH;
   const [first, second] = labels.map(label => (named ? `${label} ` : ''));
   return (
-    <Box row spread testID="total-row" style={styles.row}>
+    <View testID="total-row" style={styles.row}>
       <AppText variant="heading" color={old ? 'secondaryText' : 'text'}>
         {`${old ? 'Last total' : 'Total'} ${total || NO_FIGURE}`}
       </AppText>
@@ -42,10 +41,18 @@ const TotalRow = ({slots, unit}: Props): ReactElement => {
           {`${first}${percent}% · ${second}${100 - percent}%`}
         </AppText>
       )}
-    </Box>
+    </View>
   );
 };
 
-const styles = StyleSheet.create({row: {gap: 12, paddingHorizontal: 4}});
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: 12,
+    paddingHorizontal: 4,
+  },
+});
 
 export default TotalRow;

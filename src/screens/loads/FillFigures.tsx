@@ -1,25 +1,25 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
-import Box from '../../components/Box';
 import Card from '../../components/Card';
-import Row from '../../components/Row';
 import type {TankNames} from '../session/useSessionNames';
 import {useFillFigures} from './useFillFigures';
 
 const figure = (amount: string | null, words: string): ReactElement | false =>
   amount !== null && (
-    <Box centered>
-      <AppText variant={amount.length > 8 ? 'title' : 'figure'}>
+    <>
+      <AppText centered variant={amount.length > 8 ? 'title' : 'figure'}>
         {amount}
       </AppText>
-      <AppText variant="caption">{words}</AppText>
-    </Box>
+      <AppText centered variant="caption">
+        {words}
+      </AppText>
+    </>
   );
 
 /** For the person at the auger: each tank's room, and how much more will finish the field. */
 const FillFigures = ({tanks}: {tanks: TankNames[]}): ReactElement => (
-  <Row>
+  <View style={styles.row}>
     {useFillFigures(tanks).map(
       ({room, toFinish, shared}, index) =>
         (room || toFinish) && (
@@ -39,9 +39,12 @@ const FillFigures = ({tanks}: {tanks: TankNames[]}): ReactElement => (
           </Card>
         ),
     )}
-  </Row>
+  </View>
 );
 
-const styles = StyleSheet.create({card: {flexGrow: 1, gap: 2, padding: 6}});
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 8},
+  card: {flex: 1, gap: 2, padding: 6},
+});
 
 export default FillFigures;

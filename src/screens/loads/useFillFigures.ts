@@ -20,30 +20,30 @@ export function useFillFigures(tanks: TankNames[]): FillWords[] {
   const typedKg = useRecording(({view}) =>
     view.tanks.map(tank => tank.typedKg),
   );
-  const {capacitiesKg, heldKg} = useLive(state => ({
-    capacitiesKg: state.equipment?.capacitiesKg,
-    heldKg: typedKg?.map((kg, index) => tankFigure(state, index, kg)?.kg) ?? [],
-  }));
   const needs = useRecording(({view}) =>
     view.products.flatMap(product =>
       product.supplies.map(({tankIndexes, needKg}) => ({tankIndexes, needKg})),
     ),
   );
-  return tanks.map(({unit}, index) => {
-    const kg = heldKg[index];
-    const show = (amountKg: number | null | undefined): string | null =>
-      kg === undefined || typeof amountKg !== 'number'
-        ? null
-        : formatIn(Math.max(0, amountKg), unit).text;
-    const capacityKg = capacitiesKg?.[index];
-    const {tankIndexes = [], needKg} =
-      needs?.find(need => need.tankIndexes.includes(index)) ?? {};
-    const suppliedKg = sum(tankIndexes.map(each => heldKg[each] ?? 0));
-    return {
-      holds: show(kg),
-      room: show(capacityKg && capacityKg - (kg ?? 0)),
-      toFinish: show(needKg && needKg - suppliedKg),
-      shared: tankIndexes.length > 1,
-    };
+  return useLive(state => {
+    const heldKg =
+      typedKg?.map((kg, index) => tankFigure(state, index, kg)?.kg) ?? [];
+    return tanks.map(({unit}, index) => {
+      const kg = heldKg[index];
+      const show = (amountKg: number | null | undefined): string | null =>
+        kg === undefined || typeof amountKg !== 'number'
+          ? null
+          : formatIn(Math.max(0, amountKg), unit).text;
+      const capacityKg = state.equipment?.capacitiesKg[index];
+      const {tankIndexes = [], needKg} =
+        needs?.find(need => need.tankIndexes.includes(index)) ?? {};
+      const suppliedKg = sum(tankIndexes.map(each => heldKg[each] ?? 0));
+      return {
+        holds: show(kg),
+        room: show(capacityKg && capacityKg - (kg ?? 0)),
+        toFinish: show(needKg && needKg - suppliedKg),
+        shared: tankIndexes.length > 1,
+      };
+    });
   });
 }
