@@ -23,6 +23,7 @@ const shared = {
 module.exports = {
   // A whole-app test can take this long on a slow machine with an empty cache.
   testTimeout: 120_000,
+  testSequencer: '<rootDir>/__tests__/support/sequencer.js',
   projects: [
     {
       ...shared,
