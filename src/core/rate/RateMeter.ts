@@ -1,13 +1,13 @@
 import {sum, sumOf} from '../collections';
-import {keepNewest, lastIndexUpTo} from '../coverage/history';
+import {keepNewest} from '../coverage/history';
 import {loadOf} from '../coverage/noise';
 import type {Stretch} from '../coverage/stretch';
 import type {WorkFinder} from '../coverage/WorkFinder';
-import {endOf, type LogMs} from '../log/entries';
+import {type LogMs} from '../log/entries';
 import {judgeBand, type Band} from './band';
 import {hills, noFit, refit, type Fit, type Sample} from './fit';
 import {minuteRate, steadyRate, type MinuteRate} from './rates';
-import {groundOver, isMeasured, isPass, joins} from './samples';
+import {groundOver, isMeasured, isPass, joins, legsDisturbed} from './samples';
 import {findUneven, firstShareOf, refitLead, type Uneven} from './uneven';
 
 export interface RateEstimate {
@@ -72,7 +72,8 @@ export class RateMeter {
   private settings: Settings = {widthM: null, targetKgPerHa: null, gains: []};
   /** What was known after each of the latest legs of work. `lead` is of the first tank's weight less the second's. */
   private readonly fits: {stretch: Stretch; total: Fit; lead: Fit}[] = [];
-  private readonly excluded: {fromAt: LogMs; toAt: LogMs}[] = [];
+  /** When the weight last moved under way as no work moves it. */
+  private disturbedAt: LogMs = -Infinity;
   private latest = NOTHING;
   private judged: Fit | undefined;
   /** The last steady rate that was known. */
@@ -87,15 +88,6 @@ export class RateMeter {
   set(settings: Settings): void {
     this.settings = settings;
     this.judged = undefined;
-  }
-
-  /** The weight rose or jumped in this span of the last few minutes. */
-  exclude(fromAt: LogMs, toAt: LogMs): void {
-    this.excluded.push({fromAt, toAt});
-    keepNewest(this.excluded, RECALLED_LEGS);
-    this.fits.splice(
-      1 + lastIndexUpTo(this.fits, each => endOf(each.stretch.leg), fromAt),
-    );
   }
 
   /** Takes in the legs that are new. */
@@ -115,7 +107,7 @@ export class RateMeter {
       if (
         isMeasured(stretch) &&
         isPass(stretch, norms) &&
-        !this.excludes(stretch, stretch)
+        stretch.leg.at > this.disturbedAt
       ) {
         this.add(fits.length ? way : [stretch], machine);
         way = [];
@@ -129,23 +121,14 @@ export class RateMeter {
     return stale ? {...this.latest, band: null} : this.latest;
   }
 
-  private excludes(from: Stretch, to: Stretch): boolean {
-    return this.excluded.some(
-      ({fromAt, toAt}) => fromAt < endOf(to.leg) && toAt >= from.leg.at,
-    );
-  }
-
   /** `way` leads on from the last stretch that was added, and ends with the one to add. */
   private add(way: Stretch[], {work, stepKg}: Machine): void {
     const {fits, tankIndexes, measuredKgPerM} = this;
     const {gains, targetKgPerHa, widthM} = this.settings;
     const stretch = way[way.length - 1];
-    const {
-      stretch: from,
-      total,
-      lead,
-    } = fits[fits.length - 1] ?? {stretch, ...UNWEIGHED};
-    const {kg, seconds, errorKg} = stretch.leg;
+    const before = fits[fits.length - 1] ?? {stretch, ...UNWEIGHED};
+    const {stretch: from, total, lead} = before;
+    const {at, kg, seconds, errorKg} = stretch.leg;
     const fallsKg = tankIndexes.map(
       (tank, index) => gains[index] * (from.leg.kg![tank] - kg![tank]),
     );
@@ -158,7 +141,7 @@ export class RateMeter {
       loadKg: loadOf(sumOf(tankIndexes, tank => kg![tank])),
       usualKgPerM: Math.max(targetKgPerM, measuredKgPerM) || work.norms.kgPerM,
       mendedKgPerM: targetKgPerM || measuredKgPerM,
-      joined: from !== stretch && !this.excludes(from, stretch),
+      joined: from !== stretch && from.leg.at > this.disturbedAt,
       ...groundOver([from, ...way], work.norms, widthM!),
     };
     sample.joined &&= joins(total, way, sample);
@@ -167,6 +150,11 @@ export class RateMeter {
       total: refit(total, sample),
       lead: fallsKg.length > 1 ? refitLead(lead, sample, fallsKg) : lead,
     });
+    const disturbed = legsDisturbed(fits, sample, at - this.disturbedAt);
+    if (disturbed) {
+      fits.splice(-disturbed);
+      this.disturbedAt = at;
+    }
     keepNewest(fits, RECALLED_LEGS);
   }
 

@@ -11,10 +11,14 @@ const SHORTEST_LEG_S = 2;
 const LIFT_DOUBT = {share: 0.14, plainWidths: 3, beyond: 0.6};
 /** However rough the ground, a step of this much across a stop is not taken for noise. */
 const HALF_A_BAG_KG = 10;
-/** Across a stop a step is likely; between two legs of work, potholes must not pass for one. */
-const STEP_SIGMAS = {acrossStop: 4, atWork: 6};
+/** Across a stop a step is likely. */
+const STOP_SIGMAS = 4;
 /** A meter stuck open puts out no more than this many times the usual rate. */
 const MAX_RATE_RATIO = 4;
+/** Under way, potholes must not pass for a step. A rise is looked for over two minutes, and a fall, which may be a fault, only where it is sudden. */
+const UNDER_WAY = {sigmas: 5, riseLegs: 24, fallLegs: 2};
+/** Soon after a disturbance, less is taken for the rest of it. */
+const ONGOING = {sigmas: 2, ms: 60_000};
 
 /**
  * Driving with nothing going out is a fault where a pass should be, and a trip anywhere else.
@@ -56,20 +60,45 @@ export function groundOver(
   };
 }
 
-/** Whether nothing but work and noise has moved the weight on the way to a sample. */
+/** Whether the weights on the two ends of a way compare. */
 export function joins(fit: Fit, way: Stretch[], sample: Sample): boolean {
   const {kg, metres, usualKgPerM} = sample;
-  const stopped = way.some(each => each.afterStop);
-  const noiseKg = stepNoiseKg(fit, sample);
-  const limitKg = stopped
-    ? Math.min(HALF_A_BAG_KG, STEP_SIGMAS.acrossStop * noiseKg)
-    : STEP_SIGMAS.atWork * noiseKg;
-  const mostKg = (stopped ? 1 : MAX_RATE_RATIO) * usualKgPerM * metres;
-  return (
-    way.every(
-      each => each.joined && each.applying && each.leg.metres !== null,
-    ) &&
-    kg >= -limitKg &&
-    kg <= mostKg + limitKg
+  const limitKg = Math.min(
+    HALF_A_BAG_KG,
+    STOP_SIGMAS * stepNoiseKg(fit, sample),
   );
+  const stepped = kg < -limitKg || kg > usualKgPerM * metres + limitKg;
+  return way.every(
+    ({joined, applying, afterStop, leg}) =>
+      joined && applying && leg.metres !== null && !(afterStop && stepped),
+  );
+}
+
+/** Counts the latest legs in which the weight has moved as no work moves it, as with a rider or a fill on the go. */
+export function legsDisturbed(
+  fits: {total: Fit}[],
+  sample: Sample,
+  sinceLastMs: number,
+): number {
+  const {riseLegs, fallLegs} = UNDER_WAY;
+  const {sigmas} = sinceLastMs < ONGOING.ms ? ONGOING : UNDER_WAY;
+  const [newest, ...earlier] = fits
+    .slice(-riseLegs)
+    .map(({total}) => total)
+    .reverse();
+  let legs = 0;
+  let worstKg = sigmas * stepNoiseKg(earlier[0] ?? newest, sample);
+  let joined = sample.joined;
+  for (let back = 0; joined && back < earlier.length; back++) {
+    const {kg, metres, last} = earlier[back];
+    const mostKg =
+      MAX_RATE_RATIO * sample.usualKgPerM * (newest.metres - metres);
+    const fallenKg = back < fallLegs ? kg - newest.kg - mostKg : 0;
+    const offKg = Math.max(newest.kg - kg, fallenKg);
+    if (offKg > worstKg) {
+      [legs, worstKg] = [back + 2, offKg];
+    }
+    joined = !!last?.joined;
+  }
+  return legs;
 }

@@ -9,9 +9,6 @@ import {
 import type {Plan} from './plan';
 import type {Weigher} from './Weigher';
 
-/** The rate meter can forget what lies no further back. */
-const EXCLUDE_WITHIN_MS = 120_000;
-
 const mean = (values: number[]): number => sum(values) / values.length;
 
 /** One product's rate, and how far its tanks will go at that. */
@@ -20,7 +17,6 @@ export class ProductMeter {
   private rate!: ProductRate;
   private supplies: ProductAdvice['supplies'] = [];
   private firstSeedsPerKg: number | null = null;
-  private excludedUntil = -Infinity;
 
   constructor(private readonly tankIndexes: number[]) {
     this.meter = new RateMeter(tankIndexes);
@@ -55,11 +51,7 @@ export class ProductMeter {
     };
   }
 
-  refresh(weigher: Weigher): void {
-    const {log, standing, odometer, nowMs, segment} = weigher;
-    if (!segment.standing) {
-      this.excludeJumps(weigher);
-    }
+  refresh({log, standing, odometer, nowMs, segment}: Weigher): void {
     this.rate.estimate = this.meter.estimate({
       work: log.timeline.work,
       startAt: standing.course.startAt,
@@ -74,27 +66,5 @@ export class ProductMeter {
       this.tankIndexes.map(tank => progress.tanks[tank].usedKg),
     );
     return {...this.rate, usedKg, supplies: this.supplies};
-  }
-
-  /** Keeps a fill on the go, a rider or a moved zero out of the rate. */
-  private excludeJumps(weigher: Weigher): void {
-    const sinceAt = Math.max(
-      this.excludedUntil,
-      weigher.now - EXCLUDE_WITHIN_MS,
-    );
-    for (const tank of this.tankIndexes) {
-      const {changes} = weigher.books().pasts[tank];
-      for (
-        let index = changes.length - 1;
-        changes[index]?.toAt > sinceAt;
-        index--
-      ) {
-        const {place, restarted, fromAt, toAt, kg, doubtKg} = changes[index];
-        if (restarted || (place === 'jump' && Math.abs(kg) > doubtKg)) {
-          this.meter.exclude(fromAt, toAt);
-          this.excludedUntil = Math.max(this.excludedUntil, toAt);
-        }
-      }
-    }
   }
 }
