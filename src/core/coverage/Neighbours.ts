@@ -59,8 +59,7 @@ export class Neighbours {
       Math.abs(cosine) > PARALLEL &&
       !old.turnShare &&
       acrossM > APART.least * this.widthM;
-    for (const each of [old, stretch]) {
-      each.ground = beside || each.ground === 'beside' ? 'beside' : 'near';
-    }
+    old.ground = beside || old.ground === 'beside' ? 'beside' : 'near';
+    stretch.ground = beside || stretch.ground === 'beside' ? 'beside' : 'near';
   }
 }

@@ -9,7 +9,7 @@ const USUAL_WIDTH_M = 12;
 /** A turn has shown by the time that this many more legs have come. */
 const LEARNING_LAG = 6;
 /** A first pass shows only when the second lies beside it, and the rate only after both, so the latest legs are gone over again: often at first, and then every so many. */
-const HINDSIGHT = {legs: 300, everyLegs: 75};
+const HINDSIGHT = {legs: 280, everyLegs: 110};
 /** Work that has stopped must start again, so a dip in the newest legs does not end it more cheaply than one in the middle. */
 const IDLE_END_COST = 2;
 

@@ -50,6 +50,8 @@ export const FIRST_STORIES: Story[] = [false, true].flatMap(throughTurns =>
   })),
 );
 
+const NO_STORY: Story = {...FIRST_STORIES[0], cost: Infinity};
+
 const breaks = (before: Stretch, stretch: Stretch): boolean =>
   !stretch.joined ||
   stretch.afterStop ||
@@ -104,7 +106,7 @@ export function tell(
   return FIRST_STORIES.map(({working, throughTurns}, ending) => {
     const share = throughTurns ? 1 : 1 - turnShare;
     const workedM = working ? share * metres : 0;
-    let best = {...stories[ending], cost: Infinity};
+    let best = NO_STORY;
     // Going on as before is tried first, as it mostly wins and spares the rest.
     for (let offset = 0; offset < stories.length; offset++) {
       const from = (ending + offset) % stories.length;
