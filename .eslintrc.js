@@ -10,7 +10,7 @@ const forbid = (files, group) => ({
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['dist', '/coverage'],
+  ignorePatterns: ['dist', '/coverage', '!.ci'],
   rules: {'no-void': ['error', {allowAsStatement: true}]},
   // A later entry replaces an earlier one, so each layer lists all that it may not import.
   overrides: [
