@@ -481,6 +481,40 @@ test.each([YEAR_MS, -YEAR_MS])(
   },
 );
 
+describe.each([true, false])('a step under way (calm: %s)', calm => {
+  async function stepAmidWork(kg, beforeS, afterS) {
+    const rig = await openRig({preset: 'spreader', calm});
+    rig.machine.setWeights([3000]);
+    const cab = new Cab(rig, await openTestFarm(rig, {seed: true}));
+    await cab.begin();
+    await cab.recorder.apply();
+    await drive(cab, beforeS);
+    await step(cab, kg, afterS);
+    await halt(cab);
+    return cab;
+  }
+
+  test.each([20, 90])(
+    'of 500 kg, %i s before the stop, is offered as a fill',
+    async afterS => {
+      const cab = await stepAmidWork(500, 200, afterS);
+      expect(await saveAsAsked(cab)).toMatchObject({
+        appliedKg: within(0.02, trueKg(cab)),
+        loads: [{addedKg: within(0.02, 500)}],
+      });
+    },
+  );
+
+  test('of a rider, just after moving off, is not taken for a start on a bank', async () => {
+    const cab = await stepAmidWork(88, 15, 200);
+    await step(cab, 0);
+    expect(await saveAsAsked(cab)).toMatchObject({
+      appliedKg: within(0.01, trueKg(cab)),
+      loads: [],
+    });
+  });
+});
+
 test('a saved end weight that was an estimate under way is mended by the road after it, and says so', async () => {
   const cab = await openCab(3000);
   const {machine} = cab.rig;

@@ -81,7 +81,7 @@ export class Timeline {
   weighedAt: LogMs = -Infinity;
   private waiting: Break | null = null;
   private applying = false;
-  private readonly steps: Steps[] = [];
+  private readonly steps = [new Steps(), new Steps()];
   private joined = false;
   private moved = false;
   private madeDo = false;
@@ -91,6 +91,9 @@ export class Timeline {
   }
 
   add(entry: Entry): void {
+    if (entry.kind !== 'leg' || !entry.kg) {
+      this.lookAtEnd();
+    }
     if (entry.kind === 'rest') {
       this.addRest({...entry, kg: this.whole(entry.kg)});
     } else if (entry.kind === 'leg') {
@@ -247,7 +250,14 @@ export class Timeline {
     const last = lastOf(pieces);
     if (last?.kind === 'stretch' && last.to === index && !this.waiting) {
       last.run.to = ++last.to;
-      this.lookForStep(last);
+      if (index - 2 >= last.from) {
+        legs
+          .get(index - 2)
+          .kg!.forEach((beforeKg, tank) =>
+            this.steps[tank].learn(beforeKg, kg[tank]),
+          );
+      }
+      this.lookForStep(SIDE_LEGS);
       return;
     }
     this.revision++;
@@ -305,18 +315,30 @@ export class Timeline {
     );
   }
 
-  /** Ends a stretch where a tank's weight leaves its course, and begins another after it. */
-  private lookForStep(stretch: Stretch): void {
-    const {from, to, scale, run} = stretch;
-    const middle = to - 1 - SIDE_LEGS;
-    if (middle - from < 1) {
+  /** The last legs of a stretch have none after them, so they are judged on what there is. */
+  private lookAtEnd(): void {
+    for (let after = SIDE_LEGS - 1; after > 0; after--) {
+      this.lookForStep(after);
+    }
+  }
+
+  /** Ends the open stretch at the leg with so many `after` it, if a tank's weight leaves its course there, and begins another. */
+  private lookForStep(after: number): void {
+    const stretch = lastOf(this.pieces);
+    if (stretch?.kind !== 'stretch' || stretch.to - stretch.from < after + 2) {
       return;
     }
-    const latest = this.legs.slice(Math.max(from, middle - SIDE_LEGS), to);
-    const steps = latest[0].kg!.map((_, tank) =>
-      (this.steps[tank] ??= new Steps(tank)).stepped(latest),
+    const {from, to, scale, run} = stretch;
+    const middle = to - 1 - after;
+    const first = Math.max(from, middle - SIDE_LEGS);
+    const latest = this.legs.slice(first, to);
+    const stepped = latest[0].kg!.some((_, tank) =>
+      this.steps[tank].stepped(
+        latest.map(leg => leg.kg![tank]),
+        middle - first,
+      ),
     );
-    if (steps.includes(true)) {
+    if (stepped) {
       this.revision++;
       stretch.to = run.to = middle;
       const next = {from: middle + 2, to};

@@ -1,10 +1,9 @@
 import {sumOf} from '../collections';
 import {lastOf} from './arithmetic';
-import type {Edges} from './Edges';
 import {endOf, type LogMs} from './entries';
 import type {Ground} from './Ground';
 import type {Plateau} from './plateaus';
-import {stayAt, tiltsOf, type Stay} from './slope';
+import {FIELD_SAG, stayAt, tiltsOf, type Context, type Stay} from './slope';
 import type {Stretch, Timeline} from './Timeline';
 
 /** A change in what a tank truly holds, by the calibration of the time. */
@@ -49,8 +48,6 @@ export interface History {
   changes: Change[];
 }
 
-/** A whole field can lie on a slope of 7°. */
-const FIELD_SAG = 0.008;
 const SAME_HILL_M = 300;
 
 /** A gross weight with the slope taken out, and how it was reached. Under way it lasts no time. */
@@ -62,12 +59,6 @@ interface Mark
   errorKg: number;
   /** What slope could hide in a comparison with another place. */
   slopeKg: number;
-}
-
-interface Context {
-  ground: Ground;
-  edges: Edges;
-  cuts: LogMs[];
 }
 
 const netOf = ({scale}: Mark, grossKg: number, tank: number): number =>
@@ -144,7 +135,7 @@ export function historiesOf(
       )
       .map((piece, index, all) =>
         piece.kind === 'stop'
-          ? stayAt([all[index - 1], piece, all[index + 1]], context, tank)
+          ? stayAt([all[index - 1], piece, all[index + 1]], {...context, tank})
           : piece,
       ),
   );

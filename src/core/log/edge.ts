@@ -151,7 +151,7 @@ export function upperEdge(all: Point[], bounceKg: number): Edge {
   return {
     kg: line.kg,
     errorKg: Math.sqrt(
-      (OVERLAP + FEW_POINTS / length) ** 2 * varianceKg2 +
+      (OVERLAP + FEW_POINTS / Math.max(length, 5)) ** 2 * varianceKg2 +
         (SAG_DOUBT * sagKg) ** 2 +
         (legKg / 2) ** 2 +
         0.01,

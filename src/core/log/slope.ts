@@ -1,17 +1,25 @@
 import {groupBy, sumOf} from '../collections';
 import {lastOf} from './arithmetic';
-import {sagShareAt, type Edge, type Side} from './edge';
+import {sagShareAt, type Side} from './edge';
 import type {Edges} from './Edges';
 import type {LogMs, Span} from './entries';
 import type {Ground} from './Ground';
 import {plateausOf, type Plateau} from './plateaus';
-import type {Piece, Stop} from './Timeline';
+import type {Piece, Stop, Stretch} from './Timeline';
 
-/** A machine can be parked on a bank of 15°. */
-const BANK_SAG = 0.035;
+/** A whole field can lie on a slope of 7°. A machine can be parked on a bank of 15°, but is off that by its third leg. */
+export const FIELD_SAG = 0.008;
+const BANK = {sag: 0.035, legs: 3};
 const MIN_JUMP_KG = 30;
 /** A shorter drive is too short to show that nothing went out. */
 const ROAD = {leastLegs: 12, mostWorkedM: 30};
+
+export interface Context {
+  ground: Ground;
+  edges: Edges;
+  /** The moments at which a weight is wanted. */
+  cuts: LogMs[];
+}
 
 /** A stop as one tank weighed it. */
 export interface Stay {
@@ -22,45 +30,55 @@ export interface Stay {
   outOf: Side | null;
 }
 
-/** Null unless the reading can be the edge's weight, read on a slope that takes up to `sag` off it. */
+/** Null unless the plateau can be the weight at this end of the stretch, read on a slope that takes up to `mostSag` off it. */
 function sideOf(
-  edge: Edge | null,
+  stretch: Stretch,
+  end: 'from' | 'to',
   {kg, grainKg}: Plateau,
-  sag: number,
+  {edges, ground, tank}: Context & {tank: number},
+  mostSag = BANK.sag,
 ): Side | null {
-  const roomKg = Math.max(MIN_JUMP_KG / 2, 3 * (edge?.errorKg ?? 0) + grainKg);
-  return edge &&
-    kg - edge.kg < roomKg &&
-    edge.kg - kg < 2 * roomKg + sag * Math.abs(kg)
+  const {from, to} = stretch;
+  const edge = edges.at(stretch, stretch[end], tank);
+  const clear =
+    end === 'from'
+      ? Math.min(from + BANK.legs, to) - 1
+      : Math.max(to - BANK.legs, from);
+  const bankKg = Math.max(0, ground.legs.get(clear).kg![tank] - kg);
+  const sagKg = Math.min(
+    mostSag * Math.abs(kg),
+    FIELD_SAG * Math.abs(kg) + bankKg,
+  );
+  const roomKg = Math.max(MIN_JUMP_KG / 2, 3 * edge.errorKg + grainKg);
+  return kg - edge.kg < roomKg && edge.kg - kg < 2 * roomKg + sagKg
     ? {edge, readKg: kg}
     : null;
 }
 
 export function stayAt(
   [before, stop, after]: [Piece | undefined, Stop, Piece | undefined],
-  {edges, cuts}: {edges: Edges; cuts: LogMs[]},
-  tank: number,
+  context: Context & {tank: number},
 ): Stay {
+  const {tank, cuts} = context;
   const plateaus = plateausOf(stop, tank, cuts, after?.kind === 'stretch');
-  const edgeIn =
+  const into =
     before?.kind === 'stretch' && !stop.stills[0].before
-      ? edges.at(before, before.to, tank)
+      ? sideOf(before, 'to', plateaus[0], context)
       : null;
-  const edgeOut =
-    after?.kind === 'stretch' && !after.before
-      ? edges.at(after, after.from, tank)
-      : null;
-  const into = sideOf(edgeIn, plateaus[0], BANK_SAG);
   // The way in may have shown the slope here, and then the way out has less room.
   const sag = into ? sagShareAt([into]) : 0;
+  const errorKg = into?.edge.errorKg ?? 0;
   const mostSag = into
-    ? sag + (3 * into.edge.errorKg) / Math.abs(into.edge.kg)
-    : BANK_SAG;
-  const outOf = sideOf(edgeOut, lastOf(plateaus)!, Math.min(BANK_SAG, mostSag));
+    ? Math.min(BANK.sag, sag + (3 * errorKg) / Math.abs(into.edge.kg))
+    : BANK.sag;
+  const outOf =
+    after?.kind === 'stretch' && !after.before
+      ? sideOf(after, 'from', lastOf(plateaus)!, context, mostSag)
+      : null;
   const fell =
     outOf &&
     outOf.readKg / (1 - sag) - outOf.edge.kg >=
-      MIN_JUMP_KG + 3 * Math.hypot(outOf.edge.errorKg, edgeIn?.errorKg ?? 0);
+      MIN_JUMP_KG + 3 * Math.hypot(outOf.edge.errorKg, errorKg);
   return {stop, plateaus, into, outOf: fell ? null : outOf};
 }
 
