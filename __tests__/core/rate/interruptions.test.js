@@ -53,6 +53,13 @@ test('a bag at every stop does not bend a noisy planter’s long-run rate', () =
   expect(uneven).toBeNull();
 });
 
+test('cells that drift over a break do not turn a planter amber', () => {
+  const day = new Day({preset: 'planter', slopeDeg: 1});
+  day.run(900);
+  day.stopFor(() => day.machine.drift(0, 7, 600));
+  expect(verdictsOf(day.run(600))).toEqual(['on']);
+});
+
 test('stops with no change of weight do not keep a planter measuring', () => {
   const day = new Day({preset: 'planter'});
   for (let stop = 0; stop < 20; stop++) {

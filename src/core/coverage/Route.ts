@@ -32,6 +32,7 @@ export class Route {
       this.neighbours.forgetBefore(stretches[0].index);
     }
     const before: Stretch | undefined = stretches[stretches.length - 1];
+    const gapMs = before ? leg.at - endOf(before.leg) : Infinity;
     const stretch: Stretch = {
       leg,
       joined: joined && !!leg.kg && !!before?.leg.kg,
@@ -44,7 +45,7 @@ export class Route {
       mps: 0,
       course: {x: 0, y: 0},
       turnShare: 0,
-      afterStop: !before || leg.at - endOf(before.leg) > STOP_MS,
+      stoodMs: gapMs > STOP_MS ? gapMs : 0,
       ground: 'near',
       workedM: 0,
     };

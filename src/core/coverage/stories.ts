@@ -54,7 +54,7 @@ const NO_STORY: Story = {...FIRST_STORIES[0], cost: Infinity};
 
 const breaks = (before: Stretch, stretch: Stretch): boolean =>
   !stretch.joined ||
-  stretch.afterStop ||
+  stretch.stoodMs > 0 ||
   stretch.applying !== before.applying ||
   Math.abs(stretch.leg.turnedDeg + before.leg.turnedDeg) > BREAK.deg ||
   Math.max(stretch.mps / before.mps, before.mps / stretch.mps) >

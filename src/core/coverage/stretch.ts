@@ -21,7 +21,8 @@ export interface Stretch extends Place, Setting {
   course: Place;
   /** The part of it that lies in a headland turn. */
   turnShare: number;
-  afterStop: boolean;
+  /** How long the machine stood before it, or 0. */
+  stoodMs: number;
   /** Away from all other stretches, near one, or alongside one as a pass is. */
   ground: 'alone' | 'near' | 'beside';
   workedM: number;

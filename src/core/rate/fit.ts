@@ -43,7 +43,7 @@ export interface Fit {
 export const MINUTE_S = 60;
 const LEG_S = 5;
 /** The chance in a leg that the rate changes. It is lowered where certainty takes longer than `quickS`: there no warning can be quick, and a false one would last. */
-const CHANGE = {most: 0.012, least: 0.0028, quickS: 180};
+const CHANGE = {most: 0.012, least: 0.0028, quickS: 155};
 /** The standard deviation of a change, as a share of the usual rate. */
 const CHANGE_SHARE = 0.18;
 /** Bounce is measured between neighbouring legs, which share some of it, above all on a damped scale. */

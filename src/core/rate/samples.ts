@@ -11,6 +11,8 @@ const SHORTEST_LEG_S = 2;
 const LIFT_DOUBT = {share: 0.14, plainWidths: 3, beyond: 0.6};
 /** However rough the ground, a step of this much across a stop is not taken for noise. */
 const HALF_A_BAG_KG = 10;
+/** In a longer stop the cells may drift, or a small bag go in, by less than the bounce shows. */
+const LONG_STOP_MS = 60_000;
 /** Across a stop a step is likely. */
 const STOP_SIGMAS = 4;
 /** A meter stuck open puts out no more than this many times the usual rate. */
@@ -32,9 +34,9 @@ export function isPass(stretch: Stretch, norms: Norms): boolean {
 }
 
 /** The first leg after a stop may hold a jolt, or all the way that was made with no location. */
-export const isMeasured = ({leg, applying, afterStop}: Stretch): boolean =>
+export const isMeasured = ({leg, applying, stoodMs}: Stretch): boolean =>
   applying &&
-  !afterStop &&
+  !stoodMs &&
   !!leg.kg &&
   !!leg.metres &&
   leg.seconds > SHORTEST_LEG_S;
@@ -69,8 +71,11 @@ export function joins(fit: Fit, way: Stretch[], sample: Sample): boolean {
   );
   const stepped = kg < -limitKg || kg > usualKgPerM * metres + limitKg;
   return way.every(
-    ({joined, applying, afterStop, leg}) =>
-      joined && applying && leg.metres !== null && !(afterStop && stepped),
+    ({joined, applying, stoodMs, leg}) =>
+      joined &&
+      applying &&
+      leg.metres !== null &&
+      stoodMs <= (stepped ? 0 : LONG_STOP_MS),
   );
 }
 
