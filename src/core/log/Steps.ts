@@ -2,6 +2,8 @@ import {median} from './arithmetic';
 
 /** A step is judged on this many legs to each side. */
 export const SIDE_LEGS = 12;
+/** A machine is on or off a bank within so many. */
+export const BANK_LEGS = 3;
 const NEAR_LEGS = 4;
 const MIN_STEP_KG = 25;
 const REMEMBERED_LEGS = 100;
@@ -44,7 +46,7 @@ export class Steps {
     // A fill on the go is a slope rather than a step. A fall with few legs after it may be a bank.
     return acrossKg > 0
       ? riseKg > limitKg && acrossKg > 0.3 * riseKg
-      : kgs.length - middle > SIDE_LEGS &&
+      : kgs.length - middle > BANK_LEGS &&
           fallKg > limitKg &&
           -acrossKg > 0.6 * fallKg;
   }

@@ -63,6 +63,8 @@ const SAME_LOAD = {kg: 20, share: 0.005};
 const BRIEF_MS = 30_000;
 const WANDER_M = 6;
 const MIN_STOP_MS = 4000;
+/** So few legs between a step and a stop or another step weigh too poorly to count, and become part of the step. */
+const FEW_LEGS = 4;
 const BOOT_SLACK_MS = 1000;
 const STEP: Break = {silent: false, restarted: false, zeroed: false};
 
@@ -231,6 +233,13 @@ export class Timeline {
     ) {
       last.run.to = --last.to;
     }
+    if (
+      last?.kind === 'stretch' &&
+      last.before === STEP &&
+      last.to - last.from <= FEW_LEGS
+    ) {
+      last.run.to = last.to = last.from;
+    }
     this.pieces.push({kind: 'stop', stills: [still], given: null});
   }
 
@@ -340,14 +349,15 @@ export class Timeline {
     );
     if (stepped) {
       this.revision++;
-      stretch.to = run.to = middle;
+      const few = middle - from <= FEW_LEGS;
+      stretch.to = run.to = few ? from : middle;
       const next = {from: middle + 2, to};
       this.pieces.push({
         kind: 'stretch',
         ...next,
         run: next,
         scale,
-        before: STEP,
+        before: (few && stretch.before) || STEP,
       });
     }
   }

@@ -1,10 +1,10 @@
 import {accountOf, type TankAccount} from './account';
 import {lastOf} from './arithmetic';
-import {historiesOf, timeOf, type History} from './changes';
+import {timeOf, type History} from './changes';
 import type {Edges} from './Edges';
 import {endingOf, lastFieldSpans, type Ending} from './ending';
 import type {LogMs, Said} from './entries';
-import {explain, type Explanation} from './explain';
+import {explain, likeliestHistories, type Explanation} from './explain';
 import {Ground} from './Ground';
 import {MIN_BAG_KG} from './labels';
 import {partsOf, type Bounds} from './parts';
@@ -120,45 +120,44 @@ export function reckon(
   edges.renew(ground);
   const context = {taps, ground, delivery};
   const previousEndings: Books['previousEndings'] = [];
-  const pasts = historiesOf(timeline, {ground, edges, cuts}, tankCount).map(
-    (history, tank) => {
-      const past = explain(history, tank, context);
-      const savedKg = previous?.endsKg[tank] ?? null;
-      const ending = previous && endingOf(past, previous.course, tank, taps);
-      previousEndings[tank] = between ? null : ending;
-      if (previous && between) {
-        previous.endsKg[tank] = ending?.kg ?? null;
-      }
-      // A start weight that was given leaves no difference from the last end to explain.
-      const restated = taps
-        .all('startWeight')
-        .some(
-          said =>
-            said.tank === tank &&
-            said.at >= course.start.at &&
-            said.at <= course.closeAt,
-        );
-      if (!previous || savedKg === null || restated) {
-        return past;
-      }
-      const typed = previous.course.ends[tank]?.netKg !== undefined;
-      const ends = previous.course.ends.map(
-        end => end && {...end, netKg: undefined},
+  const pasts = likeliestHistories(
+    timeline,
+    {...context, edges, cuts},
+    tankCount,
+  ).map(({history, past}, tank) => {
+    const savedKg = previous?.endsKg[tank] ?? null;
+    const ending = previous && endingOf(past, previous.course, tank, taps);
+    previousEndings[tank] = between ? null : ending;
+    if (previous && between) {
+      previous.endsKg[tank] = ending?.kg ?? null;
+    }
+    // A start weight that was given leaves no difference from the last end to explain.
+    const restated = taps
+      .all('startWeight')
+      .some(
+        said =>
+          said.tank === tank &&
+          said.at >= course.start.at &&
+          said.at <= course.closeAt,
       );
-      const weighed = endingOf(past, {...previous.course, ends}, tank, taps);
-      const stepKg =
-        weighed && (typed || subject.previous!.fixed)
-          ? weighed.kg - savedKg
-          : 0;
-      return Math.abs(stepKg) > MIN_BAG_KG
-        ? explain(
-            withStep(history, endAtOf(previous.course, tank), stepKg),
-            tank,
-            context,
-          )
-        : past;
-    },
-  );
+    if (!previous || savedKg === null || restated) {
+      return past;
+    }
+    const typed = previous.course.ends[tank]?.netKg !== undefined;
+    const ends = previous.course.ends.map(
+      end => end && {...end, netKg: undefined},
+    );
+    const weighed = endingOf(past, {...previous.course, ends}, tank, taps);
+    const stepKg =
+      weighed && (typed || subject.previous!.fixed) ? weighed.kg - savedKg : 0;
+    return Math.abs(stepKg) > MIN_BAG_KG
+      ? explain(
+          withStep(history, endAtOf(previous.course, tank), stepKg),
+          tank,
+          context,
+        )
+      : past;
+  });
   const bounds = {course, previous};
   const tanks = pasts.map((past, tank) =>
     accountOf(partsOf(past, tank, bounds, taps, ground)),

@@ -5,11 +5,12 @@ import type {Edges} from './Edges';
 import type {LogMs, Span} from './entries';
 import type {Ground} from './Ground';
 import {plateausOf, type Plateau} from './plateaus';
+import {BANK_LEGS} from './Steps';
 import type {Piece, Stop, Stretch} from './Timeline';
 
-/** A whole field can lie on a slope of 7°. A machine can be parked on a bank of 15°, but is off that by its third leg. */
+/** A whole field can lie on a slope of 7°, and a machine can be parked on a bank of 15°. */
 export const FIELD_SAG = 0.008;
-const BANK = {sag: 0.035, legs: 3};
+const BANK_SAG = 0.035;
 const MIN_JUMP_KG = 30;
 /** A shorter drive is too short to show that nothing went out. */
 const ROAD = {leastLegs: 12, mostWorkedM: 30};
@@ -19,6 +20,8 @@ export interface Context {
   edges: Edges;
   /** The moments at which a weight is wanted. */
   cuts: LogMs[];
+  /** A stop that reads lighter than the driving beside it by more than this holds another weight. */
+  mostSagKg: number;
 }
 
 /** A stop as one tank weighed it. */
@@ -35,22 +38,23 @@ function sideOf(
   stretch: Stretch,
   end: 'from' | 'to',
   {kg, grainKg}: Plateau,
-  {edges, ground, tank}: Context & {tank: number},
-  mostSag = BANK.sag,
+  {edges, ground, tank, mostSagKg}: Context & {tank: number},
+  mostSag = BANK_SAG,
 ): Side | null {
   const {from, to} = stretch;
   const edge = edges.at(stretch, stretch[end], tank);
   const clear =
     end === 'from'
-      ? Math.min(from + BANK.legs, to) - 1
-      : Math.max(to - BANK.legs, from);
+      ? Math.min(from + BANK_LEGS, to) - 1
+      : Math.max(to - BANK_LEGS, from);
   const bankKg = Math.max(0, ground.legs.get(clear).kg![tank] - kg);
   const sagKg = Math.min(
     mostSag * Math.abs(kg),
     FIELD_SAG * Math.abs(kg) + bankKg,
   );
   const roomKg = Math.max(MIN_JUMP_KG / 2, 3 * edge.errorKg + grainKg);
-  return kg - edge.kg < roomKg && edge.kg - kg < 2 * roomKg + sagKg
+  return kg - edge.kg < roomKg &&
+    edge.kg - kg < Math.min(mostSagKg, 2 * roomKg + sagKg)
     ? {edge, readKg: kg}
     : null;
 }
@@ -69,8 +73,8 @@ export function stayAt(
   const sag = into ? sagShareAt([into]) : 0;
   const errorKg = into?.edge.errorKg ?? 0;
   const mostSag = into
-    ? Math.min(BANK.sag, sag + (3 * errorKg) / Math.abs(into.edge.kg))
-    : BANK.sag;
+    ? Math.min(BANK_SAG, sag + (3 * errorKg) / Math.abs(into.edge.kg))
+    : BANK_SAG;
   const outOf =
     after?.kind === 'stretch' && !after.before
       ? sideOf(after, 'from', lastOf(plateaus)!, context, mostSag)
