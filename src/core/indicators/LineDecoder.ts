@@ -77,7 +77,8 @@ export class LineDecoder {
       const {line} = this;
       const code = bytes[index] & 127;
       // Cardinal's ETX follows a space; Digi-Star's is followed by a check character.
-      const etx = code === ETX && (line.bytes[line.bytes.length - 1] & 127) === 32;
+      const etx =
+        code === ETX && (line.bytes[line.bytes.length - 1] & 127) === 32;
       if (code === CR || code === LF || etx) {
         line.endsWithEtx = etx;
         displays.push(...(line.bytes.length ? this.readLine(line) : []));

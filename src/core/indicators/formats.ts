@@ -96,7 +96,9 @@ function readSeveralScales({checked = ''}: Parts): Display | null {
   if (!fields.every(field => field !== null)) {
     return null;
   }
-  const scales = fields.map(([, digits, unit, tag]) => shown({digits, unit, tag}));
+  const scales = fields.map(([, digits, unit, tag]) =>
+    shown({digits, unit, tag}),
+  );
   return {scales, stable: null};
 }
 

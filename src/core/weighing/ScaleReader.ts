@@ -10,7 +10,11 @@ export const SILENCE_MS = 5000;
 
 /** Turns one scale's frames into what the cards, tare and the session all read. */
 export class ScaleReader {
-  private tanks: {filter: GlitchFilter; median: MovingMedian; levels: LevelFinder}[] = [];
+  private tanks: {
+    filter: GlitchFilter;
+    median: MovingMedian;
+    levels: LevelFinder;
+  }[] = [];
   private readonly steps: StepFinder[] = [];
   private lastAtMs = -Infinity;
 

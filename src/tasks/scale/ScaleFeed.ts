@@ -191,7 +191,9 @@ export class ScaleFeed {
     const names = Object.keys(next) as (keyof LiveState)[];
     const changed = names.filter(name => !same(next[name], old[name]));
     if (changed.length) {
-      this.store.setState(Object.fromEntries(changed.map(name => [name, next[name]])));
+      this.store.setState(
+        Object.fromEntries(changed.map(name => [name, next[name]])),
+      );
     }
   }
 }
