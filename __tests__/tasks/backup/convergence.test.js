@@ -68,9 +68,8 @@ async function simulate(engine, seed) {
         token,
       })),
     };
-    phone.exchange = new Exchange(workspace);
     // Small pages, so that faults fall between the pages of one run.
-    Object.assign(phone.exchange, {pageRecords: 25, resizePages() {}});
+    phone.exchange = new Exchange(workspace, () => {}, 25);
     return phone;
   }
 

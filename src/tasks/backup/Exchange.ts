@@ -45,7 +45,7 @@ export class Exchange {
   /** How far this phone's clock was ahead of the server's at the last reply. */
   clockAheadMs: number | null = null;
   /** Pages shrink until they get through a weak signal, and grow while they go quickly. */
-  private pageRecords = MAX_PAGE_RECORDS;
+  private pageRecords: number;
   private cursor = '';
   /** The server may have records that this phone has not. */
   private behind = true;
@@ -56,7 +56,10 @@ export class Exchange {
   constructor(
     private readonly workspace: Workspace,
     private readonly onReceived = (_restoring: Restoring): void => {},
-  ) {}
+    private readonly mostRecords = MAX_PAGE_RECORDS,
+  ) {
+    this.pageRecords = mostRecords;
+  }
 
   /** Resolves when nothing is left to send or fetch. One run at a time. */
   async run(): Promise<void> {
@@ -175,7 +178,7 @@ export class Exchange {
 
   private resizePages(factor: number): void {
     const records = Math.max(MIN_PAGE_RECORDS, this.pageRecords * factor);
-    this.pageRecords = Math.min(MAX_PAGE_RECORDS, Math.round(records));
+    this.pageRecords = Math.min(this.mostRecords, Math.round(records));
   }
 
   private async saveLastReply(): Promise<void> {
