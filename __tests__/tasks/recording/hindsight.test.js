@@ -482,6 +482,19 @@ test.each([YEAR_MS, -YEAR_MS])(
   },
 );
 
+test('a lurch on pulling away is no bag', async () => {
+  const cab = await openCab(3000);
+  await work(cab);
+  await step(cab, 14, 2.5);
+  await drive(cab, 1);
+  cab.rig.machine.stepOff();
+  await work(cab);
+  expect(await saveAsAsked(cab)).toMatchObject({
+    appliedKg: within(0.005, trueKg(cab)),
+    loads: [],
+  });
+});
+
 describe('on rough ground, a step under way', () => {
   const ACTS = {
     drive,

@@ -18,8 +18,8 @@ export interface Plateau {
 const MIN_PLATEAU_MS = 1800;
 const LAG_MS = 5500;
 const SUDDEN_MS = 1500;
-/** Braking and pulling away rock the load by up to this much, for this many seconds. */
-const ROCKING = {kg: 35, runs: 3};
+/** Braking and pulling away rock the load by up to this much, for this many runs, none of which lasts this long. */
+const ROCKING = {kg: 35, runs: 4, ms: 4000};
 
 const lengthOf = (run: Plateau): number => run.toAt - run.fromAt;
 const holds = (run: Plateau): boolean => lengthOf(run) >= MIN_PLATEAU_MS;
@@ -57,10 +57,14 @@ function runsOf(stills: Still[], tank: number): Plateau[] {
 
 /** How many of these first runs are only the load rocking, before it comes to rest. */
 function rocking(runs: Plateau[]): number {
-  const calm = runs.slice(0, ROCKING.runs + 1).findIndex(holds);
+  const lengthsMs = runs
+    .slice(0, ROCKING.runs + 1)
+    .map(run => Math.min(ROCKING.ms, lengthOf(run)));
+  const calm = lengthsMs.indexOf(Math.max(...lengthsMs));
   const near = (run: Plateau): boolean =>
     Math.abs(run.kg - runs[calm].kg) < ROCKING.kg;
   return calm > 0 &&
+    holds(runs[calm]) &&
     runs.slice(0, calm).every(near) &&
     !runs.slice(0, calm + 1).some(run => run.before)
     ? calm
