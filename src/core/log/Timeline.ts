@@ -93,7 +93,8 @@ export class Timeline {
   }
 
   add(entry: Entry): void {
-    if (entry.kind !== 'leg' || !entry.kg) {
+    // Every page repeats the calibration, which ends nothing.
+    if (entry.kind === 'leg' ? !entry.kg : entry.kind !== 'scale') {
       this.lookAtEnd();
     }
     if (entry.kind === 'rest') {
